@@ -1,0 +1,13 @@
+export const LIMITS = {
+  fileBytes: 25 * 1024 * 1024,
+  jsonBytes: 8 * 1024 * 1024,
+  fieldCharacters: 20_000,
+  templateItems: 500,
+  visitEntries: 5_000,
+  importRows: 50_000,
+  syncScopes: 200,
+  batchChanges: 500,
+  batchBytes: 512 * 1024,
+} as const;
+
+export const formatLimit = (limit: number): string => limit.toLocaleString('en-US');

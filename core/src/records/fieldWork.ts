@@ -1,0 +1,116 @@
+import * as z from 'zod';
+import { defineRecord } from './define';
+import * as field from './fields';
+import { optional, removable, required } from './fields';
+
+const ANY_MEMBER = { create: true, edit: 'all' } as const;
+
+/** One answer to one template item for one unit. What `value` may be depends on the item's kind. */
+export const entry = defineRecord({
+  collection: 'entries',
+  label: 'Answer',
+  fields: { value: removable('Value', field.prose), note: removable('Note', field.prose) },
+  technician: ANY_MEMBER,
+});
+
+export interface EntryAddress {
+  visitId: string;
+  /** The unit's id, or the site's on a visit without units. */
+  unitId: string;
+  itemId: string;
+}
+
+/** Built from its address, so that two devices name the same answer. */
+export const entryIdOf = ({ visitId, unitId, itemId }: EntryAddress): string =>
+  `${visitId}:${unitId}:${itemId}`;
+
+export function entryAddressOf(entryId: string): EntryAddress {
+  const [visitId = '', unitId = '', itemId = ''] = entryId.split(':');
+  return { visitId, unitId, itemId };
+}
+
+const defineVisitNote = (collection: string, label: string) =>
+  defineRecord({
+    collection,
+    label,
+    fields: {
+      visitId: required('Visit', field.id),
+      equipmentId: optional('Unit', field.id),
+      text: removable(label, field.prose),
+    },
+    references: { visitId: 'visit', equipmentId: 'equipment' },
+    fixed: ['visitId'],
+    technician: ANY_MEMBER,
+  });
+
+export const finding = defineVisitNote('findings', 'Finding');
+export const workItem = defineVisitNote('work-items', 'Work done');
+
+export const ATTACHMENT_OWNERS = ['visit', 'equipment', 'site', 'request'] as const;
+
+const attachmentFields = {
+  ownerType: required('Belongs to', field.oneOf(ATTACHMENT_OWNERS)),
+  ownerId: required('Belongs to', field.id),
+  fileKey: removable('File', field.sha256),
+  mime: optional('File type', field.text),
+  caption: removable('Caption', field.prose),
+  takenAt: optional('Taken', field.instant),
+};
+
+export const photo = defineRecord({
+  collection: 'photos',
+  label: 'Photo',
+  fields: { ...attachmentFields, equipmentId: optional('Unit', field.id) },
+  references: { equipmentId: 'equipment' },
+  fixed: ['ownerType', 'ownerId'],
+  technician: ANY_MEMBER,
+});
+
+export const document = defineRecord({
+  collection: 'documents',
+  label: 'Document',
+  fields: attachmentFields,
+  fixed: ['ownerType', 'ownerId'],
+});
+
+export const SIGNING_OUTCOMES = ['signed', 'refused', 'absent', 'not_asked'] as const;
+export type SigningOutcome = (typeof SIGNING_OUTCOMES)[number];
+
+export const correctionReason = field.text.min(5, 'Give a reason of at least 5 characters.');
+
+/** Checked but never rebuilt: the hash covers the content exactly as it was sent. */
+const reportContent = z.custom<Record<string, unknown>>(
+  (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+  'The content must be an object.',
+);
+
+export const report = defineRecord({
+  collection: 'reports',
+  label: 'Report',
+  fields: {
+    visitId: required('Visit', field.id),
+    content: required('Content', reportContent),
+    contentHash: required('Content hash', field.sha256),
+    correctionReason: optional('Reason for the correction', correctionReason),
+    outcome: required('Outcome', field.oneOf(SIGNING_OUTCOMES)),
+    outcomeNote: optional('Reason', field.text),
+  },
+  references: { visitId: 'visit' },
+  fixed: 'all',
+  technician: { create: true },
+});
+
+export const signature = defineRecord({
+  collection: 'signatures',
+  label: 'Signature',
+  fields: {
+    reportVersionId: required('Report', field.id),
+    contentHash: required('Content hash', field.sha256),
+    signerName: required('Printed name', field.text),
+    imageKey: required('Signature', field.sha256),
+    signedAt: required('Signed', field.instant),
+  },
+  references: { reportVersionId: 'report' },
+  fixed: 'all',
+  technician: { create: true },
+});

@@ -1,0 +1,94 @@
+import { IANAZone } from 'luxon';
+import * as z from 'zod';
+import { formatLimit, LIMITS } from '../limits';
+
+// PostgreSQL stores neither U+0000 nor half of a surrogate pair.
+const UNSTORABLE = /[\0\p{Surrogate}]/u;
+
+/** Text kept exactly as typed. */
+export const prose = z
+  .string('Enter text.')
+  .max(LIMITS.fieldCharacters, `Use at most ${formatLimit(LIMITS.fieldCharacters)} characters.`)
+  .refine((value) => !UNSTORABLE.test(value), 'Remove the hidden control character.');
+
+export const text = prose.trim();
+export const id = z.guid('Choose one from the list.').toLowerCase();
+export const ids = z
+  .array(id, 'Choose from the list.')
+  .max(LIMITS.visitEntries, `Choose at most ${formatLimit(LIMITS.visitEntries)}.`)
+  .transform((list) => [...new Set(list)]);
+export const flag = z.boolean('Choose yes or no.');
+export const sha256 = z.string().regex(/^[0-9a-f]{64}$/, 'This is not a SHA-256 hash.');
+export const email = text
+  .toLowerCase()
+  .pipe(z.email('Enter an address such as name@example.com.').max(254));
+export const currency = text
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'Enter a three-letter currency code, such as EUR.');
+export const timeZone = text.refine(
+  (zone) => IANAZone.isValidZone(zone),
+  'Choose a time zone, such as Europe/Paris.',
+);
+
+const YEARS = 'Enter a year from 1900 to 2999.';
+const hasPlausibleYear = (value: string): boolean => value >= '1900' && value < '3000';
+
+export const date = z.iso.date('Enter a real date as YYYY-MM-DD.').refine(hasPlausibleYear, YEARS);
+export const instant = z.iso
+  .datetime({ offset: true, error: 'Enter a real date and time.' })
+  .refine(hasPlausibleYear, YEARS)
+  .transform((value) => new Date(value).toISOString());
+export const timeOfDay = z
+  .string()
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time such as 08:30.');
+
+export const DECIMAL = /^-?\d{1,18}(\.\d{1,12})?$/;
+const NOT_A_NUMBER = 'Enter a number, such as 12.5.';
+export const decimal = z.string(NOT_A_NUMBER).trim().regex(DECIMAL, NOT_A_NUMBER);
+
+export const wholeNumber = (max: number): z.ZodInt =>
+  z
+    .int('Enter a whole number.')
+    .min(1, 'Enter 1 or more.')
+    .max(max, `Enter at most ${formatLimit(max)}.`);
+
+export const oneOf = <const T extends readonly string[]>(options: T): z.ZodType<T[number]> =>
+  z.enum(options, `Choose one of: ${options.join(', ')}.`);
+
+const blankToNull = (value: unknown): unknown =>
+  value === undefined || (typeof value === 'string' && value.trim() === '') ? null : value;
+
+/** The label travels as the schema's description, so forms and messages name a field alike. */
+export const required = <T>(label: string, schema: z.ZodType<T>): z.ZodType<T> =>
+  z
+    .preprocess(
+      blankToNull,
+      z
+        .unknown()
+        .refine((value): boolean => value !== null, `${label} is required.`)
+        .pipe(schema),
+    )
+    .prefault(null)
+    .describe(label);
+
+export const optional = <T>(label: string, schema: z.ZodType<T>): z.ZodType<T | null> =>
+  z.preprocess(blankToNull, schema.nullable()).default(null).describe(label);
+
+export const withDefault = <T>(label: string, schema: z.ZodType<T>, fallback: T): z.ZodType<T> =>
+  z
+    .preprocess((value) => blankToNull(value) ?? fallback, schema)
+    .prefault(fallback)
+    .describe(label);
+
+/** Blank stays blank: here `null` means removed, which is not the same as emptied. */
+export const removable = <T>(label: string, schema: z.ZodType<T>): z.ZodType<T | null> =>
+  schema.nullable().default(null).describe(label);
+
+export type FieldErrors = Record<string, string>;
+
+/** The first message for each field, keyed by its dotted path. */
+export function fieldErrorsOf(error: z.ZodError): FieldErrors {
+  const errors: FieldErrors = {};
+  for (const issue of error.issues) errors[issue.path.join('.')] ??= issue.message;
+  return errors;
+}

@@ -1,0 +1,44 @@
+import type * as z from 'zod';
+import type { RecordDefinition } from './define';
+import * as fieldWork from './fieldWork';
+import * as register from './register';
+import * as work from './work';
+
+/** Every record type that people edit. Parents come before their children, and writes follow this order. */
+export const RECORDS = {
+  workspace: register.workspace,
+  customer: register.customer,
+  site: register.site,
+  equipment: register.equipment,
+  component: register.component,
+  coverage: register.coverage,
+  request: work.request,
+  visit: work.visit,
+  part: work.part,
+  entry: fieldWork.entry,
+  finding: fieldWork.finding,
+  workItem: fieldWork.workItem,
+  photo: fieldWork.photo,
+  document: fieldWork.document,
+  report: fieldWork.report,
+  signature: fieldWork.signature,
+};
+
+export type RecordType = keyof typeof RECORDS;
+export type Editable<T extends RecordType> = z.output<(typeof RECORDS)[T]['schema']>;
+export type Values = Record<string, unknown>;
+
+export const RECORD_TYPES = Object.keys(RECORDS) as RecordType[];
+
+export const isRecordType = (name: string): name is RecordType => Object.hasOwn(RECORDS, name);
+
+export const definitionOf = (type: RecordType): RecordDefinition =>
+  RECORDS[type] as unknown as RecordDefinition;
+
+export function fieldSchemaOf(type: RecordType, field: string): z.ZodType | undefined {
+  const { fields } = definitionOf(type);
+  return Object.hasOwn(fields, field) ? fields[field] : undefined;
+}
+
+export const fieldLabelOf = (type: RecordType, field: string): string =>
+  fieldSchemaOf(type, field)?.description ?? field;

@@ -1,0 +1,141 @@
+import type { Rev, Revs } from '../sync/wire';
+import type { Role } from './define';
+import type { EntryAddress } from './fieldWork';
+import type { Editable, RecordType } from './registry';
+import type { ItemKind, TemplateVersion } from './templates';
+
+export const SUBSCRIPTION_STATUSES = ['trial', 'active', 'expired'] as const;
+export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
+
+/** The server never says `downloaded`: that is a fact about one device. */
+export type VisitStatus =
+  'planned' | 'downloaded' | 'in_progress' | 'completed' | 'synced' | 'cancelled';
+
+/** Fields that only the server sets. A record made on a device lacks them until it has synced. */
+interface ServerFields {
+  workspace: { trialEndsAt: string; subscriptionStatus: SubscriptionStatus };
+  equipment: { qrCode: string };
+  request: { number: number; closedAt: string | null };
+  visit: { siteId: string; status: VisitStatus; needsCorrection: boolean };
+  entry: EntryAddress;
+  report: { version: number; pdfKey: string | null };
+  signature: { visitId: string; pdfKey: string | null };
+}
+
+type SetByServer<T extends RecordType> = (T extends keyof ServerFields
+  ? ServerFields[T]
+  : unknown) & { createdAt: string; createdBy: string | null };
+
+/** A record as the office routes answer it. */
+export type Stored<T extends RecordType> = Editable<T> &
+  SetByServer<T> & { id: string; revs: Revs };
+
+export interface MemberSummary {
+  name: string;
+  role: Role;
+  removed: boolean;
+}
+
+/** One line of My day. Its record id is the visit's. */
+export interface ScheduleItem {
+  siteId: string;
+  title: string;
+  priority: Editable<'request'>['priority'];
+  customerName: string;
+  siteName: string;
+  addressText: string | null;
+  startAt: string;
+  endAt: string;
+  status: VisitStatus;
+  cancelReason: string | null;
+  unitCount: number;
+}
+
+/** A finished visit in a site's recent history. Its record id is the visit's. */
+export interface PastVisit {
+  siteId: string;
+  equipmentIds: string[];
+  title: string;
+  technicianId: string;
+  performedAt: string;
+  findings: { equipmentId: string | null; text: string }[];
+}
+
+/** What one synced visit measured on one unit, by item id. */
+export interface PastReadings {
+  visitId: string;
+  unitId: string;
+  performedAt: string;
+  readings: Record<string, [value: string, unitOfMeasure: string]>;
+}
+
+/** A field in people's words, for a reader who may not hold the record. */
+export interface FieldSubject {
+  /** The visit's title, or the record's name. */
+  title: string;
+  unitName: string | null;
+  label: string;
+  /** Set for an entry's value. */
+  kind: ItemKind | null;
+  unitOfMeasure: string | null;
+}
+
+export interface Conflict {
+  /** Changes with the held value. */
+  rev: string;
+  recordType: RecordType;
+  recordId: string;
+  field: string;
+  /** The scope that shows this field. */
+  scope: string;
+  visitId: string | null;
+  subject: FieldSubject;
+  deviceId: string;
+  baseValue: unknown;
+  baseRev: Rev;
+  localValue: unknown;
+  localBy: string | null;
+  localAt: string;
+  serverValue: unknown;
+  serverRev: Rev;
+  serverBy: string | null;
+  serverAt: string | null;
+}
+
+/** One line of `GET /history`. */
+export interface HistoryLine {
+  id: string;
+  recordType: RecordType;
+  recordId: string;
+  field: string;
+  subject: FieldSubject;
+  /** `held` was kept in a conflict; `not_chosen` lost a review, or gave way to its author's later edit. */
+  outcome: 'applied' | 'held' | 'not_chosen';
+  oldValue: unknown;
+  newValue: unknown;
+  memberId: string | null;
+  memberName: string | null;
+  /** By the device's clock. */
+  editedAt: string;
+  /** By the server's clock. */
+  receivedAt: string;
+}
+
+/** Records in copies that nobody edits. */
+interface ReadOnlyValues {
+  member: MemberSummary;
+  templateVersion: TemplateVersion & { current?: true };
+  scheduleItem: ScheduleItem;
+  pastVisit: PastVisit;
+  pastReadings: PastReadings;
+  conflict: Conflict;
+}
+
+export type CopiedType = RecordType | keyof ReadOnlyValues;
+
+/** A record's values as a device shows them. */
+export type CopiedValues<T extends CopiedType> = T extends RecordType
+  ? Editable<T> & Partial<SetByServer<T>> & (T extends 'entry' ? EntryAddress : unknown)
+  : T extends keyof ReadOnlyValues
+    ? ReadOnlyValues[T]
+    : never;

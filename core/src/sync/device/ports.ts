@@ -1,0 +1,55 @@
+import type { DevicePosition, SyncRequest } from '../wire';
+
+/** JSON values by key; `undefined` deletes. */
+export type StorageWrite = ReadonlyMap<string, unknown>;
+
+/** One member's data on one device. */
+export interface DeviceStorage {
+  load(): Promise<Map<string, unknown>>;
+  /**
+   * Resolves once the write is durable. After a rejection or a crash, all of it is stored or none.
+   * Its cost must not grow with what is already stored. The engine never overlaps two calls.
+   */
+  write(entries: StorageWrite): Promise<void>;
+  /** Whole or absent after a crash. */
+  writeFile(key: string, bytes: Uint8Array): Promise<void>;
+  readFile(key: string): Promise<Uint8Array | null>;
+  removeFile(key: string): Promise<void>;
+  listFiles(): Promise<string[]>;
+  /** Removes every value and file. */
+  wipe(): Promise<void>;
+}
+
+export interface HttpAnswer {
+  status: number;
+  body: unknown;
+}
+
+export interface FileUpload {
+  key: string;
+  mime: string;
+  bytes: Uint8Array;
+  onProgress(sentBytes: number): void;
+}
+
+/** Resolves with any HTTP answer, and rejects only when there is none. */
+export interface Transport {
+  sync(request: SyncRequest): Promise<HttpAnswer>;
+  download(visitIds: string[], position: DevicePosition): Promise<HttpAnswer>;
+  upload(file: FileUpload): Promise<HttpAnswer>;
+  /** A 200 has the bytes as its body. */
+  fetchFile(key: string): Promise<HttpAnswer>;
+}
+
+/** SHA-256 as lower-case hex. */
+export type Sha256 = (bytes: Uint8Array) => Promise<string>;
+
+export interface DevicePorts {
+  storage: DeviceStorage;
+  transport: Transport;
+  /** The device's clock in milliseconds. It may be wrong. */
+  now(): number;
+  /** A random UUID. */
+  newId(): string;
+  sha256: Sha256;
+}

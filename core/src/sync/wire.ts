@@ -1,0 +1,109 @@
+import * as z from 'zod';
+import { formatLimit, LIMITS } from '../limits';
+import { id } from '../records/fields';
+
+/** A counter and a random tag. Compare revs for equality only; `null` means never set. */
+export type Rev = string | null;
+export type Revs = Record<string, Rev>;
+
+// Names are only bounded here, so that an unknown one rejects its own change and not the batch.
+const name = z.string().max(200);
+const token = name.regex(/^[\x20-\x7e]*$/);
+const rev = token.nullable();
+const address = { recordType: name, recordId: name, field: name };
+
+const change = z.object({
+  ...address,
+  value: z.unknown().default(null),
+  baseRev: rev.default(null),
+  editedAt: name.optional(),
+  resolves: z.object({ id, rev: token }).nullish(),
+});
+export type Change = z.output<typeof change>;
+export type FieldAddress = Pick<Change, 'recordType' | 'recordId' | 'field'>;
+
+/** Where a device stands in its own line of batches. */
+export const devicePosition = z.object({
+  deviceId: id,
+  previousBatchId: id.nullish(),
+  previousReceipt: token.nullish(),
+});
+export type DevicePosition = z.output<typeof devicePosition>;
+
+// An engine sends 500 at a time; other clients get room, within what one transaction should hold.
+const MOST_CHANGES = 20_000;
+
+export const syncRequest = devicePosition
+  .extend({
+    batchId: id.nullish(),
+    sentAt: name.optional(),
+    changes: z
+      .array(change)
+      .max(MOST_CHANGES, `A sync carries at most ${formatLimit(MOST_CHANGES)} changes.`)
+      .default([]),
+    held: z
+      .record(name, name.nullable())
+      .refine(
+        (held) => Object.keys(held).length <= LIMITS.syncScopes,
+        `A sync names at most ${LIMITS.syncScopes} scopes.`,
+      )
+      .default({}),
+  })
+  .refine(({ batchId, changes }) => batchId || changes.length === 0, {
+    path: ['batchId'],
+    error: 'A sync with changes needs a batchId.',
+  });
+export type SyncRequest = z.output<typeof syncRequest>;
+
+const copyRecord = z.object({
+  recordType: z.string(),
+  recordId: z.string(),
+  values: z.record(z.string(), z.unknown()),
+  revs: z.record(z.string(), z.string().nullable()),
+});
+export type CopyRecord = z.output<typeof copyRecord>;
+
+const copy = z.object({ scope: z.string(), tag: z.string(), records: z.array(copyRecord) });
+export type Copy = z.output<typeof copy>;
+
+export const downloadAnswer = z.object({
+  serverTime: z.iso.datetime(),
+  copies: z.array(copy),
+  missingFiles: z.array(z.string()),
+  gone: z.array(z.string()),
+});
+export type DownloadAnswer = z.output<typeof downloadAnswer>;
+
+export const syncAnswer = downloadAnswer.extend({
+  batchId: z.string().nullable(),
+  /** Differs each time a batch is decided, which happens twice only across a restore. */
+  receipt: z.string().nullable(),
+  applied: z.array(z.object({ ...address, rev })),
+  conflicts: z.array(
+    z.object({
+      ...address,
+      id: z.string(),
+      rev: z.string(),
+      localValue: z.unknown(),
+      serverValue: z.unknown(),
+      serverRev: rev,
+    }),
+  ),
+  rejected: z.array(z.object({ ...address, code: z.string(), message: z.string() })),
+});
+export type SyncAnswer = z.output<typeof syncAnswer>;
+export type Outcome = Pick<SyncAnswer, 'applied' | 'conflicts' | 'rejected'>;
+
+export const orderRefusal = z.object({
+  code: z.enum(['history_gap', 'device_behind']),
+  lastBatchId: z.string().nullable(),
+});
+export type OrderRefusal = z.output<typeof orderRefusal>;
+
+export const apiRefusal = z.object({ code: z.string(), message: z.string() });
+
+export const recordKeyOf = (record: { recordType: string; recordId: string }): string =>
+  `${record.recordType}/${record.recordId}`;
+
+export const fieldKeyOf = (change: FieldAddress): string =>
+  `${recordKeyOf(change)}/${change.field}`;
