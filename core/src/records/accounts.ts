@@ -1,0 +1,89 @@
+import * as z from 'zod';
+import { ROLES, type Role } from './define';
+import * as field from './fields';
+import { required } from './fields';
+import { workspace } from './register';
+import type { Stored } from './stored';
+
+export const PASSWORD_MIN_LENGTH = 8;
+export const CODE_MINUTES = 15;
+const LONGEST = 200;
+const TOO_LONG = `Use at most ${LONGEST} characters.`;
+
+const email = required('Email', field.email);
+const password = z.string('Enter a password.').max(LONGEST, TOO_LONG);
+const newPassword = password.min(
+  PASSWORD_MIN_LENGTH,
+  `Use at least ${PASSWORD_MIN_LENGTH} characters.`,
+);
+export const emailCode = required(
+  'Code',
+  z
+    .string('Enter the six digits from the email.')
+    .transform((typed) => typed.replace(/\s/g, ''))
+    .refine((digits) => /^\d{6}$/.test(digits), 'Enter the six digits from the email.'),
+);
+
+export const signUpForm = z.object({
+  name: required('Your name', field.text.max(LONGEST, TOO_LONG)),
+  email,
+  password: required('Password', newPassword),
+});
+export const signInForm = z.object({ email, password: required('Password', password) });
+export const verifyForm = z.object({ code: emailCode });
+
+/** `POST /auth/forgot` emails a code, and `POST /auth/reset` trades it for a new session. */
+export const forgotPasswordForm = z.object({ email });
+export const resetPasswordForm = z.object({
+  email,
+  code: emailCode,
+  password: required('New password', newPassword),
+});
+
+export const workspaceSetupForm = z.object({
+  name: workspace.fields.name,
+  currency: workspace.fields.currency,
+  timeZone: workspace.fields.timeZone,
+});
+export const roleForm = z.object({ role: required('Role', field.oneOf(ROLES)) });
+export const invitationForm = z.object({ email, ...roleForm.shape });
+
+export type SignUpForm = z.output<typeof signUpForm>;
+export type SignInForm = z.output<typeof signInForm>;
+export type ResetPasswordForm = z.output<typeof resetPasswordForm>;
+export type WorkspaceSetupForm = z.output<typeof workspaceSetupForm>;
+export type InvitationForm = z.output<typeof invitationForm>;
+
+export interface Member {
+  id: string;
+  workspaceId: string;
+  userId: string;
+  name: string;
+  email: string;
+  role: Role;
+  /** Only a verified address becomes a member. */
+  emailVerified: true;
+  removed: boolean;
+}
+
+export interface Invitation {
+  id: string;
+  email: string;
+  role: Role;
+  createdAt: string;
+}
+
+export interface Account {
+  id: string;
+  name: string;
+  email: string;
+}
+
+/**
+ * `GET /me`. Before a workspace is set up or joined, `member` and `workspace` are null. Instead of
+ * this, an unverified account gets 403 `email_unverified` (with `email`), and a removed member 403
+ * `member_removed`.
+ */
+export type Me =
+  | { account: Account; member: Member; workspace: Stored<'workspace'> }
+  | { account: Account; member: null; workspace: null };

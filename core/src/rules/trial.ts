@@ -1,0 +1,23 @@
+import type { SubscriptionStatus } from '../records/stored';
+
+export const TRIAL_DAYS = 21;
+const DAY_MS = 24 * 60 * 60 * 1000;
+
+export interface Subscription {
+  subscriptionStatus: SubscriptionStatus;
+  trialEndsAt: string;
+}
+
+export const trialEndFrom = (start: Date): string =>
+  new Date(start.getTime() + TRIAL_DAYS * DAY_MS).toISOString();
+
+/** A part of a day counts as a day. */
+export const trialDaysLeft = ({ trialEndsAt }: Subscription, now: Date): number =>
+  Math.max(0, Math.ceil((Date.parse(trialEndsAt) - now.getTime()) / DAY_MS));
+
+/** The stored status stays `trial` when the trial runs out; this is the one in force. */
+export function subscriptionStatusAt(subscription: Subscription, now: Date): SubscriptionStatus {
+  const { subscriptionStatus } = subscription;
+  const hasRunOut = subscriptionStatus === 'trial' && trialDaysLeft(subscription, now) === 0;
+  return hasRunOut ? 'expired' : subscriptionStatus;
+}

@@ -1,0 +1,22 @@
+import type { Db } from './database/db';
+import type { EmailSender } from './services/email/sender';
+import type { FileStore } from './services/files/store';
+
+export interface AppSettings {
+  /** The address used in links, without a trailing slash. */
+  publicUrl: string;
+  /** True in the demo and in tests, where the app may switch its own subscription. */
+  demo: boolean;
+  /** How many proxies stand in front of the server. */
+  trustedProxies: number;
+  webAppDir: string;
+}
+
+export interface Dependencies {
+  db: Db;
+  config: AppSettings;
+  now(): Date;
+  email: EmailSender;
+  files: FileStore;
+  log(line: string): void;
+}

@@ -1,0 +1,48 @@
+import type { Role } from '@emw/core/records/define';
+import type { Request } from 'express';
+import type { Dependencies } from '../dependencies';
+import { ApiError, forbidden } from '../errors';
+import { actorFrom, type Actor } from '../services/accounts/actor';
+import { findSession, type Session } from '../services/accounts/sessions';
+
+/** Anyone; any signed-in account; a verified account; or a current member with one of these roles. */
+export type Access = 'public' | 'account' | 'verified' | readonly Role[];
+
+export type Identity<A extends Access> = A extends 'public'
+  ? unknown
+  : A extends 'account' | 'verified'
+    ? { session: Session }
+    : { session: Session; actor: Actor };
+
+export function actorOf({ member, workspace }: Session, now: Date): Actor {
+  if (!member || !workspace) {
+    throw new ApiError(403, 'workspace_required', 'Set up or join a workspace first.');
+  }
+  if (member.removedAt) {
+    throw new ApiError(403, 'member_removed', `You are no longer a member of ${workspace.name}.`);
+  }
+  return actorFrom(member, workspace, now);
+}
+
+export async function admit(
+  { db, now }: Dependencies,
+  request: Request,
+  access: Access,
+): Promise<{ session?: Session; actor?: Actor }> {
+  if (access === 'public') return {};
+
+  const token = /^Bearer +(\S+)$/i.exec(request.get('authorization') ?? '')?.[1];
+  const session = token && (await findSession(db, token, now()));
+  if (!session) throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
+  if (access === 'account') return { session };
+
+  const { email, verifiedAt } = session.user;
+  if (!verifiedAt) {
+    throw new ApiError(403, 'email_unverified', 'Verify your email address first.', { email });
+  }
+  if (access === 'verified') return { session };
+
+  const actor = actorOf(session, now());
+  if (!access.includes(actor.role)) throw forbidden();
+  return { session, actor };
+}
