@@ -1,0 +1,18 @@
+export function readSecret(name: string): string | null {
+  return localStorage.getItem(name);
+}
+
+export function writeSecret(name: string, value: string): void {
+  localStorage.setItem(name, value);
+}
+
+export async function removeSecret(name: string): Promise<void> {
+  localStorage.removeItem(name);
+}
+
+/** Reports a write by another tab. */
+export function watchSecret(name: string, onChange: () => void): void {
+  window.addEventListener('storage', ({ key }) => {
+    if (key === name || key === null) onChange();
+  });
+}
