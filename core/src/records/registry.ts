@@ -42,3 +42,18 @@ export function fieldSchemaOf(type: RecordType, field: string): z.ZodType | unde
 
 export const fieldLabelOf = (type: RecordType, field: string): string =>
   fieldSchemaOf(type, field)?.description ?? field;
+
+const blanks = new Map<RecordType, Values>();
+
+/** A record of which nothing is set: each field's default, or null. */
+export function blankValuesOf(type: RecordType): Readonly<Values> {
+  let blank = blanks.get(type);
+  if (!blank) {
+    const fields = Object.entries(definitionOf(type).fields);
+    blank = Object.fromEntries(
+      fields.map(([field, schema]) => [field, schema.safeParse(null).data ?? null]),
+    );
+    blanks.set(type, blank);
+  }
+  return blank;
+}

@@ -67,7 +67,9 @@ export interface LocalFile {
   size: number;
   scope: string;
   addedAt: number;
-  /** False once the server has it. */
+  /** Added, and not yet named by an edit. */
+  staged?: true;
+  /** An edit names it and the server lacks it. */
   waiting: boolean;
   /** Why the last upload failed. `refused` means that the same bytes would fail again. */
   problem?: { message: string; refused: boolean };

@@ -1,0 +1,65 @@
+import type { DeviceEngine } from './types';
+
+const AFTER_EDIT_MS = 2_000;
+const WHILE_OPEN_MS = 60_000;
+const FIRST_RETRY_MS = 2_000;
+const LONGEST_RETRY_MS = 60_000;
+
+export interface AutoSyncPorts {
+  isOnline(): boolean;
+  /** Calls `run` after `delayMs`, unless the returned function is called first. */
+  after(delayMs: number, run: () => void): () => void;
+  /** From 0 to 1. It keeps devices that failed together from retrying together. */
+  random(): number;
+}
+
+export interface AutoSync {
+  /** Call on reconnect, on return to the foreground and after a new sign-in. */
+  wake(): void;
+  stop(): void;
+}
+
+/** Syncs at launch, shortly after an edit, on a timer, and with back-off after a failure. */
+export function startAutoSync(engine: DeviceEngine, ports: AutoSyncPorts): AutoSync {
+  let cancel = (): void => undefined;
+  let isStopped = false;
+  let isDueSoon = false;
+  let failures = 0;
+  let last = engine.status();
+
+  const plan = (delayMs: number): void => {
+    cancel();
+    isDueSoon = delayMs <= AFTER_EDIT_MS;
+    if (!isStopped) cancel = ports.after(delayMs, run);
+  };
+
+  function run(): void {
+    plan(WHILE_OPEN_MS);
+    if (!isStopped && ports.isOnline()) void engine.sync();
+  }
+
+  // Following the status, and not our own calls, makes a failed "Sync now" retry as well.
+  const unsubscribe = engine.subscribe(() => {
+    const [before, now] = [last, engine.status()];
+    last = now;
+    if (now.busy) return;
+    if (before.busy) {
+      failures = now.failure ? failures + 1 : 0;
+      const backOff = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+      if (now.failure) plan(backOff * (1 + ports.random() / 2));
+      else plan(now.waitingChanges > 0 ? AFTER_EDIT_MS : WHILE_OPEN_MS);
+    } else if (before.waitingChanges < now.waitingChanges && failures === 0 && !isDueSoon) {
+      plan(AFTER_EDIT_MS);
+    }
+  });
+
+  run();
+  return {
+    wake: run,
+    stop() {
+      isStopped = true;
+      cancel();
+      unsubscribe();
+    },
+  };
+}

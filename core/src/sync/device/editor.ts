@@ -1,0 +1,120 @@
+import { fieldErrorsOf, type FieldErrors } from '../../records/fields';
+import { blankValuesOf, definitionOf, type Values } from '../../records/registry';
+import { sameValue } from '../decide';
+import { ME_SCOPE } from '../scopes';
+import { fieldKeyOf, recordKeyOf } from '../wire';
+import type { DevicePorts } from './ports';
+import { collapse, enqueue, requeueRejected } from './queue';
+import type { DeviceStore } from './store';
+import type { Edit, LocalChange, OpenConflict } from './types';
+import type { LayeredView } from './view';
+
+export class InvalidEdit extends Error {
+  constructor(readonly fields: FieldErrors) {
+    super(Object.values(fields).join(' '));
+  }
+}
+
+type NewChange = Omit<LocalChange, 'editedAt' | 'sequence'>;
+
+/** Turns what people do into changes, shows them at once, and holds them until storage has them. */
+export class Editor {
+  readonly unsaved = new Map<string, LocalChange>();
+  failure: string | null = null;
+  lastSequence = 0;
+
+  constructor(
+    private readonly store: DeviceStore,
+    private readonly view: LayeredView,
+    private readonly ports: DevicePorts,
+    private readonly notify: () => void,
+  ) {
+    const { pending, rejected, batch } = store.tables;
+    const batched = [...batch.values()].flatMap(({ changes }) => changes);
+    for (const { sequence } of [...pending.values(), ...rejected.values(), ...batched]) {
+      this.lastSequence = Math.max(this.lastSequence, sequence);
+    }
+  }
+
+  async edit(edits: Edit[]): Promise<void> {
+    return this.record(edits.flatMap((edit) => this.changesOf(edit)));
+  }
+
+  async resolve(conflict: OpenConflict, chosen: unknown): Promise<void> {
+    const { id, rev, recordType, recordId, field, serverRev } = conflict;
+    const parsed = definitionOf(recordType).fields[field]?.safeParse(chosen);
+    if (parsed?.error) throw new InvalidEdit({ [field]: parsed.error.issues[0]?.message ?? '' });
+    const scope = this.store.tables.scope.has(conflict.scope) ? conflict.scope : ME_SCOPE;
+    const address = { scope, recordType, recordId, field };
+    const value = parsed?.data ?? null;
+    return this.record([{ ...address, value, baseRev: serverRev, resolves: { id, rev } }]);
+  }
+
+  async save(): Promise<void> {
+    try {
+      const saved = await this.store.commit((tx) => {
+        const changes = [...this.unsaved.values()];
+        for (const change of changes) enqueue(tx, change);
+        for (const key of this.rejectedNewRecordsAmong(changes)) requeueRejected(tx, key);
+        return changes;
+      });
+      const settled = saved.filter((change) => this.unsaved.get(fieldKeyOf(change)) === change);
+      for (const change of settled) this.unsaved.delete(fieldKeyOf(change));
+      this.view.showUnsaved(settled, false);
+      this.failure = null;
+    } catch (error) {
+      if (this.unsaved.size > 0) this.failure = (error as Error).message;
+      throw error;
+    } finally {
+      this.notify();
+    }
+  }
+
+  private record(changes: NewChange[]): Promise<void> {
+    const editedAt = new Date(this.ports.now()).toISOString();
+    for (const change of changes) {
+      const key = fieldKeyOf(change);
+      const earlier = this.unsaved.get(key);
+      const merged = collapse(earlier, { ...change, editedAt, sequence: ++this.lastSequence });
+      this.unsaved.set(key, merged);
+      this.view.showUnsaved([merged], true);
+      if (earlier) this.view.showUnsaved([earlier], false);
+    }
+    this.notify();
+    return this.save();
+  }
+
+  /** Mending one field of a refused new record must send the rest of it, and its children, again. */
+  private rejectedNewRecordsAmong(changes: LocalChange[]): Set<string> {
+    const mended = changes.filter(({ recordType, recordId }) => {
+      const shown = this.view.get(recordType, recordId);
+      return shown?.localOnly && Object.values(shown.states).includes('rejected');
+    });
+    return new Set(mended.map(recordKeyOf));
+  }
+
+  private changesOf({ scope, recordType, recordId, values, bases = {} }: Edit): NewChange[] {
+    const shown = this.view.get(recordType, recordId);
+    const before: Values = { ...(shown?.values ?? blankValuesOf(recordType)) };
+    const typed = Object.entries(values).filter(([, value]) => value !== undefined);
+    const parsed = definitionOf(recordType).schema.safeParse({
+      ...before,
+      ...Object.fromEntries(typed),
+    });
+    if (!parsed.success) throw new InvalidEdit(fieldErrorsOf(parsed.error));
+
+    return typed.flatMap(([field]) => {
+      const value = parsed.data[field];
+      const shownBase = shown?.bases[field] ?? null;
+      const begunOn = bases[field];
+      const baseRev = begunOn === undefined ? shownBase : begunOn;
+      // A form hands over fields that nobody touched; sending them could raise a conflict.
+      const isUntouched =
+        sameValue(value, before[field]) &&
+        baseRev === shownBase &&
+        shown?.states[field] !== 'rejected';
+      if (isUntouched || !Object.hasOwn(parsed.data, field)) return [];
+      return [{ scope, recordType, recordId, field, value, baseRev }];
+    });
+  }
+}

@@ -1,0 +1,114 @@
+import { filesNamedBy } from '../../records/relations';
+import { expiryOf } from '../../rules/retention';
+import { recordKeyOf } from '../wire';
+import { Editor } from './editor';
+import { DeviceFiles } from './files';
+import type { DevicePorts } from './ports';
+import { discardRejected, requeueRejected } from './queue';
+import { discardScope, purgeExpired, unsentWorkOf } from './retention';
+import { SyncRunner } from './runner';
+import { DeviceStore, type Transaction } from './store';
+import { readTables } from './tables';
+import type { DeviceEngine, DeviceStatus } from './types';
+import { LayeredView } from './view';
+
+const ignore = (): void => undefined;
+
+/** Opens one member's data on this device and runs the launch purge. It needs no network. */
+export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine> {
+  const tables = readTables(await ports.storage.load());
+  const listeners = new Set<() => void>();
+  const notify = (): void => listeners.forEach((listener) => listener());
+  const store = new DeviceStore(tables, ports, (changes) => {
+    view.follow(changes);
+    notify();
+  });
+  const view = new LayeredView(tables);
+  const editor = new Editor(store, view, ports, notify);
+  const files: DeviceFiles = new DeviceFiles(store, ports, (progress) => runner.report(progress));
+  const runner = new SyncRunner({ store, view, editor, files, ports, notify });
+
+  // Tidying may fail on a full disk; the work on it must still open.
+  await store.commit((tx) => purgeExpired(tx, view)).catch(ignore);
+  await files.collect().catch(ignore);
+  await files.removeOrphans().catch(ignore);
+
+  const readStatus = (): DeviceStatus => ({
+    saving: editor.unsaved.size > 0 && editor.failure === null,
+    saveFailure: editor.failure,
+    busy: runner.isBusy,
+    progress: runner.progress,
+    failure: runner.failure,
+    lastSyncAt: store.meta.lastSyncAt,
+    waitingChanges: runner.exchange.waitingChanges + (editor.failure ? editor.unsaved.size : 0),
+    waitingFiles: [...tables.file.values()].filter(({ waiting }) => waiting).length,
+    rejectedChanges: tables.rejected.size,
+    removed: store.meta.removed,
+    purged: store.meta.purged,
+  });
+  let status = readStatus();
+  listeners.add(() => {
+    const next = readStatus();
+    const keys = Object.keys(next) as (keyof DeviceStatus)[];
+    if (keys.some((key) => next[key] !== status[key])) status = next;
+  });
+
+  const discard = async (build: (tx: Transaction) => void): Promise<void> => {
+    await store.commit(build);
+    await files.collect();
+  };
+
+  return {
+    view,
+    status: () => status,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+
+    async edit(...edits) {
+      await editor.edit(edits);
+      files.release(filesNamedBy(edits));
+      const removesFile = edits.some(({ values }) => 'fileKey' in values && !values.fileKey);
+      if (removesFile) await files.collect().catch(ignore);
+    },
+    retrySave: () => editor.save(),
+    resolve: (conflict, value) => editor.resolve(conflict, value),
+    addFile: (scope, bytes, mime) => files.add(scope, bytes, mime),
+    readFile: (key) => files.read(key),
+    file: (key) => tables.file.get(key),
+
+    sync: () => runner.sync(),
+    download: (visitIds) => runner.download(visitIds),
+    held: (scope) => tables.scope.get(scope),
+    heldScopes: () => [...tables.scope.values()],
+    unsent: () => unsentWorkOf(tables, editor.unsaved.values()),
+
+    retryRecord: (recordType, recordId) =>
+      store.commit((tx) => requeueRejected(tx, recordKeyOf({ recordType, recordId }))),
+    discardRecord: (recordType, recordId) =>
+      discard((tx) => discardRejected(tx, recordKeyOf({ recordType, recordId }))),
+    retryFile: (key) => files.retry(key),
+    discardScope: (scope) => discard((tx) => discardScope(tx, scope)),
+
+    draft: (formType, recordId) => tables.draft.get(`${formType}/${recordId}`),
+    drafts: () => [...tables.draft.values()],
+    saveDraft: (formType, recordId, payload) =>
+      store.commit((tx) => {
+        const draft = { formType, recordId, payload, savedAt: tx.now, expiresAt: expiryOf(tx.now) };
+        tx.put('draft', `${formType}/${recordId}`, draft);
+      }),
+    removeDraft: (formType, recordId) =>
+      store.commit((tx) => tx.remove('draft', `${formType}/${recordId}`)),
+    memo: (scope, name) => tables.memo.get(`${scope}/${name}`)?.value,
+    saveMemo: (scope, name, value) =>
+      store.commit((tx) => tx.put('memo', `${scope}/${name}`, { scope, value })),
+    dismissPurgeNotice: () => store.commit((tx) => tx.updateMeta({ purged: null })),
+
+    close: () => store.close(),
+    async wipe() {
+      await store.close();
+      await ports.storage.wipe();
+    },
+  };
+}

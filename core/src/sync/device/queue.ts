@@ -1,0 +1,102 @@
+import { filesNamedBy, referencesOf, type Reference } from '../../records/relations';
+import { fieldKeyOf, recordKeyOf, type Change } from '../wire';
+import type { Transaction } from './store';
+import type { LocalChange, RejectedChange } from './types';
+
+export const filesNamedByChange = ({ field, value }: Pick<Change, 'field' | 'value'>): string[] =>
+  filesNamedBy({ [field]: value });
+
+export function groupByRecord<C extends LocalChange>(changes: Iterable<C>): Map<string, C[]> {
+  const records = new Map<string, C[]>();
+  for (const change of changes) {
+    const key = recordKeyOf(change);
+    const group = records.get(key);
+    if (group) group.push(change);
+    else records.set(key, [change]);
+  }
+  return records;
+}
+
+/** The records that one record's changes point to. */
+export function referencesOfChanges(changes: LocalChange[]): Reference[] {
+  const [first] = changes;
+  const values = Object.fromEntries(changes.map(({ field, value }) => [field, value]));
+  return first ? referencesOf(first.recordType, first.recordId, values) : [];
+}
+
+/**
+ * Two unsent edits of one field become the newest value on the first base. A resolution brings its
+ * own base: the person was shown that value.
+ */
+export function collapse(earlier: LocalChange | undefined, later: LocalChange): LocalChange {
+  if (!earlier || later.resolves) return { ...later };
+  return {
+    ...later,
+    baseRev: earlier.baseRev,
+    ...(earlier.resolves && { resolves: earlier.resolves }),
+  };
+}
+
+/** A record's rejected changes, with those of every rejected record that depends on it. */
+export function rejectedFamilyOf(tx: Transaction, recordKey: string): RejectedChange[] {
+  const records = groupByRecord(tx.tables.rejected.values());
+  const children = new Map<string, string[]>();
+  for (const [key, changes] of records) {
+    for (const parent of referencesOfChanges(changes).map(recordKeyOf)) {
+      const siblings = children.get(parent);
+      if (siblings) siblings.push(key);
+      else children.set(parent, [key]);
+    }
+  }
+  const family = new Set([recordKey]);
+  for (const key of family) for (const child of children.get(key) ?? []) family.add(child);
+  return [...family].flatMap((key) => records.get(key) ?? []);
+}
+
+export function requeueRejected(tx: Transaction, recordKey: string): void {
+  for (const { code: _code, message: _message, ...change } of rejectedFamilyOf(tx, recordKey)) {
+    const key = fieldKeyOf(change);
+    if (!tx.get('rejected', key)) continue;
+    tx.remove('rejected', key);
+    tx.put('pending', key, change);
+  }
+}
+
+export function discardRejected(tx: Transaction, recordKey: string): void {
+  for (const change of rejectedFamilyOf(tx, recordKey)) tx.remove('rejected', fieldKeyOf(change));
+}
+
+/** Keeps refused changes for the person to see, except those that a later edit has replaced. */
+export function keepRejected(tx: Transaction, refused: RejectedChange[]): void {
+  if (refused.length === 0) return;
+  const newest = new Map<string, number>();
+  const batched = [...tx.tables.batch.values()].flatMap(({ changes }) => changes);
+  for (const change of [
+    ...batched,
+    ...tx.tables.pending.values(),
+    ...tx.tables.rejected.values(),
+  ]) {
+    const key = fieldKeyOf(change);
+    newest.set(key, Math.max(newest.get(key) ?? 0, change.sequence));
+  }
+  for (const change of refused) {
+    const key = fieldKeyOf(change);
+    if (change.sequence >= (newest.get(key) ?? 0)) tx.put('rejected', key, change);
+  }
+}
+
+export function enqueue(tx: Transaction, change: LocalChange): void {
+  const key = fieldKeyOf(change);
+  // Otherwise a retry would put the older value over this one.
+  tx.remove('rejected', key);
+  tx.put('pending', key, collapse(tx.get('pending', key), change));
+
+  const held = tx.get('scope', change.scope);
+  const firstEditAt = held?.firstEditAt ?? tx.now;
+  tx.put('scope', change.scope, { ...held, scope: change.scope, keptAt: tx.now, firstEditAt });
+
+  for (const fileKey of filesNamedByChange(change)) {
+    const file = tx.get('file', fileKey);
+    if (file?.staged) tx.put('file', fileKey, { ...file, staged: undefined, waiting: true });
+  }
+}

@@ -1,0 +1,119 @@
+import type { DevicePorts } from './ports';
+import {
+  firstMeta,
+  META_KEY,
+  storageKeyOf,
+  type DeviceMeta,
+  type RowChange,
+  type Rows,
+  type TableName,
+  type Tables,
+} from './tables';
+
+/** One atomic write. `tables` is the state before it; `get` and `meta` also see what it has staged. */
+export class Transaction {
+  readonly staged = new Map<string, RowChange>();
+
+  constructor(
+    readonly tables: Tables,
+    /** The device's clock, but never behind the last server time: a clock at 1970 must not age anything. */
+    readonly now: number,
+  ) {}
+
+  get<T extends TableName>(table: T, key: string): Rows[T] | undefined {
+    const change = this.staged.get(storageKeyOf(table, key));
+    return change ? (change.after as Rows[T] | undefined) : this.tables[table].get(key);
+  }
+
+  put<T extends TableName>(table: T, key: string, after: Rows[T] | undefined): void {
+    const change = { table, key, before: this.tables[table].get(key), after } as RowChange;
+    this.staged.set(storageKeyOf(table, key), change);
+  }
+
+  remove(table: TableName, key: string): void {
+    if (this.get(table, key) !== undefined) this.put(table, key, undefined);
+  }
+
+  get meta(): DeviceMeta {
+    return this.get('meta', META_KEY) as DeviceMeta;
+  }
+
+  updateMeta(update: Partial<DeviceMeta>): void {
+    this.put('meta', META_KEY, { ...this.meta, ...update });
+  }
+}
+
+export class StorageFailure extends Error {
+  constructor(cause: unknown) {
+    super('This device could not save. Its storage may be full: free some space and try again.', {
+      cause,
+    });
+  }
+}
+
+/** The device's tables. Memory changes only after storage has, so it never runs ahead of a crash. */
+export class DeviceStore {
+  private queue: Promise<unknown> = Promise.resolve();
+  private closed = false;
+  private hasStoredMeta: boolean;
+
+  constructor(
+    readonly tables: Tables,
+    private readonly ports: DevicePorts,
+    private readonly onCommit: (changes: RowChange[]) => void,
+  ) {
+    // A new device stores its id with its first write, so that it opens even on a full disk.
+    this.hasStoredMeta = tables.meta.has(META_KEY);
+    if (!this.hasStoredMeta) tables.meta.set(META_KEY, firstMeta(ports.newId()));
+  }
+
+  get meta(): DeviceMeta {
+    return this.tables.meta.get(META_KEY) as DeviceMeta;
+  }
+
+  get isClosed(): boolean {
+    return this.closed;
+  }
+
+  /** Runs storage work after all earlier work, and never once the store is closed. */
+  inTurn<T>(work: () => Promise<T>): Promise<T> {
+    if (this.closed) return Promise.reject(new StorageFailure('The store is closed.'));
+    const result = this.queue.then(work).catch((cause: unknown) => {
+      throw new StorageFailure(cause);
+    });
+    this.queue = result.catch(() => undefined);
+    return result;
+  }
+
+  commit<T>(build: (tx: Transaction) => T | Promise<T>): Promise<T> {
+    return this.inTurn(async () => {
+      const tx = new Transaction(
+        this.tables,
+        Math.max(this.ports.now(), this.meta.lastSyncAt ?? 0),
+      );
+      const result = await build(tx);
+      if (tx.staged.size === 0) return result;
+      if (!this.hasStoredMeta) tx.updateMeta({});
+      await this.ports.storage.write(
+        new Map([...tx.staged].map(([key, { after }]) => [key, after])),
+      );
+      this.hasStoredMeta = true;
+      this.apply([...tx.staged.values()]);
+      return result;
+    });
+  }
+
+  async close(): Promise<void> {
+    this.closed = true;
+    await this.queue;
+  }
+
+  private apply(changes: RowChange[]): void {
+    for (const { table, key, after } of changes) {
+      const rows: Map<string, unknown> = this.tables[table];
+      if (after === undefined) rows.delete(key);
+      else rows.set(key, after);
+    }
+    this.onCommit(changes);
+  }
+}

@@ -1,0 +1,174 @@
+import { entryAddressOf } from '../../records/fieldWork';
+import { blankValuesOf, isRecordType, type RecordType, type Values } from '../../records/registry';
+import type { Conflict, CopiedType } from '../../records/stored';
+import { recordKeyOf, type CopyRecord, type Rev, type Revs } from '../wire';
+import { RecordIndex } from './recordIndex';
+import { META_KEY, type RowChange, type StoredCopy, type Tables } from './tables';
+import type { DeviceView, FieldState, LocalChange, OpenConflict, ShownRecord } from './types';
+
+/** Everything that the device knows of one record. */
+interface Layers {
+  recordType: string;
+  recordId: string;
+  copies: Map<string, { record: CopyRecord; answer: number; position: number }>;
+  changes: Map<LocalChange, FieldState>;
+}
+
+// Records that only this device has come after the copied ones, in the order they were made.
+const AFTER_COPIED = 2 ** 32;
+
+/** Lays each record's copy, then this device's held values, then its changes, over each other. */
+export class LayeredView implements DeviceView {
+  private readonly layers = new Map<string, Layers>();
+  private readonly indexes = new Map<string, RecordIndex>();
+  private readonly outdated = new Set<Layers>();
+  private readonly resolutions = new Set<LocalChange>();
+  private openConflicts?: readonly OpenConflict[];
+
+  constructor(private readonly tables: Tables) {
+    this.follow(
+      Object.entries(tables).flatMap(([table, rows]) =>
+        [...rows].map(([key, after]) => ({ table, key, after }) as RowChange),
+      ),
+    );
+  }
+
+  get<T extends CopiedType>(type: T, id: string): ShownRecord<T> | undefined {
+    return this.indexOf(type).get(id) as ShownRecord<T> | undefined;
+  }
+
+  all<T extends CopiedType>(type: T): readonly ShownRecord<T>[] {
+    return this.indexOf(type).all() as readonly ShownRecord<T>[];
+  }
+
+  where<T extends CopiedType>(type: T, field: string, value: string): readonly ShownRecord<T>[] {
+    return this.indexOf(type).where(field, value) as readonly ShownRecord<T>[];
+  }
+
+  baseOf(type: RecordType, id: string, field: string): Rev {
+    return this.get(type, id)?.bases[field] ?? null;
+  }
+
+  conflicts(): readonly OpenConflict[] {
+    if (!this.openConflicts) {
+      const resolved = new Set([...this.resolutions].map(({ resolves }) => resolves?.rev));
+      this.openConflicts = this.all('conflict')
+        .map(({ id, values }) => ({ id, ...values }))
+        .filter(({ rev }) => !resolved.has(rev));
+    }
+    return this.openConflicts;
+  }
+
+  follow(rowChanges: RowChange[]): void {
+    // Removals go first, because a change that moves between tables is the same object in both.
+    for (const side of ['before', 'after'] as const) {
+      const isShown = side === 'after';
+      for (const row of rowChanges) {
+        if (row.table === 'copy') {
+          this.layCopy(row.key, row[side], isShown);
+        } else if (row.table === 'pending' || row.table === 'rejected') {
+          this.layChange(row[side], isShown && row.table);
+        } else if (row.table === 'batch' && !row[side]?.sent) {
+          for (const change of row[side]?.changes ?? []) {
+            this.layChange(change, isShown && 'pending');
+          }
+        } else if (row.table === 'meta' && row.before?.deviceId !== row.after?.deviceId) {
+          for (const { values } of this.all('conflict')) this.outdate(values);
+        }
+      }
+    }
+    this.redraw();
+  }
+
+  showUnsaved(changes: LocalChange[], isShown: boolean): void {
+    for (const change of changes) this.layChange(change, isShown && 'unsaved');
+    this.redraw();
+  }
+
+  private layCopy(scope: string, copy: StoredCopy | undefined, isShown: boolean): void {
+    copy?.records.forEach((record, position) => {
+      const { copies } = this.outdate(record);
+      if (isShown) copies.set(scope, { record, answer: copy.answer, position });
+      else copies.delete(scope);
+      if (record.recordType === 'conflict') {
+        this.outdate(record.values as unknown as Conflict);
+        this.openConflicts = undefined;
+      }
+    });
+  }
+
+  private layChange(change: LocalChange | undefined, state: FieldState | false): void {
+    if (!change) return;
+    const { changes } = this.outdate(change);
+    if (state) changes.set(change, state);
+    else changes.delete(change);
+    if (change.resolves) {
+      if (state && state !== 'rejected') this.resolutions.add(change);
+      else this.resolutions.delete(change);
+      this.openConflicts = undefined;
+    }
+  }
+
+  private outdate({ recordType, recordId }: { recordType: string; recordId: string }): Layers {
+    const key = recordKeyOf({ recordType, recordId });
+    let layers = this.layers.get(key);
+    if (!layers) {
+      layers = { recordType, recordId, copies: new Map(), changes: new Map() };
+      this.layers.set(key, layers);
+    }
+    this.outdated.add(layers);
+    return layers;
+  }
+
+  private redraw(): void {
+    // Held values are read from the conflicts, so those are drawn first.
+    for (const layers of this.outdated) if (layers.recordType === 'conflict') this.draw(layers);
+    for (const layers of this.outdated) if (layers.recordType !== 'conflict') this.draw(layers);
+    this.outdated.clear();
+  }
+
+  private draw(layers: Layers): void {
+    const { recordType, recordId } = layers;
+    const [copy] = [...layers.copies.values()].sort((left, right) => right.answer - left.answer);
+    const changes = [...layers.changes].sort(([left], [right]) => left.sequence - right.sequence);
+    const held = recordType === 'conflict' ? [] : this.heldValuesOf(layers);
+    // An entry exists by its address alone; any other record needs a copy or a change.
+    if (!copy && changes.length === 0 && !(recordType === 'entry' && held.length > 0)) {
+      this.layers.delete(recordKeyOf(layers));
+      this.indexOf(recordType).set(recordId, undefined, 0);
+      return;
+    }
+
+    const values: Values = {
+      ...(isRecordType(recordType) && blankValuesOf(recordType)),
+      ...(recordType === 'entry' && entryAddressOf(recordId)),
+      ...copy?.record.values,
+    };
+    const bases: Revs = { ...copy?.record.revs };
+    const states: ShownRecord['states'] = {};
+    const lay = (field: string, value: unknown, base: Rev, state: FieldState): void => {
+      values[field] = value;
+      bases[field] = base;
+      states[field] = state;
+    };
+    for (const { field, localValue, baseRev } of held) lay(field, localValue, baseRev, 'held');
+    for (const [{ field, value, baseRev }, state] of changes) lay(field, value, baseRev, state);
+
+    const record = { recordType, id: recordId, values, bases, states, localOnly: !copy };
+    const position = copy?.position ?? AFTER_COPIED + (changes[0]?.[0].sequence ?? 0);
+    this.indexOf(recordType).set(recordId, record as unknown as ShownRecord, position);
+  }
+
+  private heldValuesOf({ recordType, recordId }: Layers): Conflict[] {
+    const deviceId = this.tables.meta.get(META_KEY)?.deviceId;
+    return this.where('conflict', 'recordId', recordId)
+      .map(({ values }) => values)
+      .filter((conflict) => conflict.recordType === recordType && conflict.deviceId === deviceId);
+  }
+
+  private indexOf(type: string): RecordIndex {
+    let index = this.indexes.get(type);
+    if (!index) this.indexes.set(type, (index = new RecordIndex()));
+    return index;
+  }
+}

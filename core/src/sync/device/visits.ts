@@ -1,0 +1,165 @@
+import { entryIdOf } from '../../records/fieldWork';
+import { unitNameOf } from '../../records/names';
+import type { CopiedValues, VisitStatus } from '../../records/stored';
+import type { TemplateItem } from '../../records/templates';
+import { visitStatusOf } from '../../rules/visitStatus';
+import { visitScope } from '../scopes';
+import type { DeviceEngine, DeviceView, ShownRecord, UnsentWork } from './types';
+
+/** One form of a visit: a unit, or the site itself when the visit has none. */
+export interface VisitUnit {
+  id: string;
+  name: string;
+  /** Absent for the site's form. */
+  equipment?: CopiedValues<'equipment'>;
+  /** No longer on the visit, and shown because work was recorded on it. */
+  takenOff: boolean;
+}
+
+export interface HeldVisit {
+  id: string;
+  visit: CopiedValues<'visit'>;
+  request: CopiedValues<'request'>;
+  siteId: string;
+  site: CopiedValues<'site'>;
+  customer: CopiedValues<'customer'>;
+  template: CopiedValues<'templateVersion'>;
+  units: VisitUnit[];
+}
+
+export interface VisitWork {
+  entries: ShownRecord<'entry'>[];
+  findings: ShownRecord<'finding'>[];
+  workItems: ShownRecord<'workItem'>[];
+  photos: ShownRecord<'photo'>[];
+}
+
+/** What is recorded on a visit, without blank answers and removed items. */
+export function visitWorkOf(view: DeviceView, visitId: string): VisitWork {
+  const notesOf = <T extends 'finding' | 'workItem'>(type: T): ShownRecord<T>[] =>
+    view
+      .where(type as 'finding', 'visitId', visitId)
+      .filter(({ values }) => values.text !== null) as ShownRecord<T>[];
+  return {
+    entries: view
+      .where('entry', 'visitId', visitId)
+      .filter(({ values }) => values.value || values.note),
+    findings: notesOf('finding'),
+    workItems: notesOf('workItem'),
+    photos: view.where('photo', 'ownerId', visitId).filter(({ values }) => values.fileKey),
+  };
+}
+
+/** Everything that a visit's form needs, or null until it is downloaded. A new object on each call. */
+export function heldVisitOf(view: DeviceView, id: string): HeldVisit | null {
+  const visit = view.get('visit', id)?.values;
+  const request = visit && view.get('request', visit.requestId)?.values;
+  const site = request && view.get('site', request.siteId)?.values;
+  const customer = site && view.get('customer', site.customerId)?.values;
+  const template = visit && view.get('templateVersion', visit.templateVersionId)?.values;
+  if (!visit || !request || !site || !customer || !template) return null;
+
+  const { siteId } = request;
+  const listed = visit.equipmentIds ?? request.equipmentIds;
+  const planned = new Set(listed.length > 0 ? listed : [siteId]);
+  const { entries, findings, workItems, photos } = visitWorkOf(view, id);
+  const worked = [
+    ...entries.map(({ values }) => values.unitId),
+    ...[...findings, ...workItems, ...photos].flatMap(({ values }) => values.equipmentId ?? []),
+  ];
+  const units = [...new Set([...planned, ...worked])].map((unitId) => {
+    const equipment = view.get('equipment', unitId)?.values;
+    const name = equipment ? unitNameOf(equipment) : site.name;
+    return { id: unitId, name, equipment, takenOff: !planned.has(unitId) };
+  });
+  return { id, visit, request, siteId, site, customer, template, units };
+}
+
+export interface AnswerCount {
+  done: number;
+  total: number;
+}
+
+/** Answered items among `units`, by default those that are on the visit. */
+export function answerCountOf(
+  view: DeviceView,
+  held: HeldVisit,
+  units = held.units.filter(({ takenOff }) => !takenOff),
+): AnswerCount {
+  const answers = units.flatMap(({ id: unitId }) =>
+    held.template.items.map(({ id: itemId }) =>
+      view.get('entry', entryIdOf({ visitId: held.id, unitId, itemId })),
+    ),
+  );
+  return {
+    done: answers.filter((entry) => entry?.values.value?.trim()).length,
+    total: answers.length,
+  };
+}
+
+/** Pass `unsent` when asking for several visits, so that the backlog is read once. */
+export function deviceVisitStatusOf(
+  engine: DeviceEngine,
+  visitId: string,
+  unsent: UnsentWork = engine.unsent(),
+): VisitStatus {
+  const { view } = engine;
+  const held = heldVisitOf(view, visitId);
+  if (!held) return view.get('scheduleItem', visitId)?.values.status ?? 'planned';
+  const scope = engine.held(visitScope(visitId));
+  const work: unknown[][] = Object.values(visitWorkOf(view, visitId));
+  return visitStatusOf({
+    cancelled: held.visit.cancelReason !== null,
+    hasReport: view.where('report', 'visitId', visitId).length > 0,
+    hasWork: work.some((records) => records.length > 0),
+    unsettled:
+      unsent.scopes.has(visitScope(visitId)) ||
+      Boolean(scope?.gone || scope?.missingFiles) ||
+      view.conflicts().some((conflict) => conflict.visitId === visitId),
+    downloaded: true,
+  });
+}
+
+export interface VisitTimes {
+  startedAt: string;
+  endedAt: string;
+}
+
+/** The confirmed times, else the first edit and now. Nothing is written until a person confirms. */
+export function proposedTimesOf(engine: DeviceEngine, held: HeldVisit, now: number): VisitTimes {
+  const firstEditAt = engine.held(visitScope(held.id))?.firstEditAt ?? now;
+  const startedAt = held.visit.startedAt ?? new Date(firstEditAt).toISOString();
+  const endedAt = new Date(Math.max(now, Date.parse(startedAt))).toISOString();
+  return { startedAt, endedAt: held.visit.endedAt ?? endedAt };
+}
+
+export interface EarlierReading {
+  value: string;
+  performedAt: string;
+}
+
+/**
+ * One unit's readings of an item from synced visits performed before this one, newest first. The
+ * first is the previous value. A visit that has not begun comes after all of them.
+ */
+export function earlierReadingsOf(
+  view: DeviceView,
+  visitId: string,
+  unitId: string,
+  item: TemplateItem,
+): EarlierReading[] {
+  const visit = view.get('visit', visitId)?.values;
+  const isIssued = view.where('report', 'visitId', visitId).length > 0;
+  const before = visit?.startedAt ?? (isIssued ? visit?.startAt : undefined);
+  const byVisit = new Map<string, EarlierReading>();
+  for (const { values } of view.where('pastReadings', 'unitId', unitId)) {
+    const [value, unitOfMeasure] = values.readings[item.id] ?? [];
+    const isEarlier = values.visitId !== visitId && (!before || values.performedAt < before);
+    if (value !== undefined && isEarlier && unitOfMeasure === (item.unit ?? '')) {
+      byVisit.set(values.visitId, { value, performedAt: values.performedAt });
+    }
+  }
+  return [...byVisit.values()].sort((left, right) =>
+    right.performedAt.localeCompare(left.performedAt),
+  );
+}
