@@ -1,0 +1,23 @@
+const { transformIgnorePatterns } = require('jest-expo/jest-preset');
+
+// These ship only as ES modules for React Native, so Babel has to translate them too.
+const ES_MODULES = '@noble|canonicalize|lucide-react-native|diff';
+
+function projectFor(platform) {
+  const { transform } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, options] = transform['\\.[jt]sx?$'];
+  const babel = [transformer, { ...options, presets: ['babel-preset-expo'] }];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    setupFiles: ['<rootDir>/test/support/nativeModules.js'],
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
+    transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(?!(', `(?!(${ES_MODULES}|`),
+    ),
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 60_000 };

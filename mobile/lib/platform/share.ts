@@ -1,0 +1,24 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+import { safeFileName, type NamedFile, type TextOutcome } from '../sharing';
+import { writeToDisk } from './disk';
+
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+
+/** Opens the share sheet. The file outlives it, because the receiving app may read it later. */
+export async function shareFile({ name, mime, bytes }: NamedFile): Promise<void> {
+  const file = new File(sharedFolder(), safeFileName(name));
+  writeToDisk(file, bytes);
+  await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
+}
+
+export async function shareText(text: string): Promise<TextOutcome> {
+  await Share.share({ message: text });
+  return 'shared';
+}
+
+export async function copyText(text: string): Promise<void> {
+  await setStringAsync(text);
+}
