@@ -1,0 +1,16 @@
+import { Redirect } from 'expo-router';
+import type { ReactElement } from 'react';
+import { STAGE_SCREENS } from '@/components/kit/auth/stageScreens';
+import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
+import { Shell } from '@/components/kit/navigation/Shell';
+import { useSession } from '@/stores/session';
+
+export default function SignedInLayout(): ReactElement {
+  const stage = useSession((session) => session.stage);
+  if (stage !== 'member') return <Redirect href={STAGE_SCREENS[stage]} />;
+  return (
+    <Shell>
+      <ScreenStack />
+    </Shell>
+  );
+}

@@ -1,0 +1,33 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
+import { ConfirmHost } from '@/components/ui/confirm';
+import { ToastHost } from '@/components/ui/toast';
+import { fontFiles } from '@/constants/fontFiles';
+
+export { CrashScreen as ErrorBoundary } from '@/components/kit/navigation/CrashScreen';
+
+const queryClient = new QueryClient();
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts(fontFiles);
+  const ready = fontsLoaded || fontError !== null;
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <QueryClientProvider client={queryClient}>
+      <StatusBar style="light" />
+      <ScreenStack />
+      <ConfirmHost />
+      <ToastHost />
+    </QueryClientProvider>
+  );
+}

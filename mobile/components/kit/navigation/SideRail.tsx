@@ -1,0 +1,93 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BrandMark } from '@/components/ui/BrandMark';
+import { Row } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { UserIcon } from '@/constants/icons';
+import { colors, gradients, radius, sizes, space } from '@/constants/theme';
+import { useRole, useSession } from '@/stores/session';
+import { destinationsFor, inGroups, isWithin, MORE, type Destination } from './destinations';
+import { openDestination } from './openDestination';
+import { WaitingCount } from './WaitingCount';
+
+export function SideRail(): ReactElement {
+  const me = useSession((session) => session.me);
+  const groups = inGroups(destinationsFor(useRole()));
+  const { top, bottom, left } = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      role="navigation"
+      aria-label="Main"
+      colors={gradients.rail}
+      style={{
+        width: sizes.rail + left,
+        paddingTop: top,
+        paddingBottom: bottom,
+        paddingLeft: left,
+      }}
+    >
+      <Row style={styles.firm}>
+        <BrandMark size={36} />
+        <Text variant="label" color="onDark" numberOfLines={2}>
+          {me?.workspace.name}
+        </Text>
+      </Row>
+      <ScrollView contentContainerStyle={styles.links}>
+        {groups.map(({ title, members }) => (
+          <View key={title} role="group" aria-label={title} style={styles.group}>
+            {members.map((destination) => (
+              <RailLink key={destination.href} destination={destination} />
+            ))}
+          </View>
+        ))}
+      </ScrollView>
+      <View style={[styles.group, styles.account]}>
+        <RailLink destination={{ ...MORE, label: me?.member.name ?? MORE.label, icon: UserIcon }} />
+      </View>
+    </LinearGradient>
+  );
+}
+
+function RailLink({ destination }: { destination: Destination }): ReactElement {
+  const { href, label, icon: Icon, useCount } = destination;
+  const active = isWithin(usePathname(), destination);
+  const ink = active ? 'forest' : 'onDarkMuted';
+  return (
+    <Tappable
+      href={href}
+      aria-current={active ? 'page' : undefined}
+      accessibilityState={{ selected: active }}
+      onPress={() => openDestination(href)}
+      style={[styles.link, active && styles.active]}
+      hoverStyle={!active && styles.hovered}
+    >
+      <Icon color={colors[ink]} size={sizes.icon} />
+      <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+      {useCount && <WaitingCount useCount={useCount} />}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  firm: { gap: 12, padding: space.md },
+  links: { paddingHorizontal: space.sm },
+  group: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.glass },
+  account: { marginHorizontal: space.sm },
+  link: {
+    minHeight: sizes.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingHorizontal: space.md,
+    borderRadius: radius.tile,
+  },
+  active: { backgroundColor: colors.mint },
+  hovered: { backgroundColor: colors.glass },
+  label: { flex: 1 },
+});

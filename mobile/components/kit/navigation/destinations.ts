@@ -1,0 +1,61 @@
+import { ROLES, type Role } from '@emw/core/records/define';
+import * as icons from '@/constants/icons';
+
+export const GROUPS = ['Work', 'Register', 'Business', 'Workspace'] as const;
+
+export interface Destination {
+  href: string;
+  label: string;
+  /** For the dock, where about nine letters fit. */
+  shortLabel?: string;
+  icon: icons.IconType;
+  group: (typeof GROUPS)[number];
+  /** Who may open it; everyone unless given. */
+  roles?: readonly Role[];
+  /** Who has it in the phone's dock. Everyone else finds it under More. */
+  tabFor?: readonly Role[];
+  /** Other addresses that belong to it, such as `/sites` to Customers. */
+  covers?: readonly string[];
+  /** A hook for the number of things that wait there. */
+  useCount?: () => number;
+}
+
+/** The one list behind the side rail, the dock and the More screen. */
+const DESTINATIONS: readonly Destination[] = [
+  // Work
+  { href: '/day', label: 'My day', icon: icons.SunIcon, group: 'Work', tabFor: ROLES },
+
+  // Register
+
+  // Business
+
+  // Workspace
+];
+
+export const MORE: Destination = {
+  href: '/more',
+  label: 'More',
+  icon: icons.LayoutGridIcon,
+  group: 'Workspace',
+};
+
+const TABS_BESIDE_MORE = 4;
+
+export const destinationsFor = (role: Role): Destination[] =>
+  DESTINATIONS.filter(({ roles = ROLES }) => roles.includes(role));
+
+export const tabsFor = (role: Role): Destination[] =>
+  destinationsFor(role)
+    .filter(({ tabFor }) => tabFor?.includes(role))
+    .slice(0, TABS_BESIDE_MORE);
+
+export const isWithin = (path: string, { href, covers = [] }: Destination): boolean =>
+  [href, ...covers].some((root) => `${path}/`.startsWith(`${root}/`));
+
+export const inGroups = (
+  destinations: Destination[],
+): { title: string; members: Destination[] }[] =>
+  GROUPS.map((title) => ({
+    title,
+    members: destinations.filter(({ group }) => group === title),
+  })).filter(({ members }) => members.length > 0);

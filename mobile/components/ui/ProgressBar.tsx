@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, radius } from '@/constants/theme';
+
+interface ProgressBarProps {
+  value: number;
+  max?: number;
+  /** Read out; not shown. */
+  label: string;
+  onDark?: boolean;
+}
+
+export function ProgressBar({ value, max = 1, label, onDark }: ProgressBarProps): ReactElement {
+  const percent = max > 0 ? Math.round(Math.min(value / max, 1) * 100) : 0;
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: onDark ? colors.glassBorder : colors.divider }]}
+    >
+      <View
+        style={[
+          styles.bar,
+          { width: `${percent}%`, backgroundColor: onDark ? colors.lime : colors.leaf },
+        ]}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ bar: { height: 6, borderRadius: radius.pill } });
