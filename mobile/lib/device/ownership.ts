@@ -6,8 +6,6 @@ export interface StoreEvents {
   release(): Promise<void>;
   /** The person has turned to this tab. */
   inUse(): void;
-  /** Another tab signed the member out. */
-  wiped(): void;
 }
 
 export interface SharedStore {

@@ -38,7 +38,11 @@ export function joinStore(name: string, _events: StoreEvents): SharedStore {
   // Worked out on each use and never stored: iOS moves the document folder when the app updates.
   const folder = (): Directory => new Directory(Paths.document, 'members', name);
   return {
-    claim: async () => storageIn(folder),
+    async claim() {
+      // Display and share copies are made on demand, and must not outlive the seven days.
+      for (const copies of ['shown', 'shared']) removeFromDisk(new Directory(Paths.cache, copies));
+      return storageIn(folder);
+    },
     async destroy() {
       removeFromDisk(folder());
       // Shared files and the pickers' and camera's leftovers. The system may empty this at any time.

@@ -7,7 +7,7 @@ import { newId } from './ids';
 const HANDOVER_MS = 2000;
 const SIGNS_OF_USE = ['focus', 'pointerdown', 'keydown', 'visibilitychange'];
 
-type TabMessage = 'wanted' | 'released' | 'closed' | 'wiped';
+type TabMessage = 'wanted' | 'released' | 'closed';
 
 /** Tabs agree over a channel, because browsers offer locks only over HTTPS. */
 export function joinStore(name: string, events: StoreEvents): SharedStore {
@@ -17,6 +17,7 @@ export function joinStore(name: string, events: StoreEvents): SharedStore {
   const leaving = new AbortController();
   const listening = { capture: true, signal: leaving.signal };
   let storage: BrowserStorage | undefined;
+  let isOwner = false;
   let onReleased: (() => void) | undefined;
 
   const tell = (message: TabMessage): void => {
@@ -31,18 +32,15 @@ export function joinStore(name: string, events: StoreEvents): SharedStore {
   };
 
   async function handOver(): Promise<void> {
-    const held = storage;
-    if (!held) return;
-    storage = undefined;
+    if (!isOwner) return;
+    isOwner = false;
     await events.release();
-    held.close();
     dropMark();
     tell('released');
   }
 
   channel.onmessage = ({ data }: MessageEvent<TabMessage>) => {
     if (data === 'wanted') void handOver();
-    if (data === 'wiped') events.wiped();
     if (data === 'released' || data === 'closed') onReleased?.();
     if (data === 'closed') noticeUse();
   };
@@ -51,7 +49,7 @@ export function joinStore(name: string, events: StoreEvents): SharedStore {
     'pagehide',
     () => {
       dropMark();
-      if (storage) tell('closed');
+      if (isOwner) tell('closed');
     },
     listening,
   );
@@ -74,11 +72,11 @@ export function joinStore(name: string, events: StoreEvents): SharedStore {
       }
       storage?.close();
       storage = await claimDatabase(database, () => void handOver());
+      isOwner = true;
       localStorage.setItem(database, tab);
       return storage;
     },
     async destroy() {
-      tell('wiped');
       storage?.close();
       localStorage.removeItem(database);
       // A frozen tab can hold the deletion up, and the browser finishes it when that tab lets go.

@@ -1,0 +1,181 @@
+import type { DeviceStorage } from '@emw/core/sync/device/ports';
+import type { DeviceEngine, DeviceStatus, Edit } from '@emw/core/sync/device/types';
+import type { SharedStore, StoreEvents } from './ownership';
+
+export interface HolderPorts {
+  join(events: StoreEvents): SharedStore;
+  open(storage: DeviceStorage): Promise<DeviceEngine>;
+  /** Starts what runs only while this tab owns the store, and returns how to stop it. */
+  whileOwning(engine: DeviceEngine): () => void;
+}
+
+/** An edit is based on what this tab showed, whatever another tab has stored since. */
+const withBases = ({ view }: DeviceEngine, edit: Edit): Edit => ({
+  ...edit,
+  bases: Object.fromEntries(
+    Object.keys(edit.values).map((field) => [
+      field,
+      edit.bases?.[field] === undefined
+        ? view.baseOf(edit.recordType, edit.recordId, field)
+        : edit.bases[field],
+    ]),
+  ),
+});
+
+/**
+ * Keeps an engine on show while the store passes between browser tabs. A tab that has given the
+ * store away goes on showing its last engine, and opens a new one as soon as it is used again.
+ */
+export class EngineHolder {
+  readonly listeners = new Set<() => void>();
+  shown!: DeviceEngine;
+  private readonly store: SharedStore;
+  /** Set exactly while this tab owns the store. */
+  private stopOwning?: () => void;
+  private claiming?: Promise<DeviceEngine>;
+  private releasing: Promise<void> = Promise.resolve();
+  private claimFailure: string | null = null;
+  private idleStatus?: DeviceStatus;
+  /** Edits that no engine has stored yet. They pass to the next one. */
+  private readonly unstored = new Set<Edit[]>();
+  /** How to answer the callers of edits that wait for a claim. */
+  private readonly outcomes = new WeakMap<Edit[], (outcome: Promise<void>) => void>();
+  private isClosed = false;
+
+  constructor(private readonly ports: HolderPorts) {
+    this.store = ports.join({
+      release: () => this.release(),
+      inUse: () => {
+        if (this.shown) this.own().catch(() => undefined);
+      },
+    });
+  }
+
+  status(): DeviceStatus {
+    if (this.stopOwning) return this.shown.status();
+    const last = this.shown.status();
+    const isWaiting = this.unstored.size > 0;
+    const saveFailure = isWaiting ? (this.claimFailure ?? last.saveFailure) : null;
+    const idle = { busy: false, progress: null, failure: null };
+    return (this.idleStatus ??= {
+      ...last,
+      ...idle,
+      saving: isWaiting && !saveFailure,
+      saveFailure,
+    });
+  }
+
+  /** Runs at once in the tab that owns the store, and after taking it over in any other. */
+  asOwner<T>(work: (engine: DeviceEngine) => Promise<T>): Promise<T> {
+    return this.stopOwning ? work(this.shown) : this.own().then(work);
+  }
+
+  async edit(edits: Edit[]): Promise<void> {
+    const based = edits.map((edit) => withBases(this.shown, edit));
+    if (this.stopOwning) return this.record(based);
+    const saved = new Promise<void>((resolve, reject) => {
+      this.outcomes.set(based, (outcome) => void outcome.then(resolve, reject));
+    });
+    this.unstored.add(based);
+    this.notify();
+    await Promise.all([this.own(), saved]);
+  }
+
+  own(): Promise<DeviceEngine> {
+    if (this.stopOwning) return Promise.resolve(this.shown);
+    return (this.claiming ??= this.claim().finally(() => (this.claiming = undefined)));
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.release();
+    this.store.leave();
+  }
+
+  async wipe(): Promise<void> {
+    await this.own();
+    this.isClosed = true;
+    try {
+      await this.release();
+      await this.shown.wipe();
+      await this.store.destroy();
+    } catch (error) {
+      this.isClosed = false;
+      throw error;
+    }
+    this.store.leave();
+  }
+
+  private async record(edits: Edit[]): Promise<void> {
+    const engine = this.shown;
+    this.unstored.add(edits);
+    try {
+      await engine.edit(...edits);
+      this.unstored.delete(edits);
+    } catch (error) {
+      if (!engine.status().saveFailure) this.unstored.delete(edits);
+      throw error;
+    } finally {
+      if (!this.stopOwning) this.notify();
+    }
+  }
+
+  private async claim(): Promise<DeviceEngine> {
+    try {
+      await this.releasing;
+      this.assertOpen();
+      const engine = await this.ports.open(await this.store.claim());
+      this.assertOpen();
+      this.adopt(engine);
+      return engine;
+    } catch (error) {
+      this.claimFailure = 'This tab could not reach the work stored in this browser.';
+      throw error;
+    } finally {
+      this.notify();
+    }
+  }
+
+  private adopt(engine: DeviceEngine): void {
+    this.shown = engine;
+    this.claimFailure = null;
+    const unsubscribe = engine.subscribe(() => {
+      const { saving, saveFailure } = engine.status();
+      if (!saving && !saveFailure) this.unstored.clear();
+      this.notify();
+    });
+    const waiting = [...this.unstored];
+    const stop = this.ports.whileOwning(engine);
+    this.stopOwning = () => {
+      unsubscribe();
+      stop();
+    };
+    for (const edits of waiting) {
+      const outcome = this.record(edits);
+      outcome.catch(() => undefined);
+      this.outcomes.get(edits)?.(outcome);
+    }
+  }
+
+  private release(): Promise<void> {
+    // A request that arrives in the middle of a claim is honoured when the claim ends.
+    if (!this.stopOwning) {
+      const again = (): Promise<void> => this.release();
+      return this.claiming?.then(again, () => undefined) ?? this.releasing;
+    }
+    this.stopOwning();
+    this.stopOwning = undefined;
+    this.releasing = this.shown.close().then(() => this.notify());
+    this.notify();
+    return this.releasing;
+  }
+
+  private assertOpen(): void {
+    if (this.isClosed) throw new Error('This member is no longer signed in here.');
+  }
+
+  private notify(): void {
+    this.idleStatus = undefined;
+    for (const listener of this.listeners) listener();
+  }
+}

@@ -1,0 +1,53 @@
+import { startAutoSync } from '@emw/core/sync/device/autoSync';
+import { openDeviceEngine } from '@emw/core/sync/device/engine';
+import type { DeviceEngine } from '@emw/core/sync/device/types';
+import { AppState, Platform } from 'react-native';
+import { api } from '@/lib/api/client';
+import { createSyncTransport } from '@/lib/api/syncTransport';
+import { sha256 } from '@/lib/platform/hash';
+import { newId } from '@/lib/platform/ids';
+import { joinStore } from '@/lib/platform/storage';
+import { isOnline, useConnection } from '@/stores/connection';
+import { useSession } from '@/stores/session';
+import { EngineHolder } from './engineHolder';
+
+function keepInSync(engine: DeviceEngine): () => void {
+  const autoSync = startAutoSync(engine, {
+    isOnline,
+    random: Math.random,
+    after(delayMs, run) {
+      const timer = setTimeout(run, delayMs);
+      return () => clearTimeout(timer);
+    },
+  });
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') autoSync.wake();
+  });
+  const stops = [
+    autoSync.stop,
+    () => foreground.remove(),
+    useConnection.subscribe((now, before) => {
+      const isBack = now.serverAnswers && !before.serverAnswers && engine.status().failure;
+      if (isBack || (now.online && !before.online)) autoSync.wake();
+    }),
+    useSession.subscribe((now, before) => {
+      const isSameMember = now.me?.member.id === before.me?.member.id;
+      if (isSameMember && now.token) autoSync.wake();
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
+
+/**
+ * A member's id is a random UUID that one server made, so it alone keeps members and servers apart,
+ * and unsent work is still found after the server has moved to a new address.
+ */
+export function holderFor(memberId: string): EngineHolder {
+  const transport = createSyncTransport(api, { networkCompresses: Platform.OS !== 'web' });
+  return new EngineHolder({
+    join: (events) => joinStore(memberId, events),
+    open: (storage) =>
+      openDeviceEngine({ storage, transport, now: () => Date.now(), newId, sha256 }),
+    whileOwning: keepInSync,
+  });
+}

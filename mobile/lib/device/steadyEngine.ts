@@ -1,0 +1,43 @@
+import type { DeviceEngine, SyncFailure } from '@emw/core/sync/device/types';
+import type { EngineHolder } from './engineHolder';
+
+const asFailure = (error: Error): SyncFailure => ({ kind: 'storage', message: error.message });
+
+/** One engine for the screens, however often the real one is reopened behind it. */
+export const steadyEngineOf = (holder: EngineHolder): DeviceEngine => ({
+  get view() {
+    return holder.shown.view;
+  },
+  status: () => holder.status(),
+  subscribe(listener) {
+    holder.listeners.add(listener);
+    return () => holder.listeners.delete(listener);
+  },
+
+  file: (key) => holder.shown.file(key),
+  readFile: (key) => holder.shown.readFile(key),
+  held: (scope) => holder.shown.held(scope),
+  heldScopes: () => holder.shown.heldScopes(),
+  unsent: () => holder.shown.unsent(),
+  draft: (...key) => holder.shown.draft(...key),
+  drafts: () => holder.shown.drafts(),
+  memo: (...key) => holder.shown.memo(...key),
+
+  edit: (...edits) => holder.edit(edits),
+  retrySave: () => holder.asOwner((engine) => engine.retrySave()),
+  resolve: (...choice) => holder.asOwner((engine) => engine.resolve(...choice)),
+  addFile: (...file) => holder.asOwner((engine) => engine.addFile(...file)),
+  sync: () => holder.asOwner((engine) => engine.sync()).catch(asFailure),
+  download: (ids) => holder.asOwner((engine) => engine.download(ids)).catch(asFailure),
+  retryRecord: (...record) => holder.asOwner((engine) => engine.retryRecord(...record)),
+  discardRecord: (...record) => holder.asOwner((engine) => engine.discardRecord(...record)),
+  retryFile: (key) => holder.asOwner((engine) => engine.retryFile(key)),
+  discardScope: (scope) => holder.asOwner((engine) => engine.discardScope(scope)),
+  saveDraft: (...draft) => holder.asOwner((engine) => engine.saveDraft(...draft)),
+  removeDraft: (...key) => holder.asOwner((engine) => engine.removeDraft(...key)),
+  saveMemo: (...memo) => holder.asOwner((engine) => engine.saveMemo(...memo)),
+  dismissPurgeNotice: () => holder.asOwner((engine) => engine.dismissPurgeNotice()),
+
+  close: () => holder.close(),
+  wipe: () => holder.wipe(),
+});
