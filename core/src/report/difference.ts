@@ -1,0 +1,118 @@
+import { isOwnFormat, type AnyContent, type ReportContent, type ReportItem } from './content';
+import { plainValuesOf } from './plainValues';
+import { answerText, clockOf, joined } from './wording';
+import { workInContent, type OwnWork } from './work';
+
+/** One side of a difference. A photo has its file. */
+export interface ShownValue {
+  text: string;
+  fileKey?: string;
+}
+
+export interface Difference {
+  key: string;
+  label: string;
+  /** Null where that side has nothing. */
+  before: ShownValue | null;
+  after: ShownValue | null;
+}
+
+/** `exact` holds what the text rounds away or leaves to the label. */
+type Fact = ShownValue & { label: string; exact?: string | null };
+type Facts = Map<string, Fact>;
+
+/** Where the words for a visit's ids come from. */
+export interface WorkNames {
+  timeZone: string;
+  units: readonly { id: string; name: string }[];
+  items: readonly Pick<ReportItem, 'id' | 'label' | 'kind' | 'unit'>[];
+}
+
+const UNKNOWN_ITEM = { label: 'Answer', kind: 'text', unit: null } as const;
+
+function workFacts(work: OwnWork, names: WorkNames): Facts {
+  const facts: Facts = new Map();
+  const clock = clockOf(names.timeZone);
+  const units = new Map(names.units.map(({ id, name }) => [id, name]));
+  const items = new Map(names.items.map((item) => [item.id, item]));
+  const on = (unitId: string | null, label: string): string =>
+    joined([unitId && units.get(unitId), label]);
+
+  const times = { 'Work started': work.startedAt, 'Work ended': work.endedAt };
+  for (const [label, exact] of Object.entries(times)) {
+    if (exact) facts.set(label, { label, text: clock.moment(exact), exact });
+  }
+  for (const { unitId, itemId, value, note } of work.answers) {
+    const item = items.get(itemId) ?? UNKNOWN_ITEM;
+    const [key, label] = [`${unitId}:${itemId}`, on(unitId, item.label)];
+    if (value !== null) facts.set(key, { label, text: answerText(item, value) });
+    if (note !== null) facts.set(`${key}:note`, { label: `${label} (note)`, text: note });
+  }
+  const lists = { Finding: work.findings, 'Work done': work.workDone };
+  for (const [label, notes] of Object.entries(lists)) {
+    for (const { id, unitId, text } of notes) {
+      facts.set(`${label}:${id}:${unitId}`, { label: on(unitId, label), text });
+    }
+  }
+  for (const { id, unitId, fileKey, caption } of work.photos) {
+    const text = caption ?? 'No caption';
+    facts.set(`photo:${id}:${unitId}`, { label: on(unitId, 'Photo'), text, fileKey });
+  }
+  return facts;
+}
+
+function contentFacts(content: AnyContent): Facts {
+  if (!isOwnFormat(content)) {
+    return new Map(plainValuesOf(content).map(({ path, ...fact }) => [path, fact]));
+  }
+  return new Map([...workFacts(workInContent(content), content), ...registerFacts(content)]);
+}
+
+/** What a version took from the register, which may have changed before the next one. */
+function registerFacts(content: ReportContent): Facts {
+  const { firm, customer, site, job } = content;
+  const details = {
+    Reference: [content.reference],
+    Firm: [firm.name, firm.addressText, firm.phone, firm.email, firm.registration],
+    Customer: [customer.name, customer.email, customer.phone],
+    Site: [site.name, site.addressText],
+    Job: [job.title, job.description],
+    Technician: [content.technician],
+    'Time zone': [content.timeZone],
+  };
+  const facts: Facts = new Map(
+    Object.entries(details).map(([label, parts]) => [label, { label, text: joined(parts) }]),
+  );
+  const clock = clockOf(content.timeZone);
+  for (const { id, name, location, manufacturer, model, serial, tag, answers } of content.units) {
+    const text = joined([name, location, manufacturer, model, serial, tag]);
+    facts.set(`unit:${id}`, { label: 'Unit', text });
+    for (const item of content.items) {
+      const previous = answers[item.id]?.previous;
+      if (!previous) continue;
+      facts.set(`${id}:${item.id}:previous`, {
+        label: `${name} · ${item.label} (previous)`,
+        text: joined([answerText(item, previous.value), clock.day(previous.performedAt)]),
+      });
+    }
+  }
+  return facts;
+}
+
+function differenceOf(earlier: Facts, later: Facts): Difference[] {
+  const shown = (fact?: Fact): ShownValue | null =>
+    fact ? { text: fact.text, fileKey: fact.fileKey } : null;
+  return [...new Map([...earlier, ...later])].flatMap(([key, { label }]) => {
+    const [before, after] = [earlier.get(key), later.get(key)];
+    const same = (['text', 'fileKey', 'exact'] as const).every(
+      (part) => before?.[part] === after?.[part],
+    );
+    return same ? [] : [{ key, label, before: shown(before), after: shown(after) }];
+  });
+}
+
+export const versionDifference = (earlier: AnyContent, later: AnyContent): Difference[] =>
+  differenceOf(contentFacts(earlier), contentFacts(later));
+
+export const workDifference = (reported: OwnWork, now: OwnWork, names: WorkNames): Difference[] =>
+  differenceOf(workFacts(reported, names), workFacts(now, names));
