@@ -1,3 +1,4 @@
+import type { OwnWork } from '../report/work';
 import type { Rev, Revs } from '../sync/wire';
 import type { Role } from './define';
 import type { EntryAddress } from './fieldWork';
@@ -18,7 +19,7 @@ interface ServerFields {
   request: { number: number; closedAt: string | null };
   visit: { siteId: string; status: VisitStatus; needsCorrection: boolean };
   entry: EntryAddress;
-  report: { version: number; pdfKey: string | null };
+  report: { version: number; pdfKey: string | null; workAtArrival: OwnWork | null };
   signature: { visitId: string; pdfKey: string | null };
 }
 

@@ -1,5 +1,4 @@
-import Big from 'big.js';
-import { DECIMAL } from '../records/fields';
+import { outsideRange } from '../rules/readings';
 import type { AnswerRow, Block, FactGroup, RowTone } from './blocks';
 import type { AnyContent, ReportAnswer, ReportContent, ReportItem, ReportUnit } from './content';
 import { plainValuesOf } from './plainValues';
@@ -10,8 +9,8 @@ const UNANSWERED: ReportAnswer = { value: null, note: null, previous: null };
 function toneOf({ kind, min, max }: ReportItem, value: string | null): RowTone {
   if (value === null) return 'blank';
   if (kind === 'check') return value === 'fail' ? 'failed' : value === 'pass' ? 'good' : 'plain';
-  if (kind === 'text' || !DECIMAL.test(value)) return 'plain';
-  return (min && Big(value).lt(min)) || (max && Big(value).gt(max)) ? 'warning' : 'plain';
+  const range = { min: min ?? undefined, max: max ?? undefined };
+  return kind === 'reading' && outsideRange(range, value) ? 'warning' : 'plain';
 }
 
 function rangeOf({ min, max, unit }: ReportItem): string | null {
@@ -127,6 +126,9 @@ export function bodyOf(content: ReportContent, clock: ReportClock): Block[] {
   return blocks.flat();
 }
 
+// Another client's content has no limit on its count of values, and a page must stay drawable.
+const MOST_PLAIN_ROWS = 20_000;
+
 /** Another client's content, as a plain list of its values. */
 export function plainBodyOf(content: AnyContent): Block[] {
   const values = plainValuesOf(content);
@@ -139,8 +141,10 @@ export function plainBodyOf(content: AnyContent): Block[] {
   const photos = values.flatMap(({ fileKey, label }) =>
     fileKey ? { fileKey, caption: label } : [],
   );
+  const rest = `${rows.length - MOST_PLAIN_ROWS} more values are kept with this version, and not shown.`;
   return [
-    { kind: 'answers', columns: ['Item', 'Value', ''], rows },
+    { kind: 'answers', columns: ['Item', 'Value', ''], rows: rows.slice(0, MOST_PLAIN_ROWS) },
+    ...(rows.length > MOST_PLAIN_ROWS ? [{ kind: 'paragraph' as const, text: rest }] : []),
     { kind: 'photos', photos },
   ];
 }

@@ -1,0 +1,80 @@
+import { requestReferenceOf } from '../records/names';
+import type { DeviceView } from '../sync/device/types';
+import {
+  earlierReadingsOf,
+  heldVisitOf,
+  type HeldVisit,
+  type VisitUnit,
+} from '../sync/device/visits';
+import { REPORT_FORMAT, type ReportContent, type ReportUnit } from './content';
+import { ContentError } from './hash';
+import { heldWorkOf, itemsOf, versionsOf } from './held';
+import { latestOf } from './versions';
+import type { WorkAnswer } from './work';
+
+/** The request's reference, which search finds, with four characters to tell its visits apart. */
+function referenceOf({ id, request }: HeldVisit): string {
+  const code = id.toUpperCase();
+  if (request.number === undefined) return `V-${code.slice(0, 8)}`;
+  return `${requestReferenceOf(request.number)}/${code.slice(0, 4)}`;
+}
+
+function unitOf(
+  view: DeviceView,
+  held: HeldVisit,
+  { id, name, equipment }: VisitUnit,
+  recorded: ReadonlyMap<string, WorkAnswer>,
+): ReportUnit {
+  const answers: ReportUnit['answers'] = {};
+  for (const item of held.template.items) {
+    const { value = null, note = null } = recorded.get(`${id}:${item.id}`) ?? {};
+    const [previous = null] =
+      item.kind === 'reading' ? earlierReadingsOf(view, held.id, id, item) : [];
+    if (value || note || previous) answers[item.id] = { value, note, previous };
+  }
+  const {
+    location = null,
+    tag = null,
+    manufacturer = null,
+    model = null,
+    serial = null,
+  } = equipment ?? {};
+  return { id, name, location, tag, manufacturer, model, serial, answers };
+}
+
+export interface NewVersion {
+  /** A new UUID, which becomes the report record's id. */
+  id: string;
+  /** Needed once the visit has a version, and ignored before. */
+  correctionReason?: string | null;
+}
+
+/** The next version's content: the visit as it is now, correcting every latest version. */
+export function contentOf(view: DeviceView, visitId: string, version: NewVersion): ReportContent {
+  const held = heldVisitOf(view, visitId);
+  const workspace = view.all('workspace')[0]?.values;
+  if (!held || !workspace) throw new ContentError('Download this visit before making its report.');
+
+  const { customer, site, request, template, visit } = held;
+  const { name, addressText, phone, email, registration, timeZone } = workspace;
+  const { answers, ...work } = heldWorkOf(view, held);
+  const recorded = new Map(answers.map((answer) => [`${answer.unitId}:${answer.itemId}`, answer]));
+  const corrects = latestOf(versionsOf(view, visitId)).map(({ contentHash }) => contentHash);
+  return {
+    format: REPORT_FORMAT,
+    id: version.id,
+    corrects,
+    ...(corrects.length > 0 && { correctionReason: version.correctionReason?.trim() ?? null }),
+    visitId,
+    reference: referenceOf(held),
+    timeZone,
+    firm: { name, addressText, phone, email, registration },
+    customer: { name: customer.name, email: customer.email, phone: customer.phone },
+    site: { name: site.name, addressText: site.addressText },
+    job: { title: request.title, description: request.description, templateName: template.name },
+    technician: view.get('member', visit.technicianId)?.values.name ?? '',
+    items: itemsOf(held),
+    units: held.units.map((unit) => unitOf(view, held, unit, recorded)),
+    ...work,
+  };
+}

@@ -1,0 +1,89 @@
+import type { CopiedValues } from '../records/stored';
+import type { DeviceView, ShownRecord } from '../sync/device/types';
+import { heldVisitOf, visitWorkOf, type HeldVisit } from '../sync/device/visits';
+import { hashesCorrectedBy, type ReportItem } from './content';
+import { workDifference, type Difference } from './difference';
+import { latestOf, numbered, type VersionNumber } from './versions';
+import {
+  correctionCauseOf,
+  ownWorkOf,
+  workReportedBy,
+  type CorrectionCause,
+  type OwnWork,
+} from './work';
+
+export type HeldSignature = CopiedValues<'signature'> & { id: string };
+
+export type HeldVersion = CopiedValues<'report'> &
+  VersionNumber & {
+    id: string;
+    /** Only those whose hash is this version's. */
+    signatures: HeldSignature[];
+  };
+
+const plain = <T extends ShownRecord>({ id, values }: T): T['values'] & { id: string } => ({
+  ...values,
+  id,
+});
+
+/** A visit's versions as this device has them, oldest first. */
+export function versionsOf(view: DeviceView, visitId: string): HeldVersion[] {
+  return numbered(view.where('report', 'visitId', visitId).map(plain)).map((version) => ({
+    ...version,
+    signatures: view
+      .where('signature', 'reportVersionId', version.id)
+      .map(plain)
+      .filter(({ contentHash }) => contentHash === version.contentHash),
+  }));
+}
+
+export const versionsCorrectedBy = (version: HeldVersion, all: HeldVersion[]): HeldVersion[] =>
+  all.filter(({ contentHash }) => hashesCorrectedBy(version.content).includes(contentHash));
+
+export function heldWorkOf(view: DeviceView, held: HeldVisit): OwnWork {
+  const { entries, findings, workItems, photos } = visitWorkOf(view, held.id);
+  return ownWorkOf({
+    visit: held.visit,
+    entries: entries.map(plain),
+    findings: findings.map(plain),
+    workItems: workItems.map(plain),
+    photos: photos.map(plain),
+  });
+}
+
+export const itemsOf = ({ template }: HeldVisit): ReportItem[] =>
+  template.items.map(({ id, label, kind, unit, min, max }) => ({
+    id,
+    label,
+    kind,
+    unit: unit ?? null,
+    min: min ?? null,
+    max: max ?? null,
+  }));
+
+export const timeZoneOf = (view: DeviceView): string =>
+  view.all('workspace')[0]?.values.timeZone ?? 'UTC';
+
+export interface ReportStanding {
+  latest: HeldVersion[];
+  cause: CorrectionCause | null;
+  /** From the newest version to the visit as it is now. */
+  differences: Difference[];
+}
+
+/** How a visit stands with its report. */
+export function standingOf(view: DeviceView, visitId: string): ReportStanding {
+  const latest = latestOf(versionsOf(view, visitId));
+  const newest = latest.at(-1);
+  const held = newest && heldVisitOf(view, visitId);
+  if (!held) return { latest, cause: null, differences: [] };
+
+  const work = heldWorkOf(view, held);
+  const reported = workReportedBy(newest);
+  const names = { timeZone: timeZoneOf(view), units: held.units, items: itemsOf(held) };
+  return {
+    latest,
+    cause: correctionCauseOf(latest, work),
+    differences: reported ? workDifference(reported, work, names) : [],
+  };
+}
