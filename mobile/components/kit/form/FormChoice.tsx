@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import type * as z from 'zod';
+import { ChipChoice, type ChoiceOption } from '@/components/ui/Choice';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { Toggle } from '@/components/ui/Toggle';
+import { useField, type FieldProps } from './useField';
+
+/** One of a few options, all in view. For more than about six, use `FormPicker`. */
+export function FormChoice<Schema extends z.ZodObject>(
+  props: FieldProps<Schema> & { options: readonly ChoiceOption<unknown>[] },
+): ReactElement {
+  const { value, onChange, frame } = useField(props);
+  return (
+    <FieldFrame {...frame}>
+      <ChipChoice
+        label={frame.label}
+        options={props.options}
+        value={value}
+        onChange={onChange}
+        disabled={props.disabled}
+      />
+    </FieldFrame>
+  );
+}
+
+export function FormToggle<Schema extends z.ZodObject>(props: FieldProps<Schema>): ReactElement {
+  const { value, onChange, frame } = useField(props);
+  return (
+    <FieldFrame {...frame} hideLabel hint={undefined}>
+      <Toggle
+        label={frame.label}
+        hint={frame.hint}
+        value={value === true}
+        onChange={onChange}
+        disabled={props.disabled}
+      />
+    </FieldFrame>
+  );
+}

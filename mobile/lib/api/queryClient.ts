@@ -1,0 +1,36 @@
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import type { AxiosResponse } from 'axios';
+import { AppState } from 'react-native';
+import { isOnline, useConnection } from '@/stores/connection';
+import { useSession } from '@/stores/session';
+import { api } from './client';
+
+// A failed read shows its cause and a retry button at once, not after silent attempts.
+export const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
+
+onlineManager.setEventListener((setOnline) => {
+  setOnline(isOnline());
+  return useConnection.subscribe(({ online }) => setOnline(online));
+});
+
+focusManager.setEventListener((setFocused) => {
+  const listener = AppState.addEventListener('change', (state) => setFocused(state === 'active'));
+  return () => listener.remove();
+});
+
+function wroteRecords({ config: { method, url = '' }, data }: AxiosResponse): boolean {
+  if (method === 'get' || url.startsWith('/auth/')) return false;
+  return url !== '/sync' || Boolean(data?.batchId);
+}
+
+// One save can change many lists (a visit changes its request's status), so every write refreshes
+// whatever is on screen, and no caller has to know which lists those are.
+api.interceptors.response.use((response) => {
+  if (wroteRecords(response)) void queryClient.invalidateQueries();
+  return response;
+});
+
+useSession.subscribe((now, before) => {
+  if (now.me?.member.id !== before.me?.member.id || now.removed) queryClient.clear();
+  else if (now.token && !before.token) void queryClient.invalidateQueries();
+});

@@ -1,0 +1,25 @@
+import { definitionOf, type RecordType } from '@emw/core/records/registry';
+import type { Stored } from '@emw/core/records/stored';
+import { useRemote, useRemoteList, type Params, type Remote, type RemoteList } from './queries';
+
+/** A record with the names of the records that it refers to, by field. */
+export type Labelled<T extends RecordType> = Stored<T> & {
+  labels: Partial<Record<string, string>>;
+};
+
+export function pathOf(type: RecordType, id?: string): string {
+  const { collection } = definitionOf(type);
+  return id === undefined ? `/${collection}` : `/${collection}/${encodeURIComponent(id)}`;
+}
+
+export function useRecord<T extends RecordType>(type: T, id?: string | null): Remote<Labelled<T>> {
+  return useRemote(id ? pathOf(type, id) : null);
+}
+
+/** `filters` are fields, `q` and `limit`. Null reads nothing. */
+export function useRecords<T extends RecordType>(
+  type: T,
+  filters: Params | null = {},
+): RemoteList<Labelled<T>> {
+  return useRemoteList(filters && pathOf(type), filters ?? {});
+}
