@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -7,10 +7,9 @@ import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { ToastHost } from '@/components/ui/toast';
 import { fontFiles } from '@/constants/fontFiles';
+import { queryClient } from '@/lib/api/queryClient';
 
 export { CrashScreen as ErrorBoundary } from '@/components/kit/navigation/CrashScreen';
-
-const queryClient = new QueryClient();
 
 void SplashScreen.preventAutoHideAsync();
 
