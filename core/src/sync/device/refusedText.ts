@@ -1,0 +1,29 @@
+import { entryAddressOf, type EntryAddress } from '../../records/fieldWork';
+import type { Rev } from '../wire';
+import type { DeviceEngine } from './types';
+
+/** What someone typed into an autosaving field that cannot be its value. It is kept as a draft. */
+export interface RefusedText {
+  text: string;
+  message: string;
+  /** The rev that the person was looking at when they began. */
+  base: Rev;
+}
+
+export const refusedTextForm = (recordType: string, field: string): string =>
+  `typed:${recordType}.${field}`;
+
+export type UnparsedReading = RefusedText & EntryAddress & { entryId: string };
+
+/** A visit's answers that were typed but not accepted. Each must be fixed before completion. */
+export function unparsedReadingsOf(engine: DeviceEngine, visitId: string): UnparsedReading[] {
+  return engine
+    .drafts()
+    .filter(({ formType }) => formType === refusedTextForm('entry', 'value'))
+    .map(({ recordId, payload }) => ({
+      ...(payload as RefusedText),
+      ...entryAddressOf(recordId),
+      entryId: recordId,
+    }))
+    .filter((reading) => reading.visitId === visitId);
+}
