@@ -12,7 +12,7 @@ export const trialEndFrom = (start: Date): string =>
   new Date(start.getTime() + TRIAL_DAYS * DAY_MS).toISOString();
 
 /** A part of a day counts as a day. */
-export const trialDaysLeft = ({ trialEndsAt }: Subscription, now: Date): number =>
+export const trialDaysLeft = ({ trialEndsAt }: { trialEndsAt: string }, now: Date): number =>
   Math.max(0, Math.ceil((Date.parse(trialEndsAt) - now.getTime()) / DAY_MS));
 
 /** The stored status stays `trial` when the trial runs out; this is the one in force. */

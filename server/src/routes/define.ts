@@ -6,6 +6,7 @@ import type { Db } from '../database/db';
 import type { Dependencies } from '../dependencies';
 import { notFound } from '../errors';
 import { admit, type Access, type Identity } from '../middleware/access';
+import { limitRate, type RateLimit } from '../middleware/rateLimit';
 import { requireSubscription } from '../services/accounts/actor';
 
 export type RouteContext<A extends Access> = Identity<A> & {
@@ -24,6 +25,7 @@ export interface ApiRoute<A extends Access = Access> {
   access: A;
   /** A member's write is refused once the trial has ended, unless this is set. */
   worksAfterTrial?: true;
+  rateLimits?: readonly RateLimit[];
   /** The result is answered as JSON, unless the handler has already sent a response. */
   handle(context: RouteContext<A>): unknown;
 }
@@ -44,12 +46,16 @@ const readJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
 export function mountRoutes(routes: readonly ApiRoute[], dependencies: Dependencies): Router {
   const router = express.Router();
   for (const route of routes) {
+    const limiters = (route.rateLimits ?? []).map((limit) => promisify(limitRate(limit)));
     router[route.method](route.path, async (request, response) => {
       const identity = await admit(dependencies, request, route.access);
       if (identity.actor && route.method !== 'get' && !route.worksAfterTrial) {
         requireSubscription(identity.actor);
       }
       await readJson(request, response);
+      response.locals.userId = identity.session?.user.id;
+      for (const limiter of limiters) await limiter(request, response);
+
       const body: unknown = request.body ?? {};
       const { db } = dependencies;
       const answer = await route.handle({ ...identity, db, dependencies, request, response, body });

@@ -1,5 +1,15 @@
+import { authRoutes } from './auth.routes';
 import type { ApiRoute } from './define';
+import { fileRoutes } from './files.routes';
 import { healthRoutes } from './health.routes';
+import { teamRoutes } from './team.routes';
+import { workspaceRoutes } from './workspace.routes';
 
 /** Every route under `/api`. The first that matches answers. */
-export const API_ROUTES: readonly ApiRoute[] = [...healthRoutes];
+export const API_ROUTES: readonly ApiRoute[] = [
+  ...healthRoutes,
+  ...authRoutes,
+  ...workspaceRoutes,
+  ...teamRoutes,
+  ...fileRoutes,
+];

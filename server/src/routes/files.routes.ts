@@ -1,0 +1,38 @@
+import { ROLES } from '@emw/core/records/define';
+import { open } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { withUpload } from '../middleware/uploads';
+import { locateFile, storeUpload } from '../services/files/files';
+import { IMAGE_TYPES } from '../services/files/inspect';
+import { defineRoute } from './define';
+
+export const fileRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/files',
+    access: ROLES,
+    async handle(context) {
+      const { dependencies, actor } = context;
+      const { key, mime, size } = await withUpload(context, (upload) =>
+        storeUpload(dependencies, actor.workspaceId, upload),
+      );
+      return { fileKey: key, mime, size };
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/files/:key',
+    access: ROLES,
+    async handle({ dependencies, actor, request, response }) {
+      const file = await locateFile(dependencies, actor.workspaceId, String(request.params.key));
+      const handle = await open(file.path);
+      response.set({
+        'Content-Type': file.mime,
+        'Content-Length': String(file.size),
+        'Content-Disposition': IMAGE_TYPES.includes(file.mime) ? 'inline' : 'attachment',
+        'Content-Security-Policy': "default-src 'none'; sandbox",
+      });
+      await pipeline(handle.createReadStream(), response);
+    },
+  }),
+];

@@ -1,0 +1,38 @@
+import type { ResetPasswordForm } from '@emw/core/records/accounts';
+import { eq } from 'drizzle-orm';
+import type { Dependencies } from '../../dependencies';
+import { users } from '../../models/accounts';
+import { acceptInvitation } from '../team/membership';
+import { findUser, hashPassword } from './accounts';
+import { redeemCode, sendCode, wrongCode } from './codes';
+import { endAllSessions, openSession } from './sessions';
+
+export async function sendResetCode(dependencies: Dependencies, email: string): Promise<void> {
+  const user = await findUser(dependencies.db, email);
+  if (!user) return;
+  await sendCode(dependencies, {
+    subject: `reset:${user.id}`,
+    to: email,
+    purpose: 'reset your password',
+  });
+}
+
+/** The code proves the address, so this also takes back one that a stranger signed up with. */
+export async function resetPassword(
+  dependencies: Dependencies,
+  form: ResetPasswordForm,
+): Promise<string> {
+  const { db, now } = dependencies;
+  const user = await findUser(db, form.email);
+  if (!user) throw wrongCode();
+  await redeemCode(dependencies, `reset:${user.id}`, form.code);
+
+  const passwordHash = await hashPassword(form.password);
+  return db.transaction(async (tx) => {
+    const verifiedAt = user.verifiedAt ?? now().toISOString();
+    await tx.update(users).set({ passwordHash, verifiedAt }).where(eq(users.id, user.id));
+    await acceptInvitation(tx, user.email);
+    await endAllSessions(tx, user.id);
+    return openSession(tx, user.id, now());
+  });
+}

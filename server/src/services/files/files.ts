@@ -1,0 +1,84 @@
+import { and, eq } from 'drizzle-orm';
+import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { readFile, rm, stat, writeFile } from 'node:fs/promises';
+import type { Dependencies } from '../../dependencies';
+import { notFound } from '../../errors';
+import { files } from '../../models/files';
+import { imageWithoutLocation } from './images';
+import { acceptedTypeOf, IMAGE_TYPES } from './inspect';
+
+/** Inside a transaction, pass `{ ...dependencies, db: tx }`. */
+type FileAccess = Pick<Dependencies, 'db' | 'files'>;
+export type StoredFile = typeof files.$inferSelect;
+
+export interface Upload {
+  /** A scratch file of the store. */
+  path: string;
+  name: string;
+}
+
+async function keep(
+  access: FileAccess,
+  workspaceId: string,
+  path: string,
+  mime: string,
+): Promise<StoredFile> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
+  const file = { workspaceId, key: hash.digest('hex'), mime, size: (await stat(path)).size };
+  await access.files.keep(path, workspaceId, file.key);
+  await access.db.insert(files).values(file).onConflictDoNothing();
+  return file;
+}
+
+/** Stores bytes that the server made itself, unchecked. */
+export async function storeBytes(
+  access: FileAccess,
+  workspaceId: string,
+  bytes: Uint8Array,
+  mime: string,
+): Promise<StoredFile> {
+  const path = access.files.scratchPath();
+  try {
+    await writeFile(path, bytes);
+    return await keep(access, workspaceId, path, mime);
+  } finally {
+    await rm(path, { force: true });
+  }
+}
+
+/** Checks and stores what someone sent: byte for byte, unless it is an image with a location. */
+export async function storeUpload(
+  access: FileAccess,
+  workspaceId: string,
+  { path, name }: Upload,
+): Promise<StoredFile> {
+  const mime = await acceptedTypeOf(path, name);
+  const cleaned = IMAGE_TYPES.includes(mime) && (await imageWithoutLocation(path));
+  return cleaned
+    ? storeBytes(access, workspaceId, cleaned, mime)
+    : keep(access, workspaceId, path, mime);
+}
+
+export async function locateFile(
+  access: FileAccess,
+  workspaceId: string,
+  key: string,
+): Promise<StoredFile & { path: string }> {
+  const [file] = await access.db
+    .select()
+    .from(files)
+    .where(and(eq(files.workspaceId, workspaceId), eq(files.key, key)));
+  if (!file) throw notFound('file');
+  return { ...file, path: access.files.pathOf(workspaceId, file.key) };
+}
+
+export async function readStoredFile(
+  access: FileAccess,
+  workspaceId: string,
+  key: string,
+): Promise<StoredFile & { bytes: Buffer }> {
+  const { path, ...file } = await locateFile(access, workspaceId, key);
+  return { ...file, bytes: await readFile(path) };
+}
