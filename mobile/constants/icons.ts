@@ -36,6 +36,7 @@ export { default as ExternalLinkIcon } from 'lucide-react-native/icons/external-
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';
 export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
+export { default as FlashlightIcon } from 'lucide-react-native/icons/flashlight';
 export { default as GitMergeIcon } from 'lucide-react-native/icons/git-merge';
 export { default as HardDriveIcon } from 'lucide-react-native/icons/hard-drive';
 export { default as HistoryIcon } from 'lucide-react-native/icons/rotate-ccw-clock';
