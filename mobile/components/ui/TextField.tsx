@@ -12,6 +12,8 @@ export interface TextFieldProps extends FieldFrameProps, Omit<TextInputProps, 's
   /** A unit of measure, or a small control, inside the box after the text. */
   suffix?: ReactNode;
   disabled?: boolean;
+  /** Big figures, to be read at arm's length. */
+  large?: boolean;
 }
 
 export function TextField({
@@ -24,6 +26,7 @@ export function TextField({
   icon: Icon,
   suffix,
   disabled,
+  large,
   secureTextEntry,
   onFocus,
   onBlur,
@@ -60,7 +63,11 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[
+            styles.input,
+            input.multiline && styles.multiline,
+            large && !!input.value && styles.large,
+          ]}
         />
         {typeof suffix === 'string' ? (
           <Text variant="label" color="muted">
@@ -101,5 +108,6 @@ const styles = StyleSheet.create({
     lineHeight: typeScale.body.lineHeight,
     textAlignVertical: 'top',
   },
+  large: { fontFamily: typeScale.title.fontFamily, fontSize: typeScale.title.fontSize },
   reveal: { marginRight: -12 },
 });

@@ -1,0 +1,102 @@
+import { Info } from 'luxon';
+import { useState, type ReactElement } from 'react';
+import { Linking } from 'react-native';
+import { requestReferenceOf } from '@emw/core/records/names';
+import type { OpeningPeriod } from '@emw/core/records/register';
+import { joined } from '@emw/core/report/wording';
+import { Badge } from '@/components/ui/Badge';
+import { Button, IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Facts, IconLine } from '@/components/ui/Facts';
+import { Divider, Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/toast';
+import { ClockIcon, MapPinIcon, PencilIcon, PhoneIcon, UserIcon } from '@/constants/icons';
+import { deviceLocale, formatSlot } from '@/lib/format';
+import { useDevice } from '@/stores/device';
+import { useWriteLock } from '@/stores/session';
+import { FieldMarks } from './FieldMarks';
+import { SiteNotesSheet } from './SiteSheets';
+import { useVisitForm } from './visitForm';
+
+/** Days with the same hours share a line. */
+function openingHoursText(periods: OpeningPeriod[]): string {
+  const daysByHours = new Map<string, string[]>();
+  Info.weekdays('short', { locale: deviceLocale() }).forEach((day, index) => {
+    const hours = periods
+      .filter(({ weekday }) => weekday === index + 1)
+      .map(({ opens, closes }) => `${opens} – ${closes}`)
+      .join(', ');
+    if (hours) daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), day]);
+  });
+  return [...daysByHours].map(([hours, days]) => `${days.join(', ')}: ${hours}`).join('\n');
+}
+
+function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
+  // "+44 (0)117 …" is dialled without its bracketed zero, and nobody dials "ext. 12".
+  const number = /\+?\d[\d\s()./-]*/.exec(phone.replace(/(\+\d+\s*)\(0\)/, '$1'))?.[0] ?? '';
+  const call = (): void =>
+    void Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`).catch(() =>
+      toast.error('This device cannot make calls'),
+    );
+  return (
+    <Button label={`Call ${name} · ${phone}`} icon={PhoneIcon} variant="soft" onPress={call} />
+  );
+}
+
+/** The job at a glance: where, when, whom to call, and what was reported. */
+export function JobFacts(): ReactElement {
+  const { id, visit, request, site, siteId, customer } = useVisitForm().held;
+  const technician = useDevice(({ view }) => view.get('member', visit.technicianId)?.values.name);
+  const writeLock = useWriteLock();
+  const [editingNotes, setEditingNotes] = useState(false);
+  const contact = site.contactPhone
+    ? { name: site.contactName ?? 'the site', phone: site.contactPhone }
+    : customer.phone && { name: customer.name, phone: customer.phone };
+  const reference = request.number === undefined ? null : requestReferenceOf(request.number);
+
+  return (
+    <Card accent>
+      {request.priority === 'high' && <Badge label="High priority" tone="danger" />}
+      <Text variant="heading" level={2}>
+        {joined([customer.name, site.name])}
+      </Text>
+      {site.addressText && <IconLine icon={MapPinIcon}>{site.addressText}</IconLine>}
+      <IconLine icon={ClockIcon}>{formatSlot(visit.startAt, visit.endAt)}</IconLine>
+      <IconLine icon={UserIcon}>{joined([technician, reference])}</IconLine>
+      {contact && <CallButton {...contact} />}
+      <Facts
+        items={[
+          { label: 'Reported fault', value: request.description, full: true },
+          { label: 'Contact on site', value: !site.contactPhone && site.contactName },
+        ]}
+      />
+      <Divider />
+      <Row align="flex-start">
+        <Stack grow>
+          <Facts
+            items={[
+              { label: 'Site notes', value: site.notes ?? 'None yet.', full: true },
+              {
+                label: 'Opening hours',
+                value: site.openingHours && openingHoursText(site.openingHours),
+                full: true,
+              },
+            ]}
+          />
+        </Stack>
+        {!writeLock && (
+          <IconButton
+            icon={PencilIcon}
+            label="Edit site notes"
+            onPress={() => setEditingNotes(true)}
+          />
+        )}
+      </Row>
+      <FieldMarks recordType="site" recordId={siteId} />
+      <FieldMarks recordType="request" recordId={visit.requestId} />
+      <FieldMarks recordType="visit" recordId={id} />
+      {editingNotes && <SiteNotesSheet onClose={() => setEditingNotes(false)} />}
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/Layout';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { HistoryIcon, ListChecksIcon, PlusIcon, WrenchIcon } from '@/constants/icons';
+import { useWriteLock } from '@/stores/session';
+import { JobFacts } from './JobFacts';
+import { OtherUnitsSheet, UnitSheet, useUnitOptions } from './SiteSheets';
+import { StepCards } from './StepCards';
+import type { Step } from './steps';
+import { RecentVisits } from './UnitFacts';
+import { useVisitForm } from './visitForm';
+
+interface JobStepProps {
+  /** The steps to list; none where a side pane already does. */
+  steps: Step[];
+  onOpen: (stepId: string) => void;
+}
+
+export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
+  const { held, locked } = useVisitForm();
+  const writeLock = useWriteLock();
+  const [adding, setAdding] = useState<'new' | 'known' | null>(null);
+  const others = useUnitOptions(held.siteId).filter(
+    ({ value }) => !held.units.some(({ id, takenOff }) => id === value && !takenOff),
+  );
+  const close = (): void => setAdding(null);
+
+  return (
+    <Stack>
+      <JobFacts />
+      {steps.length > 0 && (
+        <Section title="Steps">
+          <StepCards steps={steps} onOpen={onOpen} />
+        </Section>
+      )}
+      {!writeLock && (
+        <Section title="Found on site">
+          <ListGroup>
+            {!locked && others.length > 0 && (
+              <ListRow
+                icon={ListChecksIcon}
+                title="Add one of the site's units"
+                subtitle={`${others.length} not on this visit`}
+                onPress={() => setAdding('known')}
+              />
+            )}
+            {!locked && (
+              <ListRow
+                icon={PlusIcon}
+                title="Add a new unit"
+                subtitle="Not in the register yet"
+                onPress={() => setAdding('new')}
+              />
+            )}
+            <ListRow
+              icon={WrenchIcon}
+              title="Start another job here"
+              subtitle="A new request, with a visit for you"
+              href={`/jobs/new?siteId=${held.siteId}`}
+            />
+          </ListGroup>
+        </Section>
+      )}
+      <Section title="Recent visits">
+        <Card>
+          <RecentVisits />
+        </Card>
+      </Section>
+      <Button
+        label="Changes to this visit"
+        icon={HistoryIcon}
+        variant="ghost"
+        href={`/visits/${held.id}/history`}
+      />
+      {adding === 'new' && <UnitSheet onSaved={onOpen} onClose={close} />}
+      {adding === 'known' && <OtherUnitsSheet options={others} onAdded={onOpen} onClose={close} />}
+    </Stack>
+  );
+}

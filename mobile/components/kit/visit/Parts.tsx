@@ -1,0 +1,116 @@
+import { useState, type ReactElement } from 'react';
+import { canEdit } from '@emw/core/records/permissions';
+import { joined } from '@emw/core/report/wording';
+import type { ShownRecord } from '@emw/core/sync/device/types';
+import type { VisitUnit } from '@emw/core/sync/device/visits';
+import { FormToggle } from '@/components/kit/form/FormChoice';
+import { FormSheet } from '@/components/kit/form/FormScreen';
+import { FormText } from '@/components/kit/form/FormText';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { toast } from '@/components/ui/toast';
+import { PackageIcon } from '@/constants/icons';
+import { newId } from '@/lib/platform/ids';
+import { useDevice } from '@/stores/device';
+import { useRole, useSession, useWriteLock } from '@/stores/session';
+import { FieldMarks } from './FieldMarks';
+import { useDeviceForm } from './useDeviceForm';
+import { useVisitForm } from './visitForm';
+import { belongsTo, equipmentIdOf, useUnitName, WorkSection } from './WorkSection';
+
+const STATUS_NAMES = { to_order: 'To order', ordered: 'Ordered', received: 'Received' };
+
+interface PartSheetProps {
+  unit?: VisitUnit;
+  /** Left out to add a part. */
+  partId?: string;
+  onClose: () => void;
+}
+
+export function PartSheet({ unit, partId, onClose }: PartSheetProps): ReactElement {
+  const { held, scope } = useVisitForm();
+  const [recordId] = useState(() => partId ?? newId());
+  const values = { requestId: held.visit.requestId, equipmentId: equipmentIdOf(unit) };
+  const form = useDeviceForm({
+    scope,
+    recordType: 'part',
+    recordId,
+    fields: ['name', 'qty', 'blocking'],
+    create: partId ? undefined : { values, draftId: `${held.id}:${unit?.id ?? ''}` },
+    onSaved() {
+      toast.success('Part saved');
+      onClose();
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={partId ? 'Edit needed part' : 'Add needed part'}
+      subtitle={unit?.name}
+      submitLabel="Save part"
+      onClose={onClose}
+    >
+      <FormText form={form} name="name" autoFocus={!partId} />
+      <FormText form={form} name="qty" kind="wholeNumber" />
+      <FormToggle form={form} name="blocking" hint="The job stays open until it has arrived." />
+    </FormSheet>
+  );
+}
+
+function PartRow({
+  part,
+  onEdit,
+}: {
+  part: ShownRecord<'part'>;
+  onEdit?: () => void;
+}): ReactElement {
+  const { name, qty, status, blocking, equipmentId } = part.values;
+  const unitName = useUnitName(equipmentId);
+  return (
+    <>
+      <ListRow
+        icon={PackageIcon}
+        title={`${qty} × ${name}`}
+        subtitle={joined([STATUS_NAMES[status], blocking ? 'Blocks closing' : null, unitName])}
+        onPress={onEdit}
+      />
+      <FieldMarks recordType="part" recordId={part.id} />
+    </>
+  );
+}
+
+/** Parts belong to the request and not to a report, so a signed visit can still ask for one. */
+export function PartsSection({ unit }: { unit?: VisitUnit }): ReactElement {
+  const { held } = useVisitForm();
+  const locked = useWriteLock() !== null;
+  const role = useRole();
+  const memberId = useSession(({ me }) => me?.member.id);
+  const [open, setOpen] = useState<{ partId?: string } | null>(null);
+  const parts = useDevice(({ view }) =>
+    view.where('part', 'requestId', held.visit.requestId).filter((p) => belongsTo(unit, p.values)),
+  );
+  const isEditable = ({ localOnly, values }: ShownRecord<'part'>): boolean =>
+    !locked && canEdit(role, 'part', 'name', localOnly || values.createdBy === memberId);
+
+  return (
+    <WorkSection
+      title="Parts needed"
+      count={parts.length}
+      addLabel="Add needed part"
+      locked={locked}
+      onAdd={() => setOpen({})}
+    >
+      {parts.length > 0 && (
+        <ListGroup>
+          {parts.map((part) => (
+            <PartRow
+              key={part.id}
+              part={part}
+              onEdit={isEditable(part) ? () => setOpen({ partId: part.id }) : undefined}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {open && <PartSheet unit={unit} partId={open.partId} onClose={() => setOpen(null)} />}
+    </WorkSection>
+  );
+}

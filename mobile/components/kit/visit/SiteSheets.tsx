@@ -1,0 +1,150 @@
+import { useState, type ReactElement } from 'react';
+import { unitNameOf } from '@emw/core/records/names';
+import { joined } from '@emw/core/report/wording';
+import type { Edit } from '@emw/core/sync/device/types';
+import type { HeldVisit } from '@emw/core/sync/device/visits';
+import { siteScope, visitScope } from '@emw/core/sync/scopes';
+import { FormDate } from '@/components/kit/form/FormDate';
+import { FormSheet } from '@/components/kit/form/FormScreen';
+import { FormText } from '@/components/kit/form/FormText';
+import { matchingOptions, type Option } from '@/components/kit/form/options';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { PlusIcon, SearchIcon } from '@/constants/icons';
+import { newId } from '@/lib/platform/ids';
+import { device, useDevice } from '@/stores/device';
+import { useDeviceForm } from './useDeviceForm';
+import { useVisitForm } from './visitForm';
+
+const MOST_SHOWN = 30;
+
+function membershipEdit({ id, visit, request }: HeldVisit, unitId: string, isOn: boolean): Edit {
+  const others = (visit.equipmentIds ?? request.equipmentIds).filter((each) => each !== unitId);
+  const values = { equipmentIds: isOn ? [...others, unitId] : others };
+  return { scope: visitScope(id), recordType: 'visit', recordId: id, values };
+}
+
+/** A failed write stays shown in the visit's own warning. */
+export function setUnitOnVisit(held: HeldVisit, unitId: string, isOn: boolean): void {
+  device()
+    .edit(membershipEdit(held, unitId, isOn))
+    .catch(() => undefined);
+}
+
+/** The units in service at a site that this device holds. */
+export function useUnitOptions(siteId: string): Option[] {
+  return useDevice(({ view }) => view.where('equipment', 'siteId', siteId))
+    .filter(({ values }) => !values.retired)
+    .map(({ id, values }) => ({
+      value: id,
+      label: unitNameOf(values),
+      detail: joined([values.location, values.tag, values.serial]),
+    }));
+}
+
+interface UnitSheetProps {
+  /** Left out to add a unit to the site and to this visit. */
+  unitId?: string;
+  onSaved?: (unitId: string) => void;
+  onClose: () => void;
+}
+
+export function UnitSheet({ unitId, onSaved, onClose }: UnitSheetProps): ReactElement {
+  const { held } = useVisitForm();
+  const [recordId] = useState(() => unitId ?? newId());
+  const form = useDeviceForm({
+    scope: siteScope(held.siteId),
+    recordType: 'equipment',
+    recordId,
+    fields: ['name', 'location', 'manufacturer', 'model', 'serial', 'tag', 'installedAt'],
+    create: unitId ? undefined : { values: { siteId: held.siteId }, draftId: held.id },
+    alongWith: () => (unitId ? [] : [membershipEdit(held, recordId, true)]),
+    onSaved() {
+      onClose();
+      onSaved?.(recordId);
+    },
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={unitId ? 'Edit unit' : 'New unit'}
+      subtitle={unitId ? held.site.name : `It is added to ${held.site.name} and to this visit.`}
+      submitLabel="Save unit"
+      onClose={onClose}
+    >
+      <FormText form={form} name="name" autoFocus={!unitId} />
+      <FormText form={form} name="location" />
+      <FormText form={form} name="manufacturer" />
+      <FormText form={form} name="model" kind="identifier" />
+      <FormText form={form} name="serial" kind="identifier" />
+      <FormText form={form} name="tag" kind="identifier" />
+      <FormDate form={form} name="installedAt" />
+    </FormSheet>
+  );
+}
+
+interface OtherUnitsSheetProps {
+  options: Option[];
+  onAdded: (unitId: string) => void;
+  onClose: () => void;
+}
+
+export function OtherUnitsSheet({ options, onAdded, onClose }: OtherUnitsSheetProps): ReactElement {
+  const { held } = useVisitForm();
+  const [search, setSearch] = useState('');
+  const found = matchingOptions(options, search);
+
+  function add(unitId: string): void {
+    setUnitOnVisit(held, unitId, true);
+    onClose();
+    onAdded(unitId);
+  }
+
+  return (
+    <Sheet visible title="Add to this visit" subtitle={held.site.name} onClose={onClose}>
+      {options.length > 6 && (
+        <TextField label="Search units" icon={SearchIcon} value={search} onChangeText={setSearch} />
+      )}
+      {found.length === 0 ? (
+        <Text color="muted">Nothing found.</Text>
+      ) : (
+        <ListGroup>
+          {found.slice(0, MOST_SHOWN).map(({ value, label, detail }) => (
+            <ListRow
+              key={value}
+              icon={PlusIcon}
+              title={label}
+              subtitle={detail}
+              onPress={() => add(value)}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {found.length > MOST_SHOWN && <Text color="muted">Search to find the others.</Text>}
+    </Sheet>
+  );
+}
+
+export function SiteNotesSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { siteId, site } = useVisitForm().held;
+  const form = useDeviceForm({
+    scope: siteScope(siteId),
+    recordType: 'site',
+    recordId: siteId,
+    fields: ['notes'],
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title="Site notes"
+      subtitle={site.name}
+      submitLabel="Save notes"
+      onClose={onClose}
+    >
+      <FormText form={form} name="notes" kind="long" autoFocus hint="Access, parking, hazards." />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { answerCountOf, type AnswerCount } from '@emw/core/sync/device/visits';
+import { Card } from '@/components/ui/Card';
+import { IconTile } from '@/components/ui/IconTile';
+import { Row, Stack } from '@/components/ui/Layout';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { ChevronRightIcon, ClipboardCheckIcon, MapPinIcon } from '@/constants/icons';
+import { colors, sizes } from '@/constants/theme';
+import { useDevice } from '@/stores/device';
+import { StepNumber } from './StepNumber';
+import { JOB_STEP, type Step } from './steps';
+import { CoverageBadges } from './UnitFacts';
+import { useVisitForm } from './visitForm';
+
+/** Of the step's unit, or of the whole visit for a step that has none. */
+export function useAnswerCount({ unit }: Step): AnswerCount {
+  const { held } = useVisitForm();
+  return useDevice(({ view }) => answerCountOf(view, held, unit && [unit]));
+}
+
+export const doneText = ({ done, total }: AnswerCount): string => `${done} of ${total} done`;
+
+function StepTitle({ step, lead }: { step: Step; lead: ReactElement }): ReactElement {
+  return (
+    <Row>
+      {lead}
+      <Stack gap="none" grow>
+        <Text variant="strong">{step.title}</Text>
+        {step.detail ? (
+          <Text variant="small" color="muted">
+            {step.detail}
+          </Text>
+        ) : null}
+      </Stack>
+      <ChevronRightIcon color={colors.inputBorder} size={sizes.icon} />
+    </Row>
+  );
+}
+
+function UnitSummary({ step }: { step: Step }): ReactElement {
+  const number = useVisitForm().held.units.findIndex(({ id }) => id === step.id) + 1;
+  const count = useAnswerCount(step);
+  return (
+    <>
+      <StepTitle
+        step={step}
+        lead={<StepNumber number={number} done={count.done === count.total} />}
+      />
+      {step.unit?.equipment && <CoverageBadges unitId={step.id} />}
+      <Row>
+        <Stack grow aria-hidden>
+          <ProgressBar value={count.done} max={count.total} label={step.title} />
+        </Stack>
+        <Text variant="caption" color="muted">
+          {doneText(count)}
+        </Text>
+      </Row>
+    </>
+  );
+}
+
+interface StepCardsProps {
+  steps: Step[];
+  current?: Step;
+  onOpen: (stepId: string) => void;
+}
+
+export function StepCards({ steps, current, onOpen }: StepCardsProps): ReactElement {
+  return (
+    <Stack gap="sm">
+      {steps.map((step) => (
+        <Card
+          key={step.id}
+          outline={step === current ? 'success' : undefined}
+          onPress={() => onOpen(step.id)}
+        >
+          {step.unit ? (
+            <UnitSummary step={step} />
+          ) : (
+            <StepTitle
+              step={step}
+              lead={<IconTile icon={step.id === JOB_STEP ? MapPinIcon : ClipboardCheckIcon} />}
+            />
+          )}
+        </Card>
+      ))}
+    </Stack>
+  );
+}

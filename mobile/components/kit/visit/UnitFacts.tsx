@@ -1,0 +1,161 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { joined } from '@emw/core/report/wording';
+import { coverageInForce, lastEndedCoverage } from '@emw/core/rules/coverage';
+import type { VisitUnit } from '@emw/core/sync/device/visits';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Facts } from '@/components/ui/Facts';
+import { Divider, Row, Stack } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { ChevronDownIcon, ChevronUpIcon, PencilIcon, ShieldCheckIcon } from '@/constants/icons';
+import { colors, sizes } from '@/constants/theme';
+import { dayOf, formatDate } from '@/lib/format';
+import { useDevice } from '@/stores/device';
+import { useWriteLock } from '@/stores/session';
+import { FieldMarks } from './FieldMarks';
+import { setUnitOnVisit, UnitSheet } from './SiteSheets';
+import { useVisitForm } from './visitForm';
+
+const KINDS = { warranty: 'Warranty', contract: 'Contract' };
+const RECENT_VISITS = 3;
+
+/** What covers the unit on the day of the visit. */
+export function CoverageBadges({ unitId }: { unitId: string }): ReactElement {
+  const { visit } = useVisitForm().held;
+  const terms = useDevice(({ view }) => view.where('coverage', 'equipmentId', unitId)).map(
+    ({ id, values }) => ({ id, ...values }),
+  );
+  const day = dayOf(visit.startedAt ?? visit.startAt);
+  const inForce = coverageInForce(terms, day);
+  const ended = lastEndedCoverage(terms, day);
+  return (
+    <Row wrap gap="xs">
+      {inForce.map(({ id, kind, endsAt }) => (
+        <Badge
+          key={id}
+          tone="success"
+          icon={ShieldCheckIcon}
+          label={`${KINDS[kind]} until ${formatDate(endsAt)}`}
+        />
+      ))}
+      {inForce.length === 0 && (
+        <Badge
+          label={ended ? `${KINDS[ended.kind]} ended ${formatDate(ended.endsAt)}` : 'No coverage'}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** The latest finished visits to one unit, or without a unit to the site, with what they found. */
+export function RecentVisits({ unitId }: { unitId?: string }): ReactElement {
+  const { held } = useVisitForm();
+  const members = useDevice(({ view }) => view.all('member'));
+  const visits = useDevice(({ view }) => view.where('pastVisit', 'siteId', held.siteId))
+    .filter(({ id, values }) => id !== held.id && (!unitId || values.equipmentIds.includes(unitId)))
+    .sort((left, right) => right.values.performedAt.localeCompare(left.values.performedAt))
+    .slice(0, RECENT_VISITS);
+  if (visits.length === 0) return <Text color="muted">No earlier visits.</Text>;
+  return (
+    <Stack>
+      {visits.map(({ id, values: { title, performedAt, technicianId, findings } }) => (
+        <Stack key={id} gap="none">
+          <Text variant="label">{title}</Text>
+          <Text variant="small" color="muted">
+            {joined([
+              formatDate(performedAt),
+              members.find((member) => member.id === technicianId)?.values.name,
+            ])}
+          </Text>
+          {findings
+            .filter(({ equipmentId }) => !unitId || (equipmentId ?? unitId) === unitId)
+            .map(({ text }, index) => (
+              <Text key={index} variant="small">
+                {text}
+              </Text>
+            ))}
+        </Stack>
+      ))}
+    </Stack>
+  );
+}
+
+/** Opens to the unit's plate, components and history, so that its first item stays in view. */
+export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
+  const { held, locked } = useVisitForm();
+  const writeLock = useWriteLock();
+  const [open, setOpen] = useState(false);
+  const [editing, setEditing] = useState(false);
+  const components = useDevice(({ view }) => view.where('component', 'equipmentId', unit.id))
+    .filter(({ values }) => !values.removed)
+    .map(({ values }) => joined([values.name, values.serial]));
+  const { equipment } = unit;
+  const Chevron = open ? ChevronUpIcon : ChevronDownIcon;
+  return (
+    <>
+      {unit.takenOff && (
+        <Banner
+          title={equipment ? 'Taken off this visit' : 'Recorded for the site'}
+          message="The work recorded here is kept, and is part of the report."
+        />
+      )}
+      {equipment && (
+        <Card>
+          <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.summary}>
+            <Stack gap="xs" grow>
+              <Text variant="label">Details and history</Text>
+              <CoverageBadges unitId={unit.id} />
+            </Stack>
+            <Chevron color={colors.forest} size={24} />
+          </Tappable>
+          {open && (
+            <>
+              <Divider />
+              <Facts
+                items={[
+                  { label: 'Manufacturer', value: equipment.manufacturer },
+                  { label: 'Model', value: equipment.model },
+                  { label: 'Serial number', value: equipment.serial },
+                  { label: 'Tag', value: equipment.tag },
+                  {
+                    label: 'Installed',
+                    value: equipment.installedAt && formatDate(equipment.installedAt),
+                  },
+                  { label: 'Components', value: components.join('\n'), full: true },
+                  { label: 'Recent visits', value: <RecentVisits unitId={unit.id} />, full: true },
+                ]}
+              />
+              <Row wrap>
+                {!writeLock && (
+                  <Button
+                    label="Edit unit"
+                    icon={PencilIcon}
+                    variant="soft"
+                    onPress={() => setEditing(true)}
+                  />
+                )}
+                {!locked && (
+                  <Button
+                    label={unit.takenOff ? 'Put back on visit' : 'Take off visit'}
+                    variant="ghost"
+                    onPress={() => setUnitOnVisit(held, unit.id, unit.takenOff)}
+                  />
+                )}
+              </Row>
+            </>
+          )}
+          <FieldMarks recordType="equipment" recordId={unit.id} />
+          {editing && <UnitSheet unitId={unit.id} onClose={() => setEditing(false)} />}
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center' },
+});

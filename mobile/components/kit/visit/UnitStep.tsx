@@ -1,0 +1,123 @@
+import {
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import { FlatList, Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import type { VisitUnit } from '@emw/core/sync/device/visits';
+import { Stack } from '@/components/ui/Layout';
+import { ItemCard } from './ItemCard';
+import type { Focusable } from './ReadingAnswer';
+import { RowHeights } from './rowHeights';
+import { rememberPlace } from './steps';
+import { UnitFacts } from './UnitFacts';
+import { useVisitForm } from './visitForm';
+import { VisitNotices } from './VisitNotices';
+
+const ESTIMATES = { facts: 110, check: 146, reading: 240, text: 200, end: 800 };
+const SETTLING_MS = 700;
+const PLACE_DELAY_MS = 200;
+
+interface UnitStepProps {
+  unit: VisitUnit;
+  /** The number of the item to open at. */
+  startAt: number;
+  columnStyle: StyleProp<ViewStyle>;
+  /** What follows the last item. */
+  children: ReactNode;
+}
+
+/** One unit's items. Row 0 holds its facts and row n its item n; only the rows near are drawn. */
+export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps): ReactElement {
+  const { held } = useVisitForm();
+  const { items } = held.template;
+  const rows = useMemo(() => ['facts', ...items.map(({ id }) => id), 'end'], [items]);
+  const first = Math.min(startAt, rows.length - 1);
+  const list = useRef<FlatList<string>>(null);
+  const [inputs] = useState(() => new Map<number, Focusable | null>());
+  const [heights] = useState(
+    () =>
+      new RowHeights([ESTIMATES.facts, ...items.map(({ kind }) => ESTIMATES[kind]), ESTIMATES.end]),
+  );
+  const settling = useRef(first > 0);
+  const placeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  useEffect(() => {
+    const settled = setTimeout(() => (settling.current = false), SETTLING_MS);
+    return () => [settled, placeTimer.current].forEach(clearTimeout);
+  }, []);
+
+  const showRow = useCallback(
+    (row: number, animated: boolean) =>
+      list.current?.scrollToOffset({ offset: heights.layoutOf(row).offset, animated }),
+    [heights],
+  );
+
+  const moveOn = useCallback(
+    (from: number) => {
+      settling.current = false;
+      const input = inputs.get(from + 1);
+      if (input) input.focus();
+      else Keyboard.dismiss();
+      showRow(from + 1, true);
+    },
+    [inputs, showRow],
+  );
+
+  function measure(row: number, height: number): void {
+    heights.measure(row, height);
+    // The rows above the opening one turn out taller or shorter than their estimates.
+    if (settling.current && row <= first) showRow(first, false);
+  }
+
+  function keepPlace(offset: number): void {
+    clearTimeout(placeTimer.current);
+    const place = { step: unit.id, item: heights.rowAt(offset) };
+    placeTimer.current = setTimeout(() => rememberPlace(held.id, place), PLACE_DELAY_MS);
+  }
+
+  function contentOf(row: number): ReactNode {
+    const item = items[row - 1];
+    if (item) return <ItemCard {...{ item, unit, inputs }} number={row} onNext={moveOn} />;
+    if (row > 0) return <Stack>{children}</Stack>;
+    return (
+      <Stack gap="sm">
+        <VisitNotices />
+        <UnitFacts unit={unit} />
+      </Stack>
+    );
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      data={rows}
+      keyExtractor={(row) => row}
+      renderItem={({ index }) => (
+        <View
+          style={styles.row}
+          onLayout={({ nativeEvent }) => measure(index, nativeEvent.layout.height)}
+        >
+          {contentOf(index)}
+        </View>
+      )}
+      getItemLayout={(_, index) => heights.layoutOf(index)}
+      initialScrollIndex={first}
+      initialNumToRender={6}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      removeClippedSubviews={false}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent }) => keepPlace(nativeEvent.contentOffset.y)}
+      onTouchStart={() => (settling.current = false)}
+      contentContainerStyle={columnStyle}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingVertical: 6 } });

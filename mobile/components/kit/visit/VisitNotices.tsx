@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { BanIcon, GitMergeIcon, LockIcon, UserIcon } from '@/constants/icons';
+import { formatCount } from '@/lib/format';
+import { useDevice } from '@/stores/device';
+import { useRole, useSession, useWriteLock } from '@/stores/session';
+import { useVisitForm } from './visitForm';
+
+/** What has happened to the visit that its technician should know before working on it. */
+export function VisitNotices(): ReactElement {
+  const { held, scope, locked } = useVisitForm();
+  const { cancelReason, technicianId } = held.visit;
+  const writeLock = useWriteLock();
+  const role = useRole();
+  const isMine = useSession(({ me }) => me?.member.id === technicianId);
+  const { technician, conflicts, hasWorkedOnIt, gone } = useDevice((engine) => ({
+    technician: engine.view.get('member', technicianId)?.values.name ?? 'someone else',
+    conflicts: engine.view.conflicts().filter(({ visitId }) => visitId === held.id).length,
+    hasWorkedOnIt: engine.held(scope)?.firstEditAt !== undefined,
+    gone: engine.held(scope)?.gone,
+  }));
+  const stillOpen = locked ? '' : 'You can still record work, and the office will see it.';
+
+  return (
+    <>
+      {writeLock && <Banner tone="warning" icon={LockIcon} title="Read only" message={writeLock} />}
+      {gone && (
+        <Banner
+          tone="danger"
+          title="The server no longer has this visit"
+          message="Your work is kept on this device. Save a copy of it in the Sync center."
+          action={<Button label="Open Sync center" variant="secondary" href="/sync" />}
+        />
+      )}
+      {cancelReason !== null && (
+        <Banner
+          tone="warning"
+          icon={BanIcon}
+          title="This visit was cancelled"
+          message={`${cancelReason}\n${stillOpen}`.trim()}
+        />
+      )}
+      {!isMine && !locked && (role === 'technician' || hasWorkedOnIt) && (
+        <Banner icon={UserIcon} title={`Assigned to ${technician}`} message={stillOpen} />
+      )}
+      {conflicts > 0 && (
+        <Banner
+          tone="warning"
+          icon={GitMergeIcon}
+          title={`${formatCount(conflicts, 'field')} changed in two places`}
+          action={<Button label="Choose what stands" variant="secondary" href="/conflicts" />}
+        />
+      )}
+    </>
+  );
+}

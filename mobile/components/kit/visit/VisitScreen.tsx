@@ -1,0 +1,119 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { HeldVisit } from '@emw/core/sync/device/visits';
+import { visitScope } from '@emw/core/sync/scopes';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { colors, maxWidths, space } from '@/constants/theme';
+import { device, useDevice } from '@/stores/device';
+import { useWriteLock } from '@/stores/session';
+import { StepBar } from './StepBar';
+import { StepBody } from './StepBody';
+import { StepCards } from './StepCards';
+import { stepsOf, usePlace } from './steps';
+import { useHeldVisit, VisitFormContext } from './visitForm';
+import { VisitNotHeld } from './VisitNotHeld';
+
+const PANES_FROM = 1040;
+
+/** With the keypad up, the bottom bar would take the room of the item being typed. */
+function useKeyboardShown(): boolean {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => listeners.forEach((listener) => listener.remove());
+  }, []);
+  return shown;
+}
+
+function SaveFailure(): ReactElement | null {
+  const failure = useDevice((engine) => engine.status().saveFailure);
+  if (!failure) return null;
+  const retry = (): void =>
+    void device()
+      .retrySave()
+      .catch(() => undefined);
+  return (
+    <Banner
+      tone="danger"
+      title="Your latest changes are not stored yet"
+      message={failure}
+      action={<Button label="Try again" variant="secondary" onPress={retry} />}
+    />
+  );
+}
+
+function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
+  const locked = useWriteLock() !== null;
+  const form = useMemo(() => ({ held, scope: visitScope(held.id), locked }), [held, locked]);
+  const steps = useMemo(() => stepsOf(held), [held]);
+  const [place, open] = usePlace(held);
+  const current = steps.find(({ id }) => id === place.step) ?? steps[0]!;
+  const hasPanes = useWindowDimensions().width >= PANES_FROM;
+  const typing = useKeyboardShown();
+  const { left, right } = useSafeAreaInsets();
+  const column = [styles.column, { paddingLeft: space.md + left, paddingRight: space.md + right }];
+
+  return (
+    <VisitFormContext value={form}>
+      <Screen
+        title={held.request.title}
+        subtitle={held.site.name}
+        back="/"
+        width="full"
+        scroll={false}
+        footer={typing ? null : null}
+      >
+        <View style={styles.panes}>
+          {hasPanes && (
+            <ScrollView style={styles.side} contentContainerStyle={styles.sideContent}>
+              <StepCards steps={steps} current={current} onOpen={open} />
+            </ScrollView>
+          )}
+          <View style={styles.main}>
+            <View style={styles.bar}>
+              <Stack gap="sm" style={column}>
+                <StepBar steps={steps} current={current} onOpen={open} />
+                <SaveFailure />
+              </Stack>
+            </View>
+            <StepBody
+              key={`${current.id}/${place.opening}`}
+              steps={steps}
+              current={current}
+              startAt={place.item}
+              listsSteps={!hasPanes}
+              columnStyle={column}
+              onOpen={open}
+            />
+          </View>
+        </View>
+      </Screen>
+    </VisitFormContext>
+  );
+}
+
+export function VisitScreen({ visitId }: { visitId: string }): ReactElement {
+  const held = useHeldVisit(visitId);
+  return held ? <HeldVisitScreen key={visitId} held={held} /> : <VisitNotHeld visitId={visitId} />;
+}
+
+const styles = StyleSheet.create({
+  panes: { flex: 1, flexDirection: 'row' },
+  side: { flexGrow: 0, width: 350, borderRightWidth: 1, borderColor: colors.divider },
+  sideContent: { padding: space.md, paddingLeft: space.xl },
+  main: { flex: 1, minWidth: 0 },
+  bar: {
+    paddingTop: space.xs,
+    paddingBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  column: { width: '100%', maxWidth: maxWidths.form, alignSelf: 'center' },
+});

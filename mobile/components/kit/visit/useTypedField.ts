@@ -1,0 +1,146 @@
+import { useRef, useState } from 'react';
+import type { RecordType, Values } from '@emw/core/records/registry';
+import { InvalidEdit } from '@emw/core/sync/device/editor';
+import { refusedTextForm, type RefusedText } from '@emw/core/sync/device/refusedText';
+import type { Edit } from '@emw/core/sync/device/types';
+import type { Rev } from '@emw/core/sync/wire';
+import { device, useDevice } from '@/stores/device';
+import { useVisitForm } from './visitForm';
+
+export interface FieldAddress {
+  recordType: RecordType;
+  recordId: string;
+  field: string;
+}
+
+export interface TypingRules {
+  textOf(value: string | null): string;
+  parse(text: string): { value: string | null } | { message: string };
+  /** Refused text takes back what its own earlier keystrokes saved: 123 on the way to 123,.,1. */
+  allOrNothing?: boolean;
+  /** The record's other values, for when the first keystroke creates it. */
+  createWith?: Values;
+}
+
+export interface TypedField {
+  value: string | null;
+  text: string;
+  /** Why the text is not the field's value. */
+  refusal: string | null;
+  focused: boolean;
+  onFocus(): void;
+  onBlur(): void;
+  onChangeText(text: string): void;
+  /** Saves a value that was picked rather than typed. */
+  choose(value: string | null): void;
+}
+
+/** One spell of editing. Its text and base are the person's, whatever a sync brings meanwhile. */
+interface Spell {
+  base: Rev;
+  hasSaved: boolean;
+  hasDraft: boolean;
+  /** The latest keystroke's write; true if what is shown can be had again without this spell. */
+  kept: Promise<boolean>;
+}
+
+const NOT_KEPT = 'This device could not store the text.';
+
+/** A field that saves on every keystroke. Text that cannot be its value is kept as a draft. */
+export function useTypedField(address: FieldAddress, rules: TypingRules): TypedField {
+  const { recordType, recordId, field } = address;
+  const { scope, locked } = useVisitForm();
+  const form = refusedTextForm(recordType, field);
+  const { value, base, draft } = useDevice((engine) => ({
+    value: ((engine.view.get(recordType, recordId)?.values as Values | undefined)?.[field] ??
+      null) as string | null,
+    base: engine.view.baseOf(recordType, recordId, field),
+    draft: engine.draft(form, recordId)?.payload as RefusedText | undefined,
+  }));
+  const stored = (!locked && draft) || { text: rules.textOf(value), message: null };
+  const [typed, setTyped] = useState<{ text: string; message: string | null } | null>(null);
+  const [focused, setFocused] = useState(false);
+  const spell = useRef<Spell | null>(null);
+  const hasFocus = useRef(false);
+
+  const begin = (): Spell =>
+    (spell.current ??= {
+      base: draft ? draft.base : base,
+      hasSaved: false,
+      hasDraft: Boolean(draft),
+      kept: Promise.resolve(true),
+    });
+
+  async function endWhenKept(): Promise<void> {
+    const kept = spell.current?.kept;
+    if (!(await kept) || hasFocus.current || spell.current?.kept !== kept) return;
+    spell.current = null;
+    setTyped(null);
+  }
+
+  function write(now: Spell, next: string | null): Promise<void> {
+    const isNew = !device().view.get(recordType, recordId);
+    const values = { ...(isNew && rules.createWith), [field]: next };
+    const bases = { [field]: now.base };
+    return device().edit({ scope, recordType, recordId, values, bases } as Edit);
+  }
+
+  async function refuse(now: Spell, text: string, message: string): Promise<boolean> {
+    const say = (said: string): void =>
+      setTyped((shown) => (shown?.text === text ? { text, message: said } : shown));
+    say(message);
+    now.hasDraft = true;
+    const writes = [device().saveDraft(form, recordId, { text, message, base: now.base })];
+    if (rules.allOrNothing && now.hasSaved) writes.push(write(now, null));
+    now.hasSaved = false;
+    const [drafted] = await Promise.allSettled(writes);
+    if (drafted?.status === 'rejected') say(`${message} ${NOT_KEPT}`);
+    return drafted?.status === 'fulfilled';
+  }
+
+  async function accept(now: Spell, text: string, next: string | null): Promise<boolean> {
+    const writes = [write(now, next)];
+    if (now.hasDraft) writes.push(device().removeDraft(form, recordId));
+    Object.assign(now, { hasSaved: true, hasDraft: false });
+    const [written, undrafted] = await Promise.allSettled(writes);
+    if (undrafted?.status === 'rejected') now.hasDraft = true;
+    // After any other failure the engine goes on showing the edit, and the screen warns.
+    const isInvalid = written?.status === 'rejected' && written.reason instanceof InvalidEdit;
+    return isInvalid ? refuse(now, text, written.reason.message) : !now.hasDraft;
+  }
+
+  function enter(text: string, parsed: ReturnType<TypingRules['parse']>): void {
+    const now = begin();
+    setTyped({ text, message: null });
+    now.kept =
+      'value' in parsed ? accept(now, text, parsed.value) : refuse(now, text, parsed.message);
+    if (!hasFocus.current) void endWhenKept();
+  }
+
+  const shown = (!locked && typed) || stored;
+  return {
+    value,
+    text: shown.text,
+    refusal: shown.message,
+    focused,
+    onFocus() {
+      hasFocus.current = true;
+      begin();
+      setTyped((before) => before ?? stored);
+      setFocused(true);
+    },
+    onBlur() {
+      hasFocus.current = false;
+      setFocused(false);
+      void endWhenKept();
+    },
+    onChangeText: (text) => enter(text, rules.parse(text)),
+    choose: (next) => enter(rules.textOf(next), { value: next }),
+  };
+}
+
+/** For an answer, a note or a caption, where emptied means not given. */
+export const PLAIN_TEXT: TypingRules = {
+  textOf: (value) => value ?? '',
+  parse: (text) => ({ value: text || null }),
+};
