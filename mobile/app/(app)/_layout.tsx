@@ -3,14 +3,17 @@ import type { ReactElement } from 'react';
 import { STAGE_SCREENS } from '@/components/kit/auth/stageScreens';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
 import { Shell } from '@/components/kit/navigation/Shell';
+import { DeviceGate } from '@/components/kit/sync/DeviceGate';
 import { useSession } from '@/stores/session';
 
 export default function SignedInLayout(): ReactElement {
   const stage = useSession((session) => session.stage);
   if (stage !== 'member') return <Redirect href={STAGE_SCREENS[stage]} />;
   return (
-    <Shell>
-      <ScreenStack />
-    </Shell>
+    <DeviceGate>
+      <Shell>
+        <ScreenStack />
+      </Shell>
+    </DeviceGate>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { destinationsFor, inGroups, tabsFor } from '@/components/kit/navigation/destinations';
 import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
 import { WaitingCount } from '@/components/kit/navigation/WaitingCount';
+import { LeaveDevice } from '@/components/kit/sync/LeaveDevice';
 import { Badge } from '@/components/ui/Badge';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -39,6 +40,7 @@ export default function More(): ReactElement | null {
           </ListGroup>
         </Section>
       ))}
+      <LeaveDevice way="signOut" />
     </Screen>
   );
 }

@@ -1,0 +1,121 @@
+import type { Values } from '../../records/registry';
+import type { AnswerRow, Block, ReportLayout } from '../../report/blocks';
+import { versionsOf } from '../../report/held';
+import { layoutOf } from '../../report/layout';
+import { joined } from '../../report/wording';
+import { idInScope } from '../scopes';
+import { isFileField, isPlumbing, valueText, type ValueWording } from '../valueText';
+import { fieldKeyOf } from '../wire';
+import { unparsedReadingsOf } from './refusedText';
+import { scopeNameOf, subjectOfChange } from './subjects';
+import type { DeviceEngine, DeviceView, LocalChange, UnsentWork } from './types';
+import { visitWorkOf } from './visits';
+
+const NOT_SENT = 'Not sent';
+// Reports are printed whole, and a picture's details go in its caption.
+const DRAWN_TYPES = ['report', 'signature', 'photo'];
+
+/** A visit's recorded work in the shape of changes, so that sent and unsent work read alike. */
+function recordedWorkOf(view: DeviceView, scope: string): LocalChange[] {
+  const { entries, findings, workItems } = visitWorkOf(view, idInScope('visit', scope) ?? '');
+  return [...entries, ...findings, ...workItems].flatMap(({ recordType, id, values }) =>
+    ['value', 'note', 'text'].flatMap((field) => {
+      const value = (values as Values)[field];
+      const change = { scope, recordType, recordId: id, field, value };
+      return value ? [{ ...change, baseRev: null, editedAt: '', sequence: 0 }] : [];
+    }),
+  );
+}
+
+function rowsOf(
+  engine: DeviceEngine,
+  scope: string,
+  unsent: LocalChange[],
+  wording: ValueWording,
+): AnswerRow[] {
+  const { view } = engine;
+  const rowOf = (change: LocalChange, previous: string | null): AnswerRow => {
+    const subject = subjectOfChange(view, change);
+    const result = valueText({ ...change, subject }, change.value, wording);
+    const { label, unitName: note } = subject;
+    return { label, note, result, remark: null, previous, tone: 'plain', wide: false };
+  };
+  const rows = new Map<string, AnswerRow>();
+  for (const change of recordedWorkOf(view, scope))
+    rows.set(fieldKeyOf(change), rowOf(change, null));
+  for (const change of unsent) {
+    if (DRAWN_TYPES.includes(change.recordType) || isPlumbing(change.field)) continue;
+    rows.set(fieldKeyOf(change), rowOf(change, NOT_SENT));
+  }
+  for (const { entryId, text } of unparsedReadingsOf(engine, idInScope('visit', scope) ?? '')) {
+    const typed = { scope, recordType: 'entry', recordId: entryId, field: 'value', value: text };
+    rows.set(entryId, rowOf(typed as LocalChange, 'Typed, but not a number'));
+  }
+  return [...rows.values()];
+}
+
+function blocksOf(
+  engine: DeviceEngine,
+  scope: string,
+  { changes, rejected, files }: UnsentWork,
+  wording: ValueWording,
+): Block[] {
+  const { view } = engine;
+  const visitId = idInScope('visit', scope) ?? '';
+  const unsent = [...changes, ...rejected]
+    .filter((change) => change.scope === scope)
+    .sort((left, right) => left.sequence - right.sequence);
+  const { title, place } = scopeNameOf(view, scope);
+  const startAt = view.get('visit', visitId)?.values.startAt;
+  const rows = rowsOf(engine, scope, unsent, wording);
+
+  const keys = [
+    ...visitWorkOf(view, visitId).photos.map(({ values }) => values.fileKey),
+    ...unsent.filter(({ field }) => isFileField(field)).map(({ value }) => value),
+    ...files.filter((file) => file.scope === scope).map(({ key }) => key),
+  ].filter((key) => typeof key === 'string');
+  const photos = [...new Set(keys)].map((fileKey) => ({
+    fileKey,
+    caption: view.where('photo', 'fileKey', fileKey)[0]?.values.caption ?? null,
+  }));
+
+  return [
+    { kind: 'heading', text: title, detail: joined([place, startAt && wording.instant(startAt)]) },
+    ...(rows.length > 0
+      ? [{ kind: 'answers', columns: ['Item', 'Value', 'State'], rows } satisfies Block]
+      : []),
+    { kind: 'photos', photos },
+    ...versionsOf(view, visitId).flatMap((version): Block[] => [
+      { kind: 'heading', text: 'Report issued for this visit', detail: null },
+      ...layoutOf(version, { ...version, signature: version.signatures[0] ?? null }).blocks,
+    ]),
+  ];
+}
+
+/** The scopes whose work exists nowhere but on this device. */
+export const strandedScopesOf = (engine: DeviceEngine): string[] => [
+  ...new Set([
+    ...engine.unsent().scopes,
+    ...engine.heldScopes().flatMap(({ scope, gone }) => (gone ? [scope] : [])),
+  ]),
+];
+
+/** "Save a copy": each scope's work in full, with what the server lacks marked. */
+export function rescueLayoutOf(
+  engine: DeviceEngine,
+  scopes: string[],
+  author: { firm: string; member: string; savedAt: string },
+  wording: ValueWording,
+): ReportLayout {
+  const title = 'Unsent work';
+  const unsent = engine.unsent();
+  const titleLines = [author.member, `Saved ${wording.instant(author.savedAt)}`];
+  return {
+    title,
+    footer: joined([title, ...titleLines]),
+    blocks: [
+      { kind: 'masthead', firm: author.firm, firmLines: [], title, titleLines },
+      ...scopes.flatMap((scope) => blocksOf(engine, scope, unsent, wording)),
+    ],
+  };
+}

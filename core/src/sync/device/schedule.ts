@@ -1,0 +1,49 @@
+import type { DayVisit } from '../../rules/myDay';
+import type { DeviceEngine } from './types';
+import { answerCountOf, deviceVisitStatusOf, heldVisitOf, type AnswerCount } from './visits';
+
+export interface ScheduledVisit extends DayVisit {
+  /** Null until it is downloaded. */
+  answers: AnswerCount | null;
+  /** Made by this member, so it is no news to them. */
+  isOwn: boolean;
+  hasUnsent: boolean;
+  conflicts: number;
+}
+
+/** The member's schedule, with the visits that only this device knows and its own edits. */
+export function scheduleOf(engine: DeviceEngine, memberId: string): ScheduledVisit[] {
+  const { view } = engine;
+  const unsent = engine.unsent();
+  const made = view.where('visit', 'technicianId', memberId).filter(({ localOnly }) => localOnly);
+  const ids = new Set([...view.all('scheduleItem'), ...made].map(({ id }) => id));
+
+  return [...ids].flatMap((id) => {
+    const held = heldVisitOf(view, id);
+    const item = view.get('scheduleItem', id)?.values;
+    const details = held
+      ? {
+          siteId: held.siteId,
+          title: held.request.title,
+          priority: held.request.priority,
+          customerName: held.customer.name,
+          siteName: held.site.name,
+          addressText: held.site.addressText,
+          startAt: held.visit.startAt,
+          endAt: held.visit.endAt,
+          cancelReason: held.visit.cancelReason,
+          unitCount: held.units.filter(({ equipment, takenOff }) => equipment && !takenOff).length,
+        }
+      : item;
+    if (!details) return [];
+    return {
+      ...details,
+      id,
+      status: deviceVisitStatusOf(engine, id, unsent),
+      answers: held && answerCountOf(view, held),
+      isOwn: !item || held?.visit.createdBy === memberId,
+      hasUnsent: unsent.scopes.has(`visit:${id}`),
+      conflicts: view.conflicts().filter(({ visitId }) => visitId === id).length,
+    };
+  });
+}
