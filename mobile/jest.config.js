@@ -12,7 +12,11 @@ function projectFor(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     setupFiles: ['<rootDir>/test/support/nativeModules.js'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // It exports itself to `import` alone, which Jest does not ask for.
+      '^canonicalize$': '<rootDir>/../node_modules/canonicalize/lib/canonicalize.js',
+    },
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES}|`),

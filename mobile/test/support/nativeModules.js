@@ -12,6 +12,11 @@ jest.mock(
 );
 
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: require('react-native').View,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 
 // The stock mock digests everything to '', which would let any test of a hash pass.
 jest.mock('expo-crypto', () => ({
