@@ -26,7 +26,7 @@ function membershipEdit({ id, visit, request }: HeldVisit, unitId: string, isOn:
   return { scope: visitScope(id), recordType: 'visit', recordId: id, values };
 }
 
-/** A failed write stays shown in the visit's own warning. */
+/** A failed write stays shown in the app's own warning. */
 export function setUnitOnVisit(held: HeldVisit, unitId: string, isOn: boolean): void {
   device()
     .edit(membershipEdit(held, unitId, isOn))

@@ -94,7 +94,7 @@ export function PhotosSection({ unit }: { unit?: VisitUnit }): ReactElement {
   function remove({ id }: GalleryPhoto): void {
     device()
       .edit({ scope, recordType: 'photo', recordId: id, values: { fileKey: null } })
-      // A failed write stays shown in the visit's own warning.
+      // A failed write stays shown in the app's own warning.
       .catch(() => undefined);
   }
 

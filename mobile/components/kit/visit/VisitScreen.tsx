@@ -3,12 +3,9 @@ import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HeldVisit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Stack } from '@/components/ui/Layout';
+import { SyncPill } from '@/components/kit/sync/SyncPill';
 import { Screen } from '@/components/ui/Screen';
 import { colors, maxWidths, space } from '@/constants/theme';
-import { device, useDevice } from '@/stores/device';
 import { useWriteLock } from '@/stores/session';
 import { StepBar } from './StepBar';
 import { StepBody } from './StepBody';
@@ -32,23 +29,6 @@ function useKeyboardShown(): boolean {
   return shown;
 }
 
-function SaveFailure(): ReactElement | null {
-  const failure = useDevice((engine) => engine.status().saveFailure);
-  if (!failure) return null;
-  const retry = (): void =>
-    void device()
-      .retrySave()
-      .catch(() => undefined);
-  return (
-    <Banner
-      tone="danger"
-      title="Your latest changes are not stored yet"
-      message={failure}
-      action={<Button label="Try again" variant="secondary" onPress={retry} />}
-    />
-  );
-}
-
 function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
   const locked = useWriteLock() !== null;
   const form = useMemo(() => ({ held, scope: visitScope(held.id), locked }), [held, locked]);
@@ -66,6 +46,7 @@ function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
         title={held.request.title}
         subtitle={held.site.name}
         back="/"
+        status={<SyncPill />}
         width="full"
         scroll={false}
         footer={typing ? null : null}
@@ -78,10 +59,9 @@ function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
           )}
           <View style={styles.main}>
             <View style={styles.bar}>
-              <Stack gap="sm" style={column}>
+              <View style={column}>
                 <StepBar steps={steps} current={current} onOpen={open} />
-                <SaveFailure />
-              </Stack>
+              </View>
             </View>
             <StepBody
               key={`${current.id}/${place.opening}`}
