@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { STAGE_SCREENS } from '@/components/kit/auth/stageScreens';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
 import { Shell } from '@/components/kit/navigation/Shell';
+import { ResumeInterruptedPhoto } from '@/components/kit/photos/devicePhotos';
 import { DeviceGate } from '@/components/kit/sync/DeviceGate';
 import { useSession } from '@/stores/session';
 
@@ -14,6 +15,7 @@ export default function SignedInLayout(): ReactElement {
       <Shell>
         <ScreenStack />
       </Shell>
+      <ResumeInterruptedPhoto />
     </DeviceGate>
   );
 }
