@@ -47,16 +47,20 @@ export const ItemCard = memo(function ItemCard({
     (input: Focusable | null) => void inputs.set(number, input),
     [inputs, number],
   );
-  const isTrouble = answer.value === 'fail' && item.kind === 'check';
+  const failed = answer.value === 'fail' && item.kind === 'check';
 
   return (
     <Card
       role="group"
       aria-label={`Item ${number}`}
-      outline={answer.focused ? 'success' : isTrouble ? 'danger' : undefined}
+      outline={answer.focused ? 'success' : failed ? 'danger' : undefined}
     >
       <Row>
-        <StepNumber number={number} done={Boolean(answer.value?.trim()) && !answer.refusal} />
+        <StepNumber
+          number={number}
+          done={Boolean(answer.value?.trim()) && !answer.refusal}
+          failed={failed}
+        />
         <Stack grow>
           <Text variant="strong">{item.label}</Text>
         </Stack>

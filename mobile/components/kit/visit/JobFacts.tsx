@@ -22,14 +22,19 @@ import { useVisitForm } from './visitForm';
 /** Days with the same hours share a line. */
 function openingHoursText(periods: OpeningPeriod[]): string {
   const daysByHours = new Map<string, string[]>();
-  Info.weekdays('short', { locale: deviceLocale() }).forEach((day, index) => {
+  const week = Info.weekdays('short', { locale: deviceLocale() });
+  week.forEach((day, index) => {
     const hours = periods
       .filter(({ weekday }) => weekday === index + 1)
       .map(({ opens, closes }) => `${opens} – ${closes}`)
       .join(', ');
     if (hours) daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), day]);
   });
-  return [...daysByHours].map(([hours, days]) => `${days.join(', ')}: ${hours}`).join('\n');
+  const named = (days: string[]): string =>
+    days.length > 2 && week.join().includes(days.join())
+      ? `${days[0]} – ${days.at(-1)}`
+      : days.join(', ');
+  return [...daysByHours].map(([hours, days]) => `${named(days)}: ${hours}`).join('\n');
 }
 
 function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { joined } from '@emw/core/report/wording';
+import { parseReading } from '@emw/core/rules/readings';
 import { unparsedReadingsOf } from '@emw/core/sync/device/refusedText';
 import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
@@ -12,6 +13,7 @@ import { ChevronDownIcon, ChevronLeftIcon, ChevronRightIcon } from '@/constants/
 import { colors, sizes, space, type Tone } from '@/constants/theme';
 import { formatCount } from '@/lib/format';
 import { useDevice } from '@/stores/device';
+import { DEVICE_MARKS } from './numberMarks';
 import { doneText, StepCards, useAnswerCount } from './StepCards';
 import type { Step } from './steps';
 import { useVisitForm } from './visitForm';
@@ -20,10 +22,14 @@ function SaveState(): ReactElement {
   const { held, scope, locked } = useVisitForm();
   const [text, tone] = useDevice((engine): [string, Tone] => {
     const { saving, saveFailure } = engine.status();
-    const unparsed = locked ? 0 : unparsedReadingsOf(engine, held.id).length;
+    const unparsed = locked ? [] : unparsedReadingsOf(engine, held.id);
+    const wrong = unparsed.filter(
+      ({ text }) => parseReading(text, DEVICE_MARKS).kind !== 'unfinished',
+    );
     if (saveFailure) return ['Not saved', 'danger'];
     if (saving) return ['Saving…', 'neutral'];
-    if (unparsed > 0) return [`${formatCount(unparsed, 'answer')} to fix`, 'danger'];
+    if (wrong.length > 0) return [`${formatCount(unparsed.length, 'answer')} to fix`, 'danger'];
+    if (unparsed.length > 0) return [`${unparsed.length} unfinished`, 'neutral'];
     if (locked) return ['Read only', 'neutral'];
     return [engine.held(scope)?.firstEditAt === undefined ? '' : 'Saved', 'success'];
   });

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
+import { entryIdOf } from '@emw/core/records/fieldWork';
+import { unparsedReadingsOf } from '@emw/core/sync/device/refusedText';
 import { answerCountOf, type AnswerCount } from '@emw/core/sync/device/visits';
+import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row, Stack } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { ChevronRightIcon, ClipboardCheckIcon, MapPinIcon } from '@/constants/icons';
+import { ChevronRightIcon, ClipboardCheckIcon, MapPinIcon, XIcon } from '@/constants/icons';
 import { colors, sizes } from '@/constants/theme';
 import { useDevice } from '@/stores/device';
 import { StepNumber } from './StepNumber';
@@ -39,7 +42,19 @@ function StepTitle({ step, lead }: { step: Step; lead: ReactElement }): ReactEle
 }
 
 function UnitSummary({ step }: { step: Step }): ReactElement {
-  const number = useVisitForm().held.units.findIndex(({ id }) => id === step.id) + 1;
+  const { held, locked } = useVisitForm();
+  const { failed, toFix } = useDevice((engine) => ({
+    failed: held.template.items.filter(
+      ({ id: itemId, kind }) =>
+        kind === 'check' &&
+        engine.view.get('entry', entryIdOf({ visitId: held.id, unitId: step.id, itemId }))?.values
+          .value === 'fail',
+    ).length,
+    toFix: locked
+      ? 0
+      : unparsedReadingsOf(engine, held.id).filter(({ unitId }) => unitId === step.id).length,
+  }));
+  const number = held.units.findIndex(({ id }) => id === step.id) + 1;
   const count = useAnswerCount(step);
   return (
     <>
@@ -47,7 +62,11 @@ function UnitSummary({ step }: { step: Step }): ReactElement {
         step={step}
         lead={<StepNumber number={number} done={count.done === count.total} />}
       />
-      {step.unit?.equipment && <CoverageBadges unitId={step.id} />}
+      <Row wrap gap="xs">
+        {failed > 0 && <Badge tone="danger" icon={XIcon} label={`${failed} failed`} />}
+        {toFix > 0 && <Badge tone="warning" label={`${toFix} to fix`} />}
+        {step.unit?.equipment && <CoverageBadges unitId={step.id} />}
+      </Row>
       <Row>
         <Stack grow aria-hidden>
           <ProgressBar value={count.done} max={count.total} label={step.title} />

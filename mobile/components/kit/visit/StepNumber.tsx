@@ -1,15 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
-import { CheckIcon } from '@/constants/icons';
+import { CheckIcon, XIcon } from '@/constants/icons';
 import { colors, radius, space } from '@/constants/theme';
 
-/** A step's or an item's number, which becomes a tick once it is done. */
-export function StepNumber({ number, done }: { number: number; done: boolean }): ReactElement {
+interface StepNumberProps {
+  number: number;
+  done: boolean;
+  failed?: boolean;
+}
+
+/** A step's or an item's number, which becomes a tick once it is done, or a cross if it failed. */
+export function StepNumber({ number, done, failed }: StepNumberProps): ReactElement {
+  const Icon = failed ? XIcon : CheckIcon;
   return (
-    <View aria-hidden style={[styles.tile, done && styles.done]}>
+    <View aria-hidden style={[styles.tile, done && styles.done, failed && styles.failed]}>
       {done ? (
-        <CheckIcon color={colors.onDark} size={18} strokeWidth={3} />
+        <Icon color={colors.onDark} size={18} strokeWidth={3} />
       ) : (
         <Text variant="label" color="forest">
           {number}
@@ -29,5 +36,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.sm,
     backgroundColor: colors.mint,
   },
+  failed: { backgroundColor: colors.danger },
   done: { backgroundColor: colors.forest },
 });

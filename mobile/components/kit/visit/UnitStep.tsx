@@ -51,9 +51,10 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
     return () => [settled, placeTimer.current].forEach(clearTimeout);
   }, []);
 
+  // Never animated: in a browser, the next keystroke would stop the scroll half way.
   const showRow = useCallback(
-    (row: number, animated: boolean) =>
-      list.current?.scrollToOffset({ offset: heights.layoutOf(row).offset, animated }),
+    (row: number) =>
+      list.current?.scrollToOffset({ offset: heights.layoutOf(row).offset, animated: false }),
     [heights],
   );
 
@@ -63,7 +64,7 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
       const input = inputs.get(from + 1);
       if (input) input.focus();
       else Keyboard.dismiss();
-      showRow(from + 1, true);
+      showRow(from + 1);
     },
     [inputs, showRow],
   );
@@ -71,7 +72,7 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
   function measure(row: number, height: number): void {
     heights.measure(row, height);
     // The rows above the opening one turn out taller or shorter than their estimates.
-    if (settling.current && row <= first) showRow(first, false);
+    if (settling.current && row <= first) showRow(first);
   }
 
   function keepPlace(offset: number): void {

@@ -44,7 +44,8 @@ function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
     <VisitFormContext value={form}>
       <Screen
         title={held.request.title}
-        subtitle={held.site.name}
+        // On a phone a third line would come and go as the pill changes width, and move the form.
+        subtitle={hasPanes ? held.site.name : undefined}
         back="/"
         status={<SyncPill />}
         width="full"

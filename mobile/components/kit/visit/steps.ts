@@ -71,7 +71,10 @@ export function usePlace(held: HeldVisit): [Opening, (step: string) => void] {
     if (unit) jump(unit, held.template.items.findIndex(({ id }) => id === item) + 1);
   }
   useEffect(() => {
-    if (unit) router.setParams({ unit: undefined, item: undefined });
+    if (!unit) return;
+    // Once followed they go, or a reload would jump again. At launch the router needs a moment.
+    const later = setTimeout(() => router.setParams({ unit: undefined, item: undefined }));
+    return () => clearTimeout(later);
   }, [unit]);
 
   useEffect(() => rememberPlace(held.id, { step: place.step, item: place.item }), [held.id, place]);
