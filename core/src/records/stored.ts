@@ -17,7 +17,12 @@ interface ServerFields {
   workspace: { trialEndsAt: string; subscriptionStatus: SubscriptionStatus };
   equipment: { qrCode: string };
   request: { number: number; closedAt: string | null };
-  visit: { siteId: string; status: VisitStatus; needsCorrection: boolean };
+  visit: {
+    siteId: string;
+    status: VisitStatus;
+    needsCorrection: boolean;
+    lateWorkAt: string | null;
+  };
   entry: EntryAddress;
   report: { version: number; pdfKey: string | null; workAtArrival: OwnWork | null };
   signature: { visitId: string; pdfKey: string | null };
@@ -79,6 +84,8 @@ export interface FieldSubject {
   /** Set for an entry's value. */
   kind: ItemKind | null;
   unitOfMeasure: string | null;
+  /** For a field that holds ids: the names of the records that its values point to. */
+  names?: Record<string, string>;
 }
 
 export interface Conflict {
@@ -110,7 +117,7 @@ export interface HistoryLine {
   recordId: string;
   field: string;
   subject: FieldSubject;
-  /** `held` was kept in a conflict; `not_chosen` lost a review, or gave way to its author's later edit. */
+  /** `held` was kept in a conflict; `not_chosen` is a held value that lost its review. */
   outcome: 'applied' | 'held' | 'not_chosen';
   oldValue: unknown;
   newValue: unknown;

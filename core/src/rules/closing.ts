@@ -1,0 +1,35 @@
+import type { Editable } from '../records/registry';
+import type { VisitStatus } from '../records/stored';
+import type { RequestStatus } from '../records/work';
+
+interface VisitState {
+  status: VisitStatus;
+  needsCorrection: boolean;
+}
+type PartState = Pick<Editable<'part'>, 'status' | 'blocking'>;
+
+export interface Blocker {
+  type: 'visit' | 'part';
+  id: string;
+  label: string;
+}
+
+/** Why a visit still blocks closing, or null when it does not. */
+export function whyIncomplete({ status, needsCorrection }: VisitState): string | null {
+  if (status === 'cancelled') return null;
+  if (status === 'completed') return 'has an open conflict or a missing file';
+  if (status !== 'synced') return 'has no report yet';
+  return needsCorrection ? 'needs a corrected report' : null;
+}
+
+export const isBlockingPart = ({ blocking, status }: PartState): boolean =>
+  blocking && status !== 'received';
+
+/** The status of a request that is not closed. */
+export function requestStatusOf(visits: VisitState[], parts: PartState[]): RequestStatus {
+  const live = visits.filter(({ status }) => status !== 'cancelled');
+  if (parts.some(isBlockingPart)) return 'waiting_parts';
+  if (live.length === 0) return 'open';
+  if (live.every((visit) => whyIncomplete(visit) === null)) return 'ready_to_close';
+  return live.every(({ status }) => status === 'planned') ? 'scheduled' : 'in_progress';
+}

@@ -1,0 +1,72 @@
+import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import * as z from 'zod';
+import { invalid } from '../errors';
+import type { Db } from './db';
+
+const DEFAULT_PAGE = 50;
+const LARGEST_PAGE = 500;
+
+export const pageQuery = z.object({
+  cursor: z.string().max(2000).optional(),
+  limit: z.coerce
+    .number('Enter a whole number.')
+    .int('Enter a whole number.')
+    .min(1, 'Ask for at least one item.')
+    .max(LARGEST_PAGE, `A page holds at most ${LARGEST_PAGE} items.`)
+    .default(DEFAULT_PAGE),
+});
+export type PageQuery = z.output<typeof pageQuery>;
+
+export interface Page<Item> {
+  items: Item[];
+  next: string | null;
+}
+
+/** Columns without nulls that together are unique. */
+export interface Ordering {
+  by: PgColumn[];
+  descending?: boolean;
+}
+
+const CURSOR_VALUES: Record<string, z.ZodType> = {
+  PgUUID: z.guid(),
+  PgInteger: z.int32(),
+  PgBigInt53: z.int(),
+  PgDateString: z.iso.date(),
+  PgCustomColumn: z.iso.datetime(),
+};
+
+function after({ by, descending }: Ordering, cursor: string): SQL {
+  let values: unknown[];
+  try {
+    const sent: unknown[] = JSON.parse(Buffer.from(cursor, 'base64url').toString());
+    values = by.map(({ columnType }, at) =>
+      (CURSOR_VALUES[columnType] ?? z.string()).parse(sent[at]),
+    );
+  } catch {
+    throw invalid({ cursor: 'This cursor is not from this list.' });
+  }
+  return sql`(${sql.join(by, sql`, `)}) ${sql.raw(descending ? '<' : '>')} ${values}`;
+}
+
+/** Pages by key, so a late page costs what the first does. */
+export async function readPage<T extends PgTable>(
+  db: Db,
+  table: T,
+  conditions: (SQL | undefined)[],
+  ordering: Ordering,
+  { cursor, limit }: PageQuery,
+): Promise<Page<T['$inferSelect']>> {
+  const rows = await db
+    .select({ row: table as PgTable, key: Object.fromEntries(ordering.by.entries()) })
+    .from(table as PgTable)
+    .where(and(...conditions, cursor ? after(ordering, cursor) : undefined))
+    .orderBy(...ordering.by.map(ordering.descending ? desc : asc))
+    .limit(limit + 1);
+  const last = rows.length > limit ? rows[limit - 1] : undefined;
+  return {
+    items: rows.slice(0, limit).map(({ row }) => row as T['$inferSelect']),
+    next: last ? Buffer.from(JSON.stringify(Object.values(last.key))).toString('base64url') : null,
+  };
+}

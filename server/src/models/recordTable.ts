@@ -1,0 +1,25 @@
+import { bigint, foreignKey, primaryKey, text, type PgColumn } from 'drizzle-orm/pg-core';
+
+interface Keyed {
+  workspaceId: PgColumn;
+  id: PgColumn;
+}
+
+export const recordKey = ({ workspaceId, id }: Keyed) => primaryKey({ columns: [workspaceId, id] });
+
+/** The workspace is part of every foreign key, so no row can point into another workspace. */
+export const belongsTo = (table: { workspaceId: PgColumn }, column: PgColumn, parent: Keyed) =>
+  foreignKey({
+    name: `${column.name}_exists`,
+    columns: [table.workspaceId, column],
+    foreignColumns: [parent.workspaceId, parent.id],
+  });
+
+/** The order in which rows arrived. */
+export const ordinal = () => bigint('ordinal', { mode: 'number' }).generatedAlwaysAsIdentity();
+
+/** Filled by the write path. The key is short because an index cannot hold a long text. */
+export const searchColumns = () => ({
+  searchText: text('search_text').notNull(),
+  sortKey: text('sort_key').notNull(),
+});

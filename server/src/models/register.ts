@@ -1,0 +1,100 @@
+import type { COVERAGE_KINDS, OpeningPeriod } from '@emw/core/records/register';
+import { boolean, date, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { recordColumns } from './columns';
+import { belongsTo, ordinal, recordKey, searchColumns } from './recordTable';
+import { workspaceColumn } from './workspaces';
+
+export const customers = pgTable(
+  'customers',
+  {
+    ...recordColumns(),
+    ...searchColumns(),
+    workspaceId: workspaceColumn(),
+    name: text('name').notNull(),
+    email: text('email'),
+    phone: text('phone'),
+  },
+  (table) => [
+    recordKey(table),
+    index('customers_by_name').on(table.workspaceId, table.sortKey, table.id),
+  ],
+);
+
+export const sites = pgTable(
+  'sites',
+  {
+    ...recordColumns(),
+    ...searchColumns(),
+    customerId: uuid('customer_id').notNull(),
+    name: text('name').notNull(),
+    addressText: text('address_text'),
+    contactName: text('contact_name'),
+    contactPhone: text('contact_phone'),
+    notes: text('notes'),
+    openingHours: jsonb('opening_hours').$type<OpeningPeriod[]>(),
+  },
+  (table) => [
+    recordKey(table),
+    belongsTo(table, table.customerId, customers),
+    index('sites_by_name').on(table.workspaceId, table.sortKey, table.id),
+    index('sites_by_customer').on(table.workspaceId, table.customerId),
+  ],
+);
+
+export const equipment = pgTable(
+  'equipment',
+  {
+    ...recordColumns(),
+    ...searchColumns(),
+    siteId: uuid('site_id').notNull(),
+    name: text('name'),
+    location: text('location'),
+    tag: text('tag'),
+    manufacturer: text('manufacturer'),
+    model: text('model'),
+    serial: text('serial'),
+    installedAt: date('installed_at'),
+    retired: boolean('retired').notNull(),
+    qrCode: text('qr_code').notNull(),
+  },
+  (table) => [
+    recordKey(table),
+    belongsTo(table, table.siteId, sites),
+    unique('equipment_by_code').on(table.qrCode),
+    index('equipment_by_name').on(table.workspaceId, table.sortKey, table.id),
+    index('equipment_by_site').on(table.workspaceId, table.siteId),
+  ],
+);
+
+const unitDetailColumns = () => ({
+  ...recordColumns(),
+  ordinal: ordinal(),
+  equipmentId: uuid('equipment_id').notNull(),
+  removed: boolean('removed').notNull(),
+});
+
+export const components = pgTable(
+  'components',
+  { ...unitDetailColumns(), name: text('name').notNull(), serial: text('serial') },
+  (table) => [
+    recordKey(table),
+    belongsTo(table, table.equipmentId, equipment),
+    index('components_by_unit').on(table.workspaceId, table.equipmentId),
+  ],
+);
+
+export const coverage = pgTable(
+  'coverage',
+  {
+    ...unitDetailColumns(),
+    kind: text('kind').$type<(typeof COVERAGE_KINDS)[number]>().notNull(),
+    startsAt: date('starts_at'),
+    endsAt: date('ends_at').notNull(),
+    reference: text('reference'),
+  },
+  (table) => [
+    recordKey(table),
+    belongsTo(table, table.equipmentId, equipment),
+    index('coverage_by_unit').on(table.workspaceId, table.equipmentId),
+  ],
+);

@@ -1,0 +1,107 @@
+import type { RecordType } from '@emw/core/records/registry';
+import { customType, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { belongsTo, ordinal, recordKey } from './recordTable';
+import { visits } from './work';
+import { members } from './workspaces';
+
+/** Any field's value. As `jsonb`, the string "1.10" would be read back as the number 1.1. */
+const jsonText = customType<{ data: unknown; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (value) => JSON.stringify(value),
+  fromDriver: (stored) => JSON.parse(stored) as unknown,
+});
+
+const fieldAddress = () => ({
+  workspaceId: uuid('workspace_id').notNull(),
+  recordType: text('record_type').$type<RecordType>().notNull(),
+  recordId: text('record_id').notNull(),
+  field: text('field').notNull(),
+});
+
+/** Append-only. An `unchanged` line is never shown: it records what a device last sent. */
+export const history = pgTable(
+  'history',
+  {
+    ...fieldAddress(),
+    ordinal: ordinal(),
+    /** The visit for its recorded work, else the record itself. */
+    subjectId: uuid('subject_id').notNull(),
+    outcome: text('outcome').$type<'applied' | 'unchanged' | 'held' | 'not_chosen'>().notNull(),
+    oldValue: jsonText('old_value'),
+    newValue: jsonText('new_value'),
+    rev: text('rev'),
+    memberId: uuid('member_id'),
+    deviceId: uuid('device_id'),
+    editedAt: instant('edited_at').notNull(),
+    receivedAt: instant('received_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.workspaceId, table.subjectId, table.ordinal] })],
+);
+
+/** Open conflicts only. What a closed one held stays in the history. */
+export const conflicts = pgTable(
+  'conflicts',
+  {
+    ...fieldAddress(),
+    id: uuid('id').notNull(),
+    ordinal: ordinal(),
+    rev: text('rev').notNull(),
+    subjectId: uuid('subject_id').notNull(),
+    visitId: uuid('visit_id'),
+    memberId: uuid('member_id').notNull(),
+    deviceId: uuid('device_id').notNull(),
+    baseRev: text('base_rev'),
+    localValue: jsonText('local_value'),
+    localAt: instant('local_at').notNull(),
+  },
+  (table) => [
+    recordKey(table),
+    belongsTo(table, table.memberId, members),
+    belongsTo(table, table.visitId, visits),
+    unique('conflicts_by_field').on(
+      table.workspaceId,
+      table.recordId,
+      table.recordType,
+      table.field,
+      table.memberId,
+      table.deviceId,
+    ),
+    index('conflicts_by_visit').on(table.workspaceId, table.visitId),
+  ],
+);
+
+export const syncBatches = pgTable(
+  'sync_batches',
+  {
+    workspaceId: uuid('workspace_id').notNull(),
+    memberId: uuid('member_id').notNull(),
+    deviceId: uuid('device_id').notNull(),
+    id: uuid('id').notNull(),
+    ordinal: ordinal(),
+    previousId: uuid('previous_id'),
+    receipt: text('receipt').notNull(),
+    outcome: jsonText('outcome').notNull(),
+    receivedAt: instant('received_at').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.memberId, table.deviceId, table.id] }),
+    belongsTo(table, table.memberId, members),
+    index('sync_batches_in_order').on(table.memberId, table.deviceId, table.ordinal),
+  ],
+);
+
+/** The files that a visit's work names and the server lacks. */
+export const awaitedFiles = pgTable(
+  'awaited_files',
+  {
+    workspaceId: uuid('workspace_id').notNull(),
+    visitId: uuid('visit_id').notNull(),
+    recordId: uuid('record_id').notNull(),
+    key: text('key').notNull(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.workspaceId, table.visitId, table.recordId, table.key] }),
+    belongsTo(table, table.visitId, visits),
+  ],
+);

@@ -1,0 +1,96 @@
+import type { VisitStatus } from '@emw/core/records/stored';
+import type { PART_STATUSES, PRIORITIES, RequestStatus } from '@emw/core/records/work';
+import { sql } from 'drizzle-orm';
+import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { instant, recordColumns } from './columns';
+import { belongsTo, ordinal, recordKey, searchColumns } from './recordTable';
+import { equipment, sites } from './register';
+import { templateVersions } from './templates';
+import { members } from './workspaces';
+
+export const requests = pgTable(
+  'requests',
+  {
+    ...recordColumns(),
+    searchText: searchColumns().searchText,
+    number: integer('number').notNull(),
+    siteId: uuid('site_id').notNull(),
+    equipmentIds: uuid('equipment_ids').array().notNull(),
+    title: text('title').notNull(),
+    description: text('description'),
+    priority: text('priority').$type<(typeof PRIORITIES)[number]>().notNull(),
+    status: text('status').$type<RequestStatus>().notNull(),
+    dueAt: instant('due_at'),
+    closedAt: instant('closed_at'),
+  },
+  (table) => [
+    recordKey(table),
+    belongsTo(table, table.siteId, sites),
+    unique('requests_by_number').on(table.workspaceId, table.number),
+    index('requests_by_site').on(table.workspaceId, table.siteId),
+    index('requests_by_status').on(table.workspaceId, table.status),
+    index('requests_by_unit').using('gin', table.equipmentIds).with({ fastupdate: false }),
+  ],
+);
+
+export const visits = pgTable(
+  'visits',
+  {
+    ...recordColumns(),
+    requestId: uuid('request_id').notNull(),
+    technicianId: uuid('technician_id').notNull(),
+    startAt: instant('start_at').notNull(),
+    endAt: instant('end_at').notNull(),
+    templateVersionId: uuid('template_version_id').notNull(),
+    equipmentIds: uuid('equipment_ids').array().notNull(),
+    startedAt: instant('started_at'),
+    endedAt: instant('ended_at'),
+    cancelReason: text('cancel_reason'),
+    siteId: uuid('site_id').notNull(),
+    status: text('status').$type<VisitStatus>().notNull(),
+    needsCorrection: boolean('needs_correction').notNull(),
+    /** When work last arrived after the visit was cancelled, reassigned or closed. */
+    lateWorkAt: instant('late_work_at'),
+  },
+  (table) => [
+    recordKey(table),
+    belongsTo(table, table.requestId, requests),
+    belongsTo(table, table.technicianId, members),
+    belongsTo(table, table.templateVersionId, templateVersions),
+    belongsTo(table, table.siteId, sites),
+    index('visits_by_start').on(table.workspaceId, table.startAt, table.id),
+    index('visits_by_technician').on(table.workspaceId, table.technicianId, table.startAt),
+    index('visits_unfinished')
+      .on(table.workspaceId, table.technicianId)
+      .where(
+        sql`${table.status} in ('planned', 'in_progress', 'completed') or ${table.needsCorrection}`,
+      ),
+    index('visits_by_request').on(table.workspaceId, table.requestId),
+    index('visits_by_site').on(table.workspaceId, table.siteId),
+    index('visits_by_unit').using('gin', table.equipmentIds).with({ fastupdate: false }),
+  ],
+);
+
+/** When a visit's work was done, which is not when it was uploaded. */
+export const visitPerformedAt = sql<string>`coalesce(${visits.startedAt}, ${visits.startAt})`;
+
+export const parts = pgTable(
+  'parts',
+  {
+    ...recordColumns(),
+    ordinal: ordinal(),
+    requestId: uuid('request_id').notNull(),
+    equipmentId: uuid('equipment_id'),
+    name: text('name').notNull(),
+    qty: integer('qty').notNull(),
+    status: text('status').$type<(typeof PART_STATUSES)[number]>().notNull(),
+    blocking: boolean('blocking').notNull(),
+  },
+  (table) => [
+    recordKey(table),
+    belongsTo(table, table.requestId, requests),
+    belongsTo(table, table.equipmentId, equipment),
+    index('parts_by_request').on(table.workspaceId, table.requestId),
+    index('parts_by_status').on(table.workspaceId, table.status, table.ordinal),
+  ],
+);

@@ -1,0 +1,71 @@
+import { OFFICE_ROLES, ROLES } from '@emw/core/records/define';
+import { canCreate, canEdit, canRead } from '@emw/core/records/permissions';
+import { definitionOf, RECORD_TYPES, type RecordType } from '@emw/core/records/registry';
+import * as z from 'zod';
+import { createRecord, editRecord } from '../services/records/edit';
+import { listRecords } from '../services/records/list';
+import { readRecord } from '../services/records/read';
+import { RowCache } from '../services/records/rowCache';
+import { defineRoute, idParam, type ApiRoute } from './define';
+
+const recordEdit = z.object({
+  values: z.record(z.string(), z.unknown(), 'Send the changed fields as "values".'),
+  baseRevs: z
+    .record(z.string(), z.string().max(200).nullable(), 'Send the revs that you saw as "baseRevs".')
+    .default({}),
+});
+
+function routesOf(type: RecordType): ApiRoute[] {
+  const { collection, fields } = definitionOf(type);
+  const path = `/${collection}`;
+  const readers = ROLES.filter((role) => canRead(role, type));
+  // An entry is never created: it exists by its address.
+  const creators = ROLES.filter((role) => type !== 'entry' && canCreate(role, type));
+  const editors = ROLES.filter((role) =>
+    Object.keys(fields).some((field) => canEdit(role, type, field, true)),
+  );
+  return [
+    defineRoute({
+      method: 'get',
+      path,
+      access: readers,
+      handle: ({ db, actor, request }) => listRecords(db, actor.workspaceId, type, request.query),
+    }),
+    defineRoute({
+      method: 'get',
+      path: `${path}/:id`,
+      access: readers,
+      handle: ({ db, actor, request }) =>
+        readRecord(new RowCache(db, actor.workspaceId), type, String(request.params.id)),
+    }),
+    defineRoute({
+      method: 'post',
+      path,
+      access: creators,
+      handle: ({ dependencies, actor, body }) => createRecord(dependencies, actor, type, body),
+    }),
+    defineRoute({
+      method: 'patch',
+      path: `${path}/:id`,
+      access: editors,
+      handle: ({ dependencies, actor, request, body }) =>
+        editRecord(dependencies, actor, type, String(request.params.id), () =>
+          recordEdit.parse(body),
+        ),
+    }),
+  ].filter(({ access }) => access.length > 0);
+}
+
+export const recordRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/requests/:id/close',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request }) =>
+      editRecord(dependencies, actor, 'request', idParam(request), ({ revs }) => ({
+        values: { status: 'closed' },
+        baseRevs: revs,
+      })),
+  }),
+  ...RECORD_TYPES.flatMap(routesOf),
+];

@@ -1,0 +1,62 @@
+import { LIMITS } from '@emw/core/limits';
+import { ROLES } from '@emw/core/records/define';
+import { devicePosition, syncRequest } from '@emw/core/sync/wire';
+import * as z from 'zod';
+import { notFound } from '../errors';
+import { readHistory } from '../services/history/readHistory';
+import { listConflicts } from '../services/sync/listConflicts';
+import { downloadVisits, synchronize } from '../services/sync/sync';
+import { defineRoute, idParam } from './define';
+
+const downloadQuery = z.object({
+  ids: z
+    .string('Name the visits to download.')
+    .transform((list) => list.toLowerCase().split(',').filter(Boolean))
+    .refine(
+      (ids) => ids.length <= LIMITS.syncScopes,
+      `A download names at most ${LIMITS.syncScopes} visits.`,
+    ),
+});
+
+export const syncRoutes = [
+  defineRoute({
+    method: 'post',
+    path: '/sync',
+    access: ROLES,
+    // Reading and repeating stay possible; a new batch is checked where it is decided.
+    worksAfterTrial: true,
+    handle: ({ dependencies, actor, body }) =>
+      synchronize(dependencies, actor, syncRequest.parse(body)),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/visits/download',
+    access: ROLES,
+    handle({ dependencies, actor, request: { query } }) {
+      const position = query.deviceId ? devicePosition.parse(query) : undefined;
+      return downloadVisits(dependencies, actor, downloadQuery.parse(query).ids, position);
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/conflicts',
+    access: ROLES,
+    handle: ({ db, actor, request }) => listConflicts(db, actor, request.query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/conflicts/:id',
+    access: ROLES,
+    async handle({ db, actor, request }) {
+      const [conflict] = (await listConflicts(db, actor, { id: idParam(request) })).items;
+      if (!conflict) throw notFound('conflict');
+      return conflict;
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/history',
+    access: ROLES,
+    handle: ({ db, actor, request }) => readHistory(db, actor, request.query),
+  }),
+];

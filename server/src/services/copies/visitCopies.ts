@@ -1,0 +1,91 @@
+import { visitScope } from '@emw/core/sync/scopes';
+import { and, eq } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { isAnyOf } from '../../database/bulk';
+import { conflicts } from '../../models/sync';
+import { loadChildren } from '../records/children';
+import type { RowCache } from '../records/rowCache';
+import type { Row } from '../records/tables';
+import { describeConflicts } from '../sync/conflicts';
+import { loadVisitWork, type VisitWorkRows } from '../visits/work';
+import { loadPastReadings } from './past';
+import { copied, copiedConflict, copiedTemplate, type ScopeRecords } from './records';
+
+function unitIdsOf(visit: Row<'visit'>, work: VisitWorkRows): string[] {
+  const named = [...work.findings, ...work.workItems, ...work.photos];
+  const worked = [
+    ...work.entries.map(({ unitId }) => unitId),
+    ...named.flatMap(({ equipmentId }) => equipmentId ?? []),
+  ];
+  return [...new Set([...visit.equipmentIds, ...worked])].filter((id) => id !== visit.siteId);
+}
+
+export async function loadVisitCopies(
+  rows: RowCache,
+  visitIds: string[],
+  currentTemplateIds: ReadonlySet<string>,
+): Promise<ScopeRecords> {
+  const { db, workspaceId } = rows;
+  const visits = await rows.loadIds('visit', visitIds);
+  if (visits.length === 0) return new Map();
+  const ids = visits.map(({ id }) => id);
+  const requestIds = visits.map(({ requestId }) => requestId);
+  const workOf = await loadVisitWork(db, workspaceId, ids);
+  const issuedIds = ids.filter((id) => workOf(id).reports.length > 0);
+  const signaturesOf = await loadChildren(db, workspaceId, 'signature', 'visitId', issuedIds);
+  const partsOf = await loadChildren(db, workspaceId, 'part', 'requestId', requestIds);
+  const unitIds = new Map(visits.map((visit) => [visit.id, unitIdsOf(visit, workOf(visit.id))]));
+  await rows.loadIds('request', requestIds);
+  await rows.loadIds('equipment', [...unitIds.values()].flat());
+  await rows.loadIds(
+    'templateVersion',
+    visits.map(({ templateVersionId }) => templateVersionId),
+  );
+  const open = await db
+    .select()
+    .from(conflicts)
+    .where(and(eq(conflicts.workspaceId, workspaceId), isAnyOf(conflicts.visitId, ids)))
+    .orderBy(conflicts.ordinal);
+  const conflictsOf = groupBy(await describeConflicts(rows, open), ({ visitId }) => visitId ?? '');
+
+  // The site's copy holds neither a unit that has moved away nor readings older than its trend.
+  const movedUnitsOf = ({ id, siteId }: Row<'visit'>): Row<'equipment'>[] =>
+    (unitIds.get(id) ?? [])
+      .flatMap((unitId) => rows.get('equipment', unitId) ?? [])
+      .filter((unit) => unit.siteId !== siteId);
+  const pastReadingsOf = await loadPastReadings(
+    rows,
+    visits
+      .filter((visit) => issuedIds.includes(visit.id) || movedUnitsOf(visit).length > 0)
+      .map(({ id, siteId, startedAt, startAt }) => ({
+        scope: visitScope(id),
+        siteId,
+        unitIds: [siteId, ...(unitIds.get(id) ?? [])],
+        before: startedAt ?? startAt,
+      })),
+  );
+
+  return new Map(
+    visits.map((visit) => {
+      const { id, requestId, templateVersionId } = visit;
+      const work = workOf(id);
+      const template = rows.get('templateVersion', templateVersionId) as Row<'templateVersion'>;
+      const records = [
+        ...copied('visit', [visit]),
+        ...copied('request', [rows.get('request', requestId)]),
+        ...copied('part', partsOf(requestId)),
+        copiedTemplate(template, currentTemplateIds.has(templateVersionId)),
+        ...copied('equipment', movedUnitsOf(visit)),
+        ...copied('entry', work.entries),
+        ...copied('finding', work.findings),
+        ...copied('workItem', work.workItems),
+        ...copied('photo', work.photos),
+        ...copied('report', work.reports),
+        ...copied('signature', signaturesOf(id)),
+        ...pastReadingsOf(visitScope(id)),
+        ...(conflictsOf[id] ?? []).map(copiedConflict),
+      ];
+      return [visitScope(id), records];
+    }),
+  );
+}

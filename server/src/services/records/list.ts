@@ -1,0 +1,65 @@
+import * as field from '@emw/core/records/fields';
+import type { RecordType } from '@emw/core/records/registry';
+import { arrayOverlaps, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import type { PgColumn } from 'drizzle-orm/pg-core';
+import * as z from 'zod';
+import type { Db } from '../../database/db';
+import { pageQuery, readPage, type Ordering, type Page } from '../../database/paging';
+import { invalid } from '../../errors';
+import { answersOf } from './read';
+import { RowCache } from './rowCache';
+import { containsWords } from './searchText';
+import { INTERNAL_COLUMNS, tableOf, type RecordRow } from './tables';
+
+type Columns = Record<string, PgColumn | undefined>;
+
+const listQuery = pageQuery.extend({ q: field.text.optional() }).catchall(field.prose);
+
+/** How a query string spells a value of each SQL type. */
+const FILTER_VALUES: Record<string, z.ZodType> = {
+  uuid: field.id,
+  'uuid[]': field.id,
+  boolean: z.stringbool('Enter true or false.'),
+  integer: z.coerce.number().pipe(z.int32('Enter a whole number.')),
+  date: field.date,
+  'timestamp(3) with time zone': field.instant,
+};
+
+function filterOn(columns: Columns, name: string, sent: string): SQL {
+  const column = Object.hasOwn(columns, name) && !INTERNAL_COLUMNS.has(name) && columns[name];
+  if (!column || column.dataType === 'json' || name === 'content') {
+    throw invalid({ [name]: `This list cannot be filtered by "${name}".` });
+  }
+  const schema = FILTER_VALUES[column.getSQLType()];
+  // Text may itself hold a comma.
+  if (!schema) return inArray(column, [sent, ...sent.split(',')]);
+  const { data: values, error } = z.array(schema).safeParse(sent.split(','));
+  if (error) throw invalid({ [name]: error.issues[0]?.message ?? 'This value is not valid.' });
+  return column.dataType === 'array' ? arrayOverlaps(column, values) : inArray(column, values);
+}
+
+function orderingOf({ id, sortKey, number, ordinal, startAt }: Columns): Ordering {
+  const by = [sortKey ?? number ?? ordinal ?? startAt, id].filter((column) => !!column);
+  return { by, descending: number !== undefined };
+}
+
+/** Every column is a filter, and `q` matches parts of words. */
+export async function listRecords(
+  db: Db,
+  workspaceId: string,
+  type: RecordType,
+  query: unknown,
+): Promise<Page<RecordRow>> {
+  const { cursor, limit, q, ...filters } = listQuery.parse(query);
+  const table = tableOf(type);
+  const columns: Columns = getTableColumns(table);
+  const searched = columns.searchText ?? sql`lower(${columns.name ?? sql`''`})`;
+  const conditions = [
+    eq(table.workspaceId, workspaceId),
+    ...Object.entries(filters).map(([name, sent]) => filterOn(columns, name, sent)),
+    ...containsWords(searched, q ?? ''),
+  ];
+  const page = await readPage(db, table, conditions, orderingOf(columns), { cursor, limit });
+  const items = await answersOf(new RowCache(db, workspaceId), type, page.items as RecordRow[]);
+  return { items, next: page.next };
+}

@@ -1,0 +1,43 @@
+import type { RecordType } from '@emw/core/records/registry';
+import { definitionOf } from '@emw/core/records/registry';
+import { recordNameOf } from '@emw/core/records/subjects';
+import { notFound } from '../../errors';
+import type { RowCache } from './rowCache';
+import { toAnswer, type RecordRow, type RowType } from './tables';
+
+/** A record also shows the names of these, when its parent has them. */
+const INHERITED = { siteId: 'site', customerId: 'customer' } as const;
+
+/** Rows as the office routes answer them, with `labels`: the names of what they point to. */
+export async function answersOf(
+  rows: RowCache,
+  type: RecordType,
+  found: RecordRow[],
+): Promise<RecordRow[]> {
+  const answers = found.map((row) => ({
+    answer: toAnswer(type, row),
+    ids: { ...row } as Record<string, unknown>,
+    labels: {} as Record<string, string | null>,
+  }));
+  const references = Object.entries({ ...definitionOf(type).references, ...INHERITED });
+  for (const [field, target] of references as [string, RowType][]) {
+    const pointing = answers.filter(({ ids }) => typeof ids[field] === 'string');
+    const parents = pointing.map(({ ids }) => ({
+      recordType: target,
+      recordId: String(ids[field]),
+    }));
+    await rows.loadWithParents(parents, target === 'visit' ? 1 : 0);
+    for (const { ids, labels } of pointing) {
+      const id = String(ids[field]);
+      labels[field] = recordNameOf(rows.find, target, id);
+      for (const inherited in INHERITED) ids[inherited] ??= rows.find(target, id)?.[inherited];
+    }
+  }
+  return answers.map(({ answer, labels }) => ({ ...answer, labels }));
+}
+
+export async function readRecord(rows: RowCache, type: RecordType, id: string): Promise<RecordRow> {
+  const [answer] = await answersOf(rows, type, (await rows.loadIds(type, [id])) as RecordRow[]);
+  if (!answer) throw notFound(definitionOf(type).label.toLowerCase());
+  return answer;
+}

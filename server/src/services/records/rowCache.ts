@@ -1,0 +1,85 @@
+import { entryAddressOf } from '@emw/core/records/fieldWork';
+import { isRecordType, type Values } from '@emw/core/records/registry';
+import { referencesOf } from '@emw/core/records/relations';
+import type { RecordLookup } from '@emw/core/records/subjects';
+import { recordKeyOf } from '@emw/core/sync/wire';
+import { and, eq } from 'drizzle-orm';
+import { groupBy } from 'es-toolkit';
+import { isAnyOf } from '../../database/bulk';
+import type { Db } from '../../database/db';
+import { tableOf, type Row, type RowType } from './tables';
+
+export interface RecordAddress {
+  recordType: string;
+  recordId: string;
+}
+
+const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+
+export function isWellFormedId(type: string, id: string): boolean {
+  if (type !== 'entry') return UUID.test(id);
+  const parts = Object.values(entryAddressOf(id));
+  return parts.join(':') === id && parts.every((part) => UUID.test(part));
+}
+
+/** One workspace's rows, fetched a table at a time and each at most once. */
+export class RowCache {
+  private readonly rows = new Map<string, Values | undefined>();
+
+  constructor(
+    readonly db: Db,
+    readonly workspaceId: string,
+  ) {}
+
+  readonly find: RecordLookup = (recordType, recordId) =>
+    this.rows.get(recordKeyOf({ recordType, recordId }));
+
+  /** A row that `load` has found, or that was `put`. */
+  get<T extends RowType>(type: T, id: string): Row<T> | undefined {
+    return this.find(type, id) as Row<T> | undefined;
+  }
+
+  put(recordType: RowType, row: { id: string }): void {
+    this.rows.set(recordKeyOf({ recordType, recordId: row.id }), row);
+  }
+
+  async load(addresses: Iterable<RecordAddress>): Promise<void> {
+    const unknown: RecordAddress[] = [];
+    for (const address of addresses) {
+      const key = recordKeyOf(address);
+      if (this.rows.has(key) || !isWellFormedId(address.recordType, address.recordId)) continue;
+      this.rows.set(key, undefined);
+      unknown.push(address);
+    }
+    for (const [type, wanted] of Object.entries(groupBy(unknown, (one) => one.recordType))) {
+      const table = tableOf(type as RowType);
+      const ids = wanted.map(({ recordId }) => recordId);
+      const rows = await this.db
+        .select()
+        .from(table)
+        .where(and(eq(table.workspaceId, this.workspaceId), isAnyOf(table.id, ids)));
+      for (const row of rows) this.put(type as RowType, row as { id: string });
+    }
+  }
+
+  async loadIds<T extends RowType>(recordType: T, ids: Iterable<string>): Promise<Row<T>[]> {
+    const unique = [...new Set(ids)];
+    await this.load(unique.map((recordId) => ({ recordType, recordId })));
+    return unique.flatMap((id) => this.get(recordType, id) ?? []);
+  }
+
+  /** Loads records with the single records that they point to, `depth` steps away. */
+  async loadWithParents(addresses: RecordAddress[], depth: number): Promise<void> {
+    await this.load(addresses);
+    if (depth === 0) return;
+    const parents = addresses.flatMap(({ recordType, recordId }) => {
+      const values = this.find(recordType, recordId) ?? {};
+      const references = isRecordType(recordType) ? referencesOf(recordType, recordId, values) : [];
+      return references.filter(({ field }) => !Array.isArray(values[field]));
+    });
+    await this.loadWithParents(
+      [...new Map(parents.map((p) => [recordKeyOf(p), p])).values()],
+      depth - 1,
+    );
+  }
+}

@@ -1,0 +1,36 @@
+import { requestReferenceOf } from '@emw/core/records/names';
+import type { RecordType, Values } from '@emw/core/records/registry';
+import { like, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { deburr } from 'es-toolkit';
+
+const SORT_KEY_CHARACTERS = 100;
+const MOST_WORDS = 12;
+
+// In the order that lists sort by.
+const SEARCHED: Partial<Record<RecordType, string[]>> = {
+  customer: ['name', 'email', 'phone'],
+  site: ['name', 'addressText'],
+  equipment: ['name', 'manufacturer', 'model', 'tag', 'serial', 'location', 'qrCode'],
+  request: ['title', 'description'],
+};
+
+/** Text without its case and accents. */
+export const fold = (text: string): string => deburr(text).toLowerCase();
+
+export function searchColumnsOf(type: RecordType, values: Values): Values {
+  const fields = SEARCHED[type];
+  if (!fields) return {};
+  const reference = typeof values.number === 'number' && requestReferenceOf(values.number);
+  const searchText = fold(
+    [...fields.map((field) => values[field]), reference].filter(Boolean).join(' '),
+  );
+  return { searchText, sortKey: [...searchText].slice(0, SORT_KEY_CHARACTERS).join('') };
+}
+
+/** One condition for each word of `query`, matching any part of the folded text. */
+export const containsWords = (foldedText: SQLWrapper, query: string): SQL[] =>
+  fold(query)
+    .split(/\s+/)
+    .filter(Boolean)
+    .slice(0, MOST_WORDS)
+    .map((word) => like(foldedText as SQL, `%${word.replace(/[\\%_]/g, '\\$&')}%`));

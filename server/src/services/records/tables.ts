@@ -1,0 +1,76 @@
+import { definitionOf, type RecordType, type Values } from '@emw/core/records/registry';
+import type { CopyRecord, Revs } from '@emw/core/sync/wire';
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { documents, entries, findings, photos, workItems } from '../../models/fieldWork';
+import { components, coverage, customers, equipment, sites } from '../../models/register';
+import { reports, signatures } from '../../models/reports';
+import { templateVersions } from '../../models/templates';
+import { parts, requests, visits } from '../../models/work';
+import { members, workspaces } from '../../models/workspaces';
+
+/** The table of each record type, and of what records point to. */
+export const TABLES = {
+  workspace: workspaces,
+  customer: customers,
+  site: sites,
+  equipment,
+  component: components,
+  coverage,
+  request: requests,
+  visit: visits,
+  part: parts,
+  entry: entries,
+  finding: findings,
+  workItem: workItems,
+  photo: photos,
+  document: documents,
+  report: reports,
+  signature: signatures,
+  member: members,
+  templateVersion: templateVersions,
+} satisfies Record<RecordType, PgTable> & Record<string, PgTable>;
+
+export type RowType = keyof typeof TABLES;
+export type Row<T extends RowType = RowType> = (typeof TABLES)[T]['$inferSelect'];
+export type RecordRow = Values & { id: string; revs: Revs };
+
+export type WorkspaceTable = PgTable & { workspaceId: PgColumn; id: PgColumn };
+export const tableOf = (type: RowType): WorkspaceTable => TABLES[type];
+
+/** Columns that serve the server alone. They are neither answered nor filtered by. */
+export const INTERNAL_COLUMNS = new Set([
+  'workspaceId',
+  'revs',
+  'ordinal',
+  'searchText',
+  'sortKey',
+  'measure',
+]);
+
+function publicValuesOf(row: Values): Values {
+  const values: Values = {};
+  for (const name in row)
+    if (name !== 'id' && !INTERNAL_COLUMNS.has(name)) values[name] = row[name];
+  return values;
+}
+
+function revsOf(type: RecordType, row: RecordRow): Revs {
+  const revs: Revs = {};
+  for (const field in definitionOf(type).fields) revs[field] = row.revs[field] ?? null;
+  return revs;
+}
+
+/** A row as the office routes answer it. */
+export const toAnswer = (type: RecordType, row: RecordRow): RecordRow => ({
+  id: row.id,
+  ...publicValuesOf(row),
+  revs: revsOf(type, row),
+});
+
+/** Entries are most of a day's bytes, and their id already holds their address. */
+export const toCopyRecord = (type: RecordType, row: RecordRow): CopyRecord => ({
+  recordType: type,
+  recordId: row.id,
+  values: type === 'entry' ? { value: row.value, note: row.note } : publicValuesOf(row),
+  revs: revsOf(type, row),
+});

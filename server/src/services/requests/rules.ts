@@ -1,0 +1,52 @@
+import { eq, max } from 'drizzle-orm';
+import { requests } from '../../models/work';
+import { unitsElsewhere } from '../register/rules';
+import type { WriteContext } from '../write/context';
+import type { RecordRule, RecordWrite } from '../write/recordWrite';
+import { blockersOf } from './status';
+
+async function followClosing(context: WriteContext, write: RecordWrite<'request'>): Promise<void> {
+  const { before, after } = write;
+  if (after.status !== 'closed') {
+    after.closedAt = null;
+    return;
+  }
+  if (before?.status === 'closed') return;
+  if (context.role === 'technician') {
+    return write.refuse('forbidden', 'Only the office can close a request.', 'status');
+  }
+  const blockers = write.isNew ? [] : await blockersOf(context.rows, write.id);
+  if (blockers.length > 0) {
+    const message = `This request cannot close yet. ${blockers.map(({ label }) => `${label}.`).join(' ')}`;
+    write.refusal = { code: 'request_blocked', message, extra: { blockers } };
+  }
+  after.closedAt = context.now;
+}
+
+export const requestRule: RecordRule<'request'> = async (context, writes) => {
+  for (const write of writes) {
+    const { before, after } = write;
+    if (unitsElsewhere(context, after.siteId, after.equipmentIds, before?.equipmentIds)) {
+      write.refuse('invalid', 'Choose units that are at this site.', 'equipmentIds');
+    }
+    await followClosing(context, write);
+  }
+
+  const created = writes.filter(({ isNew, refusal }) => isNew && !refusal);
+  if (created.length === 0) return;
+  const [highest] = await context.tx
+    .select({ number: max(requests.number) })
+    .from(requests)
+    .where(eq(requests.workspaceId, context.workspaceId));
+  created.forEach(({ after }, position) => {
+    after.number = (highest?.number ?? 0) + position + 1;
+  });
+};
+
+export const partRule: RecordRule<'part'> = ({ role }, writes) => {
+  for (const write of writes) {
+    if (role === 'technician' && write.isNew && write.after.status !== 'to_order') {
+      write.refuse('forbidden', 'Only the office orders and receives parts.', 'status');
+    }
+  }
+};

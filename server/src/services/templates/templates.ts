@@ -1,0 +1,99 @@
+import type { TemplateInput, TemplateItem, TemplateVersion } from '@emw/core/records/templates';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
+import type { Db } from '../../database/db';
+import { notFound } from '../../errors';
+import { templates, templateVersions } from '../../models/templates';
+import type { Row } from '../records/tables';
+
+export interface TemplateAnswer {
+  id: string;
+  name: string;
+  /** Oldest first. */
+  versions: (TemplateVersion & { id: string; createdAt: string })[];
+}
+
+export function toTemplateAnswer(rows: Row<'templateVersion'>[]): TemplateAnswer {
+  const newest = rows.at(-1);
+  if (!newest) throw notFound('template');
+  const versions = rows.map(({ workspaceId: _, ...version }) => ({ ...version, published: true }));
+  return { id: newest.templateId, name: newest.name, versions };
+}
+
+export const currentTemplateVersions = (
+  db: Db,
+  workspaceId: string,
+): Promise<Row<'templateVersion'>[]> =>
+  db
+    .select(getTableColumns(templateVersions))
+    .from(templates)
+    .innerJoin(
+      templateVersions,
+      and(
+        eq(templateVersions.workspaceId, templates.workspaceId),
+        eq(templateVersions.templateId, templates.id),
+        eq(templateVersions.version, templates.currentVersion),
+      ),
+    )
+    .where(eq(templates.workspaceId, workspaceId))
+    .orderBy(templates.ordinal);
+
+export async function readTemplate(
+  db: Db,
+  workspaceId: string,
+  id: string,
+): Promise<TemplateAnswer> {
+  const rows = await db
+    .select()
+    .from(templateVersions)
+    .where(and(eq(templateVersions.workspaceId, workspaceId), eq(templateVersions.templateId, id)))
+    .orderBy(templateVersions.version);
+  return toTemplateAnswer(rows);
+}
+
+/** An item keeps its id across versions, so that its earlier readings follow it. */
+function itemsOf(input: TemplateInput, earlier: TemplateItem[]): TemplateItem[] {
+  const reusable = new Set(earlier.map(({ id }) => id));
+  return input.items.map(({ id, label, kind, unit, min, max }) => ({
+    id: id !== null && reusable.delete(id) ? id : randomUUID(),
+    label,
+    kind,
+    ...(kind === 'reading' && {
+      unit: unit ?? undefined,
+      min: min ?? undefined,
+      max: max ?? undefined,
+    }),
+  }));
+}
+
+/** Publishes the next version of a template, or the first of a new one. */
+export function publishTemplate(
+  db: Db,
+  workspaceId: string,
+  input: TemplateInput,
+  now: Date,
+  existingId?: string,
+): Promise<TemplateAnswer> {
+  return db.transaction(async (tx) => {
+    const templateId = existingId ?? randomUUID();
+    const earlier = existingId ? (await readTemplate(tx, workspaceId, existingId)).versions : [];
+    const [template] = await tx
+      .insert(templates)
+      .values({ workspaceId, id: templateId, currentVersion: 1 })
+      .onConflictDoUpdate({
+        target: [templates.workspaceId, templates.id],
+        set: { currentVersion: sql`${templates.currentVersion} + 1` },
+      })
+      .returning();
+    await tx.insert(templateVersions).values({
+      ...{ workspaceId, templateId, id: randomUUID(), createdAt: now.toISOString() },
+      version: template?.currentVersion ?? 1,
+      name: input.name,
+      items: itemsOf(
+        input,
+        earlier.flatMap(({ items }) => items),
+      ),
+    });
+    return readTemplate(tx, workspaceId, templateId);
+  });
+}

@@ -1,0 +1,81 @@
+import { filesNamedBy } from '@emw/core/records/relations';
+import { and, eq } from 'drizzle-orm';
+import { insertRows, isAnyOf } from '../../database/bulk';
+import type { Db } from '../../database/db';
+import type { Dependencies } from '../../dependencies';
+import { files } from '../../models/files';
+import { awaitedFiles } from '../../models/sync';
+import { refreshRequests } from '../requests/status';
+import { withWriteLock, type WriteContext } from '../write/context';
+import type { RecordWrite } from '../write/recordWrite';
+import { refreshVisits } from './status';
+
+const NAMING_TYPES = ['photo', 'report', 'signature'];
+
+export async function filesLacking(db: Db, workspaceId: string, keys: string[]): Promise<string[]> {
+  // Another client's report may name anything under these keys.
+  const wanted = new Set(keys.filter((key) => /^[0-9a-f]{64}$/.test(key)));
+  if (wanted.size === 0) return [];
+  const present = await db
+    .select({ key: files.key })
+    .from(files)
+    .where(and(eq(files.workspaceId, workspaceId), isAnyOf(files.key, wanted)));
+  for (const { key } of present) wanted.delete(key);
+  return [...wanted];
+}
+
+/** Notes which files a visit now waits for. */
+export async function followNamedFiles(
+  context: WriteContext,
+  writes: RecordWrite[],
+): Promise<void> {
+  const { tx, workspaceId } = context;
+  const naming = writes.filter(
+    ({ type, visitId, changesAnything }) =>
+      NAMING_TYPES.includes(type) && visitId && changesAnything,
+  );
+  const edited = naming.filter(({ isNew }) => !isNew).map(({ id }) => id);
+  if (edited.length > 0) {
+    await tx
+      .delete(awaitedFiles)
+      .where(
+        and(eq(awaitedFiles.workspaceId, workspaceId), isAnyOf(awaitedFiles.recordId, edited)),
+      );
+  }
+  const named = naming.flatMap(({ id, visitId, after }) =>
+    [...new Set(filesNamedBy(after))].map((key) => ({
+      workspaceId,
+      visitId: visitId ?? '',
+      recordId: id,
+      key,
+    })),
+  );
+  const keys = named.map(({ key }) => key);
+  const lacking = new Set(await filesLacking(tx, workspaceId, keys));
+  await insertRows(
+    tx,
+    awaitedFiles,
+    named.filter(({ key }) => lacking.has(key)),
+  );
+}
+
+/** Under the write lock, so that a batch naming the file sees either its row or this. */
+export function onFileArrived(
+  dependencies: Dependencies,
+  workspaceId: string,
+  key: string,
+): Promise<void> {
+  const writer = { workspaceId, memberId: null, role: 'office' } as const;
+  return withWriteLock(dependencies, writer, async (context) => {
+    const waited = await context.tx
+      .delete(awaitedFiles)
+      .where(and(eq(awaitedFiles.workspaceId, workspaceId), eq(awaitedFiles.key, key)))
+      .returning({ visitId: awaitedFiles.visitId });
+    const visitIds = waited.map(({ visitId }) => visitId);
+    const changed = await refreshVisits(context, visitIds);
+    await refreshRequests(
+      context,
+      changed.map(({ requestId }) => requestId),
+    );
+  });
+}

@@ -1,0 +1,125 @@
+import { isRecordType, RECORD_TYPES, type RecordType } from '@emw/core/records/registry';
+import { recordKeyOf, type Change, type Outcome } from '@emw/core/sync/wire';
+import { insertRows, upsertRows } from '../../database/bulk';
+import { history } from '../../models/sync';
+import { isWellFormedId } from '../records/rowCache';
+import { searchColumnsOf } from '../records/searchText';
+import { tableOf } from '../records/tables';
+import { ConflictLedger, type ConflictRow } from './conflicts';
+import type { WriteContext } from './context';
+import { applyEffects } from './effects';
+import { historyOf, loadLastSent } from './history';
+import { mergeRecord } from './merge';
+import { RecordWrite, type RecordRule } from './recordWrite';
+import { checkReferences } from './references';
+import { RULES } from './rules';
+
+const addressOf = ({ recordType, recordId, field }: Change) => ({ recordType, recordId, field });
+const standing = (writes: RecordWrite[]): RecordWrite[] => writes.filter(({ refusal }) => !refusal);
+
+export function groupIntoWrites(changes: Change[]): RecordWrite[] {
+  const writes = new Map<string, RecordWrite>();
+  for (const change of changes) {
+    const { recordType, recordId } = change;
+    let write = writes.get(recordKeyOf(change));
+    if (!write) {
+      write = new RecordWrite(recordType as RecordType, recordId);
+      writes.set(recordKeyOf(change), write);
+      if (!isRecordType(recordType)) write.refuse('invalid', 'This kind of record is not known.');
+      else if (!isWellFormedId(recordType, recordId)) {
+        write.refuse('invalid', "This record's id is not a lower-case UUID.");
+      }
+    }
+    write.changes.push(change);
+  }
+  return [...writes.values()];
+}
+
+async function writeType(
+  context: WriteContext,
+  type: RecordType,
+  writes: RecordWrite[],
+  ledger: ConflictLedger,
+  refusedRecords: Set<string>,
+): Promise<void> {
+  const { tx, rows } = context;
+  await rows.load(writes.map(({ id }) => ({ recordType: type, recordId: id })));
+  for (const write of writes) write.before = rows.get(type, write.id);
+  const lastSent = await loadLastSent(context, writes);
+  for (const write of writes) mergeRecord(context, write, lastSent, ledger);
+  await checkReferences(context, standing(writes), refusedRecords);
+  await (RULES[type] as RecordRule<RecordType> | undefined)?.(context, standing(writes));
+
+  const changed = standing(writes).filter(({ changesAnything }) => changesAnything);
+  for (const { after } of changed)
+    rows.put(type, Object.assign(after, searchColumnsOf(type, after)));
+  await upsertRows(
+    tx,
+    tableOf(type),
+    changed.map(({ after }) => after),
+  );
+  for (const { id, refusal } of writes) {
+    if (refusal) refusedRecords.add(recordKeyOf({ recordType: type, recordId: id }));
+  }
+}
+
+export interface WriteResult {
+  outcome: Outcome;
+  /** The conflicts that hold this batch's changes. */
+  held: ConflictRow[];
+}
+
+/**
+ * The one write path: checks the role, validates, decides, writes and appends to the history, a
+ * record type at a time. `beforeKeeping` may throw to roll everything back.
+ */
+export async function applyWrites(
+  context: WriteContext,
+  writes: RecordWrite[],
+  beforeKeeping?: (result: WriteResult) => Promise<void>,
+): Promise<Outcome> {
+  const ledger = await ConflictLedger.load(
+    context,
+    standing(writes).map(({ id }) => id),
+  );
+  const refusedRecords = new Set<string>();
+  for (const type of RECORD_TYPES) {
+    const ofType = standing(writes).filter((write) => write.type === type);
+    if (ofType.length > 0) await writeType(context, type, ofType, ledger, refusedRecords);
+  }
+
+  const outcome: Outcome = { applied: [], conflicts: [], rejected: [] };
+  const held: ConflictRow[] = [];
+  for (const write of writes) {
+    for (const change of write.changes) {
+      const { code, message = '' } = write.refusedChanges.get(change) ?? write.refusal ?? {};
+      if (code) outcome.rejected.push({ ...addressOf(change), code, message });
+    }
+    for (const decided of write.refusal ? [] : write.decided) {
+      const { change, value: localValue, serverValue, rev } = decided;
+      const conflict = ledger.follow(write, decided);
+      if (!conflict) {
+        outcome.applied.push({ ...addressOf(change), rev });
+        continue;
+      }
+      held.push(conflict);
+      const sides = { localValue, serverValue, serverRev: rev };
+      outcome.conflicts.push({
+        id: conflict.id,
+        rev: conflict.rev,
+        ...addressOf(change),
+        ...sides,
+      });
+    }
+  }
+  await beforeKeeping?.({ outcome, held });
+
+  const accepted = standing(writes);
+  await ledger.save();
+  await insertRows(context.tx, history, [
+    ...ledger.notChosen,
+    ...accepted.flatMap((write) => historyOf(context, write)),
+  ]);
+  await applyEffects(context, accepted, [...ledger.opened.values()]);
+  return outcome;
+}

@@ -1,0 +1,28 @@
+import { notifyOfConflicts } from '../notifications/conflicts';
+import { refreshRequests } from '../requests/status';
+import { followNamedFiles } from '../visits/files';
+import { noteLateWork } from '../visits/lateWork';
+import { refreshVisits } from '../visits/status';
+import type { ConflictRow } from './conflicts';
+import type { WriteContext } from './context';
+import { writesOf, type RecordWrite } from './recordWrite';
+
+/** What follows from accepted writes, in their transaction. */
+export async function applyEffects(
+  context: WriteContext,
+  writes: RecordWrite[],
+  openedConflicts: ConflictRow[],
+): Promise<void> {
+  await followNamedFiles(context, writes);
+  await noteLateWork(context, writes);
+  await notifyOfConflicts(context, openedConflicts);
+
+  const visitIds = writes.flatMap(({ visitId }) => visitId ?? []);
+  const changedVisits = await refreshVisits(context, visitIds);
+  const newVisits = writesOf(writes, 'visit').filter(({ isNew }) => isNew);
+  await refreshRequests(context, [
+    ...changedVisits.map(({ requestId }) => requestId),
+    ...[...newVisits, ...writesOf(writes, 'part')].map(({ after }) => after.requestId),
+    ...writesOf(writes, 'request').map(({ id }) => id),
+  ]);
+}

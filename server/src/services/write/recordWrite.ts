@@ -1,0 +1,86 @@
+import type { RecordType, Values } from '@emw/core/records/registry';
+import { visitIdOf } from '@emw/core/records/relations';
+import type { Decision } from '@emw/core/sync/decide';
+import type { Change, Rev, Revs } from '@emw/core/sync/wire';
+import type { Row } from '../records/tables';
+import type { WriteContext } from './context';
+
+export interface Refusal {
+  code: string;
+  message: string;
+  /** Messages by field, for a form. */
+  fields?: Record<string, string>;
+  /** Further keys for an office route's answer, such as `blockers`. */
+  extra?: Values;
+}
+
+export interface DecidedChange {
+  change: Change;
+  /** The sent value in its stored form. */
+  value: unknown;
+  decision: Decision;
+  /** What the server had when it decided. */
+  serverValue: unknown;
+  /** The field's rev after the decision. */
+  rev: Rev;
+}
+
+/** One record's changes on their way through the write path. */
+export class RecordWrite<T extends RecordType = RecordType> {
+  readonly changes: Change[] = [];
+  readonly decided: DecidedChange[] = [];
+  /** Changes refused on their own, while the rest of the record goes on. */
+  readonly refusedChanges = new Map<Change, Refusal>();
+  refusal?: Refusal;
+  before?: Row<T>;
+  /** The row as it will be stored. Rules fill in the columns that the server sets. */
+  after = {} as Row<T>;
+
+  constructor(
+    readonly type: T,
+    readonly id: string,
+  ) {}
+
+  get values(): Values & { revs: Revs } {
+    return this.after;
+  }
+
+  get isNew(): boolean {
+    return this.before === undefined;
+  }
+
+  get changesAnything(): boolean {
+    return this.decided.some(({ decision }) => decision === 'replace');
+  }
+
+  get visitId(): string | null {
+    return visitIdOf(this.type, this.id, this.after);
+  }
+
+  /** The history files a visit's work under the visit. */
+  get subjectId(): string {
+    return this.visitId ?? this.id;
+  }
+
+  changed(field: keyof Row<T> & string): boolean {
+    return this.decided.some(
+      ({ change, decision }) => change.field === field && decision === 'replace',
+    );
+  }
+
+  refuse(code: string, message: string, field?: string): void {
+    this.refusal ??= { code, message, ...(field && { fields: { [field]: message } }) };
+  }
+}
+
+/**
+ * What is particular to a record type. It sees every valid write of that type in the batch, with
+ * the records that they point to already in `context.rows`; it may refuse one, or fill in `after`.
+ */
+export type RecordRule<T extends RecordType> = (
+  context: WriteContext,
+  writes: RecordWrite<T>[],
+) => void | Promise<void>;
+
+export const writesOf = <T extends RecordType>(writes: RecordWrite[], type: T): RecordWrite<T>[] =>
+  writes.filter((write) => write.type === type) as unknown as RecordWrite<T>[];

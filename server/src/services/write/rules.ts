@@ -1,0 +1,16 @@
+import type { RecordType } from '@emw/core/records/registry';
+import { equipmentRule } from '../register/rules';
+import { reportRule, signatureRule } from '../reports/rules';
+import { partRule, requestRule } from '../requests/rules';
+import { entryRule, visitRule } from '../visits/rules';
+import type { RecordRule } from './recordWrite';
+
+export const RULES: { [T in RecordType]?: RecordRule<T> } = {
+  equipment: equipmentRule,
+  request: requestRule,
+  visit: visitRule,
+  part: partRule,
+  entry: entryRule,
+  report: reportRule,
+  signature: signatureRule,
+};
