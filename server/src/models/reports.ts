@@ -1,5 +1,5 @@
 import type { SigningOutcome } from '@emw/core/records/fieldWork';
-import canonicalize from 'canonicalize';
+import { canonicalFormOf } from '@emw/core/report/hash';
 import { customType, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 import { belongsTo, ordinal, recordKey } from './recordTable';
@@ -8,7 +8,7 @@ import { visits } from './work';
 /** Text, not `jsonb`, so that the string that was hashed is the string that is kept. */
 const canonicalJson = customType<{ data: Record<string, unknown>; driverData: string }>({
   dataType: () => 'text',
-  toDriver: (content) => canonicalize(content) ?? '',
+  toDriver: canonicalFormOf,
   fromDriver: (stored) => JSON.parse(stored) as Record<string, unknown>,
 });
 

@@ -4,6 +4,7 @@ import { pipeline } from 'node:stream/promises';
 import { withUpload } from '../middleware/uploads';
 import { locateFile, storeUpload } from '../services/files/files';
 import { IMAGE_TYPES } from '../services/files/inspect';
+import { onFileArrived } from '../services/visits/files';
 import { defineRoute } from './define';
 
 export const fileRoutes = [
@@ -16,6 +17,7 @@ export const fileRoutes = [
       const { key, mime, size } = await withUpload(context, (upload) =>
         storeUpload(dependencies, actor.workspaceId, upload),
       );
+      await onFileArrived(dependencies, actor.workspaceId, key);
       return { fileKey: key, mime, size };
     },
   }),

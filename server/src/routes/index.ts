@@ -2,7 +2,10 @@ import { authRoutes } from './auth.routes';
 import type { ApiRoute } from './define';
 import { fileRoutes } from './files.routes';
 import { healthRoutes } from './health.routes';
+import { recordRoutes } from './records.routes';
+import { syncRoutes } from './sync.routes';
 import { teamRoutes } from './team.routes';
+import { templateRoutes } from './templates.routes';
 import { workspaceRoutes } from './workspace.routes';
 
 /** Every route under `/api`. The first that matches answers. */
@@ -12,4 +15,8 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...workspaceRoutes,
   ...teamRoutes,
   ...fileRoutes,
+  ...syncRoutes,
+  ...templateRoutes,
+  // Last, since `/<collection>/:id` would answer for the routes above.
+  ...recordRoutes,
 ];

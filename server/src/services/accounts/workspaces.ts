@@ -8,6 +8,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { members, workspaces } from '../../models/workspaces';
 import { addMember } from '../team/membership';
+import { createStarterTemplates } from '../templates/starters';
 import { actorFrom, type Actor } from './actor';
 
 /** Creates the workspace, on trial, with this account as its owner. */
@@ -33,8 +34,8 @@ export function createWorkspace(
       })
       .returning();
     const member = await addMember(tx, id, owner, 'owner');
-    const actor = actorFrom(member, workspace!, now);
-    return actor;
+    await createStarterTemplates(tx, id, now);
+    return actorFrom(member, workspace!, now);
   });
 }
 
