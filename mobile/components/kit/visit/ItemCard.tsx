@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { memo, useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { entryIdOf } from '@emw/core/records/fieldWork';
 import type { TemplateItem } from '@emw/core/records/templates';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
@@ -18,6 +18,35 @@ import { StepNumber } from './StepNumber';
 import { TypedInput } from './TypedInput';
 import { PLAIN_TEXT, useTypedField } from './useTypedField';
 import { useVisitForm } from './visitForm';
+
+interface ItemHeadingProps {
+  item: TemplateItem;
+  number: number;
+  done: boolean;
+  failed: boolean;
+  showsTools: boolean;
+  setShowsTools: (shows: boolean) => void;
+}
+
+const ItemHeading = memo(function ItemHeading(props: ItemHeadingProps) {
+  const { item, number, done, failed, showsTools, setShowsTools } = props;
+  return (
+    <Row>
+      <StepNumber number={number} done={done} failed={failed} />
+      <Stack grow>
+        <Text variant="strong">{item.label}</Text>
+      </Stack>
+      <IconButton
+        icon={EllipsisIcon}
+        label={`Note and history of item ${number}`}
+        variant="ghost"
+        aria-expanded={showsTools}
+        onPress={() => setShowsTools(!showsTools)}
+        style={styles.tools}
+      />
+    </Row>
+  );
+});
 
 interface ItemCardProps {
   item: TemplateItem;
@@ -47,6 +76,7 @@ export const ItemCard = memo(function ItemCard({
     (input: Focusable | null) => void inputs.set(number, input),
     [inputs, number],
   );
+  const next = useCallback(() => onNext(number), [onNext, number]);
   const failed = answer.value === 'fail' && item.kind === 'check';
 
   return (
@@ -55,25 +85,10 @@ export const ItemCard = memo(function ItemCard({
       aria-label={`Item ${number}`}
       outline={answer.focused ? 'success' : failed ? 'danger' : undefined}
     >
-      <Row>
-        <StepNumber
-          number={number}
-          done={Boolean(answer.value?.trim()) && !answer.refusal}
-          failed={failed}
-        />
-        <Stack grow>
-          <Text variant="strong">{item.label}</Text>
-        </Stack>
-        <View style={styles.tools}>
-          <IconButton
-            icon={EllipsisIcon}
-            label={`Note and history of item ${number}`}
-            variant="ghost"
-            aria-expanded={showsTools}
-            onPress={() => setShowsTools(!showsTools)}
-          />
-        </View>
-      </Row>
+      <ItemHeading
+        {...{ item, number, failed, showsTools, setShowsTools }}
+        done={Boolean(answer.value?.trim()) && !answer.refusal}
+      />
       {showsTools && (
         <Row wrap>
           {!locked && !showsNote && (
@@ -98,13 +113,7 @@ export const ItemCard = memo(function ItemCard({
       )}
       {item.kind === 'check' && <CheckAnswer item={item} unit={unit} answer={answer} />}
       {item.kind === 'reading' && (
-        <ReadingAnswer
-          ref={register}
-          item={item}
-          unitId={unit.id}
-          answer={answer}
-          onNext={() => onNext(number)}
-        />
+        <ReadingAnswer ref={register} item={item} unitId={unit.id} answer={answer} onNext={next} />
       )}
       {item.kind === 'text' && (
         <TypedInput ref={register} typed={answer} label={item.label} hideLabel multiline />

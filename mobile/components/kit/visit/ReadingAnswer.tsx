@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
-import { Platform, StyleSheet, View, type TextInput } from 'react-native';
+import { memo, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { NOT_MEASURED, type TemplateItem } from '@emw/core/records/templates';
 import {
+  outsideRange,
   parseReading,
   readingText,
   withDecimalMark,
@@ -17,6 +18,7 @@ import { colors, radius, sizes } from '@/constants/theme';
 import { DEVICE_MARKS } from './numberMarks';
 import { EarlierReadings, RangeLine } from './ReadingContext';
 import { TypedInput } from './TypedInput';
+import { useSteady } from './useSteady';
 import type { TypedField, TypingRules } from './useTypedField';
 import { useVisitForm } from './visitForm';
 
@@ -35,23 +37,63 @@ const KEEPS_FOCUS = Platform.OS === 'web' && {
   onMouseDown: (event: Event) => event.preventDefault(),
 };
 
-interface KeyProps {
-  label: string;
-  sign: string;
-  onPress: () => void;
+const KEYS = [
+  { label: 'Minus sign', sign: '−', rewrite: withOppositeSign },
+  {
+    label: 'Decimal mark',
+    sign: DEVICE_MARKS.decimal,
+    rewrite: (text: string) => withDecimalMark(text, DEVICE_MARKS),
+  },
+];
+
+type Rewrite = (text: string) => string;
+
+/** The two keys that some phones leave off their number pad. */
+const SpareKeys = memo(function SpareKeys({ onKey }: { onKey: (rewrite: Rewrite) => void }) {
+  return (
+    <Row {...KEEPS_FOCUS}>
+      {KEYS.map(({ label, sign, rewrite }) => (
+        <Tappable
+          key={label}
+          aria-label={label}
+          tabIndex={-1}
+          onPress={() => onKey(rewrite)}
+          style={styles.key}
+        >
+          <Text variant="display" color="forest">
+            {sign}
+          </Text>
+        </Tappable>
+      ))}
+    </Row>
+  );
+});
+
+interface ActionsProps {
+  notMeasured: boolean;
+  active: boolean;
+  onChoose: (value: string | null) => void;
+  onNext: () => void;
 }
 
-function Key({ label, sign, onPress }: KeyProps): ReactElement {
+const Actions = memo(function Actions({ notMeasured, active, onChoose, onNext }: ActionsProps) {
   return (
-    <View {...KEEPS_FOCUS}>
-      <Tappable aria-label={label} tabIndex={-1} onPress={onPress} style={styles.key}>
-        <Text variant="display" color="forest">
-          {sign}
-        </Text>
-      </Tappable>
-    </View>
+    <Row wrap justify="space-between" {...KEEPS_FOCUS}>
+      <Chip
+        label="Not measured"
+        selected={notMeasured}
+        onPress={() => onChoose(notMeasured ? null : NOT_MEASURED)}
+      />
+      <Button
+        label="Next"
+        icon={ChevronDownIcon}
+        variant={active ? 'primary' : 'soft'}
+        onPress={onNext}
+        style={styles.next}
+      />
+    </Row>
   );
-}
+});
 
 interface ReadingAnswerProps {
   ref: Ref<Focusable>;
@@ -75,10 +117,10 @@ export function ReadingAnswer({
   const isOnItsWay = parsed.kind === 'unfinished' && answer.focused;
   const notMeasured = answer.value === NOT_MEASURED && answer.text === '';
 
-  function press(text: string): void {
+  const onKey = useSteady((rewrite: Rewrite) => {
     input.current?.focus();
-    answer.onChangeText(text);
-  }
+    answer.onChangeText(rewrite(answer.text));
+  });
 
   return (
     <>
@@ -101,16 +143,7 @@ export function ReadingAnswer({
           onSubmitEditing={onNext}
           style={styles.input}
         />
-        {!locked && (
-          <>
-            <Key label="Minus sign" sign="−" onPress={() => press(withOppositeSign(answer.text))} />
-            <Key
-              label="Decimal mark"
-              sign={DEVICE_MARKS.decimal}
-              onPress={() => press(withDecimalMark(answer.text, DEVICE_MARKS))}
-            />
-          </>
-        )}
+        {!locked && <SpareKeys onKey={onKey} />}
       </Row>
       {parsed.kind === 'ambiguous' && (
         <Row>
@@ -126,22 +159,17 @@ export function ReadingAnswer({
           ))}
         </Row>
       )}
-      <RangeLine item={item} value={parsed.kind === 'answer' ? parsed.value : null} />
+      <RangeLine
+        item={item}
+        side={parsed.kind === 'answer' ? outsideRange(item, parsed.value) : null}
+      />
       {!locked && (
-        <Row wrap justify="space-between" {...KEEPS_FOCUS}>
-          <Chip
-            label="Not measured"
-            selected={notMeasured}
-            onPress={() => answer.choose(notMeasured ? null : NOT_MEASURED)}
-          />
-          <Button
-            label="Next"
-            icon={ChevronDownIcon}
-            variant={answer.focused ? 'primary' : 'soft'}
-            onPress={onNext}
-            style={styles.next}
-          />
-        </Row>
+        <Actions
+          notMeasured={notMeasured}
+          active={answer.focused}
+          onChoose={answer.choose}
+          onNext={onNext}
+        />
       )}
     </>
   );

@@ -1,10 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import { DECIMAL } from '@emw/core/records/fields';
 import type { TemplateItem } from '@emw/core/records/templates';
 import { answerText } from '@emw/core/report/wording';
-import { outsideRange, readingText } from '@emw/core/rules/readings';
+import { readingText } from '@emw/core/rules/readings';
 import { earlierReadingsOf } from '@emw/core/sync/device/visits';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -27,16 +27,14 @@ function rangeText(item: TemplateItem): string | null {
   return max ? `at most ${shown(item, max)}` : null;
 }
 
-/** One line either way, so that nothing moves under the thumb when the warning appears. */
-export function RangeLine({
-  item,
-  value,
-}: {
+interface RangeLineProps {
   item: TemplateItem;
-  value: string | null;
-}): ReactElement | null {
+  side: 'below' | 'above' | null;
+}
+
+/** One line either way, so that nothing moves under the thumb when the warning appears. */
+export const RangeLine = memo(function RangeLine({ item, side }: RangeLineProps) {
   const range = rangeText(item);
-  const side = outsideRange(item, value);
   if (!range) return null;
   return (
     <Row gap="xs" aria-live="polite">
@@ -46,7 +44,7 @@ export function RangeLine({
       </Text>
     </Row>
   );
-}
+});
 
 function Trend({ item, values }: { item: TemplateItem; values: string[] }): ReactElement {
   const { width, height, edge } = TREND;
@@ -73,32 +71,28 @@ function Trend({ item, values }: { item: TemplateItem; values: string[] }): Reac
   );
 }
 
-export function EarlierReadings({
+export const EarlierReadings = memo(function EarlierReadings({
   item,
   unitId,
 }: {
   item: TemplateItem;
   unitId: string;
-}): ReactElement | null {
+}) {
   const { held } = useVisitForm();
   const past = useDevice(({ view }) => view.where('pastReadings', 'unitId', unitId));
-  return useMemo(() => {
-    const earlier = past.length > 0 ? earlierReadingsOf(device().view, held.id, unitId, item) : [];
-    const [previous] = earlier;
-    if (!previous) return null;
-    const trend = earlier.map(({ value }) => value).filter((value) => DECIMAL.test(value));
-    return (
-      <Row>
-        <Stack grow>
-          <Text variant="small" color="muted">
-            Previous <Text variant="label">{shown(item, previous.value)}</Text> on{' '}
-            {formatDate(previous.performedAt)}
-          </Text>
-        </Stack>
-        {trend.length > 1 && (
-          <Trend item={item} values={trend.slice(0, TREND.readings).reverse()} />
-        )}
-      </Row>
-    );
-  }, [past, held, unitId, item]);
-}
+  const earlier = past.length > 0 ? earlierReadingsOf(device().view, held.id, unitId, item) : [];
+  const [previous] = earlier;
+  if (!previous) return null;
+  const trend = earlier.map(({ value }) => value).filter((value) => DECIMAL.test(value));
+  return (
+    <Row>
+      <Stack grow>
+        <Text variant="small" color="muted">
+          Previous <Text variant="label">{shown(item, previous.value)}</Text> on{' '}
+          {formatDate(previous.performedAt)}
+        </Text>
+      </Stack>
+      {trend.length > 1 && <Trend item={item} values={trend.slice(0, TREND.readings).reverse()} />}
+    </Row>
+  );
+});

@@ -110,7 +110,7 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
       initialScrollIndex={first}
       initialNumToRender={6}
       maxToRenderPerBatch={4}
-      windowSize={7}
+      windowSize={5}
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={50}

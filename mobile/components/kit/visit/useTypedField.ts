@@ -5,6 +5,7 @@ import { refusedTextForm, type RefusedText } from '@emw/core/sync/device/refused
 import type { Edit } from '@emw/core/sync/device/types';
 import type { Rev } from '@emw/core/sync/wire';
 import { device, useDevice } from '@/stores/device';
+import { useSteady } from './useSteady';
 import { useVisitForm } from './visitForm';
 
 export interface FieldAddress {
@@ -117,6 +118,7 @@ export function useTypedField(address: FieldAddress, rules: TypingRules): TypedF
     if (!hasFocus.current) void endWhenKept();
   }
 
+  const choose = useSteady((next: string | null) => enter(rules.textOf(next), { value: next }));
   const shown = (!locked && typed) || stored;
   return {
     value,
@@ -135,7 +137,7 @@ export function useTypedField(address: FieldAddress, rules: TypingRules): TypedF
       void endWhenKept();
     },
     onChangeText: (text) => enter(text, rules.parse(text)),
-    choose: (next) => enter(rules.textOf(next), { value: next }),
+    choose,
   };
 }
 
