@@ -20,7 +20,7 @@ const CHECK_NAMES = new Map([
   ['na', 'N/A'],
 ]);
 
-export const joined = (parts: (string | null | undefined)[], separator = ' · '): string =>
+export const joined = (parts: (string | false | null | undefined)[], separator = ' · '): string =>
   parts.filter(Boolean).join(separator);
 
 export function answerText(item: Pick<ReportItem, 'kind' | 'unit'>, value: string | null): string {

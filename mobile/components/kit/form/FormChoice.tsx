@@ -7,7 +7,11 @@ import { useField, type FieldProps } from './useField';
 
 /** One of a few options, all in view. For more than about six, use `FormPicker`. */
 export function FormChoice<Schema extends z.ZodObject>(
-  props: FieldProps<Schema> & { options: readonly ChoiceOption<unknown>[] },
+  props: FieldProps<Schema> & {
+    options: readonly ChoiceOption<unknown>[];
+    /** Runs after the person has chosen. */
+    onChanged?: (value: unknown) => void;
+  },
 ): ReactElement {
   const { value, onChange, frame } = useField(props);
   return (
@@ -16,7 +20,10 @@ export function FormChoice<Schema extends z.ZodObject>(
         label={frame.label}
         options={props.options}
         value={value}
-        onChange={onChange}
+        onChange={(chosen) => {
+          onChange(chosen);
+          props.onChanged?.(chosen);
+        }}
         disabled={props.disabled}
       />
     </FieldFrame>

@@ -125,7 +125,10 @@ export function FormPicker<Schema extends z.ZodObject>({
   return (
     <PickerShell
       {...field}
-      chosenLabel={options.find(({ value }) => value === chosen)?.label}
+      chosenLabel={
+        options.find(({ value }) => value === chosen)?.label ??
+        (chosen ? 'No longer listed' : undefined)
+      }
       searchable={options.length >= SEARCH_FROM}
       list={(search, choose) => {
         const found = matchingOptions(options, search);

@@ -48,7 +48,9 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
   const { schema, offlineReason = 'Connection needed to save', ignoresWriteLock } = options;
   const fresh: Origin<Base> = { values: options.initial ?? {}, base: options.base as Base };
   const [recovered] = useState(() => readDraft<Base>(options.draft));
-  const [origin, rebase] = useState(recovered?.origin ?? fresh);
+  const [origin, setOrigin] = useState(recovered?.origin ?? fresh);
+  // A submit straight after a rebase must not wait for the next render.
+  const latestOrigin = useRef(origin);
   const [problem, setProblem] = useState<Problem | null>(null);
   const [shown] = useState(() => new Set<string>());
   const sending = useRef(false);
@@ -75,7 +77,7 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
 
   async function send(values: FieldValues): Promise<void> {
     try {
-      await options.submit(values as z.output<Schema>, origin);
+      await options.submit(values as z.output<Schema>, latestOrigin.current);
       draft?.forget();
     } catch (error) {
       showRefusal(problemOf(error));
@@ -97,6 +99,11 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
       .finally(() => {
         sending.current = false;
       });
+  }
+
+  function rebase(next: Origin<Base>): void {
+    latestOrigin.current = next;
+    setOrigin(next);
   }
 
   function reset(): void {

@@ -1,4 +1,4 @@
-import { ROLES, type Role } from '@emw/core/records/define';
+import { OFFICE_ROLES, ROLES, type Role } from '@emw/core/records/define';
 import * as icons from '@/constants/icons';
 
 export const GROUPS = ['Work', 'Register', 'Business', 'Workspace'] as const;
@@ -24,12 +24,29 @@ export interface Destination {
 const DESTINATIONS: readonly Destination[] = [
   // Work
   { href: '/day', label: 'My day', icon: icons.SunIcon, group: 'Work', tabFor: ROLES },
+  {
+    href: '/requests',
+    label: 'Requests',
+    icon: icons.ClipboardListIcon,
+    group: 'Work',
+    tabFor: OFFICE_ROLES,
+  },
 
   // Register
+  {
+    href: '/customers',
+    label: 'Customers',
+    icon: icons.BuildingIcon,
+    group: 'Register',
+    tabFor: ROLES,
+    covers: ['/sites', '/equipment'],
+  },
+  { href: '/templates', label: 'Templates', icon: icons.ListChecksIcon, group: 'Register' },
 
   // Business
 
   // Workspace
+  { href: '/team', label: 'Team', icon: icons.UsersIcon, group: 'Workspace', roles: ['owner'] },
 ];
 
 export const MORE: Destination = {

@@ -1,0 +1,1 @@
+export { RequestList as default } from '@/components/kit/requests/RequestList';

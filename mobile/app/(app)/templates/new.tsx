@@ -1,0 +1,1 @@
+export { TemplateForm as default } from '@/components/kit/templates/TemplateForm';

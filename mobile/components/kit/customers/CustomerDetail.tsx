@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { emailLink, phoneLink } from '@/components/kit/records/RecordDetails';
+import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
+import { RecordSection } from '@/components/kit/records/RemoteRecords';
+import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
+import { siteListing } from '@/components/kit/sites/siteListing';
+import type { Remote } from '@/lib/api/queries';
+import { useRecords, type Labelled } from '@/lib/api/records';
+import { formatDate } from '@/lib/format';
+
+export function CustomerDetail({
+  customer,
+  remote,
+}: {
+  customer: Labelled<'customer'>;
+  remote: Remote<unknown>;
+}): ReactElement {
+  const under = { customerId: customer.id };
+  return (
+    <RecordDetailScreen
+      title={customer.name}
+      subtitle="Customer"
+      back="/customers"
+      actions={<EditButton type="customer" record={customer} />}
+      remote={remote}
+      facts={[
+        { label: 'Email', value: emailLink(customer.email), full: true },
+        { label: 'Phone', value: phoneLink(customer.phone) },
+        { label: 'Added', value: formatDate(customer.createdAt) },
+      ]}
+    >
+      <RecordSection
+        title="Sites"
+        list={useRecords('site', under)}
+        listing={siteListing}
+        empty={{
+          title: 'No sites yet',
+          message: 'A site is a place where this customer has equipment.',
+        }}
+        add={(variant) => (
+          <AddButton type="site" under={under} label="Add site" variant={variant} />
+        )}
+      />
+    </RecordDetailScreen>
+  );
+}

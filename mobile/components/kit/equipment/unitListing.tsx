@@ -1,0 +1,37 @@
+import { unitNameOf } from '@emw/core/records/names';
+import { joined } from '@emw/core/report/wording';
+import { RecordSummary } from '@/components/kit/records/RecordSummary';
+import type { Listing } from '@/components/kit/records/RemoteRecords';
+import { Badge } from '@/components/ui/Badge';
+import { ArchiveIcon, WrenchIcon } from '@/constants/icons';
+import type { Labelled } from '@/lib/api/records';
+
+type Unit = Labelled<'equipment'>;
+
+/** What tells a unit from others of its name. */
+export const unitDetailOf = ({ location, tag, serial }: Unit): string =>
+  joined([location, tag, serial && `Serial ${serial}`]);
+
+export const retiredBadge = <Badge label="Retired" icon={ArchiveIcon} />;
+
+export const unitListing: Listing<Unit> = {
+  icon: WrenchIcon,
+  columns: [
+    {
+      title: 'Unit',
+      cell: (unit) => joined([unitNameOf(unit), unit.retired && 'Retired']),
+      flex: 3,
+    },
+    { title: 'Location', cell: ({ location }) => location, flex: 2 },
+    { title: 'Serial number', cell: ({ serial }) => serial, flex: 2 },
+  ],
+  card: (unit) => (
+    <RecordSummary
+      icon={WrenchIcon}
+      title={unitNameOf(unit)}
+      lines={[unitDetailOf(unit)]}
+      badges={unit.retired && retiredBadge}
+    />
+  ),
+  hrefOf: ({ id }) => `/equipment/${id}`,
+};

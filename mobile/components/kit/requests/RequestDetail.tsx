@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
+import { VisitSection } from '@/components/kit/planning/VisitSection';
+import { recordLink } from '@/components/kit/records/RecordDetails';
+import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
+import { RecordSection } from '@/components/kit/records/RemoteRecords';
+import { EditButton } from '@/components/kit/records/WriteButtons';
+import { Badge } from '@/components/ui/Badge';
+import type { Remote } from '@/lib/api/queries';
+import { useRecords, type Labelled } from '@/lib/api/records';
+import { formatDateTime } from '@/lib/format';
+import { partListing } from './partListing';
+import { PRIORITY_NAMES, REQUEST_STATUS_BADGES } from './requestBadges';
+import { placeOf } from './requestListing';
+
+const UNITS_NAMED = 12;
+
+export function RequestDetail({
+  request,
+  remote,
+}: {
+  request: Labelled<'request'>;
+  remote: Remote<unknown>;
+}): ReactElement {
+  const parts = useRecords('part', { requestId: request.id });
+  const { equipmentIds } = request;
+  const named = equipmentIds.slice(0, UNITS_NAMED);
+  const units = useRecords('equipment', named.length > 0 ? { id: named.join() } : null).data;
+  const others = equipmentIds.length - named.length;
+  const unitNames =
+    named.length > 0 &&
+    units
+      ?.map(unitNameOf)
+      .concat(others > 0 ? [`and ${others} more`] : [])
+      .join(', ');
+  return (
+    <RecordDetailScreen
+      title={request.title}
+      subtitle={`Request ${requestReferenceOf(request.number)}`}
+      back="/requests"
+      actions={<EditButton type="request" record={request} />}
+      remote={remote}
+      facts={[
+        { label: 'Status', value: <Badge {...REQUEST_STATUS_BADGES[request.status]} /> },
+        { label: 'Priority', value: PRIORITY_NAMES[request.priority] },
+        {
+          label: 'Site',
+          value: recordLink(placeOf(request), `/sites/${request.siteId}`),
+          full: true,
+        },
+        { label: 'Units', value: unitNames, full: true },
+        { label: 'Reported fault', value: request.description, full: true },
+        { label: 'Due', value: request.dueAt && formatDateTime(request.dueAt) },
+        { label: 'Opened', value: formatDateTime(request.createdAt) },
+      ]}
+    >
+      <VisitSection request={request} />
+      <RecordSection
+        title="Parts"
+        list={parts}
+        listing={partListing}
+        empty={{
+          title: 'No parts needed',
+          message: 'Parts that a technician asks for during a visit appear here.',
+        }}
+      />
+    </RecordDetailScreen>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { requestReferenceOf } from '@emw/core/records/names';
+import { joined } from '@emw/core/report/wording';
+import { RecordSummary } from '@/components/kit/records/RecordSummary';
+import type { Listing } from '@/components/kit/records/RemoteRecords';
+import { Badge } from '@/components/ui/Badge';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { ClipboardListIcon } from '@/constants/icons';
+import type { Labelled } from '@/lib/api/records';
+import { formatDay } from '@/lib/format';
+import { REQUEST_STATUS_BADGES } from './requestBadges';
+
+type ListedRequest = Labelled<'request'>;
+
+export const placeOf = ({ labels }: Pick<ListedRequest, 'labels'>): string =>
+  joined([labels.customerId, labels.siteId]);
+
+const referenceOf = ({ number, dueAt, status }: ListedRequest): string =>
+  joined([requestReferenceOf(number), status !== 'closed' && dueAt && `Due: ${formatDay(dueAt)}`]);
+
+const badgesOf = ({ status, priority }: ListedRequest): ReactElement => (
+  <Row wrap gap="xs">
+    <Badge {...REQUEST_STATUS_BADGES[status]} />
+    {priority === 'high' && status !== 'closed' && <Badge label="High priority" tone="danger" />}
+  </Row>
+);
+
+const titleOf = (request: ListedRequest): ReactElement => (
+  <Stack gap="none">
+    <Text variant="label">{request.title}</Text>
+    <Text variant="small" color="muted">
+      {referenceOf(request)}
+    </Text>
+  </Stack>
+);
+
+/** Within one site's own screens, the place goes without saying. */
+export const requestListingOf = ({
+  withPlace,
+}: {
+  withPlace: boolean;
+}): Listing<ListedRequest> => ({
+  icon: ClipboardListIcon,
+  columns: [
+    { title: 'Request', cell: titleOf, flex: 4 },
+    ...(withPlace ? [{ title: 'Customer and site', cell: placeOf, flex: 4 }] : []),
+    { title: 'Status', cell: badgesOf, flex: 3 },
+  ],
+  card: (request) => (
+    <RecordSummary
+      icon={ClipboardListIcon}
+      title={request.title}
+      lines={[withPlace && placeOf(request), referenceOf(request)]}
+      badges={badgesOf(request)}
+    />
+  ),
+  hrefOf: ({ id }) => `/requests/${id}`,
+});

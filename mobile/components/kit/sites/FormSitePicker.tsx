@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+import type * as z from 'zod';
+import { joined } from '@emw/core/report/wording';
+import { FormRecordPicker } from '@/components/kit/form/FormPicker';
+import type { FieldProps } from '@/components/kit/form/useField';
+
+export function FormSitePicker<Schema extends z.ZodObject>(
+  props: FieldProps<Schema> & { onChanged?: () => void },
+): ReactElement {
+  return (
+    <FormRecordPicker
+      {...props}
+      type="site"
+      describe={({ name, labels, addressText }) => ({
+        label: joined([labels.customerId, name]),
+        detail: addressText,
+      })}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { unitListing } from '@/components/kit/equipment/unitListing';
+import { phoneLink, recordLink } from '@/components/kit/records/RecordDetails';
+import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
+import { RecordSection } from '@/components/kit/records/RemoteRecords';
+import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
+import { RequestSection } from '@/components/kit/requests/RequestSection';
+import type { Remote } from '@/lib/api/queries';
+import { useRecords, type Labelled } from '@/lib/api/records';
+
+export function SiteDetail({
+  site,
+  remote,
+}: {
+  site: Labelled<'site'>;
+  remote: Remote<unknown>;
+}): ReactElement {
+  const under = { siteId: site.id };
+  const customerPath = `/customers/${site.customerId}`;
+  return (
+    <RecordDetailScreen
+      title={site.name}
+      subtitle="Site"
+      back={customerPath}
+      actions={<EditButton type="site" record={site} />}
+      remote={remote}
+      facts={[
+        { label: 'Customer', value: recordLink(site.labels.customerId, customerPath), full: true },
+        { label: 'Address', value: site.addressText, full: true },
+        { label: 'Contact on site', value: site.contactName },
+        { label: 'Contact phone', value: phoneLink(site.contactPhone) },
+        { label: 'Notes', value: site.notes, full: true },
+      ]}
+    >
+      <RecordSection
+        title="Units"
+        list={useRecords('equipment', under)}
+        listing={unitListing}
+        empty={{
+          title: 'No units yet',
+          message: 'Add each piece of equipment that you look after here.',
+        }}
+        add={(variant) => (
+          <AddButton type="equipment" under={under} label="Add unit" variant={variant} />
+        )}
+      />
+      <RequestSection siteId={site.id} />
+    </RecordDetailScreen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import type { Invitation } from '@emw/core/records/accounts';
+import { joined } from '@emw/core/report/wording';
+import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
+import { IconButton } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { toast } from '@/components/ui/toast';
+import { MailIcon, XIcon } from '@/constants/icons';
+import { deleteJson } from '@/lib/api/json';
+import { problemOf } from '@/lib/api/problem';
+import { useRemoteList } from '@/lib/api/queries';
+import { formatDate } from '@/lib/format';
+
+async function withdraw({ id, email }: Invitation): Promise<void> {
+  const sure = await confirm({
+    title: 'Withdraw this invitation?',
+    message: `${email} will no longer be able to join.`,
+    confirmLabel: 'Withdraw',
+    destructive: true,
+  });
+  if (!sure) return;
+  await deleteJson(`/invitations/${id}`).catch((error: unknown) =>
+    toast.error('The invitation was not withdrawn', problemOf(error).message),
+  );
+}
+
+export function OpenInvitations(): ReactElement | null {
+  const invitations = useRemoteList<Invitation>('/invitations').data;
+  if (!invitations?.length) return null;
+  return (
+    <Section title="Invited" count={invitations.length} tone="info">
+      <ListGroup>
+        {invitations.map((invitation) => (
+          <ListRow
+            key={invitation.id}
+            icon={MailIcon}
+            tone="info"
+            title={invitation.email}
+            subtitle={joined([
+              ROLE_NAMES[invitation.role],
+              `Sent ${formatDate(invitation.createdAt)}`,
+            ])}
+            trailing={
+              <IconButton
+                icon={XIcon}
+                label={`Withdraw the invitation to ${invitation.email}`}
+                variant="ghost"
+                onPress={() => void withdraw(invitation)}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,105 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useFieldArray } from 'react-hook-form';
+import { LIMITS } from '@emw/core/limits';
+import { templateInput, type TemplateInput } from '@emw/core/records/templates';
+import { FormScreen } from '@/components/kit/form/FormScreen';
+import { FormText } from '@/components/kit/form/FormText';
+import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
+import { OfficeOnlyScreen } from '@/components/kit/records/RecordFormScreen';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { goBack } from '@/components/ui/Screen';
+import { toast } from '@/components/ui/toast';
+import { PlusIcon } from '@/constants/icons';
+import { postJson } from '@/lib/api/json';
+import { newId } from '@/lib/platform/ids';
+import { newestOf, templatePathOf, useCanEditTemplates, type Template } from './template';
+import { TemplateItemFields } from './TemplateItemFields';
+
+const BLANK_ITEM: TemplateInput['items'][number] = {
+  id: null,
+  label: '',
+  kind: 'check',
+  unit: null,
+  min: null,
+  max: null,
+};
+
+/** A new template, or the next version of one. Items keep their ids, and with them their previous values. */
+export function TemplateForm({ template }: { template?: Template }): ReactElement {
+  const [id] = useState(() => template?.id ?? newId());
+  const newest = template && newestOf(template);
+  const form = useSchemaForm({
+    schema: templateInput,
+    initial: {
+      name: template?.name ?? '',
+      items: (newest?.items ?? [{}]).map((item) => ({ ...BLANK_ITEM, ...item })),
+    },
+    base: { id, version: newest?.version },
+    draft: { formType: 'template', recordId: template?.id ?? 'new' },
+    async submit(values, { base }) {
+      if (template) {
+        await postJson(`${templatePathOf(id)}/versions`, values);
+        goBack(templatePathOf(id));
+      } else {
+        const created = await postJson<Template>('/templates', { ...values, id: base.id });
+        router.replace(templatePathOf(created.id));
+      }
+      toast.success('Template published');
+    },
+  });
+  const {
+    fields: items,
+    append,
+    move,
+    remove,
+  } = useFieldArray({ control: form.fields.control, name: 'items' });
+
+  const title = template ? 'Edit template' : 'New template';
+  const back = template ? templatePathOf(id) : '/templates';
+  if (!useCanEditTemplates()) return <OfficeOnlyScreen title={title} back={back} />;
+  const beganFrom = form.origin.base.version;
+  return (
+    <FormScreen
+      form={form}
+      title={title}
+      subtitle={template?.name}
+      back={back}
+      submitLabel={`Publish version ${(newest?.version ?? 0) + 1}`}
+    >
+      {newest && beganFrom !== newest.version && !form.submitting ? (
+        <Banner
+          tone="warning"
+          message={`You began from version ${beganFrom}, and version ${newest.version} has been published since. Yours will follow it, without its changes.`}
+        />
+      ) : (
+        newest && (
+          <Banner message="Your changes become a new version. Visits already planned keep the one they have." />
+        )
+      )}
+      <FormText form={form} name="name" />
+      {items.map((item, index) => (
+        <TemplateItemFields
+          key={item.id}
+          form={form}
+          index={index}
+          count={items.length}
+          onMove={(to) => move(index, to)}
+          onRemove={() => remove(index)}
+        />
+      ))}
+      <Button
+        label="Add item"
+        icon={PlusIcon}
+        variant="secondary"
+        disabledReason={
+          items.length >= LIMITS.templateItems
+            ? `A template holds at most ${LIMITS.templateItems} items.`
+            : null
+        }
+        onPress={() => append(BLANK_ITEM, { focusName: `items.${items.length}.label` })}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,86 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { ITEM_KINDS, type templateInput } from '@emw/core/records/templates';
+import { FormChoice } from '@/components/kit/form/FormChoice';
+import { FormText } from '@/components/kit/form/FormText';
+import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { ChevronDownIcon, ChevronUpIcon, TrashIcon } from '@/constants/icons';
+import { KIND_NAMES } from './template';
+
+const KIND_OPTIONS = ITEM_KINDS.map((value) => ({ value, label: KIND_NAMES[value] }));
+const READING_FIELDS = ['unit', 'min', 'max'];
+
+interface TemplateItemFieldsProps {
+  form: SchemaForm<typeof templateInput>;
+  index: number;
+  count: number;
+  onMove: (to: number) => void;
+  onRemove: () => void;
+}
+
+export function TemplateItemFields({
+  form,
+  index,
+  count,
+  onMove,
+  onRemove,
+}: TemplateItemFieldsProps): ReactElement {
+  const path = `items.${index}` as const;
+  const kind = useWatch({ control: form.fields.control, name: `${path}.kind` });
+  const title = `Item ${index + 1}`;
+
+  function clearUnlessReading(chosen: unknown): void {
+    if (chosen === 'reading') return;
+    for (const field of READING_FIELDS) form.fields.setValue(`${path}.${field}`, null);
+  }
+
+  return (
+    <Card role="group" aria-label={title} gap="md">
+      <Row gap="xs">
+        <Stack grow>
+          <Text variant="strong">{title}</Text>
+        </Stack>
+        <IconButton
+          icon={ChevronUpIcon}
+          label="Move up"
+          disabled={index === 0}
+          onPress={() => onMove(index - 1)}
+        />
+        <IconButton
+          icon={ChevronDownIcon}
+          label="Move down"
+          disabled={index === count - 1}
+          onPress={() => onMove(index + 1)}
+        />
+        <IconButton
+          icon={TrashIcon}
+          label="Remove item"
+          variant="dangerSoft"
+          disabled={count === 1}
+          onPress={onRemove}
+        />
+      </Row>
+      <FormText form={form} name={`${path}.label`} />
+      <FormChoice
+        form={form}
+        name={`${path}.kind`}
+        options={KIND_OPTIONS}
+        onChanged={clearUnlessReading}
+      />
+      {kind === 'reading' && (
+        <Row wrap gap="md" align="flex-start">
+          <FormText form={form} name={`${path}.unit`} autoCapitalize="none" style={styles.third} />
+          <FormText form={form} name={`${path}.min`} kind="decimal" style={styles.third} />
+          <FormText form={form} name={`${path}.max`} kind="decimal" style={styles.third} />
+        </Row>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ third: { flexGrow: 1, flexBasis: 190 } });
