@@ -13,6 +13,7 @@ const onPostgres = {
 
 export default defineConfig({
   test: {
+    globalSetup: 'server/test/support/buildSetup.ts',
     projects: [
       { test: { ...patience, name: 'core', include: ['core/test/**/*.test.ts'] } },
       { test: { ...server, name: 'server', exclude: ['**/*.postgres.test.ts'] } },

@@ -27,3 +27,6 @@ export const refusedAt = (field: string, status: number, code: string, message: 
 
 export const tooLarge = (what: string, limitBytes: number): ApiError =>
   new ApiError(413, 'too_large', `${what} can be at most ${limitBytes / 2 ** 20} MB.`);
+
+/** Something for the operator to put right. The command prints it without a stack trace. */
+export class OperatorError extends Error {}

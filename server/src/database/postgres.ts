@@ -1,6 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { OperatorError } from '../errors';
 import { MIGRATIONS_DIR } from '../paths';
 import type { OpenDatabase } from './db';
 
@@ -17,7 +18,10 @@ export async function openPostgres(connectionString: string): Promise<OpenDataba
   pool.on('error', () => undefined);
   pool.on('connect', (client) => client.on('error', () => undefined));
 
-  const client = await pool.connect();
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    const cause = error.message || error.code;
+    throw new OperatorError(`Could not connect to the database at DATABASE_URL: ${cause}`);
+  });
   try {
     // Several servers may start at once. The lock ends with this connection.
     await client.query(`select pg_advisory_lock(hashtext('migrations'))`);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import pg from 'pg';
 import { inject } from 'vitest';
-import { openEmbedded } from '../../src/database/embedded';
+import { openInMemory } from '../../src/database/embedded';
 import { openPostgres } from '../../src/database/postgres';
 
 /** Set only in the `server-postgres` project. */
@@ -17,4 +17,4 @@ export async function createPostgresDatabase() {
 }
 
 export const openTestDatabase = async () =>
-  POSTGRES_URL ? openPostgres(await createPostgresDatabase()) : openEmbedded();
+  POSTGRES_URL ? openPostgres(await createPostgresDatabase()) : openInMemory();

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, rename } from 'node:fs/promises';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { flushFile, flushFolder } from '../../flush';
 
 /** Bytes on disk, named by workspace and key. */
 export interface FileStore {
@@ -11,15 +12,22 @@ export interface FileStore {
   pathOf(workspaceId: string, key: string): string;
 }
 
-async function flush(path: string, mode: 'r' | 'r+'): Promise<void> {
-  const handle = await open(path, mode);
-  await handle.sync().finally(() => handle.close());
+const ABANDONED_AFTER_MS = 60 * 60 * 1000;
+
+/** A crash leaves half-received uploads. Recent ones may belong to another running server. */
+async function removeAbandoned(scratch: string): Promise<void> {
+  for (const name of await readdir(scratch)) {
+    const path = join(scratch, name);
+    const found = await stat(path).catch(() => undefined);
+    if (found && Date.now() - found.mtimeMs > ABANDONED_AFTER_MS) await rm(path, { force: true });
+  }
 }
 
 export async function openFileStore(folder: string): Promise<FileStore> {
   const root = resolve(folder);
   const scratch = join(root, 'incoming');
   await mkdir(scratch, { recursive: true, mode: 0o700 });
+  await removeAbandoned(scratch);
   const pathOf = (workspaceId: string, key: string): string => join(root, workspaceId, key);
 
   return {
@@ -28,11 +36,9 @@ export async function openFileStore(folder: string): Promise<FileStore> {
     async keep(scratchPath, workspaceId, key) {
       const path = pathOf(workspaceId, key);
       await mkdir(dirname(path), { recursive: true });
-      await flush(scratchPath, 'r+');
+      await flushFile(scratchPath);
       await rename(scratchPath, path);
-      // Windows cannot flush a folder, and journals renames itself.
-      if (process.platform === 'win32') return;
-      await Promise.all([flush(dirname(path), 'r'), flush(root, 'r')]);
+      await Promise.all([flushFolder(dirname(path)), flushFolder(root)]);
     },
   };
 }

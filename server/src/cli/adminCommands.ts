@@ -1,0 +1,41 @@
+import { SUBSCRIPTION_STATUSES } from '@emw/core/records/stored';
+import type { Db } from '../database/db';
+import { OperatorError } from '../errors';
+import { setSubscription, workspaceOwnedBy } from '../services/accounts/workspaces';
+import type { Reply } from './mailbox';
+
+interface AdminCommand {
+  usage: string;
+  summary: string;
+  /** Returns the work to do, or nothing if the words do not fit the usage. */
+  parse(words: string[]): ((db: Db) => Promise<string>) | undefined;
+}
+
+export const ADMIN_COMMANDS: Record<string, AdminCommand> = {
+  subscription: {
+    usage: `subscription <owner email> <${SUBSCRIPTION_STATUSES.join('|')}>`,
+    summary: "Set a workspace's subscription.",
+    parse([email, wanted, ...rest]) {
+      const status = SUBSCRIPTION_STATUSES.find((known) => known === wanted);
+      if (!email || !status || rest.length > 0) return undefined;
+      return async (db) => {
+        const workspace = await workspaceOwnedBy(db, email.toLowerCase());
+        await setSubscription({ db, now: () => new Date() }, workspace, status);
+        return `The subscription of ${workspace.name} is now: ${status}.`;
+      };
+    },
+  },
+};
+
+export const isAdminCommand = (name: string): boolean => Object.hasOwn(ADMIN_COMMANDS, name);
+
+export function parseAdminCommand([name = '', ...words]: string[]): (db: Db) => Promise<Reply> {
+  const command = ADMIN_COMMANDS[name];
+  const work = command?.parse(words);
+  if (!work) throw new OperatorError(`Usage: equipment-workspace ${command?.usage}`);
+  return (db) =>
+    work(db).then(
+      (message) => ({ ok: true, message }),
+      (error: Error) => ({ ok: false, message: error.message }),
+    );
+}
