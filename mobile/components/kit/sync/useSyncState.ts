@@ -19,7 +19,8 @@ export function useSyncState(): SyncState {
     const status = engine.status();
     return {
       unsaved: status.saveFailure !== null,
-      saving: status.saving,
+      // A count that is already up stays up, or the pill would flicker with every keystroke.
+      saving: status.saving && status.waitingChanges === 0,
       busy: status.busy,
       failed: status.failure !== null,
       hasSynced: status.lastSyncAt !== null,
