@@ -8,13 +8,15 @@ import { useRole } from '@/stores/session';
 import { destinationsFor, MORE } from './destinations';
 import { SideRail } from './SideRail';
 import { TabDock } from './TabDock';
+import { UpdateOffer } from './UpdateOffer';
 
 /** The frame of every signed-in screen: a rail when wide, and on phones a dock under root screens. */
 export function Shell({ children }: { children: ReactNode }): ReactElement {
   const wide = useIsWide();
   const path = usePathname();
   const role = useRole();
-  const docked = !wide && [...destinationsFor(role), MORE].some(({ href }) => href === path);
+  const atRoot = [...destinationsFor(role), MORE].some(({ href }) => href === path);
+  const docked = atRoot && !wide;
 
   // The rail and the dock clear their own edge of the display, so screens need not.
   const insets = useSafeAreaInsets();
@@ -28,6 +30,8 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
       {wide && <SideRail />}
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
+        {/* Offered on root screens only, so that it never interrupts a form. */}
+        {atRoot && <UpdateOffer />}
       </View>
       {docked && <TabDock />}
     </View>

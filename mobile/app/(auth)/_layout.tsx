@@ -1,0 +1,24 @@
+import { Redirect, useSegments } from 'expo-router';
+import type { ReactElement } from 'react';
+import { STAGE_SCREENS } from '@/components/kit/auth/stageScreens';
+import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
+import type { Session } from '@/lib/api/savedSession';
+import { useSession } from '@/stores/session';
+
+function screensOpenTo({ stage, expired }: Session): string[] {
+  if (expired) return ['/sign-in', '/reset-password'];
+  if (stage === 'signed_out') return ['/sign-in', '/sign-up', '/reset-password'];
+  return stage === 'member' ? [] : [STAGE_SCREENS[stage]];
+}
+
+export default function AuthLayout(): ReactElement {
+  const session = useSession();
+  const [group, screen]: string[] = useSegments();
+  const misplaced = group === '(auth)' && !screensOpenTo(session).includes(`/${screen}`);
+  return (
+    <>
+      <ScreenStack />
+      {misplaced && <Redirect href={STAGE_SCREENS[session.stage]} />}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { AuthScreen } from '@/components/kit/auth/AuthScreen';
+import { useAuthForm } from '@/components/kit/auth/useAuthForm';
+import { FormText } from '@/components/kit/form/FormText';
+import { SubmitButton } from '@/components/kit/form/SubmitButton';
+import { Button } from '@/components/ui/Button';
+import {
+  CODE_MINUTES,
+  forgotPasswordForm,
+  PASSWORD_MIN_LENGTH,
+  resetPasswordForm,
+} from '@emw/core/records/accounts';
+import { ResendButton } from '@/components/kit/auth/ResendButton';
+import { goBack } from '@/components/ui/Screen';
+import { requestPasswordReset, resetPassword, useSession } from '@/stores/session';
+
+export default function ResetPassword(): ReactElement {
+  const [sentTo, setSentTo] = useState<string>();
+  const intro = sentTo
+    ? `If ${sentTo} has an account, a six-digit code is on its way.`
+    : 'We will email you a code with which to choose a new one.';
+  return (
+    <AuthScreen title="Reset your password" intro={intro}>
+      {sentTo ? <NewPassword email={sentTo} /> : <AskForCode onSent={setSentTo} />}
+      <Button label="Back to sign in" variant="ghost" onPress={() => goBack('/sign-in')} />
+    </AuthScreen>
+  );
+}
+
+function AskForCode({ onSent }: { onSent: (email: string) => void }): ReactElement {
+  const returning = useSession(({ me }) => me?.member.email);
+  const form = useAuthForm('reset your password', {
+    schema: forgotPasswordForm,
+    initial: { email: returning },
+    submit: (values) => requestPasswordReset(values).then(() => onSent(values.email)),
+  });
+  return (
+    <>
+      <FormText
+        form={form}
+        name="email"
+        kind="email"
+        autoComplete="email"
+        disabled={Boolean(returning)}
+      />
+      <SubmitButton form={form} label="Send code" />
+    </>
+  );
+}
+
+function NewPassword({ email }: { email: string }): ReactElement {
+  const form = useAuthForm('reset your password', {
+    schema: resetPasswordForm,
+    initial: { email },
+    submit: resetPassword,
+  });
+  return (
+    <>
+      <FormText
+        form={form}
+        name="code"
+        kind="code"
+        hint={`It works for ${CODE_MINUTES} minutes.`}
+      />
+      <FormText
+        form={form}
+        name="password"
+        kind="newPassword"
+        hint={`At least ${PASSWORD_MIN_LENGTH} characters.`}
+      />
+      <SubmitButton form={form} label="Save and sign in" />
+      <ResendButton send={() => requestPasswordReset({ email })} />
+    </>
+  );
+}
