@@ -5,6 +5,7 @@ import { OperatorError } from '../errors';
 
 export class FolderInUse extends OperatorError {}
 
+// The package is held at 1.4.5: 1.6 crashes Node 20 as it loads.
 /** Returns the way to unlock. The system holds the lock, so it also ends with a killed process. */
 export function lockFolder(folder: string): () => void {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
