@@ -12,7 +12,7 @@ import type { Labelled } from '@/lib/api/records';
 import { PRIORITY_NAMES } from './requestBadges';
 import { placeOf } from './requestListing';
 
-const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_NAMES[value] }));
+export const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_NAMES[value] }));
 
 interface RequestFormProps {
   request?: Labelled<'request'>;

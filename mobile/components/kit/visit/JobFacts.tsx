@@ -4,6 +4,8 @@ import { Linking } from 'react-native';
 import { requestReferenceOf } from '@emw/core/records/names';
 import type { OpeningPeriod } from '@emw/core/records/register';
 import { joined } from '@emw/core/report/wording';
+import { deviceVisitStatusOf } from '@emw/core/sync/device/visits';
+import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { Badge } from '@/components/ui/Badge';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -53,6 +55,7 @@ function CallButton({ name, phone }: { name: string; phone: string }): ReactElem
 export function JobFacts(): ReactElement {
   const { id, visit, request, site, siteId, customer } = useVisitForm().held;
   const technician = useDevice(({ view }) => view.get('member', visit.technicianId)?.values.name);
+  const status = useDevice((engine) => deviceVisitStatusOf(engine, id));
   const writeLock = useWriteLock();
   const [editingNotes, setEditingNotes] = useState(false);
   const contact = site.contactPhone
@@ -62,7 +65,10 @@ export function JobFacts(): ReactElement {
 
   return (
     <Card accent>
-      {request.priority === 'high' && <Badge label="High priority" tone="danger" />}
+      <Row wrap gap="xs">
+        <Badge {...VISIT_BADGES[status]} />
+        {request.priority === 'high' && <Badge label="High priority" tone="danger" />}
+      </Row>
       <Text variant="heading" level={2}>
         {joined([customer.name, site.name])}
       </Text>

@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
-import { HistoryIcon, ListChecksIcon, PlusIcon, WrenchIcon } from '@/constants/icons';
+import { HistoryIcon, InboxIcon, ListChecksIcon, PlusIcon, WrenchIcon } from '@/constants/icons';
 import { useWriteLock } from '@/stores/session';
 import { JobFacts } from './JobFacts';
 import { OtherUnitsSheet, UnitSheet, useUnitOptions } from './SiteSheets';
@@ -69,12 +68,20 @@ export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
           <RecentVisits />
         </Card>
       </Section>
-      <Button
-        label="Changes to this visit"
-        icon={HistoryIcon}
-        variant="ghost"
-        href={`/visits/${held.id}/history`}
-      />
+      <ListGroup>
+        <ListRow
+          icon={HistoryIcon}
+          title="Changes to this visit"
+          href={`/visits/${held.id}/history`}
+        />
+        {held.request.number !== undefined && (
+          <ListRow
+            icon={InboxIcon}
+            title="Open the request"
+            href={`/requests/${held.visit.requestId}`}
+          />
+        )}
+      </ListGroup>
       {adding === 'new' && <UnitSheet onSaved={onOpen} onClose={close} />}
       {adding === 'known' && <OtherUnitsSheet options={others} onAdded={onOpen} onClose={close} />}
     </Stack>

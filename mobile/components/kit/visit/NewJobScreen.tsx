@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
-import { PRIORITIES, request, visit } from '@emw/core/records/work';
+import { request, visit } from '@emw/core/records/work';
 import { joined } from '@emw/core/report/wording';
 import { visitScope } from '@emw/core/sync/scopes';
 import { FormChoice } from '@/components/kit/form/FormChoice';
@@ -13,6 +13,7 @@ import { FormScreen } from '@/components/kit/form/FormScreen';
 import { FormText } from '@/components/kit/form/FormText';
 import type { Option } from '@/components/kit/form/options';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
+import { PRIORITY_OPTIONS } from '@/components/kit/requests/RequestForm';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -31,9 +32,6 @@ const schema = z
     path: ['endAt'],
     error: 'The end must be after the start.',
   });
-
-const PRIORITY_NAMES = { low: 'Low', normal: 'Normal', high: 'High' };
-const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_NAMES[value] }));
 
 function firstHour(): { startAt?: string; endAt?: string } {
   const now = inWorkspaceZone().startOf('minute').toUTC();

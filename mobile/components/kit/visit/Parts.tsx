@@ -6,6 +6,7 @@ import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { FormToggle } from '@/components/kit/form/FormChoice';
 import { FormSheet } from '@/components/kit/form/FormScreen';
 import { FormText } from '@/components/kit/form/FormText';
+import { PART_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { toast } from '@/components/ui/toast';
 import { PackageIcon } from '@/constants/icons';
@@ -16,8 +17,6 @@ import { FieldMarks } from './FieldMarks';
 import { useDeviceForm } from './useDeviceForm';
 import { useVisitForm } from './visitForm';
 import { belongsTo, equipmentIdOf, useUnitName, WorkSection } from './WorkSection';
-
-const STATUS_NAMES = { to_order: 'To order', ordered: 'Ordered', received: 'Received' };
 
 interface PartSheetProps {
   unit?: VisitUnit;
@@ -70,7 +69,11 @@ function PartRow({
       <ListRow
         icon={PackageIcon}
         title={`${qty} × ${name}`}
-        subtitle={joined([STATUS_NAMES[status], blocking ? 'Blocks closing' : null, unitName])}
+        subtitle={joined([
+          PART_STATUS_BADGES[status].label,
+          blocking ? 'Blocks closing' : null,
+          unitName,
+        ])}
         onPress={onEdit}
       />
       <FieldMarks recordType="part" recordId={part.id} />
