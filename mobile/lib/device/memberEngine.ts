@@ -6,7 +6,7 @@ import { api } from '@/lib/api/client';
 import { createSyncTransport } from '@/lib/api/syncTransport';
 import { sha256 } from '@/lib/platform/hash';
 import { newId } from '@/lib/platform/ids';
-import { joinStore } from '@/lib/platform/storage';
+import { askToKeepStorage, joinStore } from '@/lib/platform/storage';
 import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { EngineHolder } from './engineHolder';
@@ -44,6 +44,7 @@ function keepInSync(engine: DeviceEngine): () => void {
  */
 export function holderFor(memberId: string): EngineHolder {
   const transport = createSyncTransport(api, { networkCompresses: Platform.OS !== 'web' });
+  void askToKeepStorage();
   return new EngineHolder({
     join: (events) => joinStore(memberId, events),
     open: (storage) =>

@@ -1,4 +1,5 @@
 import { OFFICE_ROLES, ROLES, type Role } from '@emw/core/records/define';
+import { useAttentionCount } from '@/components/kit/sync/useBacklog';
 import * as icons from '@/constants/icons';
 
 export const GROUPS = ['Work', 'Register', 'Business', 'Workspace'] as const;
@@ -30,6 +31,16 @@ const DESTINATIONS: readonly Destination[] = [
     icon: icons.ClipboardListIcon,
     group: 'Work',
     tabFor: OFFICE_ROLES,
+  },
+  {
+    href: '/sync',
+    label: 'Sync center',
+    shortLabel: 'Sync',
+    icon: icons.RefreshCwIcon,
+    group: 'Work',
+    tabFor: ROLES,
+    covers: ['/conflicts'],
+    useCount: useAttentionCount,
   },
 
   // Register

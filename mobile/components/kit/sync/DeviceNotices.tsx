@@ -10,6 +10,7 @@ import { colors, space } from '@/constants/theme';
 import { formatCount } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
 import { device, useDevice } from '@/stores/device';
+import { useSession } from '@/stores/session';
 import { attempt } from './attempt';
 import { SaveCopyButton } from './SaveCopyButton';
 import { useBacklog } from './useBacklog';
@@ -54,7 +55,8 @@ export function DeviceNotices({ children }: { children: ReactNode }): ReactEleme
   const purged = useDevice((engine) => engine.status().purged);
   const [warned, setWarned] = useState(false);
   const isOld = isLongUnsent(useBacklog().oldestAt, useNow()) && !warned;
-  const isShown = Boolean(saveFailure || purged || isOld);
+  const expired = useSession((session) => session.expired);
+  const isShown = Boolean(expired || saveFailure || purged || isOld);
   const insets = useSafeAreaInsets();
   const below = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [insets, isShown]);
 
@@ -68,6 +70,14 @@ export function DeviceNotices({ children }: { children: ReactNode }): ReactEleme
           style={[styles.strip, { paddingTop: insets.top + space.sm }]}
         >
           {saveFailure && <SaveFailure message={saveFailure} />}
+          {expired && (
+            <Banner
+              tone="warning"
+              title="Your sign-in has expired"
+              message="You can keep working. Your work is sent once you sign in."
+              action={<Button label="Sign in again" href="/sign-in" />}
+            />
+          )}
           {isOld && (
             <Banner
               tone="warning"

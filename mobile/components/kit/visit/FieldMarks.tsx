@@ -9,8 +9,11 @@ import { radius, sizes, space, tones } from '@/constants/theme';
 import { useDevice } from '@/stores/device';
 import type { FieldAddress } from './useTypedField';
 
-export const historyPath = (visitId: string, { recordId, field }: FieldAddress): string =>
-  `/visits/${visitId}/history?recordId=${encodeURIComponent(recordId)}&field=${field}`;
+export const historyPath = (
+  visitId: string,
+  { recordType, recordId, field }: FieldAddress,
+): string =>
+  `/visits/${visitId}/history?recordType=${recordType}&recordId=${encodeURIComponent(recordId)}&field=${field}`;
 
 interface MarkProps {
   tone: 'warning' | 'danger';

@@ -1,0 +1,1 @@
+export { MyDay as default } from '@/components/kit/day/MyDay';

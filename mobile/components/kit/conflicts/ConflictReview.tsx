@@ -1,0 +1,130 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { OpenConflict } from '@emw/core/sync/device/types';
+import { isFileField, isProse } from '@emw/core/sync/valueText';
+import { historyPathOf } from '@/components/kit/history/historyPath';
+import { StoredPicture } from '@/components/kit/photos/StoredPicture';
+import { SyncPill } from '@/components/kit/sync/SyncPill';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Row, Stack } from '@/components/ui/Layout';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { toast } from '@/components/ui/toast';
+import { CheckIcon, ClipboardListIcon, HistoryIcon } from '@/constants/icons';
+import { radius } from '@/constants/theme';
+import { device, useDevice } from '@/stores/device';
+import { useRole, useWriteLock } from '@/stores/session';
+import { ConflictChoice, type ConflictVersion } from './ConflictChoice';
+import { bylineOf, conflictPlace, conflictValueText, memberNameOf } from './conflictWords';
+import { useReview } from './useReview';
+
+function versionOf(conflict: OpenConflict, value: unknown): ConflictVersion {
+  const text = conflictValueText(conflict, value);
+  if (!isFileField(conflict.field) || typeof value !== 'string') return { text };
+  const preview = (
+    <View style={styles.picture}>
+      <StoredPicture photo={{ id: value, fileKey: value, caption: null }} fit="contain" />
+    </View>
+  );
+  return { text, preview };
+}
+
+export function ConflictReview({ conflict }: { conflict: OpenConflict }): ReactElement {
+  const { subject, localBy, serverBy, serverValue, visitId } = conflict;
+  const { isMine, heldValue, pick, hasMoved, error, choose, confirm } = useReview(conflict);
+  const heldBy = useDevice((engine) => memberNameOf(engine, localBy));
+  const savedBy = useDevice((engine) => memberNameOf(engine, serverBy));
+  const count = useDevice(({ view }) => view.conflicts().length);
+  const decidesForAll = useRole() !== 'technician';
+  const lock = useWriteLock();
+  const barred = isMine || decidesForAll ? lock : `Only ${heldBy} or the office can decide this`;
+  const areTexts = [heldValue, serverValue].every((value) => value && typeof value === 'string');
+  const labels = {
+    mine: isMine ? 'Keep mine' : `Keep ${heldBy}’s`,
+    server: 'Keep the server’s',
+    combined: 'Keep the combined text',
+  };
+
+  async function keep(): Promise<void> {
+    if (!(await confirm())) return;
+    toast.success('Choice saved', 'The other value stays in the history.');
+    const next = device()
+      .view.conflicts()
+      .find((other) => decidesForAll || other.localBy === localBy);
+    if (next) router.replace(`/conflicts/${next.id}`);
+    else goBack('/sync');
+  }
+
+  return (
+    <Screen
+      title="Review a conflict"
+      subtitle={count > 1 ? `${count - 1} more after this` : undefined}
+      back="/conflicts"
+      status={<SyncPill />}
+      width="form"
+      footer={
+        <>
+          <Button label="Later" variant="secondary" size="large" onPress={() => goBack('/sync')} />
+          <Button
+            grow
+            size="large"
+            icon={pick ? CheckIcon : undefined}
+            label={pick ? labels[pick.side] : 'Choose a value'}
+            disabled={!pick}
+            disabledReason={barred}
+            onPress={keep}
+          />
+        </>
+      }
+    >
+      <Stack gap="xs">
+        <Text variant="label" color="muted">
+          {conflictPlace(conflict)}
+        </Text>
+        <Text variant="title" level={2}>
+          {subject.label}
+        </Text>
+        <Text variant="small" color="muted">
+          This was changed in two places. Both values are kept, and the server’s counts until you
+          choose.
+        </Text>
+      </Stack>
+      {hasMoved && <Banner tone="warning" message="A value has just changed. Please look again." />}
+      <ConflictChoice
+        label={subject.label}
+        before={conflictValueText(conflict, conflict.baseValue)}
+        mine={{
+          ...versionOf(conflict, heldValue),
+          title: isMine ? undefined : `${heldBy}’s`,
+          byline: bylineOf(heldBy, conflict.localAt),
+        }}
+        server={{
+          ...versionOf(conflict, serverValue),
+          byline: bylineOf(savedBy, conflict.serverAt),
+        }}
+        prose={isProse(conflict) && areTexts}
+        pick={pick}
+        onPick={choose}
+        error={error}
+      />
+      {error && pick?.side !== 'combined' ? <Banner tone="danger" message={error} /> : null}
+      <Row wrap>
+        {visitId ? (
+          <Button
+            label="Open the visit"
+            icon={ClipboardListIcon}
+            variant="ghost"
+            href={`/visits/${visitId}`}
+          />
+        ) : null}
+        <Button label="History" icon={HistoryIcon} variant="ghost" href={historyPathOf(conflict)} />
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  picture: { aspectRatio: 4 / 3, borderRadius: radius.tile, overflow: 'hidden' },
+});

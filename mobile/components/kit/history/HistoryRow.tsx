@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import type { HistoryLine } from '@emw/core/records/stored';
+import { joined } from '@emw/core/report/wording';
+import { valueText } from '@emw/core/sync/valueText';
+import { Badge, type BadgeProps } from '@/components/ui/Badge';
+import { ListRow } from '@/components/ui/ListRow';
+import { Text } from '@/components/ui/Text';
+import { ArchiveIcon, GitMergeIcon } from '@/constants/icons';
+import { DEVICE_WORDING } from '@/lib/device/valueWording';
+import { formatDay, formatTime } from '@/lib/format';
+
+const SENT_LATER_MS = 5 * 60_000;
+
+const OUTCOMES: Record<HistoryLine['outcome'], BadgeProps | null> = {
+  applied: null,
+  held: { label: 'Held for review', tone: 'warning', icon: GitMergeIcon },
+  not_chosen: { label: 'Not chosen', tone: 'neutral', icon: ArchiveIcon },
+};
+
+function whenOf({ editedAt, receivedAt }: HistoryLine): string {
+  const waited = Math.abs(Date.parse(receivedAt) - Date.parse(editedAt)) > SENT_LATER_MS;
+  if (!waited) return formatTime(receivedAt);
+  return `${formatDay(editedAt)}, ${formatTime(editedAt)}, synced ${formatTime(receivedAt)}`;
+}
+
+export function HistoryRow({ line }: { line: HistoryLine }): ReactElement {
+  const { subject, outcome, oldValue, newValue, memberName } = line;
+  const badge = OUTCOMES[outcome];
+  return (
+    <ListRow title={subject.label} subtitle={subject.unitName}>
+      <Text selectable>{valueText(line, newValue, DEVICE_WORDING)}</Text>
+      {outcome === 'applied' && oldValue !== null && (
+        <Text selectable variant="small" color="muted">
+          Was: {valueText(line, oldValue, DEVICE_WORDING)}
+        </Text>
+      )}
+      <Text variant="caption" color="muted">
+        {joined([memberName, whenOf(line)])}
+      </Text>
+      {badge && <Badge {...badge} />}
+    </ListRow>
+  );
+}

@@ -1,0 +1,127 @@
+import type { ReactElement, ReactNode } from 'react';
+import { joined } from '@emw/core/report/wording';
+import { groupByRecord } from '@emw/core/sync/device/queue';
+import { scopeNameOf, subjectOfChange } from '@emw/core/sync/device/subjects';
+import type { LocalFile, RejectedChange } from '@emw/core/sync/device/types';
+import { isPlumbing, valueText } from '@emw/core/sync/valueText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { confirm } from '@/components/ui/confirm';
+import { Row } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { DEVICE_WORDING } from '@/lib/device/valueWording';
+import { device, useDevice } from '@/stores/device';
+import { attempt } from './attempt';
+import { SaveCopyButton } from './SaveCopyButton';
+import { scopePathOf } from './scopePath';
+import { useBacklog } from './useBacklog';
+import { fileNameOf } from './WaitingWork';
+
+interface TroubleProps {
+  scope: string;
+  lines: string[];
+  cause: string;
+  children: ReactNode;
+}
+
+function Trouble({ scope, lines, cause, children }: TroubleProps): ReactElement {
+  const { title, place } = useDevice(({ view }) => scopeNameOf(view, scope));
+  return (
+    <Card outline="danger">
+      <Text variant="strong">{joined([title, place])}</Text>
+      {lines.map((line) => (
+        <Text key={line} variant="small" numberOfLines={3}>
+          {line}
+        </Text>
+      ))}
+      <Text variant="label" tone="danger">
+        {cause}
+      </Text>
+      <Row wrap>{children}</Row>
+    </Card>
+  );
+}
+
+function Discard({ what, discard }: { what: string; discard: () => Promise<void> }): ReactElement {
+  async function ask(): Promise<void> {
+    const message = `${what} exists only on this device. Discarding it cannot be undone.`;
+    const question = { title: 'Discard this work?', message, confirmLabel: 'Discard for good' };
+    if (await confirm({ ...question, destructive: true })) await attempt('Not discarded', discard);
+  }
+  return <Button label="Discard" variant="dangerSoft" onPress={ask} />;
+}
+
+function Retry({ requeue }: { requeue: () => Promise<void> }): ReactElement {
+  const retry = (): void => void attempt('Not queued', () => requeue().then(() => device().sync()));
+  return <Button label="Try again" variant="secondary" onPress={retry} />;
+}
+
+function Fix({ scope }: { scope: string }): ReactElement | null {
+  const href = scopePathOf(scope);
+  return href ? <Button label="Open and fix" href={href} /> : null;
+}
+
+function RejectedRecord({ changes }: { changes: RejectedChange[] }): ReactElement {
+  const [{ scope, recordType, recordId, message }] = changes as [RejectedChange];
+  const lines = useDevice(({ view }) =>
+    changes
+      .filter(({ field }) => !isPlumbing(field))
+      .map((change) => {
+        const subject = subjectOfChange(view, change);
+        const value = valueText({ ...change, subject }, change.value, DEVICE_WORDING);
+        return `${joined([subject.unitName, subject.label])} – ${value}`;
+      }),
+  );
+  return (
+    <Trouble scope={scope} lines={lines} cause={message}>
+      <Fix scope={scope} />
+      <Retry requeue={() => device().retryRecord(recordType, recordId)} />
+      <Discard
+        what="This change, with anything that depends on it,"
+        discard={() => device().discardRecord(recordType, recordId)}
+      />
+    </Trouble>
+  );
+}
+
+function RefusedFile({ file }: { file: LocalFile }): ReactElement {
+  const name = useDevice(({ view }) => fileNameOf(view, file));
+  return (
+    <Trouble scope={file.scope} lines={[name]} cause={file.problem?.message ?? ''}>
+      <Fix scope={file.scope} />
+      <Retry requeue={() => device().retryFile(file.key)} />
+    </Trouble>
+  );
+}
+
+function GoneScope({ scope }: { scope: string }): ReactElement {
+  const cause = 'The server no longer has this. Save a copy and give it to the office.';
+  return (
+    <Trouble scope={scope} lines={[]} cause={cause}>
+      <SaveCopyButton scope={scope} variant="primary" />
+      <Discard what="This, with all its work," discard={() => device().discardScope(scope)} />
+    </Trouble>
+  );
+}
+
+export function NeedsAttention(): ReactElement | null {
+  const { stuck } = useBacklog();
+  const { rejected, files } = useDevice((engine) => engine.unsent());
+  const gone = useDevice((engine) =>
+    engine.heldScopes().flatMap((held) => (held.gone ? held.scope : [])),
+  );
+  if (stuck === 0) return null;
+  const records = groupByRecord(rejected.filter(({ scope }) => !gone.includes(scope)));
+  return (
+    <Section title="Needs attention" tone="danger" hint="Kept on this device until you decide.">
+      {gone.map((scope) => (
+        <GoneScope key={scope} scope={scope} />
+      ))}
+      {[...records].map(([key, changes]) => (
+        <RejectedRecord key={key} changes={changes} />
+      ))}
+      {files.map((file) => file.problem?.refused && <RefusedFile key={file.key} file={file} />)}
+    </Section>
+  );
+}
