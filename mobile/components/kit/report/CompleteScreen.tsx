@@ -1,0 +1,65 @@
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import type { ReportLayout } from '@emw/core/report/blocks';
+import { contentOf } from '@emw/core/report/compose';
+import { issueEdits, signatureEdit, type Ending } from '@emw/core/report/edits';
+import { freezeContent } from '@emw/core/report/hash';
+import { versionsOf } from '@emw/core/report/held';
+import { layoutOf } from '@emw/core/report/layout';
+import type { Edit } from '@emw/core/sync/device/types';
+import type { HeldVisit } from '@emw/core/sync/device/visits';
+import { sha256 } from '@/lib/platform/hash';
+import { newId } from '@/lib/platform/ids';
+import { device } from '@/stores/device';
+import { CompletionCheck } from './CompletionCheck';
+import { SigningScreen } from './SigningScreen';
+import { closeCorrection, draftVersionOf, useVisitLock } from './useVisitLock';
+
+interface Preview {
+  layout: ReportLayout;
+  later?: true;
+  editsOf(ending: Ending): Edit[];
+  onStored?(): void;
+}
+
+async function freezeNextVersion(visitId: string): Promise<Preview> {
+  const { view } = device();
+  const draft = draftVersionOf(device(), visitId);
+  const number = (versionsOf(view, visitId).at(-1)?.number ?? 0) + 1;
+  const frozen = await freezeContent(contentOf(view, visitId, draft ?? { id: newId() }), sha256);
+  return {
+    layout: layoutOf({ ...frozen, number, provisional: true }),
+    editsOf: (ending) => issueEdits(frozen, ending),
+    // Issuing has closed the correction already; a draft that stays only expires.
+    onStored: () => void (draft && closeCorrection(visitId).catch(() => undefined)),
+  };
+}
+
+function issuedVersion(visitId: string, versionId?: string): Preview | undefined {
+  const version = versionsOf(device().view, visitId).find(({ id }) => id === versionId);
+  return (
+    version && {
+      layout: layoutOf(version),
+      later: true,
+      editsOf: (ending) =>
+        ending.outcome === 'signed' ? [signatureEdit(version, ending.signature)] : [],
+    }
+  );
+}
+
+/** Issues the next version, or with `signing` adds a signature to that issued one. */
+export function CompleteScreen({
+  held,
+  signing,
+}: {
+  held: HeldVisit;
+  signing?: string;
+}): ReactElement {
+  const [preview, setPreview] = useState(() => issuedVersion(held.id, signing));
+  const locked = useVisitLock(held.id);
+  if (preview) return <SigningScreen visitId={held.id} {...preview} />;
+  if (locked) return <Redirect href={`/visits/${held.id}/reports`} />;
+  return (
+    <CompletionCheck held={held} onConfirmed={() => freezeNextVersion(held.id).then(setPreview)} />
+  );
+}

@@ -1,0 +1,162 @@
+import { useState, type ReactElement } from 'react';
+import { entryIdOf } from '@emw/core/records/fieldWork';
+import { instant } from '@emw/core/records/fields';
+import { fieldLabelOf } from '@emw/core/records/registry';
+import { unparsedReadingsOf } from '@emw/core/sync/device/refusedText';
+import type { DeviceEngine } from '@emw/core/sync/device/types';
+import { proposedTimesOf, type HeldVisit } from '@emw/core/sync/device/visits';
+import { visitScope } from '@emw/core/sync/scopes';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FieldFrame } from '@/components/ui/FieldFrame';
+import { goBack, Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { problemOf } from '@/lib/api/problem';
+import { formatCount, workspaceZone } from '@/lib/format';
+import { CalendarInput } from '@/lib/platform/CalendarInput';
+import { instantOf, wallClockOf } from '@/lib/wallClock';
+import { device, useDevice } from '@/stores/device';
+
+const TIMES = ['startedAt', 'endedAt'] as const;
+
+function unansweredOf(
+  { view }: DeviceEngine,
+  { id: visitId, units, template }: HeldVisit,
+): string[] {
+  return units
+    .filter(({ takenOff }) => !takenOff)
+    .flatMap(({ id: unitId, name }) =>
+      template.items
+        .filter(
+          ({ id: itemId }) =>
+            !view.get('entry', entryIdOf({ visitId, unitId, itemId }))?.values.value?.trim(),
+        )
+        .map(({ label }) => `${name} · ${label}`),
+    );
+}
+
+function unparsedOf(engine: DeviceEngine, { id, units, template }: HeldVisit): string[] {
+  return unparsedReadingsOf(engine, id).flatMap(({ unitId, itemId, text }) => {
+    const unit = units.find((each) => each.id === unitId);
+    const item = template.items.find((each) => each.id === itemId);
+    return unit && item ? `${unit.name} · ${item.label}: “${text}”` : [];
+  });
+}
+
+interface CompletionCheckProps {
+  held: HeldVisit;
+  /** Runs once the times are stored. What it throws is shown. */
+  onConfirmed(): Promise<void>;
+}
+
+export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): ReactElement {
+  const unanswered = useDevice((engine) => unansweredOf(engine, held));
+  const unparsed = useDevice((engine) => unparsedOf(engine, held));
+  const [began] = useState(() => ({
+    proposed: proposedTimesOf(device(), held, Date.now()),
+    record: device().view.get('visit', held.id),
+  }));
+  const [typed, setTyped] = useState<Partial<Record<(typeof TIMES)[number], string>>>({});
+  const [failure, setFailure] = useState<string>();
+  const [busy, setBusy] = useState(false);
+  const zone = workspaceZone();
+
+  const [startedAt, endedAt] = TIMES.map((field) => {
+    const text = typed[field];
+    return instant.safeParse(text === undefined ? began.proposed[field] : instantOf(text, zone))
+      .data;
+  });
+  const times = { startedAt, endedAt };
+  const backwards = startedAt && endedAt && endedAt < startedAt;
+  const errorOf = (field: keyof typeof times): string | null => {
+    if (!times[field]) return 'Enter a real date and time.';
+    return backwards && field === 'endedAt' ? 'Work cannot end before it started.' : null;
+  };
+
+  async function confirm(): Promise<void> {
+    if (TIMES.some(errorOf)) return;
+    setBusy(true);
+    try {
+      const changed = TIMES.filter((field) => times[field] !== began.record?.values[field]);
+      await device().edit({
+        scope: visitScope(held.id),
+        recordType: 'visit',
+        recordId: held.id,
+        values: Object.fromEntries(changed.map((field) => [field, times[field]])),
+        bases: Object.fromEntries(
+          changed.map((field) => [field, began.record?.bases[field] ?? null]),
+        ),
+      });
+      await onConfirmed();
+    } catch (error) {
+      setFailure(problemOf(error).message);
+      setBusy(false);
+    }
+  }
+
+  const form = `/visits/${held.id}` as const;
+  const backToForm = (
+    <Button label="Back to the form" variant="secondary" onPress={() => goBack(form)} />
+  );
+  const blocked = unparsed.length > 0 ? 'Fix or clear the answers that were not accepted.' : null;
+  return (
+    <Screen
+      title="Complete the visit"
+      subtitle={held.request.title}
+      back={form}
+      width="form"
+      footer={
+        <Button
+          label="Preview report"
+          size="large"
+          busy={busy}
+          disabledReason={blocked}
+          onPress={confirm}
+        />
+      }
+    >
+      {failure ? (
+        <Banner tone="danger" title="The report could not be made" message={failure} />
+      ) : null}
+      {blocked ? (
+        <Banner
+          tone="danger"
+          title="Not accepted"
+          message={unparsed.join('\n')}
+          action={backToForm}
+        />
+      ) : null}
+      <Section title="Confirm the times">
+        <Card gap="md">
+          {TIMES.map((field) => {
+            const frame = { label: fieldLabelOf('visit', field), error: errorOf(field) };
+            return (
+              <FieldFrame key={field} {...frame}>
+                <CalendarInput
+                  mode="datetime"
+                  field={frame}
+                  value={typed[field] ?? wallClockOf(began.proposed[field], zone)}
+                  onChange={(text) => setTyped({ ...typed, [field]: text })}
+                />
+              </FieldFrame>
+            );
+          })}
+        </Card>
+      </Section>
+      {unanswered.length === 0 ? (
+        <Banner tone="success" title="Every item is answered" />
+      ) : (
+        <Banner
+          tone="warning"
+          title={`${formatCount(unanswered.length, 'item')} unanswered`}
+          message="They print as “Not recorded”."
+          action={backToForm}
+        >
+          <Text variant="small">{unanswered.join('\n')}</Text>
+        </Banner>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
+import { colors } from '@/constants/theme';
+import type { SignaturePadProps } from '../signing';
+
+const BARE_PAD = `body,html{width:100%;height:100%}.m-signature-pad--footer{display:none}
+.m-signature-pad{position:absolute;top:0;left:0;width:100%;height:100%;margin:0;border:0;box-shadow:none}
+.m-signature-pad--body{top:0;right:0;bottom:0;left:0;border:0}`;
+
+function Canvas({ ink, onInk, onDrawing }: SignaturePadProps): ReactElement {
+  const canvas = useRef<SignatureViewRef>(null);
+  const [earlier] = useState(ink);
+  return (
+    <SignatureCanvas
+      ref={canvas}
+      dataURL={earlier ?? undefined}
+      webStyle={BARE_PAD}
+      penColor={colors.ink}
+      minWidth={1.2}
+      maxWidth={3}
+      onBegin={() => onDrawing(true)}
+      onEnd={() => {
+        onDrawing(false);
+        canvas.current?.readSignature();
+      }}
+      onOK={onInk}
+    />
+  );
+}
+
+/** Fills its parent. A resized canvas loses its strokes, so each width starts from the kept ink. */
+export function SignaturePad(props: SignaturePadProps): ReactElement {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      aria-label="Signature pad"
+      style={StyleSheet.absoluteFill}
+      onLayout={({ nativeEvent }) => setWidth(Math.round(nativeEvent.layout.width))}
+    >
+      <Canvas key={width} {...props} />
+    </View>
+  );
+}
