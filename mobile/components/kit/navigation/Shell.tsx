@@ -8,7 +8,7 @@ import { useRole } from '@/stores/session';
 import { destinationsFor, MORE } from './destinations';
 import { SideRail } from './SideRail';
 import { TabDock } from './TabDock';
-import { UpdateOffer } from './UpdateOffer';
+import { ShellNotice } from './ShellNotice';
 
 /** The frame of every signed-in screen: a rail when wide, and on phones a dock under root screens. */
 export function Shell({ children }: { children: ReactNode }): ReactElement {
@@ -30,8 +30,8 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
       {wide && <SideRail />}
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
-        {/* Offered on root screens only, so that it never interrupts a form. */}
-        {atRoot && <UpdateOffer />}
+        {/* Shown on root screens only, so that it never interrupts a form. */}
+        {atRoot && <ShellNotice />}
       </View>
       {docked && <TabDock />}
     </View>
