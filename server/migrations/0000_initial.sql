@@ -215,6 +215,7 @@ CREATE TABLE "reports" (
 	"outcome_note" text,
 	"version" integer NOT NULL,
 	"pdf_key" text,
+	"work_at_arrival" jsonb,
 	CONSTRAINT "reports_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
 	CONSTRAINT "reports_in_order" UNIQUE("workspace_id","visit_id","version")
 );
@@ -465,8 +466,10 @@ CREATE INDEX "equipment_by_name" ON "equipment" USING btree ("workspace_id","sor
 CREATE INDEX "equipment_by_site" ON "equipment" USING btree ("workspace_id","site_id");--> statement-breakpoint
 CREATE INDEX "sites_by_name" ON "sites" USING btree ("workspace_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "sites_by_customer" ON "sites" USING btree ("workspace_id","customer_id");--> statement-breakpoint
+CREATE INDEX "reports_without_pdf" ON "reports" USING btree ("workspace_id") WHERE "reports"."pdf_key" is null;--> statement-breakpoint
 CREATE INDEX "signatures_by_visit" ON "signatures" USING btree ("workspace_id","visit_id");--> statement-breakpoint
 CREATE INDEX "signatures_by_report" ON "signatures" USING btree ("workspace_id","report_version_id");--> statement-breakpoint
+CREATE INDEX "signatures_without_pdf" ON "signatures" USING btree ("workspace_id") WHERE "signatures"."pdf_key" is null;--> statement-breakpoint
 CREATE INDEX "conflicts_by_visit" ON "conflicts" USING btree ("workspace_id","visit_id");--> statement-breakpoint
 CREATE INDEX "sync_batches_in_order" ON "sync_batches" USING btree ("member_id","device_id","ordinal");--> statement-breakpoint
 CREATE INDEX "parts_by_request" ON "parts" USING btree ("workspace_id","request_id");--> statement-breakpoint

@@ -1,6 +1,17 @@
 import type { SigningOutcome } from '@emw/core/records/fieldWork';
 import { canonicalFormOf } from '@emw/core/report/hash';
-import { customType, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import type { OwnWork } from '@emw/core/report/work';
+import { isNull } from 'drizzle-orm';
+import {
+  customType,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 import { belongsTo, ordinal, recordKey } from './recordTable';
 import { visits } from './work';
@@ -25,11 +36,14 @@ export const reports = pgTable(
     outcomeNote: text('outcome_note'),
     version: integer('version').notNull(),
     pdfKey: text('pdf_key'),
+    /** Only for another client's content, from which the work cannot be read. */
+    workAtArrival: jsonb('work_at_arrival').$type<OwnWork>(),
   },
   (table) => [
     recordKey(table),
     belongsTo(table, table.visitId, visits),
     unique('reports_in_order').on(table.workspaceId, table.visitId, table.version),
+    index('reports_without_pdf').on(table.workspaceId).where(isNull(table.pdfKey)),
   ],
 );
 
@@ -52,5 +66,6 @@ export const signatures = pgTable(
     belongsTo(table, table.visitId, visits),
     index('signatures_by_visit').on(table.workspaceId, table.visitId),
     index('signatures_by_report').on(table.workspaceId, table.reportVersionId),
+    index('signatures_without_pdf').on(table.workspaceId).where(isNull(table.pdfKey)),
   ],
 );

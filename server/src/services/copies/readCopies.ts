@@ -6,7 +6,7 @@ import type { Db } from '../../database/db';
 import type { Actor } from '../accounts/actor';
 import { RowCache } from '../records/rowCache';
 import { currentTemplateVersions } from '../templates/templates';
-import { filesLacking } from '../visits/files';
+import { filesLacking } from '../files/lacking';
 import { loadMeCopy } from './meCopy';
 import { loadSiteCopies } from './siteCopies';
 import { loadVisitCopies } from './visitCopies';

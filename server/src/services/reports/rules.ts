@@ -1,9 +1,17 @@
+import { hashesCorrectedBy, isOwnFormat } from '@emw/core/report/content';
+import { REFUSAL_NEEDS_REASON } from '@emw/core/report/edits';
 import { acceptedBytesOf, ContentError } from '@emw/core/report/hash';
-import { and, eq, max } from 'drizzle-orm';
+import { inCorrectionOrder } from '@emw/core/report/versions';
+import { ownWorkOf } from '@emw/core/report/work';
+import { and, eq } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { isAnyOf } from '../../database/bulk';
 import { reports } from '../../models/reports';
+import { loadVisitWork } from '../visits/work';
+import type { WriteContext } from '../write/context';
 import type { RecordRule, RecordWrite } from '../write/recordWrite';
+
+type ReportWrite = RecordWrite<'report'>;
 
 function checkContent(write: RecordWrite<'report'>): void {
   const { content, contentHash } = write.after;
@@ -17,20 +25,82 @@ function checkContent(write: RecordWrite<'report'>): void {
   }
 }
 
-export const reportRule: RecordRule<'report'> = async ({ tx, workspaceId }, writes) => {
+const comparable = (text: unknown): string =>
+  String(text ?? '')
+    .trim()
+    .normalize('NFC');
+
+/** The record may say nothing that the hashed content does not. */
+function checkAgreement(write: ReportWrite): void {
+  const { content, visitId, correctionReason, outcome, outcomeNote } = write.after;
+  if (
+    comparable(content.id).toLowerCase() !== write.id ||
+    (isOwnFormat(content) && content.visitId !== visitId)
+  ) {
+    write.refuse('invalid', 'This content belongs to another report.', 'content');
+  } else if (comparable(content.correctionReason) !== comparable(correctionReason)) {
+    write.refuse(
+      'invalid',
+      "The reason must be the one in the report's content.",
+      'correctionReason',
+    );
+  } else if (outcome === 'refused' && !outcomeNote) {
+    write.refuse('invalid', REFUSAL_NEEDS_REASON, 'outcomeNote');
+  }
+}
+
+const accepted = (writes: ReportWrite[]): ReportWrite[] => writes.filter(({ refusal }) => !refusal);
+
+/** In arrival order, but a correction always after what it corrects. */
+async function numberVersions(
+  { tx, workspaceId }: WriteContext,
+  writes: ReportWrite[],
+): Promise<void> {
+  const visitIds = writes.map(({ after }) => after.visitId);
+  const kept = await tx
+    .select({ visitId: reports.visitId, contentHash: reports.contentHash })
+    .from(reports)
+    .where(and(eq(reports.workspaceId, workspaceId), isAnyOf(reports.visitId, visitIds)));
+  const hashesOf = new Map(visitIds.map((id) => [id, new Set<string>()]));
+  for (const { visitId, contentHash } of kept) hashesOf.get(visitId)?.add(contentHash);
+
+  for (const { write, content, contentHash, visitId } of inCorrectionOrder(
+    writes.map((write) => ({ ...write.after, write })),
+  )) {
+    const hashes = hashesOf.get(visitId) ?? new Set();
+    if (hashesCorrectedBy(content).every((hash) => hashes.has(hash))) {
+      write.after.version = hashes.add(contentHash).size;
+    } else {
+      write.refuse('invalid', 'It corrects a version that the server does not have.', 'content');
+    }
+  }
+}
+
+async function keepWorkAtArrival(
+  { tx, workspaceId, rows }: WriteContext,
+  writes: ReportWrite[],
+): Promise<void> {
+  if (writes.length === 0) return;
+  const workOf = await loadVisitWork(
+    tx,
+    workspaceId,
+    writes.map(({ after }) => after.visitId),
+  );
+  for (const { after } of writes) {
+    const visit = rows.get('visit', after.visitId);
+    if (visit) after.workAtArrival = ownWorkOf({ ...workOf(visit.id), visit });
+  }
+}
+
+export const reportRule: RecordRule<'report'> = async (context, writes) => {
   const issued = writes.filter(({ isNew }) => isNew);
   issued.forEach(checkContent);
-  const visitIds = issued.map(({ after }) => after.visitId);
-  const numbered = await tx
-    .select({ visitId: reports.visitId, version: max(reports.version) })
-    .from(reports)
-    .where(and(eq(reports.workspaceId, workspaceId), isAnyOf(reports.visitId, visitIds)))
-    .groupBy(reports.visitId);
-  const highest = new Map(numbered.map(({ visitId, version }) => [visitId, version]));
-  for (const { after } of issued.filter(({ refusal }) => !refusal)) {
-    after.version = (highest.get(after.visitId) ?? 0) + 1;
-    highest.set(after.visitId, after.version);
-  }
+  accepted(issued).forEach(checkAgreement);
+  await numberVersions(context, accepted(issued));
+  await keepWorkAtArrival(
+    context,
+    accepted(issued).filter(({ after }) => !isOwnFormat(after.content)),
+  );
 };
 
 export const signatureRule: RecordRule<'signature'> = ({ rows }, writes) => {

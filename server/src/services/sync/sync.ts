@@ -5,6 +5,7 @@ import { notFound } from '../../errors';
 import { requireSubscription, type Actor } from '../accounts/actor';
 import { inSnapshot, readCopies } from '../copies/readCopies';
 import { RowCache } from '../records/rowCache';
+import { drawDuePdfs } from '../reports/keptPdfs';
 import { applyWrites, groupIntoWrites } from '../write/applyChanges';
 import { withWriteLock } from '../write/context';
 import { findBatch, keepBatch, requireInOrder, type DecidedBatch } from './batches';
@@ -34,6 +35,10 @@ export async function synchronize(
 ): Promise<SyncAnswer> {
   const batchId = request.batchId ?? null;
   const batch = batchId ? await decideOnce(dependencies, actor, request, batchId) : undefined;
+  // Every sync asks, which takes up what a crash left undrawn. Only one that issues or signs waits.
+  const drawn = drawDuePdfs(dependencies, actor.workspaceId);
+  if (request.changes.some(({ recordType }) => ['report', 'signature'].includes(recordType)))
+    await drawn;
   const copies = await inSnapshot(dependencies.db, async (snapshot) => {
     if (!batch) await requireInOrder(snapshot, actor.memberId, request);
     return readCopies(snapshot, actor, request.held, dependencies.now());

@@ -1,28 +1,16 @@
 import { filesNamedBy } from '@emw/core/records/relations';
 import { and, eq } from 'drizzle-orm';
 import { insertRows, isAnyOf } from '../../database/bulk';
-import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
-import { files } from '../../models/files';
 import { awaitedFiles } from '../../models/sync';
+import { filesLacking } from '../files/lacking';
+import { drawDuePdfs } from '../reports/keptPdfs';
 import { refreshRequests } from '../requests/status';
 import { withWriteLock, type WriteContext } from '../write/context';
 import type { RecordWrite } from '../write/recordWrite';
 import { refreshVisits } from './status';
 
 const NAMING_TYPES = ['photo', 'report', 'signature'];
-
-export async function filesLacking(db: Db, workspaceId: string, keys: string[]): Promise<string[]> {
-  // Another client's report may name anything under these keys.
-  const wanted = new Set(keys.filter((key) => /^[0-9a-f]{64}$/.test(key)));
-  if (wanted.size === 0) return [];
-  const present = await db
-    .select({ key: files.key })
-    .from(files)
-    .where(and(eq(files.workspaceId, workspaceId), isAnyOf(files.key, wanted)));
-  for (const { key } of present) wanted.delete(key);
-  return [...wanted];
-}
 
 /** Notes which files a visit now waits for. */
 export async function followNamedFiles(
@@ -60,13 +48,13 @@ export async function followNamedFiles(
 }
 
 /** Under the write lock, so that a batch naming the file sees either its row or this. */
-export function onFileArrived(
+export async function onFileArrived(
   dependencies: Dependencies,
   workspaceId: string,
   key: string,
 ): Promise<void> {
   const writer = { workspaceId, memberId: null, role: 'office' } as const;
-  return withWriteLock(dependencies, writer, async (context) => {
+  const wasAwaited = await withWriteLock(dependencies, writer, async (context) => {
     const waited = await context.tx
       .delete(awaitedFiles)
       .where(and(eq(awaitedFiles.workspaceId, workspaceId), eq(awaitedFiles.key, key)))
@@ -77,5 +65,7 @@ export function onFileArrived(
       context,
       changed.map(({ requestId }) => requestId),
     );
+    return waited.length > 0;
   });
+  if (wasAwaited) await drawDuePdfs(dependencies, workspaceId);
 }

@@ -1,0 +1,50 @@
+import { htmlOf } from '@emw/core/report/html';
+import { layoutOf } from '@emw/core/report/layout';
+import sharp from 'sharp';
+import { expect, test } from 'vitest';
+import { sampleReport } from '../../core/test/sampleReport';
+import { runsOf } from '../src/services/pdf/fonts';
+import { pdfOf } from '../src/services/pdf/layout';
+
+const layoutFor = (content) =>
+  layoutOf({ content, contentHash: 'd'.repeat(64), number: 1, provisional: false });
+
+test.each(['Łódź Chłodnie', 'Холод-Сервис', 'Ψυγείο', '北京冷链', '°C MΩ μF m³/h ✓', 'Ж北'])(
+  'field case 18: every character of %s has a glyph',
+  (text) => {
+    for (const weight of ['regular', 'bold'] as const) {
+      const runs = runsOf(text, weight);
+      expect(runs.map((run) => run.text).join('')).toBe(text);
+      expect(
+        runs.flatMap(({ face, text }) => face.font.glyphsForString(text).map(({ id }) => id)),
+      ).not.toContain(0);
+    }
+  },
+);
+
+test('field case 12: a photo tagged as rotated is upright in the PDF', async () => {
+  const create = { width: 80, height: 40, channels: 3, background: 'red' } as const;
+  const sideways = await sharp({ create }).withMetadata({ orientation: 6 }).jpeg().toBuffer();
+  const pdf = await pdfOf(layoutFor(sampleReport()), async () => sideways);
+  expect(pdf.toString('latin1')).toMatch(/\/Width 40\s+\/Height 80/);
+});
+
+test('a corrupt photo and a note longer than a page still give a PDF', async () => {
+  const content = sampleReport();
+  content.findings[0].text = `${'word '.repeat(3000)}${'x'.repeat(5000)}`;
+  const pdf = await pdfOf(layoutFor(content), async () => Buffer.from('not a picture'));
+  expect(pdf.toString('latin1').match(/\/Type \/Page\b/g).length).toBeGreaterThan(3);
+});
+
+test("people's text stays text in the printed page", () => {
+  const markup = '"></style></title><script>alert(1)</script>';
+  const content = sampleReport();
+  content.reference =
+    content.firm.name =
+    content.photos[0].caption =
+    content.items[0].label =
+      markup;
+  const html = htmlOf(layoutFor(content), new Map([[content.photos[0].fileKey, 'data:,']]));
+  expect(html).not.toMatch(/<script|<b>/);
+  expect(html.match(/<\/style>/g)).toHaveLength(1);
+});
