@@ -61,7 +61,13 @@ async function resume(launchPath: string): Promise<void> {
 
 /** At launch, reopens the screen that was adding a photo, with anything picked meanwhile. */
 export function ResumeInterruptedPhoto(): null {
-  const launchPath = useRef(usePathname());
-  useEffect(() => void resume(launchPath.current), []);
+  const path = usePathname();
+  const hasLooked = useRef(false);
+  useEffect(() => {
+    // The start address is about to redirect, which would replace the reopened screen.
+    if (path === '/' || hasLooked.current) return;
+    hasLooked.current = true;
+    void resume(path);
+  }, [path]);
   return null;
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ReportBanner } from '@/components/kit/report/ReportBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { BanIcon, GitMergeIcon, LockIcon, UserIcon } from '@/constants/icons';
@@ -25,6 +26,7 @@ export function VisitNotices(): ReactElement {
   return (
     <>
       {writeLock && <Banner tone="warning" icon={LockIcon} title="Read only" message={writeLock} />}
+      <ReportBanner visitId={held.id} />
       {gone && (
         <Banner
           tone="danger"

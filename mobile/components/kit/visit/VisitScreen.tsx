@@ -3,6 +3,8 @@ import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { HeldVisit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
+import { ReportActions } from '@/components/kit/report/ReportActions';
+import { useVisitLock } from '@/components/kit/report/useVisitLock';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
 import { Screen } from '@/components/ui/Screen';
 import { colors, maxWidths, space } from '@/constants/theme';
@@ -30,7 +32,8 @@ function useKeyboardShown(): boolean {
 }
 
 function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
-  const locked = useWriteLock() !== null;
+  const isReported = useVisitLock(held.id);
+  const locked = useWriteLock() !== null || isReported;
   const form = useMemo(() => ({ held, scope: visitScope(held.id), locked }), [held, locked]);
   const steps = useMemo(() => stepsOf(held), [held]);
   const [place, open] = usePlace(held);
@@ -50,7 +53,7 @@ function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
         status={<SyncPill />}
         width="full"
         scroll={false}
-        footer={typing ? null : null}
+        footer={typing ? null : <ReportActions visitId={held.id} />}
       >
         <View style={styles.panes}>
           {hasPanes && (
