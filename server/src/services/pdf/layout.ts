@@ -46,7 +46,6 @@ async function drawMasthead(sheet: Sheet, block: BlockOf<'masthead'>): Promise<v
   ]);
   sheet.space(12);
   sheet.rule(2, PAPER.accent);
-  sheet.space(10);
 }
 
 async function drawAnswers(sheet: Sheet, { columns, rows }: BlockOf<'answers'>): Promise<void> {
@@ -97,8 +96,7 @@ async function drawSigning(
   sheet.space(18);
   await sheet.reserve(block.imageKey ? 160 : 50);
   sheet.rule(1, PAPER.accent);
-  sheet.space(8);
-  await sheet.row([cell(1, [block.title, LABEL])]);
+  await sheet.row([cell(1, [' ', SMALL], [block.title, LABEL])]);
   const text = cell(1, ...ledLines(block.lines));
   await sheet.row([block.imageKey ? withPicture(text, pictures.get(block.imageKey), 70) : text]);
 }
@@ -108,6 +106,7 @@ async function drawBlock(sheet: Sheet, block: Block, pictures: Pictures): Promis
     case 'masthead':
       return drawMasthead(sheet, block);
     case 'facts':
+      sheet.space(10);
       return sheet.row(
         block.groups.map(({ label, lines }) =>
           cell(1 / block.groups.length, [label, LABEL], ...ledLines(lines)),

@@ -1,0 +1,141 @@
+import AxeBuilder from '@axe-core/playwright';
+import { readFile } from 'node:fs/promises';
+import sharp from 'sharp';
+import { planJob } from '../server/test/support/job';
+import { expect, PHONE, signIn, test } from './support/fixtures';
+
+test.use(PHONE);
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const shown = (page, text) => page.getByText(text).filter({ visible: true });
+const pad = (page) => page.getByRole('img', { name: 'Signature pad' });
+
+const inkOn = (page) =>
+  pad(page).evaluate(
+    (canvas) =>
+      canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data.filter(Boolean)
+        .length,
+  );
+
+async function openUnit(page, firm) {
+  const job = await planJob(firm);
+  await signIn(page, firm.technician);
+  await page.goto(`/visits/${job.visit.id}?unit=${job.units[0].id}`);
+  await page.getByRole('textbox', { name: 'Cabinet temperature', exact: true }).fill('-18.5');
+  return job;
+}
+
+async function preview(page) {
+  await button(page, 'Complete').click();
+  await expect(shown(page, '2 items unanswered')).toBeVisible();
+  await button(page, 'Preview report').click();
+}
+
+async function sign(page) {
+  await page.getByRole('textbox', { name: 'Printed name' }).fill('Ada Byrne');
+  await pad(page).scrollIntoViewIfNeeded();
+  const { x, y } = await pad(page).boundingBox();
+  await page.mouse.move(x + 30, y + 120);
+  await page.mouse.down();
+  await page.mouse.move(x + 120, y + 40, { steps: 8 });
+  await page.mouse.move(x + 260, y + 140, { steps: 8 });
+  await page.mouse.up();
+}
+
+async function expectAccessible(page, name) {
+  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  expect
+    .soft((await new AxeBuilder({ page }).analyze()).violations.map(({ id }) => id))
+    .toEqual([]);
+}
+
+test('acceptance checks 4 and 5, field cases 14 and 17: a report signed offline syncs, with its pictures in the PDF', async ({
+  page,
+  context,
+  firm,
+}) => {
+  const { visit } = await openUnit(page, firm);
+  await context.setOffline(true);
+  await button(page, 'Add photo').click();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Choose photos').click();
+  const buffer = await sharp({
+    create: { width: 800, height: 600, channels: 3, background: 'teal' },
+  })
+    .jpeg()
+    .toBuffer();
+  await (await chooser).setFiles({ name: 'coil.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(page.locator('img[src^="blob:"]').first()).toBeAttached();
+  await preview(page);
+  await expect(page.getByRole('article')).toContainText('-18.5 °C');
+  await expectAccessible(page, 'preview');
+
+  await button(page, 'Generate PDF').click();
+  await expect(shown(page, 'Sign in the box first.')).toBeVisible();
+  await sign(page);
+  await page.screenshot({ path: test.info().outputPath('pad.png') });
+  for (const viewport of [
+    { width: 390, height: 500 },
+    { width: 844, height: 390 },
+    PHONE.viewport,
+  ]) {
+    await page.setViewportSize(viewport);
+    await page.evaluate(
+      () => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))),
+    );
+    expect(await inkOn(page)).toBeGreaterThan(1000);
+  }
+  await button(page, 'Generate PDF').click();
+  await expect(shown(page, 'Version 1 (provisional) is issued')).toBeVisible();
+  await expect(page.getByRole('link', { name: /^Sync status/ })).toContainText(/\d/);
+
+  await button(page, 'Share PDF').click();
+  const printed = page.frameLocator('iframe').locator('img');
+  await expect
+    .poll(() => printed.evaluateAll((all) => all.filter((img) => img.naturalWidth > 0).length))
+    .toBe(2);
+
+  await context.setOffline(false);
+  await expect
+    .poll(async () => (await firm.office.get(`/visits/${visit.id}`)).status, { timeout: 40_000 })
+    .toBe('synced');
+  await expect(shown(page, 'Its PDF is kept on the server.')).toBeVisible({ timeout: 40_000 });
+  const download = page.waitForEvent('download');
+  await button(page, 'Share PDF').click();
+  const pdf = await readFile(await (await download).path(), 'latin1');
+  expect(pdf.match(/\/Subtype \/Image/g)).toHaveLength(2);
+});
+
+test('acceptance check 8: a correction needs a reason, and the old signature applies to v1 only', async ({
+  page,
+  firm,
+}) => {
+  const { visit } = await openUnit(page, firm);
+  await preview(page);
+  await sign(page);
+  await button(page, 'Generate PDF').click();
+
+  await button(page, 'Correct').click();
+  await button(page, 'Start correction').click();
+  await expect(shown(page, 'Give a reason of at least 5 characters.')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Reason for the correction' }).fill('Misread the gauge');
+  await button(page, 'Start correction').click();
+  await page.getByRole('textbox', { name: 'Cabinet temperature', exact: true }).fill('-20');
+  await preview(page);
+  await page.getByRole('radio', { name: 'Nobody present' }).click();
+  await button(page, 'Generate PDF').click();
+
+  const version = (number) => page.getByRole('group', { name: `Version ${number}` });
+  await expect(version(1)).toContainText('Applies to v1 only');
+  await expect(version(2)).toContainText(/Was: -18.5 °C.*Now: -20 °C/);
+  await expectAccessible(page, 'versions');
+
+  await page.getByRole('link', { name: 'Sign now' }).click();
+  await sign(page);
+  await button(page, 'Generate PDF').click();
+  await expect(version(2).getByRole('button', { name: 'Share PDF' })).toHaveCount(2);
+  await expect
+    .poll(async () => (await firm.office.get(`/signatures?visitId=${visit.id}`)).items.length)
+    .toBe(2);
+  expect(await firm.office.get(`/visits/${visit.id}`)).toMatchObject({ needsCorrection: false });
+});
