@@ -9,26 +9,29 @@ export const isAnyOf = (column: SQLWrapper, values: Iterable<string>): SQL =>
 const namesOf = (columns: PgColumn[], prefix = ''): SQL =>
   sql.raw(columns.map(({ name }) => `${prefix}"${name}"`).join(', '));
 
+type Fields = Record<string, unknown>;
+
+const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::json`;
+
 function insertStatement(table: PgTable, rows: object[]): { insert: SQL; columns: PgColumn[] } {
   const fields = Object.entries(getTableColumns(table)).filter(
     ([, column]) => !column.generatedIdentity,
   );
-  const encoders = fields.map(([field, column]) => ({
-    field,
-    name: column.name,
-    encode: is(column, PgCustomColumn) ? column.mapToDriverValue.bind(column) : undefined,
-  }));
-  const json = rows.map((row) => {
-    const encoded: Record<string, unknown> = {};
-    for (const { field, name, encode } of encoders) {
-      const value = (row as Record<string, unknown>)[field];
-      if (value !== null && value !== undefined) encoded[name] = encode ? encode(value) : value;
-    }
-    return encoded;
-  });
+  // Most of a statement's time is parsing, so a value that every row shares is sent once.
+  const shared: Fields = {};
+  const own = rows.map((): Fields => ({}));
+  for (const [field, column] of fields) {
+    const isCustom = is(column, PgCustomColumn);
+    const values = rows.map((row) => (row as Fields)[field] ?? null);
+    const put = (target: Fields, value: unknown): void => {
+      if (value !== null) target[column.name] = isCustom ? column.mapToDriverValue(value) : value;
+    };
+    if (values.every((value) => value === values[0])) put(shared, values[0]);
+    else own.forEach((target, position) => put(target, values[position]));
+  }
   const columns = fields.map(([, column]) => column);
   const insert = sql`insert into ${table} (${namesOf(columns)}) select ${namesOf(columns)}
-    from json_populate_recordset(null::${table}, ${JSON.stringify(json)}::text::json)`;
+    from json_populate_recordset(json_populate_record(null::${table}, ${asJson(shared)}), ${asJson(own)})`;
   return { insert, columns };
 }
 
