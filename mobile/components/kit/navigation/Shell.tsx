@@ -8,7 +8,7 @@ import { useRole } from '@/stores/session';
 import { destinationsFor, MORE } from './destinations';
 import { SideRail } from './SideRail';
 import { TabDock } from './TabDock';
-import { ShellNotice } from './ShellNotice';
+import { UpdateOffer } from './UpdateOffer';
 
 /** The frame of every signed-in screen: a rail when wide, and on phones a dock under root screens. */
 export function Shell({ children }: { children: ReactNode }): ReactElement {
@@ -31,7 +31,7 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
       <View style={styles.fill}>
         <SafeAreaInsetsContext value={remaining}>{children}</SafeAreaInsetsContext>
         {/* Shown on root screens only, so that it never interrupts a form. */}
-        {atRoot && <ShellNotice />}
+        {atRoot && <UpdateOffer />}
       </View>
       {docked && <TabDock />}
     </View>
