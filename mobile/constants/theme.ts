@@ -6,7 +6,7 @@ export const colors = {
   onDark: palette.surface,
   onDarkMuted: '#D5EDCB',
   glass: 'rgba(255, 255, 255, 0.12)',
-  glassBorder: 'rgba(255, 255, 255, 0.24)',
+  onDarkEdge: 'rgba(255, 255, 255, 0.24)',
   scrim: 'rgba(2, 24, 12, 0.55)',
   transparent: 'transparent',
 } as const;

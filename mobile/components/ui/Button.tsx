@@ -13,7 +13,7 @@ const VARIANTS = {
   danger: { ink: colors.onDark, ground: colors.danger, edge: colors.danger },
   dangerSoft: { ink: colors.danger, ground: colors.dangerSoft, edge: colors.dangerSoft },
   /** For the header's green ground. */
-  onDark: { ink: colors.onDark, ground: colors.glass, edge: colors.glassBorder },
+  onDark: { ink: colors.onDark, ground: colors.glass, edge: colors.onDarkEdge },
 };
 const DISABLED = { ink: colors.neutral, ground: colors.neutralSoft, edge: colors.divider };
 

@@ -19,7 +19,7 @@ export function ProgressBar({ value, max = 1, label, onDark }: ProgressBarProps)
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: onDark ? colors.glassBorder : colors.divider }]}
+      style={[styles.bar, { backgroundColor: onDark ? colors.onDarkEdge : colors.divider }]}
     >
       <View
         style={[
