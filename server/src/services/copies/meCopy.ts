@@ -1,11 +1,12 @@
 import { OFFICE_ROLES } from '@emw/core/records/define';
+import type { ScheduleItem } from '@emw/core/records/stored';
 import { DAY_MS } from '@emw/core/rules/retention';
 import type { CopyRecord } from '@emw/core/sync/wire';
-import { and, between, desc, eq, inArray, lt, or, sql } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { selectJson, selectRows } from '../../database/batchedReads';
 import type { Db } from '../../database/db';
-import { customers, sites } from '../../models/register';
+import { toInstant } from '../../models/columns';
 import { conflicts } from '../../models/sync';
-import { requests, visits } from '../../models/work';
 import { members } from '../../models/workspaces';
 import { workspaceAt, type Actor } from '../accounts/actor';
 import type { RowCache } from '../records/rowCache';
@@ -23,41 +24,31 @@ const MOST_CONFLICTS = 500;
 async function scheduleOf(db: Db, actor: Actor, now: Date): Promise<CopyRecord[]> {
   const { workspaceId, memberId } = actor;
   const daysOn = (days: number): string => new Date(now.getTime() + days * DAY_MS).toISOString();
-  const parent = (table: typeof requests | typeof sites | typeof customers, id: unknown) =>
-    and(eq(table.workspaceId, workspaceId), sql`${table.id} = ${id}`);
-  const items = await db
-    .select({
-      id: visits.id,
-      siteId: visits.siteId,
-      title: requests.title,
-      priority: requests.priority,
-      customerName: customers.name,
-      siteName: sites.name,
-      addressText: sites.addressText,
-      startAt: visits.startAt,
-      endAt: visits.endAt,
-      status: visits.status,
-      cancelReason: visits.cancelReason,
-      unitCount: sql<number>`cardinality(${visits.equipmentIds})`,
-    })
-    .from(visits)
-    .innerJoin(requests, parent(requests, visits.requestId))
-    .innerJoin(sites, parent(sites, visits.siteId))
-    .innerJoin(customers, parent(customers, sites.customerId))
-    .where(
-      and(
-        eq(visits.workspaceId, workspaceId),
-        eq(visits.technicianId, memberId),
-        lt(visits.startAt, daysOn(DAYS_AHEAD)),
-        or(
-          between(visits.startAt, daysOn(-DAYS_BACK), daysOn(DAYS_AHEAD)),
-          inArray(visits.status, ['planned', 'in_progress', 'completed']),
-        ),
-      ),
-    )
-    .orderBy(desc(visits.startAt), visits.id)
-    .limit(MOST_VISITS);
-  return items.reverse().map(({ id, ...item }) => readOnly('scheduleItem', id, item));
+  // `offset 0` keeps each parent an index probe, and spares the planner its choice of joins.
+  const one = (table: string, id: string): SQL =>
+    sql`(select * from ${sql.raw(table)}
+      where workspace_id = ${workspaceId} and id = ${sql.raw(id)} offset 0)`;
+  const items = await selectJson<ScheduleItem & { id: string }>(
+    db,
+    sql`select visit.id, visit.site_id as "siteId", request.title, request.priority,
+        customer.name as "customerName", site.name as "siteName", site.address_text as "addressText",
+        start_at as "startAt", end_at as "endAt", visit.status, cancel_reason as "cancelReason",
+        cardinality(visit.equipment_ids) as "unitCount"
+      from (
+        select * from visits
+        where workspace_id = ${workspaceId} and technician_id = ${memberId}
+          and start_at < ${daysOn(DAYS_AHEAD)}
+          and (start_at >= ${daysOn(-DAYS_BACK)} or status in ('planned', 'in_progress', 'completed'))
+        order by start_at desc, id limit ${MOST_VISITS}
+      ) as visit,
+      lateral ${one('requests', 'visit.request_id')} as request,
+      lateral ${one('sites', 'visit.site_id')} as site,
+      lateral ${one('customers', 'site.customer_id')} as customer
+      order by start_at, visit.id`,
+  );
+  return items.map(({ id, startAt, endAt, ...item }) =>
+    readOnly('scheduleItem', id, { ...item, startAt: toInstant(startAt), endAt: toInstant(endAt) }),
+  );
 }
 
 export async function loadMeCopy(
@@ -67,21 +58,19 @@ export async function loadMeCopy(
   now: Date,
 ): Promise<CopyRecord[]> {
   const { db, workspaceId } = rows;
-  const workspaces = await rows.loadIds('workspace', [workspaceId]);
-  const team = await db
-    .select()
-    .from(members)
-    .where(eq(members.workspaceId, workspaceId))
-    .orderBy(members.name, members.id);
-  const onlyOwn = OFFICE_ROLES.includes(actor.role)
-    ? undefined
-    : eq(conflicts.memberId, actor.memberId);
-  const open = await db
-    .select()
-    .from(conflicts)
-    .where(and(eq(conflicts.workspaceId, workspaceId), onlyOwn))
-    .orderBy(desc(eq(conflicts.memberId, actor.memberId)), conflicts.ordinal)
-    .limit(MOST_CONFLICTS);
+  const isOwn = eq(conflicts.memberId, actor.memberId);
+  const isShown = OFFICE_ROLES.includes(actor.role) ? undefined : isOwn;
+  const [workspaces, team, schedule, open] = await Promise.all([
+    rows.loadIds('workspace', [workspaceId]),
+    selectRows(db, members, eq(members.workspaceId, workspaceId), {
+      orderBy: [members.name, members.id],
+    }),
+    scheduleOf(db, actor, now),
+    selectRows(db, conflicts, and(eq(conflicts.workspaceId, workspaceId), isShown), {
+      orderBy: [desc(isOwn), conflicts.ordinal],
+      limit: MOST_CONFLICTS,
+    }),
+  ]);
 
   return [
     ...copied(
@@ -92,7 +81,7 @@ export async function loadMeCopy(
       readOnly('member', id, { name, role, removed: removedAt !== null }),
     ),
     ...currentTemplates.map((version) => copiedTemplate(version, true)),
-    ...(await scheduleOf(db, actor, now)),
+    ...schedule,
     ...(await describeConflicts(rows, open)).map(copiedConflict),
   ];
 }

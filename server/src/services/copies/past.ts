@@ -2,7 +2,7 @@ import type { PastReadings, PastVisit } from '@emw/core/records/stored';
 import type { CopyRecord } from '@emw/core/sync/wire';
 import { sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import { queryRows } from '../../database/db';
+import { selectJson } from '../../database/batchedReads';
 import { toInstant } from '../../models/columns';
 import type { RowCache } from '../records/rowCache';
 import { readOnly } from './records';
@@ -49,7 +49,7 @@ export async function loadPastReadings(
   wanted: PastOf[],
 ): Promise<ByScope> {
   if (wanted.length === 0) return () => [];
-  const rows = await queryRows<PastReadings & { scope: string }>(
+  const rows = await selectJson<PastReadings & { scope: string }>(
     db,
     sql`select scope, visit_id as "visitId", unit_id as "unitId", performed_at as "performedAt",
         json_object_agg(item_id, json_build_array(value, measure) order by item_id) as readings
@@ -83,7 +83,7 @@ export async function loadPastVisits(
   wanted: PastOf[],
 ): Promise<ByScope> {
   if (wanted.length === 0) return () => [];
-  const rows = await queryRows<{ scope: string; id: string; values: PastVisit }>(
+  const rows = await selectJson<{ scope: string; id: string; values: PastVisit }>(
     db,
     sql`select scope, id, json_build_object(
         'siteId', site_id, 'equipmentIds', equipment_ids, 'technicianId', technician_id,

@@ -40,11 +40,13 @@ export async function readCopies(
     scopes.length > 0 ? await currentTemplateVersions(snapshot, actor.workspaceId) : [];
   for (const version of templates) rows.put('templateVersion', version);
   const current = new Set(templates.map(({ id }) => id));
-  const found = new Map([
-    ...(await loadSiteCopies(rows, idsOf('site'))),
-    ...(await loadVisitCopies(rows, idsOf('visit'), current)),
+  const [sites, visits, me] = await Promise.all([
+    loadSiteCopies(rows, idsOf('site')),
+    loadVisitCopies(rows, idsOf('visit'), current),
+    ME_SCOPE in held && loadMeCopy(rows, actor, templates, now),
   ]);
-  if (ME_SCOPE in held) found.set(ME_SCOPE, await loadMeCopy(rows, actor, templates, now));
+  const found = new Map([...sites, ...visits]);
+  if (me) found.set(ME_SCOPE, me);
 
   const named = [...found.values()]
     .flat()

@@ -1,17 +1,17 @@
 import { siteScope } from '@emw/core/sync/scopes';
 import { loadChildren } from '../records/children';
-import type { RowCache } from '../records/rowCache';
+import { isWellFormedId, type RowCache } from '../records/rowCache';
 import { loadPastReadings, loadPastVisits } from './past';
 import { copied, type ScopeRecords } from './records';
 
 export async function loadSiteCopies(rows: RowCache, siteIds: string[]): Promise<ScopeRecords> {
   const { db, workspaceId } = rows;
-  const sites = await rows.loadIds('site', siteIds);
+  const wellFormed = siteIds.filter((id) => isWellFormedId('site', id));
+  const [sites, unitsOf] = await Promise.all([
+    rows.loadIds('site', siteIds),
+    loadChildren(db, workspaceId, 'equipment', 'siteId', wellFormed),
+  ]);
   const ids = sites.map(({ id }) => id);
-  await rows.load(
-    sites.map(({ customerId }) => ({ recordType: 'customer', recordId: customerId })),
-  );
-  const unitsOf = await loadChildren(db, workspaceId, 'equipment', 'siteId', ids);
   for (const unit of ids.flatMap(unitsOf)) rows.put('equipment', unit);
 
   const wanted = ids.map((siteId) => ({
@@ -20,12 +20,19 @@ export async function loadSiteCopies(rows: RowCache, siteIds: string[]): Promise
     unitIds: [siteId, ...unitsOf(siteId).map(({ id }) => id)],
   }));
   const ownerIds = wanted.flatMap(({ unitIds }) => unitIds);
-  const componentsOf = await loadChildren(db, workspaceId, 'component', 'equipmentId', ownerIds);
-  const coverageOf = await loadChildren(db, workspaceId, 'coverage', 'equipmentId', ownerIds);
-  const documentsOf = await loadChildren(db, workspaceId, 'document', 'ownerId', ownerIds);
-  const photosOf = await loadChildren(db, workspaceId, 'photo', 'ownerId', ownerIds);
-  const pastReadingsOf = await loadPastReadings(rows, wanted);
-  const pastVisitsOf = await loadPastVisits(rows, wanted);
+  const [componentsOf, coverageOf, documentsOf, photosOf, pastReadingsOf, pastVisitsOf] =
+    await Promise.all([
+      loadChildren(db, workspaceId, 'component', 'equipmentId', ownerIds),
+      loadChildren(db, workspaceId, 'coverage', 'equipmentId', ownerIds),
+      loadChildren(db, workspaceId, 'document', 'ownerId', ownerIds),
+      loadChildren(db, workspaceId, 'photo', 'ownerId', ownerIds),
+      loadPastReadings(rows, wanted),
+      loadPastVisits(rows, wanted),
+      rows.loadWithParents(
+        ids.map((recordId) => ({ recordType: 'site', recordId })),
+        1,
+      ),
+    ]);
 
   return new Map(
     wanted.map(({ scope, siteId, unitIds }) => {

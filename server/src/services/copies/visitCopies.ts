@@ -1,6 +1,7 @@
 import { visitScope } from '@emw/core/sync/scopes';
 import { and, eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
+import { selectRows } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import { conflicts } from '../../models/sync';
 import { loadChildren } from '../records/children';
@@ -30,22 +31,20 @@ export async function loadVisitCopies(
   if (visits.length === 0) return new Map();
   const ids = visits.map(({ id }) => id);
   const requestIds = visits.map(({ requestId }) => requestId);
-  const workOf = await loadVisitWork(db, workspaceId, ids);
-  const issuedIds = ids.filter((id) => workOf(id).reports.length > 0);
-  const signaturesOf = await loadChildren(db, workspaceId, 'signature', 'visitId', issuedIds);
-  const partsOf = await loadChildren(db, workspaceId, 'part', 'requestId', requestIds);
+  const ofVisits = and(eq(conflicts.workspaceId, workspaceId), isAnyOf(conflicts.visitId, ids));
+  const [workOf, signaturesOf, partsOf, open] = await Promise.all([
+    loadVisitWork(db, workspaceId, ids),
+    loadChildren(db, workspaceId, 'signature', 'visitId', ids),
+    loadChildren(db, workspaceId, 'part', 'requestId', requestIds),
+    selectRows(db, conflicts, ofVisits, { orderBy: [conflicts.ordinal] }),
+    rows.loadIds('request', requestIds),
+    rows.loadIds(
+      'templateVersion',
+      visits.map(({ templateVersionId }) => templateVersionId),
+    ),
+  ]);
   const unitIds = new Map(visits.map((visit) => [visit.id, unitIdsOf(visit, workOf(visit.id))]));
-  await rows.loadIds('request', requestIds);
   await rows.loadIds('equipment', [...unitIds.values()].flat());
-  await rows.loadIds(
-    'templateVersion',
-    visits.map(({ templateVersionId }) => templateVersionId),
-  );
-  const open = await db
-    .select()
-    .from(conflicts)
-    .where(and(eq(conflicts.workspaceId, workspaceId), isAnyOf(conflicts.visitId, ids)))
-    .orderBy(conflicts.ordinal);
   const conflictsOf = groupBy(await describeConflicts(rows, open), ({ visitId }) => visitId ?? '');
 
   // The site's copy holds neither a unit that has moved away nor readings older than its trend.
@@ -56,7 +55,7 @@ export async function loadVisitCopies(
   const pastReadingsOf = await loadPastReadings(
     rows,
     visits
-      .filter((visit) => issuedIds.includes(visit.id) || movedUnitsOf(visit).length > 0)
+      .filter((visit) => workOf(visit.id).reports.length > 0 || movedUnitsOf(visit).length > 0)
       .map(({ id, siteId, startedAt, startAt }) => ({
         scope: visitScope(id),
         siteId,

@@ -1,6 +1,7 @@
 import { and, eq, getTableColumns } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { groupBy } from 'es-toolkit';
+import { selectRows } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { tableOf, type Row, type RowType } from './tables';
@@ -16,12 +17,12 @@ export async function loadChildren<T extends RowType>(
   if (parentIds.length === 0) return () => [];
   const table = tableOf(type);
   const columns: Record<string, PgColumn> = getTableColumns(table);
-  const order = [columns.ordinal, columns.sortKey, table.id].filter((column) => !!column);
-  const rows = (await db
-    .select()
-    .from(table)
-    .where(and(eq(table.workspaceId, workspaceId), isAnyOf(columns[field] as PgColumn, parentIds)))
-    .orderBy(...order)) as Row<T>[];
+  const orderBy = [columns.ordinal, columns.sortKey, columns.startAt, table.id].filter(
+    (column) => !!column,
+  );
+  const parent = isAnyOf(columns[field] as PgColumn, parentIds);
+  const where = and(eq(table.workspaceId, workspaceId), parent);
+  const rows = (await selectRows(db, table, where, { orderBy })) as Row<T>[];
   const byParent = groupBy(rows, (row) => String(row[field]));
   return (parentId) => byParent[parentId] ?? [];
 }

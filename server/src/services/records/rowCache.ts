@@ -5,6 +5,7 @@ import type { RecordLookup } from '@emw/core/records/subjects';
 import { recordKeyOf } from '@emw/core/sync/wire';
 import { and, eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
+import { selectRows } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { tableOf, type Row, type RowType } from './tables';
@@ -25,6 +26,8 @@ export function isWellFormedId(type: string, id: string): boolean {
 /** One workspace's rows, fetched a table at a time and each at most once. */
 export class RowCache {
   private readonly rows = new Map<string, Values | undefined>();
+
+  private loading: Promise<unknown> = Promise.resolve();
 
   constructor(
     readonly db: Db,
@@ -51,15 +54,18 @@ export class RowCache {
       this.rows.set(key, undefined);
       unknown.push(address);
     }
-    for (const [type, wanted] of Object.entries(groupBy(unknown, (one) => one.recordType))) {
-      const table = tableOf(type as RowType);
-      const ids = wanted.map(({ recordId }) => recordId);
-      const rows = await this.db
-        .select()
-        .from(table)
-        .where(and(eq(table.workspaceId, this.workspaceId), isAnyOf(table.id, ids)));
-      for (const row of rows) this.put(type as RowType, row as { id: string });
-    }
+    const byType = Object.entries(groupBy(unknown, (one) => one.recordType));
+    const fetches = byType.map(([type, wanted]) => this.fetch(type as RowType, wanted));
+    // A row asked for here may already be on its way for another caller.
+    await (this.loading = Promise.all([this.loading, ...fetches]));
+  }
+
+  private async fetch(type: RowType, wanted: RecordAddress[]): Promise<void> {
+    const table = tableOf(type);
+    const ids = wanted.map(({ recordId }) => recordId);
+    const where = and(eq(table.workspaceId, this.workspaceId), isAnyOf(table.id, ids));
+    for (const row of await selectRows(this.db, table, where))
+      this.put(type, row as { id: string });
   }
 
   async loadIds<T extends RowType>(recordType: T, ids: Iterable<string>): Promise<Row<T>[]> {

@@ -16,11 +16,13 @@ export async function loadVisitWork(
   workspaceId: string,
   visitIds: string[],
 ): Promise<(visitId: string) => VisitWorkRows> {
-  const entriesOf = await loadChildren(db, workspaceId, 'entry', 'visitId', visitIds);
-  const findingsOf = await loadChildren(db, workspaceId, 'finding', 'visitId', visitIds);
-  const workItemsOf = await loadChildren(db, workspaceId, 'workItem', 'visitId', visitIds);
-  const photosOf = await loadChildren(db, workspaceId, 'photo', 'ownerId', visitIds);
-  const reportsOf = await loadChildren(db, workspaceId, 'report', 'visitId', visitIds);
+  const [entriesOf, findingsOf, workItemsOf, photosOf, reportsOf] = await Promise.all([
+    loadChildren(db, workspaceId, 'entry', 'visitId', visitIds),
+    loadChildren(db, workspaceId, 'finding', 'visitId', visitIds),
+    loadChildren(db, workspaceId, 'workItem', 'visitId', visitIds),
+    loadChildren(db, workspaceId, 'photo', 'ownerId', visitIds),
+    loadChildren(db, workspaceId, 'report', 'visitId', visitIds),
+  ]);
   return (visitId) => ({
     entries: entriesOf(visitId),
     findings: findingsOf(visitId),
