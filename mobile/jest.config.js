@@ -15,7 +15,7 @@ function projectFor(platform) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
       // It exports itself to `import` alone, which Jest does not ask for.
-      '^canonicalize$': '<rootDir>/../node_modules/canonicalize/lib/canonicalize.js',
+      '^canonicalize$': '<rootDir>/../core/node_modules/canonicalize/lib/canonicalize.js',
     },
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
