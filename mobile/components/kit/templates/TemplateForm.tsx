@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { LIMITS } from '@emw/core/limits';
 import { templateInput, type TemplateInput } from '@emw/core/records/templates';
@@ -13,7 +13,6 @@ import { goBack } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/toast';
 import { PlusIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
-import { newId } from '@/lib/platform/ids';
 import { newestOf, templatePathOf, useCanEditTemplates, type Template } from './template';
 import { TemplateItemFields } from './TemplateItemFields';
 
@@ -28,7 +27,7 @@ const BLANK_ITEM: TemplateInput['items'][number] = {
 
 /** A new template, or the next version of one. Items keep their ids, and with them their previous values. */
 export function TemplateForm({ template }: { template?: Template }): ReactElement {
-  const [id] = useState(() => template?.id ?? newId());
+  const back = template ? templatePathOf(template.id) : '/templates';
   const newest = template && newestOf(template);
   const form = useSchemaForm({
     schema: templateInput,
@@ -36,14 +35,14 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
       name: template?.name ?? '',
       items: (newest?.items ?? [{}]).map((item) => ({ ...BLANK_ITEM, ...item })),
     },
-    base: { id, version: newest?.version },
+    base: { version: newest?.version },
     draft: { formType: 'template', recordId: template?.id ?? 'new' },
-    async submit(values, { base }) {
+    async submit(values) {
       if (template) {
-        await postJson(`${templatePathOf(id)}/versions`, values);
-        goBack(templatePathOf(id));
+        await postJson(`${templatePathOf(template.id)}/versions`, values);
+        goBack(back);
       } else {
-        const created = await postJson<Template>('/templates', { ...values, id: base.id });
+        const created = await postJson<Template>('/templates', values);
         router.replace(templatePathOf(created.id));
       }
       toast.success('Template published');
@@ -57,7 +56,6 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
   } = useFieldArray({ control: form.fields.control, name: 'items' });
 
   const title = template ? 'Edit template' : 'New template';
-  const back = template ? templatePathOf(id) : '/templates';
   if (!useCanEditTemplates()) return <OfficeOnlyScreen title={title} back={back} />;
   const beganFrom = form.origin.base.version;
   return (
