@@ -108,7 +108,9 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
 
   function reset(): void {
     rebase(fresh);
-    fields.reset(fresh.values);
+    // A field that is left undefined falls back to what it opened with, which may be the draft.
+    const names = Object.keys({ ...fields.getValues(), ...fresh.values });
+    fields.reset(Object.fromEntries(names.map((name) => [name, fresh.values[name] ?? null])));
     setProblem(null);
     draft?.forget();
   }
