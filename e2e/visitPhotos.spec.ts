@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
 import sharp from 'sharp';
 import { findChromium } from '../scripts/chromium.js';
 import { DESKTOP, expect, PHONE, signIn, test } from './support/fixtures';
@@ -144,13 +145,16 @@ test('each bad file is refused with its cause, and blocks no other', async ({ pa
   const whole = await sharp({ create: { width: 800, height: 600, channels: 3, noise } })
     .jpeg()
     .toBuffer();
-  await choosePhotos(page, [
-    jpegFile('empty.jpg', Buffer.alloc(0)),
-    jpegFile('torn.jpg', whole.subarray(0, whole.length / 2)),
-    jpegFile('huge.jpg', Buffer.alloc(25 * 2 ** 20 + 1)),
-    { name: 'manual.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') },
-    jpegFile('good.jpg', whole),
-  ]);
+  const files = {
+    'empty.jpg': '',
+    'torn.jpg': whole.subarray(0, whole.length / 2),
+    'huge.jpg': Buffer.alloc(25 * 2 ** 20 + 1),
+    'manual.pdf': '%PDF-1.7',
+    'good.jpg': whole,
+  };
+  const pathOf = (name: string) => test.info().outputPath(name);
+  for (const [name, bytes] of Object.entries(files)) writeFileSync(pathOf(name), bytes);
+  await choosePhotos(page, Object.keys(files).map(pathOf));
   for (const sentence of [
     '1 photo added, 4 not added',
     'empty.jpg is empty.',

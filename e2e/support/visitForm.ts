@@ -60,7 +60,7 @@ export const plainPicture = (background: string, width = 800, height = 600) =>
   sharp({ create: { width, height, channels: 3, background } }).jpeg();
 
 /** Adds files to the open step through the photo sheet. */
-export async function choosePhotos(page: Page, files: ReturnType<typeof jpegFile>[]) {
+export async function choosePhotos(page: Page, files: ReturnType<typeof jpegFile>[] | string[]) {
   await button(page, 'Add photo').click();
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Choose photos').click();

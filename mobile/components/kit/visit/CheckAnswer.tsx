@@ -63,7 +63,7 @@ export function CheckAnswer({ item, unit, answer }: CheckAnswerProps): ReactElem
               style={styles.followUp}
             >
               <Icon color={colors.danger} size={sizes.icon} />
-              <Text variant="caption" tone="danger" align="center">
+              <Text variant="caption" align="center">
                 Add {name.toLowerCase()}
               </Text>
             </Tappable>
