@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These ship only as ES modules for React Native, so Babel has to translate them too.
-const ES_MODULES = '@noble|@scure|canonicalize|lucide-react-native|diff';
+const ES_MODULES = '@noble|@scure|lucide-react-native|diff';
 
 function projectFor(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);
@@ -14,8 +14,6 @@ function projectFor(platform) {
     setupFiles: ['<rootDir>/test/support/nativeModules.js'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
-      // It exports itself to `import` alone, which Jest does not ask for.
-      '^canonicalize$': '<rootDir>/../core/node_modules/canonicalize/lib/canonicalize.js',
     },
     transform: { '\\.[jt]sx?$': babel, '\\.mjs$': babel },
     transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
