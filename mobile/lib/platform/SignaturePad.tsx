@@ -10,11 +10,11 @@ const BARE_PAD = `body,html{width:100%;height:100%}.m-signature-pad--footer{disp
 
 function Canvas({ ink, onInk, onDrawing }: SignaturePadProps): ReactElement {
   const canvas = useRef<SignatureViewRef>(null);
-  const [earlier] = useState(ink);
   return (
     <SignatureCanvas
       ref={canvas}
-      dataURL={earlier ?? undefined}
+      // Painted only onto an empty pad, as after the system has stopped its web view.
+      dataURL={ink ?? undefined}
       webStyle={BARE_PAD}
       penColor={colors.ink}
       minWidth={1.2}
