@@ -2,7 +2,13 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { LIMITS } from '../../limits';
 import { RECORD_TYPES } from '../../records/registry';
 import { fieldKeyOf, recordKeyOf, type Change, type OrderRefusal, type SyncAnswer } from '../wire';
-import { groupByRecord, keepRejected, referencesOfChanges } from './queue';
+import {
+  filesNamedByChange,
+  groupByRecord,
+  keepRejected,
+  referencesOfChanges,
+  sendFileAgain,
+} from './queue';
 import type { Transaction } from './store';
 import type { Batch, Tables } from './tables';
 import type { LocalChange } from './types';
@@ -130,6 +136,9 @@ export function realign(tx: Transaction, refusal: OrderRefusal, newId: () => str
     const repeats = sent.slice(known + 1).map(({ id }) => id);
     const lastReceipt = sent[known]?.sent?.receipt ?? null;
     tx.updateMeta({ lastBatchId, lastReceipt, outbox: [...repeats, ...outbox] });
+    // The server reports missing files only for held scopes, and these may have been purged.
+    const changes = sent.slice(known + 1).flatMap((batch) => batch.changes);
+    for (const key of changes.flatMap(filesNamedByChange)) sendFileAgain(tx, key);
     return;
   }
 
@@ -141,4 +150,9 @@ export function realign(tx: Transaction, refusal: OrderRefusal, newId: () => str
   }
   // This device was itself restored. It no longer knows what it sent, so it starts as a stranger.
   tx.updateMeta({ deviceId: newId(), lastBatchId: null, lastReceipt: null, abandoned: [] });
+  if (outbox.length > 0) return;
+  // With no batch to name, it would never learn that the server had been restored too.
+  const id = newId();
+  tx.put('batch', id, { id, changes: [] });
+  tx.updateMeta({ outbox: [id] });
 }

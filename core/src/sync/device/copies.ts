@@ -2,6 +2,7 @@ import { LIMITS } from '../../limits';
 import { filesNamedBy } from '../../records/relations';
 import { idInScope, ME_SCOPE, siteScope } from '../scopes';
 import type { DownloadAnswer, SyncRequest } from '../wire';
+import { sendFileAgain } from './queue';
 import type { Transaction } from './store';
 import type { StoredCopy, Tables } from './tables';
 import type { DeviceView } from './types';
@@ -62,10 +63,7 @@ export function takeCopies(
   }
 
   // A restored server has lost files that this device once uploaded or fetched.
-  for (const key of missing) {
-    const file = tx.get('file', key);
-    if (file && !file.waiting) tx.put('file', key, { ...file, staged: undefined, waiting: true });
-  }
+  for (const key of missing) sendFileAgain(tx, key);
 }
 
 export function dropScope(tx: Transaction, scope: string): void {

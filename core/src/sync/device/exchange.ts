@@ -147,7 +147,8 @@ export class Exchange {
     if (!batch) return heldTagsOf(this.store.tables, outdated);
     const isLast = this.waitingChanges === batch.changes.length;
     const own = batch.changes.map(({ scope }) => scope);
-    return heldTagsOf(this.store.tables, isLast ? [...own, ...this.heldScopes()] : own);
+    const scopes = withSites(this.view, own);
+    return heldTagsOf(this.store.tables, isLast ? [...scopes, ...this.heldScopes()] : scopes);
   }
 
   private ask(

@@ -85,6 +85,11 @@ export function keepRejected(tx: Transaction, refused: RejectedChange[]): void {
   }
 }
 
+export function sendFileAgain(tx: Transaction, key: string): void {
+  const file = tx.get('file', key);
+  if (file && !file.waiting) tx.put('file', key, { ...file, staged: undefined, waiting: true });
+}
+
 export function enqueue(tx: Transaction, change: LocalChange): void {
   const key = fieldKeyOf(change);
   // Otherwise a retry would put the older value over this one.

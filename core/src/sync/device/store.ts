@@ -55,7 +55,8 @@ export class StorageFailure extends Error {
 export class DeviceStore {
   private queue: Promise<unknown> = Promise.resolve();
   private closed = false;
-  private hasStoredMeta: boolean;
+  /** Rows in which storage may differ from memory. The next write sets them right. */
+  private readonly doubtful = new Map<string, { table: TableName; key: string }>();
 
   constructor(
     readonly tables: Tables,
@@ -63,8 +64,9 @@ export class DeviceStore {
     private readonly onCommit: (changes: RowChange[]) => void,
   ) {
     // A new device stores its id with its first write, so that it opens even on a full disk.
-    this.hasStoredMeta = tables.meta.has(META_KEY);
-    if (!this.hasStoredMeta) tables.meta.set(META_KEY, firstMeta(ports.newId()));
+    if (tables.meta.has(META_KEY)) return;
+    tables.meta.set(META_KEY, firstMeta(ports.newId()));
+    this.doubtful.set(storageKeyOf('meta', META_KEY), { table: 'meta', key: META_KEY });
   }
 
   get meta(): DeviceMeta {
@@ -93,11 +95,12 @@ export class DeviceStore {
       );
       const result = await build(tx);
       if (tx.staged.size === 0) return result;
-      if (!this.hasStoredMeta) tx.updateMeta({});
+      // A write that fails may have been stored all the same.
+      for (const [storageKey, row] of tx.staged) this.doubtful.set(storageKey, row);
       await this.ports.storage.write(
-        new Map([...tx.staged].map(([key, { after }]) => [key, after])),
+        new Map([...this.doubtful].map(([name, { table, key }]) => [name, tx.get(table, key)])),
       );
-      this.hasStoredMeta = true;
+      this.doubtful.clear();
       this.apply([...tx.staged.values()]);
       return result;
     });
