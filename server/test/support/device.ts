@@ -1,0 +1,108 @@
+import { contentOf } from '@emw/core/report/compose';
+import { issueEdits } from '@emw/core/report/edits';
+import { freezeContent } from '@emw/core/report/hash';
+import { openDeviceEngine } from '@emw/core/sync/device/engine';
+import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';
+import type { DeviceEngine, Edit } from '@emw/core/sync/device/types';
+import { pickBy } from 'es-toolkit';
+import { randomUUID } from 'node:crypto';
+import sharp from 'sharp';
+import { sha256 } from '../../src/seed/localDevice';
+import { fileForm, type ApiClient } from './client';
+import { Disk } from './disk';
+
+const PIXEL = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+  .png()
+  .toBuffer();
+
+/** A valid picture whose bytes differ with `mark`. */
+export const pictureOf = (mark: string, padding = 0) =>
+  new Uint8Array(Buffer.concat([PIXEL, Buffer.from(mark), Buffer.alloc(padding)]));
+
+export interface Call {
+  kind: keyof Transport;
+  /** The sync request, the visit ids or the file's key. */
+  body: any;
+  /** Sends it to the server, now or later and any number of times. */
+  deliver(): Promise<HttpAnswer>;
+}
+
+export type Network = (call: Call) => Promise<HttpAnswer>;
+export type TestDevice = Awaited<ReturnType<typeof openTestDevice>>;
+
+export const working: Network = (call) => call.deliver();
+export const offline: Network = () => Promise.reject(new Error('No network.'));
+export const losingAnswers: Network = (call) => call.deliver().then(() => offline(call));
+export const hasChanges = ({ kind, body }: Call) => kind === 'sync' && body.changes.length > 0;
+
+/** The real engine over HTTP. A test swaps its `network`, `member` and `disk`, and sets its clock. */
+export async function openTestDevice(member: ApiClient, visitIds: string[] = []) {
+  function call(kind: Call['kind'], body: unknown, ...request: Parameters<ApiClient['send']>) {
+    const made = { kind, body, deliver: () => device.member.send(...request) };
+    device.calls.push(made);
+    return device.network(made);
+  }
+  const transport: Transport = {
+    sync: (request) => call('sync', request, 'POST', '/sync', request),
+    download(ids, position) {
+      const query = new URLSearchParams(pickBy({ ids: ids.join(), ...position }, Boolean) as {});
+      return call('download', ids, 'GET', `/visits/download?${query}`);
+    },
+    upload: ({ key, bytes }) => call('upload', key, 'POST', '/files', fileForm(bytes)),
+    fetchFile: (key) => call('fetchFile', key, 'GET', `/files/${key}`),
+  };
+
+  const device = {
+    member,
+    disk: new Disk(),
+    network: working,
+    calls: [] as Call[],
+    clockOffset: 0,
+    engine: undefined as unknown as DeviceEngine,
+
+    /** Starts the app again on whatever its disk holds. */
+    async relaunch() {
+      device.disk = device.disk.copy();
+      const now = () => Date.now() + device.clockOffset;
+      const { storage } = device.disk;
+      device.engine = await openDeviceEngine({
+        storage,
+        transport,
+        now,
+        newId: randomUUID,
+        sha256,
+      });
+    },
+    /** One sync over this network. */
+    async sync(network = working) {
+      device.network = network;
+      return device.engine.sync().finally(() => (device.network = working));
+    },
+    async write(scope: string, recordType: string, values: object, id: string = randomUUID()) {
+      await device.engine.edit({ scope, recordType, recordId: id, values } as Edit);
+      return id;
+    },
+    type: (entryId: string, value: string | null) =>
+      device.write(`visit:${entryId.split(':')[0]}`, 'entry', { value }, entryId),
+    shown: (entryId: string) => device.engine.view.get('entry', entryId)?.values.value,
+    note: (visitId: string, text: string) =>
+      device.write(`visit:${visitId}`, 'finding', { visitId, text }),
+    async photograph(visitId: string, bytes: Uint8Array = pictureOf(randomUUID())) {
+      const scope = `visit:${visitId}`;
+      const fileKey = await device.engine.addFile(scope, bytes, 'image/png');
+      await device.write(scope, 'photo', { ownerType: 'visit', ownerId: visitId, fileKey });
+      return fileKey;
+    },
+    async issueReport(visitId: string) {
+      const content = contentOf(device.engine.view, visitId, { id: randomUUID() });
+      const frozen = await freezeContent(content, sha256);
+      await device.engine.edit(...issueEdits(frozen, { outcome: 'absent' }));
+    },
+  };
+
+  await device.relaunch();
+  const failure = await device.engine.download(visitIds);
+  if (failure) throw new Error(failure.message);
+  device.calls = [];
+  return device;
+}
