@@ -6,6 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { ToastHost } from '@/components/ui/toast';
+import { TopLayer, TopLayerContent } from '@/components/ui/TopLayer';
 import { fontFiles } from '@/constants/fontFiles';
 import { queryClient } from '@/lib/api/queryClient';
 
@@ -24,8 +25,10 @@ export default function RootLayout(): ReactElement | null {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="light" />
-      <ScreenStack />
-      <ConfirmHost />
+      <TopLayerContent value={<ConfirmHost />}>
+        <TopLayer />
+        <ScreenStack />
+      </TopLayerContent>
       <ToastHost />
     </QueryClientProvider>
   );

@@ -1,5 +1,6 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useRememberedLink } from '@/components/kit/auth/openedLink';
 import { STAGE_SCREENS } from '@/components/kit/auth/stageScreens';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
 import { Shell } from '@/components/kit/navigation/Shell';
@@ -9,6 +10,7 @@ import { useSession } from '@/stores/session';
 
 export default function SignedInLayout(): ReactElement {
   const stage = useSession((session) => session.stage);
+  useRememberedLink(stage === 'member');
   if (stage !== 'member') return <Redirect href={STAGE_SCREENS[stage]} />;
   return (
     <DeviceGate>

@@ -1,5 +1,6 @@
 import { Redirect, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
+import { rememberedLink } from '@/components/kit/auth/openedLink';
 import { STAGE_SCREENS } from '@/components/kit/auth/stageScreens';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
 import type { Session } from '@/lib/api/savedSession';
@@ -15,10 +16,11 @@ export default function AuthLayout(): ReactElement {
   const session = useSession();
   const [group, screen]: string[] = useSegments();
   const misplaced = group === '(auth)' && !screensOpenTo(session).includes(`/${screen}`);
+  const link = session.stage === 'member' && !session.expired && rememberedLink();
   return (
     <>
       <ScreenStack />
-      {misplaced && <Redirect href={STAGE_SCREENS[session.stage]} />}
+      {misplaced && <Redirect href={link || STAGE_SCREENS[session.stage]} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { colors, maxWidths, radius, shadows, space } from '@/constants/theme';
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
+import { TopLayer } from './TopLayer';
 import { useIsWide } from './useIsWide';
 
 interface SheetProps {
@@ -83,6 +84,7 @@ export function Sheet({
           ) : null}
         </View>
       </KeyboardAvoidingView>
+      <TopLayer />
     </Modal>
   );
 }

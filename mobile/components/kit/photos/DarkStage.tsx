@@ -5,6 +5,7 @@ import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-
 import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { TopLayer } from '@/components/ui/TopLayer';
 import { XIcon } from '@/constants/icons';
 import { colors, maxWidths, space } from '@/constants/theme';
 
@@ -51,6 +52,7 @@ export function DarkStage({
           {controls}
         </Stack>
       </KeyboardAvoidingView>
+      <TopLayer />
     </Modal>
   );
 }

@@ -96,13 +96,11 @@ export function VisitPlanForm({ request, visit }: VisitPlanFormProps): ReactElem
               form={form}
               name="templateVersionId"
               hint="The checks and readings to record for each unit. It cannot be changed later."
-              options={all
-                .map(newestOf)
-                .map(({ id, name, items }) => ({
-                  value: id,
-                  label: name,
-                  detail: formatCount(items.length, 'item'),
-                }))}
+              options={all.map(newestOf).map(({ id, name, items }) => ({
+                value: id,
+                label: name,
+                detail: formatCount(items.length, 'item'),
+              }))}
             />
           )}
         </RemoteView>

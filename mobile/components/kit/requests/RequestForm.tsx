@@ -12,7 +12,10 @@ import type { Labelled } from '@/lib/api/records';
 import { PRIORITY_NAMES } from './requestBadges';
 import { placeOf } from './requestListing';
 
-export const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({ value, label: PRIORITY_NAMES[value] }));
+export const PRIORITY_OPTIONS = PRIORITIES.map((value) => ({
+  value,
+  label: PRIORITY_NAMES[value],
+}));
 
 interface RequestFormProps {
   request?: Labelled<'request'>;

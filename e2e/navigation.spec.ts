@@ -1,0 +1,28 @@
+import { expect, PASSWORD, signIn, test } from './support/fixtures';
+
+test('a link opened while signed out is where sign-in leads', async ({ page, firm }) => {
+  const { id } = await firm.office.post('/customers', { name: 'Harbour Foods' });
+  await page.goto(`/customers/${id}`);
+  await page.getByRole('textbox', { name: /^Email/ }).fill(firm.office.email);
+  await page.getByLabel(/^Password/).fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await expect(page.getByRole('heading', { name: 'Harbour Foods', level: 1 })).toBeVisible();
+});
+
+test('a day of clicking keeps few screens in the page, and Back still finds them all', async ({
+  page,
+  firm,
+}) => {
+  await signIn(page, firm.office);
+  const places = Array.from({ length: 12 }, (_, n) => (n % 2 ? 'Templates' : 'Customers'));
+  const heading = (name: string) => page.getByRole('heading', { name, level: 1 });
+  for (const name of places) {
+    await page.getByRole('navigation').getByRole('link', { name }).click();
+    await expect(heading(name)).toBeVisible();
+  }
+  expect(await page.locator('h1').count()).toBeLessThanOrEqual(5);
+  for (const name of places.reverse().slice(1)) {
+    await page.goBack();
+    await expect(heading(name)).toBeVisible();
+  }
+});

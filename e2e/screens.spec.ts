@@ -1,0 +1,44 @@
+import AxeBuilder from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+import { DESKTOP, expect, PHONE, signIn, test } from './support/fixtures';
+import { screensOfDemo } from './support/tour';
+
+const SIGNED_OUT = { 'sign-in': '/sign-in', 'sign-up': '/sign-up', reset: '/reset-password' };
+
+test.use({ demo: true, serviceWorkers: 'block' });
+test.describe.configure({ mode: 'parallel', timeout: 600_000 });
+
+/** Each screen's picture is left in `test-results/screens` for a person to judge. */
+async function inspect(page: Page, screens: Record<string, string>, width: number) {
+  for (const [name, address] of Object.entries(screens)) {
+    if (process.env.SCREENS && !name.match(process.env.SCREENS)) continue;
+    await page.goto(address, { waitUntil: 'networkidle' });
+    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+    await page.screenshot({ path: `test-results/screens/${width}-${name}.png` });
+
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    const serious = violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+    expect.soft(serious, `${name}: accessibility`).toEqual([]);
+    const pageWidth = await page.evaluate(() => document.documentElement.scrollWidth);
+    expect.soft(pageWidth, `${name}: width`).toBeLessThanOrEqual(width);
+  }
+}
+
+for (const size of [PHONE, DESKTOP]) {
+  const { width } = size.viewport;
+
+  test(`every screen opens, fits and passes axe at ${width} px`, async ({ newDevice, server }) => {
+    const page = await newDevice({ ...size, baseURL: server.url });
+    const crashes: string[] = [];
+    page.on('pageerror', ({ message }) => crashes.push(`${page.url()}: ${message}`));
+    const owner = await server.demoAccount('owner');
+    const { token } = await server.client().post('/auth/signin', owner);
+
+    await inspect(page, SIGNED_OUT, width);
+    await signIn(page, owner);
+    await inspect(page, await screensOfDemo(server.client(token)), width);
+    expect(crashes).toEqual([]);
+  });
+}

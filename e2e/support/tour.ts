@@ -1,0 +1,42 @@
+import type { ApiClient } from '../../server/test/support/client';
+
+/** Every screen of the demo, by name and address. */
+export async function screensOfDemo(api: ApiClient): Promise<Record<string, string>> {
+  const first = async (path: string) => (await api.get(path)).items[0];
+  const unit = await first('/equipment?q=fish cold');
+  const site = await api.get(`/sites/${unit.siteId}`);
+  const conflict = await first('/conflicts');
+  const unfinished = await api.get(`/visits/${conflict.visitId}`);
+  const planned = await first(`/visits?status=planned&siteId=${site.id}`);
+  const corrected = await first('/reports?version=2');
+  const template = (await api.get('/templates')).items.at(-1);
+  return {
+    day: '/day',
+    visit: `/visits/${planned.id}`,
+    'visit-in-progress': `/visits/${unfinished.id}`,
+    'visit-complete': `/visits/${unfinished.id}/complete`,
+    'visit-history': `/visits/${unfinished.id}/history`,
+    'visit-reports': `/visits/${corrected.visitId}/reports`,
+    'visit-plan': `/visits/${planned.id}/edit`,
+    'new-job': '/jobs/new',
+    sync: '/sync',
+    conflicts: '/conflicts',
+    conflict: `/conflicts/${conflict.id}`,
+    requests: '/requests',
+    request: `/requests/${unfinished.requestId}`,
+    'request-form': `/requests/${unfinished.requestId}/edit`,
+    customers: '/customers',
+    customer: `/customers/${site.customerId}`,
+    'customer-form': '/customers/new',
+    site: `/sites/${site.id}`,
+    'site-form': `/sites/${site.id}/edit`,
+    unit: `/equipment/${unit.id}`,
+    'unit-form': `/equipment/${unit.id}/edit`,
+    templates: '/templates',
+    template: `/templates/${template.id}`,
+    'template-form': `/templates/${template.id}/edit`,
+    team: '/team',
+    more: '/more',
+    'not-found': '/nowhere',
+  };
+}
