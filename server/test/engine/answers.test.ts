@@ -64,6 +64,19 @@ describe('a batch that the server cannot take', () => {
     expect(await findings()).toContain('Poison');
   });
 
+  test('a batch that always meets a 500 does not hide a restored server', async () => {
+    const { phone, visitId, backUp, findings } = await sceneOn(server);
+    const backup = await backUp();
+    await phone.note(visitId, 'Ice');
+    await phone.sync();
+    await backup.restore();
+    await phone.note(visitId, 'Poison');
+    const network: Network = (call) =>
+      JSON.stringify(call.body).includes('Poison') ? answering(500)(call) : call.deliver();
+    for (let tries = 0; tries < 3; tries++) await phone.sync(network);
+    expect([await findings(), phone.engine.status().waitingChanges]).toEqual([['Ice'], 0]);
+  });
+
   test('500s while reads fail too set nothing aside', async () => {
     const { phone, reading } = await sceneOn(server);
     await phone.type(reading, '5');

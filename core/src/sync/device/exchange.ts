@@ -56,7 +56,9 @@ export class Exchange {
       if (batch) this.report({ step: 'changes', done, total: done + this.waitingChanges });
 
       const held = this.tagsToSend(batch, outdated);
-      const reply = await this.ask(batch, held);
+      const sent = await this.ask(batch, held);
+      const probe = batch && (await this.readAfterRepeatedErrors(batch, sent));
+      const reply = probe?.kind === 'out_of_order' ? probe : sent;
       if (reply.kind === 'answer') {
         await this.store.commit((tx) => {
           if (batch) acknowledge(tx, batch, reply.answer);
@@ -75,7 +77,7 @@ export class Exchange {
         await this.split(batch, { code: reply.code, message: reply.message });
       } else if (reply.failure.kind === 'subscription') {
         lapsed = reply.failure;
-      } else if (reply.status === 500 && (await this.isBatchAtFault(batch))) {
+      } else if (probe?.kind === 'answer') {
         const halves = await this.split(batch, SERVER_ERROR);
         for (const id of halves) this.serverErrors.set(id, SERVER_ERRORS_BEFORE_SPLIT - 1);
       } else {
@@ -168,14 +170,17 @@ export class Exchange {
     );
   }
 
-  /** A read that works also shows that the server has not committed the batch. */
-  private async isBatchAtFault(batch: Batch): Promise<boolean> {
+  /** A read that works puts the fault on the batch, and shows that it was not committed. */
+  private async readAfterRepeatedErrors(
+    batch: Batch,
+    reply: Reply<SyncAnswer>,
+  ): Promise<Reply<SyncAnswer> | undefined> {
+    if (reply.kind !== 'failed' || reply.status !== 500) return undefined;
     const errors = (this.serverErrors.get(batch.id) ?? 0) + 1;
     this.serverErrors.set(batch.id, errors);
-    if (errors < SERVER_ERRORS_BEFORE_SPLIT) return false;
+    if (errors < SERVER_ERRORS_BEFORE_SPLIT) return undefined;
     const scopes = batch.changes.map(({ scope }) => scope);
-    const read = await this.ask(undefined, heldTagsOf(this.store.tables, scopes));
-    return read.kind === 'answer';
+    return this.ask(undefined, heldTagsOf(this.store.tables, scopes));
   }
 
   private split(batch: Batch, reason: { code: string; message: string }): Promise<string[]> {
