@@ -5,3 +5,15 @@ export interface SignaturePadProps {
   /** True while a finger is down, so that the page can hold still. */
   onDrawing(drawing: boolean): void;
 }
+
+export interface Stroke {
+  points: { x: number; y: number }[];
+}
+
+/** In points. A stray tap moves less than this. */
+const SHORTEST_LINE = 12;
+
+export const holdsLine = (strokes: Stroke[]): boolean =>
+  strokes.some(({ points }) =>
+    points.some(({ x, y }) => Math.hypot(x - points[0]!.x, y - points[0]!.y) >= SHORTEST_LINE),
+  );

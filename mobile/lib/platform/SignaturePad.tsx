@@ -2,7 +2,7 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import SignatureCanvas, { type SignatureViewRef } from 'react-native-signature-canvas';
 import { colors } from '@/constants/theme';
-import type { SignaturePadProps } from '../signing';
+import { holdsLine, type SignaturePadProps, type Stroke } from '../signing';
 
 const BARE_PAD = `body,html{width:100%;height:100%}.m-signature-pad--footer{display:none}
 .m-signature-pad{position:absolute;top:0;left:0;width:100%;height:100%;margin:0;border:0;box-shadow:none}
@@ -22,7 +22,10 @@ function Canvas({ ink, onInk, onDrawing }: SignaturePadProps): ReactElement {
       onBegin={() => onDrawing(true)}
       onEnd={() => {
         onDrawing(false);
-        canvas.current?.readSignature();
+        canvas.current?.getData();
+      }}
+      onGetData={(strokes) => {
+        if (ink || holdsLine(JSON.parse(strokes) as Stroke[])) canvas.current?.readSignature();
       }}
       onOK={onInk}
     />

@@ -1,7 +1,7 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import Pad from 'signature_pad';
 import { colors } from '@/constants/theme';
-import type { SignaturePadProps } from '../signing';
+import { holdsLine, type SignaturePadProps } from '../signing';
 
 const PIXELS_PER_POINT = 2;
 const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
@@ -12,7 +12,9 @@ export function SignaturePad({ onInk }: SignaturePadProps): ReactElement {
   useEffect(() => {
     const canvas = element.current!;
     const pad = new Pad(canvas, { penColor: colors.ink, minWidth: 1.2, maxWidth: 3 });
-    pad.addEventListener('endStroke', () => onInk(pad.toDataURL()));
+    pad.addEventListener('endStroke', () => {
+      if (holdsLine(pad.toData())) onInk(pad.toDataURL());
+    });
     let width = 0;
     const observer = new ResizeObserver(() => {
       if (canvas.clientWidth === 0 || canvas.clientWidth === width) return;

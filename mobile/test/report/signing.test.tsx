@@ -49,9 +49,15 @@ const fromPad = (data) =>
 const sizePad = (width) =>
   fire(screen.getByLabelText('Signature pad'), 'layout', { nativeEvent: { layout: { width } } });
 
-async function sign() {
+async function stroke(length) {
   await fromPad('BEGIN');
   await fromPad('END');
+  expect(mockInjected).toHaveBeenLastCalledWith('getData();true;');
+  await fromPad(JSON.stringify([{ points: [0, length].map((x) => ({ x, y: 40 })) }]));
+}
+
+async function sign() {
+  await stroke(200);
   expect(mockInjected).toHaveBeenLastCalledWith('readSignature();true;');
   await fromPad(INK);
 }
@@ -77,7 +83,9 @@ beforeEach(async () => {
   await fire(screen.getByLabelText('Printed name'), 'changeText', 'Ada Byrne');
 });
 
-test('field case 14: an empty or cleared pad is refused', async () => {
+test('field case 14: an empty, tapped or cleared pad is refused', async () => {
+  await stroke(3);
+  expect(mockInjected).not.toHaveBeenCalledWith('readSignature();true;');
   await press('Generate PDF');
   expect(screen.getByText('Sign in the box first.')).toBeOnTheScreen();
   await sign();

@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { entryIdOf } from '@emw/core/records/fieldWork';
 import { instant } from '@emw/core/records/fields';
 import { fieldLabelOf } from '@emw/core/records/registry';
-import { unparsedReadingsOf } from '@emw/core/sync/device/refusedText';
+import { unparsedReadingsOf, type UnparsedReading } from '@emw/core/sync/device/refusedText';
 import type { DeviceEngine } from '@emw/core/sync/device/types';
 import { proposedTimesOf, type HeldVisit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
@@ -10,40 +9,20 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldFrame } from '@/components/ui/FieldFrame';
-import { goBack, Screen } from '@/components/ui/Screen';
+import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { Text } from '@/components/ui/Text';
 import { problemOf } from '@/lib/api/problem';
-import { formatCount, workspaceZone } from '@/lib/format';
+import { workspaceZone } from '@/lib/format';
 import { CalendarInput } from '@/lib/platform/CalendarInput';
 import { instantOf, wallClockOf } from '@/lib/wallClock';
 import { device, useDevice } from '@/stores/device';
+import { OpenItems } from './OpenItems';
 
 const TIMES = ['startedAt', 'endedAt'] as const;
 
-function unansweredOf(
-  { view }: DeviceEngine,
-  { id: visitId, units, template }: HeldVisit,
-): string[] {
-  return units
-    .filter(({ takenOff }) => !takenOff)
-    .flatMap(({ id: unitId, name }) =>
-      template.items
-        .filter(
-          ({ id: itemId }) =>
-            !view.get('entry', entryIdOf({ visitId, unitId, itemId }))?.values.value?.trim(),
-        )
-        .map(({ label }) => `${name} · ${label}`),
-    );
-}
-
-function unparsedOf(engine: DeviceEngine, { id, units, template }: HeldVisit): string[] {
-  return unparsedReadingsOf(engine, id).flatMap(({ unitId, itemId, text }) => {
-    const unit = units.find((each) => each.id === unitId);
-    const item = template.items.find((each) => each.id === itemId);
-    return unit && item ? `${unit.name} · ${item.label}: “${text}”` : [];
-  });
-}
+/** Text typed for a unit that has since left the visit cannot be reached, so it blocks nothing. */
+const unparsedOf = (engine: DeviceEngine, { id, units }: HeldVisit): UnparsedReading[] =>
+  unparsedReadingsOf(engine, id).filter(({ unitId }) => units.some((unit) => unit.id === unitId));
 
 interface CompletionCheckProps {
   held: HeldVisit;
@@ -52,7 +31,6 @@ interface CompletionCheckProps {
 }
 
 export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): ReactElement {
-  const unanswered = useDevice((engine) => unansweredOf(engine, held));
   const unparsed = useDevice((engine) => unparsedOf(engine, held));
   const [began] = useState(() => ({
     proposed: proposedTimesOf(device(), held, Date.now()),
@@ -96,16 +74,12 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
     }
   }
 
-  const form = `/visits/${held.id}` as const;
-  const backToForm = (
-    <Button label="Back to the form" variant="secondary" onPress={() => goBack(form)} />
-  );
   const blocked = unparsed.length > 0 ? 'Fix or clear the answers that were not accepted.' : null;
   return (
     <Screen
       title="Complete the visit"
       subtitle={held.request.title}
-      back={form}
+      back={`/visits/${held.id}`}
       width="form"
       footer={
         <Button
@@ -120,14 +94,7 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
       {failure ? (
         <Banner tone="danger" title="The report could not be made" message={failure} />
       ) : null}
-      {blocked ? (
-        <Banner
-          tone="danger"
-          title="Not accepted"
-          message={unparsed.join('\n')}
-          action={backToForm}
-        />
-      ) : null}
+      <OpenItems held={held} unparsed={unparsed} />
       <Section title="Confirm the times">
         <Card gap="md">
           {TIMES.map((field) => {
@@ -145,18 +112,6 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
           })}
         </Card>
       </Section>
-      {unanswered.length === 0 ? (
-        <Banner tone="success" title="Every item is answered" />
-      ) : (
-        <Banner
-          tone="warning"
-          title={`${formatCount(unanswered.length, 'item')} unanswered`}
-          message="They print as “Not recorded”."
-          action={backToForm}
-        >
-          <Text variant="small">{unanswered.join('\n')}</Text>
-        </Banner>
-      )}
     </Screen>
   );
 }

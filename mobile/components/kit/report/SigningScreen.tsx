@@ -166,7 +166,7 @@ export function SigningScreen({
           <Button
             label="Clear signature"
             variant="ghost"
-            disabled={!ink || awaitsStorage}
+            disabled={awaitsStorage}
             onPress={clear}
           />
         )}
