@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { createHash } from 'node:crypto';
 import { freezeContent } from '@emw/core/report/hash';
 import { sha256 as phone } from '@/lib/platform/hash';
