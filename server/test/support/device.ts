@@ -45,7 +45,9 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
   const transport: Transport = {
     sync: (request) => call('sync', request, 'POST', '/sync', request),
     download(ids, position) {
-      const query = new URLSearchParams(pickBy({ ids: ids.join(), ...position }, Boolean) as {});
+      const query = new URLSearchParams(
+        pickBy({ ids: ids.join(), ...position }, Boolean) as Record<string, string>,
+      );
       return call('download', ids, 'GET', `/visits/download?${query}`);
     },
     upload: ({ key, bytes }) => call('upload', key, 'POST', '/files', fileForm(bytes)),

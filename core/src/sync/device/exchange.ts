@@ -57,8 +57,9 @@ export class Exchange {
 
       const held = this.tagsToSend(batch, outdated);
       const sent = await this.ask(batch, held);
-      const probe = batch && (await this.readAfterRepeatedErrors(batch, sent));
-      const reply = probe?.kind === 'out_of_order' ? probe : sent;
+      const probe: Reply<SyncAnswer> | undefined =
+        batch && (await this.readAfterRepeatedErrors(batch, sent));
+      const reply: Reply<SyncAnswer> = probe?.kind === 'out_of_order' ? probe : sent;
       if (reply.kind === 'answer') {
         await this.store.commit((tx) => {
           if (batch) acknowledge(tx, batch, reply.answer);
