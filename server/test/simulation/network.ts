@@ -1,0 +1,100 @@
+import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';
+import { syncRequest } from '@emw/core/sync/wire';
+import { ApiError, invalid, tooLarge } from '../../src/errors';
+import { requireSubscription, type Actor } from '../../src/services/accounts/actor';
+import { readStoredFile, storeBytes } from '../../src/services/files/files';
+import { downloadVisits, synchronize } from '../../src/services/sync/sync';
+import { onFileArrived } from '../../src/services/visits/files';
+import type { Handset } from './handset';
+import { INJECTED, type World } from './world';
+
+/** Marks in a value or a file: the server always fails on it, finds it too large, or refuses it. */
+export const BAD = { fails: 'bad-500', huge: 'bad-413', refused: 'bad-400' };
+export const isBad = (value: unknown) => typeof value === 'string' && value.includes('bad-');
+
+type Deliver = () => Promise<HttpAnswer>;
+
+const silence = () => Promise.reject(new Error('No answer.'));
+const FATES = {
+  'is lost': silence,
+  'loses its answer': (deliver: Deliver) => deliver().then(silence),
+  'arrives twice': (deliver: Deliver) => deliver().then(deliver),
+  'meets a login page': async () => ({ status: 200, body: '<html>Hotel Wi-Fi</html>' }),
+  'meets a 503': async () => ({ status: 503, body: 'Service Unavailable' }),
+  'is delayed': (deliver: Deliver, world: World) => silence(world.delayed.push(deliver)),
+  'has a late twin': (deliver: Deliver, world: World) => deliver(world.delayed.push(deliver)),
+  'meets a 500': (_: Deliver, world: World) =>
+    world.serve(world.stage.office, () => Promise.reject(INJECTED)),
+};
+const FATE_NAMES = [...Object.keys(FATES), 'has a late twin', 'loses its answer'];
+
+/** The server's real services behind a network that loses, delays and doubles. */
+export function transportOf(world: World, handset: Handset): Transport {
+  const { chance, dependencies } = world;
+  const { workspaceId } = handset.actor;
+  const serve = (work: (actor: Actor) => Promise<unknown>) =>
+    world.serve(handset.actor, async (actor) => {
+      if (handset.isSignedOut) throw new ApiError(401, 'unauthenticated', 'Sign in to continue.');
+      return work(actor);
+    });
+
+  async function carry(what: string, send: Deliver): Promise<HttpAnswer> {
+    if (handset.disk.hasCrashed) return silence();
+    const deliver = async () => {
+      const answer = await send();
+      const { code, applied, conflicts, rejected } = answer.body as any;
+      const counts =
+        applied && [applied, conflicts, rejected].map(({ length }) => length).join('/');
+      world.tell(`  ${handset.name}: ${what} -> ${answer.status} ${code ?? counts ?? ''}`);
+      return answer;
+    };
+    const isTroubled = world.troubles.has('network') && chance.percent(30);
+    const fate = isTroubled && chance.pick(FATE_NAMES);
+    if (fate) world.tell(`  ${handset.name}: ${what} ${fate}`);
+    await world.meanwhile(handset);
+    const answer = await (fate ? FATES[fate](deliver, world) : deliver());
+    await world.meanwhile(handset);
+    return answer;
+  }
+
+  return {
+    sync(request) {
+      const json = JSON.stringify(request);
+      const { batchId, previousBatchId, changes } = request;
+      const values = changes.map(({ value }) => String(value).slice(0, 12));
+      const what = `${batchId?.slice(0, 4) ?? 'read'} after ${previousBatchId?.slice(0, 4)} [${values}]`;
+      const holds = (mark: string) =>
+        changes.some(({ value }) => typeof value === 'string' && value.includes(mark));
+      return carry(what, async () => {
+        const answer = await serve((actor) => {
+          if (holds(BAD.huge)) throw tooLarge('A request', 2 ** 20);
+          if (holds(BAD.fails)) throw INJECTED;
+          return synchronize(dependencies, actor, syncRequest.parse(JSON.parse(json)));
+        });
+        if (batchId && answer.status === 200) {
+          const { applied, conflicts, rejected } = answer.body as any;
+          const outcome = JSON.stringify([applied, conflicts, rejected]);
+          await world.observe(handset.person, { id: request.deviceId + batchId, outcome });
+        }
+        return answer;
+      });
+    },
+    download: (ids, position) =>
+      carry('download', () => serve((actor) => downloadVisits(dependencies, actor, ids, position))),
+    upload: ({ bytes, mime, key }) =>
+      carry(`upload ${key.slice(0, 4)}`, () =>
+        serve(async (actor) => {
+          requireSubscription(actor);
+          if (Buffer.from(bytes).includes(BAD.refused)) throw invalid({ file: 'It is damaged.' });
+          const stored = await storeBytes(dependencies, workspaceId, bytes, mime);
+          await onFileArrived(dependencies, workspaceId, stored.key);
+          world.uploads += 1;
+          return { fileKey: stored.key };
+        }),
+      ),
+    async fetchFile(key) {
+      const file = await readStoredFile(dependencies, workspaceId, key);
+      return { status: 200, body: file.bytes };
+    },
+  };
+}

@@ -1,0 +1,47 @@
+import { sql } from 'drizzle-orm';
+import { renameSync } from 'node:fs';
+import { join } from 'node:path';
+import { createBackup } from '../support/backup';
+import { openTestDevice } from '../support/device';
+import { planJob } from '../support/job';
+import { startServer } from '../support/server';
+import { readTruth } from './truth';
+
+export type Stage = Awaited<ReturnType<typeof buildStage>>;
+
+/** What every schedule starts from: a firm, one visit, and four devices that have downloaded it. */
+export async function buildStage() {
+  const server = await startServer();
+  const firm = await server.createFirm();
+  const job = await planJob(firm);
+  const colleague = await firm.addMember('technician', 'Cora Lane');
+  await server.db.execute(sql`update workspaces set subscription_status = 'active'`);
+
+  const cast = [];
+  for (const [name, member] of [
+    ['phone', firm.technician],
+    ['colleague', colleague],
+    ['laptop', firm.office],
+    ['tablet', firm.technician],
+  ] as const) {
+    const { disk } = await openTestDevice(member, [job.visit.id]);
+    cast.push({ name, disk, actor: await server.actorOf(member) });
+  }
+
+  // No power is cut here, and flushing each file would be most of a schedule's time.
+  const pathOf = (_workspaceId: string, key: string) => join(server.folder, key);
+  const keep = async (path: string, workspaceId: string, key: string) =>
+    renameSync(path, pathOf(workspaceId, key));
+  const { workspaceId } = firm.office;
+  return {
+    server,
+    job,
+    cast,
+    dependencies: { ...server.dependencies, files: { ...server.dependencies.files, pathOf, keep } },
+    office: await server.actorOf(firm.owner),
+    startedAt: Date.now(),
+    truth: await readTruth(server.db),
+    origin: await createBackup(server.db, workspaceId),
+    nightly: await createBackup(server.db, workspaceId),
+  };
+}

@@ -1,0 +1,65 @@
+import { getTableName, sql } from 'drizzle-orm';
+import { camelCase, memoize } from 'es-toolkit';
+import { queryRows, type Db } from '../../src/database/db';
+import { tableOf } from '../../src/services/records/tables';
+
+export const WATCHED = [
+  'site',
+  'equipment',
+  'request',
+  'visit',
+  'entry',
+  'finding',
+  'photo',
+  'report',
+  'signature',
+] as const;
+
+export interface HeldValue {
+  id: string;
+  key: string;
+  deviceId: string;
+  value: unknown;
+}
+
+/** What the database holds, read with SQL of its own and none of the code under test. */
+export interface Truth {
+  /** By `type/id`. */
+  records: Map<string, any>;
+  held: HeldValue[];
+  files: string[];
+  /** Differs after any write to a record, a conflict or the history. */
+  print: string;
+}
+
+const nameOf = memoize(camelCase);
+const camel = (row: object) =>
+  Object.fromEntries(Object.entries(row).map(([name, value]) => [nameOf(name), value])) as any;
+const rowsOf = (table: string) =>
+  `(select coalesce(json_agg(t order by id), '[]') from ${table} t)`;
+
+const EVERYTHING = sql.raw(`select json_build_array(
+  (select count(*) from history), (select coalesce(json_agg(key), '[]') from files),
+  ${['conflicts', ...WATCHED.map((type) => getTableName(tableOf(type)))].map(rowsOf)})::text as json`);
+
+export async function readTruth(db: Db): Promise<Truth> {
+  const [{ json }] = await queryRows<{ json: string }>(db, EVERYTHING);
+  const [lines, files, conflicts, ...tables] = JSON.parse(json);
+  const records = new Map<string, any>();
+  WATCHED.forEach((type, position) => {
+    for (const row of tables[position]) records.set(`${type}/${row.id}`, camel(row));
+  });
+  const held = conflicts.map(camel).map((row) => ({
+    id: row.id,
+    key: `${row.recordType}/${row.recordId}/${row.field}`,
+    deviceId: row.deviceId,
+    value: JSON.parse(row.localValue),
+  }));
+  const revs = [...records.values()].map((row) => row.revs);
+  return { records, held, files, print: JSON.stringify([lines, conflicts, revs]) };
+}
+
+export function valueAt({ records }: Truth, key: string): unknown {
+  const [type, id, field] = key.split('/');
+  return records.get(`${type}/${id}`)?.[field] ?? null;
+}
