@@ -2,7 +2,7 @@
 // It runs before anything is installed, so it imports packages only after that step.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
@@ -73,14 +73,9 @@ function precompress(folder) {
 }
 
 function web() {
-  if (isStale('mobile/dist/index.html', sourcesIn('mobile'))) {
-    try {
-      run('Building the web app', 'npm run build:web -w mobile');
-    } catch (error) {
-      // Half a build would pass for a fresh one next time.
-      rmSync('mobile/dist', { recursive: true, force: true });
-      throw error;
-    }
+  // The service worker is written last, so half a build never passes for a fresh one.
+  if (isStale('mobile/dist/sw.js', sourcesIn('mobile'))) {
+    run('Building the web app', 'npm run build:web -w mobile');
   }
   precompress('mobile/dist');
 }

@@ -24,8 +24,8 @@
       #root {
         display: flex;
       }
-      /* This blue stands out on both the light page and the dark header. */
-      :focus-visible {
+      /* This blue stands out on both the light page and the dark header. `:where` lets a control draw its own. */
+      :where(:focus-visible) {
         outline: 3px solid #3d8bfd;
         outline-offset: 2px;
       }

@@ -48,7 +48,7 @@ export async function startServerProcess(
       await pause(50);
       const line = lines.findLast(matches);
       if (line) return line;
-    } while (Date.now() < deadline && child.exitCode === null);
+    } while (Date.now() < deadline && child.exitCode === null && !child.signalCode);
     throw new Error(`The server did not log the expected line:\n${lines.slice(-30).join('\n')}`);
   }
 

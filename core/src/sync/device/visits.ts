@@ -127,7 +127,9 @@ export interface VisitTimes {
 
 /** The confirmed times, else the first edit and now. Nothing is written until a person confirms. */
 export function proposedTimesOf(engine: DeviceEngine, held: HeldVisit, now: number): VisitTimes {
-  const firstEditAt = engine.held(visitScope(held.id))?.firstEditAt ?? now;
+  // Work recorded on another device has no first edit here.
+  const planned = Math.min(Date.parse(held.visit.startAt), now);
+  const firstEditAt = engine.held(visitScope(held.id))?.firstEditAt ?? planned;
   const startedAt = held.visit.startedAt ?? new Date(firstEditAt).toISOString();
   const endedAt = new Date(Math.max(now, Date.parse(startedAt))).toISOString();
   return { startedAt, endedAt: held.visit.endedAt ?? endedAt };

@@ -33,7 +33,7 @@ interface LeaveProps {
 function LeaveSheet({ way, onClose }: LeaveProps & { onClose: () => void }): ReactElement {
   const { label, effect } = WAYS[way];
   const { unsent, waiting } = useBacklog();
-  const failure = useDevice((engine) => engine.status().failure?.message);
+  const hasFailed = useDevice((engine) => engine.status().failure !== null);
   const drafts = useDevice((engine) => engine.drafts().length);
   const canSync = useSession(({ removed, expired }) => !removed && !expired) && waiting > 0;
   const [busy, setBusy] = useState(false);
@@ -75,7 +75,7 @@ function LeaveSheet({ way, onClose }: LeaveProps & { onClose: () => void }): Rea
         <Banner
           tone="warning"
           title={`${items} would be lost`}
-          message={failure ?? 'This work is on this device only.'}
+          message={`${hasFailed ? 'The last sync failed. ' : ''}This work is on this device only.`}
         />
       ) : (
         <Banner tone="success" message="Everything you recorded is on the server." />

@@ -47,7 +47,7 @@ function CallButton({ name, phone }: { name: string; phone: string }): ReactElem
       toast.error('This device cannot make calls'),
     );
   return (
-    <Button label={`Call ${name} · ${phone}`} icon={PhoneIcon} variant="soft" onPress={call} />
+    <Button label={`Call ${name}\n${phone}`} icon={PhoneIcon} variant="soft" onPress={call} />
   );
 }
 
