@@ -103,6 +103,38 @@ CREATE TABLE "files" (
 	CONSTRAINT "files_workspace_id_key_pk" PRIMARY KEY("workspace_id","key")
 );
 --> statement-breakpoint
+CREATE TABLE "incident_links" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"equipment_id" uuid,
+	"token_hash" text NOT NULL,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"revoked_at" timestamp(3) with time zone,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid,
+	CONSTRAINT "incident_links_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
+	CONSTRAINT "incident_links_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "incident_reports" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid PRIMARY KEY NOT NULL,
+	"link_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"contact_name" text,
+	"contact_email" text NOT NULL,
+	"request_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "waiting_photos" (
+	"report_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"jpeg" "bytea" NOT NULL,
+	CONSTRAINT "waiting_photos_report_id_position_pk" PRIMARY KEY("report_id","position")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"workspace_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -114,6 +146,36 @@ CREATE TABLE "notifications" (
 	"read" boolean NOT NULL,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	CONSTRAINT "notifications_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "proposal_links" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"workspace_id" uuid NOT NULL,
+	"proposal_id" uuid NOT NULL,
+	"pass_hash" text,
+	"pass_expires_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "proposals" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revs" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid,
+	"search_text" text NOT NULL,
+	"number" integer NOT NULL,
+	"request_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"currency" text NOT NULL,
+	"customer_email" text NOT NULL,
+	"status" text NOT NULL,
+	"total" text NOT NULL,
+	"sent_at" timestamp(3) with time zone,
+	"verified_at" timestamp(3) with time zone,
+	"answered_at" timestamp(3) with time zone,
+	CONSTRAINT "proposals_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
+	CONSTRAINT "proposals_by_number" UNIQUE("workspace_id","number")
 );
 --> statement-breakpoint
 CREATE TABLE "components" (
@@ -425,7 +487,14 @@ ALTER TABLE "photos" ADD CONSTRAINT "equipment_id_exists" FOREIGN KEY ("workspac
 ALTER TABLE "work_items" ADD CONSTRAINT "visit_id_exists" FOREIGN KEY ("workspace_id","visit_id") REFERENCES "public"."visits"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_items" ADD CONSTRAINT "equipment_id_exists" FOREIGN KEY ("workspace_id","equipment_id") REFERENCES "public"."equipment"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_links" ADD CONSTRAINT "site_id_exists" FOREIGN KEY ("workspace_id","site_id") REFERENCES "public"."sites"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_links" ADD CONSTRAINT "equipment_id_exists" FOREIGN KEY ("workspace_id","equipment_id") REFERENCES "public"."equipment"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_reports" ADD CONSTRAINT "link_id_exists" FOREIGN KEY ("workspace_id","link_id") REFERENCES "public"."incident_links"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "incident_reports" ADD CONSTRAINT "request_id_exists" FOREIGN KEY ("workspace_id","request_id") REFERENCES "public"."requests"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "waiting_photos" ADD CONSTRAINT "waiting_photos_report_id_incident_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."incident_reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "member_id_exists" FOREIGN KEY ("workspace_id","member_id") REFERENCES "public"."members"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposal_links" ADD CONSTRAINT "proposal_id_exists" FOREIGN KEY ("workspace_id","proposal_id") REFERENCES "public"."proposals"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "proposals" ADD CONSTRAINT "request_id_exists" FOREIGN KEY ("workspace_id","request_id") REFERENCES "public"."requests"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "components" ADD CONSTRAINT "equipment_id_exists" FOREIGN KEY ("workspace_id","equipment_id") REFERENCES "public"."equipment"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coverage" ADD CONSTRAINT "equipment_id_exists" FOREIGN KEY ("workspace_id","equipment_id") REFERENCES "public"."equipment"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -457,8 +526,14 @@ CREATE INDEX "findings_by_visit" ON "findings" USING btree ("workspace_id","visi
 CREATE INDEX "photos_by_owner" ON "photos" USING btree ("workspace_id","owner_id");--> statement-breakpoint
 CREATE INDEX "photos_by_unit" ON "photos" USING btree ("workspace_id","equipment_id");--> statement-breakpoint
 CREATE INDEX "work_items_by_visit" ON "work_items" USING btree ("workspace_id","visit_id");--> statement-breakpoint
+CREATE INDEX "incident_links_by_site" ON "incident_links" USING btree ("workspace_id","site_id");--> statement-breakpoint
+CREATE INDEX "incident_reports_unconfirmed" ON "incident_reports" USING btree ("created_at") WHERE "incident_reports"."request_id" is null;--> statement-breakpoint
 CREATE INDEX "notifications_by_member" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_unread_once" ON "notifications" USING btree ("member_id","kind","target_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "proposals_by_request" ON "proposals" USING btree ("workspace_id","request_id");--> statement-breakpoint
+CREATE INDEX "proposals_by_status" ON "proposals" USING btree ("workspace_id","status","number");--> statement-breakpoint
+CREATE INDEX "proposals_by_sending" ON "proposals" USING btree ("workspace_id","sent_at");--> statement-breakpoint
+CREATE INDEX "proposals_by_answer" ON "proposals" USING btree ("workspace_id","answered_at");--> statement-breakpoint
 CREATE INDEX "components_by_unit" ON "components" USING btree ("workspace_id","equipment_id");--> statement-breakpoint
 CREATE INDEX "coverage_by_unit" ON "coverage" USING btree ("workspace_id","equipment_id");--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("workspace_id","sort_key","id");--> statement-breakpoint

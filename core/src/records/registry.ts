@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import type { RecordDefinition } from './define';
 import * as fieldWork from './fieldWork';
+import { proposal } from './proposals';
 import * as register from './register';
 import * as work from './work';
 
@@ -15,6 +16,7 @@ export const RECORDS = {
   request: work.request,
   visit: work.visit,
   part: work.part,
+  proposal,
   entry: fieldWork.entry,
   finding: fieldWork.finding,
   workItem: fieldWork.workItem,

@@ -2,6 +2,7 @@ import type { OwnWork } from '../report/work';
 import type { Rev, Revs } from '../sync/wire';
 import type { Role } from './define';
 import type { EntryAddress } from './fieldWork';
+import type { ProposalStatus } from './proposals';
 import type { Editable, RecordType } from './registry';
 import type { ItemKind, TemplateVersion } from './templates';
 
@@ -22,6 +23,15 @@ interface ServerFields {
     status: VisitStatus;
     needsCorrection: boolean;
     lateWorkAt: string | null;
+  };
+  proposal: {
+    number: number;
+    title: string;
+    status: ProposalStatus;
+    total: string;
+    sentAt: string | null;
+    verifiedAt: string | null;
+    answeredAt: string | null;
   };
   entry: EntryAddress;
   report: { version: number; pdfKey: string | null; workAtArrival: OwnWork | null };

@@ -1,3 +1,4 @@
+import type { ProposalStatus } from '../records/proposals';
 import type { Editable } from '../records/registry';
 import type { VisitStatus } from '../records/stored';
 import type { RequestStatus } from '../records/work';
@@ -9,7 +10,7 @@ interface VisitState {
 type PartState = Pick<Editable<'part'>, 'status' | 'blocking'>;
 
 export interface Blocker {
-  type: 'visit' | 'part';
+  type: 'visit' | 'part' | 'proposal';
   id: string;
   label: string;
 }
@@ -24,6 +25,8 @@ export function whyIncomplete({ status, needsCorrection }: VisitState): string |
 
 export const isBlockingPart = ({ blocking, status }: PartState): boolean =>
   blocking && status !== 'received';
+
+export const isUnanswered = ({ status }: { status: ProposalStatus }): boolean => status === 'sent';
 
 /** The status of a request that is not closed. */
 export function requestStatusOf(visits: VisitState[], parts: PartState[]): RequestStatus {

@@ -1,4 +1,5 @@
 import * as fields from '../records/fields';
+import type { ProposalLine } from '../records/proposals';
 import type { OpeningPeriod } from '../records/register';
 import { definitionOf, type RecordType } from '../records/registry';
 import type { FieldSubject } from '../records/stored';
@@ -52,6 +53,11 @@ export function valueText(valued: ValuedField, value: unknown, wording: ValueWor
     return (value as OpeningPeriod[])
       .map(({ weekday, opens, closes }) => `${WEEKDAYS[weekday - 1]} ${opens}–${closes}`)
       .join(', ');
+  }
+  if (field === 'lines') {
+    return (value as ProposalLine[])
+      .map(({ text, qty, unitPrice }) => `${text}: ${qty} × ${unitPrice}`)
+      .join('\n');
   }
   const target = definitionOf(recordType).references?.[field];
   if (target) return namesOf(target, [value].flat().map(String), wording);

@@ -1,4 +1,5 @@
 import { OFFICE_ROLES } from '@emw/core/records/define';
+import { canRead } from '@emw/core/records/permissions';
 import type { ScheduleItem } from '@emw/core/records/stored';
 import { DAY_MS } from '@emw/core/rules/retention';
 import type { CopyRecord } from '@emw/core/sync/wire';
@@ -71,6 +72,8 @@ export async function loadMeCopy(
       limit: MOST_CONFLICTS,
     }),
   ]);
+  // A former member of the office may have left conflicts on records that they no longer see.
+  const readable = open.filter(({ recordType }) => canRead(actor.role, recordType));
 
   return [
     ...copied(
@@ -82,6 +85,6 @@ export async function loadMeCopy(
     ),
     ...currentTemplates.map((version) => copiedTemplate(version, true)),
     ...schedule,
-    ...(await describeConflicts(rows, open)).map(copiedConflict),
+    ...(await describeConflicts(rows, readable)).map(copiedConflict),
   ];
 }

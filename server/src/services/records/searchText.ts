@@ -1,4 +1,5 @@
 import { requestReferenceOf } from '@emw/core/records/names';
+import { proposalReferenceOf, type ProposalLine } from '@emw/core/records/proposals';
 import type { RecordType, Values } from '@emw/core/records/registry';
 import { like, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { deburr } from 'es-toolkit';
@@ -12,6 +13,7 @@ const SEARCHED: Partial<Record<RecordType, string[]>> = {
   site: ['name', 'addressText'],
   equipment: ['name', 'manufacturer', 'model', 'tag', 'serial', 'location', 'qrCode'],
   request: ['title', 'description'],
+  proposal: ['title', 'customerEmail', 'lines'],
 };
 
 /** Text without its case and accents. */
@@ -20,10 +22,11 @@ export const fold = (text: string): string => deburr(text).toLowerCase();
 export function searchColumnsOf(type: RecordType, values: Values): Values {
   const fields = SEARCHED[type];
   if (!fields) return {};
-  const reference = typeof values.number === 'number' && requestReferenceOf(values.number);
-  const searchText = fold(
-    [...fields.map((field) => values[field]), reference].filter(Boolean).join(' '),
-  );
+  const referenceOf = type === 'proposal' ? proposalReferenceOf : requestReferenceOf;
+  const reference = typeof values.number === 'number' && referenceOf(values.number);
+  const wordsOf = (field: string): unknown =>
+    field === 'lines' ? (values.lines as ProposalLine[]).map(({ text }) => text) : values[field];
+  const searchText = fold([...fields.flatMap(wordsOf), reference].filter(Boolean).join(' '));
   return { searchText, sortKey: [...searchText].slice(0, SORT_KEY_CHARACTERS).join('') };
 }
 

@@ -2,6 +2,7 @@ import { definitionOf, type RecordType, type Values } from '@emw/core/records/re
 import type { CopyRecord, Revs } from '@emw/core/sync/wire';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { documents, entries, findings, photos, workItems } from '../../models/fieldWork';
+import { proposals } from '../../models/proposals';
 import { components, coverage, customers, equipment, sites } from '../../models/register';
 import { reports, signatures } from '../../models/reports';
 import { templateVersions } from '../../models/templates';
@@ -19,6 +20,7 @@ export const TABLES = {
   request: requests,
   visit: visits,
   part: parts,
+  proposal: proposals,
   entry: entries,
   finding: findings,
   workItem: workItems,

@@ -1,7 +1,7 @@
-import { eq, max } from 'drizzle-orm';
 import { requests } from '../../models/work';
 import { unitsElsewhere } from '../register/rules';
 import type { WriteContext } from '../write/context';
+import { numberNewRecords } from '../write/numbering';
 import type { RecordRule, RecordWrite } from '../write/recordWrite';
 import { blockersOf } from './status';
 
@@ -32,15 +32,7 @@ export const requestRule: RecordRule<'request'> = async (context, writes) => {
     await followClosing(context, write);
   }
 
-  const created = writes.filter(({ isNew, refusal }) => isNew && !refusal);
-  if (created.length === 0) return;
-  const [highest] = await context.tx
-    .select({ number: max(requests.number) })
-    .from(requests)
-    .where(eq(requests.workspaceId, context.workspaceId));
-  created.forEach(({ after }, position) => {
-    after.number = (highest?.number ?? 0) + position + 1;
-  });
+  await numberNewRecords(context, requests, writes);
 };
 
 export const partRule: RecordRule<'part'> = ({ role }, writes) => {

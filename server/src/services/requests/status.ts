@@ -1,5 +1,7 @@
+import { proposalReferenceOf } from '@emw/core/records/proposals';
 import {
   isBlockingPart,
+  isUnanswered,
   requestStatusOf,
   whyIncomplete,
   type Blocker,
@@ -17,8 +19,12 @@ const visitsAndPartsOf = ({ db, workspaceId }: RowCache, requestIds: string[]) =
     loadChildren(db, workspaceId, 'part', 'requestId', requestIds),
   ]);
 
+/** For the office's eyes: it names proposals. */
 export async function blockersOf(rows: RowCache, requestId: string): Promise<Blocker[]> {
   const [visitsOf, partsOf] = await visitsAndPartsOf(rows, [requestId]);
+  const proposalsOf = await loadChildren(rows.db, rows.workspaceId, 'proposal', 'requestId', [
+    requestId,
+  ]);
   const [workspace] = await rows.loadIds('workspace', [rows.workspaceId]);
   const dayOf = (instant: string): string =>
     DateTime.fromISO(instant, { zone: workspace?.timeZone, locale: 'en' }).toFormat('d LLL yyyy');
@@ -34,6 +40,13 @@ export async function blockersOf(rows: RowCache, requestId: string): Promise<Blo
         type: 'part',
         id,
         label: `${name} has not been received`,
+      })),
+    ...proposalsOf(requestId)
+      .filter(isUnanswered)
+      .map(({ id, number }): Blocker => ({
+        type: 'proposal',
+        id,
+        label: `Proposal ${proposalReferenceOf(number)} has not been answered`,
       })),
   ];
 }

@@ -1,4 +1,5 @@
 import type { RecordType } from '@emw/core/records/registry';
+import { proposalRule } from '../proposals/rules';
 import { equipmentRule } from '../register/rules';
 import { reportRule, signatureRule } from '../reports/rules';
 import { partRule, requestRule } from '../requests/rules';
@@ -10,6 +11,7 @@ export const RULES: { [T in RecordType]?: RecordRule<T> } = {
   request: requestRule,
   visit: visitRule,
   part: partRule,
+  proposal: proposalRule,
   entry: entryRule,
   report: reportRule,
   signature: signatureRule,

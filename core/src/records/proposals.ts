@@ -1,0 +1,59 @@
+import * as z from 'zod';
+import { totalOf } from '../rules/money';
+import { defineRecord, OFFICE_ROLES } from './define';
+import * as field from './fields';
+import { required } from './fields';
+
+export const PROPOSAL_STATUSES = ['draft', 'sent', 'accepted', 'declined', 'withdrawn'] as const;
+export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
+
+export const MOST_PROPOSAL_LINES = 200;
+
+/** The reference that people quote for a proposal. */
+export const proposalReferenceOf = (number: number): string =>
+  `P-${String(number).padStart(4, '0')}`;
+
+/** A comma before three digits could group thousands, so only the others count as a point. */
+function asDecimalText(sent: unknown): unknown {
+  if (typeof sent === 'number') return String(sent);
+  return typeof sent === 'string' ? sent.replace(/,(?=\d{1,2}\s*$)/, '.') : sent;
+}
+
+const typedNumber = z.preprocess(asDecimalText, field.decimal);
+
+export const proposalLine = z.object(
+  {
+    text: required('Description', field.text),
+    qty: required(
+      'Quantity',
+      typedNumber.refine((qty) => !(Number(qty) <= 0), 'Enter a quantity above zero.'),
+    ),
+    // Below zero for a discount.
+    unitPrice: required('Unit price', typedNumber),
+  },
+  'Give each line a description, a quantity and a unit price.',
+);
+export type ProposalLine = z.output<typeof proposalLine>;
+
+export const proposal = defineRecord({
+  collection: 'proposals',
+  label: 'Proposal',
+  fields: {
+    requestId: required('Request', field.id),
+    lines: required(
+      'Lines',
+      z
+        .array(proposalLine, 'Add at least one line.')
+        .min(1, 'Add at least one line.')
+        .max(MOST_PROPOSAL_LINES, `Use at most ${MOST_PROPOSAL_LINES} lines.`),
+    ),
+    currency: required('Currency', field.currency),
+    customerEmail: required("Customer's email", field.email),
+  },
+  references: { requestId: 'request' },
+  fixed: ['requestId'],
+  check: ({ lines, currency }) =>
+    totalOf(lines, currency).startsWith('-') && { lines: 'The total cannot be below zero.' },
+  readers: OFFICE_ROLES,
+  writers: OFFICE_ROLES,
+});
