@@ -5,6 +5,8 @@ export const LIMITS = {
   templateItems: 500,
   visitEntries: 5_000,
   importRows: 50_000,
+  packItems: 500,
+  packageLines: 5_000,
   syncScopes: 200,
   batchChanges: 500,
   batchBytes: 512 * 1024,

@@ -8,11 +8,9 @@ export interface NamedFile {
 /** What became of shared text, so that the screen can say "Copied" when nothing else shows it. */
 export type TextOutcome = 'shared' | 'copied';
 
-const LONGEST_NAME = 80;
-
-/** File names carry customers' names, which may hold anything. The end is kept for its extension. */
-export const safeFileName = (name: string): string =>
-  [...name.replace(/[\p{Cc}/\\:*?"<>|%#]+/gu, '-')]
-    .slice(-LONGEST_NAME)
-    .join('')
-    .replace(/^[.\s]+/, '');
+/** A file that the server has agreed to send. */
+export interface FileOffer extends Omit<NamedFile, 'bytes'> {
+  /** Under `/api`. */
+  url: string;
+  params: object;
+}

@@ -1,7 +1,7 @@
 import type { SigningOutcome } from '../records/fieldWork';
 import type { Block, ReportLayout } from './blocks';
 import { bodyOf, plainBodyOf } from './body';
-import { hashesCorrectedBy, isOwnFormat, type AnyContent } from './content';
+import { hashesCorrectedBy, isOwnFormat, type AnyContent, type ReportContent } from './content';
 import { shortHashOf, type FrozenContent } from './hash';
 import { versionNameOf, type VersionNumber } from './versions';
 import { ACKNOWLEDGEMENT, clockOf, joined, OUTCOME_NAMES, type ReportClock } from './wording';
@@ -13,6 +13,16 @@ export interface Signing {
 }
 
 const TITLE = 'Service report';
+
+export function mastheadOf(
+  { name = '', addressText, phone, email, registration }: Partial<ReportContent['firm']>,
+  title: string,
+  titleLines: string[],
+): Block {
+  const lines = [addressText, joined([phone, email]), registration];
+  const firmLines = lines.flatMap((line) => line || []);
+  return { kind: 'masthead', firm: name, firmLines, title, titleLines };
+}
 
 function correctionOf(content: AnyContent): Block[] {
   const corrected = hashesCorrectedBy(content).map(shortHashOf);
@@ -47,7 +57,6 @@ export function layoutOf(version: FrozenContent & VersionNumber, signing?: Signi
   const { content } = version;
   const own = isOwnFormat(content) ? content : null;
   const clock = clockOf(own?.timeZone ?? 'UTC');
-  const { name = '', addressText, phone, email, registration } = own?.firm ?? {};
   const stamp = [
     own?.reference,
     versionNameOf(version),
@@ -57,15 +66,7 @@ export function layoutOf(version: FrozenContent & VersionNumber, signing?: Signi
     title: joined([TITLE, own?.reference, `v${version.number}`], ' '),
     footer: joined([TITLE, ...stamp]),
     blocks: [
-      {
-        kind: 'masthead',
-        firm: name,
-        firmLines: [addressText, joined([phone, email]), registration].flatMap(
-          (line) => line || [],
-        ),
-        title: TITLE,
-        titleLines: stamp,
-      },
+      mastheadOf(own?.firm ?? {}, TITLE, stamp),
       ...correctionOf(content),
       ...(own ? bodyOf(own, clock) : plainBodyOf(content)),
       ...(signing ? [signingOf(signing, clock)] : []),

@@ -2,10 +2,11 @@ import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { safeFileName, type NamedFile, type TextOutcome } from '../sharing';
+import { safeFileName } from '@emw/core/fileNames';
+import type { NamedFile, TextOutcome } from '../sharing';
 import { writeToDisk } from './disk';
 
-const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
+export const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
 /** Opens the share sheet. The file outlives it, because the receiving app may read it later. */
 export async function shareFile({ name, mime, bytes }: NamedFile): Promise<void> {

@@ -1,4 +1,5 @@
 import { authRoutes } from './auth.routes';
+import { businessRoutes } from './business.routes';
 import type { ApiRoute } from './define';
 import { fileRoutes } from './files.routes';
 import { healthRoutes } from './health.routes';
@@ -14,6 +15,7 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...authRoutes,
   ...workspaceRoutes,
   ...teamRoutes,
+  ...businessRoutes,
   ...fileRoutes,
   ...syncRoutes,
   ...templateRoutes,

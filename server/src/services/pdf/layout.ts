@@ -10,14 +10,14 @@ import { pictureOf, type Picture } from './pictures';
 import { Sheet, type Cell, type Paragraph } from './sheet';
 import type { TextStyle } from './text';
 
-const BODY: TextStyle = { size: 9.5 };
+export const BODY: TextStyle = { size: 9.5 };
 const LEAD: TextStyle = { size: 9.5, weight: 'bold' };
-const SMALL: TextStyle = { size: 8.5, color: PAPER.muted };
-const LABEL: TextStyle = { size: 8.5, weight: 'bold', color: PAPER.accent };
+export const SMALL: TextStyle = { size: 8.5, color: PAPER.muted };
+export const LABEL: TextStyle = { size: 8.5, weight: 'bold', color: PAPER.accent };
 const HEADING: TextStyle = { size: 12, weight: 'bold' };
 const TITLE: TextStyle = { size: 15, weight: 'bold' };
 
-const PADDING = 6;
+export const PADDING = 6;
 const PHOTOS_ACROSS = 3;
 const PICTURES_AT_ONCE = 6;
 
@@ -101,7 +101,7 @@ async function drawSigning(
   await sheet.row([block.imageKey ? withPicture(text, pictures.get(block.imageKey), 70) : text]);
 }
 
-async function drawBlock(sheet: Sheet, block: Block, pictures: Pictures): Promise<void> {
+export async function drawBlock(sheet: Sheet, block: Block, pictures: Pictures): Promise<void> {
   switch (block.kind) {
     case 'masthead':
       return drawMasthead(sheet, block);
