@@ -232,6 +232,23 @@ describe('a restored server', () => {
     expect(phone.engine.unsent().rejected).toMatchObject([{ value: '5' }]);
   });
 
+  test('a phone restored from before a repeat still hears of its rejections', async () => {
+    const { phone, job, visitId, backUp } = await sceneOn(server);
+    const backup = await backUp();
+    const { visit } = await job.planVisit();
+    for (const id of [visit.id, visitId]) {
+      await phone.note(id, 'Ice');
+      await phone.sync();
+    }
+    const old = phone.disk.copy();
+    await backup.restore();
+    await phone.sync();
+    phone.disk = old;
+    await phone.relaunch();
+    await phone.sync();
+    expect(phone.engine.unsent().rejected).toMatchObject([{ value: visit.id }, { value: 'Ice' }]);
+  });
+
   test('when the missing batches are gone, the kept ones are still given back', async ({
     onTestFinished,
   }) => {

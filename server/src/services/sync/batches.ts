@@ -38,11 +38,15 @@ export async function findBatch(
   return batch as DecidedBatch | undefined;
 }
 
-/** Refuses a device whose last acknowledged batch is not the last one that the server has from it. */
+/**
+ * Refuses a device whose last acknowledged batch is not the last one that the server has from it.
+ * A repeat may have later batches after it, but not a differing one before.
+ */
 export async function requireInOrder(
   db: Db,
   memberId: string,
   { deviceId, previousBatchId, previousReceipt }: DevicePosition,
+  { isRepeat = false } = {},
 ): Promise<void> {
   const latest = (batchId?: string) =>
     db
@@ -58,13 +62,14 @@ export async function requireInOrder(
   const [last] = await latest();
   if (previousBatchId) {
     const [named] = last?.id === previousBatchId ? [last] : await latest(previousBatchId);
+    if (!named && isRepeat) return;
     if (!named) throw outOfOrder('history_gap', last?.id ?? null);
     // A late duplicate was decided anew after a restore, perhaps otherwise: the device must hear how.
     if (previousReceipt && previousReceipt !== named.receipt) {
       throw outOfOrder('history_gap', named.previousId);
     }
   }
-  if (last && last.id !== previousBatchId) throw outOfOrder('device_behind', last.id);
+  if (!isRepeat && last && last.id !== previousBatchId) throw outOfOrder('device_behind', last.id);
 }
 
 export async function keepBatch(

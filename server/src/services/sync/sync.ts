@@ -20,8 +20,8 @@ function decideOnce(
   const { deviceId, changes } = request;
   return withWriteLock(dependencies, { ...actor, deviceId }, async (context) => {
     const earlier = await findBatch(context.tx, actor.memberId, deviceId, batchId);
+    await requireInOrder(context.tx, actor.memberId, request, { isRepeat: Boolean(earlier) });
     if (earlier) return earlier;
-    await requireInOrder(context.tx, actor.memberId, request);
     if (changes.length > 0) requireSubscription(actor);
     const outcome = await applyWrites(context, groupIntoWrites(changes));
     return keepBatch(context, actor.memberId, request, batchId, outcome);
