@@ -567,8 +567,11 @@ CREATE INDEX "parts_by_request" ON "parts" USING btree ("workspace_id","request_
 CREATE INDEX "parts_by_status" ON "parts" USING btree ("workspace_id","status","ordinal");--> statement-breakpoint
 CREATE INDEX "requests_by_site" ON "requests" USING btree ("workspace_id","site_id");--> statement-breakpoint
 CREATE INDEX "requests_by_status" ON "requests" USING btree ("workspace_id","status");--> statement-breakpoint
+CREATE INDEX "requests_in_queue" ON "requests" USING btree ("workspace_id",(case priority when 'high' then 0 when 'normal' then 1 else 2 end),coalesce(due_at, '3000-01-01 00:00:00+00'),"number") WHERE status <> 'closed';--> statement-breakpoint
 CREATE INDEX "requests_by_unit" ON "requests" USING gin ("equipment_ids") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "visits_by_start" ON "visits" USING btree ("workspace_id","start_at","id");--> statement-breakpoint
+CREATE INDEX "visits_by_end" ON "visits" USING btree ("workspace_id","end_at");--> statement-breakpoint
+CREATE INDEX "visits_for_office" ON "visits" USING btree ("workspace_id","start_at","id") WHERE (late_work_at is not null or (needs_correction and cancel_reason is null));--> statement-breakpoint
 CREATE INDEX "visits_by_technician" ON "visits" USING btree ("workspace_id","technician_id","start_at");--> statement-breakpoint
 CREATE INDEX "visits_unfinished" ON "visits" USING btree ("workspace_id","technician_id") WHERE "visits"."status" in ('planned', 'in_progress', 'completed') or "visits"."needs_correction";--> statement-breakpoint
 CREATE INDEX "visits_by_request" ON "visits" USING btree ("workspace_id","request_id");--> statement-breakpoint

@@ -1,4 +1,11 @@
-export type NotificationKind = 'conflict' | 'late_work';
+export type NotificationKind =
+  | 'visit_assigned'
+  | 'visit_reassigned'
+  | 'visit_moved'
+  | 'visit_cancelled'
+  | 'part_received'
+  | 'conflict'
+  | 'late_work';
 export type NotificationTarget = 'visit' | 'request' | 'conflict';
 
 export interface Notice {
@@ -7,3 +14,19 @@ export interface Notice {
   targetId: string;
   message: string;
 }
+
+export interface MemberNotification extends Notice {
+  id: string;
+  read: boolean;
+  createdAt: string;
+}
+
+/** One page of a member's notifications, newest first. `unread` counts those on every page. */
+export interface NotificationPage {
+  items: MemberNotification[];
+  next: string | null;
+  unread: number;
+}
+
+/** One notification, or all that were sent up to an instant. */
+export type ReadMark = { id: string } | { upTo: string };

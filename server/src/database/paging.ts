@@ -23,9 +23,15 @@ export interface Page<Item> {
   next: string | null;
 }
 
+type SortExpression = SQL & { columnType: string };
+
+/** An expression to order by, whose values have the type of `column`. */
+export const sortedLike = (column: PgColumn, expression: SQL): SortExpression =>
+  Object.assign(sql`${expression}`.mapWith(column), { columnType: column.columnType });
+
 /** Columns without nulls that together are unique. */
 export interface Ordering {
-  by: PgColumn[];
+  by: (PgColumn | SortExpression)[];
   descending?: boolean;
 }
 

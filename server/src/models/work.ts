@@ -8,6 +8,12 @@ import { equipment, sites } from './register';
 import { templateVersions } from './templates';
 import { members } from './workspaces';
 
+/** The queue's order. Its index and its query must spell these alike. */
+export const priorityRank = sql`(case priority when 'high' then 0 when 'normal' then 1 else 2 end)`;
+export const dueOrLast = sql`coalesce(due_at, '3000-01-01 00:00:00+00')`;
+export const isNotClosed = sql`status <> 'closed'`;
+export const needsOfficeLook = sql`(late_work_at is not null or (needs_correction and cancel_reason is null))`;
+
 export const requests = pgTable(
   'requests',
   {
@@ -29,6 +35,9 @@ export const requests = pgTable(
     unique('requests_by_number').on(table.workspaceId, table.number),
     index('requests_by_site').on(table.workspaceId, table.siteId),
     index('requests_by_status').on(table.workspaceId, table.status),
+    index('requests_in_queue')
+      .on(table.workspaceId, priorityRank, dueOrLast, table.number)
+      .where(isNotClosed),
     index('requests_by_unit').using('gin', table.equipmentIds).with({ fastupdate: false }),
   ],
 );
@@ -59,6 +68,10 @@ export const visits = pgTable(
     belongsTo(table, table.templateVersionId, templateVersions),
     belongsTo(table, table.siteId, sites),
     index('visits_by_start').on(table.workspaceId, table.startAt, table.id),
+    index('visits_by_end').on(table.workspaceId, table.endAt),
+    index('visits_for_office')
+      .on(table.workspaceId, table.startAt, table.id)
+      .where(needsOfficeLook),
     index('visits_by_technician').on(table.workspaceId, table.technicianId, table.startAt),
     index('visits_unfinished')
       .on(table.workspaceId, table.technicianId)

@@ -3,6 +3,9 @@ import { businessRoutes } from './business.routes';
 import type { ApiRoute } from './define';
 import { fileRoutes } from './files.routes';
 import { healthRoutes } from './health.routes';
+import { notificationRoutes } from './notifications.routes';
+import { plannerRoutes } from './planner.routes';
+import { queueRoutes } from './queue.routes';
 import { recordRoutes } from './records.routes';
 import { syncRoutes } from './sync.routes';
 import { teamRoutes } from './team.routes';
@@ -18,6 +21,9 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...businessRoutes,
   ...fileRoutes,
   ...syncRoutes,
+  ...queueRoutes,
+  ...plannerRoutes,
+  ...notificationRoutes,
   ...templateRoutes,
   // Last, since `/<collection>/:id` would answer for the routes above.
   ...recordRoutes,

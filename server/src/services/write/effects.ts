@@ -1,4 +1,6 @@
 import { notifyOfConflicts } from '../notifications/conflicts';
+import { notifyOfReceivedParts } from '../notifications/parts';
+import { notifyOfPlanning } from '../notifications/planning';
 import { refreshRequests } from '../requests/status';
 import { followNamedFiles } from '../visits/files';
 import { noteLateWork } from '../visits/lateWork';
@@ -16,6 +18,8 @@ export async function applyEffects(
   await followNamedFiles(context, writes);
   await noteLateWork(context, writes);
   await notifyOfConflicts(context, openedConflicts);
+  await notifyOfPlanning(context, writesOf(writes, 'visit'));
+  await notifyOfReceivedParts(context, writesOf(writes, 'part'));
 
   const visitIds = writes.flatMap(({ visitId }) => visitId ?? []);
   const changedVisits = await refreshVisits(context, visitIds);

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { MINUTES_A_DAY } from '../rules/calendar';
+import type { Booking, Clash } from '../rules/scheduling';
+import type { Revs } from '../sync/wire';
+import * as field from './fields';
+import { required } from './fields';
+import type { VisitStatus } from './stored';
+import { visit } from './work';
+
+/** A visit as the planner shows it. */
+export interface PlannerVisit extends Booking {
+  requestId: string;
+  siteId: string;
+  place: string;
+  status: VisitStatus;
+  revs: Revs;
+  clashes: Clash[];
+}
+
+const MOST_GROUPED = 50;
+
+/** Consecutive visits for some of a site's requests, in the order given. */
+export const groupedJobsForm = z.object({
+  requestIds: z
+    .array(field.id, 'Choose the jobs to plan.')
+    .min(1, 'Choose the jobs to plan.')
+    .max(MOST_GROUPED, `Group at most ${MOST_GROUPED} jobs at a time.`)
+    .describe('Jobs'),
+  technicianId: visit.fields.technicianId,
+  startAt: visit.fields.startAt,
+  minutesEach: required('Minutes for each job', field.wholeNumber(MINUTES_A_DAY)),
+  templateVersionId: visit.fields.templateVersionId,
+});
+export type GroupedJobsForm = z.output<typeof groupedJobsForm>;
+
+export const cancellationForm = z.object({
+  cancelReason: required('Reason for cancelling', field.text),
+});
+
+export const DUE_FILTERS = ['overdue', 'today', 'week'] as const;
+export type DueFilter = (typeof DUE_FILTERS)[number];
+
+export interface QueueCounts {
+  requests: number;
+  parts: number;
+  conflicts: number;
+  /** Visits with late work, or with work that differs from their report. */
+  visits: number;
+}

@@ -1,0 +1,54 @@
+import { DateTime } from 'luxon';
+
+/** The time from `startAt` up to, but not including, `endAt`. Both are instants in UTC. */
+export interface Slot {
+  startAt: string;
+  endAt: string;
+}
+
+export const MINUTES_A_DAY = 24 * 60;
+
+const instantOf = (moment: DateTime): string => moment.toJSDate().toISOString();
+
+/** The `YYYY-MM-DD` that a zone's calendars show at an instant. */
+export const dayAt = (instant: string, zone: string): string =>
+  DateTime.fromISO(instant, { zone }).toISODate() ?? '';
+
+export const daysAfter = (day: string, days: number): string =>
+  DateTime.fromISO(day, { zone: 'utc' }).plus({ days }).toISODate() ?? '';
+
+/** From 1 (Monday) to 7. */
+export const weekdayOf = (day: string): number => DateTime.fromISO(day, { zone: 'utc' }).weekday;
+
+export const mondayOf = (day: string): string => daysAfter(day, 1 - weekdayOf(day));
+
+/** The instant at which a zone's clocks show `minute` minutes past a day's midnight. */
+export const instantOn = (day: string, minute: number, zone: string): string =>
+  instantOf(
+    DateTime.fromISO(day, { zone: 'utc' })
+      .plus({ minutes: minute })
+      .setZone(zone, { keepLocalTime: true }),
+  );
+
+/** What a zone's clocks show at an instant, in minutes past midnight. */
+export function minuteAt(instant: string, zone: string): number {
+  const { hour, minute } = DateTime.fromISO(instant, { zone });
+  return hour * 60 + minute;
+}
+
+/** Whole days on a zone's calendar, which are not all 24 hours long. */
+export const spanOfDays = (first: string, count: number, zone: string): Slot => ({
+  startAt: instantOn(first, 0, zone),
+  endAt: instantOn(daysAfter(first, count), 0, zone),
+});
+
+export const minutesOf = ({ startAt, endAt }: Slot): number =>
+  (Date.parse(endAt) - Date.parse(startAt)) / 60_000;
+
+export const slotFrom = (startAt: string, minutes: number): Slot => ({
+  startAt,
+  endAt: new Date(Date.parse(startAt) + minutes * 60_000).toISOString(),
+});
+
+export const overlaps = (one: Slot, other: Slot): boolean =>
+  one.startAt < other.endAt && other.startAt < one.endAt;

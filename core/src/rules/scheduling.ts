@@ -1,0 +1,110 @@
+import type { OpeningPeriod } from '../records/register';
+import {
+  dayAt,
+  daysAfter,
+  instantOn,
+  minuteAt,
+  minutesOf,
+  overlaps,
+  slotFrom,
+  weekdayOf,
+  type Slot,
+} from './calendar';
+
+export const USUAL_VISIT_MINUTES = 60;
+export const USUAL_START_MINUTE = 9 * 60;
+
+export interface Booking extends Slot {
+  id: string;
+  technicianId: string;
+  title: string;
+}
+
+/** A scheduling conflict. It warns and never blocks. */
+export type Clash =
+  | ({ kind: 'overlap'; title: string } & Slot)
+  /** `open` is when the site does open on the day that the visit starts. */
+  | { kind: 'outside_hours'; open: Slot[] };
+
+const minuteOfClock = (time: string): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** A day's opening periods, earliest first. */
+function openSlotsOn(day: string, hours: readonly OpeningPeriod[], zone: string): Slot[] {
+  const today = weekdayOf(day);
+  return hours
+    .filter(({ weekday }) => weekday === today)
+    .sort((one, other) => one.opens.localeCompare(other.opens))
+    .map(({ opens, closes }) => ({
+      startAt: instantOn(day, minuteOfClock(opens), zone),
+      endAt: instantOn(day, minuteOfClock(closes), zone),
+    }));
+}
+
+// Hours repeat weekly, so a site that is open for this long never closes.
+const DAYS_THAT_DECIDE = 8;
+
+/** Periods that touch count as one, over midnight too. */
+function isOpenThroughout(slot: Slot, hours: readonly OpeningPeriod[], zone: string): boolean {
+  const firstDay = dayAt(slot.startAt, zone);
+  let openUntil = slot.startAt;
+  for (let offset = 0; offset < DAYS_THAT_DECIDE; offset++) {
+    const day = daysAfter(firstDay, offset);
+    if (offset > 0 && openUntil < instantOn(day, 0, zone)) return false;
+    for (const { startAt, endAt } of openSlotsOn(day, hours, zone)) {
+      if (startAt <= openUntil && endAt > openUntil) openUntil = endAt;
+    }
+    if (openUntil >= slot.endAt) return true;
+  }
+  return true;
+}
+
+/** `booked` holds no cancelled visit. A site without stated hours is always open. */
+export function clashesOf(
+  visit: Slot & { id?: string; technicianId: string },
+  booked: readonly Booking[],
+  hours: readonly OpeningPeriod[] | null,
+  zone: string,
+): Clash[] {
+  const clashes = booked
+    .filter(
+      (other) =>
+        other.id !== visit.id &&
+        other.technicianId === visit.technicianId &&
+        overlaps(other, visit),
+    )
+    .map(({ title, startAt, endAt }): Clash => ({ kind: 'overlap', title, startAt, endAt }));
+  if (hours?.length && !isOpenThroughout(visit, hours, zone)) {
+    const open = openSlotsOn(dayAt(visit.startAt, zone), hours, zone);
+    clashes.push({ kind: 'outside_hours', open });
+  }
+  return clashes;
+}
+
+/** The same time on the clock and the same length, whatever summer time does in between. */
+export const movedByDays = (slot: Slot, days: number, zone: string): Slot =>
+  slotFrom(
+    instantOn(daysAfter(dayAt(slot.startAt, zone), days), minuteAt(slot.startAt, zone), zone),
+    minutesOf(slot),
+  );
+
+/** The first gap for a usual visit, from the usual start of a day or from `notBefore`. */
+export function firstFreeSlot(
+  day: string,
+  taken: readonly Slot[],
+  zone: string,
+  notBefore = '',
+): Slot {
+  const usual = instantOn(day, USUAL_START_MINUTE, zone);
+  const starts = [usual, notBefore, ...taken.map(({ endAt }) => endAt)]
+    .filter((start) => start >= usual && start >= notBefore && dayAt(start, zone) === day)
+    .sort();
+  const free = starts.find((start) =>
+    taken.every((other) => !overlaps(other, slotFrom(start, USUAL_VISIT_MINUTES))),
+  );
+  return slotFrom(free ?? usual, USUAL_VISIT_MINUTES);
+}
+
+/** The visit at `position` in a run of visits, each starting as the one before it ends. */
+export const consecutiveSlot = (startAt: string, minutes: number, position: number): Slot =>
+  slotFrom(slotFrom(startAt, minutes * position).endAt, minutes);

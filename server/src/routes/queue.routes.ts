@@ -1,0 +1,39 @@
+import { OFFICE_ROLES } from '@emw/core/records/define';
+import { instant } from '@emw/core/records/fields';
+import * as z from 'zod';
+import { pageQuery } from '../database/paging';
+import { countQueue } from '../services/queue/counts';
+import { listVisitsToCheck, markLateWorkSeen } from '../services/queue/fieldWork';
+import { listQueue } from '../services/queue/requests';
+import { defineRoute, idParam } from './define';
+
+const seenLateWork = z.object({ lateWorkAt: instant });
+
+export const queueRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/queue',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request }) => listQueue(dependencies, actor, request.query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/queue/counts',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor }) => countQueue(dependencies, actor),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/queue/visits',
+    access: OFFICE_ROLES,
+    handle: ({ db, actor, request }) =>
+      listVisitsToCheck(db, actor.workspaceId, pageQuery.parse(request.query)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/visits/:id/late-work-seen',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request, body }) =>
+      markLateWorkSeen(dependencies, actor, idParam(request), seenLateWork.parse(body).lateWorkAt),
+  }),
+];

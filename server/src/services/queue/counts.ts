@@ -1,0 +1,25 @@
+import type { QueueCounts } from '@emw/core/records/dispatch';
+import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import type { Dependencies } from '../../dependencies';
+import { conflicts } from '../../models/sync';
+import { isNotClosed, needsOfficeLook, parts, requests, visits } from '../../models/work';
+import type { Actor } from '../accounts/actor';
+import type { WorkspaceTable } from '../records/tables';
+
+export async function countQueue(
+  { db }: Dependencies,
+  { workspaceId }: Actor,
+): Promise<QueueCounts> {
+  const count = (table: WorkspaceTable, ...conditions: (SQL | undefined)[]): Promise<number> =>
+    db.$count(table, and(eq(table.workspaceId, workspaceId), ...conditions));
+  return {
+    requests: await count(requests, isNotClosed),
+    parts: await count(
+      parts,
+      eq(parts.blocking, true),
+      inArray(parts.status, ['to_order', 'ordered']),
+    ),
+    conflicts: await count(conflicts),
+    visits: await count(visits, needsOfficeLook),
+  };
+}
