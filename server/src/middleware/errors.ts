@@ -48,7 +48,10 @@ export const answerErrors =
   (log: (line: string) => void): ErrorRequestHandler =>
   (error, _request, response, _next) => {
     const { status, code, message, extra } = toApiError(error);
-    if (status >= 500 && !(error instanceof ApiError)) log(causeOf(error).stack ?? String(error));
+    // A client that hangs up during a download is no fault of the server.
+    const isExpected =
+      error instanceof ApiError || causeOf(error).code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (status >= 500 && !isExpected) log(causeOf(error).stack ?? String(error));
     if (response.headersSent) response.destroy();
     else
       response

@@ -1,5 +1,6 @@
 import type { RecordType } from '@emw/core/records/registry';
 import { customType, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { gunzipSync, gzipSync } from 'node:zlib';
 import { instant } from './columns';
 import { belongsTo, ordinal, recordKey } from './recordTable';
 import { visits } from './work';
@@ -10,6 +11,14 @@ const jsonText = customType<{ data: unknown; driverData: string }>({
   dataType: () => 'text',
   toDriver: (value) => JSON.stringify(value),
   fromDriver: (stored) => JSON.parse(stored) as unknown,
+});
+
+/** A day's outcome is 80 kB of ids that repeat, and is kept for good. */
+const packedJson = customType<{ data: unknown; driverData: string }>({
+  dataType: () => 'text',
+  toDriver: (value) => gzipSync(JSON.stringify(value), { level: 1 }).toString('base64'),
+  fromDriver: (stored) =>
+    JSON.parse(gunzipSync(Buffer.from(stored, 'base64')).toString()) as unknown,
 });
 
 const fieldAddress = () => ({
@@ -81,7 +90,7 @@ export const syncBatches = pgTable(
     ordinal: ordinal(),
     previousId: uuid('previous_id'),
     receipt: text('receipt').notNull(),
-    outcome: jsonText('outcome').notNull(),
+    outcome: packedJson('outcome').notNull(),
     receivedAt: instant('received_at').notNull(),
   },
   (table) => [

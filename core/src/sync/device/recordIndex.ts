@@ -10,6 +10,11 @@ const NONE: readonly ShownRecord[] = [];
 const valueOf = (record: ShownRecord, field: string): unknown =>
   (record.values as unknown as Values)[field];
 
+// Smallest part first: most changes show there, and a report's values are large.
+const PARTS = ['localOnly', 'states', 'bases', 'values'] as const;
+const looksSame = (left: ShownRecord, right: ShownRecord): boolean =>
+  PARTS.every((part) => JSON.stringify(left[part]) === JSON.stringify(right[part]));
+
 /** The shown records of one type. A change costs the same however many there are. */
 export class RecordIndex {
   private readonly records = new Map<string, { record: ShownRecord; position: number }>();
@@ -23,7 +28,7 @@ export class RecordIndex {
   /** `record` undefined removes it. An equal record keeps its identity. */
   set(id: string, record: ShownRecord | undefined, position: number): void {
     const before = this.records.get(id);
-    const isEqual = before && JSON.stringify(before.record) === JSON.stringify(record);
+    const isEqual = before && record && looksSame(before.record, record);
     if (isEqual && before.position === position) return;
     if (record) this.records.set(id, { record: isEqual ? before.record : record, position });
     else if (!this.records.delete(id)) return;

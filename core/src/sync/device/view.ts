@@ -17,6 +17,15 @@ interface Layers {
 // Records that only this device has come after the copied ones, in the order they were made.
 const AFTER_COPIED = 2 ** 32;
 
+function shownChangesOf(row: RowChange, side: 'before' | 'after'): [LocalChange, FieldState][] {
+  if (row.table === 'pending' || row.table === 'rejected') {
+    const change = row[side];
+    return change ? [[change, row.table]] : [];
+  }
+  const batch = row.table === 'batch' ? row[side] : undefined;
+  return batch && !batch.sent ? batch.changes.map((change) => [change, 'pending']) : [];
+}
+
 /** Lays each record's copy, then this device's held values, then its changes, over each other. */
 export class LayeredView implements DeviceView {
   private readonly layers = new Map<string, Layers>();
@@ -60,21 +69,20 @@ export class LayeredView implements DeviceView {
   }
 
   follow(rowChanges: RowChange[]): void {
-    // Removals go first, because a change that moves between tables is the same object in both.
-    for (const side of ['before', 'after'] as const) {
-      const isShown = side === 'after';
-      for (const row of rowChanges) {
-        if (row.table === 'copy') {
-          this.layCopy(row.key, row[side], isShown);
-        } else if (row.table === 'pending' || row.table === 'rejected') {
-          this.layChange(row[side], isShown && row.table);
-        } else if (row.table === 'batch' && !row[side]?.sent) {
-          for (const change of row[side]?.changes ?? []) {
-            this.layChange(change, isShown && 'pending');
-          }
-        } else if (row.table === 'meta' && row.before?.deviceId !== row.after?.deviceId) {
-          for (const { values } of this.all('conflict')) this.outdate(values);
-        }
+    // Freezing moves a change from one table to another, which alters nothing on screen.
+    const removed = new Map(rowChanges.flatMap((row) => shownChangesOf(row, 'before')));
+    const added = new Map(rowChanges.flatMap((row) => shownChangesOf(row, 'after')));
+    for (const change of removed.keys()) if (!added.has(change)) this.layChange(change, false);
+    for (const [change, state] of added) {
+      if (removed.get(change) !== state) this.layChange(change, state);
+    }
+
+    for (const row of rowChanges) {
+      if (row.table === 'copy') {
+        this.layCopy(row.key, row.before, false);
+        this.layCopy(row.key, row.after, true);
+      } else if (row.table === 'meta' && row.before?.deviceId !== row.after?.deviceId) {
+        for (const { values } of this.all('conflict')) this.outdate(values);
       }
     }
     this.redraw();
@@ -97,8 +105,7 @@ export class LayeredView implements DeviceView {
     });
   }
 
-  private layChange(change: LocalChange | undefined, state: FieldState | false): void {
-    if (!change) return;
+  private layChange(change: LocalChange, state: FieldState | false): void {
     const { changes } = this.outdate(change);
     if (state) changes.set(change, state);
     else changes.delete(change);
@@ -139,11 +146,12 @@ export class LayeredView implements DeviceView {
       return;
     }
 
-    const values: Values = {
-      ...(isRecordType(recordType) && blankValuesOf(recordType)),
-      ...(recordType === 'entry' && entryAddressOf(recordId)),
-      ...copy?.record.values,
-    };
+    const values: Values = Object.assign(
+      {},
+      isRecordType(recordType) ? blankValuesOf(recordType) : undefined,
+      recordType === 'entry' ? entryAddressOf(recordId) : undefined,
+      copy?.record.values,
+    );
     const bases: Revs = { ...copy?.record.revs };
     const states: ShownRecord['states'] = {};
     const lay = (field: string, value: unknown, base: Rev, state: FieldState): void => {

@@ -46,9 +46,7 @@ function CallButton({ name, phone }: { name: string; phone: string }): ReactElem
     void Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`).catch(() =>
       toast.error('This device cannot make calls'),
     );
-  return (
-    <Button label={`Call ${name}\n${phone}`} icon={PhoneIcon} variant="soft" onPress={call} />
-  );
+  return <Button label={`Call ${name}\n${phone}`} icon={PhoneIcon} variant="soft" onPress={call} />;
 }
 
 /** The job at a glance: where, when, whom to call, and what was reported. */

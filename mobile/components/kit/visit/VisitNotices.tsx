@@ -15,9 +15,11 @@ export function VisitNotices(): ReactElement {
   const writeLock = useWriteLock();
   const role = useRole();
   const isMine = useSession(({ me }) => me?.member.id === technicianId);
-  const { technician, conflicts, hasWorkedOnIt, gone } = useDevice((engine) => ({
+  const conflicts = useDevice(({ view }) =>
+    view.conflicts().filter(({ visitId }) => visitId === held.id),
+  );
+  const { technician, hasWorkedOnIt, gone } = useDevice((engine) => ({
     technician: engine.view.get('member', technicianId)?.values.name ?? 'someone else',
-    conflicts: engine.view.conflicts().filter(({ visitId }) => visitId === held.id).length,
     hasWorkedOnIt: engine.held(scope)?.firstEditAt !== undefined,
     gone: engine.held(scope)?.gone,
   }));
@@ -46,12 +48,18 @@ export function VisitNotices(): ReactElement {
       {!isMine && !locked && (role === 'technician' || hasWorkedOnIt) && (
         <Banner icon={UserIcon} title={`Assigned to ${technician}`} message={stillOpen} />
       )}
-      {conflicts > 0 && (
+      {conflicts[0] && (
         <Banner
           tone="warning"
           icon={GitMergeIcon}
-          title={`${formatCount(conflicts, 'field')} changed in two places`}
-          action={<Button label="Choose what stands" variant="secondary" href="/conflicts" />}
+          title={`${formatCount(conflicts.length, 'field')} changed in two places`}
+          action={
+            <Button
+              label="Choose what stands"
+              variant="secondary"
+              href={`/conflicts/${conflicts[0].id}`}
+            />
+          }
         />
       )}
     </>

@@ -35,14 +35,16 @@ export async function synchronize(
 ): Promise<SyncAnswer> {
   const batchId = request.batchId ?? null;
   const batch = batchId ? await decideOnce(dependencies, actor, request, batchId) : undefined;
-  // Every sync asks, which takes up what a crash left undrawn. Only one that issues or signs waits.
-  const drawn = drawDuePdfs(dependencies, actor.workspaceId);
-  if (request.changes.some(({ recordType }) => ['report', 'signature'].includes(recordType)))
-    await drawn;
+  const issues = request.changes.some(({ recordType }) =>
+    ['report', 'signature'].includes(recordType),
+  );
+  if (issues) await drawDuePdfs(dependencies, actor.workspaceId);
   const copies = await inSnapshot(dependencies.db, async (snapshot) => {
     if (!batch) await requireInOrder(snapshot, actor.memberId, request);
     return readCopies(snapshot, actor, request.held, dependencies.now());
   });
+  // Every sync asks, which takes up what a crash left undrawn.
+  if (!issues) void drawDuePdfs(dependencies, actor.workspaceId);
   const outcome = batch?.outcome ?? { applied: [], conflicts: [], rejected: [] };
   return { batchId, receipt: batch?.receipt ?? null, ...outcome, ...copies };
 }

@@ -1,5 +1,6 @@
 import { isRecordType, RECORD_TYPES, type RecordType } from '@emw/core/records/registry';
 import { recordKeyOf, type Change, type Outcome } from '@emw/core/sync/wire';
+import { partition } from 'es-toolkit';
 import { insertRows, upsertRows } from '../../database/bulk';
 import { history } from '../../models/sync';
 import { isWellFormedId } from '../records/rowCache';
@@ -43,7 +44,6 @@ async function writeType(
   refusedRecords: Set<string>,
 ): Promise<void> {
   const { tx, rows } = context;
-  await rows.load(writes.map(({ id }) => ({ recordType: type, recordId: id })));
   for (const write of writes) write.before = rows.get(type, write.id);
   const lastSent = await loadLastSent(context, writes);
   for (const write of writes) mergeRecord(context, write, lastSent, ledger);
@@ -53,10 +53,16 @@ async function writeType(
   const changed = standing(writes).filter(({ changesAnything }) => changesAnything);
   for (const { after } of changed)
     rows.put(type, Object.assign(after, searchColumnsOf(type, after)));
+  const [created, edited] = partition(changed, ({ isNew }) => isNew);
+  await insertRows(
+    tx,
+    tableOf(type),
+    created.map(({ after }) => after),
+  );
   await upsertRows(
     tx,
     tableOf(type),
-    changed.map(({ after }) => after),
+    edited.map(({ after }) => after),
   );
   for (const { id, refusal } of writes) {
     if (refusal) refusedRecords.add(recordKeyOf({ recordType: type, recordId: id }));
@@ -78,10 +84,11 @@ export async function applyWrites(
   writes: RecordWrite[],
   beforeKeeping?: (result: WriteResult) => Promise<void>,
 ): Promise<Outcome> {
-  const ledger = await ConflictLedger.load(
-    context,
-    standing(writes).map(({ id }) => id),
-  );
+  const addresses = standing(writes).map(({ type, id }) => ({ recordType: type, recordId: id }));
+  const [ledger] = await Promise.all([
+    ConflictLedger.load(context, standing(writes)),
+    context.rows.load(addresses),
+  ]);
   const refusedRecords = new Set<string>();
   for (const type of RECORD_TYPES) {
     const ofType = standing(writes).filter((write) => write.type === type);

@@ -1,7 +1,10 @@
+import { entryAddressOf } from '@emw/core/records/fieldWork';
 import { nextRev, sameValue } from '@emw/core/sync/decide';
 import { fieldKeyOf } from '@emw/core/sync/wire';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
+import { partition } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
+import { selectRows } from '../../database/batchedReads';
 import { isAnyOf, upsertRows } from '../../database/bulk';
 import { conflicts } from '../../models/sync';
 import type { WriteContext } from './context';
@@ -22,14 +25,19 @@ export class ConflictLedger {
 
   private constructor(private readonly context: WriteContext) {}
 
-  static async load(context: WriteContext, recordIds: string[]): Promise<ConflictLedger> {
+  static async load(context: WriteContext, writes: RecordWrite[]): Promise<ConflictLedger> {
     const ledger = new ConflictLedger(context);
-    const rows = await context.tx
-      .select()
-      .from(conflicts)
-      .where(
-        and(eq(conflicts.workspaceId, context.workspaceId), isAnyOf(conflicts.recordId, recordIds)),
-      );
+    // A day's entries are hundreds of long ids, and a few visits.
+    const [entries, others] = partition(writes, ({ type }) => type === 'entry');
+    const onRecords = or(
+      isAnyOf(conflicts.visitId, new Set(entries.map(({ id }) => entryAddressOf(id).visitId))),
+      isAnyOf(
+        conflicts.recordId,
+        others.map(({ id }) => id),
+      ),
+    );
+    const where = and(eq(conflicts.workspaceId, context.workspaceId), onRecords);
+    const rows = await selectRows(context.tx, conflicts, where);
     for (const row of rows) ledger.keep(row);
     return ledger;
   }
