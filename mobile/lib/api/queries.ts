@@ -29,7 +29,7 @@ interface QueryFacts {
   refetch: () => Promise<unknown>;
 }
 
-const remoteOf = <T>(data: T | undefined, query: QueryFacts): Remote<T> => ({
+export const remoteOf = <T>(data: T | undefined, query: QueryFacts): Remote<T> => ({
   data,
   offline: query.isPaused,
   problem: query.error && problemOf(query.error),

@@ -5,6 +5,9 @@ import { pageQuery } from '../database/paging';
 import { countQueue } from '../services/queue/counts';
 import { listVisitsToCheck, markLateWorkSeen } from '../services/queue/fieldWork';
 import { listQueue } from '../services/queue/requests';
+import { readRecord } from '../services/records/read';
+import { RowCache } from '../services/records/rowCache';
+import { blockersOf } from '../services/requests/status';
 import { defineRoute, idParam } from './define';
 
 const seenLateWork = z.object({ lateWorkAt: instant });
@@ -28,6 +31,16 @@ export const queueRoutes = [
     access: OFFICE_ROLES,
     handle: ({ db, actor, request }) =>
       listVisitsToCheck(db, actor.workspaceId, pageQuery.parse(request.query)),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/requests/:id/blockers',
+    access: OFFICE_ROLES,
+    async handle({ db, actor, request }) {
+      const rows = new RowCache(db, actor.workspaceId);
+      const { id } = await readRecord(rows, 'request', idParam(request));
+      return { items: await blockersOf(rows, id) };
+    },
   }),
   defineRoute({
     method: 'post',

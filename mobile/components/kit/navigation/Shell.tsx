@@ -2,6 +2,7 @@ import { usePathname } from 'expo-router';
 import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useNotificationWatch } from '@/components/kit/notifications/inbox';
 import { useIsWide } from '@/components/ui/useIsWide';
 import { colors } from '@/constants/theme';
 import { useRole } from '@/stores/session';
@@ -12,6 +13,7 @@ import { UpdateOffer } from './UpdateOffer';
 
 /** The frame of every signed-in screen: a rail when wide, and on phones a dock under root screens. */
 export function Shell({ children }: { children: ReactNode }): ReactElement {
+  useNotificationWatch();
   const wide = useIsWide();
   const path = usePathname();
   const role = useRole();

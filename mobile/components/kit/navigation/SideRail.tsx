@@ -46,7 +46,14 @@ export function SideRail(): ReactElement {
         ))}
       </ScrollView>
       <View style={[styles.group, styles.account]}>
-        <RailLink destination={{ ...MORE, label: me?.member.name ?? MORE.label, icon: UserIcon }} />
+        <RailLink
+          destination={{
+            ...MORE,
+            label: me?.member.name ?? MORE.label,
+            icon: UserIcon,
+            useCount: undefined,
+          }}
+        />
       </View>
     </LinearGradient>
   );

@@ -1,4 +1,5 @@
 import { OFFICE_ROLES, ROLES, type Role } from '@emw/core/records/define';
+import { useUnreadCount } from '@/components/kit/notifications/inbox';
 import { useAttentionCount } from '@/components/kit/sync/useBacklog';
 import * as icons from '@/constants/icons';
 
@@ -31,6 +32,14 @@ const DESTINATIONS: readonly Destination[] = [
     icon: icons.ClipboardListIcon,
     group: 'Work',
     tabFor: OFFICE_ROLES,
+  },
+  { href: '/parts', label: 'Parts', icon: icons.PackageIcon, group: 'Work', roles: OFFICE_ROLES },
+  {
+    href: '/notifications',
+    label: 'Notifications',
+    icon: icons.BellIcon,
+    group: 'Work',
+    useCount: useUnreadCount,
   },
   {
     href: '/sync',
@@ -65,6 +74,8 @@ export const MORE: Destination = {
   label: 'More',
   icon: icons.LayoutGridIcon,
   group: 'Workspace',
+  // On a phone, Notifications is under More.
+  useCount: useUnreadCount,
 };
 
 const TABS_BESIDE_MORE = 4;

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
+import { PartSection } from '@/components/kit/parts/PartSection';
 import { VisitSection } from '@/components/kit/planning/VisitSection';
 import { recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
-import { RecordSection } from '@/components/kit/records/RemoteRecords';
 import { EditButton } from '@/components/kit/records/WriteButtons';
 import { Badge } from '@/components/ui/Badge';
 import type { Remote } from '@/lib/api/queries';
 import { useRecords, type Labelled } from '@/lib/api/records';
 import { formatDateTime } from '@/lib/format';
-import { partListing } from './partListing';
+import { ClosingButton } from './ClosingButton';
 import { PRIORITY_NAMES, REQUEST_STATUS_BADGES } from './requestBadges';
 import { placeOf } from './requestListing';
+import { RequestPhotos } from './RequestPhotos';
 
 const UNITS_NAMED = 12;
 
@@ -22,7 +23,6 @@ export function RequestDetail({
   request: Labelled<'request'>;
   remote: Remote<unknown>;
 }): ReactElement {
-  const parts = useRecords('part', { requestId: request.id });
   const { equipmentIds } = request;
   const named = equipmentIds.slice(0, UNITS_NAMED);
   const units = useRecords('equipment', named.length > 0 ? { id: named.join() } : null).data;
@@ -38,7 +38,12 @@ export function RequestDetail({
       title={request.title}
       subtitle={`Request ${requestReferenceOf(request.number)}`}
       back="/requests"
-      actions={<EditButton type="request" record={request} />}
+      actions={
+        <>
+          <EditButton type="request" record={request} />
+          <ClosingButton request={request} />
+        </>
+      }
       remote={remote}
       facts={[
         { label: 'Status', value: <Badge {...REQUEST_STATUS_BADGES[request.status]} /> },
@@ -52,18 +57,12 @@ export function RequestDetail({
         { label: 'Reported fault', value: request.description, full: true },
         { label: 'Due', value: request.dueAt && formatDateTime(request.dueAt) },
         { label: 'Opened', value: formatDateTime(request.createdAt) },
+        { label: 'Closed', value: request.closedAt && formatDateTime(request.closedAt) },
       ]}
     >
+      <RequestPhotos requestId={request.id} />
       <VisitSection request={request} />
-      <RecordSection
-        title="Parts"
-        list={parts}
-        listing={partListing}
-        empty={{
-          title: 'No parts needed',
-          message: 'Parts that a technician asks for during a visit appear here.',
-        }}
-      />
+      <PartSection request={request} />
     </RecordDetailScreen>
   );
 }

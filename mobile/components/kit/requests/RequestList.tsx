@@ -1,11 +1,11 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { REQUEST_STATUSES } from '@emw/core/records/work';
 import { RecordListScreen, useListSearch } from '@/components/kit/records/RecordListScreen';
 import { AddButton } from '@/components/kit/records/WriteButtons';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Choice';
 import { useRecords } from '@/lib/api/records';
+import { ACTIVE_STATUSES } from './requestBadges';
 import { requestListingOf } from './requestListing';
 
 const listing = requestListingOf({ withPlace: true });
@@ -14,7 +14,7 @@ const VIEWS = [
   {
     value: 'active',
     label: 'Active',
-    status: REQUEST_STATUSES.filter((status) => status !== 'closed').join(),
+    status: ACTIVE_STATUSES.join(),
     empty: 'No active requests',
   },
   { value: 'closed', label: 'Closed', status: 'closed', empty: 'No closed requests' },

@@ -1,7 +1,9 @@
 import type { Editable } from '@emw/core/records/registry';
-import type { RequestStatus } from '@emw/core/records/work';
+import { REQUEST_STATUSES, type RequestStatus } from '@emw/core/records/work';
 import type { BadgeProps } from '@/components/ui/Badge';
 import * as icons from '@/constants/icons';
+
+export const ACTIVE_STATUSES = REQUEST_STATUSES.filter((status) => status !== 'closed');
 
 export const REQUEST_STATUS_BADGES: Record<RequestStatus, BadgeProps> = {
   open: { label: 'Open', tone: 'warning', icon: icons.InboxIcon },

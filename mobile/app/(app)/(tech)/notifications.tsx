@@ -1,0 +1,1 @@
+export { NotificationList as default } from '@/components/kit/notifications/NotificationList';

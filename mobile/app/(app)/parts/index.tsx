@@ -1,0 +1,1 @@
+export { PartList as default } from '@/components/kit/parts/PartList';

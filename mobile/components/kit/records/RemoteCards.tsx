@@ -1,0 +1,41 @@
+import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { RemoteView } from '@/components/kit/remote/RemoteView';
+import { Button } from '@/components/ui/Button';
+import type { RemoteList } from '@/lib/api/queries';
+
+interface RemoteCardsProps<Item> {
+  list: RemoteList<Item>;
+  card: (item: Item) => ReactNode;
+  empty: ReactNode;
+  /** Leaves out the stale notice, where the screen has its own. */
+  quiet?: boolean;
+}
+
+/** A paged list whose items hold their own buttons, and so are cards at every width. */
+export function RemoteCards<Item extends { id: string }>({
+  list,
+  card,
+  empty,
+  quiet,
+}: RemoteCardsProps<Item>): ReactElement {
+  return (
+    <RemoteView remote={list} quiet={quiet}>
+      {(items) => (
+        <>
+          {items.length === 0 && empty}
+          {items.map((item) => (
+            <Fragment key={item.id}>{card(item)}</Fragment>
+          ))}
+          {list.loadMore && (
+            <Button
+              label="Load more"
+              variant="secondary"
+              busy={list.fetching}
+              onPress={list.loadMore}
+            />
+          )}
+        </>
+      )}
+    </RemoteView>
+  );
+}
