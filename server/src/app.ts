@@ -7,6 +7,7 @@ import { answerErrors } from './middleware/errors';
 import { apiHeaders, pageHeaders } from './middleware/headers';
 import { logRequests } from './middleware/requestLog';
 import { serveWebApp } from './middleware/webApp';
+import { customerPages } from './pages';
 import { API_ROUTES } from './routes';
 import { mountRoutes } from './routes/define';
 import { healthRoutes } from './routes/health.routes';
@@ -26,6 +27,7 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(mountRoutes(healthRoutes, dependencies));
 
   app.use(pageHeaders(config.publicUrl));
+  app.use('/c', customerPages(dependencies));
   app.use(serveWebApp(config.webAppDir), unknownAddress);
   app.use(answerErrors(log));
   return app;

@@ -4,6 +4,8 @@ export type NotificationKind =
   | 'visit_moved'
   | 'visit_cancelled'
   | 'part_received'
+  | 'incident'
+  | 'proposal_answered'
   | 'conflict'
   | 'late_work';
 export type NotificationTarget = 'visit' | 'request' | 'conflict';

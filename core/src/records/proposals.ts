@@ -7,6 +7,11 @@ import { required } from './fields';
 export const PROPOSAL_STATUSES = ['draft', 'sent', 'accepted', 'declined', 'withdrawn'] as const;
 export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
 
+export const proposalAnswerForm = z.object({
+  answer: z.enum(['accepted', 'declined'], 'Choose whether to accept or decline.'),
+});
+export type ProposalAnswer = z.output<typeof proposalAnswerForm>['answer'];
+
 export const MOST_PROPOSAL_LINES = 200;
 
 /** The reference that people quote for a proposal. */

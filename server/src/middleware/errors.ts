@@ -44,14 +44,20 @@ export function toApiError(error: unknown): ApiError {
   return new ApiError(500, 'server_error', 'Something went wrong on the server. Try again.');
 }
 
+/** The refusal to answer with. A failure that nobody foresaw is logged. */
+export function reportedError(error: unknown, log: (line: string) => void): ApiError {
+  const refusal = toApiError(error);
+  // A client that hangs up during a download is no fault of the server.
+  const isExpected =
+    error instanceof ApiError || causeOf(error).code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (refusal.status >= 500 && !isExpected) log(causeOf(error).stack ?? String(error));
+  return refusal;
+}
+
 export const answerErrors =
   (log: (line: string) => void): ErrorRequestHandler =>
   (error, _request, response, _next) => {
-    const { status, code, message, extra } = toApiError(error);
-    // A client that hangs up during a download is no fault of the server.
-    const isExpected =
-      error instanceof ApiError || causeOf(error).code === 'ERR_STREAM_PREMATURE_CLOSE';
-    if (status >= 500 && !isExpected) log(causeOf(error).stack ?? String(error));
+    const { status, code, message, extra } = reportedError(error, log);
     if (response.headersSent) response.destroy();
     else
       response

@@ -7,6 +7,18 @@ export const apiHeaders: RequestHandler = (_request, response, next) => {
   next();
 };
 
+/** On top of `pageHeaders`. A customer's page runs no script, and its address is a secret. */
+export const customerPageHeaders: RequestHandler = (_request, response, next) => {
+  response.set({
+    'Content-Security-Policy':
+      "default-src 'none'; style-src 'self'; font-src 'self'; img-src 'self'; form-action 'self'; base-uri 'none'; frame-ancestors 'none'",
+    'Cache-Control': 'no-store',
+    'Referrer-Policy': 'no-referrer',
+    'X-Robots-Tag': 'noindex, nofollow',
+  });
+  next();
+};
+
 /** Over plain HTTP, as on an office network, the headers that need HTTPS are left out. */
 export function pageHeaders(publicUrl: string): RequestHandler {
   const isSecure = publicUrl.startsWith('https:');

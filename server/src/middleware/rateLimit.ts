@@ -1,5 +1,6 @@
-import type { Request, RequestHandler } from 'express';
+import type { Request, RequestHandler, Response } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
+import { promisify } from 'node:util';
 import { ApiError } from '../errors';
 
 export interface RateLimit {
@@ -29,3 +30,8 @@ export const limitRate = ({ times, minutes, by, onlyFailures }: RateLimit): Requ
       next(new ApiError(429, 'rate_limited', message));
     },
   });
+
+/** The same as a step within a handler: it counts the request, and throws past the limit. */
+export const limiterOf = (
+  limit: RateLimit,
+): ((request: Request, response: Response) => Promise<unknown>) => promisify(limitRate(limit));

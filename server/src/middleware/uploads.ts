@@ -16,8 +16,10 @@ interface Exchange {
 
 const ROOM_FOR_FIELDS = 1024 * 1024;
 
-function refusalOf(error: Error & { code?: string; syscall?: string }): Error {
+function refusalOf(error: Error & { code?: string; syscall?: string }, most: number): Error {
   if (error.code === 'LIMIT_FILE_SIZE') return tooLarge('A file', LIMITS.fileBytes);
+  if (error.code === 'LIMIT_FILE_COUNT' && most > 1)
+    return invalid({ file: `Add at most ${most} files.` });
   // A failed system call is the server's trouble, such as a full disk.
   return error.syscall
     ? error
@@ -44,7 +46,7 @@ export async function withUploads<T>(
     limits: { fileSize: LIMITS.fileBytes, files: most, fields: 20 },
   }).array(field, most);
   await promisify(receive)(request, response).catch((error: Error) => {
-    throw refusalOf(error);
+    throw refusalOf(error, most);
   });
 
   const received = (request.files ?? []) as Express.Multer.File[];

@@ -6,7 +6,7 @@ import type { Db } from '../database/db';
 import type { Dependencies } from '../dependencies';
 import { notFound } from '../errors';
 import { admit, type Access, type Identity } from '../middleware/access';
-import { limitRate, type RateLimit } from '../middleware/rateLimit';
+import { limiterOf, type RateLimit } from '../middleware/rateLimit';
 import { requireSubscription } from '../services/accounts/actor';
 
 export type RouteContext<A extends Access> = Identity<A> & {
@@ -46,7 +46,7 @@ const readJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
 export function mountRoutes(routes: readonly ApiRoute[], dependencies: Dependencies): Router {
   const router = express.Router();
   for (const route of routes) {
-    const limiters = (route.rateLimits ?? []).map((limit) => promisify(limitRate(limit)));
+    const limiters = (route.rateLimits ?? []).map(limiterOf);
     router[route.method](route.path, async (request, response) => {
       const identity = await admit(dependencies, request, route.access);
       if (identity.actor && route.method !== 'get' && !route.worksAfterTrial) {

@@ -1,5 +1,6 @@
 import { authRoutes } from './auth.routes';
 import { businessRoutes } from './business.routes';
+import { customerLinkRoutes } from './customerLinks.routes';
 import type { ApiRoute } from './define';
 import { fileRoutes } from './files.routes';
 import { healthRoutes } from './health.routes';
@@ -25,6 +26,7 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...plannerRoutes,
   ...notificationRoutes,
   ...templateRoutes,
+  ...customerLinkRoutes,
   // Last, since `/<collection>/:id` would answer for the routes above.
   ...recordRoutes,
 ];

@@ -8,11 +8,13 @@ import { readRecord } from '../services/records/read';
 import { RowCache } from '../services/records/rowCache';
 import { defineRoute, idParam, type ApiRoute } from './define';
 
+export const baseRevs = z
+  .record(z.string(), z.string().max(200).nullable(), 'Send the revs that you saw as "baseRevs".')
+  .default({});
+
 const recordEdit = z.object({
   values: z.record(z.string(), z.unknown(), 'Send the changed fields as "values".'),
-  baseRevs: z
-    .record(z.string(), z.string().max(200).nullable(), 'Send the revs that you saw as "baseRevs".')
-    .default({}),
+  baseRevs,
 });
 
 function routesOf(type: RecordType): ApiRoute[] {

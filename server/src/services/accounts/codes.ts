@@ -34,6 +34,10 @@ export async function sendCode(
   });
 }
 
+export async function forgetExpiredCodes({ db, now }: Dependencies): Promise<void> {
+  await db.delete(emailCodes).where(lt(emailCodes.expiresAt, now().toISOString()));
+}
+
 export const wrongCode = (): Error =>
   refusedAt(
     'code',

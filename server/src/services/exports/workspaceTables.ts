@@ -3,6 +3,7 @@ import { getTableName } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { evidencePacks } from '../../models/business';
 import { files } from '../../models/files';
+import { incidentLinks, incidentReports } from '../../models/incidents';
 import { notifications } from '../../models/notifications';
 import { conflicts, history } from '../../models/sync';
 import { templates } from '../../models/templates';
@@ -16,6 +17,8 @@ export const EXPORTED_TABLES: readonly ExportedTable[] = [
   ...Object.values(TABLES),
   templates,
   invitations,
+  incidentLinks,
+  incidentReports,
   notifications,
   conflicts,
   history,

@@ -3,7 +3,7 @@ import sharp, { type Metadata } from 'sharp';
 import { refusedAt } from '../../errors';
 import { damaged } from './inspect';
 
-const MOST_MEGAPIXELS = 64;
+export const MOST_MEGAPIXELS = 64;
 
 // Each upload is read once, and the cache would hold its file open.
 sharp.cache(false);

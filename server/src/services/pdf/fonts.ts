@@ -40,6 +40,9 @@ function faceAt(path: string): Face {
   return face;
 }
 
+/** The app's own typeface, as a TrueType file. */
+export const brandFontOf = (weight: Weight): Buffer => faceAt(FAMILIES[weight][0]).bytes;
+
 function faceFor(text: string, weight: Weight): Face | undefined {
   const path = FAMILIES[weight].find((candidate) => {
     const { font } = faceAt(candidate);

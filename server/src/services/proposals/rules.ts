@@ -13,7 +13,7 @@ export const proposalRule: RecordRule<'proposal'> = async (context, writes) => {
       }
       continue;
     }
-    after.status = 'draft';
+    Object.assign(after, { status: 'draft', sentAt: null, verifiedAt: null, answeredAt: null });
     after.title = context.rows.get('request', after.requestId)?.title ?? '';
     after.total = totalOf(after.lines, after.currency);
   }

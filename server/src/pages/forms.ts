@@ -1,0 +1,83 @@
+import { CODE_MINUTES } from '@emw/core/records/accounts';
+import type { FieldErrors } from '@emw/core/records/fields';
+import type { Request } from 'express';
+import { html } from 'hono/html';
+import { ZodError } from 'zod';
+import { ApiError } from '../errors';
+import { toApiError } from '../middleware/errors';
+import type { Markup } from './layout';
+
+/** A form as it comes back to its sender. */
+export interface FormState {
+  status: number;
+  typed: Record<string, string>;
+  errors: FieldErrors;
+  /** A refusal that belongs to no field. */
+  message?: string;
+}
+
+export const BLANK_FORM: FormState = { status: 200, typed: {}, errors: {} };
+
+/** A form's text fields, with the line breaks that browsers send made plain. */
+export function typedOf({ body }: Request): FormState['typed'] {
+  const fields = Object.entries((body ?? {}) as Record<string, unknown>);
+  return Object.fromEntries(
+    fields.flatMap(([name, value]) =>
+      typeof value === 'string' ? [[name, value.replaceAll('\r\n', '\n')]] : [],
+    ),
+  );
+}
+
+const ENDS_THE_VISIT = ['link_inactive', 'subscription_required', 'report_lapsed'];
+
+/** The form to show again after a refusal. Any other failure goes on to the error page. */
+export function refusedForm(request: Request, error: unknown): FormState {
+  if (!(error instanceof ApiError || error instanceof ZodError)) throw error;
+  const { status, code, message, extra } = toApiError(error);
+  if (ENDS_THE_VISIT.includes(code)) throw error;
+  const errors = extra.fields ?? {};
+  return { status, typed: typedOf(request), errors, message: extra.fields ? undefined : message };
+}
+
+interface Field {
+  name: string;
+  label: string;
+  hint?: string;
+  optional?: true;
+}
+
+/** A label, hint and error around a control, which is given the attributes that tie them together. */
+export function field(
+  { errors, typed }: FormState,
+  { name, label, hint, optional }: Field,
+  control: (attributes: Markup, value: string) => Markup,
+): Markup {
+  const error = errors[name];
+  const attributes = html`id="${name}" name="${name}" aria-describedby="${name}-notes"
+  ${error ? html`aria-invalid="true" autofocus` : ''} ${optional ? '' : 'required'}`;
+  return html`<div class="field">
+    <label for="${name}">${label} ${optional && html`<span class="hint">(optional)</span>`}</label>
+    ${control(attributes, typed[name] ?? '')}
+    <div id="${name}-notes">
+      ${error && html`<p class="error" role="alert">${error}</p>`}
+      ${hint && html`<p class="hint">${hint}</p>`}
+    </div>
+  </div>`;
+}
+
+export const codeField = (state: FormState): Markup =>
+  field(
+    state,
+    {
+      name: 'code',
+      label: 'Code',
+      hint: `Six digits. It works once, for ${CODE_MINUTES} minutes.`,
+    },
+    (attributes, value) =>
+      html`<input
+        ${attributes}
+        value="${value}"
+        inputmode="numeric"
+        autocomplete="one-time-code"
+      />`,
+  );
