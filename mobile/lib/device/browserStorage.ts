@@ -27,13 +27,16 @@ export async function claimDatabase(name: string, onLost: () => void): Promise<B
   async function asOwner(change: (writing: Writing) => Iterable<Promise<unknown>>): Promise<void> {
     const writing = database.transaction(STORES, 'readwrite', { durability: 'strict' });
     const apply = async (): Promise<void> => {
-      if ((await writing.objectStore('owner').get(TOKEN)) !== token) {
-        onLost();
-        throw new Error('Another tab is using the stored data.');
-      }
       try {
+        // The requests queue behind the check, which saves a wait; an abort takes them all back.
+        const owner = writing.objectStore('owner').get(TOKEN);
+        owner.catch(() => undefined);
         // A request that fails aborts the transaction, which `done` reports.
         for (const request of change(writing)) request.catch(() => undefined);
+        if ((await owner) !== token) {
+          onLost();
+          throw new Error('Another tab is using the stored data.');
+        }
       } catch (error) {
         writing.abort();
         throw error;

@@ -1,4 +1,3 @@
-import { entryIdOf } from '../../records/fieldWork';
 import { unitNameOf } from '../../records/names';
 import type { CopiedValues, VisitStatus } from '../../records/stored';
 import type { TemplateItem } from '../../records/templates';
@@ -86,15 +85,11 @@ export function answerCountOf(
   held: HeldVisit,
   units = held.units.filter(({ takenOff }) => !takenOff),
 ): AnswerCount {
-  const answers = units.flatMap(({ id: unitId }) =>
-    held.template.items.map(({ id: itemId }) =>
-      view.get('entry', entryIdOf({ visitId: held.id, unitId, itemId })),
-    ),
-  );
-  return {
-    done: answers.filter((entry) => entry?.values.value?.trim()).length,
-    total: answers.length,
-  };
+  const unitIds = new Set(units.map(({ id }) => id));
+  const answered = view
+    .where('entry', 'visitId', held.id)
+    .filter(({ values }) => unitIds.has(values.unitId) && values.value?.trim());
+  return { done: answered.length, total: units.length * held.template.items.length };
 }
 
 /** Pass `unsent` when asking for several visits, so that the backlog is read once. */
