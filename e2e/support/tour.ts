@@ -36,6 +36,12 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
     template: `/templates/${template.id}`,
     'template-form': `/templates/${template.id}/edit`,
     team: '/team',
+    settings: '/settings',
+    'settings-form': '/settings/edit',
+    subscription: '/subscription',
+    help: '/help',
+    'help-article': '/help/do-a-visit',
+    'help-support': '/help/support',
     more: '/more',
     'not-found': '/nowhere',
   };

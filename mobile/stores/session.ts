@@ -139,7 +139,7 @@ api.interceptors.response.use(null, (error: unknown) => {
 });
 
 // What is known stays in force when the server cannot be asked.
-const refreshQuietly = (): void => void refreshSession().catch(() => undefined);
+export const refreshQuietly = (): void => void refreshSession().catch(() => undefined);
 
 useConnection.subscribe((now, before) => {
   if (now.serverAnswers && !before.serverAnswers) refreshQuietly();

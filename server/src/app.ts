@@ -8,6 +8,7 @@ import { apiHeaders, pageHeaders } from './middleware/headers';
 import { logRequests } from './middleware/requestLog';
 import { serveWebApp } from './middleware/webApp';
 import { customerPages } from './pages';
+import { helpPages } from './pages/help';
 import { API_ROUTES } from './routes';
 import { mountRoutes } from './routes/define';
 import { healthRoutes } from './routes/health.routes';
@@ -28,6 +29,7 @@ export function createApp(dependencies: Dependencies): Express {
 
   app.use(pageHeaders(config.publicUrl));
   app.use('/c', customerPages(dependencies));
+  app.use(helpPages());
   app.use(serveWebApp(config.webAppDir), unknownAddress);
   app.use(answerErrors(log));
   return app;

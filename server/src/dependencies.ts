@@ -9,6 +9,8 @@ export interface AppSettings {
   demo: boolean;
   /** How many proxies stand in front of the server. */
   trustedProxies: number;
+  /** Where the support form's messages go. */
+  supportEmail?: string;
   webAppDir: string;
 }
 

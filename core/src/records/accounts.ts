@@ -3,7 +3,7 @@ import { ROLES, type Role } from './define';
 import * as field from './fields';
 import { required } from './fields';
 import { workspace } from './register';
-import type { Stored } from './stored';
+import { SUBSCRIPTION_STATUSES, type Stored, type SubscriptionStatus } from './stored';
 
 export const PASSWORD_MIN_LENGTH = 8;
 export const CODE_MINUTES = 15;
@@ -48,6 +48,10 @@ export const workspaceSetupForm = z.object({
 export const roleForm = z.object({ role: required('Role', field.oneOf(ROLES)) });
 export const invitationForm = z.object({ email, ...roleForm.shape });
 
+export const subscriptionForm = z.object({
+  subscriptionStatus: required('Status', field.oneOf(SUBSCRIPTION_STATUSES)),
+});
+
 export type SignUpForm = z.output<typeof signUpForm>;
 export type SignInForm = z.output<typeof signInForm>;
 export type ResetPasswordForm = z.output<typeof resetPasswordForm>;
@@ -71,6 +75,15 @@ export interface Invitation {
   email: string;
   role: Role;
   createdAt: string;
+}
+
+/** `GET /subscription`, by the server's clock. */
+export interface SubscriptionState {
+  subscriptionStatus: SubscriptionStatus;
+  trialEndsAt: string;
+  trialDaysLeft: number;
+  /** The app may set the status itself: true in the demo and in tests only. */
+  switchable: boolean;
 }
 
 export interface Account {

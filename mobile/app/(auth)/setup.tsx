@@ -5,18 +5,14 @@ import { FormText } from '@/components/kit/form/FormText';
 import { SubmitButton } from '@/components/kit/form/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { workspaceSetupForm } from '@emw/core/records/accounts';
-import { deviceRegion, timeZoneOptions } from '@/components/kit/auth/regionOptions';
-import { FormPicker } from '@/components/kit/form/FormPicker';
+import { deviceRegion } from '@/components/kit/auth/regionOptions';
+import { FormRegion } from '@/components/kit/settings/FormRegion';
 import { createWorkspace, signOut } from '@/stores/session';
 
-const ZONE_HINT = 'It decides what "today" means for visits and due dates.';
-
 export default function Setup(): ReactElement {
-  const region = deviceRegion();
-  const zones = timeZoneOptions(region.timeZone);
   const form = useAuthForm('create a workspace', {
     schema: workspaceSetupForm,
-    initial: region,
+    initial: deviceRegion(),
     submit: createWorkspace,
   });
   return (
@@ -30,17 +26,7 @@ export default function Setup(): ReactElement {
         autoComplete="organization"
         hint="Customers see it on your reports."
       />
-      <FormText
-        form={form}
-        name="currency"
-        kind="identifier"
-        hint="Three letters, such as EUR, GBP or USD."
-      />
-      {zones ? (
-        <FormPicker form={form} name="timeZone" options={zones} hint={ZONE_HINT} />
-      ) : (
-        <FormText form={form} name="timeZone" hint={ZONE_HINT} />
-      )}
+      <FormRegion form={form} />
       <SubmitButton form={form} label="Create workspace" />
       <Button label="Use another account" variant="ghost" onPress={() => void signOut()} />
     </AuthScreen>

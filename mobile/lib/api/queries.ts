@@ -52,6 +52,12 @@ export function useRemote<T>(path: string | null, params: Params = {}): Remote<T
   return remoteOf(query.data, query);
 }
 
+/** Reads through a function, for a source that is not simply a route. */
+export function useRemoteCall<T>(queryKey: unknown[], queryFn: () => Promise<T>): Remote<T> {
+  const query = useQuery({ queryKey, queryFn, placeholderData: keepPreviousData }, queryClient);
+  return remoteOf(query.data, query);
+}
+
 /** Shows what a save answered, without waiting for the next read. */
 export function rememberRemote(path: string, data: unknown): void {
   queryClient.setQueryData(keyOf(path), data);

@@ -10,6 +10,7 @@ import { askToKeepStorage, joinStore } from '@/lib/platform/storage';
 import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { EngineHolder } from './engineHolder';
+import { followWorkspace } from './followWorkspace';
 
 function keepInSync(engine: DeviceEngine): () => void {
   const autoSync = startAutoSync(engine, {
@@ -25,6 +26,7 @@ function keepInSync(engine: DeviceEngine): () => void {
   });
   const stops = [
     autoSync.stop,
+    followWorkspace(engine),
     () => foreground.remove(),
     useConnection.subscribe((now, before) => {
       const isBack = now.serverAnswers && !before.serverAnswers && engine.status().failure;

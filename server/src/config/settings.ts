@@ -26,6 +26,7 @@ const environment = z
       .optional(),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
     MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
+    SUPPORT_EMAIL: z.email('must be an email address').optional(),
     TRUST_PROXY: wholeNumber(10).default(0),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
@@ -40,6 +41,7 @@ export interface Settings {
   dataDir: string;
   databaseUrl?: string;
   smtp?: { url: string; from: string };
+  supportEmail?: string;
   trustedProxies: number;
 }
 
@@ -58,6 +60,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     smtp: data.SMTP_URL ? { url: data.SMTP_URL, from: data.MAIL_FROM! } : undefined,
+    supportEmail: data.SUPPORT_EMAIL,
     trustedProxies: data.TRUST_PROXY,
   };
 }

@@ -8,6 +8,8 @@ import { notificationRoutes } from './notifications.routes';
 import { plannerRoutes } from './planner.routes';
 import { queueRoutes } from './queue.routes';
 import { recordRoutes } from './records.routes';
+import { subscriptionRoutes } from './subscription.routes';
+import { supportRoutes } from './support.routes';
 import { syncRoutes } from './sync.routes';
 import { teamRoutes } from './team.routes';
 import { templateRoutes } from './templates.routes';
@@ -20,6 +22,8 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...workspaceRoutes,
   ...teamRoutes,
   ...businessRoutes,
+  ...subscriptionRoutes,
+  ...supportRoutes,
   ...fileRoutes,
   ...syncRoutes,
   ...queueRoutes,

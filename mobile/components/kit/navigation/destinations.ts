@@ -67,6 +67,21 @@ const DESTINATIONS: readonly Destination[] = [
 
   // Workspace
   { href: '/team', label: 'Team', icon: icons.UsersIcon, group: 'Workspace', roles: ['owner'] },
+  {
+    href: '/settings',
+    label: 'Settings',
+    icon: icons.SettingsIcon,
+    group: 'Workspace',
+    roles: ['owner'],
+  },
+  {
+    href: '/subscription',
+    label: 'Subscription',
+    icon: icons.CreditCardIcon,
+    group: 'Workspace',
+    roles: ['owner'],
+  },
+  { href: '/help', label: 'Help', icon: icons.CircleQuestionMarkIcon, group: 'Workspace' },
 ];
 
 export const MORE: Destination = {

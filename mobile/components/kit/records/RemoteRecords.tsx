@@ -14,6 +14,7 @@ export interface Listing<Item> {
   columns: readonly Column<Item>[];
   card: (item: Item) => ReactNode;
   hrefOf?: (item: Item) => Href;
+  onPress?: (item: Item) => void;
 }
 
 export interface RemoteRecordsProps<Item> {

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isLongUnsent } from '@emw/core/rules/retention';
 import { joined } from '@emw/core/report/wording';
+import { ReadOnlyNotice } from '@/components/kit/subscription/ReadOnlyNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
@@ -10,7 +11,7 @@ import { colors, space } from '@/constants/theme';
 import { formatCount } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
 import { device, useDevice } from '@/stores/device';
-import { useSession } from '@/stores/session';
+import { useSession, useWriteLock } from '@/stores/session';
 import { attempt } from './attempt';
 import { SaveCopyButton } from './SaveCopyButton';
 import { useBacklog } from './useBacklog';
@@ -56,7 +57,8 @@ export function DeviceNotices({ children }: { children: ReactNode }): ReactEleme
   const [warned, setWarned] = useState(false);
   const isOld = isLongUnsent(useBacklog().oldestAt, useNow()) && !warned;
   const expired = useSession((session) => session.expired);
-  const isShown = Boolean(expired || saveFailure || purged || isOld);
+  const locked = useWriteLock() !== null;
+  const isShown = Boolean(locked || expired || saveFailure || purged || isOld);
   const insets = useSafeAreaInsets();
   const below = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [insets, isShown]);
 
@@ -70,6 +72,7 @@ export function DeviceNotices({ children }: { children: ReactNode }): ReactEleme
           style={[styles.strip, { paddingTop: insets.top + space.sm }]}
         >
           {saveFailure && <SaveFailure message={saveFailure} />}
+          {locked && <ReadOnlyNotice />}
           {expired && (
             <Banner
               tone="warning"

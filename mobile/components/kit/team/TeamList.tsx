@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { PlusIcon, UserIcon } from '@/constants/icons';
 import { useRemoteList } from '@/lib/api/queries';
 import { InviteSheet } from './InviteSheet';
+import { MemberSheet } from './MemberSheet';
 import { OpenInvitations } from './OpenInvitations';
 
 const memberListing: Listing<Member> = {
@@ -24,6 +25,7 @@ const memberListing: Listing<Member> = {
 
 export function TeamList(): ReactElement {
   const [inviting, setInviting] = useState(false);
+  const [opened, setOpened] = useState<Member>();
   const members = useRemoteList<Member>('/members');
   const current = { ...members, data: members.data?.filter(({ removed }) => !removed) };
   return (
@@ -43,11 +45,12 @@ export function TeamList(): ReactElement {
       <RecordSection
         title="Members"
         list={current}
-        listing={memberListing}
+        listing={{ ...memberListing, onPress: setOpened }}
         empty={{ title: 'No members' }}
       />
       <OpenInvitations />
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}
+      {opened && <MemberSheet member={opened} onClose={() => setOpened(undefined)} />}
     </Screen>
   );
 }

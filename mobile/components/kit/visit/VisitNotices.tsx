@@ -2,17 +2,16 @@ import type { ReactElement } from 'react';
 import { ReportBanner } from '@/components/kit/report/ReportBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { BanIcon, GitMergeIcon, LockIcon, UserIcon } from '@/constants/icons';
+import { BanIcon, GitMergeIcon, UserIcon } from '@/constants/icons';
 import { formatCount } from '@/lib/format';
 import { useDevice } from '@/stores/device';
-import { useRole, useSession, useWriteLock } from '@/stores/session';
+import { useRole, useSession } from '@/stores/session';
 import { useVisitForm } from './visitForm';
 
 /** What has happened to the visit that its technician should know before working on it. */
 export function VisitNotices(): ReactElement {
   const { held, scope, locked } = useVisitForm();
   const { cancelReason, technicianId } = held.visit;
-  const writeLock = useWriteLock();
   const role = useRole();
   const isMine = useSession(({ me }) => me?.member.id === technicianId);
   const conflicts = useDevice(({ view }) =>
@@ -27,7 +26,6 @@ export function VisitNotices(): ReactElement {
 
   return (
     <>
-      {writeLock && <Banner tone="warning" icon={LockIcon} title="Read only" message={writeLock} />}
       <ReportBanner visitId={held.id} />
       {gone && (
         <Banner

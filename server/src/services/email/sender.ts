@@ -3,6 +3,7 @@ import { ApiError } from '../../errors';
 
 export interface EmailMessage {
   to: string;
+  replyTo?: string;
   subject: string;
   text: string;
 }

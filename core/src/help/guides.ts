@@ -1,0 +1,31 @@
+import type { Article } from './article';
+
+export const GUIDES: Article[] = [
+  {
+    slug: 'offline',
+    title: 'Working offline',
+    summary: 'What works, what is kept, and for how long',
+    screens: ['/sync'],
+    passages: [
+      {
+        title: 'What works without a connection',
+        paragraphs: [
+          'Downloaded visits work in full: readings, photos, signing, corrections and conflict review. Signing in, downloading, syncing and the office’s screens need a connection.',
+        ],
+      },
+      {
+        title: 'What the device keeps',
+        paragraphs: [
+          'Downloads and drafts are kept for seven days, and the app tells you when it removes them. Work that waits to be sent is never removed by time; after six days you get a warning.',
+          'Signing out, or choosing “Clear local data”, removes everything of yours from the device. The app first counts what is unsent, so that you can sync it or choose “Save a copy”. Clearing a browser’s site data removes it with no warning.',
+        ],
+      },
+      {
+        title: 'When something is not sent',
+        paragraphs: [
+          'The “Sync center” gives the reason, and most failures are tried again by themselves. A change that the server refused waits under “Needs attention” until you fix it, try it again or discard it.',
+        ],
+      },
+    ],
+  },
+];

@@ -1,0 +1,94 @@
+import { TRIAL_DAYS } from '../rules/trial';
+import type { Article } from './article';
+
+export const MANUAL: Article[] = [
+  {
+    slug: 'overview',
+    title: 'How it fits together',
+    summary: 'Customers, sites, units, requests, visits and reports',
+    screens: ['/customers', '/day'],
+    passages: [
+      {
+        title: 'The register',
+        paragraphs: [
+          'A customer has sites, and a site has units: the equipment that you installed or look after. Everything done to a unit stays in its history, which the whole team sees.',
+        ],
+      },
+      {
+        title: 'The work',
+        paragraphs: [
+          'A request is a job at one site, for any of its units. It takes one or more visits. A visit has a technician, a time, and a template with the checks and readings to record for each unit.',
+          'Completing a visit issues its report, which the customer can sign. The office closes the request when nothing is left open.',
+        ],
+      },
+      {
+        title: 'Who can do what',
+        paragraphs: [
+          'A technician reads the register, records visits, and issues and corrects reports. On site they can also add a unit, a job for themselves or a needed part.',
+          'The office also keeps the register and templates, plans the work, and handles proposals and exports. An owner also manages the team, the settings and the subscription.',
+        ],
+      },
+    ],
+  },
+  {
+    slug: 'field-work',
+    title: 'Visits and reports',
+    summary: 'My day, the visit form, signatures and versions',
+    screens: ['/day', '/templates'],
+    passages: [
+      {
+        title: 'My day',
+        paragraphs: [
+          'It lists your visits under “Unfinished”, “Today” and “Coming up”, and shows which are ready offline. “New job” starts work that nobody planned, at a site that you have downloaded.',
+        ],
+      },
+      {
+        title: 'The visit form',
+        paragraphs: [
+          '“The job” shows the site and its contact. Each unit then has a step with its checks and readings, and “Wrap up” takes findings, work done, photos and times. Every change is saved on the device as you make it.',
+          'A reading shows its unit of measure and its previous value. A value outside the normal range is marked, but still accepted. Choose “Not measured” when you could not take it: a blank never counts as zero or as a pass.',
+        ],
+      },
+      {
+        title: 'Reports and signatures',
+        paragraphs: [
+          'A report is frozen when its preview opens, and the signature belongs to exactly that content. It acknowledges receipt. A correction makes a new version, and earlier versions are kept as they were.',
+        ],
+      },
+      {
+        title: 'Templates',
+        paragraphs: [
+          'Editing a template publishes a new version of it. Visits that are already planned keep the version that they were planned with.',
+        ],
+      },
+    ],
+  },
+  {
+    slug: 'account',
+    title: 'Team, settings and subscription',
+    summary: 'What an owner looks after',
+    screens: ['/team', '/settings', '/subscription'],
+    passages: [
+      {
+        title: 'Team',
+        paragraphs: [
+          'Choose “Invite” and give an email address and a role. The person joins once they have signed up with that address and verified it. Everyone needs their own account.',
+          'Open a member to change their role, or choose “Remove from team”. Ask them to sync first: their access ends at once. Their name stays on their work. A workspace always keeps one owner.',
+        ],
+      },
+      {
+        title: 'Settings',
+        paragraphs: [
+          'The firm’s name, address and contact details head every new report. The time zone decides which day a visit or a due date falls on.',
+        ],
+      },
+      {
+        title: 'Subscription',
+        paragraphs: [
+          `A new workspace has a full trial of ${TRIAL_DAYS} days, with no payment card. The operator of your server then activates the subscription.`,
+          'Without one the workspace is read only. Every record can still be read and exported. Unsent field work waits on its device, and is sent once the workspace is active again.',
+        ],
+      },
+    ],
+  },
+];

@@ -1,0 +1,1 @@
+export { EditSettingsScreen as default } from '@/components/kit/settings/WorkspaceForm';

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { ROLES, type Role } from '@emw/core/records/define';
+import { FormChoice } from '@/components/kit/form/FormChoice';
+import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
+import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
+
+const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_NAMES[value] })).reverse();
+
+const ROLE_HINTS: Record<Role, string> = {
+  technician: 'Reads the register, records visits and issues reports.',
+  office: 'Also keeps the register and the templates, and plans the work.',
+  owner: 'Can do everything, and manages the team and the subscription.',
+};
+
+export function FormRole({ form }: { form: SchemaForm }): ReactElement {
+  const role: Role = useWatch({ control: form.fields.control, name: 'role' });
+  return <FormChoice form={form} name="role" options={ROLE_OPTIONS} hint={ROLE_HINTS[role]} />;
+}

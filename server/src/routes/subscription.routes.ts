@@ -1,0 +1,32 @@
+import { subscriptionForm, type SubscriptionState } from '@emw/core/records/accounts';
+import { trialDaysLeft } from '@emw/core/rules/trial';
+import { forbidden } from '../errors';
+import { setSubscription } from '../services/accounts/workspaces';
+import { defineRoute } from './define';
+
+export const subscriptionRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/subscription',
+    access: ['owner'],
+    handle: ({ dependencies: { config, now }, actor: { workspace } }): SubscriptionState => ({
+      subscriptionStatus: workspace.subscriptionStatus,
+      trialEndsAt: workspace.trialEndsAt,
+      trialDaysLeft: trialDaysLeft(workspace, now()),
+      switchable: config.demo,
+    }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/subscription',
+    access: ['owner'],
+    worksAfterTrial: true,
+    handle({ dependencies, actor, body }) {
+      if (!dependencies.config.demo) {
+        throw forbidden('The operator of this server sets the subscription.');
+      }
+      const { subscriptionStatus } = subscriptionForm.parse(body);
+      return setSubscription(dependencies, actor.workspace, subscriptionStatus);
+    },
+  }),
+];

@@ -1,0 +1,24 @@
+import { supportForm, type SupportContact } from '@emw/core/help/support';
+import { ROLES } from '@emw/core/records/define';
+import { sendSupportMessage } from '../services/help/support';
+import { defineRoute } from './define';
+
+export const supportRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/support',
+    access: ROLES,
+    handle: ({ dependencies }): SupportContact => ({
+      email: dependencies.config.supportEmail ?? null,
+    }),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/support',
+    access: ROLES,
+    worksAfterTrial: true,
+    rateLimits: [{ times: 10, minutes: 60, by: (_request, userId) => userId ?? '' }],
+    handle: ({ dependencies, actor, body }) =>
+      sendSupportMessage(dependencies, actor, supportForm.parse(body)),
+  }),
+];
