@@ -10,6 +10,7 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
   const planned = await first(`/visits?status=planned&siteId=${site.id}`);
   const corrected = await first('/reports?version=2');
   const template = (await api.get('/templates')).items.at(-1);
+  const proposal = await first('/proposals?status=sent');
   return {
     day: '/day',
     visit: `/visits/${planned.id}`,
@@ -25,6 +26,9 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
     requests: '/requests',
     request: `/requests/${unfinished.requestId}`,
     'request-form': `/requests/${unfinished.requestId}/edit`,
+    proposals: '/proposals',
+    proposal: `/proposals/${proposal.id}`,
+    'proposal-form': `/proposals/new?requestId=${proposal.requestId}`,
     customers: '/customers',
     customer: `/customers/${site.customerId}`,
     'customer-form': '/customers/new',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/report/wording';
+import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
 import { recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { EditButton } from '@/components/kit/records/WriteButtons';
@@ -41,6 +42,7 @@ export function UnitDetail({
       ]}
     >
       <RequestSection siteId={unit.siteId} unitId={unit.id} />
+      <IncidentLinkSection siteId={unit.siteId} unitId={unit.id} />
     </RecordDetailScreen>
   );
 }

@@ -64,6 +64,13 @@ const DESTINATIONS: readonly Destination[] = [
   { href: '/templates', label: 'Templates', icon: icons.ListChecksIcon, group: 'Register' },
 
   // Business
+  {
+    href: '/proposals',
+    label: 'Proposals',
+    icon: icons.FileTextIcon,
+    group: 'Business',
+    roles: OFFICE_ROLES,
+  },
 
   // Workspace
   { href: '/team', label: 'Team', icon: icons.UsersIcon, group: 'Workspace', roles: ['owner'] },

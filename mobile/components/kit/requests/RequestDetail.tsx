@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
 import { PartSection } from '@/components/kit/parts/PartSection';
 import { VisitSection } from '@/components/kit/planning/VisitSection';
+import { ProposalSection } from '@/components/kit/proposals/ProposalSection';
 import { recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { EditButton } from '@/components/kit/records/WriteButtons';
@@ -63,6 +64,7 @@ export function RequestDetail({
       <RequestPhotos requestId={request.id} />
       <VisitSection request={request} />
       <PartSection request={request} />
+      <ProposalSection request={request} />
     </RecordDetailScreen>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { unitListing } from '@/components/kit/equipment/unitListing';
+import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
 import { phoneLink, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { RecordSection } from '@/components/kit/records/RemoteRecords';
@@ -45,6 +46,7 @@ export function SiteDetail({
         )}
       />
       <RequestSection siteId={site.id} />
+      <IncidentLinkSection siteId={site.id} />
     </RecordDetailScreen>
   );
 }

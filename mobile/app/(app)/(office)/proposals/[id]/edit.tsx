@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { ProposalForm } from '@/components/kit/proposals/ProposalForm';
+import { RecordGate } from '@/components/kit/records/RecordGate';
+
+export default function EditProposalScreen(): ReactElement {
+  return (
+    <RecordGate type="proposal" back="/proposals">
+      {(proposal) => (
+        <ProposalForm
+          proposal={proposal}
+          subtitle={proposal.title}
+          back={`/proposals/${proposal.id}`}
+        />
+      )}
+    </RecordGate>
+  );
+}

@@ -1,0 +1,1 @@
+export { ProposalList as default } from '@/components/kit/proposals/ProposalList';
