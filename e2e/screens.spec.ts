@@ -5,6 +5,8 @@ import { screensOfDemo } from './support/tour';
 
 const SIGNED_OUT = { 'sign-in': '/sign-in', 'sign-up': '/sign-up', reset: '/reset-password' };
 
+const TABLET = { viewport: { width: 820, height: 1100 }, hasTouch: true };
+
 test.use({ demo: true, serviceWorkers: 'block' });
 test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 
@@ -26,7 +28,7 @@ async function inspect(page: Page, screens: Record<string, string>, width: numbe
   }
 }
 
-for (const size of [PHONE, DESKTOP]) {
+for (const size of [PHONE, TABLET, DESKTOP]) {
   const { width } = size.viewport;
 
   test(`every screen opens, fits and passes axe at ${width} px`, async ({ newDevice, server }) => {
