@@ -38,6 +38,7 @@ export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as FlashlightIcon } from 'lucide-react-native/icons/flashlight';
 export { default as GitMergeIcon } from 'lucide-react-native/icons/git-merge';
+export { default as GripIcon } from 'lucide-react-native/icons/grip-vertical';
 export { default as HardDriveIcon } from 'lucide-react-native/icons/hard-drive';
 export { default as HistoryIcon } from 'lucide-react-native/icons/rotate-ccw-clock';
 export { default as ImageIcon } from 'lucide-react-native/icons/image';

@@ -17,7 +17,7 @@ export interface PlannerVisit extends Booking {
   clashes: Clash[];
 }
 
-const MOST_GROUPED = 50;
+export const MOST_GROUPED = 50;
 
 /** Consecutive visits for some of a site's requests, in the order given. */
 export const groupedJobsForm = z.object({
@@ -43,7 +43,6 @@ export type DueFilter = (typeof DUE_FILTERS)[number];
 export interface QueueCounts {
   requests: number;
   parts: number;
-  conflicts: number;
-  /** Visits with late work, or with work that differs from their report. */
-  visits: number;
+  /** Conflicts, and visits with late work or with work that differs from their report. */
+  fieldWork: number;
 }

@@ -82,11 +82,8 @@ export function clashesOf(
 }
 
 /** The same time on the clock and the same length, whatever summer time does in between. */
-export const movedByDays = (slot: Slot, days: number, zone: string): Slot =>
-  slotFrom(
-    instantOn(daysAfter(dayAt(slot.startAt, zone), days), minuteAt(slot.startAt, zone), zone),
-    minutesOf(slot),
-  );
+export const movedToDay = (slot: Slot, day: string, zone: string): Slot =>
+  slotFrom(instantOn(day, minuteAt(slot.startAt, zone), zone), minutesOf(slot));
 
 /** The first gap for a usual visit, from the usual start of a day or from `notBefore`. */
 export function firstFreeSlot(

@@ -27,12 +27,22 @@ const DESTINATIONS: readonly Destination[] = [
   // Work
   { href: '/day', label: 'My day', icon: icons.SunIcon, group: 'Work', tabFor: ROLES },
   {
-    href: '/requests',
-    label: 'Requests',
-    icon: icons.ClipboardListIcon,
+    href: '/queue',
+    label: 'Queue',
+    icon: icons.InboxIcon,
     group: 'Work',
+    roles: OFFICE_ROLES,
     tabFor: OFFICE_ROLES,
   },
+  {
+    href: '/planner',
+    label: 'Planner',
+    icon: icons.CalendarDaysIcon,
+    group: 'Work',
+    roles: OFFICE_ROLES,
+    tabFor: OFFICE_ROLES,
+  },
+  { href: '/requests', label: 'Requests', icon: icons.ClipboardListIcon, group: 'Work' },
   { href: '/parts', label: 'Parts', icon: icons.PackageIcon, group: 'Work', roles: OFFICE_ROLES },
   {
     href: '/notifications',

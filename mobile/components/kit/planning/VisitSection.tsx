@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
-import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
-import { RemoteView } from '@/components/kit/remote/RemoteView';
+import { RemoteCards } from '@/components/kit/records/RemoteCards';
+import { useWritableFields } from '@/components/kit/records/useWritableFields';
+import { AddButton, EditButton, WriteButton } from '@/components/kit/records/WriteButtons';
 import { Badge } from '@/components/ui/Badge';
 import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -12,10 +13,13 @@ import { Section } from '@/components/ui/Section';
 import { CalendarClockIcon } from '@/constants/icons';
 import { useRecords, type Labelled } from '@/lib/api/records';
 import { formatSlot } from '@/lib/format';
+import { CancelVisitSheet, isStillToDo } from './CancelVisitSheet';
 
 function PlannedVisit({ visit }: { visit: Labelled<'visit'> }): ReactElement {
   const { id, status, labels, cancelReason } = visit;
   const slot = formatSlot(visit.startAt, visit.endAt);
+  const [cancelling, setCancelling] = useState(false);
+  const cancels = useWritableFields('visit', visit).includes('cancelReason') && isStillToDo(visit);
   return (
     <Card gap="md" role="group" aria-label={slot}>
       <RecordSummary
@@ -25,9 +29,13 @@ function PlannedVisit({ visit }: { visit: Labelled<'visit'> }): ReactElement {
         badges={<Badge {...VISIT_BADGES[status]} />}
       />
       <Row wrap justify="flex-end" align="flex-start">
+        {cancels && (
+          <WriteButton label="Cancel visit" variant="ghost" onPress={() => setCancelling(true)} />
+        )}
         <EditButton type="visit" record={visit} label="Edit visit" variant="ghost" />
         <Button label="Open visit" variant="soft" href={`/visits/${id}`} />
       </Row>
+      {cancelling && <CancelVisitSheet visit={visit} onClose={() => setCancelling(false)} />}
     </Card>
   );
 }
@@ -41,23 +49,19 @@ export function VisitSection({ request }: { request: Labelled<'request'> }): Rea
     );
   return (
     <Section title="Visits" action={visits.data?.length ? planButton('soft') : null}>
-      <RemoteView remote={visits} quiet={visits.offline}>
-        {(all) =>
-          all.length > 0 ? (
-            all.map((visit) => <PlannedVisit key={visit.id} visit={visit} />)
-          ) : (
-            <EmptyState
-              icon={CalendarClockIcon}
-              title="No visit planned"
-              message="A planned visit appears in its technician's My day."
-              action={planButton('primary')}
-            />
-          )
+      <RemoteCards
+        list={visits}
+        quiet={visits.offline}
+        card={(visit) => <PlannedVisit visit={visit} />}
+        empty={
+          <EmptyState
+            icon={CalendarClockIcon}
+            title="No visit planned"
+            message="A planned visit appears in its technician's My day."
+            action={planButton('primary')}
+          />
         }
-      </RemoteView>
-      {visits.loadMore && (
-        <Button label="Load more" variant="secondary" onPress={visits.loadMore} />
-      )}
+      />
     </Section>
   );
 }

@@ -6,7 +6,7 @@ import type { Listing } from '@/components/kit/records/RemoteRecords';
 import { Badge } from '@/components/ui/Badge';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { ClipboardListIcon } from '@/constants/icons';
+import { ClipboardListIcon, ClockIcon } from '@/constants/icons';
 import type { Labelled } from '@/lib/api/records';
 import { formatDay } from '@/lib/format';
 import { REQUEST_STATUS_BADGES } from './requestBadges';
@@ -16,13 +16,16 @@ type ListedRequest = Labelled<'request'>;
 export const placeOf = ({ labels }: Pick<ListedRequest, 'labels'>): string =>
   joined([labels.customerId, labels.siteId]);
 
-const referenceOf = ({ number, dueAt, status }: ListedRequest): string =>
+export const referenceOf = ({ number, dueAt, status }: ListedRequest): string =>
   joined([requestReferenceOf(number), status !== 'closed' && dueAt && `Due: ${formatDay(dueAt)}`]);
 
-const badgesOf = ({ status, priority }: ListedRequest): ReactElement => (
+const badgesOf = ({ status, priority, dueAt }: ListedRequest): ReactElement => (
   <Row wrap gap="xs">
     <Badge {...REQUEST_STATUS_BADGES[status]} />
     {priority === 'high' && status !== 'closed' && <Badge label="High priority" tone="danger" />}
+    {status !== 'closed' && dueAt && Date.parse(dueAt) < Date.now() && (
+      <Badge label="Overdue" tone="danger" icon={ClockIcon} />
+    )}
   </Row>
 );
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { unitListing } from '@/components/kit/equipment/unitListing';
 import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
+import { GroupJobsButton } from '@/components/kit/planning/GroupJobs';
 import { phoneLink, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { RecordSection } from '@/components/kit/records/RemoteRecords';
@@ -23,7 +24,12 @@ export function SiteDetail({
       title={site.name}
       subtitle="Site"
       back={customerPath}
-      actions={<EditButton type="site" record={site} />}
+      actions={
+        <>
+          <GroupJobsButton siteId={site.id} />
+          <EditButton type="site" record={site} />
+        </>
+      }
       remote={remote}
       facts={[
         { label: 'Customer', value: recordLink(site.labels.customerId, customerPath), full: true },

@@ -19,7 +19,6 @@ export async function countQueue(
       eq(parts.blocking, true),
       inArray(parts.status, ['to_order', 'ordered']),
     ),
-    conflicts: await count(conflicts),
-    visits: await count(visits, needsOfficeLook),
+    fieldWork: (await count(conflicts)) + (await count(visits, needsOfficeLook)),
   };
 }

@@ -1,0 +1,98 @@
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import type { Member } from '@emw/core/records/accounts';
+import type { PlannerVisit } from '@emw/core/records/dispatch';
+import { colors, radius } from '@/constants/theme';
+import type { DropZones } from './dropZones';
+import type { Landing } from './useDrag';
+import type { BlockActions } from './VisitBlock';
+
+export interface BoardProps {
+  firstDay: string;
+  team: Member[];
+  visits: PlannerVisit[];
+  zones: DropZones;
+  landing: Landing | null;
+  actions: BlockActions;
+}
+
+interface BoardFrameProps {
+  zones: DropZones;
+  leastWidth: number;
+  /** Stays in view while the lanes scroll up. */
+  head: ReactNode;
+  /** How far down it opens. */
+  openAt?: number;
+  children: ReactNode;
+}
+
+/** Scrolls both ways, and tells the drop zones when it does. */
+export function BoardFrame({
+  zones,
+  leastWidth,
+  head,
+  openAt = 0,
+  children,
+}: BoardFrameProps): ReactElement {
+  const across = useRef<ScrollView>(null);
+  const down = useRef<ScrollView>(null);
+  const hasOpened = useRef(false);
+  const [width, setWidth] = useState(0);
+
+  function open(): void {
+    if (hasOpened.current) return;
+    hasOpened.current = true;
+    zones.noteScroll({ x: 0, y: 0 });
+    down.current?.scrollTo({ y: openAt, animated: false });
+  }
+
+  return (
+    <View
+      testID="board"
+      ref={(view) =>
+        zones.attachBoard(view, ({ x, y }) => {
+          across.current?.scrollTo({ x, animated: false });
+          down.current?.scrollTo({ y, animated: false });
+        })
+      }
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width - 2 * BORDER)}
+      style={styles.frame}
+    >
+      <ScrollView
+        ref={across}
+        horizontal
+        scrollEventThrottle={16}
+        onScroll={({ nativeEvent }) => zones.noteScroll({ x: nativeEvent.contentOffset.x })}
+      >
+        <View style={{ width: Math.max(width, leastWidth) }}>
+          <View style={styles.head}>{head}</View>
+          <ScrollView
+            ref={down}
+            tabIndex={0}
+            style={styles.lanes}
+            scrollEventThrottle={16}
+            onScroll={({ nativeEvent }) => zones.noteScroll({ y: nativeEvent.contentOffset.y })}
+            onContentSizeChange={open}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const BORDER = 1;
+
+const styles = StyleSheet.create({
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    borderRadius: radius.tile,
+    borderWidth: BORDER,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  head: { flexDirection: 'row', backgroundColor: colors.mint },
+  lanes: { flex: 1 },
+});

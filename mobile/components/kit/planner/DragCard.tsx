@@ -1,0 +1,113 @@
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Tappable } from '@/components/ui/Tappable';
+import { GripIcon } from '@/constants/icons';
+import { colors, radius, sizes, space, tones, type Tone } from '@/constants/theme';
+import type { Point } from './dropZones';
+import type { DragControls, Dragged } from './useDrag';
+
+const HOLD_MS = 250;
+const MOUSE_SLACK = 6;
+
+interface DragCardProps {
+  item: Dragged;
+  /** Null for a card that can only be opened. */
+  drag: DragControls | null;
+  label: string;
+  tone: Tone;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A card that opens on a press. It is dragged by mouse, after a hold on a phone, or by its grip in a touch browser. */
+export function DragCard({
+  item,
+  drag,
+  label,
+  tone,
+  onPress,
+  style,
+  children,
+}: DragCardProps): ReactElement {
+  const card = useRef<View>(null);
+  // A browser follows a drag that ends over its own card with a click.
+  const wasDragged = useRef(false);
+
+  const gesture = useMemo(() => {
+    const pan = Gesture.Pan().enabled(drag !== null);
+    if (!drag) return pan;
+    const { pointer, finish } = drag;
+    function start(grabbedAt: Point): void {
+      wasDragged.current = true;
+      if (card.current) drag?.start(item, card.current, grabbedAt);
+    }
+    return (
+      Platform.OS === 'web' ? pan.minDistance(MOUSE_SLACK) : pan.activateAfterLongPress(HOLD_MS)
+    )
+      .onBegin(({ absoluteX, absoluteY }) => {
+        'worklet';
+        pointer.set({ x: absoluteX, y: absoluteY });
+      })
+      .onStart(() => {
+        'worklet';
+        scheduleOnRN(start, pointer.get());
+      })
+      .onUpdate(({ absoluteX, absoluteY }) => {
+        'worklet';
+        pointer.set({ x: absoluteX, y: absoluteY });
+      })
+      .onEnd((_event, isDropped) => {
+        'worklet';
+        scheduleOnRN(finish, isDropped);
+      });
+  }, [drag, item]);
+
+  const { ink, soft } = tones[tone];
+  return (
+    <GestureDetector gesture={gesture} touchAction="manipulation">
+      <View ref={card} collapsable={false} style={style}>
+        <Tappable
+          aria-label={label}
+          onPressIn={() => (wasDragged.current = false)}
+          onPress={() => !wasDragged.current && onPress()}
+          style={[styles.card, { backgroundColor: soft, borderColor: ink }]}
+        >
+          {children}
+          {drag && (
+            <View testID="grip" style={[styles.grip, Platform.OS === 'web' && KEEPS_TOUCHES]}>
+              <GripIcon color={colors.neutral} size={16} />
+            </View>
+          )}
+        </Tappable>
+      </View>
+    </GestureDetector>
+  );
+}
+
+const KEEPS_TOUCHES = { touchAction: 'none', cursor: 'grab' } as unknown as ViewStyle;
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    flexShrink: 1,
+    overflow: 'hidden',
+    paddingVertical: space.xs,
+    paddingLeft: 6,
+    paddingRight: space.xs,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderLeftWidth: 4,
+  },
+  grip: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    width: sizes.target,
+    height: sizes.target,
+    alignItems: 'flex-end',
+    paddingTop: 5,
+  },
+});

@@ -1,0 +1,71 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import type { PlannerVisit } from '@emw/core/records/dispatch';
+import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
+import { CancelVisitSheet, isStillToDo } from '@/components/kit/planning/CancelVisitSheet';
+import { ClashBanner } from '@/components/kit/planning/ClashBanner';
+import { WriteButton } from '@/components/kit/records/WriteButtons';
+import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
+import { Facts } from '@/components/ui/Facts';
+import { Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { formatSlot } from '@/lib/format';
+
+interface VisitSheetProps {
+  visit: PlannerVisit;
+  technicianName: string | undefined;
+  onClose: () => void;
+}
+
+export function VisitSheet({ visit, technicianName, onClose }: VisitSheetProps): ReactElement {
+  const [cancelling, setCancelling] = useState(false);
+  const leaveFor = (href: string) => (): void => {
+    onClose();
+    router.push(href);
+  };
+  if (cancelling) return <CancelVisitSheet visit={visit} onClose={onClose} />;
+  return (
+    <Sheet
+      visible
+      title={visit.title}
+      subtitle={visit.place}
+      onClose={onClose}
+      footer={
+        <>
+          <WriteButton label="Move or reassign" onPress={leaveFor(`/visits/${visit.id}/edit`)} />
+          <Row>
+            <Button
+              grow
+              label="Open request"
+              variant="soft"
+              onPress={leaveFor(`/requests/${visit.requestId}`)}
+            />
+            <Button
+              grow
+              label="Open visit"
+              variant="soft"
+              onPress={leaveFor(`/visits/${visit.id}`)}
+            />
+          </Row>
+          {isStillToDo(visit) && (
+            <WriteButton
+              label="Cancel visit"
+              variant="dangerSoft"
+              onPress={() => setCancelling(true)}
+            />
+          )}
+        </>
+      }
+    >
+      <ClashBanner clashes={visit.clashes} />
+      <Facts
+        items={[
+          { label: 'When', value: formatSlot(visit.startAt, visit.endAt), full: true },
+          { label: 'Technician', value: technicianName },
+          { label: 'Status', value: <Badge {...VISIT_BADGES[visit.status]} /> },
+        ]}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { date } from '@emw/core/records/fields';
+import { daysAfter, mondayOf } from '@emw/core/rules/calendar';
+import { dayOf, formatDate, formatDay, inWorkspaceZone } from '@/lib/format';
+
+export type PlannerView = 'day' | 'week';
+
+export interface Period {
+  view: PlannerView;
+  firstDay: string;
+  days: number;
+  name: string;
+  show: (params: { view?: PlannerView; day?: string }) => void;
+  step: (by: 1 | -1) => void;
+}
+
+/** The days that the planner shows, kept in the address so that they survive a reload. */
+export function usePeriod(): Period {
+  const params = useLocalSearchParams();
+  const day = date.safeParse(params.day).data ?? dayOf();
+  const view = params.view === 'week' ? 'week' : 'day';
+  const [firstDay, days] = view === 'week' ? [mondayOf(day), 7] : [day, 1];
+  const start = inWorkspaceZone(firstDay).toLocaleString({ day: 'numeric', month: 'short' });
+  const show: Period['show'] = (next) => router.setParams(next);
+  return {
+    view,
+    firstDay,
+    days,
+    name: view === 'week' ? `${start} – ${formatDate(daysAfter(firstDay, 6))}` : formatDay(day),
+    show,
+    step: (by) => show({ day: daysAfter(day, by * days) }),
+  };
+}

@@ -1,0 +1,96 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { RemoteRecords } from '@/components/kit/records/RemoteRecords';
+import { ACTIVE_STATUSES, REQUEST_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
+import { PRIORITY_OPTIONS } from '@/components/kit/requests/RequestForm';
+import { requestListingOf } from '@/components/kit/requests/requestListing';
+import { Chip } from '@/components/ui/Chip';
+import { ChipChoice } from '@/components/ui/Choice';
+import { Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { ChevronDownIcon } from '@/constants/icons';
+import { useRemoteList } from '@/lib/api/queries';
+import type { Labelled } from '@/lib/api/records';
+
+const listing = requestListingOf({ withPlace: true });
+
+interface Filter {
+  name: string;
+  label: string;
+  options: { value: string; label: string }[];
+}
+
+const FILTERS: Filter[] = [
+  {
+    name: 'status',
+    label: 'Status',
+    options: ACTIVE_STATUSES.map((value) => ({ value, label: REQUEST_STATUS_BADGES[value].label })),
+  },
+  { name: 'priority', label: 'Priority', options: PRIORITY_OPTIONS },
+  {
+    name: 'due',
+    label: 'Due',
+    options: [
+      { value: 'overdue', label: 'Overdue' },
+      { value: 'today', label: 'Today' },
+      { value: 'week', label: 'Within 7 days' },
+    ],
+  },
+];
+
+function FilterChip({ name, label, options, value }: Filter & { value?: string }): ReactElement {
+  const [open, setOpen] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  return (
+    <>
+      <Chip
+        label={chosen ? `${label}: ${chosen.label}` : label}
+        icon={ChevronDownIcon}
+        onPress={() => setOpen(true)}
+      />
+      <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
+        <ChipChoice
+          label={label}
+          options={[{ value: undefined, label: 'Any' }, ...options]}
+          value={value}
+          onChange={(next) => {
+            setOpen(false);
+            router.setParams({ [name]: next });
+          }}
+        />
+      </Sheet>
+    </>
+  );
+}
+
+export function QueueRequests(): ReactElement {
+  const params = useLocalSearchParams();
+  const chosen = Object.fromEntries(
+    FILTERS.map(({ name, options }) => [
+      name,
+      options.find(({ value }) => value === params[name])?.value,
+    ]),
+  );
+  return (
+    <>
+      <Row wrap role="group" aria-label="Filters">
+        {FILTERS.map((filter) => (
+          <FilterChip key={filter.name} {...filter} value={chosen[filter.name]} />
+        ))}
+      </Row>
+      <RemoteRecords
+        title="Open requests"
+        list={useRemoteList<Labelled<'request'>>('/queue', chosen)}
+        listing={listing}
+        empty={
+          Object.values(chosen).some(Boolean)
+            ? { title: 'No request matches', message: 'Set a filter to Any to see more.' }
+            : {
+                title: 'No open requests',
+                message: 'New requests and reported incidents wait here until they are closed.',
+              }
+        }
+      />
+    </>
+  );
+}
