@@ -33,13 +33,17 @@ export function DragCard({
   children,
 }: DragCardProps): ReactElement {
   const card = useRef<View>(null);
-  // A browser follows a drag that ends over its own card with a click.
+  // A browser follows the end of a drag with a click on the card.
   const wasDragged = useRef(false);
 
   const gesture = useMemo(() => {
     const pan = Gesture.Pan().enabled(drag !== null);
     if (!drag) return pan;
-    const { pointer, finish } = drag;
+    const { pointer } = drag;
+    function finish(isDropped: boolean): void {
+      setTimeout(() => (wasDragged.current = false));
+      drag?.finish(isDropped);
+    }
     function start(grabbedAt: Point): void {
       wasDragged.current = true;
       if (card.current) drag?.start(item, card.current, grabbedAt);
@@ -71,7 +75,6 @@ export function DragCard({
       <View ref={card} collapsable={false} style={style}>
         <Tappable
           aria-label={label}
-          onPressIn={() => (wasDragged.current = false)}
           onPress={() => !wasDragged.current && onPress()}
           style={[styles.card, { backgroundColor: soft, borderColor: ink }]}
         >

@@ -4,9 +4,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Member } from '@emw/core/records/accounts';
 import type { PlannerVisit } from '@emw/core/records/dispatch';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
-import { ChipChoice } from '@/components/ui/Choice';
+import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { CalendarDaysIcon } from '@/constants/icons';
 import { space } from '@/constants/theme';
 import { useRemote, useRemoteList } from '@/lib/api/queries';
 import type { Labelled } from '@/lib/api/records';
@@ -23,10 +24,6 @@ import { usePeriod } from './usePeriod';
 import { VisitSheet } from './VisitSheet';
 import { WeekBoard } from './WeekBoard';
 
-const VIEWS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-] as const;
 const BESIDE_FROM = 1040;
 
 /** Technicians come first. Someone who has left the team stays while visits are theirs. */
@@ -78,11 +75,11 @@ export function Planner(): ReactElement {
         width="full"
         scroll={false}
         actions={
-          <ChipChoice
-            label="View"
-            options={VIEWS}
-            value={view}
-            onChange={(next) => period.show({ view: next })}
+          <Button
+            label={view === 'day' ? 'Show week' : 'Show day'}
+            icon={CalendarDaysIcon}
+            variant="onDark"
+            onPress={() => period.show({ view: view === 'day' ? 'week' : 'day' })}
           />
         }
         pinned={<PeriodBar period={period} />}
