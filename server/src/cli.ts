@@ -1,7 +1,9 @@
 #!/usr/bin/env node
 import dotenv from 'dotenv';
+import { resolve } from 'node:path';
 import { runAdmin } from './cli/admin';
 import { ADMIN_COMMANDS, isAdminCommand } from './cli/adminCommands';
+import { restoreBackup } from './cli/backup/restore';
 import { serveDemo } from './cli/demo';
 import { serve } from './cli/serve';
 import { readSettings } from './config/settings';
@@ -13,6 +15,7 @@ const HELP = [
     { usage: 'start', summary: 'Serve the API, the web app and the customer pages.' },
     { usage: 'demo', summary: 'The same, on throwaway sample data.' },
     ...Object.values(ADMIN_COMMANDS),
+    { usage: 'restore <backup folder>', summary: 'Fill a new DATA_DIR or an empty database.' },
   ].map(({ usage, summary }) => `  ${usage}\n      ${summary}`),
   'Settings, from the environment or a .env file:',
   '  PORT HOST PUBLIC_URL DATA_DIR DATABASE_URL SMTP_URL MAIL_FROM TRUST_PROXY',
@@ -20,13 +23,18 @@ const HELP = [
 
 // Heard every time, since Ctrl-C under npm arrives twice and must not cut the shutdown short.
 const askedToStop = (): Promise<unknown> =>
-  new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  new Promise((stop) => process.on('SIGINT', stop).on('SIGTERM', stop));
 
 async function run(words: string[]): Promise<void> {
-  const [command = ''] = words;
+  const [command = '', folder] = words;
   if (['help', '--help', '-h'].includes(command)) return console.log(HELP);
   dotenv.config({ quiet: true });
 
+  if (command === 'restore' && folder && words.length === 2) {
+    return console.log(await restoreBackup(readSettings(process.env), resolve(folder)));
+  }
+  // The server that takes the backup may run in another folder.
+  if (command === 'backup' && folder) words[1] = resolve(folder);
   if (isAdminCommand(command)) {
     const { ok, message } = await runAdmin(readSettings(process.env), words);
     if (!ok) throw new OperatorError(message);
@@ -40,6 +48,9 @@ async function run(words: string[]): Promise<void> {
   await server.stop();
   console.log('Stopped.');
 }
+
+// A log on a full disk, or one that nobody reads any more, must not end the server.
+for (const output of [process.stdout, process.stderr]) output.on('error', () => undefined);
 
 try {
   await run(process.argv.slice(2));

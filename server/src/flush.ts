@@ -1,4 +1,5 @@
-import { open } from 'node:fs/promises';
+import { open, readdir, stat } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 
 async function flush(path: string, mode: 'r' | 'r+'): Promise<void> {
   const handle = await open(path, mode);
@@ -13,4 +14,16 @@ export const flushFile = (path: string): Promise<void> => flush(path, 'r+');
 /** Makes the names in a folder survive a power cut. */
 export async function flushFolder(path: string): Promise<void> {
   if (CAN_FLUSH_FOLDERS) await flush(path, 'r');
+}
+
+/** Flushes a folder, what it holds, and its own name. */
+export async function flushTree(
+  folder: string,
+  { recursive } = { recursive: true },
+): Promise<void> {
+  for (const name of ['.', ...(await readdir(folder, { recursive }))]) {
+    const path = join(folder, name);
+    await ((await stat(path)).isDirectory() ? flushFolder(path) : flushFile(path));
+  }
+  await flushFolder(dirname(folder));
 }

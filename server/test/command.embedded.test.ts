@@ -1,20 +1,12 @@
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { expect, onTestFinished, test } from 'vitest';
-import { runCommand, startServerProcess } from './support/process';
-
-async function started(...parameters: Parameters<typeof startServerProcess>) {
-  const server = await startServerProcess(...parameters);
-  onTestFinished(async () => void (await server.stop()));
-  return server;
-}
+import { readdirSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { started, temporaryFolder } from './operating/scene';
+import { runCommand } from './support/process';
 
 const statusSeenBy = async (member) => (await member.get('/me')).workspace.subscriptionStatus;
 
 test('one server holds the data, survives kill -9, and takes admin commands', async () => {
-  const DATA_DIR = mkdtempSync(join(tmpdir(), 'emw-command-'));
-  onTestFinished(() => rmSync(DATA_DIR, { recursive: true }));
+  const DATA_DIR = temporaryFolder();
   const first = await started('start', { DATA_DIR });
   const { owner } = await first.createFirm();
 

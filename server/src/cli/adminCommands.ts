@@ -1,14 +1,17 @@
 import { SUBSCRIPTION_STATUSES } from '@emw/core/records/stored';
-import type { Db } from '../database/db';
+import type { Dependencies } from '../dependencies';
 import { OperatorError } from '../errors';
 import { setSubscription, workspaceOwnedBy } from '../services/accounts/workspaces';
+import { takeBackup } from './backup/take';
 import type { Reply } from './mailbox';
+
+type Data = Pick<Dependencies, 'db' | 'files'>;
 
 interface AdminCommand {
   usage: string;
   summary: string;
   /** Returns the work to do, or nothing if the words do not fit the usage. */
-  parse(words: string[]): ((db: Db) => Promise<string>) | undefined;
+  parse(words: string[]): ((data: Data) => Promise<string>) | undefined;
 }
 
 export const ADMIN_COMMANDS: Record<string, AdminCommand> = {
@@ -18,23 +21,31 @@ export const ADMIN_COMMANDS: Record<string, AdminCommand> = {
     parse([email, wanted, ...rest]) {
       const status = SUBSCRIPTION_STATUSES.find((known) => known === wanted);
       if (!email || !status || rest.length > 0) return undefined;
-      return async (db) => {
+      return async ({ db }) => {
         const workspace = await workspaceOwnedBy(db, email.toLowerCase());
         await setSubscription({ db, now: () => new Date() }, workspace, status);
         return `The subscription of ${workspace.name} is now: ${status}.`;
       };
     },
   },
+  backup: {
+    usage: 'backup <new folder>',
+    summary: 'Copy the database and its files. The server may keep running.',
+    parse([folder, ...rest]) {
+      if (!folder || rest.length > 0) return undefined;
+      return ({ db, files }) => takeBackup(db, files, folder);
+    },
+  },
 };
 
 export const isAdminCommand = (name: string): boolean => Object.hasOwn(ADMIN_COMMANDS, name);
 
-export function parseAdminCommand([name = '', ...words]: string[]): (db: Db) => Promise<Reply> {
+export function parseAdminCommand([name = '', ...words]: string[]): (data: Data) => Promise<Reply> {
   const command = ADMIN_COMMANDS[name];
   const work = command?.parse(words);
   if (!work) throw new OperatorError(`Usage: equipment-workspace ${command?.usage}`);
-  return (db) =>
-    work(db).then(
+  return (data) =>
+    work(data).then(
       (message) => ({ ok: true, message }),
       (error: Error) => ({ ok: false, message: error.message }),
     );

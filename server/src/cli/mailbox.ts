@@ -5,6 +5,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
+import { isInUse } from '../database/folderLock';
 
 export interface Reply {
   ok: boolean;
@@ -60,12 +61,8 @@ export async function openMailbox(
   };
 }
 
-/** Resolves to nothing if no server took the request, or if it has not answered by `deadline`. */
-export async function askServer(
-  dataDir: string,
-  words: string[],
-  deadline: number,
-): Promise<Reply | undefined> {
+/** Resolves to nothing if no server took the request, or if it ended before it answered. */
+export async function askServer(dataDir: string, words: string[]): Promise<Reply | undefined> {
   if (!existsSync(mailboxIn(dataDir))) return pause(PICKUP_MS, undefined);
   const letter = join(mailboxIn(dataDir), randomUUID());
   const giveUpAt = Date.now() + PICKUP_MS;
@@ -73,7 +70,7 @@ export async function askServer(
   try {
     while (!existsSync(`${letter}.reply`)) {
       const isLost = !existsSync(`${letter}.request`) && !existsSync(`${letter}.taken`);
-      if (isLost || Date.now() > deadline) return undefined;
+      if (isLost || !isInUse(dataDir)) return undefined;
       if (Date.now() > giveUpAt && (await claim(letter))) return undefined;
       await pause(POLL_MS / 4);
     }

@@ -4,6 +4,9 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core';
 /** The database or a transaction on it, over either driver. */
 export type Db = PgDatabase<PgQueryResultHKT>;
 
+/** Runs on a database as it opens, before anything else can use it. */
+export type Preparation = (db: Db) => Promise<void>;
+
 export interface OpenDatabase {
   db: Db;
   close(): Promise<void>;

@@ -17,3 +17,12 @@ export function lockFolder(folder: string): () => void {
       'Stop that one, choose another DATA_DIR, or share a PostgreSQL server through DATABASE_URL.',
   );
 }
+
+export function isInUse(folder: string): boolean {
+  try {
+    lockFolder(folder)();
+    return false;
+  } catch (error) {
+    return error instanceof FolderInUse;
+  }
+}

@@ -1,14 +1,16 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import { OperatorError } from '../errors';
-import { MIGRATIONS_DIR } from '../paths';
-import type { OpenDatabase } from './db';
+import type { OpenDatabase, Preparation } from './db';
+import { upgrade } from './format';
 
 // As the embedded driver reads it; counts never come near 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 
-export async function openPostgres(connectionString: string): Promise<OpenDatabase> {
+export async function openPostgres(
+  connectionString: string,
+  prepare: Preparation = upgrade,
+): Promise<OpenDatabase> {
   const pool = new pg.Pool({
     connectionString,
     connectionTimeoutMillis: 10_000,
@@ -22,12 +24,11 @@ export async function openPostgres(connectionString: string): Promise<OpenDataba
     const cause = error.message || error.code;
     throw new OperatorError(`Could not connect to the database at DATABASE_URL: ${cause}`);
   });
-  try {
-    // Several servers may start at once. The lock ends with this connection.
-    await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
-    await migrate(drizzle(client), { migrationsFolder: MIGRATIONS_DIR });
-  } finally {
-    client.release(true);
-  }
-  return { db: drizzle(pool), close: () => pool.end() };
+  client.release();
+  const db = drizzle(pool);
+  await prepare(db).catch(async (error: unknown) => {
+    await pool.end();
+    throw error;
+  });
+  return { db, close: () => pool.end() };
 }

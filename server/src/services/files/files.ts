@@ -1,12 +1,11 @@
 import { and, eq } from 'drizzle-orm';
-import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
 import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import type { Dependencies } from '../../dependencies';
 import { notFound } from '../../errors';
 import { files } from '../../models/files';
 import { imageWithoutLocation } from './images';
 import { acceptedTypeOf, IMAGE_TYPES } from './inspect';
+import { sha256Of } from './store';
 
 /** Inside a transaction, pass `{ ...dependencies, db: tx }`. */
 type FileAccess = Pick<Dependencies, 'db' | 'files'>;
@@ -24,9 +23,7 @@ async function keep(
   path: string,
   mime: string,
 ): Promise<StoredFile> {
-  const hash = createHash('sha256');
-  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
-  const file = { workspaceId, key: hash.digest('hex'), mime, size: (await stat(path)).size };
+  const file = { workspaceId, key: await sha256Of(path), mime, size: (await stat(path)).size };
   await access.files.keep(path, workspaceId, file.key);
   await access.db.insert(files).values(file).onConflictDoNothing();
   return file;

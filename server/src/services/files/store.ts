@@ -1,6 +1,8 @@
-import { randomUUID } from 'node:crypto';
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
+import { diskFull, isShortOfRoom } from '../../diskRoom';
 import { flushFile, flushFolder } from '../../flush';
 
 /** Bytes on disk, named by workspace and key. */
@@ -34,6 +36,7 @@ export async function openFileStore(folder: string): Promise<FileStore> {
     pathOf,
     scratchPath: () => join(scratch, randomUUID()),
     async keep(scratchPath, workspaceId, key) {
+      if (isShortOfRoom(root)) throw diskFull(root);
       const path = pathOf(workspaceId, key);
       await mkdir(dirname(path), { recursive: true });
       await flushFile(scratchPath);
@@ -41,4 +44,10 @@ export async function openFileStore(folder: string): Promise<FileStore> {
       await Promise.all([flushFolder(dirname(path)), flushFolder(root)]);
     },
   };
+}
+
+export async function sha256Of(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(path)) hash.update(chunk as Buffer);
+  return hash.digest('hex');
 }
