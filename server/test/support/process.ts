@@ -9,6 +9,7 @@ import { fileURLToPath } from 'node:url';
 import { apiClient, createFirm } from './client';
 
 const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
+export const BUILT_COMMAND = [process.execPath, CLI];
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 type Variables = Record<string, string>;
@@ -31,10 +32,11 @@ export const runCommand = (words: string[], variables: Variables) =>
 export async function startServerProcess(
   command: 'start' | 'demo' = 'start',
   given: Variables = {},
+  [program, ...words] = BUILT_COMMAND,
 ) {
   const dataDir = given.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'emw-data-')));
   const variables = { ...given, DATA_DIR: dataDir };
-  const child = spawn(process.execPath, [CLI, command], isolated(variables));
+  const child = spawn(program, [...words, command], isolated(variables));
   const exited = once(child, 'close');
   const lines: string[] = [];
   for (const input of [child.stdout, child.stderr]) {
