@@ -21,7 +21,7 @@ export async function serve(
   fillDemo?: (dependencies: Dependencies) => Promise<void>,
 ): Promise<RunningServer> {
   const { dataDir, databaseUrl, smtp, supportEmail, trustedProxies } = settings;
-  const { db, close } = await (databaseUrl ? openPostgres(databaseUrl) : openEmbedded(dataDir));
+  const { db, close } = await openDatabase(settings);
   const listener = await listen(settings).catch(async (error: unknown) => {
     await close();
     throw error;
