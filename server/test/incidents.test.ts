@@ -117,7 +117,8 @@ test('a refused form names the field and keeps what was typed, as text', async (
 test("a mistyped address can be mended, and the first address's code then fails", async () => {
   const { page, confirm } = await report((await newLink()).url, 'Rattling');
   const contactEmail = newEmail('mended');
-  await browser.post(`${page.url}/code`, { contactEmail });
+  const again = await browser.post(`${page.url}/code`, { contactEmail });
+  expect(again.text).toMatch(new RegExp(`A new code is on its way.*${contactEmail}`));
   expect((await confirm()).status).toBe(400);
   await browser.post(page.url, { code: server.codeFor(contactEmail) });
   expect((await requestsNamed('rattling'))[0].description).toContain(contactEmail);

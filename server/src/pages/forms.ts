@@ -14,9 +14,24 @@ export interface FormState {
   errors: FieldErrors;
   /** A refusal that belongs to no field. */
   message?: string;
+  /** Set when a new code has just replaced an earlier one. */
+  isResent?: boolean;
 }
 
-export const BLANK_FORM: FormState = { status: 200, typed: {}, errors: {} };
+/** Added to the address that follows a request for a new code. */
+export const RESENT = '?resent';
+
+export const blankForm = ({ query }: Request): FormState => ({
+  status: 200,
+  typed: {},
+  errors: {},
+  isResent: 'resent' in query,
+});
+
+/** What has just happened, where no field says it. */
+export const newsOf = ({ message, isResent }: FormState): Markup =>
+  html`${message && html`<p class="banner trouble" role="alert">${message}</p>`}
+  ${isResent && html`<p class="banner" role="status">A new code is on its way. Use the latest email.</p>`}`;
 
 /** A form's text fields, with the line breaks that browsers send made plain. */
 export function typedOf({ body }: Request): FormState['typed'] {

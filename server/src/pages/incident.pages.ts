@@ -16,7 +16,7 @@ import {
   resendReporterCode,
   type IncidentReport,
 } from '../services/incidents/reports';
-import { BLANK_FORM, refusedForm, typedOf, type FormState } from './forms';
+import { blankForm, refusedForm, RESENT, typedOf, type FormState } from './forms';
 import { confirmationPage, incidentFormPage, receivedPage } from './incident.views';
 import { sendPage } from './layout';
 
@@ -61,12 +61,17 @@ export function incidentPages(dependencies: Dependencies): Router {
 
   type Step = (opened: OpenedLink, report: IncidentReport) => Promise<void>;
 
-  async function takeStep(request: Request, response: Response, step: Step): Promise<void> {
+  async function takeStep(
+    request: Request,
+    response: Response,
+    step: Step,
+    query = '',
+  ): Promise<void> {
     try {
       const opened = await open(request);
       const report = await findReport(dependencies, opened, String(request.params.id));
       if (!report.requestId) await step(opened, report);
-      response.redirect(303, reportPathOf(request, report.id));
+      response.redirect(303, reportPathOf(request, report.id) + query);
     } catch (error) {
       await showReport(request, response, refusedForm(request, error));
     }
@@ -75,7 +80,7 @@ export function incidentPages(dependencies: Dependencies): Router {
   router.get('/:token', async (request, response) => {
     await sendPage(
       response,
-      incidentFormPage(await open(request), formPathOf(request), BLANK_FORM),
+      incidentFormPage(await open(request), formPathOf(request), blankForm(request)),
     );
   });
 
@@ -101,7 +106,9 @@ export function incidentPages(dependencies: Dependencies): Router {
     }
   });
 
-  router.get('/:token/:id', (request, response) => showReport(request, response, BLANK_FORM));
+  router.get('/:token/:id', (request, response) =>
+    showReport(request, response, blankForm(request)),
+  );
 
   router.post('/:token/:id', (request, response) =>
     takeStep(request, response, (opened, report) =>
@@ -110,11 +117,16 @@ export function incidentPages(dependencies: Dependencies): Router {
   );
 
   router.post('/:token/:id/code', (request, response) =>
-    takeStep(request, response, async (opened, report) => {
-      const { contactEmail } = reporterForm.parse(typedOf(request));
-      await countCode(request, response);
-      await resendReporterCode(dependencies, opened, report, contactEmail);
-    }),
+    takeStep(
+      request,
+      response,
+      async (opened, report) => {
+        const { contactEmail } = reporterForm.parse(typedOf(request));
+        await countCode(request, response);
+        await resendReporterCode(dependencies, opened, report, contactEmail);
+      },
+      RESENT,
+    ),
   );
   return router;
 }

@@ -5,8 +5,8 @@ import { html } from 'hono/html';
 import { IMAGE_TYPES } from '../services/files/inspect';
 import type { OpenedLink } from '../services/incidents/links';
 import type { IncidentReport } from '../services/incidents/reports';
-import { codeField, field, type FormState } from './forms';
-import { card, troubleBanner, type Markup, type PageContent } from './layout';
+import { codeField, field, newsOf, type FormState } from './forms';
+import { card, type Markup, type PageContent } from './layout';
 
 const pageOf = ({ firm, site, unit }: OpenedLink, title: string, body: Markup): PageContent => ({
   firm,
@@ -52,7 +52,7 @@ export function incidentFormPage(opened: OpenedLink, path: string, state: FormSt
   return pageOf(
     opened,
     'Report a problem',
-    html`${troubleBanner(state.message)}
+    html`${newsOf(state)}
       <form class="card" method="post" action="${path}" enctype="multipart/form-data">
         ${fields}
         <button>Send report</button>
@@ -70,7 +70,7 @@ export function confirmationPage(
   return pageOf(
     opened,
     'Confirm your report',
-    html`${troubleBanner(state.message)}
+    html`${newsOf(state)}
       <form class="card" method="post" action="${path}">
         <p>
           We have emailed a code to <strong>${contactEmail}</strong>. Your report reaches

@@ -49,6 +49,3 @@ export async function sendPage(response: Response, page: PageContent, status = 2
 }
 
 export const card = (content: Markup): Markup => html`<div class="card">${content}</div>`;
-
-export const troubleBanner = (message?: string): Markup =>
-  html`${message && html`<p class="banner trouble" role="alert">${message}</p>`}`;

@@ -13,7 +13,7 @@ import {
   type OpenedProposal,
 } from '../services/proposals/answering';
 import { proposalPathOf } from '../services/proposals/sending';
-import { BLANK_FORM, refusedForm, typedOf, type FormState } from './forms';
+import { blankForm, refusedForm, RESENT, typedOf, type FormState } from './forms';
 import { sendPage } from './layout';
 import { gatePage, proposalPage } from './proposal.views';
 
@@ -47,7 +47,7 @@ export function proposalPages(dependencies: Dependencies): Router {
       case 'code':
         await countCode(request, response);
         await sendProposalCode(dependencies, opened);
-        return `${path}/verify`;
+        return `${path}/verify${typedOf(request).again ? RESENT : ''}`;
       case 'verify': {
         const { code } = verifyForm.parse(typedOf(request));
         response.cookie(PASS_COOKIE, await verifyCustomer(dependencies, opened, code), {
@@ -72,7 +72,7 @@ export function proposalPages(dependencies: Dependencies): Router {
   }
 
   // Opening the link sends no code, since mail scanners open links too.
-  router.get('/:token{/:step}', (request, response) => show(request, response, BLANK_FORM));
+  router.get('/:token{/:step}', (request, response) => show(request, response, blankForm(request)));
 
   router.post('/:token/:step', async (request, response) => {
     try {

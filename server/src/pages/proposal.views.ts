@@ -4,8 +4,8 @@ import { html } from 'hono/html';
 import { DateTime } from 'luxon';
 import type { OpenedProposal } from '../services/proposals/answering';
 import type { Proposal } from '../services/proposals/sending';
-import { codeField, type FormState } from './forms';
-import { card, troubleBanner, type Markup, type PageContent } from './layout';
+import { codeField, newsOf, type FormState } from './forms';
+import { card, type Markup, type PageContent } from './layout';
 
 /** Enough for its owner to know which mailbox to open. */
 const masked = (email: string): string => email.replace(/^(.).*@/, '$1•••@');
@@ -24,7 +24,7 @@ export function gatePage(
           <button>Open proposal</button>
         </form>
         <form method="post" action="${path}/code">
-          <button class="secondary">Send a new code</button>
+          <button name="again" value="yes" class="secondary">Send a new code</button>
         </form>`
     : html`<form class="card" method="post" action="${path}/code">
         <p>
@@ -33,7 +33,7 @@ export function gatePage(
         </p>
         <button>Email me a code</button>
       </form>`;
-  return { firm, title: 'Confirm your email', body: html`${troubleBanner(state.message)}${forms}` };
+  return { firm, title: 'Confirm your email', body: html`${newsOf(state)}${forms}` };
 }
 
 function linesOf({ lines, currency, total }: Proposal): Markup {
@@ -69,7 +69,7 @@ function linesOf({ lines, currency, total }: Proposal): Markup {
 export function proposalPage(
   { firm, proposal }: OpenedProposal,
   path: string,
-  { message, errors }: FormState,
+  state: FormState,
 ): PageContent {
   const { status, sentAt, answeredAt } = proposal;
   const dayOf = (instant: string): string =>
@@ -88,7 +88,7 @@ export function proposalPage(
     firm,
     title: `Proposal ${proposalReferenceOf(proposal.number)}`,
     subtitle: sentAt ? `Sent on ${dayOf(sentAt)}` : undefined,
-    body: html`${troubleBanner(message ?? errors.answer)} ${outcome}
+    body: html`${newsOf({ ...state, message: state.message ?? state.errors.answer })} ${outcome}
     ${card(
       html`<h2>${proposal.title}</h2>
         ${linesOf(proposal)}`,

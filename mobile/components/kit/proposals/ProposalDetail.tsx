@@ -16,7 +16,12 @@ import type { Remote } from '@/lib/api/queries';
 import { pathOf } from '@/lib/api/records';
 import { formatDateTime } from '@/lib/format';
 import { ProposalLines } from './ProposalLines';
-import { PROPOSAL_BADGES, proposalTotalOf, type Proposal } from './proposalListing';
+import {
+  PROPOSAL_BADGES,
+  proposalTitleOf,
+  proposalTotalOf,
+  type Proposal,
+} from './proposalListing';
 
 async function send(proposal: Proposal): Promise<void> {
   const sure = await confirm({
@@ -53,10 +58,20 @@ export function ProposalDetail({
   const requestPath = pathOf('request', proposal.requestId);
   return (
     <RecordDetailScreen
-      title={proposal.title}
+      title={proposalTitleOf(proposal)}
       subtitle={`Proposal ${proposalReferenceOf(proposal.number)}`}
       back={requestPath}
       actions={status === 'draft' && <EditButton type="proposal" record={proposal} />}
+      footer={
+        status === 'draft' && (
+          <ChangeButton
+            label="Send to customer"
+            icon={SendIcon}
+            size="large"
+            send={() => send(proposal)}
+          />
+        )
+      }
       remote={remote}
       facts={[
         { label: 'Status', value: <Badge {...PROPOSAL_BADGES[status]} /> },
@@ -70,14 +85,6 @@ export function ProposalDetail({
     >
       <ProposalLines proposal={proposal} />
       <Stack gap="sm">
-        {status === 'draft' && (
-          <ChangeButton
-            label="Send to customer"
-            icon={SendIcon}
-            size="large"
-            send={() => send(proposal)}
-          />
-        )}
         {(status === 'draft' || status === 'sent') && (
           <ChangeButton
             label="Withdraw"

@@ -25,12 +25,16 @@ export const PROPOSAL_BADGES: Record<ProposalStatus, BadgeProps> = {
 export const proposalTotalOf = ({ total, currency }: Proposal): string =>
   formatMoney(total, currency);
 
+/** A draft will be sent under its request's present title. */
+export const proposalTitleOf = ({ status, title, labels }: Proposal): string =>
+  (status === 'draft' && labels.requestId) || title;
+
 const badgeOf = ({ status }: Proposal): ReactElement => <Badge {...PROPOSAL_BADGES[status]} />;
 
 /** Within a request's own screen, its title and place go without saying. */
 export function proposalListingOf({ withRequest }: { withRequest: boolean }): Listing<Proposal> {
-  const titleOf = ({ title, number }: Proposal): string =>
-    withRequest ? title : `Proposal ${proposalReferenceOf(number)}`;
+  const titleOf = (proposal: Proposal): string =>
+    withRequest ? proposalTitleOf(proposal) : `Proposal ${proposalReferenceOf(proposal.number)}`;
   const detailOf = ({ number, sentAt }: Proposal): string =>
     joined([
       withRequest && proposalReferenceOf(number),

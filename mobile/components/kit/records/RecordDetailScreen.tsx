@@ -9,7 +9,7 @@ import { RecordDetails } from './RecordDetails';
 
 interface RecordDetailScreenProps extends Pick<
   ScreenProps,
-  'title' | 'subtitle' | 'back' | 'actions'
+  'title' | 'subtitle' | 'back' | 'actions' | 'footer'
 > {
   remote: Remote<unknown>;
   facts: readonly Fact[];

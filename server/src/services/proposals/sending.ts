@@ -36,7 +36,7 @@ export async function stampProposal(
 async function freeze(context: WriteContext, id: string, seenRevs: Revs): Promise<Proposal> {
   const proposal = await loadProposal(context.rows, id);
   if (proposal.status !== 'draft') {
-    throw new ApiError(409, 'proposal_frozen', 'This proposal has already been sent.');
+    throw new ApiError(409, 'proposal_frozen', 'This proposal has already been sent or withdrawn.');
   }
   if (Object.entries(seenRevs).some(([field, rev]) => rev !== (proposal.revs[field] ?? null))) {
     const message = 'Someone else has changed this proposal. Check it, then send it.';

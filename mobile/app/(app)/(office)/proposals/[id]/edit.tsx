@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ProposalForm } from '@/components/kit/proposals/ProposalForm';
+import { proposalTitleOf } from '@/components/kit/proposals/proposalListing';
 import { RecordGate } from '@/components/kit/records/RecordGate';
 
 export default function EditProposalScreen(): ReactElement {
@@ -8,7 +9,7 @@ export default function EditProposalScreen(): ReactElement {
       {(proposal) => (
         <ProposalForm
           proposal={proposal}
-          subtitle={proposal.title}
+          subtitle={proposalTitleOf(proposal)}
           back={`/proposals/${proposal.id}`}
         />
       )}
