@@ -148,6 +148,25 @@ CREATE TABLE "waiting_photos" (
 	CONSTRAINT "waiting_photos_report_id_position_pk" PRIMARY KEY("report_id","position")
 );
 --> statement-breakpoint
+CREATE TABLE "maintenance_plans" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"revs" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid,
+	"search_text" text NOT NULL,
+	"equipment_id" uuid NOT NULL,
+	"next_action" text NOT NULL,
+	"interval_days" integer,
+	"interval_months" integer,
+	"next_due" date NOT NULL,
+	"template_id" uuid NOT NULL,
+	"active" boolean NOT NULL,
+	"day_of_month" integer NOT NULL,
+	"request_id" uuid,
+	CONSTRAINT "maintenance_plans_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"workspace_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -507,6 +526,9 @@ ALTER TABLE "incident_links" ADD CONSTRAINT "equipment_id_exists" FOREIGN KEY ("
 ALTER TABLE "incident_reports" ADD CONSTRAINT "link_id_exists" FOREIGN KEY ("workspace_id","link_id") REFERENCES "public"."incident_links"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "incident_reports" ADD CONSTRAINT "request_id_exists" FOREIGN KEY ("workspace_id","request_id") REFERENCES "public"."requests"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "waiting_photos" ADD CONSTRAINT "waiting_photos_report_id_incident_reports_id_fk" FOREIGN KEY ("report_id") REFERENCES "public"."incident_reports"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_plans" ADD CONSTRAINT "equipment_id_exists" FOREIGN KEY ("workspace_id","equipment_id") REFERENCES "public"."equipment"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_plans" ADD CONSTRAINT "template_id_exists" FOREIGN KEY ("workspace_id","template_id") REFERENCES "public"."templates"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "maintenance_plans" ADD CONSTRAINT "request_id_exists" FOREIGN KEY ("workspace_id","request_id") REFERENCES "public"."requests"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "member_id_exists" FOREIGN KEY ("workspace_id","member_id") REFERENCES "public"."members"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposal_links" ADD CONSTRAINT "proposal_id_exists" FOREIGN KEY ("workspace_id","proposal_id") REFERENCES "public"."proposals"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "proposals" ADD CONSTRAINT "request_id_exists" FOREIGN KEY ("workspace_id","request_id") REFERENCES "public"."requests"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -544,6 +566,9 @@ CREATE INDEX "photos_by_unit" ON "photos" USING btree ("workspace_id","equipment
 CREATE INDEX "work_items_by_visit" ON "work_items" USING btree ("workspace_id","visit_id");--> statement-breakpoint
 CREATE INDEX "incident_links_by_site" ON "incident_links" USING btree ("workspace_id","site_id");--> statement-breakpoint
 CREATE INDEX "incident_reports_unconfirmed" ON "incident_reports" USING btree ("created_at") WHERE "incident_reports"."request_id" is null;--> statement-breakpoint
+CREATE INDEX "plans_by_due_date" ON "maintenance_plans" USING btree ("workspace_id","active","next_due","id");--> statement-breakpoint
+CREATE INDEX "plans_by_unit" ON "maintenance_plans" USING btree ("workspace_id","equipment_id");--> statement-breakpoint
+CREATE INDEX "plans_by_request" ON "maintenance_plans" USING btree ("workspace_id","request_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_member" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_unread_once" ON "notifications" USING btree ("member_id","kind","target_id") WHERE not "notifications"."read";--> statement-breakpoint
 CREATE INDEX "proposals_by_request" ON "proposals" USING btree ("workspace_id","request_id");--> statement-breakpoint

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import type { RecordDefinition } from './define';
 import * as fieldWork from './fieldWork';
+import { maintenancePlan } from './maintenance';
 import { proposal } from './proposals';
 import * as register from './register';
 import * as work from './work';
@@ -13,6 +14,7 @@ export const RECORDS = {
   equipment: register.equipment,
   component: register.component,
   coverage: register.coverage,
+  maintenancePlan,
   request: work.request,
   visit: work.visit,
   part: work.part,

@@ -17,6 +17,7 @@ export type VisitStatus =
 interface ServerFields {
   workspace: { trialEndsAt: string; subscriptionStatus: SubscriptionStatus };
   equipment: { qrCode: string };
+  maintenancePlan: { dayOfMonth: number; requestId: string | null };
   request: { number: number; closedAt: string | null };
   visit: {
     siteId: string;

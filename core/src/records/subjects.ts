@@ -14,7 +14,7 @@ export function recordNameOf(find: RecordLookup, type: string, id: string): stri
   if (!values) return null;
   if (type === 'equipment') return unitNameOf(values as Parameters<typeof unitNameOf>[0]);
   if (type === 'visit') return recordNameOf(find, 'request', String(values.requestId));
-  const name = values.name ?? values.title;
+  const name = values.name ?? values.title ?? values.nextAction;
   if (typeof name === 'string') return name;
   return isRecordType(type) ? definitionOf(type).label : null;
 }

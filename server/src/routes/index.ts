@@ -4,6 +4,7 @@ import { customerLinkRoutes } from './customerLinks.routes';
 import type { ApiRoute } from './define';
 import { fileRoutes } from './files.routes';
 import { healthRoutes } from './health.routes';
+import { maintenanceRoutes } from './maintenance.routes';
 import { notificationRoutes } from './notifications.routes';
 import { plannerRoutes } from './planner.routes';
 import { queueRoutes } from './queue.routes';
@@ -29,6 +30,7 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...queueRoutes,
   ...plannerRoutes,
   ...notificationRoutes,
+  ...maintenanceRoutes,
   ...templateRoutes,
   ...customerLinkRoutes,
   // Last, since `/<collection>/:id` would answer for the routes above.

@@ -6,7 +6,6 @@ import { files } from '../../models/files';
 import { incidentLinks, incidentReports } from '../../models/incidents';
 import { notifications } from '../../models/notifications';
 import { conflicts, history } from '../../models/sync';
-import { templates } from '../../models/templates';
 import { invitations } from '../../models/workspaces';
 import { INTERNAL_COLUMNS, TABLES } from '../records/tables';
 
@@ -15,7 +14,6 @@ export type ExportedTable = PgTable & { workspaceId: PgColumn };
 /** Accounts, sessions and email codes belong to no workspace, and so are never here. */
 export const EXPORTED_TABLES: readonly ExportedTable[] = [
   ...Object.values(TABLES),
-  templates,
   invitations,
   incidentLinks,
   incidentReports,

@@ -38,8 +38,8 @@ function filterOn(columns: Columns, name: string, sent: string): SQL {
   return column.dataType === 'array' ? arrayOverlaps(column, values) : inArray(column, values);
 }
 
-function orderingOf({ id, sortKey, number, ordinal, startAt }: Columns): Ordering {
-  const by = [sortKey ?? number ?? ordinal ?? startAt, id].filter((column) => !!column);
+function orderingOf({ id, sortKey, number, ordinal, startAt, nextDue }: Columns): Ordering {
+  const by = [sortKey ?? number ?? ordinal ?? startAt ?? nextDue, id].filter((column) => !!column);
   return { by, descending: number !== undefined };
 }
 

@@ -12,6 +12,7 @@ const SEARCHED: Partial<Record<RecordType, string[]>> = {
   customer: ['name', 'email', 'phone'],
   site: ['name', 'addressText'],
   equipment: ['name', 'manufacturer', 'model', 'tag', 'serial', 'location', 'qrCode'],
+  maintenancePlan: ['nextAction'],
   request: ['title', 'description'],
   proposal: ['title', 'customerEmail', 'lines'],
 };

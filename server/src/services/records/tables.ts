@@ -2,10 +2,11 @@ import { definitionOf, type RecordType, type Values } from '@emw/core/records/re
 import type { CopyRecord, Revs } from '@emw/core/sync/wire';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { documents, entries, findings, photos, workItems } from '../../models/fieldWork';
+import { maintenancePlans } from '../../models/maintenance';
 import { proposals } from '../../models/proposals';
 import { components, coverage, customers, equipment, sites } from '../../models/register';
 import { reports, signatures } from '../../models/reports';
-import { templateVersions } from '../../models/templates';
+import { templates, templateVersions } from '../../models/templates';
 import { parts, requests, visits } from '../../models/work';
 import { members, workspaces } from '../../models/workspaces';
 
@@ -17,6 +18,7 @@ export const TABLES = {
   equipment,
   component: components,
   coverage,
+  maintenancePlan: maintenancePlans,
   request: requests,
   visit: visits,
   part: parts,
@@ -29,6 +31,7 @@ export const TABLES = {
   report: reports,
   signature: signatures,
   member: members,
+  template: templates,
   templateVersion: templateVersions,
 } satisfies Record<RecordType, PgTable> & Record<string, PgTable>;
 

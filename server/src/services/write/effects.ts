@@ -1,3 +1,4 @@
+import { followMaintenance } from '../maintenance/followWork';
 import { notifyOfConflicts } from '../notifications/conflicts';
 import { notifyOfReceivedParts } from '../notifications/parts';
 import { notifyOfPlanning } from '../notifications/planning';
@@ -23,6 +24,7 @@ export async function applyEffects(
 
   const visitIds = writes.flatMap(({ visitId }) => visitId ?? []);
   const changedVisits = await refreshVisits(context, visitIds);
+  await followMaintenance(context, writes, changedVisits);
   const newVisits = writesOf(writes, 'visit').filter(({ isNew }) => isNew);
   await refreshRequests(context, [
     ...changedVisits.map(({ requestId }) => requestId),

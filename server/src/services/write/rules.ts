@@ -1,4 +1,5 @@
 import type { RecordType } from '@emw/core/records/registry';
+import { planRule } from '../maintenance/rules';
 import { proposalRule } from '../proposals/rules';
 import { equipmentRule } from '../register/rules';
 import { reportRule, signatureRule } from '../reports/rules';
@@ -8,6 +9,7 @@ import type { RecordRule } from './recordWrite';
 
 export const RULES: { [T in RecordType]?: RecordRule<T> } = {
   equipment: equipmentRule,
+  maintenancePlan: planRule,
   request: requestRule,
   visit: visitRule,
   part: partRule,
