@@ -6,6 +6,7 @@ export const LIMITS = {
   visitEntries: 5_000,
   importRows: 50_000,
   packItems: 500,
+  periodYears: 10,
   packageLines: 5_000,
   syncScopes: 200,
   batchChanges: 500,

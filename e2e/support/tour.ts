@@ -9,6 +9,7 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
   const unfinished = await api.get(`/visits/${conflict.visitId}`);
   const planned = await first(`/visits?status=planned&siteId=${site.id}`);
   const corrected = await first('/reports?version=2');
+  const invoicing = await first('/invoice-packages');
   const template = (await api.get('/templates')).items.at(-1);
   const proposal = await first('/proposals?status=sent');
   return {
@@ -48,6 +49,12 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
     templates: '/templates',
     template: `/templates/${template.id}`,
     'template-form': `/templates/${template.id}/edit`,
+    indicators: `/indicators?from=${invoicing.from}&to=${invoicing.to}`,
+    invoicing: '/invoicing',
+    'invoicing-new': `/invoicing/new?from=${invoicing.from}&to=${planned.startAt.slice(0, 10)}`,
+    'invoicing-package': `/invoicing/${invoicing.id}`,
+    evidence: '/evidence',
+    'evidence-pack': `/evidence/${(await api.get(`/visits/${corrected.visitId}`)).equipmentIds[0]}`,
     team: '/team',
     settings: '/settings',
     'settings-form': '/settings/edit',

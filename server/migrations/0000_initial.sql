@@ -34,6 +34,32 @@ CREATE TABLE "evidence_packs" (
 	CONSTRAINT "evidence_packs_by_number" UNIQUE("workspace_id","number")
 );
 --> statement-breakpoint
+CREATE TABLE "invoice_lines" (
+	"workspace_id" uuid NOT NULL,
+	"package_id" uuid NOT NULL,
+	"position" integer NOT NULL,
+	"work_id" uuid NOT NULL,
+	"line" jsonb NOT NULL,
+	CONSTRAINT "invoice_lines_workspace_id_package_id_position_pk" PRIMARY KEY("workspace_id","package_id","position")
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_packages" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"created_by" uuid NOT NULL,
+	"first_day" date NOT NULL,
+	"last_day" date NOT NULL,
+	"status" text NOT NULL,
+	"totals" jsonb NOT NULL,
+	"reviewed_at" timestamp(3) with time zone,
+	"reviewer_name" text,
+	"exported_at" timestamp(3) with time zone,
+	CONSTRAINT "invoice_packages_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
+	CONSTRAINT "invoice_packages_by_number" UNIQUE("workspace_id","number")
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"workspace_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -512,6 +538,8 @@ CREATE TABLE "workspaces" (
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence_packs" ADD CONSTRAINT "evidence_packs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "evidence_packs" ADD CONSTRAINT "equipment_id_exists" FOREIGN KEY ("workspace_id","equipment_id") REFERENCES "public"."equipment"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_lines" ADD CONSTRAINT "package_id_exists" FOREIGN KEY ("workspace_id","package_id") REFERENCES "public"."invoice_packages"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_packages" ADD CONSTRAINT "invoice_packages_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "entries" ADD CONSTRAINT "visit_id_exists" FOREIGN KEY ("workspace_id","visit_id") REFERENCES "public"."visits"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "findings" ADD CONSTRAINT "visit_id_exists" FOREIGN KEY ("workspace_id","visit_id") REFERENCES "public"."visits"("workspace_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -558,6 +586,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_workspace_id_workspaces_id_fk" FOR
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "evidence_packs_by_unit" ON "evidence_packs" USING btree ("workspace_id","equipment_id");--> statement-breakpoint
+CREATE INDEX "invoice_lines_by_work" ON "invoice_lines" USING btree ("workspace_id","work_id");--> statement-breakpoint
 CREATE INDEX "documents_by_owner" ON "documents" USING btree ("workspace_id","owner_id");--> statement-breakpoint
 CREATE INDEX "entries_by_visit" ON "entries" USING btree ("workspace_id","visit_id");--> statement-breakpoint
 CREATE INDEX "findings_by_visit" ON "findings" USING btree ("workspace_id","visit_id");--> statement-breakpoint
@@ -582,6 +611,7 @@ CREATE INDEX "equipment_by_name" ON "equipment" USING btree ("workspace_id","sor
 CREATE INDEX "equipment_by_site" ON "equipment" USING btree ("workspace_id","site_id");--> statement-breakpoint
 CREATE INDEX "sites_by_name" ON "sites" USING btree ("workspace_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "sites_by_customer" ON "sites" USING btree ("workspace_id","customer_id");--> statement-breakpoint
+CREATE INDEX "reports_corrections" ON "reports" USING btree ("workspace_id","created_at") WHERE "reports"."version" > 1;--> statement-breakpoint
 CREATE INDEX "reports_without_pdf" ON "reports" USING btree ("workspace_id") WHERE "reports"."pdf_key" is null;--> statement-breakpoint
 CREATE INDEX "signatures_by_visit" ON "signatures" USING btree ("workspace_id","visit_id");--> statement-breakpoint
 CREATE INDEX "signatures_by_report" ON "signatures" USING btree ("workspace_id","report_version_id");--> statement-breakpoint
@@ -590,6 +620,8 @@ CREATE INDEX "conflicts_by_visit" ON "conflicts" USING btree ("workspace_id","vi
 CREATE INDEX "sync_batches_in_order" ON "sync_batches" USING btree ("member_id","device_id","ordinal");--> statement-breakpoint
 CREATE INDEX "parts_by_request" ON "parts" USING btree ("workspace_id","request_id");--> statement-breakpoint
 CREATE INDEX "parts_by_status" ON "parts" USING btree ("workspace_id","status","ordinal");--> statement-breakpoint
+CREATE INDEX "requests_by_opening" ON "requests" USING btree ("workspace_id","created_at");--> statement-breakpoint
+CREATE INDEX "requests_by_closing" ON "requests" USING btree ("workspace_id","closed_at");--> statement-breakpoint
 CREATE INDEX "requests_by_site" ON "requests" USING btree ("workspace_id","site_id");--> statement-breakpoint
 CREATE INDEX "requests_by_status" ON "requests" USING btree ("workspace_id","status");--> statement-breakpoint
 CREATE INDEX "requests_in_queue" ON "requests" USING btree ("workspace_id",(case priority when 'high' then 0 when 'normal' then 1 else 2 end),coalesce(due_at, '3000-01-01 00:00:00+00'),"number") WHERE status <> 'closed';--> statement-breakpoint
@@ -599,6 +631,7 @@ CREATE INDEX "visits_by_end" ON "visits" USING btree ("workspace_id","end_at");-
 CREATE INDEX "visits_for_office" ON "visits" USING btree ("workspace_id","start_at","id") WHERE (late_work_at is not null or (needs_correction and cancel_reason is null));--> statement-breakpoint
 CREATE INDEX "visits_by_technician" ON "visits" USING btree ("workspace_id","technician_id","start_at");--> statement-breakpoint
 CREATE INDEX "visits_unfinished" ON "visits" USING btree ("workspace_id","technician_id") WHERE "visits"."status" in ('planned', 'in_progress', 'completed') or "visits"."needs_correction";--> statement-breakpoint
+CREATE INDEX "visits_completed" ON "visits" USING btree ("workspace_id",coalesce("started_at", "start_at")) WHERE "visits"."status" in ('completed', 'synced');--> statement-breakpoint
 CREATE INDEX "visits_by_request" ON "visits" USING btree ("workspace_id","request_id");--> statement-breakpoint
 CREATE INDEX "visits_by_site" ON "visits" USING btree ("workspace_id","site_id");--> statement-breakpoint
 CREATE INDEX "visits_by_unit" ON "visits" USING gin ("equipment_ids") WITH (fastupdate=false);--> statement-breakpoint

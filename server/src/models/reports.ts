@@ -1,7 +1,7 @@
 import type { SigningOutcome } from '@emw/core/records/fieldWork';
 import { canonicalFormOf } from '@emw/core/report/hash';
 import type { OwnWork } from '@emw/core/report/work';
-import { isNull } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import {
   customType,
   index,
@@ -43,6 +43,7 @@ export const reports = pgTable(
     recordKey(table),
     belongsTo(table, table.visitId, visits),
     unique('reports_in_order').on(table.workspaceId, table.visitId, table.version),
+    index('reports_corrections').on(table.workspaceId, table.createdAt).where(sql`${table.version} > 1`),
     index('reports_without_pdf').on(table.workspaceId).where(isNull(table.pdfKey)),
   ],
 );

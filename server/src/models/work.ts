@@ -33,6 +33,8 @@ export const requests = pgTable(
     recordKey(table),
     belongsTo(table, table.siteId, sites),
     unique('requests_by_number').on(table.workspaceId, table.number),
+    index('requests_by_opening').on(table.workspaceId, table.createdAt),
+    index('requests_by_closing').on(table.workspaceId, table.closedAt),
     index('requests_by_site').on(table.workspaceId, table.siteId),
     index('requests_by_status').on(table.workspaceId, table.status),
     index('requests_in_queue')
@@ -78,6 +80,9 @@ export const visits = pgTable(
       .where(
         sql`${table.status} in ('planned', 'in_progress', 'completed') or ${table.needsCorrection}`,
       ),
+    index('visits_completed')
+      .on(table.workspaceId, sql`coalesce(${table.startedAt}, ${table.startAt})`)
+      .where(sql`${table.status} in ('completed', 'synced')`),
     index('visits_by_request').on(table.workspaceId, table.requestId),
     index('visits_by_site').on(table.workspaceId, table.siteId),
     index('visits_by_unit').using('gin', table.equipmentIds).with({ fastupdate: false }),
@@ -86,6 +91,9 @@ export const visits = pgTable(
 
 /** When a visit's work was done, which is not when it was uploaded. */
 export const visitPerformedAt = sql<string>`coalesce(${visits.startedAt}, ${visits.startAt})`;
+
+/** It has a report and was not cancelled. */
+export const visitIsCompleted = sql`${visits.status} in ('completed', 'synced')`;
 
 export const parts = pgTable(
   'parts',

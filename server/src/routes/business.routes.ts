@@ -1,4 +1,5 @@
 import { evidencePackInput } from '@emw/core/business/evidence';
+import { periodInput } from '@emw/core/business/period';
 import { OFFICE_ROLES } from '@emw/core/records/define';
 import { id } from '@emw/core/records/fields';
 import { pageQuery } from '../database/paging';
@@ -11,11 +12,19 @@ import {
 } from '../services/evidence/packs';
 import { sendExport } from '../services/exports/send';
 import { workspaceExport } from '../services/exports/workspace';
+import { readIndicators } from '../services/indicators/indicators';
 import { defineRoute, idParam } from './define';
 
 const packsQuery = pageQuery.extend({ equipmentId: id.optional() });
 
 export const businessRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/indicators',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request }) =>
+      readIndicators(dependencies, actor, periodInput.parse(request.query)),
+  }),
   defineRoute({
     method: 'get',
     path: '/exports/workspace.zip',

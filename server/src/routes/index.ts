@@ -8,6 +8,7 @@ import { maintenanceRoutes } from './maintenance.routes';
 import { notificationRoutes } from './notifications.routes';
 import { plannerRoutes } from './planner.routes';
 import { queueRoutes } from './queue.routes';
+import { invoicingRoutes } from './invoicing.routes';
 import { recordRoutes } from './records.routes';
 import { subscriptionRoutes } from './subscription.routes';
 import { supportRoutes } from './support.routes';
@@ -25,6 +26,7 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...businessRoutes,
   ...subscriptionRoutes,
   ...supportRoutes,
+  ...invoicingRoutes,
   ...fileRoutes,
   ...syncRoutes,
   ...queueRoutes,

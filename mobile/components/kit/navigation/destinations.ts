@@ -75,6 +75,27 @@ const DESTINATIONS: readonly Destination[] = [
 
   // Business
   {
+    href: '/indicators',
+    label: 'Indicators',
+    icon: icons.ChartColumnIcon,
+    group: 'Business',
+    roles: OFFICE_ROLES,
+  },
+  {
+    href: '/invoicing',
+    label: 'Invoicing',
+    icon: icons.ReceiptIcon,
+    group: 'Business',
+    roles: OFFICE_ROLES,
+  },
+  {
+    href: '/evidence',
+    label: 'Evidence packs',
+    icon: icons.ShieldCheckIcon,
+    group: 'Business',
+    roles: OFFICE_ROLES,
+  },
+  {
     href: '/proposals',
     label: 'Proposals',
     icon: icons.FileTextIcon,

@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import { getTableConfig } from 'drizzle-orm/pg-core';
 import { pick } from 'es-toolkit';
 import { DateTime } from 'luxon';
@@ -7,6 +7,7 @@ import { readPage } from '../../database/paging';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { files } from '../../models/files';
+import { incidentReports } from '../../models/incidents';
 import { reports } from '../../models/reports';
 import type { Actor } from '../accounts/actor';
 import type { ExportFile } from './send';
@@ -35,9 +36,11 @@ async function* pagesOf<T extends ExportedTable>(
     columns.filter(({ name }) => name === key && name !== table.workspaceId.name),
   );
   const limit = (table as ExportedTable) === reports ? REPORTS_AT_ONCE : ROWS_AT_ONCE;
+  // An incident report reaches the firm only once its reporter has confirmed their email.
+  const confirmed = (table as ExportedTable) === incidentReports ? isNotNull(incidentReports.requestId) : undefined;
+  const own = [eq(table.workspaceId, workspaceId), confirmed];
   let cursor: string | undefined;
   do {
-    const own = [eq(table.workspaceId, workspaceId)];
     const { items, next } = await readPage(db, table, own, { by }, { cursor, limit });
     if (items.length > 0) yield items;
     cursor = next ?? undefined;

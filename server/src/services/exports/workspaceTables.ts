@@ -1,7 +1,7 @@
 import { camelCase } from 'es-toolkit';
 import { getTableName } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { evidencePacks } from '../../models/business';
+import { evidencePacks, invoiceLines, invoicePackages } from '../../models/business';
 import { files } from '../../models/files';
 import { incidentLinks, incidentReports } from '../../models/incidents';
 import { notifications } from '../../models/notifications';
@@ -22,6 +22,8 @@ export const EXPORTED_TABLES: readonly ExportedTable[] = [
   history,
   files,
   evidencePacks,
+  invoicePackages,
+  invoiceLines,
 ];
 
 export const exportNameOf = (table: PgTable): string => camelCase(getTableName(table));

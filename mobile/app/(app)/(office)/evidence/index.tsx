@@ -1,0 +1,1 @@
+export { EvidenceUnits as default } from '@/components/kit/evidence/EvidenceUnits';

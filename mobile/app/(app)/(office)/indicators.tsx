@@ -1,0 +1,1 @@
+export { IndicatorsScreen as default } from '@/components/kit/indicators/IndicatorsScreen';

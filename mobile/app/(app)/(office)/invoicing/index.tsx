@@ -1,0 +1,1 @@
+export { PackageList as default } from '@/components/kit/invoicing/PackageList';

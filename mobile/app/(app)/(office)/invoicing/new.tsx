@@ -1,0 +1,1 @@
+export { PackageBuilder as default } from '@/components/kit/invoicing/PackageBuilder';

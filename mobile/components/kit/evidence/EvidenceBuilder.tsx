@@ -1,0 +1,121 @@
+import { useState, type ReactElement } from 'react';
+import {
+  evidencePackNameOf,
+  type EvidenceItem,
+  type EvidencePack,
+} from '@emw/core/business/evidence';
+import { unitNameOf } from '@emw/core/records/names';
+import { joined } from '@emw/core/report/wording';
+import { ExportButton } from '@/components/kit/exports/ExportButton';
+import { RemoteView } from '@/components/kit/remote/RemoteView';
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { TextField } from '@/components/ui/TextField';
+import { PaperclipIcon } from '@/constants/icons';
+import { postJson } from '@/lib/api/json';
+import { useRemote, useRemoteList } from '@/lib/api/queries';
+import type { Labelled } from '@/lib/api/records';
+import { saveExport } from '@/lib/api/saveExport';
+import { formatCount, formatDate } from '@/lib/format';
+import { EvidenceChoices } from './EvidenceChoices';
+
+const savePack = ({ id }: EvidencePack): Promise<void> =>
+  saveExport(`/evidence-packs/${id}/export.zip`);
+
+function EarlierPacks({ equipmentId }: { equipmentId: string }): ReactElement | null {
+  const { data: packs = [], loadMore } = useRemoteList<EvidencePack>('/evidence-packs', {
+    equipmentId,
+  });
+  if (packs.length === 0) return null;
+  return (
+    <Section title="Packs made for this unit">
+      <ListGroup>
+        {packs.map((pack) => (
+          <ListRow
+            key={pack.id}
+            title={evidencePackNameOf(pack)}
+            subtitle={joined([formatDate(pack.createdAt), formatCount(pack.items.length, 'file')])}
+            trailing={
+              <ExportButton
+                label="Export"
+                aria-label={`Export ${evidencePackNameOf(pack)}`}
+                variant="soft"
+                run={() => savePack(pack)}
+              />
+            }
+          />
+        ))}
+      </ListGroup>
+      {loadMore && <Button label="Load more" variant="secondary" onPress={loadMore} />}
+    </Section>
+  );
+}
+
+export function EvidenceBuilder({ unit }: { unit: Labelled<'equipment'> }): ReactElement {
+  const remote = useRemote<{ items: EvidenceItem[] }>(`/equipment/${unit.id}/evidence`);
+  const [wanted, setWanted] = useState<Record<string, boolean>>({});
+  const [note, setNote] = useState('');
+  const offered = remote.data?.items ?? [];
+  const chosen = offered.filter(({ id }) => wanted[id]);
+
+  function choose(items: EvidenceItem[], value: boolean): void {
+    setWanted({ ...wanted, ...Object.fromEntries(items.map(({ id }) => [id, value])) });
+  }
+
+  async function exportPack(): Promise<void> {
+    const items = chosen.map(({ type, id }) => ({ type, id }));
+    await savePack(await postJson('/evidence-packs', { equipmentId: unit.id, note, items }));
+  }
+
+  return (
+    <Screen
+      title="Evidence pack"
+      subtitle={joined([unitNameOf(unit), unit.labels.customerId, unit.serial])}
+      back="/evidence"
+      width="form"
+      footer={
+        offered.length > 0 && (
+          <ExportButton
+            label={
+              chosen.length > 0
+                ? `Export ${formatCount(chosen.length, 'file')} as ZIP`
+                : 'Export as ZIP'
+            }
+            size="large"
+            disabledReason={chosen.length > 0 ? null : 'Choose at least one file'}
+            run={exportPack}
+          />
+        )
+      }
+    >
+      <RemoteView remote={remote}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <EmptyState
+              icon={PaperclipIcon}
+              title="Nothing to pack yet"
+              message="This unit's reports, documents and photos will be listed here."
+              action={<Button label="Open the unit" href={`/equipment/${unit.id}`} />}
+            />
+          ) : (
+            <>
+              <EvidenceChoices items={items} chosen={chosen} onChoose={choose} />
+              <TextField
+                label="Note for the cover"
+                hint="Such as the supplier's claim number."
+                optional
+                multiline
+                value={note}
+                onChangeText={setNote}
+              />
+            </>
+          )
+        }
+      </RemoteView>
+      <EarlierPacks equipmentId={unit.id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,92 @@
+import {
+  PROPOSAL_EVENTS,
+  type Counted,
+  type Indicators,
+  type ProposalEvent,
+  type ProposalTotals,
+} from '@emw/core/business/indicators';
+import { instantsOf, sliced, type Period } from '@emw/core/business/period';
+import { roundMoney } from '@emw/core/rules/money';
+import { and, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { sumBy, uniq } from 'es-toolkit';
+import { DateTime } from 'luxon';
+import { queryRows, type Db } from '../../database/db';
+import type { Dependencies } from '../../dependencies';
+import { maintenancePlans } from '../../models/maintenance';
+import { proposals } from '../../models/proposals';
+import { requests, visitIsCompleted, visitPerformedAt, visits } from '../../models/work';
+import type { Actor } from '../accounts/actor';
+
+/** The rows of the workspace whose moment lies in the period. */
+function within({ workspaceId, workspace }: Actor, period: Period, moment: SQLWrapper): SQL {
+  const { start, end } = instantsOf(period, workspace.timeZone);
+  return sql`workspace_id = ${workspaceId} and ${moment} >= ${start} and ${moment} < ${end}`;
+}
+
+async function proposalTotals(db: Db, actor: Actor, period: Period): Promise<ProposalTotals[]> {
+  const sums = sql`currency, count(*) as count, sum(total::numeric) as amount from ${proposals}`;
+  const found = await queryRows<{
+    event: ProposalEvent;
+    currency: string;
+    count: number;
+    amount: string;
+  }>(
+    db,
+    sql`select 'sent' as event, ${sums} where ${within(actor, period, proposals.sentAt)}
+      group by currency
+    union all select status, ${sums} where ${within(actor, period, proposals.answeredAt)}
+      and status in ('accepted', 'declined') group by status, currency
+    order by currency`,
+  );
+  return uniq(found.map(({ currency }) => currency)).map((currency) => {
+    const totals = PROPOSAL_EVENTS.map((event) => {
+      const { count = 0, amount = '0' } =
+        found.find((row) => row.currency === currency && row.event === event) ?? {};
+      return [event, { count, amount: roundMoney(amount, currency) }];
+    });
+    return { currency, ...Object.fromEntries(totals) } as ProposalTotals;
+  });
+}
+
+export async function readIndicators(
+  { db, now }: Dependencies,
+  actor: Actor,
+  period: Period,
+): Promise<Indicators> {
+  const zone = actor.workspace.timeZone;
+  const { step, slices } = sliced(period);
+  const starts = sql.param(slices.map((slice) => instantsOf(slice, zone).start));
+  const counting = (name: Counted, table: SQLWrapper, moment: SQLWrapper, only?: SQL): SQL =>
+    sql`select ${name}::text as name, width_bucket(${moment}, ${starts}::timestamptz[]) - 1 as slice,
+      count(*) as count from ${table} where ${and(within(actor, period, moment), only)} group by slice`;
+  const counts = await queryRows<{ name: Counted; slice: number; count: number }>(
+    db,
+    sql`${counting('requestsOpened', requests, requests.createdAt)}
+      union all ${counting('requestsClosed', requests, requests.closedAt)}
+      union all ${counting('visitsCompleted', visits, visitPerformedAt, visitIsCompleted)}`,
+  );
+  const tally = (rows: typeof counts): Record<Counted, number> => {
+    const of = (wanted: Counted): number =>
+      sumBy(rows, ({ name, count }) => (name === wanted ? count : 0));
+    return {
+      requestsOpened: of('requestsOpened'),
+      requestsClosed: of('requestsClosed'),
+      visitsCompleted: of('visitsCompleted'),
+    };
+  };
+
+  const today = String(DateTime.fromJSDate(now(), { zone }).toISODate());
+  const { workspaceId, active, nextDue } = maintenancePlans;
+  const isOverdue = and(eq(workspaceId, actor.workspaceId), eq(active, true), lt(nextDue, today));
+  return {
+    ...period,
+    ...tally(counts),
+    maintenanceOverdue: await db.$count(maintenancePlans, isOverdue),
+    proposals: await proposalTotals(db, actor, period),
+    step,
+    series: slices.map((days, position) => ({
+      ...days,
+      ...tally(counts.filter(({ slice }) => slice === position)),
+    })),
+  };
+}

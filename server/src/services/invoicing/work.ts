@@ -1,0 +1,49 @@
+import { instantsOf, type Period } from '@emw/core/business/period';
+import { formatLimit, LIMITS } from '@emw/core/limits';
+import { sql } from 'drizzle-orm';
+import { queryRows, type Db } from '../../database/db';
+import { refusedAt } from '../../errors';
+import { visitIsCompleted, visitPerformedAt } from '../../models/work';
+import type { Actor } from '../accounts/actor';
+import { currentLines, type CurrentLine, type WorkIds } from './lines';
+
+export function idsByType(items: { type: keyof WorkIds; id: string }[]): WorkIds {
+  const ids: WorkIds = { visit: [], part: [], proposal: [] };
+  for (const { type, id } of items) ids[type].push(id);
+  return ids;
+}
+
+/**
+ * The visits completed in the period, and the parts and accepted proposals of their requests and of
+ * requests closed in it. Earlier visits that are in a package come too if their report was corrected
+ * in the period, since nobody would otherwise look at them again.
+ */
+export async function workIn(db: Db, actor: Actor, period: Period): Promise<CurrentLine[]> {
+  const { workspaceId, workspace } = actor;
+  const { start, end } = instantsOf(period, workspace.timeZone);
+  const found = await queryRows<{ type: keyof WorkIds; id: string }>(
+    db,
+    sql`with done as (
+      select id, request_id from visits where workspace_id = ${workspaceId} and ${visitIsCompleted}
+        and ${visitPerformedAt} >= ${start} and ${visitPerformedAt} < ${end}
+    ), served as (
+      select request_id from done
+      union select id from requests
+        where workspace_id = ${workspaceId} and closed_at >= ${start} and closed_at < ${end}
+    )
+    select 'visit' as type, id from done
+    union select 'visit', visit_id from reports where workspace_id = ${workspaceId} and version > 1
+      and created_at >= ${start} and created_at < ${end} and exists (
+        select from invoice_lines where workspace_id = ${workspaceId} and work_id = visit_id)
+    union select 'part', id from parts join served using (request_id)
+      where workspace_id = ${workspaceId}
+    union select 'proposal', id from proposals join served using (request_id)
+      where workspace_id = ${workspaceId} and status = 'accepted'
+    limit ${LIMITS.packageLines + 1}`,
+  );
+  if (found.length > LIMITS.packageLines) {
+    const message = `This period has more than ${formatLimit(LIMITS.packageLines)} lines of work. Choose a shorter one.`;
+    throw refusedAt('to', 400, 'too_large', message);
+  }
+  return currentLines(db, actor, idsByType(found));
+}
