@@ -3,7 +3,7 @@ import type { Rev } from './wire';
 
 export function sameValue(left: unknown, right: unknown): boolean {
   if ((left ?? null) === (right ?? null)) return true;
-  if (typeof left !== 'object' || typeof right !== 'object') return false;
+  if (!left || !right || typeof left !== 'object' || typeof right !== 'object') return false;
   return canonicalize(left) === canonicalize(right);
 }
 
