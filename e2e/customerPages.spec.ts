@@ -55,6 +55,7 @@ test('acceptance check 11: a customer who opens a revoked link reads that it is 
   await customer.goto(second);
   await expect(screenTitle(customer, 'Report a problem')).toBeVisible();
 
+  await page.screenshot({ path: 'test-results/screens/390-links.png' });
   await control(card, 'Revoke').click();
   await control(page, 'Revoke link').click();
   await expect(page.getByText('No active links')).toBeVisible();
@@ -120,6 +121,7 @@ test('a proposal is written, mended, sent, read with a code and withdrawn', asyn
   await expect(page.getByText('1,290.00 EUR')).toBeVisible();
   await control(page, 'Save draft').click();
   await expect(control(page, 'Send to customer')).toBeVisible();
+  await page.screenshot({ path: 'test-results/screens/390-proposal-draft.png' });
   await control(page, 'Edit').click();
   await input(page, 'Unit price').last().fill('68.01');
   await control(page, 'Save draft').click();
