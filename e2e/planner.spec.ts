@@ -67,8 +67,8 @@ test('a drag reassigns, asks before leaving the site’s hours, and never overwr
   await expect
     .poll(stored)
     .toMatchObject({ technicianId: firm.owner.id, ...slot('08:30', '10:30') });
-  await page.waitForLoadState('networkidle');
-  await page.reload({ waitUntil: 'networkidle' });
+  await page.reload();
+  await expect(card(page, WARM)).toHaveAccessibleName(/8:30 – 10:30/);
 
   const { id, revs } = await stored();
   await firm.owner.patch(`/visits/${id}`, { values: slot('08:00', '10:00'), baseRevs: revs });

@@ -38,12 +38,12 @@ test('acceptance check 10: a request with a blocking part on order does not clos
   await expect(page.getByText('Open', { exact: true })).toBeVisible();
 });
 
-test('the queue filters requests, and leads to blocking parts and late work', async ({
+test('the queue filters requests, and leads to overdue maintenance, blocking parts and late work', async ({
   page,
   firm,
 }) => {
   const { office, technician } = firm;
-  const { site, request, visit } = await planJob(firm);
+  const { site, request, visit, units, template } = await planJob(firm);
   await office.post('/requests', { siteId: site.id, title: 'Leak', dueAt: '2020-01-01T09:00:00Z' });
   await office.post('/parts', { requestId: request.id, name: 'Fan motor', blocking: true });
   await office.patch(`/visits/${visit.id}`, {
@@ -53,6 +53,13 @@ test('the queue filters requests, and leads to blocking parts and late work', as
   await wireDevice(technician).sync(
     changesOf('finding', randomUUID(), { visitId: visit.id, text: 'Iced up' }),
   );
+  await office.post('/maintenance-plans', {
+    equipmentId: units[0].id,
+    templateId: template.id,
+    nextAction: 'Yearly service',
+    intervalMonths: 12,
+    nextDue: '2020-01-01',
+  });
   await signIn(page, office);
   await page.goto('/queue');
 
@@ -63,6 +70,9 @@ test('the queue filters requests, and leads to blocking parts and late work', as
   await expect(rows).toHaveText([/Leak/]);
   await page.reload();
   await expect(rows).toHaveText([/Leak/]);
+
+  await page.getByRole('radio', { name: '1 Overdue maintenance' }).click();
+  await expect(rows).toHaveText(['Yearly service']);
 
   await page.getByRole('radio', { name: '1 Blocking parts' }).click();
   await lane(page, 'Fan motor').getByRole('switch').click();

@@ -16,6 +16,7 @@ async function inspect(page: Page, screens: Record<string, string>, width: numbe
     if (process.env.SCREENS && !name.match(process.env.SCREENS)) continue;
     await page.goto(address, { waitUntil: 'networkidle' });
     await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+    await expect(page.getByText('Loading…')).toHaveCount(0);
     await page.screenshot({ path: `test-results/screens/${width}-${name}.png` });
 
     const { violations } = await new AxeBuilder({ page }).analyze();

@@ -1,6 +1,6 @@
 import { dayAt, daysAfter, instantOn } from '@emw/core/rules/calendar';
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { changesOf, planJob, wireDevice } from './support/job';
 import { serverForFile } from './support/server';
 
@@ -79,4 +79,22 @@ test('late work stays in the queue until the latest of it has been seen', async 
   expect((await technician.send('POST', seen, { lateWorkAt })).status).toBe(403);
   await office.post(seen, { lateWorkAt });
   expect((await office.get('/queue/visits')).items).toEqual([]);
+});
+
+test('field case 20: at 20:00 in New York, a plan due that day is not yet overdue', async () => {
+  server.clock.set('2027-06-10T20:00:00-04:00');
+  onTestFinished(server.clock.reset);
+  const { office, job } = await scene({ timeZone: 'America/New_York' });
+  const plan = (nextDue, active = true) =>
+    office.post('/maintenance-plans', {
+      ...{ equipmentId: job.units[0].id, templateId: job.template.id },
+      ...{ nextAction: 'Service', intervalMonths: 12, nextDue, active },
+    });
+  await plan('2027-06-10');
+  await plan('2027-06-09');
+  await plan('2027-01-01', false);
+  expect((await office.get('/queue/maintenance')).items).toMatchObject([
+    { nextDue: '2027-06-09', labels: { equipmentId: 'Freezer 1', siteId: 'Dock Street' } },
+  ]);
+  expect((await office.get('/queue/counts')).maintenance).toBe(1);
 });

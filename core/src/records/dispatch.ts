@@ -42,6 +42,7 @@ export type DueFilter = (typeof DUE_FILTERS)[number];
 
 export interface QueueCounts {
   requests: number;
+  maintenance: number;
   parts: number;
   /** Conflicts, and visits with late work or with work that differs from their report. */
   fieldWork: number;

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { pageQuery } from '../database/paging';
 import { countQueue } from '../services/queue/counts';
 import { listVisitsToCheck, markLateWorkSeen } from '../services/queue/fieldWork';
+import { listOverduePlans } from '../services/queue/maintenance';
 import { listQueue } from '../services/queue/requests';
 import { readRecord } from '../services/records/read';
 import { RowCache } from '../services/records/rowCache';
@@ -24,6 +25,13 @@ export const queueRoutes = [
     path: '/queue/counts',
     access: OFFICE_ROLES,
     handle: ({ dependencies, actor }) => countQueue(dependencies, actor),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/queue/maintenance',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request }) =>
+      listOverduePlans(dependencies, actor, pageQuery.parse(request.query)),
   }),
   defineRoute({
     method: 'get',

@@ -57,7 +57,7 @@ export const VisitBlock = memo(function VisitBlock({
           {reasons}
         </Text>
       ) : null}
-      <Text variant="caption" tone="neutral" numberOfLines={narrow ? 1 : 2} style={styles.line}>
+      <Text variant="caption" tone="neutral" numberOfLines={1} style={styles.line}>
         {status === 'planned' ? place : `${state} · ${place}`}
       </Text>
     </DragCard>

@@ -1,7 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { DateTime } from 'luxon';
 import { date } from '@emw/core/records/fields';
 import { daysAfter, mondayOf } from '@emw/core/rules/calendar';
-import { dayOf, formatDate, formatDay, inWorkspaceZone } from '@/lib/format';
+import { dayOf, formatDate, inWorkspaceZone } from '@/lib/format';
 
 export type PlannerView = 'day' | 'week';
 
@@ -26,7 +27,10 @@ export function usePeriod(): Period {
     view,
     firstDay,
     days,
-    name: view === 'week' ? `${start} – ${formatDate(daysAfter(firstDay, 6))}` : formatDay(day),
+    name:
+      view === 'week'
+        ? `${start} – ${formatDate(daysAfter(firstDay, 6))}`
+        : inWorkspaceZone(day).toLocaleString(DateTime.DATE_MED_WITH_WEEKDAY),
     show,
     step: (by) => show({ day: daysAfter(day, by * days) }),
   };

@@ -11,11 +11,13 @@ import { colors, radius, space } from '@/constants/theme';
 import { useRemote } from '@/lib/api/queries';
 import { queryClient } from '@/lib/api/queryClient';
 import { QueueFieldWork } from './QueueFieldWork';
+import { QueueMaintenance } from './QueueMaintenance';
 import { QueueParts } from './QueueParts';
 import { QueueRequests } from './QueueRequests';
 
 const LISTS = [
   { key: 'requests', label: 'Open requests', List: QueueRequests },
+  { key: 'maintenance', label: 'Overdue maintenance', List: QueueMaintenance },
   { key: 'parts', label: 'Blocking parts', List: QueueParts },
   { key: 'fieldWork', label: 'Field work to check', List: QueueFieldWork },
 ] as const;
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexBasis: 150,
     paddingVertical: space.sm,
-    paddingHorizontal: space.md,
+    paddingHorizontal: 12,
     borderRadius: radius.button,
     borderWidth: 1,
     borderColor: colors.border,

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { requestReferenceOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/report/wording';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
@@ -20,7 +21,7 @@ export const referenceOf = ({ number, dueAt, status }: ListedRequest): string =>
   joined([requestReferenceOf(number), status !== 'closed' && dueAt && `Due: ${formatDay(dueAt)}`]);
 
 const badgesOf = ({ status, priority, dueAt }: ListedRequest): ReactElement => (
-  <Row wrap gap="xs">
+  <Row wrap gap="xs" style={styles.badges}>
     <Badge {...REQUEST_STATUS_BADGES[status]} />
     {priority === 'high' && status !== 'closed' && <Badge label="High priority" tone="danger" />}
     {status !== 'closed' && dueAt && Date.parse(dueAt) < Date.now() && (
@@ -60,3 +61,5 @@ export const requestListingOf = ({
   ),
   hrefOf: ({ id }) => `/requests/${id}`,
 });
+
+const styles = StyleSheet.create({ badges: { flexShrink: 1 } });

@@ -1,0 +1,29 @@
+import { dayAt } from '@emw/core/rules/calendar';
+import { and, eq, lt, type SQL } from 'drizzle-orm';
+import { readPage, type Page, type PageQuery } from '../../database/paging';
+import type { Dependencies } from '../../dependencies';
+import { maintenancePlans as plans } from '../../models/maintenance';
+import type { Actor } from '../accounts/actor';
+import { answersOf } from '../records/read';
+import { RowCache } from '../records/rowCache';
+import type { RecordRow } from '../records/tables';
+
+export const isOverduePlan = (now: Date, zone: string): SQL | undefined =>
+  and(eq(plans.active, true), lt(plans.nextDue, dayAt(now.toISOString(), zone)));
+
+/** The longest overdue first. A plan stays until its visit is done, not merely planned. */
+export async function listOverduePlans(
+  { db, now }: Dependencies,
+  { workspaceId, workspace }: Actor,
+  query: PageQuery,
+): Promise<Page<RecordRow>> {
+  const conditions = [eq(plans.workspaceId, workspaceId), isOverduePlan(now(), workspace.timeZone)];
+  const { items, next } = await readPage(
+    db,
+    plans,
+    conditions,
+    { by: [plans.nextDue, plans.id] },
+    query,
+  );
+  return { items: await answersOf(new RowCache(db, workspaceId), 'maintenancePlan', items), next };
+}
