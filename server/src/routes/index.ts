@@ -5,6 +5,7 @@ import type { ApiRoute } from './define';
 import { fileRoutes } from './files.routes';
 import { healthRoutes } from './health.routes';
 import { maintenanceRoutes } from './maintenance.routes';
+import { importRoutes } from './imports.routes';
 import { notificationRoutes } from './notifications.routes';
 import { plannerRoutes } from './planner.routes';
 import { queueRoutes } from './queue.routes';
@@ -28,6 +29,7 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...supportRoutes,
   ...invoicingRoutes,
   ...fileRoutes,
+  ...importRoutes,
   ...syncRoutes,
   ...queueRoutes,
   ...plannerRoutes,
