@@ -47,6 +47,7 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
     unit: `/equipment/${unit.id}`,
     'unit-form': `/equipment/${unit.id}/edit`,
     templates: '/templates',
+    import: '/import',
     template: `/templates/${template.id}`,
     'template-form': `/templates/${template.id}/edit`,
     indicators: `/indicators?from=${invoicing.from}&to=${invoicing.to}`,

@@ -72,6 +72,13 @@ const DESTINATIONS: readonly Destination[] = [
     covers: ['/sites', '/equipment'],
   },
   { href: '/templates', label: 'Templates', icon: icons.ListChecksIcon, group: 'Register' },
+  {
+    href: '/import',
+    label: 'Import and export',
+    icon: icons.UploadIcon,
+    group: 'Register',
+    roles: OFFICE_ROLES,
+  },
 
   // Business
   {
