@@ -62,6 +62,16 @@ test('one bad row stops the whole file, and each problem names its row', async (
   expect([created, await all('customers')]).toEqual([0, []]);
 });
 
+test('curly punctuation names the same customer, and a control code never garbles a file', async () => {
+  const { load } = await newOffice();
+  await load("Customer,Site\nJoe's Café,Bar");
+  expect(await load('Customer,Site\nJoe’s Café,Bar')).toMatchObject({ ...NO_CHANGE, unchanged: 1 });
+  expect(await load('Customer,Site\nJoe’s Café,Bar\nA,\x1b[1mB')).toMatchObject({
+    imported: false,
+    problems: [{ row: 3, message: expect.stringContaining('control character') }],
+  });
+});
+
 test('columns can be remapped, and an ambiguous date waits for the date order', async () => {
   const { load, all } = await newOffice();
   const file = 'Kunde\tWerk\tEinbau\nA\tB\t01/02/2024';

@@ -1,8 +1,12 @@
 import { tidy } from './sheet';
 
-/** Compares names as people do: whatever their letter case and spacing. Accents count. */
+/** Compares names as people do: whatever their letter case, spacing and style of punctuation. Accents count. */
 export const keyOf = (...parts: (string | null | undefined)[]): string =>
-  tidy(parts.map((part) => part?.trim().replace(/\s+/g, ' ')).join('\0')).toLowerCase();
+  tidy(parts.map((part) => part?.trim().replace(/\s+/g, ' ')).join('\0'))
+    .toLowerCase()
+    .replace(/[‘’]/g, "'")
+    .replace(/[“”]/g, '"')
+    .replace(/[–—]/g, '-');
 
 /** Items without a key are left out. */
 export function groupedBy<T>(

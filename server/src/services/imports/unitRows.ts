@@ -22,6 +22,8 @@ export type UnitRow = Partial<Record<Exclude<RegisterField, 'retired'>, string>>
 const REQUIRED_FIELDS = ['customer', 'site'] as const;
 const DATE_FIELDS: RegisterField[] = ['installedAt', 'warrantyEnd'];
 const QUOTED_CHARACTERS = 60;
+// With one of these anywhere in it, a UTF-8 file is decoded as something else.
+const SHIFT_CODES = ['\x0e', '\x0f', '\x1b'];
 const yesOrNo = z.stringbool();
 
 /** What people type where they have no value. */
@@ -47,6 +49,8 @@ function readCell(
 
 function whyMisshapen({ cells, hasBrokenQuotes }: SheetRow, width: number): string | undefined {
   if (hasBrokenQuotes) return 'A quotation mark is not closed. Close or remove it.';
+  const garbled = cells.find((cell) => SHIFT_CODES.some((code) => cell.includes(code)));
+  if (garbled) return `${quoted(garbled)} holds a hidden control character. Type it again.`;
   const extra = cells.slice(width).find(Boolean);
   return (
     extra &&
