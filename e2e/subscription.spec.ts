@@ -1,3 +1,4 @@
+import { unzipSync } from 'fflate';
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -67,7 +68,10 @@ test.describe('a trial that runs out', () => {
 
       await control(desk, 'Renew').click();
       await expect(desk.getByText('No active subscription')).toBeVisible();
-      //EXPORT
+      const download = desk.waitForEvent('download');
+      await control(desk, 'Export the workspace').click();
+      const files = unzipSync(await readFile(await (await download).path()));
+      expect(Buffer.concat(Object.values(files)).toString()).toContain(unit.name);
     });
 
     await test.step('support can still be reached', async () => {

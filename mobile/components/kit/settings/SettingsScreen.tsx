@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { PencilIcon } from '@/constants/icons';
 import { useRecord } from '@/lib/api/records';
 import { useSession } from '@/stores/session';
+import { YourData } from './YourData';
 
 type Settings = Editable<'workspace'>;
 
@@ -57,6 +58,7 @@ export function SettingsScreen(): ReactElement {
           ))
         }
       </RemoteView>
+      <YourData />
     </Screen>
   );
 }

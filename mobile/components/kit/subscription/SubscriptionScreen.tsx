@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { SubscriptionState } from '@emw/core/records/accounts';
 import { TRIAL_DAYS } from '@emw/core/rules/trial';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
+import { YourData } from '@/components/kit/settings/YourData';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -89,6 +90,7 @@ export function SubscriptionScreen(): ReactElement {
           </>
         )}
       </RemoteView>
+      <YourData />
     </Screen>
   );
 }

@@ -1,0 +1,48 @@
+// Who may use each route, written from the product's rules and never from the routes' own
+// declarations. A route that is named nowhere here must be for the office, and must stop writing
+// after the trial, so a new one is checked without an entry and can be opened only on purpose.
+
+const named = (...patterns: string[]) => {
+  const expression = new RegExp(`^(${patterns.join('|')})$`);
+  return (route: string) => expression.test(route);
+};
+
+export const isPublic = named('GET /health', 'POST /auth/(signup|signin|forgot|reset)');
+
+export const needsNoVerification = named('POST /auth/(verify|resend|signout)');
+
+export const needsNoWorkspace = named('GET /me', 'POST /workspaces');
+
+const isForOwner = named(
+  '(PATCH|DELETE) /members/:id',
+  '\\w+ /invitations(/:id)?',
+  '\\w+ /subscription',
+  'PATCH /workspaces/:id',
+  'GET /exports/workspace.zip',
+);
+
+const REGISTER = 'workspaces|customers|sites|equipment|components|coverage|documents|templates';
+const FIELD_WORK = 'requests|visits|parts|entries|findings|work-items|photos';
+const WRITTEN_ONCE = 'reports|signatures';
+
+const isForEveryMember = named(
+  `GET /(${REGISTER}|${FIELD_WORK}|${WRITTEN_ONCE}|maintenance-plans|conflicts)(/:id)?`,
+  'GET /(members|history|search|notifications|support|files/:key|visits/download|planner/clashes)',
+  `POST /(equipment|${FIELD_WORK}|${WRITTEN_ONCE}|files|sync|support|notifications/read)`,
+  `PATCH /(equipment|sites|${FIELD_WORK})/:id`,
+);
+
+export function rolesFor(route: string) {
+  if (isForOwner(route)) return ['owner'];
+  return isForEveryMember(route) ? ['owner', 'office', 'technician'] : ['owner', 'office'];
+}
+
+export const worksAfterTrial = named(
+  'GET .*',
+  'DELETE /(members|invitations)/:id',
+  'POST /(subscription|support|notifications/read|incident-links/:id/revoke)',
+  // The steps of an export.
+  '\\w+ /(evidence-packs|invoice-packages).*',
+  // A sync without changes is a read.
+  'POST /sync',
+);
