@@ -1,7 +1,8 @@
 import { expect, signIn, test } from './support/fixtures';
 import { control } from './support/office';
+import { screensOfDemo } from './support/tour';
 
-test.use({ demo: true });
+test.use({ demo: true, serviceWorkers: 'block' });
 
 test('in the demo the owner can expire, restore and buy the subscription', async ({
   page,
@@ -19,4 +20,39 @@ test('in the demo the owner can expire, restore and buy the subscription', async
   await expect(page.getByText('Read only', { exact: true })).toHaveCount(0);
   await control(page, 'Restore purchase').click();
   await expect(page.getByText('Subscription restored')).toBeVisible();
+});
+
+const WRITES =
+  /^(Add|New|Edit|Save|Plan|Invite|Send|Create|Publish|Complete|Correct|Preview|Sign now|Keep|Close$|Reopen|Cancel visit|Withdraw$|Replace|Mark (ordered|received|as seen)|Generate|Group jobs|Import|Move|Retire|Remove|Upload)\b/;
+const FIRST_STEP_OF_AN_EXPORT = 'New package';
+
+test('after the trial every screen says so, and offers no way to create or edit', async ({
+  page,
+  server,
+}) => {
+  test.setTimeout(600_000);
+  const account = await server.demoAccount('owner');
+  const owner = server.client((await server.client().post('/auth/signin', account)).token);
+  const { 'not-found': _, ...screens } = await screensOfDemo(owner);
+  await owner.post('/subscription', { subscriptionStatus: 'expired' });
+  try {
+    await signIn(page, account);
+    for (const [name, address] of Object.entries(screens)) {
+      await page.goto(address, { waitUntil: 'networkidle' });
+      await expect(page.getByText('The trial or subscription has ended.'), name).toBeVisible();
+      const enabled = { name: WRITES, disabled: false };
+      const labels = await page
+        .getByRole('button', enabled)
+        .or(page.getByRole('link', enabled))
+        .evaluateAll((all) => all.flatMap((each) => each.getAttribute('aria-label') ?? []));
+      expect
+        .soft(
+          labels.filter((label) => label !== FIRST_STEP_OF_AN_EXPORT),
+          name,
+        )
+        .toEqual([]);
+    }
+  } finally {
+    await owner.post('/subscription', { subscriptionStatus: 'trial' });
+  }
 });

@@ -1,5 +1,6 @@
 import { TRIAL_DAYS } from '../rules/trial';
 import type { Article } from './article';
+import { OFFICE_MANUAL } from './officeManual';
 
 export const MANUAL: Article[] = [
   {
@@ -63,6 +64,7 @@ export const MANUAL: Article[] = [
       },
     ],
   },
+  ...OFFICE_MANUAL,
   {
     slug: 'account',
     title: 'Team, settings and subscription',

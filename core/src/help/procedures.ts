@@ -20,8 +20,8 @@ export const PROCEDURES: Article[] = [
         title: 'Close it',
         steps: [
           'Open the request and read its visits and reports.',
-          'Choose “Close request”. Anything in the way is listed: an incomplete visit, a blocking part that has not arrived, or a proposal with no answer.',
-          'Settle each of those, then close it.',
+          'Choose “Close”. Anything in the way is listed: an incomplete visit, a blocking part that has not arrived, or a proposal with no answer.',
+          'Settle each of those, then choose “Close request”.',
         ],
       },
     ],

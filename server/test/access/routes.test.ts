@@ -154,7 +154,16 @@ describe(`each of the ${ROUTES.length} routes`, { timeout: 120_000 }, () => {
       ...{ templateId: ids.templates, fileKey: ids.files, requestIds: [requestId] },
     };
     const answers = await expectAnswers(stranger, () => false, {
-      ...{ ...references, name: 'Mine', title: 'Mine', text: 'Mine', role: 'office', minutesEach: 30, from, to },
+      ...{
+        ...references,
+        name: 'Mine',
+        title: 'Mine',
+        text: 'Mine',
+        role: 'office',
+        minutesEach: 30,
+        from,
+        to,
+      },
       ...{ startAt: visit.startAt, endAt: visit.endAt, lateWorkAt: visit.endAt, expiresAt },
       ...{ items: [{ label: 'Mine', kind: 'check' }], values: { name: 'Mine' }, baseRevs: {} },
     });

@@ -60,7 +60,11 @@ export async function walk(caller: ApiClient, { ids, queries, held }: Targets, b
     const path = pattern.replace(/^\/([^:]+)\/:\w+/, (_, name) => `/${name}/${ids[name]}`);
     const query = new URLSearchParams(queries[route]);
     const sent = bodies[route] ?? body;
-    const answer = await caller.send(method, `${path}?${query}`, method === 'GET' ? undefined : sent);
+    const answer = await caller.send(
+      method,
+      `${path}?${query}`,
+      method === 'GET' ? undefined : sent,
+    );
     const { status, body: received } = answer;
     const outcome = status < 300 ? 'ok' : `${status} ${received.code}`;
     visits.push({ route, status, outcome, body: received, text: textOf(answer) });

@@ -1,0 +1,94 @@
+import type { Article } from './article';
+
+export const OFFICE_MANUAL: Article[] = [
+  {
+    slug: 'office',
+    title: 'Queue, planner and parts',
+    summary: 'Deciding what comes next',
+    screens: ['/queue', '/planner', '/parts', '/notifications'],
+    passages: [
+      {
+        title: 'Queue',
+        paragraphs: [
+          '“Open requests” lists the most urgent first, and filters by status, priority and due date. “Blocking parts” shows what holds a request open. “Field work to check” gathers conflicts, late work, and visits that differ from their report.',
+        ],
+      },
+      {
+        title: 'Planner',
+        paragraphs: [
+          'It shows a day or a week for each member. Drag a job from “Unplanned work” to place it, and drag a visit to move it. You can also press either, and use a form.',
+          'A visit that overlaps another of the same person, or falls outside the site’s opening hours, shows in red with the reason. You can still choose “Save with conflict”. On a site, “Group jobs” plans its requests one after another.',
+        ],
+      },
+      {
+        title: 'Parts',
+        paragraphs: [
+          'A part belongs to a request, and goes from “To order” through “Ordered” to “Received”. While one marked “Blocks closing” has not arrived, its request cannot be closed.',
+        ],
+      },
+      {
+        title: 'Notifications',
+        paragraphs: [
+          'Each member has their own list, for such things as a moved visit, a conflict or a customer’s answer. They arrive while the app is open; there are no push messages.',
+        ],
+      },
+    ],
+  },
+  {
+    slug: 'customers',
+    title: 'Proposals and incident links',
+    summary: 'What your customers see',
+    screens: ['/proposals', '/customers'],
+    passages: [
+      {
+        title: 'Proposals',
+        paragraphs: [
+          'On a request choose “New proposal”, write its lines, then choose “Send to customer”. The customer gets a link by email, confirms their address with a code, and accepts or declines.',
+          'A sent proposal cannot be changed. To offer other terms, choose “Withdraw” and write a new one. No tax is calculated, and no invoice or payment follows from it.',
+        ],
+      },
+      {
+        title: 'Incident links',
+        paragraphs: [
+          'On a site or a unit, “New link” makes an address where the customer can report a fault without an account. Once they have confirmed their email, the report becomes an open request.',
+          'The address is shown once, so copy it straight away. “Replace link” makes a new one. It stops working when it expires, or when you choose “Revoke”.',
+        ],
+      },
+    ],
+  },
+  {
+    slug: 'business',
+    title: 'Evidence, invoicing and indicators',
+    summary: 'Getting your data out',
+    screens: ['/evidence', '/invoicing', '/indicators'],
+    passages: [
+      {
+        title: 'Evidence packs',
+        paragraphs: [
+          'For a warranty claim or a supplier, open “Evidence packs”, choose a unit, and tick its report versions, documents and photos. You get one ZIP, with a cover that names the unit and its coverage and lists each file.',
+        ],
+      },
+      {
+        title: 'Invoicing packages',
+        steps: [
+          'Under “Invoicing”, choose “New package” and a period.',
+          'Tick the hours, parts and accepted proposals to include. Work that was already exported, has been corrected since or is unfinished is flagged.',
+          'Look the package over, and choose “Mark reviewed”.',
+          'Export it as CSV or PDF, and make the invoice in your accounting tool.',
+        ],
+      },
+      {
+        title: 'Indicators',
+        paragraphs: [
+          'For a period of your choice: requests opened and closed, visits completed, and proposal totals. Currencies are never added together. Overdue maintenance is counted as of today.',
+        ],
+      },
+      {
+        title: 'Everything at once',
+        paragraphs: [
+          'Under “Settings”, an owner can choose “Export the workspace” to get every record and file. All of these exports keep working after the trial.',
+        ],
+      },
+    ],
+  },
+];
