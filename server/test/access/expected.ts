@@ -28,6 +28,7 @@ const WRITTEN_ONCE = 'reports|signatures';
 const isForEveryMember = named(
   `GET /(${REGISTER}|${FIELD_WORK}|${WRITTEN_ONCE}|maintenance-plans|conflicts)(/:id)?`,
   'GET /(members|history|search|notifications|support|files/:key|visits/download|planner/clashes)',
+  'GET /(labels/:code|equipment/:id/timeline|(equipment|sites)/:id/labels?.pdf)',
   `POST /(equipment|${FIELD_WORK}|${WRITTEN_ONCE}|files|sync|support|notifications/read)`,
   `PATCH /(equipment|sites|${FIELD_WORK})/:id`,
 );

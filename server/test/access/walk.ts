@@ -1,3 +1,4 @@
+import { DAY_MS } from '@emw/core/rules/retention';
 import { unzipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { API_ROUTES } from '../../src/routes';
@@ -9,6 +10,9 @@ const rank = ({ method, path }) => (path === '/auth/signout' ? 2 : Number(method
 export const ROUTES = API_ROUTES.toSorted((a, b) => rank(a) - rank(b)).map(
   ({ method, path }) => `${method.toUpperCase()} ${path}`,
 );
+
+const dayIn = (days: number) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
+export const PERIOD = { from: dayIn(-730), to: dayIn(30) };
 
 function textOf({ body, headers }: Answer): string {
   if (!Buffer.isBuffer(body)) return JSON.stringify(body);
@@ -30,9 +34,6 @@ export async function targetsOf(owner: ApiClient, chosen: Record<string, string>
     if (!ids[collection]) throw new Error(`The walk needs a record in /${collection}.`);
   }
   const visit = await owner.get(`/visits/${ids.visits}`);
-  const [from, to] = [-100, 30].map((days) =>
-    new Date(Date.now() + days * 86_400_000).toISOString().slice(0, 10),
-  );
   const { technicianId, siteId, startAt, endAt } = visit;
   const queries = {
     'GET /search': { q: 'cold' },
@@ -40,11 +41,11 @@ export async function targetsOf(owner: ApiClient, chosen: Record<string, string>
     'GET /visits/download': { ids: visit.id },
     'GET /planner': { from: startAt.slice(0, 10) },
     'GET /planner/clashes': { technicianId, siteId, startAt, endAt },
-    'GET /indicators': { from, to },
-    'GET /invoicing/work': { from, to },
+    'GET /indicators': PERIOD,
+    'GET /invoicing/work': PERIOD,
   };
   const held = { me: null, [`visit:${visit.id}`]: null, [`site:${siteId}`]: null };
-  return { ids, visit, queries, held, from, to };
+  return { ids, visit, queries, held };
 }
 
 /** Calls every route as this caller. Writes send `body`, and a sync asks for the targets' copies. */

@@ -5,8 +5,8 @@ import { unparsedReadingsOf, type UnparsedReading } from '@emw/core/sync/device/
 import type { DeviceEngine } from '@emw/core/sync/device/types';
 import { proposedTimesOf, type HeldVisit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
+import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Screen } from '@/components/ui/Screen';
@@ -82,7 +82,7 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
       back={`/visits/${held.id}`}
       width="form"
       footer={
-        <Button
+        <WriteButton
           label="Preview report"
           size="large"
           busy={busy}

@@ -5,6 +5,7 @@ import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import { RecordSection, type Listing } from '@/components/kit/records/RemoteRecords';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { PlusIcon, UserIcon } from '@/constants/icons';
 import { useRemoteList } from '@/lib/api/queries';
 import { InviteSheet } from './InviteSheet';
@@ -48,6 +49,9 @@ export function TeamList(): ReactElement {
         listing={{ ...memberListing, onPress: setOpened }}
         empty={{ title: 'No members' }}
       />
+      <Text variant="small" color="muted">
+        Choose a member to change their role or remove them.
+      </Text>
       <OpenInvitations />
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}
       {opened && <MemberSheet member={opened} onClose={() => setOpened(undefined)} />}

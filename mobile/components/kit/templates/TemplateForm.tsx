@@ -8,7 +8,7 @@ import { FormText } from '@/components/kit/form/FormText';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
 import { OfficeOnlyScreen } from '@/components/kit/records/RecordFormScreen';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { goBack } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/toast';
 import { PlusIcon } from '@/constants/icons';
@@ -87,7 +87,7 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
           onRemove={() => remove(index)}
         />
       ))}
-      <Button
+      <WriteButton
         label="Add item"
         icon={PlusIcon}
         variant="secondary"

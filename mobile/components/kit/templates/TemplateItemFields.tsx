@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { ChevronDownIcon, ChevronUpIcon, TrashIcon } from '@/constants/icons';
+import { useWriteLock } from '@/stores/session';
 import { KIND_NAMES } from './template';
 
 const KIND_OPTIONS = ITEM_KINDS.map((value) => ({ value, label: KIND_NAMES[value] }));
@@ -39,6 +40,7 @@ export function TemplateItemFields({
     for (const field of READING_FIELDS) form.fields.setValue(`${path}.${field}`, null);
   }
 
+  const locked = useWriteLock() !== null;
   return (
     <Card role="group" aria-label={title} gap="md">
       <Row gap="xs">
@@ -48,20 +50,20 @@ export function TemplateItemFields({
         <IconButton
           icon={ChevronUpIcon}
           label="Move up"
-          disabled={index === 0}
+          disabled={locked || index === 0}
           onPress={() => onMove(index - 1)}
         />
         <IconButton
           icon={ChevronDownIcon}
           label="Move down"
-          disabled={index === count - 1}
+          disabled={locked || index === count - 1}
           onPress={() => onMove(index + 1)}
         />
         <IconButton
           icon={TrashIcon}
           label="Remove item"
           variant="dangerSoft"
-          disabled={count === 1}
+          disabled={locked || count === 1}
           onPress={onRemove}
         />
       </Row>
