@@ -589,9 +589,11 @@ CREATE INDEX "evidence_packs_by_unit" ON "evidence_packs" USING btree ("workspac
 CREATE INDEX "invoice_lines_by_work" ON "invoice_lines" USING btree ("workspace_id","work_id");--> statement-breakpoint
 CREATE INDEX "documents_by_owner" ON "documents" USING btree ("workspace_id","owner_id");--> statement-breakpoint
 CREATE INDEX "entries_by_visit" ON "entries" USING btree ("workspace_id","visit_id");--> statement-breakpoint
+CREATE INDEX "findings_by_arrival" ON "findings" USING btree ("workspace_id","ordinal","id");--> statement-breakpoint
 CREATE INDEX "findings_by_visit" ON "findings" USING btree ("workspace_id","visit_id");--> statement-breakpoint
 CREATE INDEX "photos_by_owner" ON "photos" USING btree ("workspace_id","owner_id");--> statement-breakpoint
 CREATE INDEX "photos_by_unit" ON "photos" USING btree ("workspace_id","equipment_id");--> statement-breakpoint
+CREATE INDEX "work_items_by_arrival" ON "work_items" USING btree ("workspace_id","ordinal","id");--> statement-breakpoint
 CREATE INDEX "work_items_by_visit" ON "work_items" USING btree ("workspace_id","visit_id");--> statement-breakpoint
 CREATE INDEX "incident_links_by_site" ON "incident_links" USING btree ("workspace_id","site_id");--> statement-breakpoint
 CREATE INDEX "incident_reports_unconfirmed" ON "incident_reports" USING btree ("created_at") WHERE "incident_reports"."request_id" is null;--> statement-breakpoint
@@ -612,7 +614,9 @@ CREATE INDEX "equipment_by_site" ON "equipment" USING btree ("workspace_id","sit
 CREATE INDEX "sites_by_name" ON "sites" USING btree ("workspace_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "sites_by_customer" ON "sites" USING btree ("workspace_id","customer_id");--> statement-breakpoint
 CREATE INDEX "reports_corrections" ON "reports" USING btree ("workspace_id","created_at") WHERE "reports"."version" > 1;--> statement-breakpoint
+CREATE INDEX "reports_by_arrival" ON "reports" USING btree ("workspace_id","ordinal","id");--> statement-breakpoint
 CREATE INDEX "reports_without_pdf" ON "reports" USING btree ("workspace_id") WHERE "reports"."pdf_key" is null;--> statement-breakpoint
+CREATE INDEX "signatures_by_arrival" ON "signatures" USING btree ("workspace_id","ordinal","id");--> statement-breakpoint
 CREATE INDEX "signatures_by_visit" ON "signatures" USING btree ("workspace_id","visit_id");--> statement-breakpoint
 CREATE INDEX "signatures_by_report" ON "signatures" USING btree ("workspace_id","report_version_id");--> statement-breakpoint
 CREATE INDEX "signatures_without_pdf" ON "signatures" USING btree ("workspace_id") WHERE "signatures"."pdf_key" is null;--> statement-breakpoint
@@ -632,6 +636,7 @@ CREATE INDEX "visits_for_office" ON "visits" USING btree ("workspace_id","start_
 CREATE INDEX "visits_by_technician" ON "visits" USING btree ("workspace_id","technician_id","start_at");--> statement-breakpoint
 CREATE INDEX "visits_unfinished" ON "visits" USING btree ("workspace_id","technician_id") WHERE "visits"."status" in ('planned', 'in_progress', 'completed') or "visits"."needs_correction";--> statement-breakpoint
 CREATE INDEX "visits_completed" ON "visits" USING btree ("workspace_id",coalesce("started_at", "start_at")) WHERE "visits"."status" in ('completed', 'synced');--> statement-breakpoint
+CREATE INDEX "visits_by_status" ON "visits" USING btree ("workspace_id","status","start_at","id");--> statement-breakpoint
 CREATE INDEX "visits_by_request" ON "visits" USING btree ("workspace_id","request_id");--> statement-breakpoint
 CREATE INDEX "visits_by_site" ON "visits" USING btree ("workspace_id","site_id");--> statement-breakpoint
 CREATE INDEX "visits_by_unit" ON "visits" USING gin ("equipment_ids") WITH (fastupdate=false);--> statement-breakpoint

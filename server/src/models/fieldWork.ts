@@ -41,6 +41,7 @@ const visitNotes = (name: string) =>
       recordKey(table),
       belongsTo(table, table.visitId, visits),
       belongsTo(table, table.equipmentId, equipment),
+      index(`${name}_by_arrival`).on(table.workspaceId, table.ordinal, table.id),
       index(`${name}_by_visit`).on(table.workspaceId, table.visitId),
     ],
   );

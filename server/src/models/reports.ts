@@ -44,6 +44,7 @@ export const reports = pgTable(
     belongsTo(table, table.visitId, visits),
     unique('reports_in_order').on(table.workspaceId, table.visitId, table.version),
     index('reports_corrections').on(table.workspaceId, table.createdAt).where(sql`${table.version} > 1`),
+    index('reports_by_arrival').on(table.workspaceId, table.ordinal, table.id),
     index('reports_without_pdf').on(table.workspaceId).where(isNull(table.pdfKey)),
   ],
 );
@@ -65,6 +66,7 @@ export const signatures = pgTable(
     recordKey(table),
     belongsTo(table, table.reportVersionId, reports),
     belongsTo(table, table.visitId, visits),
+    index('signatures_by_arrival').on(table.workspaceId, table.ordinal, table.id),
     index('signatures_by_visit').on(table.workspaceId, table.visitId),
     index('signatures_by_report').on(table.workspaceId, table.reportVersionId),
     index('signatures_without_pdf').on(table.workspaceId).where(isNull(table.pdfKey)),

@@ -83,6 +83,7 @@ export const visits = pgTable(
     index('visits_completed')
       .on(table.workspaceId, sql`coalesce(${table.startedAt}, ${table.startAt})`)
       .where(sql`${table.status} in ('completed', 'synced')`),
+    index('visits_by_status').on(table.workspaceId, table.status, table.startAt, table.id),
     index('visits_by_request').on(table.workspaceId, table.requestId),
     index('visits_by_site').on(table.workspaceId, table.siteId),
     index('visits_by_unit').using('gin', table.equipmentIds).with({ fastupdate: false }),
