@@ -28,4 +28,28 @@ export const GUIDES: Article[] = [
       },
     ],
   },
+  {
+    slug: 'import',
+    title: 'Bringing in your register',
+    summary: 'From a spreadsheet, for the office',
+    screens: ['/import'],
+    passages: [
+      {
+        title: 'Steps',
+        steps: [
+          'Download the import sheet from Help, or use a sheet of your own. Give each unit a row, with at least its customer and site.',
+          'Format serial numbers as text, so that the spreadsheet keeps their zeros and digits. Save the sheet as CSV.',
+          'Open “Import and export” and choose “Choose a file”.',
+          'Check the columns and the preview. Each problem names its row, and nothing is saved until none is left.',
+          'Import. Missing customers and sites are created.',
+        ],
+      },
+      {
+        title: 'Doing it again',
+        paragraphs: [
+          'An import never deletes anything, and an empty cell never clears a value. “Export CSV” gives the register in a form that you can edit and import again.',
+        ],
+      },
+    ],
+  },
 ];

@@ -8,6 +8,7 @@ import {
   type DownloadName,
   type Video,
 } from '@emw/core/help/media';
+import { REGISTER_COLUMNS } from '@emw/core/records/registerFile';
 import { COMMISSIONING_TEMPLATE, SERVICE_TEMPLATE } from '@emw/core/records/starterTemplates';
 import express, { type Router } from 'express';
 import { once } from 'es-toolkit';
@@ -16,19 +17,9 @@ import { HELP_VIDEOS_DIR } from '../paths';
 import { csvChunks } from '../services/exports/csv';
 import { checklistPdfOf } from '../services/help/checklistPdf';
 
-const HEADERS = [
-  'Customer',
-  'Site',
-  'Address',
-  'Name',
-  'Location',
-  'Tag',
-  'Manufacturer',
-  'Model',
-  'Serial',
-  'Installed',
-  'Warranty end',
-];
+// A new unit has no label code yet, and is not retired.
+const { qrCode: _code, retired: _retired, ...SHEET_COLUMNS } = REGISTER_COLUMNS;
+const HEADERS = Object.values(SHEET_COLUMNS);
 
 const MAKERS: Record<DownloadName, () => Promise<Buffer>> = {
   'import-sheet.csv': () =>
