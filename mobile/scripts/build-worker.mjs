@@ -1,5 +1,9 @@
 // Writes the service worker that lets the exported web app open with no network.
+import { copyFile } from 'node:fs/promises';
 import { generateSW } from 'workbox-build';
+
+const qrDecoder = new URL(import.meta.resolve('zxing-wasm/reader/zxing_reader.wasm'));
+await copyFile(qrDecoder, 'dist/zxing_reader.wasm');
 
 const { warnings } = await generateSW({
   globDirectory: 'dist',

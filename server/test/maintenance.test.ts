@@ -122,6 +122,22 @@ test('a form opened before the plan advanced cannot set its date unseen', async 
   expect((await office.send('PATCH', `/maintenance-plans/${plan.id}`, stale)).status).toBe(409);
 });
 
+test("a unit's timeline follows it to another site, a page at a time", async () => {
+  const { units, visit, customer } = await planJob(firm);
+  await complete(visit);
+  const elsewhere = await office.post('/sites', { customerId: customer.id, name: 'Annex' });
+  const path = `/equipment/${units[0].id}`;
+  await edit(path, { siteId: elsewhere.id });
+  const first = await technician.get(`${path}/timeline?limit=2`);
+  const second = await technician.get(`${path}/timeline?limit=2&cursor=${first.next}`);
+  expect([...first.items, ...second.items].map(({ kind }) => kind).sort()).toEqual([
+    'report',
+    'request',
+    'visit',
+  ]);
+  expect(second.next).toBeNull();
+});
+
 test('retiring a unit stops its plans', async () => {
   const { plan, units } = await planned();
   await edit(`/equipment/${units[0].id}`, { retired: true });

@@ -31,7 +31,10 @@ export const customer = defineRecord({
 /** `weekday` runs from 1 (Monday) to 7; times are in the workspace's time zone. */
 const openingPeriod = z
   .object({ weekday: field.wholeNumber(7), opens: field.timeOfDay, closes: field.timeOfDay })
-  .refine(({ opens, closes }) => opens < closes, 'Closing time must be after opening time.');
+  .refine(({ opens, closes }) => opens < closes, {
+    path: ['closes'],
+    error: 'Closing time must be after opening time.',
+  });
 export type OpeningPeriod = z.output<typeof openingPeriod>;
 
 export const site = defineRecord({

@@ -32,6 +32,14 @@ export const templateInput = z.object({
 });
 export type TemplateInput = z.output<typeof templateInput>;
 
+export const templateSave = templateInput.extend({
+  /** Made by the form, so that sending it again publishes nothing more. */
+  versionId: field.id.optional(),
+  /** The version that the edit began from. */
+  baseVersion: field.wholeNumber(1_000_000).optional(),
+});
+export type TemplateSave = z.output<typeof templateSave>;
+
 export interface TemplateItem {
   id: string;
   label: string;

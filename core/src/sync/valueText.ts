@@ -17,7 +17,7 @@ export interface ValueWording {
   nameOf(recordType: string, id: string): string | null;
 }
 
-const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 const PROSE_FIELDS = ['text', 'note', 'notes', 'caption', 'description'];
 const CHOICE_FIELDS = ['priority', 'status', 'kind', 'outcome'];
 const FILE_FIELDS = ['fileKey', 'imageKey'];

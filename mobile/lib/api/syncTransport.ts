@@ -14,10 +14,10 @@ export interface TransportOptions {
 }
 
 /** Built by hand because React Native's FormData cannot carry bytes. No file contains its own hash. */
-function multipartOf({ key, mime, bytes }: FileUpload): AxiosRequestConfig {
+export function multipartOf({ key, mime, bytes }: FileUpload, extension = ''): AxiosRequestConfig {
   const head = [
     `--${key}`,
-    `Content-Disposition: form-data; name="file"; filename="${key.slice(0, 12)}"`,
+    `Content-Disposition: form-data; name="file"; filename="${key.slice(0, 12)}${extension}"`,
     `Content-Type: ${mime}`,
   ];
   const body = [strToU8(`${head.join('\r\n')}\r\n\r\n`), bytes, strToU8(`\r\n--${key}--\r\n`)];

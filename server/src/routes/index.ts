@@ -13,6 +13,7 @@ import { invoicingRoutes } from './invoicing.routes';
 import { recordRoutes } from './records.routes';
 import { subscriptionRoutes } from './subscription.routes';
 import { supportRoutes } from './support.routes';
+import { registerRoutes } from './register.routes';
 import { syncRoutes } from './sync.routes';
 import { teamRoutes } from './team.routes';
 import { templateRoutes } from './templates.routes';
@@ -35,6 +36,7 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...plannerRoutes,
   ...notificationRoutes,
   ...maintenanceRoutes,
+  ...registerRoutes,
   ...templateRoutes,
   ...customerLinkRoutes,
   // Last, since `/<collection>/:id` would answer for the routes above.

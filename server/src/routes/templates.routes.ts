@@ -1,5 +1,5 @@
 import { OFFICE_ROLES, ROLES } from '@emw/core/records/define';
-import { templateInput } from '@emw/core/records/templates';
+import { templateSave } from '@emw/core/records/templates';
 import {
   currentTemplateVersions,
   publishTemplate,
@@ -29,14 +29,14 @@ export const templateRoutes = [
     path: '/templates',
     access: OFFICE_ROLES,
     handle: ({ db, dependencies, actor, body }) =>
-      publishTemplate(db, actor.workspaceId, templateInput.parse(body), dependencies.now()),
+      publishTemplate(db, actor.workspaceId, templateSave.parse(body), dependencies.now()),
   }),
   defineRoute({
     method: 'post',
     path: '/templates/:id/versions',
     access: OFFICE_ROLES,
     handle({ db, dependencies, actor, request, body }) {
-      const input = templateInput.parse(body);
+      const input = templateSave.parse(body);
       return publishTemplate(db, actor.workspaceId, input, dependencies.now(), idParam(request));
     },
   }),

@@ -6,7 +6,7 @@ import { AddButton } from '@/components/kit/records/WriteButtons';
 import { BuildingIcon } from '@/constants/icons';
 import { useRecords, type Labelled } from '@/lib/api/records';
 
-const customerListing: Listing<Labelled<'customer'>> = {
+export const customerListing: Listing<Labelled<'customer'>> = {
   icon: BuildingIcon,
   columns: [
     { title: 'Name', cell: ({ name }) => name, flex: 3 },

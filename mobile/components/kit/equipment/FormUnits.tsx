@@ -29,9 +29,10 @@ export function FormUnits<Schema extends z.ZodObject>({
         <FormMultiSelect
           {...field}
           hint={
-            all.length === 0
+            field.hint ??
+            (all.length === 0
               ? 'This site has no units, so the work is recorded for the site as a whole.'
-              : 'With none chosen, the work is recorded for the site as a whole.'
+              : 'With none chosen, the work is recorded for the site as a whole.')
           }
           options={all
             .filter((unit) => unit.siteId === siteId && (!unit.retired || chosen.includes(unit.id)))

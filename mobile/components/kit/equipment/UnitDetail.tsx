@@ -2,14 +2,17 @@ import type { ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/report/wording';
 import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
+import { PlanSection } from '@/components/kit/maintenance/PlanList';
 import { recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { EditButton } from '@/components/kit/records/WriteButtons';
-import { RequestSection } from '@/components/kit/requests/RequestSection';
 import type { Remote } from '@/lib/api/queries';
 import type { Labelled } from '@/lib/api/records';
-import { formatDate } from '@/lib/format';
-import { retiredBadge } from './unitListing';
+import { LabelButton } from './LabelButton';
+import { unitFactsOf } from './unitFacts';
+import { UnitDocuments, UnitPhotos } from './UnitFiles';
+import { UnitParticulars } from './UnitParticulars';
+import { UnitTimeline } from './UnitTimeline';
 
 export function UnitDetail({
   unit,
@@ -26,22 +29,17 @@ export function UnitDetail({
       back={sitePath}
       actions={<EditButton type="equipment" record={unit} />}
       remote={remote}
-      facts={[
-        { label: 'Status', value: unit.retired && retiredBadge, full: true },
-        {
-          label: 'Site',
-          value: recordLink(joined([unit.labels.customerId, unit.labels.siteId]), sitePath),
-          full: true,
-        },
-        { label: 'Location', value: unit.location, full: true },
-        { label: 'Manufacturer', value: unit.manufacturer },
-        { label: 'Model', value: unit.model },
-        { label: 'Serial number', value: unit.serial },
-        { label: 'Tag', value: unit.tag },
-        { label: 'Installed', value: unit.installedAt && formatDate(unit.installedAt) },
-      ]}
+      facts={unitFactsOf(
+        unit,
+        recordLink(joined([unit.labels.customerId, unit.labels.siteId]), sitePath),
+      )}
     >
-      <RequestSection siteId={unit.siteId} unitId={unit.id} />
+      <UnitTimeline siteId={unit.siteId} unitId={unit.id} />
+      {!unit.retired && <PlanSection siteId={unit.siteId} unitId={unit.id} />}
+      <UnitParticulars unitId={unit.id} />
+      <UnitDocuments unitId={unit.id} />
+      <UnitPhotos unitId={unit.id} />
+      <LabelButton label="Print QR label" path={`/equipment/${unit.id}/label.pdf`} />
       <IncidentLinkSection siteId={unit.siteId} unitId={unit.id} />
     </RecordDetailScreen>
   );

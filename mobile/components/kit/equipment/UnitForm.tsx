@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
+import { FormToggle } from '@/components/kit/form/FormChoice';
 import { FormDate } from '@/components/kit/form/FormDate';
 import { FormText } from '@/components/kit/form/FormText';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
@@ -29,7 +30,11 @@ export function UnitForm({
       back={unit ? `/equipment/${unit.id}` : parentPath}
       submitLabel="Save unit"
     >
-      {!unit && <FormSitePicker form={form} name="siteId" />}
+      <FormSitePicker
+        form={form}
+        name="siteId"
+        hint={unit && 'Choose another to move the unit, with its history.'}
+      />
       <FormText form={form} name="name" hint="Such as Walk-in freezer." />
       <FormText form={form} name="location" hint="Where to find it on the site." />
       <FormText form={form} name="manufacturer" autoCapitalize="words" />
@@ -37,6 +42,9 @@ export function UnitForm({
       <FormText form={form} name="serial" kind="identifier" />
       <FormText form={form} name="tag" kind="identifier" hint="Your firm's own number for it." />
       <FormDate form={form} name="installedAt" />
+      {unit && (
+        <FormToggle form={form} name="retired" hint="Its history stays, and its plans stop." />
+      )}
     </RecordFormScreen>
   );
 }

@@ -35,3 +35,19 @@ export const unitListing: Listing<Unit> = {
   ),
   hrefOf: ({ id }) => `/equipment/${id}`,
 };
+
+const placeOf = ({ labels }: Unit): string => joined([labels.customerId, labels.siteId]);
+
+/** For lists that span sites. */
+export const placedUnitListing: Listing<Unit> = {
+  ...unitListing,
+  columns: [...unitListing.columns, { title: 'Site', cell: placeOf, flex: 4 }],
+  card: (unit) => (
+    <RecordSummary
+      icon={WrenchIcon}
+      title={unitNameOf(unit)}
+      lines={[placeOf(unit), unitDetailOf(unit)]}
+      badges={unit.retired && retiredBadge}
+    />
+  ),
+};

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { LabelButton } from '@/components/kit/equipment/LabelButton';
 import { unitListing } from '@/components/kit/equipment/unitListing';
 import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
 import { GroupJobsButton } from '@/components/kit/planning/GroupJobs';
@@ -7,6 +8,7 @@ import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen'
 import { RecordSection } from '@/components/kit/records/RemoteRecords';
 import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
 import { RequestSection } from '@/components/kit/requests/RequestSection';
+import { openingHoursText } from '@/components/kit/visit/JobFacts';
 import type { Remote } from '@/lib/api/queries';
 import { useRecords, type Labelled } from '@/lib/api/records';
 
@@ -19,6 +21,7 @@ export function SiteDetail({
 }): ReactElement {
   const under = { siteId: site.id };
   const customerPath = `/customers/${site.customerId}`;
+  const units = useRecords('equipment', under);
   return (
     <RecordDetailScreen
       title={site.name}
@@ -36,12 +39,17 @@ export function SiteDetail({
         { label: 'Address', value: site.addressText, full: true },
         { label: 'Contact on site', value: site.contactName },
         { label: 'Contact phone', value: phoneLink(site.contactPhone) },
+        {
+          label: 'Opening hours',
+          value: site.openingHours && openingHoursText(site.openingHours),
+          full: true,
+        },
         { label: 'Notes', value: site.notes, full: true },
       ]}
     >
       <RecordSection
         title="Units"
-        list={useRecords('equipment', under)}
+        list={units}
         listing={unitListing}
         empty={{
           title: 'No units yet',
@@ -51,6 +59,9 @@ export function SiteDetail({
           <AddButton type="equipment" under={under} label="Add unit" variant={variant} />
         )}
       />
+      {units.data?.length ? (
+        <LabelButton label="Print label sheet" path={`/sites/${site.id}/labels.pdf`} />
+      ) : null}
       <RequestSection siteId={site.id} />
       <IncidentLinkSection siteId={site.id} />
     </RecordDetailScreen>

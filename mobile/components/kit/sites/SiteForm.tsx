@@ -4,6 +4,7 @@ import { FormText } from '@/components/kit/form/FormText';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import type { Labelled } from '@/lib/api/records';
+import { FormOpeningHours } from './FormOpeningHours';
 
 export function SiteForm({
   site,
@@ -46,6 +47,7 @@ export function SiteForm({
         kind="long"
         hint="Access, parking or keys. Technicians see this on every visit."
       />
+      <FormOpeningHours form={form} name="openingHours" />
     </RecordFormScreen>
   );
 }

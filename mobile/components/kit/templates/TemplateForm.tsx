@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { LIMITS } from '@emw/core/limits';
 import { templateInput, type TemplateInput } from '@emw/core/records/templates';
@@ -13,6 +13,8 @@ import { goBack } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/toast';
 import { PlusIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
+import { queryClient } from '@/lib/api/queryClient';
+import { newId } from '@/lib/platform/ids';
 import { newestOf, templatePathOf, useCanEditTemplates, type Template } from './template';
 import { TemplateItemFields } from './TemplateItemFields';
 
@@ -29,20 +31,26 @@ const BLANK_ITEM: TemplateInput['items'][number] = {
 export function TemplateForm({ template }: { template?: Template }): ReactElement {
   const back = template ? templatePathOf(template.id) : '/templates';
   const newest = template && newestOf(template);
+  const [versionId] = useState(newId);
   const form = useSchemaForm({
     schema: templateInput,
     initial: {
       name: template?.name ?? '',
       items: (newest?.items ?? [{}]).map((item) => ({ ...BLANK_ITEM, ...item })),
     },
-    base: { version: newest?.version },
+    base: { version: newest?.version, versionId },
     draft: { formType: 'template', recordId: template?.id ?? 'new' },
-    async submit(values) {
+    async submit(values, { base }) {
+      const save = { ...values, versionId: base.versionId, baseVersion: base.version };
       if (template) {
-        await postJson(`${templatePathOf(template.id)}/versions`, values);
+        await postJson(`${templatePathOf(template.id)}/versions`, save).catch((error: unknown) => {
+          // Shows the version that came in between, if that is the cause.
+          void queryClient.invalidateQueries();
+          throw error;
+        });
         goBack(back);
       } else {
-        const created = await postJson<Template>('/templates', values);
+        const created = await postJson<Template>('/templates', save);
         router.replace(templatePathOf(created.id));
       }
       toast.success('Template published');
@@ -69,7 +77,20 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
       {newest && beganFrom !== newest.version && !form.submitting ? (
         <Banner
           tone="warning"
-          message={`You began from version ${beganFrom}, and version ${newest.version} has been published since. Yours will follow it, without its changes.`}
+          message={`You began from version ${beganFrom}, and version ${newest.version} has been published since. Yours would replace it, without its changes.`}
+          action={
+            <Button
+              label={`Replace version ${newest.version} with mine`}
+              variant="secondary"
+              onPress={() => {
+                form.rebase({
+                  ...form.origin,
+                  base: { ...form.origin.base, version: newest.version },
+                });
+                form.submit();
+              }}
+            />
+          }
         />
       ) : (
         newest && (

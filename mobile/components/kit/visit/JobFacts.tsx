@@ -22,7 +22,7 @@ import { SiteNotesSheet } from './SiteSheets';
 import { useVisitForm } from './visitForm';
 
 /** Days with the same hours share a line. */
-function openingHoursText(periods: OpeningPeriod[]): string {
+export function openingHoursText(periods: OpeningPeriod[]): string {
   const daysByHours = new Map<string, string[]>();
   const week = Info.weekdays('short', { locale: deviceLocale() });
   week.forEach((day, index) => {

@@ -6,7 +6,9 @@ import { visitScope } from '@emw/core/sync/scopes';
 import { ReportActions } from '@/components/kit/report/ReportActions';
 import { useVisitLock } from '@/components/kit/report/useVisitLock';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
+import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
+import { ScanLineIcon } from '@/constants/icons';
 import { colors, maxWidths, space } from '@/constants/theme';
 import { useWriteLock } from '@/stores/session';
 import { StepBar } from './StepBar';
@@ -51,6 +53,16 @@ function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
         subtitle={hasPanes ? held.site.name : undefined}
         back="/"
         status={<SyncPill />}
+        actions={
+          held.units.length > 1 && (
+            <IconButton
+              icon={ScanLineIcon}
+              label="Scan a unit"
+              variant="onDark"
+              href={`/scan?visit=${held.id}`}
+            />
+          )
+        }
         width="full"
         scroll={false}
         footer={typing ? null : <ReportActions visitId={held.id} />}

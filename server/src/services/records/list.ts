@@ -1,14 +1,14 @@
 import * as field from '@emw/core/records/fields';
 import type { RecordType } from '@emw/core/records/registry';
-import { arrayOverlaps, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
+import { arrayOverlaps, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import * as z from 'zod';
 import type { Db } from '../../database/db';
 import { pageQuery, readPage, type Ordering, type Page } from '../../database/paging';
 import { invalid } from '../../errors';
+import { matchingWords } from '../search/matching';
 import { answersOf } from './read';
 import { RowCache } from './rowCache';
-import { containsWords } from './searchText';
 import { INTERNAL_COLUMNS, tableOf, type RecordRow } from './tables';
 
 type Columns = Record<string, PgColumn | undefined>;
@@ -49,17 +49,18 @@ export async function listRecords(
   workspaceId: string,
   type: RecordType,
   query: unknown,
+  { latestFirst = false } = {},
 ): Promise<Page<RecordRow>> {
   const { cursor, limit, q, ...filters } = listQuery.parse(query);
   const table = tableOf(type);
   const columns: Columns = getTableColumns(table);
-  const searched = columns.searchText ?? sql`lower(${columns.name ?? sql`''`})`;
   const conditions = [
     eq(table.workspaceId, workspaceId),
     ...Object.entries(filters).map(([name, sent]) => filterOn(columns, name, sent)),
-    ...containsWords(searched, q ?? ''),
+    ...matchingWords(workspaceId, type, q ?? ''),
   ];
-  const page = await readPage(db, table, conditions, orderingOf(columns), { cursor, limit });
+  const ordering = { ...orderingOf(columns), ...(latestFirst && { descending: true }) };
+  const page = await readPage(db, table, conditions, ordering, { cursor, limit });
   const items = await answersOf(new RowCache(db, workspaceId), type, page.items as RecordRow[]);
   return { items, next: page.next };
 }

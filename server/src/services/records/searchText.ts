@@ -25,16 +25,15 @@ export function searchColumnsOf(type: RecordType, values: Values): Values {
   if (!fields) return {};
   const referenceOf = type === 'proposal' ? proposalReferenceOf : requestReferenceOf;
   const reference = typeof values.number === 'number' && referenceOf(values.number);
-  const wordsOf = (field: string): unknown =>
+  const textOf = (field: string): unknown =>
     field === 'lines' ? (values.lines as ProposalLine[]).map(({ text }) => text) : values[field];
-  const searchText = fold([...fields.flatMap(wordsOf), reference].filter(Boolean).join(' '));
+  const searchText = fold([...fields.flatMap(textOf), reference].filter(Boolean).join(' '));
   return { searchText, sortKey: [...searchText].slice(0, SORT_KEY_CHARACTERS).join('') };
 }
 
+export const wordsOf = (query: string): string[] =>
+  fold(query).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
+
 /** One condition for each word of `query`, matching any part of the folded text. */
 export const containsWords = (foldedText: SQLWrapper, query: string): SQL[] =>
-  fold(query)
-    .split(/\s+/)
-    .filter(Boolean)
-    .slice(0, MOST_WORDS)
-    .map((word) => like(foldedText as SQL, `%${word.replace(/[\\%_]/g, '\\$&')}%`));
+  wordsOf(query).map((word) => like(foldedText as SQL, `%${word.replace(/[\\%_]/g, '\\$&')}%`));

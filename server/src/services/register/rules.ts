@@ -1,15 +1,13 @@
+import { LABEL_ALPHABET, LABEL_CODE_LENGTH } from '@emw/core/rules/labels';
 import { randomInt } from 'node:crypto';
 import type { WriteContext } from '../write/context';
 import type { RecordRule } from '../write/recordWrite';
 
-// Crockford's base 32: nothing that reads as something else on a worn label.
-const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
-const CODE_LENGTH = 10;
-
 const newLabelCode = (): string =>
-  Array.from({ length: CODE_LENGTH }, () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)]).join(
-    '',
-  );
+  Array.from(
+    { length: LABEL_CODE_LENGTH },
+    () => LABEL_ALPHABET[randomInt(LABEL_ALPHABET.length)],
+  ).join('');
 
 export const equipmentRule: RecordRule<'equipment'> = ({ role }, writes) => {
   for (const write of writes.filter(({ isNew }) => isNew)) {

@@ -1,9 +1,16 @@
-import type { TemplateInput, TemplateItem, TemplateVersion } from '@emw/core/records/templates';
+import type {
+  TemplateInput,
+  TemplateItem,
+  TemplateSave,
+  TemplateVersion,
+} from '@emw/core/records/templates';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
-import { notFound } from '../../errors';
+import { ApiError, notFound } from '../../errors';
 import { templates, templateVersions } from '../../models/templates';
+import { workspaces } from '../../models/workspaces';
+import { RowCache } from '../records/rowCache';
 import type { Row } from '../records/tables';
 
 export interface TemplateAnswer {
@@ -66,17 +73,38 @@ function itemsOf(input: TemplateInput, earlier: TemplateItem[]): TemplateItem[] 
   }));
 }
 
+const contentOf = (name: string, items: TemplateItem[]): string =>
+  JSON.stringify([
+    name,
+    items.map(({ label, kind, unit, min, max }) => [label, kind, unit, min, max]),
+  ]);
+
 /** Publishes the next version of a template, or the first of a new one. */
 export function publishTemplate(
   db: Db,
   workspaceId: string,
-  input: TemplateInput,
+  { versionId, baseVersion, ...input }: TemplateSave,
   now: Date,
   existingId?: string,
 ): Promise<TemplateAnswer> {
   return db.transaction(async (tx) => {
-    const templateId = existingId ?? randomUUID();
-    const earlier = existingId ? (await readTemplate(tx, workspaceId, existingId)).versions : [];
+    await tx.select().from(workspaces).where(eq(workspaces.id, workspaceId)).for('no key update');
+    const [sent] = await new RowCache(tx, workspaceId).loadIds(
+      'templateVersion',
+      versionId ? [versionId] : [],
+    );
+    if (sent && contentOf(sent.name, sent.items) === contentOf(input.name, itemsOf(input, []))) {
+      return readTemplate(tx, workspaceId, sent.templateId);
+    }
+    // An earlier try may have arrived although its answer was lost, and the form been edited since.
+    const knownId = existingId ?? sent?.templateId;
+    const seen = sent?.version ?? baseVersion;
+    const templateId = knownId ?? randomUUID();
+    const earlier = knownId ? (await readTemplate(tx, workspaceId, knownId)).versions : [];
+    if (knownId && seen !== undefined && Math.max(seen, baseVersion ?? 0) !== earlier.length) {
+      const message = `Not published: version ${earlier.length} appeared while you were editing. What you typed is kept.`;
+      throw new ApiError(409, 'template_replaced', message);
+    }
     const [template] = await tx
       .insert(templates)
       .values({ workspaceId, id: templateId, currentVersion: 1 })
@@ -86,7 +114,8 @@ export function publishTemplate(
       })
       .returning();
     await tx.insert(templateVersions).values({
-      ...{ workspaceId, templateId, id: randomUUID(), createdAt: now.toISOString() },
+      ...{ workspaceId, templateId, createdAt: now.toISOString() },
+      id: (!sent && versionId) || randomUUID(),
       version: template?.currentVersion ?? 1,
       name: input.name,
       items: itemsOf(

@@ -1,0 +1,1 @@
+export { NewPlanForm as default } from '@/components/kit/maintenance/PlanForm';

@@ -1,0 +1,197 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { useState, type ReactElement } from 'react';
+import { canCreate } from '@emw/core/records/permissions';
+import { AddPhotoSheet } from '@/components/kit/photos/AddPhotoSheet';
+import { PhotoGallery } from '@/components/kit/photos/PhotoGallery';
+import { WriteButton } from '@/components/kit/records/WriteButtons';
+import { RemoteView } from '@/components/kit/remote/RemoteView';
+import { attempt } from '@/components/kit/sync/attempt';
+import { IconButton } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
+import { Row } from '@/components/ui/Layout';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
+import { Section } from '@/components/ui/Section';
+import { Text } from '@/components/ui/Text';
+import { CameraIcon, DownloadIcon, PaperclipIcon, TrashIcon } from '@/constants/icons';
+import { api } from '@/lib/api/client';
+import { patchJson, postJson } from '@/lib/api/json';
+import { pathOf, useRecords, type Labelled } from '@/lib/api/records';
+import { multipartOf } from '@/lib/api/syncTransport';
+import { downloadAndShare } from '@/lib/platform/download';
+import { newId } from '@/lib/platform/ids';
+import { PHOTO_MIME } from '@/lib/platform/photoFile';
+import { useRole, useWriteLock } from '@/stores/session';
+
+type Kind = 'photo' | 'document';
+
+const ANY_FILE = 'application/octet-stream';
+
+async function attach(
+  type: Kind,
+  ownerId: string,
+  bytes: Uint8Array,
+  mime: string,
+  caption?: string,
+): Promise<void> {
+  const upload = multipartOf({ key: newId(), mime, bytes }, caption?.match(/\.\w+$/)?.[0]);
+  const { data } = await api.request<{ fileKey: string }>({
+    method: 'POST',
+    url: '/files',
+    timeout: 0,
+    ...upload,
+  });
+  const takenAt = new Date().toISOString();
+  await postJson(pathOf(type), {
+    ownerType: 'equipment',
+    ownerId,
+    fileKey: data.fileKey,
+    mime,
+    caption,
+    takenAt,
+  });
+}
+
+function detach(type: Kind, record?: Labelled<Kind>): void {
+  if (!record) return;
+  const edit = { values: { fileKey: null }, baseRevs: record.revs };
+  void attempt('It was not removed', () => patchJson(pathOf(type, record.id), edit));
+}
+
+export function UnitPhotos({ unitId }: { unitId: string }): ReactElement {
+  const list = useRecords('photo', { ownerId: unitId, limit: 500 });
+  const [adding, setAdding] = useState(false);
+  const locked = useWriteLock() !== null;
+  return (
+    <Section
+      title="Photos"
+      action={
+        <WriteButton
+          label="Add photo"
+          icon={CameraIcon}
+          variant="soft"
+          onPress={() => setAdding(true)}
+        />
+      }
+    >
+      <RemoteView remote={list} quiet>
+        {(all) => {
+          const photos = all.flatMap(({ id, fileKey, caption }) =>
+            fileKey ? [{ id, fileKey, caption }] : [],
+          );
+          if (photos.length === 0) return <Text color="muted">None added.</Text>;
+          return (
+            <PhotoGallery
+              photos={photos}
+              onRemove={
+                locked
+                  ? undefined
+                  : ({ id }) =>
+                      detach(
+                        'photo',
+                        all.find((photo) => photo.id === id),
+                      )
+              }
+            />
+          );
+        }}
+      </RemoteView>
+      {adding && (
+        <AddPhotoSheet
+          keep={(bytes) => attach('photo', unitId, bytes, PHOTO_MIME)}
+          onClose={() => setAdding(false)}
+        />
+      )}
+    </Section>
+  );
+}
+
+function DocumentRow({
+  document,
+  removable,
+}: {
+  document: Labelled<'document'>;
+  removable: boolean;
+}): ReactElement {
+  const name = document.caption || 'Document';
+  const offer = {
+    url: `/files/${document.fileKey}`,
+    params: {},
+    name,
+    mime: document.mime ?? ANY_FILE,
+  };
+  async function remove(): Promise<void> {
+    if (await confirm({ title: `Remove ${name}?`, confirmLabel: 'Remove', destructive: true }))
+      detach('document', document);
+  }
+  return (
+    <ListRow
+      title={name}
+      trailing={
+        <Row gap="xs">
+          <IconButton
+            icon={DownloadIcon}
+            label={`Download ${name}`}
+            variant="ghost"
+            onPress={() => void attempt('It could not be opened', () => downloadAndShare(offer))}
+          />
+          {removable && (
+            <IconButton
+              icon={TrashIcon}
+              label={`Remove ${name}`}
+              variant="ghost"
+              onPress={() => void remove()}
+            />
+          )}
+        </Row>
+      }
+    />
+  );
+}
+
+export function UnitDocuments({ unitId }: { unitId: string }): ReactElement {
+  const list = useRecords('document', { ownerId: unitId, limit: 500 });
+  const [busy, setBusy] = useState(false);
+  const writes = canCreate(useRole(), 'document');
+  const removable = useWriteLock() === null && writes;
+  async function add(): Promise<void> {
+    const { assets } = await getDocumentAsync({ multiple: true, base64: false });
+    setBusy(true);
+    for (const { uri, name, mimeType } of assets ?? []) {
+      await attempt(`${name} was not added`, async () => {
+        const bytes = new Uint8Array(await (await fetch(uri)).arrayBuffer());
+        await attach('document', unitId, bytes, mimeType || ANY_FILE, name);
+      });
+    }
+    setBusy(false);
+  }
+  return (
+    <Section
+      title="Documents"
+      action={
+        writes && (
+          <WriteButton
+            label="Add document"
+            icon={PaperclipIcon}
+            variant="soft"
+            busy={busy}
+            onPress={() => void add()}
+          />
+        )
+      }
+    >
+      <RemoteView remote={list} quiet>
+        {(all) => {
+          const documents = all.filter(({ fileKey }) => fileKey);
+          if (documents.length === 0) return <Text color="muted">None added.</Text>;
+          return (
+            <ListGroup>
+              {documents.map((document) => (
+                <DocumentRow key={document.id} {...{ document, removable }} />
+              ))}
+            </ListGroup>
+          );
+        }}
+      </RemoteView>
+    </Section>
+  );
+}

@@ -1,0 +1,58 @@
+import { ROLES } from '@emw/core/records/define';
+import * as field from '@emw/core/records/fields';
+import { labelCodeIn } from '@emw/core/rules/labels';
+import * as z from 'zod';
+import { ApiError } from '../errors';
+import { sendExport } from '../services/exports/send';
+import { listRecords } from '../services/records/list';
+import { RowCache } from '../services/records/rowCache';
+import { siteLabels, unitLabel } from '../services/register/labels';
+import { readTimeline } from '../services/register/timeline';
+import { searchWorkspace } from '../services/search/search';
+import { defineRoute, idParam, type ApiRoute } from './define';
+
+const searchQuery = z.object({ q: field.text.default('') });
+
+const labelRoute = (path: string, fileOf: typeof unitLabel): ApiRoute =>
+  defineRoute({
+    method: 'get',
+    path,
+    access: ROLES,
+    async handle({ db, actor, request, response }) {
+      const file = await fileOf(new RowCache(db, actor.workspaceId), idParam(request));
+      await sendExport({ request, response }, file);
+    },
+  });
+
+export const registerRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/search',
+    access: ROLES,
+    handle: ({ db, actor, request }) =>
+      searchWorkspace(db, actor, searchQuery.parse(request.query).q),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/equipment/:id/timeline',
+    access: ROLES,
+    handle: ({ db, actor, request }) =>
+      readTimeline(new RowCache(db, actor.workspaceId), idParam(request), request.query),
+  }),
+  labelRoute('/equipment/:id/label.pdf', unitLabel),
+  labelRoute('/sites/:id/labels.pdf', siteLabels),
+  defineRoute({
+    method: 'get',
+    path: '/labels/:code',
+    access: ROLES,
+    async handle({ db, actor, request }) {
+      const qrCode = labelCodeIn(String(request.params.code));
+      const page = qrCode
+        ? await listRecords(db, actor.workspaceId, 'equipment', { qrCode })
+        : null;
+      // Another firm's code and an unknown one get the same answer, so neither can be probed.
+      if (!page?.items[0]) throw new ApiError(404, 'not_authorized', 'Not authorized');
+      return page.items[0];
+    },
+  }),
+];

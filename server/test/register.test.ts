@@ -1,0 +1,83 @@
+import { printedCodeOf } from '@emw/core/rules/labels';
+import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { createFirm } from './support/client';
+import { planJob } from './support/job';
+import { serverForFile } from './support/server';
+
+const server = await serverForFile();
+const [firm, stranger] = await Promise.all([createFirm(server), createFirm(server)]);
+const { office, technician } = firm;
+
+async function unitAt(customerName, fields = {}) {
+  const customer = await office.post('/customers', { name: customerName });
+  const site = await office.post('/sites', { customerId: customer.id, name: 'Depot' });
+  return office.post('/equipment', { siteId: site.id, ...fields });
+}
+const textOf = (input) => execFileSync('pdftotext', ['-', '-'], { input }).toString();
+const search = (member, q) => member.get(`/search?q=${encodeURIComponent(q)}`);
+const idsOf = (records) => records.map(({ id }) => id);
+
+test.each(['Łódź Chłodnie', 'Холод-Сервис', '北京冷链'])(
+  'field case 18: %s is legible on the label and the sheet',
+  async (name) => {
+    const unit = await unitAt(name, { name: 'Fan 40 m³/h' });
+    for (const path of [`/equipment/${unit.id}/label.pdf`, `/sites/${unit.siteId}/labels.pdf`]) {
+      const text = textOf(await technician.get(path));
+      for (const part of [name, 'm³/h', printedCodeOf(unit.qrCode)]) expect(text).toContain(part);
+    }
+  },
+);
+
+test('a typed code forgives case, spaces and look-alikes, and opens for its own firm alone', async () => {
+  const unit = await unitAt('Codes');
+  const typed = printedCodeOf(unit.qrCode).toLowerCase().replaceAll('0', 'o').replaceAll('1', 'l');
+  expect((await technician.get(`/labels/%20${typed}`)).id).toBe(unit.id);
+  const refused = await stranger.office.send('GET', `/labels/${unit.qrCode}`);
+  expect([refused.status, refused.body.message]).toEqual([404, 'Not authorized']);
+  expect((await stranger.office.send('GET', `/equipment/${unit.id}/label.pdf`)).status).toBe(404);
+});
+
+test('search ignores case and accents, and finds part of a serial', async () => {
+  const unit = await unitAt('Café Müller', { serial: 'SN-889301' });
+  for (const q of ['8930', 'CAFE muller', 'müller 8893']) {
+    expect(idsOf((await search(technician, q)).equipment)).toEqual([unit.id]);
+  }
+  expect((await search(technician, '%')).equipment).toEqual([]);
+  expect((await search(stranger.office, '8930')).equipment).toEqual([]);
+});
+
+test("search finds a visit by its request's words, and shows proposals to the office alone", async () => {
+  const { visit, request } = await planJob(firm);
+  const proposal = await office.post('/proposals', {
+    requestId: request.id,
+    currency: 'EUR',
+    customerEmail: 'buyer@example.test',
+    lines: [{ text: 'Gasket', qty: '1', unitPrice: '20' }],
+  });
+  for (const q of ['runs warm', 'R-0001', 'harbour dock']) {
+    expect(await search(technician, q)).toMatchObject({
+      visits: [{ id: visit.id }],
+      proposals: [],
+    });
+    expect(idsOf((await search(office, q)).proposals)).toEqual([proposal.id]);
+  }
+});
+
+test('a template saved twice is published once, and never on top of an unseen version', async () => {
+  const form = { name: 'Boiler', items: [{ label: 'Flue clear', kind: 'check' }] };
+  const first = { ...form, versionId: randomUUID() };
+  const [one, two] = await Promise.all([1, 2].map(() => office.post('/templates', first)));
+  expect(two).toEqual(one);
+
+  const path = `/templates/${one.id}/versions`;
+  const second = { ...form, versionId: randomUUID(), baseVersion: 1 };
+  await office.post(path, second);
+  expect((await office.post(path, second)).versions).toHaveLength(2);
+  const stale = await office.send('POST', path, { ...second, versionId: randomUUID() });
+  expect([stale.status, stale.body.code]).toEqual([409, 'template_replaced']);
+
+  const editedRetry = await office.post(path, { ...second, name: 'Gas boiler' });
+  expect(editedRetry.versions.map(({ name }) => name)).toEqual(['Boiler', 'Boiler', 'Gas boiler']);
+});
