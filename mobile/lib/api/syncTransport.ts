@@ -14,7 +14,10 @@ export interface TransportOptions {
 }
 
 /** Built by hand because React Native's FormData cannot carry bytes. No file contains its own hash. */
-export function multipartOf({ key, mime, bytes }: FileUpload, extension = ''): AxiosRequestConfig {
+export function multipartOf(
+  { key, mime, bytes }: Omit<FileUpload, 'onProgress'>,
+  extension = '',
+): AxiosRequestConfig {
   const head = [
     `--${key}`,
     `Content-Disposition: form-data; name="file"; filename="${key.slice(0, 12)}${extension}"`,
