@@ -15,7 +15,8 @@ const OUTCOMES = { replace: 'applied', unchanged: 'unchanged', conflict: 'held' 
 
 /** A device's clock is only ever shown, so nonsense gives way to the server's time. */
 export const editedAtOf = ({ editedAt }: Change, now: string): string =>
-  instant.safeParse(editedAt).data ?? now;
+  // The office sends no time, and a failed parse is slow enough to show in an import.
+  (editedAt && instant.safeParse(editedAt).data) || now;
 
 export function historyOf(context: WriteContext, write: RecordWrite): HistoryRow[] {
   const { workspaceId, memberId, deviceId, now } = context;
