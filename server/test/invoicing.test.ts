@@ -69,7 +69,7 @@ test("after the trial, a period's work is reviewed and exported, each part and p
 
   expect(await csvOf(path)).toMatchObject([
     { Customer: 'Harbour Foods', Request: 'R-0001', Date: '2025-03-10', Hours: '1.67', Flags: '' },
-    { Date: '2025-03-31', Description: 'Visit by Tess Turner, report version 1' },
+    { Date: '2025-03-31', Description: 'Visit by Tess Turner, report v1' },
     { Type: 'Part', Description: "'=1+1", Quantity: '2' },
     { Proposal: 'P-0001', 'Unit price': '400.10', Amount: '1200.30', Currency: 'EUR' },
     { Description: 'Discount', Amount: '-10.00' },

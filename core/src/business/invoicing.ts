@@ -81,7 +81,7 @@ export const workTotalsOf = (lines: WorkLine[]): WorkTotals => ({
 });
 
 export function descriptionOf({ type, name, version }: WorkLine): string {
-  if (type === 'visit') return `Visit by ${name}, report version ${version}`;
+  if (type === 'visit') return `Visit by ${name}, report v${version}`;
   return type === 'part' ? name : `Accepted proposal ${name}`;
 }
 

@@ -40,7 +40,7 @@ const PROPOSAL_COLUMNS: Column<ProposalTotals>[] = [
 export function IndicatorsScreen(): ReactElement {
   const choice = usePeriod();
   const remote = useRemote<Indicators>(choice.period && '/indicators', { ...choice.period });
-  const [counted, setCounted] = useState<Counted>('visitsCompleted');
+  const [counted, setCounted] = useState<Counted>('requestsOpened');
   const figures = (indicators: Indicators): ReactElement => (
     <>
       <FigureCards
