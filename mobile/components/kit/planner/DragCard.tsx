@@ -1,11 +1,10 @@
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Tappable } from '@/components/ui/Tappable';
 import { GripIcon } from '@/constants/icons';
 import { colors, radius, sizes, space, tones, type Tone } from '@/constants/theme';
-import type { Point } from './dropZones';
 import type { DragControls, Dragged } from './useDrag';
 
 const HOLD_MS = 250;
@@ -32,32 +31,22 @@ export function DragCard({
   style,
   children,
 }: DragCardProps): ReactElement {
-  const card = useRef<View>(null);
-  // A browser follows the end of a drag with a click on the card.
-  const wasDragged = useRef(false);
-
   const gesture = useMemo(() => {
     const pan = Gesture.Pan().enabled(drag !== null);
     if (!drag) return pan;
-    const { pointer } = drag;
-    function finish(isDropped: boolean): void {
-      setTimeout(() => (wasDragged.current = false));
-      drag?.finish(isDropped);
-    }
-    function start(grabbedAt: Point): void {
-      wasDragged.current = true;
-      if (card.current) drag?.start(item, card.current, grabbedAt);
-    }
+    const { pointer, grip, finish } = drag;
+    const start = (): void => drag.start(item);
     return (
       Platform.OS === 'web' ? pan.minDistance(MOUSE_SLACK) : pan.activateAfterLongPress(HOLD_MS)
     )
-      .onBegin(({ absoluteX, absoluteY }) => {
+      .onBegin(({ absoluteX, absoluteY, y }) => {
         'worklet';
+        grip.set(y);
         pointer.set({ x: absoluteX, y: absoluteY });
       })
       .onStart(() => {
         'worklet';
-        scheduleOnRN(start, pointer.get());
+        scheduleOnRN(start);
       })
       .onUpdate(({ absoluteX, absoluteY }) => {
         'worklet';
@@ -72,10 +61,10 @@ export function DragCard({
   const { ink, soft } = tones[tone];
   return (
     <GestureDetector gesture={gesture} touchAction="manipulation">
-      <View ref={card} collapsable={false} style={style}>
+      <View collapsable={false} style={style}>
         <Tappable
           aria-label={label}
-          onPress={() => !wasDragged.current && onPress()}
+          onPress={() => !drag?.isUnderWay() && onPress()}
           style={[styles.card, { backgroundColor: soft, borderColor: ink }]}
         >
           {children}

@@ -1,10 +1,9 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
-import type { View } from 'react-native';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { PlannerVisit } from '@emw/core/records/dispatch';
 import type { Slot } from '@emw/core/rules/calendar';
 import type { Labelled } from '@/lib/api/records';
-import { boxOf, DropZones, type Lane, type Point } from './dropZones';
+import { DropZones, type Lane, type Point } from './dropZones';
 
 export type Dragged = { visit: PlannerVisit } | { request: Labelled<'request'> };
 
@@ -14,7 +13,11 @@ export interface DragControls {
   zones: DropZones;
   /** Where the finger or the mouse is on the display. */
   pointer: SharedValue<Point>;
-  start: (item: Dragged, card: View, grabbedAt: Point) => void;
+  /** How far below its top the card was taken. */
+  grip: SharedValue<number>;
+  start: (item: Dragged) => void;
+  /** Still true for the click that a browser sends as a drag ends. */
+  isUnderWay: () => boolean;
   finish: (isDropped: boolean) => void;
 }
 
@@ -32,6 +35,7 @@ export function useDrag(options: DragOptions): {
   landing: Landing | null;
 } {
   const pointer = useSharedValue<Point>({ x: 0, y: 0 });
+  const grip = useSharedValue(0);
   const [zones] = useState(() => new DropZones());
   const [dragged, setDragged] = useState<Dragged | null>(null);
   const [landing, setLanding] = useState<Landing | null>(null);
@@ -39,30 +43,30 @@ export function useDrag(options: DragOptions): {
   useEffect(() => {
     latest.current = options;
   });
-  const held = useRef<{ item: Dragged; grip: Promise<number> } | null>(null);
+  const held = useRef<{ item: Dragged; measured: Promise<void> } | null>(null);
 
   const { controls, landingNow } = useMemo(() => {
     async function landingNow(): Promise<Landing | null> {
       if (!held.current) return null;
-      const { item, grip } = held.current;
-      const belowCardTop = await grip;
+      const { item, measured } = held.current;
+      await measured;
+      const belowCardTop = 'visit' in item ? grip.get() : 0;
       const under = zones.at(pointer.get());
       return under && latest.current.landingOf(item, under.lane, under.depth - belowCardTop);
     }
     const controls: DragControls = {
       zones,
       pointer,
-      start(item, card, grabbedAt) {
-        const grip = Promise.all([boxOf(card), zones.measure()]).then(([box]) =>
-          'visit' in item ? grabbedAt.y - box.y : 0,
-        );
-        held.current = { item, grip };
+      grip,
+      isUnderWay: () => held.current !== null,
+      start(item) {
+        held.current = { item, measured: zones.measure() };
         setDragged(item);
       },
       finish(isDropped) {
         const item = held.current?.item;
         void landingNow().then((place) => {
-          held.current = null;
+          setTimeout(() => (held.current = null));
           setDragged(null);
           setLanding(null);
           if (isDropped && item && place) latest.current.onDrop(item, place);
@@ -70,7 +74,7 @@ export function useDrag(options: DragOptions): {
       },
     };
     return { controls, landingNow };
-  }, [zones, pointer]);
+  }, [zones, pointer, grip]);
 
   // The card follows the pointer on the UI thread. The board redraws only when the landing changes.
   useEffect(() => {
