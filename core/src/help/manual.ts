@@ -32,6 +32,39 @@ export const MANUAL: Article[] = [
     ],
   },
   {
+    slug: 'register',
+    title: 'Units, labels and maintenance',
+    summary: 'The equipment register',
+    screens: ['/equipment', '/scan', '/maintenance-plans', '/search'],
+    passages: [
+      {
+        title: 'A unit’s record',
+        paragraphs: [
+          'It holds the manufacturer, model and serial number, with “Components”, “Coverage”, “Documents”, “Photos” and the unit’s “History”. A unit that is moved or retired keeps its history.',
+        ],
+      },
+      {
+        title: 'QR labels',
+        paragraphs: [
+          'On a unit, “Print QR label” gives a PDF to stick on it. “Scan QR” then opens its record, for members of your workspace only. Without a camera, type the code on the label. Offline, only units at downloaded sites are found.',
+        ],
+      },
+      {
+        title: 'Maintenance plans',
+        paragraphs: [
+          'On a unit, the office chooses “Plan maintenance” and gives the next action, an interval and the next due date. “Generate visit” makes the request and its visit.',
+          'Completing that visit moves the due date on by the plan’s own rhythm, whether the work was early or late. Overdue plans show in the queue.',
+        ],
+      },
+      {
+        title: 'Search',
+        paragraphs: [
+          'One field finds requests, visits, units and customers, and proposals for the office. Part of a word is enough, and case and accents do not matter.',
+        ],
+      },
+    ],
+  },
+  {
     slug: 'field-work',
     title: 'Visits and reports',
     summary: 'My day, the visit form, signatures and versions',
