@@ -38,6 +38,7 @@ test('after the trial every screen says so, and offers no way to create or edit'
   try {
     await signIn(page, account);
     for (const [name, address] of Object.entries(screens)) {
+      if (process.env.SCREENS && !name.match(process.env.SCREENS)) continue;
       await page.goto(address, { waitUntil: 'networkidle' });
       await expect(page.getByText('The trial or subscription has ended.'), name).toBeVisible();
       const enabled = { name: WRITES, disabled: false };
