@@ -18,8 +18,8 @@ const valuesIn = ({ copies }, scope, type) =>
     .records.filter(({ recordType }) => recordType === type)
     .map(({ values }) => values);
 
-function reportOn(visitId) {
-  const content = { id: randomUUID(), corrects: [] };
+function reportOn(visitId, more = {}) {
+  const content = { id: randomUUID(), corrects: [], ...more };
   const contentHash = sha256(canonicalFormOf(content));
   return changesOf('report', content.id, { visitId, content, contentHash, outcome: 'absent' });
 }
@@ -90,4 +90,19 @@ test('a visit is synced only when the files that it names have arrived', async (
   await technician.post('/files', fileForm(picture));
   expect((await office.get(`/visits/${visit.id}`)).status).toBe('synced');
   expect((await office.get(`/requests/${request.id}`)).status).toBe('ready_to_close');
+});
+
+test('a correction that does without a lost file settles the visit', async () => {
+  const { visit } = await planJob(firm);
+  const statusNow = async () => (await office.get(`/visits/${visit.id}`)).status;
+  const first = reportOn(visit.id, { photos: [{ fileKey: sha256('never uploaded') }] });
+  await wireDevice(technician).sync(first);
+  expect(await statusNow()).toBe('completed');
+
+  const corrects = [first.find(({ field }) => field === 'contentHash').value];
+  const correctionReason = 'The photo was lost';
+  await wireDevice(office).sync(reportOn(visit.id, { corrects, correctionReason }));
+  expect(await statusNow()).toBe('synced');
+  const { items } = await office.get(`/reports?visitId=${visit.id}&version=2`);
+  expect(items).toMatchObject([{ correctionReason }]);
 });

@@ -2,7 +2,14 @@ import { rm } from 'node:fs/promises';
 import sharp from 'sharp';
 import { afterEach, expect, test, vi } from 'vitest';
 import { fileForm } from './support/client';
-import { attachDocument, change, filesInZip, issueReport, sha256Of, textInPdf } from './support/exports';
+import {
+  attachDocument,
+  change,
+  filesInZip,
+  issueReport,
+  sha256Of,
+  textInPdf,
+} from './support/exports';
 import { planJob } from './support/job';
 import { DAY, serverForFile } from './support/server';
 
@@ -12,10 +19,13 @@ const { office, technician } = firm;
 afterEach(() => server.clock.reset());
 
 const chosen = (type, ...records) => records.map(({ id }) => ({ type, id }));
-const exported = async (pack) => filesInZip(await office.get(`/evidence-packs/${pack.id}/export.zip`));
+const exported = async (pack) =>
+  filesInZip(await office.get(`/evidence-packs/${pack.id}/export.zip`));
 
 async function photoOf(job, unit, background) {
-  const png = await sharp({ create: { width: 20, height: 20, channels: 3, background } }).png().toBuffer();
+  const png = await sharp({ create: { width: 20, height: 20, channels: 3, background } })
+    .png()
+    .toBuffer();
   const { fileKey } = await office.post('/files', fileForm(png));
   const owner = { ownerType: 'visit', ownerId: job.visit.id, equipmentId: unit.id };
   return office.post('/photos', { ...owner, fileKey, caption: `Iced ${unit.name}` });
@@ -47,30 +57,56 @@ test('a pack holds the chosen files and exact report version, under a cover that
     'Iced Freezer 1',
   ]);
 
-  const items = [...chosen('photo', photo), ...chosen('report', first), ...chosen('document', invoice)];
-  const pack = await office.post('/evidence-packs', { equipmentId: unit.id, items, note: 'Claim 4711' });
+  const items = [
+    ...chosen('photo', photo),
+    ...chosen('report', first),
+    ...chosen('document', invoice),
+  ];
+  const pack = await office.post('/evidence-packs', {
+    equipmentId: unit.id,
+    items,
+    note: 'Claim 4711',
+  });
   const { 'Cover.pdf': cover, 'SHA256SUMS.txt': sums, ...files } = await exported(pack);
   const hashes = Object.entries(files).map(([path, bytes]) => [path, sha256Of(bytes)]);
   expect(hashes).toEqual([
-    ['reports/001 Service report R-0001, version 1.pdf', (await office.get(`/reports/${first.id}`)).pdfKey],
+    [
+      'reports/001 Service report R-0001, version 1.pdf',
+      (await office.get(`/reports/${first.id}`)).pdfKey,
+    ],
     ['documents/002 Purchase invoice.txt', invoice.fileKey],
     ['photos/003 Iced Freezer 1.png', photo.fileKey],
   ]);
   expect(String(sums)).toBe(hashes.map(([path, hash]) => `${hash}  ${path}\n`).join(''));
   const text = textInPdf(cover);
   const facts = ['Freezer 1', 'Холод', '000123', 'Claim 4711', 'A later version exists.'];
-  for (const expected of [...facts, 'Warranty W-77: until 31 Mar 2999 (in force)', ...hashes.flat()]) {
+  for (const expected of [
+    ...facts,
+    'Warranty W-77: until 31 Mar 2999 (in force)',
+    ...hashes.flat(),
+  ]) {
     expect(text).toContain(expected);
   }
 });
 
 test('any caption gives a short, distinct name inside its folder', async () => {
   const [unit] = (await planJob(firm)).units;
-  const captions = ['../../etc/passwd', 'C:\\boot.ini', 'CON', 'CON', '..', 'a\nb\u202Efdp.exe', '冷'.repeat(900)];
+  const captions = [
+    '../../etc/passwd',
+    'C:\\boot.ini',
+    'CON',
+    'CON',
+    '..',
+    'a\nb\u202Efdp.exe',
+    '冷'.repeat(900),
+  ];
   const documents = [];
-  for (const caption of captions) documents.push(await attachDocument(office, unit.id, caption, 'x'));
+  for (const caption of captions)
+    documents.push(await attachDocument(office, unit.id, caption, 'x'));
   const items = chosen('document', ...documents);
-  const files = await exported(await office.post('/evidence-packs', { equipmentId: unit.id, items }));
+  const files = await exported(
+    await office.post('/evidence-packs', { equipmentId: unit.id, items }),
+  );
   const paths = Object.keys(files).slice(2);
   expect(paths).toHaveLength(captions.length);
   for (const path of paths) {
@@ -83,7 +119,10 @@ test('any caption gives a short, distinct name inside its folder', async () => {
 test('a file that is lost or has not arrived is named before anything is sent', async () => {
   const [unit] = (await planJob(firm)).units;
   const manual = await attachDocument(office, unit.id, 'Manual');
-  const pack = await office.post('/evidence-packs', { equipmentId: unit.id, items: chosen('document', manual) });
+  const pack = await office.post('/evidence-packs', {
+    equipmentId: unit.id,
+    items: chosen('document', manual),
+  });
   await rm(server.dependencies.files.pathOf(office.workspaceId, manual.fileKey));
   expect(await office.send('GET', `/evidence-packs/${pack.id}/export.zip`)).toMatchObject({
     status: 409,
@@ -91,15 +130,23 @@ test('a file that is lost or has not arrived is named before anything is sent', 
   });
 
   const owner = { ownerType: 'equipment', ownerId: unit.id };
-  const late = await office.post('/photos', { ...owner, fileKey: 'a'.repeat(64), caption: 'Plate' });
-  const refusal = await office.send('POST', '/evidence-packs', { equipmentId: unit.id, items: chosen('photo', late) });
+  const late = await office.post('/photos', {
+    ...owner,
+    fileKey: 'a'.repeat(64),
+    caption: 'Plate',
+  });
+  const refusal = await office.send('POST', '/evidence-packs', {
+    equipmentId: unit.id,
+    items: chosen('photo', late),
+  });
   expect(refusal.body.message).toContain('"Plate" has not reached the server yet');
 });
 
 test("a pack is the office's, is about one unit, and is still made after the trial", async () => {
   const [unit, neighbour] = (await planJob(firm, { unitCount: 2 })).units;
   const items = chosen('document', await attachDocument(office, unit.id, 'Data sheet'));
-  const statusOf = async (member, input) => (await member.send('POST', '/evidence-packs', input)).status;
+  const statusOf = async (member, input) =>
+    (await member.send('POST', '/evidence-packs', input)).status;
   const stranger = (await server.createFirm()).owner;
   expect(await statusOf(office, { equipmentId: unit.id, items: [] })).toBe(400);
   expect(await statusOf(office, { equipmentId: neighbour.id, items })).toBe(400);

@@ -22,13 +22,25 @@ test("after the trial, the owner gets every record and file, and no secret or ot
   const { owner, office, technician } = firm;
   await (await server.createFirm()).office.post('/customers', { name: 'Rival Bakery' });
   const job = await planJob(firm);
-  await wireDevice(technician).sync(changesOf('entry', job.entryId(job.items.reading), { value: '4.50' }));
+  await wireDevice(technician).sync(
+    changesOf('entry', job.entryId(job.items.reading), { value: '4.50' }),
+  );
   const report = await issueReport(technician, job.visit.id);
   const manual = await attachDocument(office, job.units[0].id, 'Manual');
   const expiresAt = new Date(Date.now() + DAY).toISOString();
   await office.post('/incident-links', { siteId: job.site.id, expiresAt });
-  const blank = { workspaceId: owner.workspaceId, revs: {}, searchText: '', sortKey: '', createdAt: expiresAt };
-  const many = Array.from({ length: 2100 }, (_, n) => ({ ...blank, id: randomUUID(), name: `C${n}` }));
+  const blank = {
+    workspaceId: owner.workspaceId,
+    revs: {},
+    searchText: '',
+    sortKey: '',
+    createdAt: expiresAt,
+  };
+  const many = Array.from({ length: 2100 }, (_, n) => ({
+    ...blank,
+    id: randomUUID(),
+    name: `C${n}`,
+  }));
   await insertRows(server.db, customers, many);
 
   server.clock.advance(22 * DAY);
@@ -49,7 +61,8 @@ test("after the trial, the owner gets every record and file, and no secret or ot
       union select token_hash from incident_links`,
   );
   const everything = Object.values(files).join('');
-  for (const { secret } of [...secrets, { secret: 'Rival Bakery' }]) expect(everything).not.toContain(secret);
+  for (const { secret } of [...secrets, { secret: 'Rival Bakery' }])
+    expect(everything).not.toContain(secret);
 });
 
 test("every table of a workspace is exported, except the server's own bookkeeping", async () => {
@@ -58,9 +71,14 @@ test("every table of a workspace is exported, except the server's own bookkeepin
     sql`select table_name as name from information_schema.columns
       where column_name = 'workspace_id' and table_schema = current_schema()`,
   );
-  expect([...EXPORTED_TABLES.map(getTableName), 'sync_batches', 'awaited_files', 'proposal_links'].sort()).toEqual(
-    tables.map(({ name }) => name).sort(),
-  );
+  expect(
+    [
+      ...EXPORTED_TABLES.map(getTableName),
+      'sync_batches',
+      'awaited_files',
+      'proposal_links',
+    ].sort(),
+  ).toEqual(tables.map(({ name }) => name).sort());
 });
 
 test('a lost file is reported before anything is sent, and the rest can still be had', async () => {
@@ -74,26 +92,32 @@ test('a lost file is reported before anything is sent, and the rest can still be
     body: { code: 'files_missing', message: expect.stringContaining('1 file is missing') },
   });
   const files = filesInZip(await firm.owner.get(`${PATH}?skipMissing=true`));
-  expect(Object.keys(files).filter((path) => path.startsWith('files/'))).toEqual([`files/${kept.fileKey}.txt`]);
+  expect(Object.keys(files).filter((path) => path.startsWith('files/'))).toEqual([
+    `files/${kept.fileKey}.txt`,
+  ]);
   expect(String(files['missing-files.txt'])).toBe(`${lost.fileKey}\n`);
 });
 
-test.each([false, true])('a ZIP (compressed: %s) waits for its reader, and stops with it', async (compress) => {
-  const source = { chunks: 0, closed: false };
-  async function* open() {
-    try {
-      for (; source.chunks < 10_000; source.chunks++) yield crypto.getRandomValues(new Uint8Array(65_536));
-    } finally {
-      source.closed = true;
+test.each([false, true])(
+  'a ZIP (compressed: %s) waits for its reader, and stops with it',
+  async (compress) => {
+    const source = { chunks: 0, closed: false };
+    async function* open() {
+      try {
+        for (; source.chunks < 10_000; source.chunks++)
+          yield crypto.getRandomValues(new Uint8Array(65_536));
+      } finally {
+        source.closed = true;
+      }
     }
-  }
-  const reader = zipChunks([{ path: 'large', open, compress }])[Symbol.asyncIterator]();
-  for (let turn = 0; turn < 5; turn++) await reader.next();
-  await delay(300);
-  expect(source.chunks).toBeLessThan(100);
-  await reader.return();
-  await expect.poll(() => source.closed).toBe(true);
-});
+    const reader = zipChunks([{ path: 'large', open, compress }])[Symbol.asyncIterator]();
+    for (let turn = 0; turn < 5; turn++) await reader.next();
+    await delay(300);
+    expect(source.chunks).toBeLessThan(100);
+    await reader.return();
+    await expect.poll(() => source.closed).toBe(true);
+  },
+);
 
 test('a file that fails in mid-export breaks the download instead of ending it', async () => {
   async function* open() {

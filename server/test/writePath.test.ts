@@ -222,3 +222,40 @@ describe('the office routes', () => {
     expect((await office.get(`/visits/${visit.id}`)).templateVersionId).toBe(versions[0].id);
   });
 });
+
+describe('what a technician may not undo', () => {
+  test("a visit's planned units stay, while one found on site can be added", async () => {
+    const { visit, site } = await planJob(firm);
+    const found = await technician.post('/equipment', { siteId: site.id });
+    const setUnits = (equipmentIds) =>
+      technician.send('PATCH', `/visits/${visit.id}`, { values: { equipmentIds } });
+    expect((await setUnits([found.id])).status).toBe(403);
+    expect((await setUnits([...visit.equipmentIds, found.id])).status).toBe(200);
+  });
+
+  test("the office's photo of a site stays, while their own can go", async () => {
+    const { site } = await planJob(firm);
+    const photo = { ownerType: 'site', ownerId: site.id, fileKey: 'a'.repeat(64) };
+    const remove = ({ id, revs }) =>
+      technician.send('PATCH', `/photos/${id}`, { values: { fileKey: null }, baseRevs: revs });
+    expect((await remove(await office.post('/photos', photo))).status).toBe(403);
+    expect((await remove(await technician.post('/photos', photo))).status).toBe(200);
+  });
+});
+
+test("nonsense in a device's clock does not hold up its work", async () => {
+  const { entryId, items } = await planJob(firm);
+  const [change] = changesOf('entry', entryId(items.check), { value: 'pass' });
+  const answer = await wireDevice(technician).sync([{ ...change, editedAt: 0 }]);
+  expect(answer.applied).toHaveLength(1);
+});
+
+test("founding a firm after removal signs out the former firm's devices", async () => {
+  const leaver = await firm.addMember('technician');
+  await owner.delete(`/members/${leaver.id}`);
+  const { token } = await server.client().post('/auth/signin', leaver);
+  const founder = server.client(token);
+  await founder.post('/workspaces', { name: 'Own firm', currency: 'EUR', timeZone: 'UTC' });
+  expect((await founder.get('/me')).member.role).toBe('owner');
+  expect((await leaver.send('GET', '/me')).status).toBe(401);
+});

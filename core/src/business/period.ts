@@ -57,7 +57,7 @@ const MOST_SLICES = 14;
 function slicesOf({ from, to }: Period, step: PeriodStep): Period[] {
   const slices: Period[] = [];
   const end = calendarDay(to);
-  for (let first = calendarDay(from); first <= end && slices.length <= MOST_SLICES; ) {
+  for (let first = calendarDay(from); first <= end && slices.length <= MOST_SLICES;) {
     const next = first.startOf(step).plus({ [step]: 1 });
     slices.push(between(first, DateTime.min(next.minus({ days: 1 }), end)));
     first = next;

@@ -10,13 +10,15 @@ export type Revs = Record<string, Rev>;
 const name = z.string().max(200);
 const token = name.regex(/^[\x20-\x7e]*$/);
 const rev = token.nullable();
+// A device's clock decides nothing, so nonsense there must not hold up its work.
+const deviceTime = name.optional().catch(undefined);
 const address = { recordType: name, recordId: name, field: name };
 
 const change = z.object({
   ...address,
   value: z.unknown().default(null),
   baseRev: rev.default(null),
-  editedAt: name.optional(),
+  editedAt: deviceTime,
   resolves: z.object({ id, rev: token }).nullish(),
 });
 export type Change = z.output<typeof change>;
@@ -36,7 +38,7 @@ const MOST_CHANGES = 20_000;
 export const syncRequest = devicePosition
   .extend({
     batchId: id.nullish(),
-    sentAt: name.optional(),
+    sentAt: deviceTime,
     changes: z
       .array(change)
       .max(MOST_CHANGES, `A sync carries at most ${formatLimit(MOST_CHANGES)} changes.`)

@@ -1,6 +1,16 @@
 import type { EvidenceItem } from '@emw/core/business/evidence';
 import type { InvoicePackage, WorkLine, WorkTotals } from '@emw/core/business/invoicing';
-import { date, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { belongsTo, recordKey } from './recordTable';
 import { equipment } from './register';

@@ -43,7 +43,9 @@ export const reports = pgTable(
     recordKey(table),
     belongsTo(table, table.visitId, visits),
     unique('reports_in_order').on(table.workspaceId, table.visitId, table.version),
-    index('reports_corrections').on(table.workspaceId, table.createdAt).where(sql`${table.version} > 1`),
+    index('reports_corrections')
+      .on(table.workspaceId, table.createdAt)
+      .where(sql`${table.version} > 1`),
     index('reports_by_arrival').on(table.workspaceId, table.ordinal, table.id),
     index('reports_without_pdf').on(table.workspaceId).where(isNull(table.pdfKey)),
   ],

@@ -68,7 +68,10 @@ export const invoicingRoutes = [
       access: OFFICE_ROLES,
       async handle(context) {
         const { dependencies, actor, request } = context;
-        await sendExport(context, await packageExport(dependencies, actor, idParam(request), format));
+        await sendExport(
+          context,
+          await packageExport(dependencies, actor, idParam(request), format),
+        );
       },
     }),
   ),

@@ -1,5 +1,6 @@
 import { workspaceSetupForm, type Me } from '@emw/core/records/accounts';
 import { actorOf } from '../middleware/access';
+import { endOtherSessions } from '../services/accounts/sessions';
 import { createWorkspace } from '../services/accounts/workspaces';
 import { describeMember } from '../services/team/members';
 import { defineRoute } from './define';
@@ -23,6 +24,8 @@ export const workspaceRoutes = [
     access: 'verified',
     async handle({ dependencies, session, body }) {
       const form = workspaceSetupForm.parse(body);
+      // A device still signed in for a former firm must not send that firm's work to this one.
+      if (session.member?.removedAt) await endOtherSessions(dependencies.db, session);
       return (await createWorkspace(dependencies, session.user, form)).workspace;
     },
   }),

@@ -1,4 +1,4 @@
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../database/db';
 import { sessions, users } from '../../models/accounts';
 import { members, workspaces } from '../../models/workspaces';
@@ -59,6 +59,12 @@ export async function findSession(db: Db, token: string, now: Date): Promise<Ses
 
 export async function endSession(db: Db, { tokenHash }: Session): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+}
+
+export async function endOtherSessions(db: Db, { user, tokenHash }: Session): Promise<void> {
+  await db
+    .delete(sessions)
+    .where(and(eq(sessions.userId, user.id), ne(sessions.tokenHash, tokenHash)));
 }
 
 export async function endAllSessions(db: Db, userId: string): Promise<void> {

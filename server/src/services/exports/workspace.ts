@@ -37,7 +37,8 @@ async function* pagesOf<T extends ExportedTable>(
   );
   const limit = (table as ExportedTable) === reports ? REPORTS_AT_ONCE : ROWS_AT_ONCE;
   // An incident report reaches the firm only once its reporter has confirmed their email.
-  const confirmed = (table as ExportedTable) === incidentReports ? isNotNull(incidentReports.requestId) : undefined;
+  const confirmed =
+    (table as ExportedTable) === incidentReports ? isNotNull(incidentReports.requestId) : undefined;
   const own = [eq(table.workspaceId, workspaceId), confirmed];
   let cursor: string | undefined;
   do {

@@ -40,7 +40,17 @@ async function visitLines(db: Db, actor: Actor, ids: string[]): Promise<Unplaced
   const version = sql<number>`(select max(${reports.version}) from ${reports}
     where ${reports.workspaceId} = ${visits.workspaceId} and ${reports.visitId} = ${visits.id})`;
   const found = await db
-    .select({ id, requestId, startAt, startedAt, endedAt, status, needsCorrection, version, name: members.name })
+    .select({
+      id,
+      requestId,
+      startAt,
+      startedAt,
+      endedAt,
+      status,
+      needsCorrection,
+      version,
+      name: members.name,
+    })
     .from(visits)
     .innerJoin(
       members,

@@ -67,7 +67,8 @@ function packagePdfOf({ workspace }: Actor, detail: InvoicePackageDetail): Promi
   const { totals, items, reviewedAt, reviewerName } = detail;
   const name = invoicePackageNameOf(detail);
   const period = `${dateText(detail.from)} to ${dateText(detail.to)}`;
-  const reviewed = reviewedAt && `Reviewed by ${reviewerName} on ${clockOf(workspace.timeZone).day(reviewedAt)}`;
+  const reviewed =
+    reviewedAt && `Reviewed by ${reviewerName} on ${clockOf(workspace.timeZone).day(reviewedAt)}`;
   const amounts = totals.proposals.map(({ amount, currency }) => formatMoney(amount, currency));
   const flaggedCount = items.filter(({ flags }) => flags.length > 0).length;
   return tablePdfOf({

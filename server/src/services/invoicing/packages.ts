@@ -27,7 +27,11 @@ export async function findPackage(db: Db, actor: Actor, id: string): Promise<Inv
   return found;
 }
 
-export const listPackages = (db: Db, actor: Actor, page: PageQuery): Promise<Page<InvoicePackage>> =>
+export const listPackages = (
+  db: Db,
+  actor: Actor,
+  page: PageQuery,
+): Promise<Page<InvoicePackage>> =>
   readPage(
     db,
     invoicePackages,
@@ -92,17 +96,32 @@ const advance = (
     return findPackage(context.tx, actor, id);
   });
 
-export const markReviewed = (dependencies: Dependencies, actor: Actor, id: string): Promise<InvoicePackage> =>
+export const markReviewed = (
+  dependencies: Dependencies,
+  actor: Actor,
+  id: string,
+): Promise<InvoicePackage> =>
   advance(dependencies, actor, id, 'draft', ({ now }) => ({
     status: 'reviewed',
     reviewedAt: now,
     reviewerName: actor.name,
   }));
 
-export const markExported = (dependencies: Dependencies, actor: Actor, id: string): Promise<InvoicePackage> =>
-  advance(dependencies, actor, id, 'reviewed', ({ now }) => ({ status: 'exported', exportedAt: now }));
+export const markExported = (
+  dependencies: Dependencies,
+  actor: Actor,
+  id: string,
+): Promise<InvoicePackage> =>
+  advance(dependencies, actor, id, 'reviewed', ({ now }) => ({
+    status: 'exported',
+    exportedAt: now,
+  }));
 
-export const discardPackage = (dependencies: Dependencies, actor: Actor, id: string): Promise<void> =>
+export const discardPackage = (
+  dependencies: Dependencies,
+  actor: Actor,
+  id: string,
+): Promise<void> =>
   withWriteLock(dependencies, actor, async ({ tx }) => {
     if ((await findPackage(tx, actor, id)).status === 'exported') {
       const message = 'An exported package is kept, so that its work is not invoiced twice.';

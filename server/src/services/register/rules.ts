@@ -18,6 +18,16 @@ export const equipmentRule: RecordRule<'equipment'> = ({ role }, writes) => {
   }
 };
 
+/** A visit's photos are everyone's field work; any other photo is its author's and the office's. */
+export const photoRule: RecordRule<'photo'> = ({ role, memberId }, writes) => {
+  for (const write of role === 'technician' ? writes : []) {
+    const { before } = write;
+    if (before && before.ownerType !== 'visit' && before.createdBy !== memberId) {
+      write.refuse('forbidden', 'Only the office can change a photo that someone else added.');
+    }
+  }
+};
+
 /** Work sent from a device is accepted even if its unit has moved since; a form is told at once. */
 export const unitsElsewhere = (
   { rows, deviceId }: WriteContext,

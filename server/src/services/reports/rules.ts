@@ -1,3 +1,4 @@
+import { prose } from '@emw/core/records/fields';
 import { hashesCorrectedBy, isOwnFormat } from '@emw/core/report/content';
 import { REFUSAL_NEEDS_REASON } from '@emw/core/report/edits';
 import { acceptedBytesOf, ContentError } from '@emw/core/report/hash';
@@ -32,6 +33,9 @@ const comparable = (text: unknown): string =>
 
 /** The record may say nothing that the hashed content does not. */
 function checkAgreement(write: ReportWrite): void {
+  const { correctionReason: hashedReason } = write.after.content;
+  if (typeof hashedReason === 'string')
+    write.after.correctionReason ??= prose.safeParse(hashedReason).data ?? null;
   const { content, visitId, correctionReason, outcome, outcomeNote } = write.after;
   if (
     comparable(content.id).toLowerCase() !== write.id ||

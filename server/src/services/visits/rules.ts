@@ -22,6 +22,11 @@ function checkPlanning(context: WriteContext, write: RecordWrite<'visit'>): void
   ) {
     write.refuse('invalid', 'Choose units that are at this site.', 'equipmentIds');
   }
+  const { before } = write;
+  const isPlanner = role !== 'technician' || before?.createdBy === memberId;
+  if (!isPlanner && before?.equipmentIds.some((id) => !after.equipmentIds.includes(id))) {
+    write.refuse('forbidden', 'Only the office can take a unit off this visit.', 'equipmentIds');
+  }
   const items = rows.get('templateVersion', after.templateVersionId)?.items.length ?? 0;
   if (items * after.equipmentIds.length > LIMITS.visitEntries) {
     const limit = formatLimit(LIMITS.visitEntries);

@@ -14,6 +14,16 @@ interface Facts {
   unsettled: boolean;
 }
 
+// A file lost with a phone must not block for good: a correction that does without it settles the visit.
+const IS_OF_A_CORRECTED_VERSION = `exists (
+  select from reports as earlier
+  join reports as later using (workspace_id, visit_id)
+  left join signatures as signature
+    on signature.workspace_id = earlier.workspace_id and signature.report_version_id = earlier.id
+  where earlier.workspace_id = awaited_files.workspace_id and earlier.visit_id = visit.id
+    and awaited_files.record_id in (earlier.id, signature.id)
+    and later.version > earlier.version and strpos(later.content, earlier.content_hash) > 0)`;
+
 /** Derives these visits' status again, and returns those that changed. */
 export async function refreshVisits(
   context: WriteContext,
@@ -33,7 +43,7 @@ export async function refreshVisits(
         or ${has('work_items', 'text is not null')}
         or ${has('photos', 'file_key is not null', 'owner_id')} as "hasWork",
       ${has('reports')} as "hasReport",
-      ${has('conflicts')} or ${has('awaited_files')} as unsettled
+      ${has('conflicts')} or ${has('awaited_files', `not ${IS_OF_A_CORRECTED_VERSION}`)} as unsettled
     from unnest(${sql.param(ids)}::uuid[]) as visit(id)`,
   );
   const issued = facts.filter(({ hasReport }) => hasReport).map(({ id }) => id);

@@ -1,7 +1,7 @@
 import type { RecordType } from '@emw/core/records/registry';
 import { planRule } from '../maintenance/rules';
 import { proposalRule } from '../proposals/rules';
-import { equipmentRule } from '../register/rules';
+import { equipmentRule, photoRule } from '../register/rules';
 import { reportRule, signatureRule } from '../reports/rules';
 import { partRule, requestRule } from '../requests/rules';
 import { entryRule, visitRule } from '../visits/rules';
@@ -15,6 +15,7 @@ export const RULES: { [T in RecordType]?: RecordRule<T> } = {
   part: partRule,
   proposal: proposalRule,
   entry: entryRule,
+  photo: photoRule,
   report: reportRule,
   signature: signatureRule,
 };
