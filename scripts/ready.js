@@ -2,7 +2,7 @@
 // It runs before anything is installed, so it imports packages only after that step.
 import { spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
@@ -42,6 +42,8 @@ function install() {
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
   const how = existsSync('node_modules') ? 'install --no-save' : 'ci';
   run('Installing packages', `npm ${how} --include=dev --no-audit --no-fund`);
+  // A new file, in case node_modules is a hard-linked copy of another checkout's.
+  rmSync(stamp, { force: true });
   writeFileSync(stamp, wanted);
 }
 
