@@ -1,11 +1,10 @@
-import { LIMITS } from '@emw/core/limits';
 import { id } from '@emw/core/records/fields';
 import express, { type Request, type Response, type Router } from 'express';
-import { promisify } from 'node:util';
 import type { Db } from '../database/db';
 import type { Dependencies } from '../dependencies';
 import { notFound } from '../errors';
 import { admit, type Access, type Identity } from '../middleware/access';
+import { readJson } from '../middleware/jsonBody';
 import { limiterOf, type RateLimit } from '../middleware/rateLimit';
 import { requireSubscription } from '../services/accounts/actor';
 
@@ -39,8 +38,6 @@ export function idParam(request: Request, name = 'id'): string {
   if (!parsed.success) throw notFound();
   return parsed.data;
 }
-
-const readJson = promisify(express.json({ limit: LIMITS.jsonBytes }));
 
 /** The only way onto `/api`, so no route can skip the checks of access and subscription. */
 export function mountRoutes(routes: readonly ApiRoute[], dependencies: Dependencies): Router {

@@ -11,7 +11,7 @@ import type { AppSettings, Dependencies } from '../../src/dependencies';
 import { actorOf } from '../../src/middleware/access';
 import { findSession } from '../../src/services/accounts/sessions';
 import type { EmailMessage } from '../../src/services/email/sender';
-import { openFileStore } from '../../src/services/files/store';
+import { openFileStore, type FileStore } from '../../src/services/files/store';
 import { apiClient, createFirm } from './client';
 import { openTestDatabase } from './database';
 
@@ -33,7 +33,7 @@ function settableClock() {
 
 /** The real app on a free port, with its own database unless one is given. */
 export async function startServer(
-  options: { database?: OpenDatabase; config?: Partial<AppSettings> } = {},
+  options: { database?: OpenDatabase; files?: FileStore; config?: Partial<AppSettings> } = {},
 ) {
   const database = options.database ?? (await openTestDatabase());
   const folder = await mkdtemp(join(tmpdir(), 'emw-test-'));
@@ -55,7 +55,7 @@ export async function startServer(
     },
     now: clock.now,
     email: { send: async (message) => void emails.push(message) },
-    files: await openFileStore(join(folder, 'files')),
+    files: options.files ?? (await openFileStore(join(folder, 'files'))),
     log(line) {
       logged.push(line);
       if (line.includes('\n    at ')) console.error(line);

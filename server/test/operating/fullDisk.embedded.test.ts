@@ -1,0 +1,48 @@
+import { spawnSync } from 'node:child_process';
+import { rmSync, statfsSync, writeFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { fileForm } from '../support/client';
+import { openTestDevice, pictureOf } from '../support/device';
+import { planJob } from '../support/job';
+import { BUILT_COMMAND } from '../support/process';
+import { findingsOf, PATIENCE, started, temporaryFolder } from './scene';
+
+// Linux can give one process a small disk of its own, which ends with it.
+const PRIVATELY = ['--map-root-user', '--mount'];
+const canMount = spawnSync('unshare', [...PRIVATELY, 'true']).status === 0;
+const ON_SMALL_DISK = 'mount -t tmpfs -o size=160m tmpfs "$DATA_DIR" && exec "$@"';
+
+test.runIf(canMount)(
+  'a full disk refuses writes plainly, loses nothing, and service resumes without a restart',
+  async () => {
+    const command = ['unshare', ...PRIVATELY, 'sh', '-c', ON_SMALL_DISK, 'sh', ...BUILT_COMMAND];
+    const server = await started('start', { DATA_DIR: temporaryFolder() }, command);
+    const filler = `/proc/${server.pid}/root${server.dataDir}/filler`;
+    const firm = await server.createFirm();
+    const { visit } = await planJob(firm);
+    const device = await openTestDevice(firm.technician, [visit.id]);
+    await device.note(visit.id, 'Before');
+    expect(await device.sync()).toBeNull();
+    await device.note(visit.id, 'While full');
+    const key = await device.photograph(visit.id, pictureOf('while full', 100_000));
+
+    const full = { status: 507, body: { message: expect.stringContaining('disk is full') } };
+    for (const bytesLeft of [5_000_000, 0]) {
+      writeFileSync(filler, '');
+      const { bavail, bsize } = statfsSync(filler);
+      writeFileSync(filler, Buffer.alloc(bavail * bsize - bytesLeft));
+      expect(await firm.office.send('POST', '/customers', { name: 'No room' })).toMatchObject(full);
+      const upload = fileForm(pictureOf('no room', 100_000));
+      expect(await firm.office.send('POST', '/files', upload)).toMatchObject(full);
+      expect(await device.sync()).not.toBeNull();
+      expect(device.engine.status()).toMatchObject({ waitingFiles: 1, rejectedChanges: 0 });
+      if (bytesLeft > 0) expect(await findingsOf(firm.office, visit.id)).toEqual(['Before']);
+    }
+
+    rmSync(filler);
+    expect(await device.sync()).toBeNull();
+    expect(await findingsOf(firm.office, visit.id)).toEqual(['Before', 'While full']);
+    expect((await firm.office.send('GET', `/files/${key}`)).status).toBe(200);
+  },
+  PATIENCE,
+);
