@@ -42,6 +42,8 @@ function rowsOf(text: string, delimiter: string, most: number): SheetRow[] {
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
+    // The fast mode splits the whole file into lines before the first step.
+    fastMode: false,
     step({ data, errors }, parser) {
       number++;
       const cells = data.map((cell) => tidy(unguarded(cell)));
