@@ -11,6 +11,7 @@ import { started, temporaryFolder } from '../../server/test/operating/scene';
 import { openTestDevice } from '../../server/test/support/device';
 import { planJob } from '../../server/test/support/job';
 import { signIn } from '../support/fixtures';
+import { openStep } from '../support/visitForm';
 
 const CHECKOUT = resolve('.');
 
@@ -39,6 +40,7 @@ async function doMainJob(project: string) {
   const page = await browser.newPage({ baseURL: server.url });
   await signIn(page, firm.technician);
   await page.goto(`/visits/${visit.id}`);
+  await openStep(page, 'Freezer 1');
   await page.getByRole('textbox', { name: /^Cabinet temperature/ }).fill('-18.5');
   await expect
     .poll(() => firm.office.get(`/entries/${entryId(items.reading)}`), { timeout: 30_000 })
