@@ -9,6 +9,7 @@ import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
 import { OfficeOnlyScreen } from '@/components/kit/records/RecordFormScreen';
 import { Banner } from '@/components/ui/Banner';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
+import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/toast';
 import { PlusIcon } from '@/constants/icons';
