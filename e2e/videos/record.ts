@@ -128,6 +128,8 @@ test('review a conflict', async ({ page, context, firm }) => {
     await film.tap(control(page, 'Keep mine'));
     await expectSyncStatus(page, 'All synced');
   });
+  await expect(page.getByText('Choice saved')).toBeHidden();
+  await input(page, READING).evaluate((field) => field.scrollIntoView({ block: 'center' }));
   await film.scene('Everyone now sees your choice. The other value stays in the history.');
   await film.save('review-a-conflict');
 });
