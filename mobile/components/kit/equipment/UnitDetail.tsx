@@ -6,11 +6,14 @@ import { PlanSection } from '@/components/kit/maintenance/PlanList';
 import { recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { EditButton } from '@/components/kit/records/WriteButtons';
+import { Button } from '@/components/ui/Button';
+import { ArchiveIcon } from '@/constants/icons';
 import type { Remote } from '@/lib/api/queries';
 import type { Labelled } from '@/lib/api/records';
-import { LabelButton } from './LabelButton';
+import { useRole } from '@/stores/session';
 import { unitFactsOf } from './unitFacts';
 import { UnitDocuments, UnitPhotos } from './UnitFiles';
+import { UnitLabel } from './UnitLabel';
 import { UnitParticulars } from './UnitParticulars';
 import { UnitTimeline } from './UnitTimeline';
 
@@ -21,6 +24,7 @@ export function UnitDetail({
   unit: Labelled<'equipment'>;
   remote: Remote<unknown>;
 }): ReactElement {
+  const isOffice = useRole() !== 'technician';
   const sitePath = `/sites/${unit.siteId}`;
   return (
     <RecordDetailScreen
@@ -39,7 +43,15 @@ export function UnitDetail({
       <UnitParticulars unitId={unit.id} />
       <UnitDocuments unitId={unit.id} />
       <UnitPhotos unitId={unit.id} />
-      <LabelButton label="Print QR label" path={`/equipment/${unit.id}/label.pdf`} />
+      <UnitLabel id={unit.id} qrCode={unit.qrCode} />
+      {isOffice && (
+        <Button
+          label="Build an evidence pack"
+          icon={ArchiveIcon}
+          variant="secondary"
+          href={`/evidence/${unit.id}`}
+        />
+      )}
       <IncidentLinkSection siteId={unit.siteId} unitId={unit.id} />
     </RecordDetailScreen>
   );

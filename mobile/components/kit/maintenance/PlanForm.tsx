@@ -45,7 +45,7 @@ function RhythmFields({ form }: { form: SchemaForm }): ReactElement {
         form={form}
         name="intervalMonths"
         kind="wholeNumber"
-        hint="Calendar months: 12 is yearly."
+        hint="Give months or days. 12 months is yearly."
       />
       <FormText form={form} name="intervalDays" kind="wholeNumber" hint="Instead of months." />
       <FormDate form={form} name="nextDue" />
