@@ -26,3 +26,21 @@ test('a day of clicking keeps few screens in the page, and Back still finds them
     await expect(heading(name)).toBeVisible();
   }
 });
+
+test('the address never strays while the app opens, so a reload at any moment keeps the place', async ({
+  page,
+  firm,
+}) => {
+  await signIn(page, firm.office);
+  await expect(page.getByRole('heading', { name: 'My day', level: 1 })).toBeVisible();
+  for (const [path, name] of [
+    ['/customers', 'Customers'],
+    ['/sync', 'Sync center'],
+  ]) {
+    const seen = new Set<string>();
+    page.on('framenavigated', (frame) => seen.add(new URL(frame.url()).pathname));
+    await page.goto(path);
+    await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
+    expect([...seen]).toEqual([path]);
+  }
+});

@@ -2,8 +2,9 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
+import { useDeviceSettled } from '@/components/kit/sync/DeviceGate';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { ToastHost } from '@/components/ui/toast';
 import { TopLayer, TopLayerContent } from '@/components/ui/TopLayer';
@@ -16,7 +17,9 @@ void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(fontFiles);
-  const ready = fontsLoaded || fontError !== null;
+  const settled = useDeviceSettled();
+  const [ready, setReady] = useState(false);
+  if (!ready && settled && (fontsLoaded || fontError !== null)) setReady(true);
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);

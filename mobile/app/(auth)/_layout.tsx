@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { rememberedLink } from '@/components/kit/auth/openedLink';
 import { STAGE_SCREENS } from '@/components/kit/auth/stageScreens';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
+import { useDeviceSettled } from '@/components/kit/sync/DeviceGate';
 import type { Session } from '@/lib/api/savedSession';
 import { useSession } from '@/stores/session';
 
@@ -14,13 +15,14 @@ function screensOpenTo({ stage, expired }: Session): string[] {
 
 export default function AuthLayout(): ReactElement {
   const session = useSession();
+  const settled = useDeviceSettled();
   const [group, screen]: string[] = useSegments();
   const misplaced = group === '(auth)' && !screensOpenTo(session).includes(`/${screen}`);
   const link = session.stage === 'member' && !session.expired && rememberedLink();
   return (
     <>
       <ScreenStack />
-      {misplaced && <Redirect href={link || STAGE_SCREENS[session.stage]} />}
+      {misplaced && settled && <Redirect href={link || STAGE_SCREENS[session.stage]} />}
     </>
   );
 }

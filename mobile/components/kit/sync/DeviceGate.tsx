@@ -31,14 +31,25 @@ function OpenDevice({ children }: { children: ReactNode }): ReactElement {
   return removed ? <RemovedScreen /> : <DeviceNotices>{children}</DeviceNotices>;
 }
 
-/** Opens the signed-in member's engine. Everything inside may use `useDevice` and `device()`. */
+/**
+ * Opens the signed-in member's engine, and says when there is nothing left to wait for. Navigate to
+ * a member's screen only then: while the gate hides the navigator, the router forgets the address.
+ */
+export function useDeviceSettled(): boolean {
+  const memberId = useSession(({ me }) => me?.member.id);
+  const openFor = useDeviceState((state) => state.openFor);
+  const hasFailed = useDeviceState((state) => state.openFailure !== null);
+  useEffect(() => {
+    if (memberId && openFor !== memberId) void openDevice(memberId);
+  }, [memberId, openFor]);
+  return !memberId || openFor === memberId || hasFailed;
+}
+
+/** Everything inside may use `useDevice` and `device()`. */
 export function DeviceGate({ children }: { children: ReactNode }): ReactElement {
   const memberId = useSession(({ me }) => me?.member.id);
   const openFor = useDeviceState((state) => state.openFor);
   const openFailure = useDeviceState((state) => state.openFailure);
-  useEffect(() => {
-    if (memberId && openFor !== memberId) void openDevice(memberId);
-  }, [memberId, openFor]);
 
   if (openFor === memberId) return <OpenDevice key={memberId}>{children}</OpenDevice>;
   if (memberId && openFailure) return <OpenFailure memberId={memberId} cause={openFailure} />;
