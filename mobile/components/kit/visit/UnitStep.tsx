@@ -108,7 +108,8 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
       )}
       getItemLayout={(_, index) => heights.layoutOf(index)}
       initialScrollIndex={first}
-      initialNumToRender={6}
+      // A usual form is whole at once; later rows wait for idle time, which a busy browser withholds.
+      initialNumToRender={12}
       maxToRenderPerBatch={4}
       windowSize={5}
       removeClippedSubviews={false}
