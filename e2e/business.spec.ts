@@ -45,6 +45,7 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
   await expect(page.getByRole('group', { name: 'Visits completed' })).toHaveText(
     '1Visits completed',
   );
+  await page.getByRole('radio', { name: 'Visits completed' }).click();
   await expect(page.getByRole('img', { name: /\b10\b.*\b16\b.*: 1$/ })).toBeVisible();
 
   await open('Invoicing');
