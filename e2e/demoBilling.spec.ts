@@ -23,7 +23,7 @@ test('in the demo the owner can expire, restore and buy the subscription', async
 });
 
 const WRITES =
-  /^(Add|New|Edit|Save|Plan|Invite|Send|Create|Publish|Complete|Correct|Preview|Sign now|Keep|Close$|Reopen|Cancel visit|Withdraw$|Replace|Mark (ordered|received|as seen)|Generate|Group jobs|Import|Move|Retire|Remove|Upload)\b/;
+  /^(Add|New|Edit|Save|Plan|Invite|Send|Create|Publish|Complete|Correct|Preview|Sign now|Keep|Close$|Reopen|Cancel visit|Withdraw$|Replace (link|version)|Mark (ordered|received|as seen)|Generate|Group jobs|Import|Move|Retire|Remove|Upload)\b/;
 const FIRST_STEP_OF_AN_EXPORT = 'New package';
 
 test('after the trial every screen says so, and offers no way to create or edit', async ({

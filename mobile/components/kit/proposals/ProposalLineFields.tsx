@@ -11,7 +11,8 @@ import {
 import { formatMoney, totalOf } from '@emw/core/rules/money';
 import { FormText } from '@/components/kit/form/FormText';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
-import { Button, IconButton } from '@/components/ui/Button';
+import { WriteButton } from '@/components/kit/records/WriteButtons';
+import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -80,7 +81,7 @@ export function ProposalLineFields({ form }: LineFieldsProps): ReactElement {
           </Row>
         </Card>
       ))}
-      <Button
+      <WriteButton
         label="Add line"
         icon={PlusIcon}
         variant="secondary"

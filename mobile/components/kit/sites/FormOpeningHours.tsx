@@ -5,7 +5,7 @@ import { WEEKDAYS } from '@emw/core/sync/valueText';
 import { FormChoice } from '@/components/kit/form/FormChoice';
 import { FormText } from '@/components/kit/form/FormText';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
-import { Button } from '@/components/ui/Button';
+import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
@@ -45,10 +45,10 @@ export function FormOpeningHours({
             <FormText form={form} name={`${name}.${index}.opens`} label="Opens" style={HALF} />
             <FormText form={form} name={`${name}.${index}.closes`} label="Closes" style={HALF} />
           </Row>
-          <Button label="Remove" variant="ghost" onPress={() => remove(index)} />
+          <WriteButton label="Remove" variant="ghost" onPress={() => remove(index)} />
         </Card>
       ))}
-      <Button label="Add opening hours" icon={PlusIcon} variant="secondary" onPress={add} />
+      <WriteButton label="Add opening hours" icon={PlusIcon} variant="secondary" onPress={add} />
     </Section>
   );
 }
