@@ -37,7 +37,7 @@ export function ChipChoice<Value>({
     <Row role="radiogroup" aria-label={label} wrap={!scroll}>
       {options.map((option) => (
         <Chip
-          key={String(option.value)}
+          key={JSON.stringify(option.value)}
           role="radio"
           label={option.label}
           icon={option.icon}
@@ -79,7 +79,7 @@ export function Segmented<Value>({
         const fill = { backgroundColor: tones[tone].ink, borderColor: tones[tone].ink };
         return (
           <Tappable
-            key={String(option.value)}
+            key={JSON.stringify(option.value)}
             role="radio"
             aria-checked={chosen}
             disabled={disabled}

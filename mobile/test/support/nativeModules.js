@@ -24,3 +24,4 @@ jest.mock('expo-crypto', () => ({
   digest: async (_algorithm, bytes) => require('@noble/hashes/sha2.js').sha256(bytes).buffer,
   randomUUID: () => require('node:crypto').randomUUID(),
 }));
+jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
