@@ -131,8 +131,10 @@ test('on a phone a job is placed by touch, and a visit is cancelled with a reaso
   }
   await expect(page.getByTestId('drag-ghost')).toContainText('12:00 – 13:00');
   await touch('touchEnd');
-  await pick(page, 'Template', 'Freezer service');
-  await control(page, 'Save visit').click();
+  // A drag let go at speed must not cost the tap that follows it.
+  await page.getByRole('button', { name: 'Template:' }).tap();
+  await page.getByRole('button', { name: 'Freezer service' }).tap();
+  await control(page, 'Save visit').tap();
   await expect(card(lane(page, TESS), 'Door sticks')).toHaveAccessibleName(/12:00 – 13:00/);
 
   await card(page, WARM).tap();

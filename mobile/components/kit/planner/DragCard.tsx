@@ -69,7 +69,11 @@ export function DragCard({
         >
           {children}
           {drag && (
-            <View testID="grip" style={[styles.grip, Platform.OS === 'web' && KEEPS_TOUCHES]}>
+            <View
+              testID="grip"
+              ref={Platform.OS === 'web' ? preventFling : undefined}
+              style={[styles.grip, Platform.OS === 'web' && KEEPS_TOUCHES]}
+            >
               <GripIcon color={colors.neutral} size={16} />
             </View>
           )}
@@ -78,6 +82,15 @@ export function DragCard({
     </GestureDetector>
   );
 }
+
+/** Despite `touch-action`, Chromium ends a quick drag in an unseen fling, which swallows the next tap. */
+function preventFling(grip: View | null): void {
+  (grip as unknown as HTMLElement | null)?.addEventListener('touchmove', cancel, {
+    passive: false,
+  });
+}
+
+const cancel = (event: Event): void => event.preventDefault();
 
 const KEEPS_TOUCHES = { touchAction: 'none', cursor: 'grab' } as unknown as ViewStyle;
 
