@@ -1,10 +1,13 @@
 import { LIMITS } from '@emw/core/limits';
+import { deviceVisitStatusOf } from '@emw/core/sync/device/visits';
 import { createHash, randomBytes } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
+import { sceneOn } from './engine/scene';
 import { fileForm } from './support/client';
+import { LOCATED_PHOTO, offline } from './support/device';
 import { serverForFile } from './support/server';
 
 const server = await serverForFile();
@@ -38,16 +41,46 @@ test('a key is valid only within its workspace', async () => {
   );
 });
 
-test('a photo loses its location and stays upright', async () => {
-  const located = await picture()
-    .withMetadata({ orientation: 6 })
-    .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
-    .jpeg()
-    .toBuffer();
-  const { fileKey } = await technician.post('/files', fileForm(located));
-  const stored = await office.get(`/files/${fileKey}`);
-  const { exif, width, height } = await sharp(stored).metadata();
-  expect([exif, width, height, sha256(stored)]).toEqual([undefined, 200, 300, fileKey]);
+test('a photo loses its location, stays upright and keeps the key that its sender knows', async () => {
+  const { fileKey } = await technician.post('/files', fileForm(LOCATED_PHOTO));
+  const { exif, width, height } = await sharp(await office.get(`/files/${fileKey}`)).metadata();
+  expect([exif, width, height, fileKey]).toEqual([undefined, 200, 300, sha256(LOCATED_PHOTO)]);
+});
+
+test('a visit whose photo had a location syncs, and another device shows that photo', async () => {
+  const { phone, laptop, visitId, firm } = await sceneOn(server);
+  const key = await phone.photograph(visitId, LOCATED_PHOTO);
+  await phone.issueReport(visitId);
+  await phone.sync();
+  expect(phone.engine.unsent().files).toEqual([]);
+  expect((await firm.office.get(`/visits/${visitId}`)).status).toBe('synced');
+  await laptop.sync();
+  await laptop.relaunch();
+  laptop.network = offline;
+  expect((await sharp(await laptop.engine.readFile(key)).metadata()).exif).toBeUndefined();
+});
+
+test('a refused photo can be discarded, and a correction then settles its visit', async () => {
+  const { phone, visitId, firm, list } = await sceneOn(server);
+  const key = await phone.photograph(visitId, new TextEncoder().encode('Not a picture'));
+  await phone.issueReport(visitId);
+  await phone.sync();
+  expect(phone.engine.file(key).problem.refused).toBe(true);
+
+  await phone.engine.discardFile(key);
+  await phone.sync();
+  await phone.relaunch();
+  expect([phone.engine.file(key), phone.engine.unsent().scopes.size]).toEqual([undefined, 0]);
+  expect(await list(`/photos?ownerId=${visitId}`)).not.toContainEqual(
+    expect.objectContaining({ fileKey: key }),
+  );
+  const visit = () => firm.office.get(`/visits/${visitId}`);
+  expect(await visit()).toMatchObject({ status: 'completed', needsCorrection: true });
+
+  await phone.issueReport(visitId, 'The photo was damaged');
+  await phone.sync();
+  expect(await visit()).toMatchObject({ status: 'synced', needsCorrection: false });
+  expect(deviceVisitStatusOf(phone.engine, visitId)).toBe('synced');
 });
 
 test.each([

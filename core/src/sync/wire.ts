@@ -109,3 +109,6 @@ export const recordKeyOf = (record: { recordType: string; recordId: string }): s
 
 export const fieldKeyOf = (change: FieldAddress): string =>
   `${recordKeyOf(change)}/${change.field}`;
+
+/** The SHA-256 of a file as it is served. It is the key, unless a location was taken out of it. */
+export const FILE_HASH_HEADER = 'file-sha256';

@@ -1,4 +1,5 @@
 import type { FileUpload, HttpAnswer, Transport } from '@emw/core/sync/device/ports';
+import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { gzipSync, strToU8 } from 'fflate';
@@ -38,7 +39,7 @@ export function createSyncTransport(
   async function exchange(
     request: AxiosRequestConfig,
     onSent?: (bytes: number) => void,
-  ): Promise<HttpAnswer> {
+  ): Promise<HttpAnswer & { sha256?: string }> {
     const stalled = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
     let finished = false;
@@ -48,7 +49,7 @@ export function createSyncTransport(
     };
     noteProgress();
     try {
-      const { status, data } = await client.request<unknown>({
+      const { status, data, headers } = await client.request<unknown>({
         ...request,
         timeout: 0,
         signal: stalled.signal,
@@ -58,7 +59,7 @@ export function createSyncTransport(
           if (!finished) onSent?.(loaded);
         },
       });
-      return { status, body: data };
+      return { status, body: data, sha256: headers[FILE_HASH_HEADER] as string | undefined };
     } catch (error) {
       // Refusals arrive as errors so that the client's interceptors hear them too.
       if (!isAxiosError(error) || !error.response) throw error;
@@ -93,11 +94,11 @@ export function createSyncTransport(
       ),
 
     async fetchFile(key) {
-      const { status, body } = await exchange({
+      const { status, body, sha256 } = await exchange({
         url: `/files/${key}`,
         responseType: 'arraybuffer',
       });
-      return { status, body: status === 200 ? new Uint8Array(body as ArrayBuffer) : null };
+      return { status, sha256, body: status === 200 ? new Uint8Array(body as ArrayBuffer) : null };
     },
   };
 }

@@ -32,6 +32,7 @@ export const steadyEngineOf = (holder: EngineHolder): DeviceEngine => ({
   retryRecord: (...record) => holder.asOwner((engine) => engine.retryRecord(...record)),
   discardRecord: (...record) => holder.asOwner((engine) => engine.discardRecord(...record)),
   retryFile: (key) => holder.asOwner((engine) => engine.retryFile(key)),
+  discardFile: (key) => holder.asOwner((engine) => engine.discardFile(key)),
   discardScope: (scope) => holder.asOwner((engine) => engine.discardScope(scope)),
   saveDraft: (...draft) => holder.asOwner((engine) => engine.saveDraft(...draft)),
   removeDraft: (...key) => holder.asOwner((engine) => engine.removeDraft(...key)),

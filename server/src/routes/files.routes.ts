@@ -1,8 +1,9 @@
 import { ROLES } from '@emw/core/records/define';
+import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
 import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { withUpload } from '../middleware/uploads';
-import { locateFile, storeUpload } from '../services/files/files';
+import { locateFile, storedHashOf, storeUpload } from '../services/files/files';
 import { IMAGE_TYPES } from '../services/files/inspect';
 import { onFileArrived } from '../services/visits/files';
 import { defineRoute } from './define';
@@ -27,9 +28,12 @@ export const fileRoutes = [
     access: ROLES,
     async handle({ dependencies, actor, request, response }) {
       const file = await locateFile(dependencies, actor.workspaceId, String(request.params.key));
+      const hash = await storedHashOf(dependencies.files, file);
       const handle = await open(file.path);
       response.set({
         'Content-Type': file.mime,
+        [FILE_HASH_HEADER]: hash,
+        'Access-Control-Expose-Headers': FILE_HASH_HEADER,
         'Content-Length': String(file.size),
         'Content-Disposition': IMAGE_TYPES.includes(file.mime) ? 'inline' : 'attachment',
         'Content-Security-Policy': "default-src 'none'; sandbox",

@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { runningDemos } from '../../src/cli/demo';
 import { readSettings } from '../../src/config/settings';
 import { POSTGRES_URL } from '../support/database';
-import { openTestDevice, pictureOf } from '../support/device';
+import { LOCATED_PHOTO, openTestDevice, pictureOf } from '../support/device';
 import { planJob } from '../support/job';
 import { runCommand } from '../support/process';
 import { findingsOf, newInstallation, PATIENCE, started, temporaryFolder } from './scene';
@@ -27,12 +27,13 @@ test(
     await device.type(entryId(items.reading), '1.10');
     const older = await device.photograph(visit.id, pictureOf('older'));
     const rotten = await device.photograph(visit.id, pictureOf('rotten'));
+    const located = await device.photograph(visit.id, LOCATED_PHOTO);
     expect(await device.sync()).toBeNull();
 
     const backup = join(temporaryFolder(), 'monday');
     expect(await first.admin('backup', backup)).toEqual({
       status: 0,
-      output: `Backed up to ${backup}. Files: 2.\n`,
+      output: `Backed up to ${backup}. Files: 4.\n`,
     });
     expect(await first.admin('backup', backup)).toEqual(refusal('already exists'));
 
@@ -58,6 +59,7 @@ test(
     const office = second.client(firm.office.token);
     expect(await findingsOf(office, visit.id)).toEqual([AWKWARD]);
     expect(await office.get(`/files/${older}`)).toEqual(Buffer.from(pictureOf('older')));
+    expect((await office.send('GET', `/files/${located}`)).status).toBe(200);
     expect((await office.send('GET', `/files/${newer}`)).status).toBe(404);
 
     device.member = second.client(firm.technician.token);

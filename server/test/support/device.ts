@@ -4,6 +4,7 @@ import { freezeContent } from '@emw/core/report/hash';
 import { openDeviceEngine } from '@emw/core/sync/device/engine';
 import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';
 import type { DeviceEngine, Edit } from '@emw/core/sync/device/types';
+import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
 import { pickBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
@@ -18,6 +19,15 @@ const PIXEL = await sharp({ create: { width: 8, height: 8, channels: 3, backgrou
 /** A valid picture whose bytes differ with `mark`. */
 export const pictureOf = (mark: string, padding = 0) =>
   new Uint8Array(Buffer.concat([PIXEL, Buffer.from(mark), Buffer.alloc(padding)]));
+
+/** A JPEG that says where it was taken, and that it lies on its side. */
+export const LOCATED_PHOTO = await sharp({
+  create: { width: 300, height: 200, channels: 3, background: 'teal' },
+})
+  .withMetadata({ orientation: 6 })
+  .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '51/1 30/1 3230/100' } })
+  .jpeg()
+  .toBuffer();
 
 export interface Call {
   kind: keyof Transport;
@@ -51,7 +61,10 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
       return call('download', ids, 'GET', `/visits/download?${query}`);
     },
     upload: ({ key, bytes }) => call('upload', key, 'POST', '/files', fileForm(bytes)),
-    fetchFile: (key) => call('fetchFile', key, 'GET', `/files/${key}`),
+    async fetchFile(key) {
+      const answer: any = await call('fetchFile', key, 'GET', `/files/${key}`);
+      return { ...answer, sha256: answer.headers?.get(FILE_HASH_HEADER) };
+    },
   };
 
   const device = {
@@ -95,8 +108,11 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
       await device.write(scope, 'photo', { ownerType: 'visit', ownerId: visitId, fileKey });
       return fileKey;
     },
-    async issueReport(visitId: string) {
-      const content = contentOf(device.engine.view, visitId, { id: randomUUID() });
+    async issueReport(visitId: string, correctionReason?: string) {
+      const content = contentOf(device.engine.view, visitId, {
+        id: randomUUID(),
+        correctionReason,
+      });
       const frozen = await freezeContent(content, sha256);
       await device.engine.edit(...issueEdits(frozen, { outcome: 'absent' }));
     },

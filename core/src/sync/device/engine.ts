@@ -1,5 +1,6 @@
 import { filesNamedBy } from '../../records/relations';
 import { expiryOf } from '../../rules/retention';
+import { visitScope } from '../scopes';
 import { recordKeyOf } from '../wire';
 import { Editor } from './editor';
 import { DeviceFiles } from './files';
@@ -89,6 +90,20 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
     discardRecord: (recordType, recordId) =>
       discard((tx) => discardRejected(tx, recordKeyOf({ recordType, recordId }))),
     retryFile: (key) => files.retry(key),
+    async discardFile(key) {
+      await editor.edit(
+        view
+          .where('photo', 'fileKey', key)
+          .filter(({ values }) => values.ownerType === 'visit')
+          .map(({ id, values }) => ({
+            scope: visitScope(values.ownerId),
+            recordType: 'photo',
+            recordId: id,
+            values: { fileKey: null },
+          })),
+      );
+      await files.discard(key);
+    },
     discardScope: (scope) => discard((tx) => discardScope(tx, scope)),
 
     draft: (formType, recordId) => tables.draft.get(`${formType}/${recordId}`),

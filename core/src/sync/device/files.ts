@@ -100,6 +100,11 @@ export class DeviceFiles {
     return this.update(key, { problem: undefined });
   }
 
+  async discard(key: string): Promise<void> {
+    await this.store.commit((tx) => tx.remove('file', key));
+    await this.removeBytes([key]);
+  }
+
   /** Removes the files that nothing on the device names any more. */
   async collect(): Promise<void> {
     const unnamed = await this.store.commit((tx) => {
@@ -147,7 +152,7 @@ export class DeviceFiles {
     const answer = await this.ports.transport.fetchFile(key).catch(() => null);
     if (answer?.status !== 200 || !ArrayBuffer.isView(answer.body)) return null;
     const bytes = answer.body as Uint8Array;
-    return (await this.ports.sha256(bytes)) === key ? bytes : null;
+    return (await this.ports.sha256(bytes)) === (answer.sha256 ?? key) ? bytes : null;
   }
 
   /** A file that can never be accepted is marked so, and is no failure of the sync. */

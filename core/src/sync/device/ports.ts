@@ -37,8 +37,8 @@ export interface Transport {
   sync(request: SyncRequest): Promise<HttpAnswer>;
   download(visitIds: string[], position: DevicePosition): Promise<HttpAnswer>;
   upload(file: FileUpload): Promise<HttpAnswer>;
-  /** A 200 has the bytes as its body. */
-  fetchFile(key: string): Promise<HttpAnswer>;
+  /** A 200 has the bytes as its body, and may state their hash. */
+  fetchFile(key: string): Promise<HttpAnswer & { sha256?: string }>;
 }
 
 /** SHA-256 as lower-case hex. */

@@ -185,6 +185,8 @@ export interface DeviceEngine {
   /** Drops a record's rejected changes and its children's. Ask first. */
   discardRecord(type: RecordType, id: string): Promise<void>;
   retryFile(key: string): Promise<void>;
+  /** Drops a file that the server refused, and takes its photos off their visits. Ask first. */
+  discardFile(key: string): Promise<void>;
   /** Drops a copy and all unsent work in its scope. Ask first. */
   discardScope(scope: string): Promise<void>;
 

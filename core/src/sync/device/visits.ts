@@ -1,6 +1,7 @@
 import { unitNameOf } from '../../records/names';
 import type { CopiedValues, VisitStatus } from '../../records/stored';
 import type { TemplateItem } from '../../records/templates';
+import { latestOf } from '../../report/versions';
 import { visitStatusOf } from '../../rules/visitStatus';
 import { visitScope } from '../scopes';
 import type { DeviceEngine, DeviceView, ShownRecord, UnsentWork } from './types';
@@ -92,6 +93,17 @@ export function answerCountOf(
   return { done: answered.length, total: units.length * held.template.items.length };
 }
 
+/** A signature is a record of its own, and may travel in a later batch than its version. */
+function lacksSignature(view: DeviceView, visitId: string): boolean {
+  const versions = view
+    .where('report', 'visitId', visitId)
+    .map(({ id, values }) => ({ ...values, id }));
+  return latestOf(versions).some(
+    ({ id, outcome }) =>
+      outcome === 'signed' && view.where('signature', 'reportVersionId', id).length === 0,
+  );
+}
+
 /** Pass `unsent` when asking for several visits, so that the backlog is read once. */
 export function deviceVisitStatusOf(
   engine: DeviceEngine,
@@ -109,7 +121,10 @@ export function deviceVisitStatusOf(
     hasWork: work.some((records) => records.length > 0),
     unsettled:
       unsent.scopes.has(visitScope(visitId)) ||
-      Boolean(scope?.gone || scope?.missingFiles) ||
+      Boolean(scope?.gone) ||
+      // The server stops waiting for a file that only a corrected version names.
+      (Boolean(scope?.missingFiles) && held.visit.status !== 'synced') ||
+      lacksSignature(view, visitId) ||
       view.conflicts().some((conflict) => conflict.visitId === visitId),
     downloaded: true,
   });

@@ -10,6 +10,7 @@ import { openDatabase } from '../../database/open';
 import { OperatorError } from '../../errors';
 import { files } from '../../models/files';
 import { fileFolderIn } from '../../paths';
+import { IMAGE_TYPES } from '../../services/files/inspect';
 import { openFileStore, sha256Of, type FileStore } from '../../services/files/store';
 import { fileIn, manifestIn, manifestSchema, tableIn, type Manifest } from './layout';
 
@@ -60,9 +61,13 @@ async function loadTables(tx: Db, folder: string, manifest: Manifest): Promise<v
 /** Returns how many were lost. Each is forgotten, so that a device that holds it sends it again. */
 async function loadFiles(tx: Db, folder: string, store: FileStore): Promise<number> {
   let lost = 0;
-  for (const { workspaceId, key } of await tx.select().from(files)) {
+  const named = await tx.select().from(files);
+  const keys = new Set(named.map(({ workspaceId, key }) => workspaceId + key));
+  for (const { workspaceId, key, mime } of named) {
     const path = fileIn(folder, workspaceId, key);
-    if (await isIntact(path, key)) {
+    const hash = existsSync(path) && (await sha256Of(path));
+    // An image that lost its location has the bytes of its second key.
+    if (hash === key || (IMAGE_TYPES.includes(mime) && keys.has(workspaceId + hash))) {
       const scratch = store.scratchPath();
       await copyFile(path, scratch);
       await store.keep(scratch, workspaceId, key);

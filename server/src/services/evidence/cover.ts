@@ -21,6 +21,7 @@ import type { Row } from '../records/tables';
 export interface PackedFile {
   item: EvidenceItem;
   file: StoredFile;
+  sha256: string;
   /** Inside the ZIP. */
   path: string;
 }
@@ -95,10 +96,10 @@ export async function coverOf(
           { title: 'Evidence', share: 0.28 },
           { title: 'File and SHA-256', share: 0.72 },
         ],
-        rows: packed.map(({ item, file, path }) => ({
+        rows: packed.map(({ item, file, sha256, path }) => ({
           cells: [
             [item.title, item.detail, item.superseded && 'A later version exists.'],
-            [path, file.key],
+            [path, sha256],
           ],
         })),
       },

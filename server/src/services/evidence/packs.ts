@@ -19,6 +19,7 @@ import { nextNumbered } from '../exports/numbering';
 import type { ExportFile } from '../exports/send';
 import { entryOfFile, extensionOf, lostAmong } from '../exports/storedFiles';
 import { entryOfBytes, ZIP_MIME, zipChunks } from '../exports/zip';
+import { storedHashOf } from '../files/files';
 import { RowCache } from '../records/rowCache';
 import type { Row } from '../records/tables';
 import { withWriteLock } from '../write/context';
@@ -51,16 +52,19 @@ async function filesOf(
     .from(files)
     .where(and(eq(files.workspaceId, workspaceId), isAnyOf(files.key, keys)));
   const lost = await lostAmong(store, known);
-  return items.map((item, position) => {
-    const file = known.find(({ key }) => key === item.fileKey);
-    if (file && !lost.includes(file)) {
-      return { item, file, path: pathOf(item, position, extensionOf(file)) };
-    }
-    const cause = file
-      ? "is missing from the server's disk. Leave it out, or ask whoever runs the server to restore it."
-      : 'has not reached the server yet. Leave it out, or sync the device that made it.';
-    throw new ApiError(409, 'files_missing', `"${item.title}" ${cause}`);
-  });
+  return Promise.all(
+    items.map(async (item, position) => {
+      const file = known.find(({ key }) => key === item.fileKey);
+      if (file && !lost.includes(file)) {
+        const sha256 = await storedHashOf(store, file);
+        return { item, file, sha256, path: pathOf(item, position, extensionOf(file)) };
+      }
+      const cause = file
+        ? "is missing from the server's disk. Leave it out, or ask whoever runs the server to restore it."
+        : 'has not reached the server yet. Leave it out, or sync the device that made it.';
+      throw new ApiError(409, 'files_missing', `"${item.title}" ${cause}`);
+    }),
+  );
 }
 
 export async function createEvidencePack(
@@ -113,8 +117,7 @@ export async function evidencePackExport(
   if (!pack) throw notFound('evidence pack');
   const unit = await findUnit(db, actor, pack.equipmentId);
   const packed = await filesOf(dependencies, actor.workspaceId, pack.items);
-  // A file's key is the SHA-256 of its bytes.
-  const sums = packed.map(({ file, path }) => `${file.key}  ${path}\n`).join('');
+  const sums = packed.map(({ sha256, path }) => `${sha256}  ${path}\n`).join('');
   return {
     name: `${unitNameOf(unit)} - ${evidencePackNameOf(pack)}.zip`,
     mime: ZIP_MIME,

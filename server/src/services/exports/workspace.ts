@@ -66,8 +66,8 @@ Exported ${madeAt}
 
 data/   One JSON file for each kind of record. Records point to each other by id.
         Instants are in UTC. Money and readings are exact decimals, kept as text.
-files/  Photos, documents, signatures and report PDFs. Each is named by its SHA-256,
-        which records give as fileKey, imageKey or pdfKey.
+files/  Photos, documents, signatures and report PDFs. Each is named by its SHA-256
+        as uploaded, which records give as fileKey, imageKey or pdfKey.
 
 Work that a device has not yet synced is not included. Passwords and sign-ins never are.
 A change made while the export ran may show in one file and not in another.

@@ -5,7 +5,7 @@ import { notFound } from '../../errors';
 import { files } from '../../models/files';
 import { imageWithoutLocation } from './images';
 import { acceptedTypeOf, IMAGE_TYPES } from './inspect';
-import { sha256Of } from './store';
+import { sha256Of, type FileStore } from './store';
 
 /** Inside a transaction, pass `{ ...dependencies, db: tx }`. */
 type FileAccess = Pick<Dependencies, 'db' | 'files'>;
@@ -22,8 +22,9 @@ async function keep(
   workspaceId: string,
   path: string,
   mime: string,
+  key: string,
 ): Promise<StoredFile> {
-  const file = { workspaceId, key: await sha256Of(path), mime, size: (await stat(path)).size };
+  const file = { workspaceId, key, mime, size: (await stat(path)).size };
   await access.files.keep(path, workspaceId, file.key);
   await access.db.insert(files).values(file).onConflictDoNothing();
   return file;
@@ -39,13 +40,17 @@ export async function storeBytes(
   const path = access.files.scratchPath();
   try {
     await writeFile(path, bytes);
-    return await keep(access, workspaceId, path, mime);
+    return await keep(access, workspaceId, path, mime, await sha256Of(path));
   } finally {
     await rm(path, { force: true });
   }
 }
 
-/** Checks and stores what someone sent: byte for byte, unless it is an image with a location. */
+/**
+ * Checks what someone sent, and stores it under its hash, which the sender's records already name.
+ * An image loses its location first, and is then kept under its new hash too, so that any stored
+ * file's bytes can be checked against the keys of its workspace.
+ */
 export async function storeUpload(
   access: FileAccess,
   workspaceId: string,
@@ -53,10 +58,19 @@ export async function storeUpload(
 ): Promise<StoredFile> {
   const mime = await acceptedTypeOf(path, name);
   const cleaned = IMAGE_TYPES.includes(mime) && (await imageWithoutLocation(path));
-  return cleaned
-    ? storeBytes(access, workspaceId, cleaned, mime)
-    : keep(access, workspaceId, path, mime);
+  const key = await sha256Of(path);
+  if (cleaned) {
+    await storeBytes(access, workspaceId, cleaned, mime);
+    await writeFile(path, cleaned);
+  }
+  return keep(access, workspaceId, path, mime, key);
 }
+
+/** Only an image's bytes can differ from those that its key was made from. */
+export const storedHashOf = async (
+  store: FileStore,
+  { workspaceId, key, mime }: StoredFile,
+): Promise<string> => (IMAGE_TYPES.includes(mime) ? sha256Of(store.pathOf(workspaceId, key)) : key);
 
 export async function locateFile(
   access: FileAccess,

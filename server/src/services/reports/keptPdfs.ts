@@ -1,6 +1,6 @@
 import { picturesOf } from '@emw/core/report/blocks';
 import { layoutOf } from '@emw/core/report/layout';
-import { and, asc, eq, isNull, notExists, type SQL } from 'drizzle-orm';
+import { and, asc, eq, isNull, ne, notExists, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { setTimeout as delay } from 'node:timers/promises';
 import type { Dependencies } from '../../dependencies';
@@ -61,7 +61,7 @@ async function drawVersion(
   // A version that was signed when it was issued has one PDF, which it shares with that signature.
   const atIssue = report.outcome === 'signed' ? given[0] : undefined;
 
-  if (!report.pdfKey && !atIssue) {
+  if (!report.pdfKey && report.outcome !== 'signed') {
     const pdfKey = await drawAndStore(dependencies, report, null);
     if (pdfKey)
       await db
@@ -100,12 +100,20 @@ async function drawDue(dependencies: Dependencies, workspaceId: string): Promise
   const due = await db
     .select({ id: reports.id })
     .from(reports)
-    .where(and(withoutPdf(reports, workspaceId), hasItsFiles(reports.id)))
+    .where(
+      and(withoutPdf(reports, workspaceId), ne(reports.outcome, 'signed'), hasItsFiles(reports.id)),
+    )
     .union(
       db
         .select({ id: signatures.reportVersionId })
         .from(signatures)
-        .where(and(withoutPdf(signatures, workspaceId), hasItsFiles(signatures.id))),
+        .where(
+          and(
+            withoutPdf(signatures, workspaceId),
+            hasItsFiles(signatures.id),
+            hasItsFiles(signatures.reportVersionId),
+          ),
+        ),
     );
   for (const { id } of due) {
     if (Date.now() - (failedAt.get(id) ?? 0) < RETRY_AFTER_MS) continue;

@@ -3,12 +3,10 @@ import { hashesCorrectedBy, isOwnFormat } from '@emw/core/report/content';
 import { REFUSAL_NEEDS_REASON } from '@emw/core/report/edits';
 import { acceptedBytesOf, ContentError } from '@emw/core/report/hash';
 import { inCorrectionOrder } from '@emw/core/report/versions';
-import { ownWorkOf } from '@emw/core/report/work';
 import { and, eq } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { isAnyOf } from '../../database/bulk';
 import { reports } from '../../models/reports';
-import { loadVisitWork } from '../visits/work';
 import type { WriteContext } from '../write/context';
 import type { RecordRule, RecordWrite } from '../write/recordWrite';
 
@@ -80,31 +78,11 @@ async function numberVersions(
   }
 }
 
-async function keepWorkAtArrival(
-  { tx, workspaceId, rows }: WriteContext,
-  writes: ReportWrite[],
-): Promise<void> {
-  if (writes.length === 0) return;
-  const workOf = await loadVisitWork(
-    tx,
-    workspaceId,
-    writes.map(({ after }) => after.visitId),
-  );
-  for (const { after } of writes) {
-    const visit = rows.get('visit', after.visitId);
-    if (visit) after.workAtArrival = ownWorkOf({ ...workOf(visit.id), visit });
-  }
-}
-
 export const reportRule: RecordRule<'report'> = async (context, writes) => {
   const issued = writes.filter(({ isNew }) => isNew);
   issued.forEach(checkContent);
   accepted(issued).forEach(checkAgreement);
   await numberVersions(context, accepted(issued));
-  await keepWorkAtArrival(
-    context,
-    accepted(issued).filter(({ after }) => !isOwnFormat(after.content)),
-  );
 };
 
 export const signatureRule: RecordRule<'signature'> = ({ rows }, writes) => {

@@ -24,6 +24,13 @@ const IS_OF_A_CORRECTED_VERSION = `exists (
     and awaited_files.record_id in (earlier.id, signature.id)
     and later.version > earlier.version and strpos(later.content, earlier.content_hash) > 0)`;
 
+const LACKS_ITS_SIGNATURE = `outcome = 'signed'
+  and not exists (select from signatures
+    where workspace_id = reports.workspace_id and report_version_id = reports.id)
+  and not exists (select from reports as later
+    where later.workspace_id = reports.workspace_id and later.visit_id = visit.id
+      and later.version > reports.version and strpos(later.content, reports.content_hash) > 0)`;
+
 /** Derives these visits' status again, and returns those that changed. */
 export async function refreshVisits(
   context: WriteContext,
@@ -43,7 +50,8 @@ export async function refreshVisits(
         or ${has('work_items', 'text is not null')}
         or ${has('photos', 'file_key is not null', 'owner_id')} as "hasWork",
       ${has('reports')} as "hasReport",
-      ${has('conflicts')} or ${has('awaited_files', `not ${IS_OF_A_CORRECTED_VERSION}`)} as unsettled
+      ${has('conflicts')} or ${has('awaited_files', `not ${IS_OF_A_CORRECTED_VERSION}`)}
+        or ${has('reports', LACKS_ITS_SIGNATURE)} as unsettled
     from unnest(${sql.param(ids)}::uuid[]) as visit(id)`,
   );
   const issued = facts.filter(({ hasReport }) => hasReport).map(({ id }) => id);

@@ -2,6 +2,7 @@ import { followMaintenance } from '../maintenance/followWork';
 import { notifyOfConflicts } from '../notifications/conflicts';
 import { notifyOfReceivedParts } from '../notifications/parts';
 import { notifyOfPlanning } from '../notifications/planning';
+import { keepWorkAtArrival } from '../reports/workAtArrival';
 import { refreshRequests } from '../requests/status';
 import { followNamedFiles } from '../visits/files';
 import { noteLateWork } from '../visits/lateWork';
@@ -17,6 +18,7 @@ export async function applyEffects(
   openedConflicts: ConflictRow[],
 ): Promise<void> {
   await followNamedFiles(context, writes);
+  await keepWorkAtArrival(context, writesOf(writes, 'report'));
   await noteLateWork(context, writes);
   await notifyOfConflicts(context, openedConflicts);
   await notifyOfPlanning(context, writesOf(writes, 'visit'));
