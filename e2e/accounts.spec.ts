@@ -19,7 +19,10 @@ test('acceptance check 1: an unverified account sees verification, not My day', 
 
   await page.goto('/day');
   await expect(page).toHaveURL('/verify');
-  await expect(button(page, 'Resend code')).toBeVisible();
+  const firstCode = await server.codeFor(email);
+  await button(page, 'Resend code').click();
+  await expect(page.getByText('A new code is on its way')).toBeVisible();
+  await expect.poll(() => server.codeFor(email)).not.toBe(firstCode);
 
   await field(page, 'Code').fill(await server.codeFor(email));
   await button(page, 'Verify').click();
@@ -43,6 +46,32 @@ test('the app reloads offline, where signing in is disabled with the reason', as
 
   await context.setOffline(false);
   await expect(button(page, 'Sign in')).toBeEnabled();
+});
+
+test('a call that gets no answer gives up after 15 s, and offers to try again', async ({
+  page,
+  firm,
+}) => {
+  // The browser counts the wait itself, out of a fake clock's reach, so it is made 50 times shorter.
+  await page.addInitScript(() => {
+    const { send } = XMLHttpRequest.prototype;
+    XMLHttpRequest.prototype.send = function (body) {
+      if (!sessionStorage.firstTimeout && String(body).includes('password')) {
+        sessionStorage.firstTimeout = this.timeout;
+        this.timeout /= 50;
+      }
+      send.call(this, body);
+    };
+  });
+  await page.route('**/api/auth/signin', () => {}, { times: 1 });
+  await page.goto('/sign-in');
+  await field(page, 'Email').fill(firm.office.email);
+  await field(page, 'Password').fill(PASSWORD);
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toHaveText('The server took too long to answer.');
+  expect(await page.evaluate(() => sessionStorage.firstTimeout)).toBe('15000');
+  await button(page, 'Try again').click();
+  await expect(page).toHaveURL('/day');
 });
 
 test('a refused password is explained and can be reset by email code', async ({

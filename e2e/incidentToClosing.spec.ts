@@ -54,7 +54,10 @@ test("an incident goes from the customer's link through planning, the visit, a p
     await office.goto('/notifications');
     await office.getByText(`A customer reported "${TITLE}" at Quay store.`).click();
     await expect(screenTitle(office, TITLE)).toBeVisible();
-    await expect(control(office, 'Open photo 1').locator('img')).toBeAttached();
+    await expect(control(office, 'Open photo 1').locator('img')).toHaveJSProperty(
+      'naturalWidth',
+      800,
+    );
     return office.url();
   });
 

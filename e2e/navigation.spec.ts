@@ -14,7 +14,7 @@ test('a day of clicking keeps few screens in the page, and Back still finds them
   firm,
 }) => {
   await signIn(page, firm.office);
-  const places = Array.from({ length: 12 }, (_, n) => (n % 2 ? 'Templates' : 'Customers'));
+  const places = Array.from({ length: 12 }, (_, n) => (n % 2 ? 'Requests' : 'Customers'));
   const heading = (name: string) => page.getByRole('heading', { name, level: 1 });
   for (const name of places) {
     await page.getByRole('navigation').getByRole('link', { name }).click();
@@ -43,4 +43,21 @@ test('the address never strays while the app opens, so a reload at any moment ke
     await expect(page.getByRole('heading', { name, level: 1 })).toBeVisible();
     expect([...seen]).toEqual([path]);
   }
+});
+
+test('the owner’s side rail fits the window, and the rest is under More', async ({
+  page,
+  firm,
+}) => {
+  await signIn(page, firm.owner);
+  const rail = page.getByRole('navigation');
+  await rail.getByRole('link', { name: 'More' }).click();
+  for (const link of await rail.getByRole('link').all())
+    await expect(link).toBeInViewport({ ratio: 1 });
+  await page.getByRole('main').getByRole('link', { name: 'Team' }).click();
+  await expect(page).toHaveURL('/team');
+  await expect(rail.getByRole('link', { name: 'More' })).toHaveAttribute('aria-current', 'page');
+
+  await page.setViewportSize({ width: 1280, height: 1300 });
+  await expect(rail.getByRole('link', { name: 'Team' })).toHaveAttribute('aria-current', 'page');
 });

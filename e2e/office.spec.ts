@@ -66,6 +66,23 @@ test('editing a template publishes the next version, and its items keep their id
   ]);
 });
 
+test('a template version published in the meantime is replaced only knowingly', async ({
+  page,
+  firm,
+}) => {
+  const named = (name) => ({ name, items: [{ label: 'Joints are dry', kind: 'check' }] });
+  const { id } = await firm.office.post('/templates', named('Leak test'));
+  await signIn(page, firm.office);
+  await page.goto(`/templates/${id}/edit`);
+  await input(page, 'Name').fill('Mine');
+  await firm.owner.post(`/templates/${id}/versions`, named('Theirs'));
+  await control(page, 'Publish version 2').click();
+  await control(page, 'Replace version 2 with mine').click();
+  await expect(page.getByText('Template, version 3')).toBeVisible();
+  const { versions } = await firm.office.get(`/templates/${id}`);
+  expect(versions.map(({ name }) => name)).toEqual(['Leak test', 'Theirs', 'Mine']);
+});
+
 test('a technician reads the register and gets only the controls of their role', async ({
   page,
   firm,

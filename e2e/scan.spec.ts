@@ -1,3 +1,4 @@
+import { printedCodeOf } from '@emw/core/rules/labels';
 import { tmpdir } from 'node:os';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -66,6 +67,11 @@ test('offline, a scan opens a downloaded unit, and inside a visit jumps to it', 
   await control(page, 'Scan QR').click();
   await expect(screenTitle(page, 'Freezer 2')).toBeVisible();
   await expect(page.getByText('This is the downloaded copy')).toBeVisible();
+
+  await control(page, 'Print QR label').click();
+  const label = page.frameLocator('iframe').locator('main');
+  await expect(label).toContainText(`Harbour Foods · Dock Street${printedCodeOf(units[1].qrCode)}`);
+  await expect(label.locator('svg')).toBeAttached();
 });
 
 test('without a camera the code is typed, and offline an unknown one is "Not downloaded"', async ({

@@ -5,6 +5,7 @@ export const colors = {
   ...palette,
   onDark: palette.surface,
   onDarkMuted: '#D5EDCB',
+  switchOff: '#858F89',
   glass: 'rgba(255, 255, 255, 0.12)',
   onDarkEdge: 'rgba(255, 255, 255, 0.24)',
   scrim: 'rgba(2, 24, 12, 0.55)',

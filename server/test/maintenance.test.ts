@@ -101,6 +101,10 @@ test('several units share a plan and a visit, and only those visited advance', a
   const retried = await office.post('/maintenance-plans/for-units', form);
   expect(retried.items.map(({ id }) => id)).toEqual(plans.map(({ id }) => id));
 
+  const companionsOf = async ({ id }) =>
+    (await office.get(`/maintenance-plans/${id}/companions`)).items.map((plan) => plan.id);
+  expect(await companionsOf(plans[0])).toEqual([plans[1].id, plans[2].id]);
+
   const items = [{ label: 'Coil clean', kind: 'check' }];
   const { versions } = await office.post(`/templates/${template.id}/versions`, {
     name: 'B',
@@ -110,6 +114,7 @@ test('several units share a plan and a visit, and only those visited advance', a
     otherPlanIds: [plans[1].id, plans[2].id],
   });
   expect(visit.templateVersionId).toBe(versions[1].id);
+  expect(await companionsOf(plans[0])).toEqual([]);
   await edit(`/visits/${visit.id}`, { equipmentIds: [units[0].id, units[1].id] });
   await complete(visit);
   expect(await Promise.all(plans.map(dueOf))).toEqual(['2028-10-01', '2028-10-01', '2027-10-01']);

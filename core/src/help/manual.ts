@@ -52,7 +52,7 @@ export const MANUAL: Article[] = [
       {
         title: 'Maintenance plans',
         paragraphs: [
-          'On a unit, the office chooses “Plan maintenance” and gives the next action, an interval and the next due date. “Generate visit” makes the request and its visit.',
+          'On a unit, the office chooses “Plan maintenance” and gives the next action, an interval and the next due date. “Generate visit” makes the request and its visit, which can cover the site’s other units that use the same template.',
           'Completing that visit moves the due date on by the plan’s own rhythm, whether the work was early or late. Overdue plans show in the queue.',
         ],
       },

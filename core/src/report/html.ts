@@ -10,7 +10,7 @@ import { PAPER, PAPER_TONES } from './paper';
 /** Each picture as a data address, by file key. */
 export type Pictures = ReadonlyMap<string, string>;
 
-const escaped = (text: string): string =>
+export const escaped = (text: string): string =>
   text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
 
 const cssString = (text: string): string =>

@@ -53,7 +53,7 @@ export function IconLine({
 
 const styles = StyleSheet.create({
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
-  fact: { flexGrow: 1, minWidth: 140, maxWidth: '100%', gap: 2 },
-  full: { width: '100%' },
+  fact: { flexGrow: 1, flexBasis: 140, maxWidth: '100%', gap: 2 },
+  full: { flexBasis: '100%' },
   icon: { paddingTop: 2 },
 });

@@ -25,7 +25,7 @@ export function Section({
   return (
     <Stack style={styles.section}>
       <Stack gap="xs">
-        <Row>
+        <Row style={styles.head}>
           <View style={[styles.bar, { backgroundColor: tone ? tones[tone].ink : colors.green }]} />
           <Row grow>
             <Text variant="heading" level={2}>
@@ -37,7 +37,7 @@ export function Section({
               </Text>
             )}
           </Row>
-          {action}
+          {action ? <View style={styles.action}>{action}</View> : null}
         </Row>
         {hint ? (
           <Text variant="small" color="muted">
@@ -52,5 +52,8 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: 12 },
+  head: { minHeight: 32 },
+  // A button overhangs its heading, so that headings line up with or without one.
+  action: { marginVertical: -8 },
   bar: { width: 4, height: 18, borderRadius: radius.pill },
 });

@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
   },
   caption: { flexGrow: 1, flexShrink: 1 },
   disabled: { opacity: 0.55 },
-  track: { width: 52, padding: 3, borderRadius: radius.pill, backgroundColor: colors.inputBorder },
+  track: { width: 52, padding: 3, borderRadius: radius.pill, backgroundColor: colors.switchOff },
   trackOn: { alignItems: 'flex-end', backgroundColor: colors.forest },
   thumb: { width: 26, height: 26, borderRadius: radius.pill, backgroundColor: colors.surface },
   box: {

@@ -1,6 +1,6 @@
 import { OFFICE_ROLES } from '@emw/core/records/define';
 import { generatedVisitForm, plansForUnitsForm } from '@emw/core/records/maintenance';
-import { generateVisit, planUnits } from '../services/maintenance/plans';
+import { companionsOf, generateVisit, planUnits } from '../services/maintenance/plans';
 import { withWriteLock } from '../services/write/context';
 import { defineRoute, idParam } from './define';
 
@@ -13,6 +13,14 @@ export const maintenanceRoutes = [
       const form = plansForUnitsForm.parse(body);
       return { items: await withWriteLock(dependencies, actor, (lock) => planUnits(lock, form)) };
     },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/maintenance-plans/:id/companions',
+    access: OFFICE_ROLES,
+    handle: async ({ dependencies, actor, request }) => ({
+      items: await companionsOf(dependencies.db, actor.workspaceId, idParam(request)),
+    }),
   }),
   defineRoute({
     method: 'post',

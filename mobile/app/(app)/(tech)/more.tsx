@@ -1,25 +1,24 @@
 import type { ReactElement } from 'react';
-import { destinationsFor, inGroups, tabsFor } from '@/components/kit/navigation/destinations';
+import { destinationsFor, inGroups } from '@/components/kit/navigation/destinations';
 import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
+import { useShortcuts } from '@/components/kit/navigation/useShortcuts';
 import { WaitingCount } from '@/components/kit/navigation/WaitingCount';
 import { LeaveDevice } from '@/components/kit/sync/LeaveDevice';
 import { Badge } from '@/components/ui/Badge';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { useIsWide } from '@/components/ui/useIsWide';
 import { ShieldCheckIcon, UserIcon } from '@/constants/icons';
 import { useSession } from '@/stores/session';
 
 export default function More(): ReactElement | null {
   const me = useSession((session) => session.me);
-  const wide = useIsWide();
+  const shortcuts = useShortcuts();
   if (!me) return null;
   const { name, email, role } = me.member;
-  const tabs = tabsFor(role);
-  const rest = wide ? [] : destinationsFor(role).filter((place) => !tabs.includes(place));
+  const rest = destinationsFor(role).filter((place) => !shortcuts.includes(place));
   return (
-    <Screen title={wide ? 'Account' : 'More'} eyebrow={me.workspace.name} width="form">
+    <Screen title="More" eyebrow={me.workspace.name} width="form">
       <ListGroup>
         <ListRow icon={UserIcon} title={name} subtitle={email}>
           <Badge label={ROLE_NAMES[role]} icon={ShieldCheckIcon} />

@@ -4,13 +4,17 @@ import { joined } from '@emw/core/report/wording';
 import type { ShownRecord } from '@emw/core/sync/device/types';
 import { PhotoGallery } from '@/components/kit/photos/PhotoGallery';
 import { RecordDetails } from '@/components/kit/records/RecordDetails';
+import { attempt } from '@/components/kit/sync/attempt';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { WifiOffIcon } from '@/constants/icons';
+import { PrinterIcon, WifiOffIcon } from '@/constants/icons';
 import { formatDate } from '@/lib/format';
 import { useDevice } from '@/stores/device';
+import { useSession } from '@/stores/session';
+import { printLabel } from './printLabel';
 import { COVERAGE_NAMES, coverageBadgeOf, coverageWordsOf, unitFactsOf } from './unitFacts';
 
 const rowsUnder = (title: string, rows: ReactElement[]): ReactElement | null =>
@@ -34,6 +38,16 @@ export function HeldUnit({
     photos: view.where('photo', 'ownerId', unitId),
     visits: view.all('pastVisit'),
   }));
+  const firm = useSession(({ me }) => me?.workspace.name);
+  const customer = useDevice(({ view }) => site && view.get('customer', site.values.customerId));
+  // A unit added on this device gets its code at the next sync.
+  const { qrCode } = unit;
+  const label = qrCode && {
+    firm,
+    customer: customer?.values.name,
+    site: site?.values.name,
+    unit: { ...unit, qrCode },
+  };
   const history = visits
     .filter(({ values }) => values.equipmentIds.includes(unitId))
     .sort((a, b) => b.values.performedAt.localeCompare(a.values.performedAt))
@@ -88,6 +102,14 @@ export function HeldUnit({
           fileKey ? [{ id, fileKey, caption }] : [],
         )}
       />
+      {label ? (
+        <Button
+          label="Print QR label"
+          icon={PrinterIcon}
+          variant="secondary"
+          onPress={() => void attempt('The label could not be made', () => printLabel(label))}
+        />
+      ) : null}
     </Screen>
   );
 }

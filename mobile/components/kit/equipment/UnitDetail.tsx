@@ -33,6 +33,7 @@ export function UnitDetail({
       back={sitePath}
       actions={<EditButton type="equipment" record={unit} />}
       remote={remote}
+      side={<UnitParticulars unitId={unit.id} />}
       facts={unitFactsOf(
         unit,
         recordLink(joined([unit.labels.customerId, unit.labels.siteId]), sitePath),
@@ -40,7 +41,6 @@ export function UnitDetail({
     >
       <UnitTimeline siteId={unit.siteId} unitId={unit.id} />
       {!unit.retired && <PlanSection siteId={unit.siteId} unitId={unit.id} />}
-      <UnitParticulars unitId={unit.id} />
       <UnitDocuments unitId={unit.id} />
       <UnitPhotos unitId={unit.id} />
       <UnitLabel id={unit.id} qrCode={unit.qrCode} />

@@ -42,7 +42,7 @@ export function UnitTimeline(under: { siteId: string; unitId: string }): ReactEl
   return (
     <RecordSection
       title="History"
-      list={useRemoteList<TimelineEvent>(`/equipment/${under.unitId}/timeline`)}
+      list={useRemoteList<TimelineEvent>(`/equipment/${under.unitId}/timeline`, { limit: 8 })}
       listing={listing}
       empty={{
         title: 'No history yet',

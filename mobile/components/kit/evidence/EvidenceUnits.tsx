@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { unitListing } from '@/components/kit/equipment/unitListing';
+import { placedUnitListing } from '@/components/kit/equipment/unitListing';
 import { RecordListScreen, useListSearch } from '@/components/kit/records/RecordListScreen';
 import { Text } from '@/components/ui/Text';
 import { useRecords } from '@/lib/api/records';
@@ -10,14 +10,14 @@ export function EvidenceUnits(): ReactElement {
     <RecordListScreen
       eyebrow="Business"
       title="Evidence packs"
-      search={{ ...search, placeholder: 'Unit, model or serial number' }}
+      search={{ ...search, placeholder: 'Name, serial, site or customer' }}
       filters={
         <Text color="muted">
           Choose the unit whose reports, documents and photos a supplier needs.
         </Text>
       }
       list={useRecords('equipment', { q: search.q })}
-      listing={{ ...unitListing, hrefOf: ({ id }) => `/evidence/${id}` }}
+      listing={{ ...placedUnitListing, hrefOf: ({ id }) => `/evidence/${id}` }}
       empty={{ title: 'No units yet', message: 'Add a customer, a site and a unit first.' }}
     />
   );

@@ -35,7 +35,7 @@ interface FormTextProps<Schema extends z.ZodObject>
 }
 
 // Anything else stays as typed, for the schema to refuse.
-const asWholeNumber = (typed: string): number | string =>
+export const asWholeNumber = (typed: string): number | string =>
   /^\s*\d{1,15}\s*$/.test(typed) ? Number(typed) : typed;
 
 export function FormText<Schema extends z.ZodObject>(props: FormTextProps<Schema>): ReactElement {

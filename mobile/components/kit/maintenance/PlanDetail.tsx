@@ -5,6 +5,7 @@ import { instantOn, slotFrom } from '@emw/core/rules/calendar';
 import { intervalWordsOf } from '@emw/core/rules/recurrence';
 import { USUAL_VISIT_MINUTES } from '@emw/core/rules/scheduling';
 import { FormDateTime } from '@/components/kit/form/FormDate';
+import { FormMultiSelect } from '@/components/kit/form/FormMultiSelect';
 import { FormSheet } from '@/components/kit/form/FormScreen';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
 import { ClashBanner } from '@/components/kit/planning/ClashBanner';
@@ -25,9 +26,9 @@ import { Section } from '@/components/ui/Section';
 import { toast } from '@/components/ui/toast';
 import { CalendarClockIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
-import { useRemote, type Remote } from '@/lib/api/queries';
+import { useRemote, useRemoteList, type Remote } from '@/lib/api/queries';
 import { useRecord } from '@/lib/api/records';
-import { dayOf, workspaceZone } from '@/lib/format';
+import { dayOf, formatDate, workspaceZone } from '@/lib/format';
 import { useRole } from '@/stores/session';
 import { dueBadgeOf, type Plan } from './planListing';
 
@@ -46,6 +47,7 @@ function GenerateSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): 
     },
   });
   const clashes = useFormClashes(form, useRecord('equipment', plan.equipmentId).data?.siteId ?? '');
+  const companions = useRemoteList<Plan>(`/maintenance-plans/${plan.id}/companions`).data ?? [];
   return (
     <FormSheet
       form={form}
@@ -58,6 +60,17 @@ function GenerateSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): 
       <StartField form={form} name="startAt" />
       <FormDateTime form={form} name="endAt" />
       <ClashBanner clashes={clashes} />
+      {companions.length > 0 && (
+        <FormMultiSelect
+          form={form}
+          name="otherPlanIds"
+          options={companions.map(({ id, labels, nextAction, nextDue }) => ({
+            value: id,
+            label: labels.equipmentId ?? '',
+            detail: `${nextAction}, due ${formatDate(nextDue)}`,
+          }))}
+        />
+      )}
     </FormSheet>
   );
 }

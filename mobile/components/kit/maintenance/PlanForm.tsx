@@ -22,6 +22,7 @@ import { postJson } from '@/lib/api/json';
 import { useRemoteList } from '@/lib/api/queries';
 import { formatCount } from '@/lib/format';
 import { useRole } from '@/stores/session';
+import { IntervalField } from './IntervalField';
 import type { Plan } from './planListing';
 
 const newPlans = plansForUnitsForm
@@ -41,13 +42,7 @@ function RhythmFields({ form }: { form: SchemaForm }): ReactElement {
         name="nextAction"
         hint="Such as Yearly service. It titles each request."
       />
-      <FormText
-        form={form}
-        name="intervalMonths"
-        kind="wholeNumber"
-        hint="Give months or days. 12 months is yearly."
-      />
-      <FormText form={form} name="intervalDays" kind="wholeNumber" hint="Instead of months." />
+      <IntervalField form={form} />
       <FormDate form={form} name="nextDue" />
       <RemoteView remote={useRemoteList<Template>('/templates')} quiet>
         {(all) => (

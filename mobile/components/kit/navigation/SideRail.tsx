@@ -7,16 +7,17 @@ import { BrandMark } from '@/components/ui/BrandMark';
 import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { UserIcon } from '@/constants/icons';
 import { colors, gradients, radius, sizes, space } from '@/constants/theme';
-import { useRole, useSession } from '@/stores/session';
-import { destinationsFor, inGroups, isWithin, MORE, type Destination } from './destinations';
+import { useSession } from '@/stores/session';
+import { currentOf, inGroups, MORE, type Destination } from './destinations';
 import { openDestination } from './openDestination';
+import { useShortcuts } from './useShortcuts';
 import { WaitingCount } from './WaitingCount';
 
 export function SideRail(): ReactElement {
   const me = useSession((session) => session.me);
-  const groups = inGroups(destinationsFor(useRole()));
+  const shortcuts = useShortcuts();
+  const current = currentOf(usePathname(), shortcuts);
   const { top, bottom, left } = useSafeAreaInsets();
   return (
     <LinearGradient
@@ -37,31 +38,33 @@ export function SideRail(): ReactElement {
         </Text>
       </Row>
       <ScrollView contentContainerStyle={styles.links}>
-        {groups.map(({ title, members }) => (
+        {inGroups(shortcuts).map(({ title, members }) => (
           <View key={title} role="group" aria-label={title} style={styles.group}>
             {members.map((destination) => (
-              <RailLink key={destination.href} destination={destination} />
+              <RailLink
+                key={destination.href}
+                destination={destination}
+                active={destination === current}
+              />
             ))}
           </View>
         ))}
       </ScrollView>
-      <View style={[styles.group, styles.account]}>
-        <RailLink
-          destination={{
-            ...MORE,
-            label: me?.member.name ?? MORE.label,
-            icon: UserIcon,
-            useCount: undefined,
-          }}
-        />
+      <View style={[styles.group, styles.more]}>
+        <RailLink destination={{ ...MORE, useCount: undefined }} active={current === MORE} />
       </View>
     </LinearGradient>
   );
 }
 
-function RailLink({ destination }: { destination: Destination }): ReactElement {
+function RailLink({
+  destination,
+  active,
+}: {
+  destination: Destination;
+  active: boolean;
+}): ReactElement {
   const { href, label, icon: Icon, useCount } = destination;
-  const active = isWithin(usePathname(), destination);
   const ink = active ? 'forest' : 'onDarkMuted';
   return (
     <Tappable
@@ -85,7 +88,7 @@ const styles = StyleSheet.create({
   firm: { gap: 12, padding: space.md },
   links: { paddingHorizontal: space.sm },
   group: { paddingVertical: space.xs, borderTopWidth: 1, borderColor: colors.glass },
-  account: { marginHorizontal: space.sm },
+  more: { marginHorizontal: space.sm },
   link: {
     minHeight: sizes.target,
     flexDirection: 'row',

@@ -5,21 +5,20 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { colors, maxWidths, radius, shadows, sizes, space } from '@/constants/theme';
-import { useRole } from '@/stores/session';
-import { MORE, tabsFor } from './destinations';
+import { currentOf, MORE } from './destinations';
 import { openDestination } from './openDestination';
+import { useShortcuts } from './useShortcuts';
 import { WaitingCount } from './WaitingCount';
 
 export function TabDock(): ReactElement {
-  const path = usePathname();
-  const tabs = tabsFor(useRole());
-  const current = tabs.find(({ href }) => href === path) ?? MORE;
+  const tabs = useShortcuts();
+  const current = currentOf(usePathname(), tabs);
   const { bottom } = useSafeAreaInsets();
   return (
     <View style={[styles.frame, { paddingBottom: Math.max(bottom, space.sm) }]}>
       <View role="navigation" aria-label="Main" style={styles.dock}>
         {[...tabs, MORE].map(({ href, label, shortLabel = label, icon: Icon, useCount }) => {
-          const active = href === current.href;
+          const active = href === current?.href;
           return (
             <Tappable
               key={href}

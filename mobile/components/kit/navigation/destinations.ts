@@ -16,6 +16,8 @@ export interface Destination {
   roles?: readonly Role[];
   /** Who has it in the phone's dock. Everyone else finds it under More. */
   tabFor?: readonly Role[];
+  /** Among the first to move under More when the side rail is too short for all. */
+  occasional?: true;
   /** Other addresses that belong to it, such as `/sites` to Customers. */
   covers?: readonly string[];
   /** A hook for the number of things that wait there. */
@@ -75,6 +77,7 @@ const DESTINATIONS: readonly Destination[] = [
   {
     href: '/maintenance-plans',
     label: 'Maintenance plans',
+    occasional: true,
     icon: icons.RepeatIcon,
     group: 'Register',
   },
@@ -82,15 +85,23 @@ const DESTINATIONS: readonly Destination[] = [
   {
     href: '/scan',
     label: 'Scan QR',
+    occasional: true,
     shortLabel: 'Scan',
     icon: icons.ScanLineIcon,
     group: 'Register',
     tabFor: ['technician'],
   },
-  { href: '/templates', label: 'Templates', icon: icons.ListChecksIcon, group: 'Register' },
+  {
+    href: '/templates',
+    label: 'Templates',
+    occasional: true,
+    icon: icons.ListChecksIcon,
+    group: 'Register',
+  },
   {
     href: '/import',
     label: 'Import and export',
+    occasional: true,
     icon: icons.UploadIcon,
     group: 'Register',
     roles: OFFICE_ROLES,
@@ -114,6 +125,7 @@ const DESTINATIONS: readonly Destination[] = [
   {
     href: '/evidence',
     label: 'Evidence packs',
+    occasional: true,
     icon: icons.ShieldCheckIcon,
     group: 'Business',
     roles: OFFICE_ROLES,
@@ -127,10 +139,18 @@ const DESTINATIONS: readonly Destination[] = [
   },
 
   // Workspace
-  { href: '/team', label: 'Team', icon: icons.UsersIcon, group: 'Workspace', roles: ['owner'] },
+  {
+    href: '/team',
+    label: 'Team',
+    occasional: true,
+    icon: icons.UsersIcon,
+    group: 'Workspace',
+    roles: ['owner'],
+  },
   {
     href: '/settings',
     label: 'Settings',
+    occasional: true,
     icon: icons.SettingsIcon,
     group: 'Workspace',
     roles: ['owner'],
@@ -138,11 +158,18 @@ const DESTINATIONS: readonly Destination[] = [
   {
     href: '/subscription',
     label: 'Subscription',
+    occasional: true,
     icon: icons.CreditCardIcon,
     group: 'Workspace',
     roles: ['owner'],
   },
-  { href: '/help', label: 'Help', icon: icons.CircleQuestionMarkIcon, group: 'Workspace' },
+  {
+    href: '/help',
+    label: 'Help',
+    occasional: true,
+    icon: icons.CircleQuestionMarkIcon,
+    group: 'Workspace',
+  },
 ];
 
 export const MORE: Destination = {
@@ -164,8 +191,21 @@ export const tabsFor = (role: Role): Destination[] =>
     .filter(({ tabFor }) => tabFor?.includes(role))
     .slice(0, TABS_BESIDE_MORE);
 
-export const isWithin = (path: string, { href, covers = [] }: Destination): boolean =>
+export function railFor(role: Role, room: number): Destination[] {
+  const all = destinationsFor(role);
+  const kept = [...all]
+    .sort((one, other) => Number(!!one.occasional) - Number(!!other.occasional))
+    .slice(0, room);
+  return all.filter((destination) => kept.includes(destination));
+}
+
+const isWithin = (path: string, { href, covers = [] }: Destination): boolean =>
   [href, ...covers].some((root) => `${path}/`.startsWith(`${root}/`));
+
+/** The shortcut that an address belongs to. Whatever else has a place in the list belongs to More. */
+export const currentOf = (path: string, shortcuts: Destination[]): Destination | undefined =>
+  shortcuts.find((shortcut) => isWithin(path, shortcut)) ??
+  ([...DESTINATIONS, MORE].some((destination) => isWithin(path, destination)) ? MORE : undefined);
 
 export const inGroups = (
   destinations: Destination[],

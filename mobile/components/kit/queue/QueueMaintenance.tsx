@@ -34,8 +34,8 @@ const listing: Listing<Plan> = {
       badges={badgeOf(plan)}
     />
   ),
-  hrefOf: ({ requestId, equipmentId }) =>
-    requestId ? `/requests/${requestId}` : `/equipment/${equipmentId}`,
+  hrefOf: ({ id, requestId }) =>
+    requestId ? `/requests/${requestId}` : `/maintenance-plans/${id}`,
 };
 
 export function QueueMaintenance(): ReactElement {

@@ -13,6 +13,8 @@ interface RecordDetailScreenProps extends Pick<
 > {
   remote: Remote<unknown>;
   facts: readonly Fact[];
+  /** Sections that stay with the facts. */
+  side?: ReactNode;
   /** Sections for what belongs to the record. */
   children: ReactNode;
 }
@@ -21,13 +23,23 @@ interface RecordDetailScreenProps extends Pick<
 export function RecordDetailScreen({
   remote,
   facts,
+  side,
   children,
   ...header
 }: RecordDetailScreenProps): ReactElement {
   return (
     <Screen {...header} onRefresh={() => void queryClient.invalidateQueries()}>
       <StaleNotice remote={remote} />
-      <TwoPane sideFirst side={<RecordDetails facts={facts} />} main={children} />
+      <TwoPane
+        sideFirst
+        side={
+          <>
+            <RecordDetails facts={facts} />
+            {side}
+          </>
+        }
+        main={children}
+      />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
 import { PartSection } from '@/components/kit/parts/PartSection';
 import { VisitSection } from '@/components/kit/planning/VisitSection';
@@ -7,6 +7,8 @@ import { recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { EditButton } from '@/components/kit/records/WriteButtons';
 import { Badge } from '@/components/ui/Badge';
+import { Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import type { Remote } from '@/lib/api/queries';
 import { useRecords, type Labelled } from '@/lib/api/records';
 import { formatDateTime } from '@/lib/format';
@@ -15,7 +17,7 @@ import { PRIORITY_NAMES, REQUEST_STATUS_BADGES } from './requestBadges';
 import { placeOf } from './requestListing';
 import { RequestPhotos } from './RequestPhotos';
 
-const UNITS_NAMED = 12;
+const UNITS_NAMED = 8;
 
 export function RequestDetail({
   request,
@@ -28,12 +30,14 @@ export function RequestDetail({
   const named = equipmentIds.slice(0, UNITS_NAMED);
   const units = useRecords('equipment', named.length > 0 ? { id: named.join() } : null).data;
   const others = equipmentIds.length - named.length;
-  const unitNames =
-    named.length > 0 &&
-    units
-      ?.map(unitNameOf)
-      .concat(others > 0 ? [`and ${others} more`] : [])
-      .join(', ');
+  const unitLinks = named.length > 0 && units && (
+    <Stack gap="lg">
+      {units.map((unit) => (
+        <Fragment key={unit.id}>{recordLink(unitNameOf(unit), `/equipment/${unit.id}`)}</Fragment>
+      ))}
+      {others > 0 && <Text>and {others} more</Text>}
+    </Stack>
+  );
   return (
     <RecordDetailScreen
       title={request.title}
@@ -54,7 +58,7 @@ export function RequestDetail({
           value: recordLink(placeOf(request), `/sites/${request.siteId}`),
           full: true,
         },
-        { label: 'Units', value: unitNames, full: true },
+        { label: 'Units', value: unitLinks, full: true },
         { label: 'Reported fault', value: request.description, full: true },
         { label: 'Due', value: request.dueAt && formatDateTime(request.dueAt) },
         { label: 'Opened', value: formatDateTime(request.createdAt) },

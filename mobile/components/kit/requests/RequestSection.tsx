@@ -6,26 +6,18 @@ import { requestListingOf } from './requestListing';
 
 const listing = requestListingOf({ withPlace: false });
 
-/** The requests of a site, or of one of its units. */
-export function RequestSection({
-  siteId,
-  unitId,
-}: {
-  siteId: string;
-  unitId?: string;
-}): ReactElement {
-  const under = { siteId, ...(unitId && { unitId }) };
+export function RequestSection({ siteId }: { siteId: string }): ReactElement {
   return (
     <RecordSection
       title="Requests"
-      list={useRecords('request', unitId ? { equipmentIds: unitId } : { siteId })}
+      list={useRecords('request', { siteId, limit: 8 })}
       listing={listing}
       empty={{
         title: 'No requests yet',
         message: 'A request is a job to do here, such as a repair or a service.',
       }}
       add={(variant) => (
-        <AddButton type="request" under={under} label="New request" variant={variant} />
+        <AddButton type="request" under={{ siteId }} label="New request" variant={variant} />
       )}
     />
   );

@@ -15,7 +15,7 @@ function openUnit(unitId: string, visitId?: string): void {
   if (visit?.values.equipmentIds?.includes(unitId)) {
     return router.dismissTo(`/visits/${visit.id}?unit=${unitId}`);
   }
-  if (visit) toast.success('This unit is not on the visit, so its record is shown');
+  if (visit) toast.info('This unit is not on the visit, so its record is shown');
   router.push(`/equipment/${unitId}`);
 }
 
@@ -58,7 +58,11 @@ export function ScanScreen(): ReactElement {
   }
 
   return (
-    <Screen title="Scan QR" back={visit ? `/visits/${visit}` : '/'} width="form">
+    <Screen
+      title="Scan QR"
+      {...(visit ? { back: `/visits/${visit}` } : { eyebrow: 'Register' })}
+      width="form"
+    >
       {shown && <ScanCamera onCode={onCode} />}
       {miss && <Banner tone="warning" {...miss} />}
       <TextField

@@ -89,7 +89,7 @@ export function SearchScreen(): ReactElement {
   const { typed, onType, q } = useListSearch();
   const remote = useRemote<Found>(q ? '/search' : null, { q });
   return (
-    <Screen title="Search" eyebrow="Workspace">
+    <Screen title="Search" eyebrow="Register">
       <TextField
         label="Search everything"
         hideLabel

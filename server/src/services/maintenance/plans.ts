@@ -1,10 +1,12 @@
 import type { GeneratedVisitForm, PlansForUnitsForm } from '@emw/core/records/maintenance';
 import { instantOn, MINUTES_A_DAY } from '@emw/core/rules/calendar';
-import { uniq } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
+import type { Db } from '../../database/db';
 import { ApiError, invalid, notFound } from '../../errors';
 import { loadChildren } from '../records/children';
 import { answersOf, readRecord } from '../records/read';
+import { RowCache } from '../records/rowCache';
 import type { RecordRow, Row } from '../records/tables';
 import { readTemplate } from '../templates/templates';
 import type { WriteContext } from '../write/context';
@@ -38,6 +40,30 @@ export async function planUnits(
   return answersOf(rows, 'maintenancePlan', await rows.loadIds('maintenancePlan', ids));
 }
 
+/** The other plans that a visit for this one could serve, soonest first. */
+export async function companionsOf(
+  db: Db,
+  workspaceId: string,
+  planId: string,
+): Promise<RecordRow[]> {
+  const rows = new RowCache(db, workspaceId);
+  await rows.loadWithParents([{ recordType: 'maintenancePlan', recordId: planId }], 1);
+  const plan = rows.get('maintenancePlan', planId);
+  const unit = plan && rows.get('equipment', plan.equipmentId);
+  if (!plan || !unit) throw notFound('maintenance plan');
+  const unitsOf = await loadChildren(db, workspaceId, 'equipment', 'siteId', [unit.siteId]);
+  const unitIds = unitsOf(unit.siteId)
+    .map(({ id }) => id)
+    .filter((id) => id !== unit.id);
+  const plansOf = await loadChildren(db, workspaceId, 'maintenancePlan', 'equipmentId', unitIds);
+  const companions = unitIds
+    .flatMap(plansOf)
+    .filter(
+      ({ active, requestId, templateId }) => active && !requestId && templateId === plan.templateId,
+    );
+  return answersOf(rows, 'maintenancePlan', sortBy(companions, ['nextDue']));
+}
+
 /** A visit that was cancelled, or that no longer covers the unit, leaves the due date open again. */
 async function refuseSecondVisit({ tx, workspaceId }: WriteContext, plans: Plan[]): Promise<void> {
   const requestIds = plans.flatMap(({ requestId }) => requestId ?? []);
@@ -62,7 +88,7 @@ async function requestFor(context: WriteContext, plan: Plan, plans: Plan[]): Pro
   const zone = rows.get('workspace', workspaceId)?.timeZone ?? 'UTC';
   const values = {
     siteId,
-    equipmentIds: plans.map(({ equipmentId }) => equipmentId),
+    equipmentIds: uniq(plans.map(({ equipmentId }) => equipmentId)),
     title: plan.nextAction,
     dueAt: instantOn(plan.nextDue, MINUTES_A_DAY - 1, zone),
   };
@@ -85,7 +111,7 @@ export async function generateVisit(
   if (plans.some(({ active }) => !active)) {
     throw new ApiError(409, 'plan_stopped', 'This plan is stopped. Resume it first.');
   }
-  const equipmentIds = plans.map(({ equipmentId }) => equipmentId);
+  const equipmentIds = uniq(plans.map(({ equipmentId }) => equipmentId));
   const units = await rows.loadIds('equipment', equipmentIds);
   if (
     units.some(({ siteId }) => siteId !== units[0]?.siteId) ||

@@ -1,21 +1,18 @@
 import { unitNameOf } from '@emw/core/records/names';
-import { PAPER } from '@emw/core/report/paper';
-import { joined } from '@emw/core/report/wording';
-import { printedCodeOf } from '@emw/core/rules/labels';
+import { LABEL_MM, labelParagraphsOf } from '@emw/core/report/label';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import { ApiError, notFound } from '../../errors';
 import type { ExportFile } from '../exports/send';
-import { drawLines, typeset, type TextStyle } from '../pdf/text';
+import { drawLines, typeset } from '../pdf/text';
 import { loadChildren } from '../records/children';
 import type { RowCache } from '../records/rowCache';
 import type { Row } from '../records/tables';
 
 const MM = 72 / 25.4;
-// The common A4 sheet of fourteen adhesive labels.
-const LABEL = { width: 99.1 * MM, height: 38.1 * MM };
+const LABEL = { width: LABEL_MM.width * MM, height: LABEL_MM.height * MM };
 const SHEET = { left: 4.65 * MM, top: 15.15 * MM, gutter: 2.5 * MM, columns: 2, labels: 14 };
 const QUIET_MODULES = 4;
 
@@ -41,15 +38,13 @@ function drawLabel(
 ): void {
   const site = rows.get('site', unit.siteId);
   const width = LABEL.width - LABEL.height - 8;
-  const paragraphs: [text: string, style: TextStyle, mostLines: number][] = [
-    [rows.get('workspace', rows.workspaceId)?.name ?? '', { size: 7, color: PAPER.muted }, 1],
-    [unitNameOf(unit), { size: 10, weight: 'bold' }, 2],
-    [joined([rows.get('customer', site?.customerId ?? '')?.name, site?.name]), { size: 7.5 }, 2],
-    [joined([unit.tag, unit.serial && `Serial ${unit.serial}`]), { size: 7.5 }, 1],
-    [printedCodeOf(unit.qrCode), { size: 13, weight: 'bold' }, 1],
-  ];
-  const lines = paragraphs.flatMap(([text, style, mostLines]) =>
-    text ? typeset(doc, text.slice(0, 200), style, width).slice(0, mostLines) : [],
+  const lines = labelParagraphsOf({
+    firm: rows.get('workspace', rows.workspaceId)?.name,
+    customer: rows.get('customer', site?.customerId ?? '')?.name,
+    site: site?.name,
+    unit,
+  }).flatMap(({ text, style, mostLines }) =>
+    typeset(doc, text.slice(0, 200), style, width).slice(0, mostLines),
   );
   drawCode(doc, unit.qrCode, x, y);
   drawLines(doc, lines, { x: x + LABEL.height, y: y + 9, width });
