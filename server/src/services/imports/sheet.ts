@@ -1,8 +1,8 @@
 import { formatLimit, LIMITS } from '@emw/core/limits';
-import AutoDetectDecoderStream from 'autodetect-decoder-stream';
 import { maxBy } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
-import { text as wholeText } from 'node:stream/consumers';
+import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { invalid, refusedAt } from '../../errors';
 import { unguarded } from '../exports/csv';
@@ -18,6 +18,8 @@ export interface SheetRow {
 export interface Sheet {
   header: SheetRow;
   rows: SheetRow[];
+  /** Such a file does not say which alphabet it is in. */
+  isOneBytePerLetter: boolean;
 }
 
 const DELIMITERS = [',', ';', '\t', '|'];
@@ -25,12 +27,17 @@ const HEADER_SEARCH_CHARACTERS = 20_000;
 const HEADER_SEARCH_ROWS = 30;
 const MOST_COLUMNS = 500;
 
-const decode = (bytes: Buffer): Promise<string> =>
-  wholeText(
-    new AutoDetectDecoderStream({ defaultEncoding: 'windows-1252', minConfidence: 0.96 }).end(
-      bytes,
-    ),
-  );
+// No detector tells code pages apart by a few names: offered more, it reads Liège as Ličge.
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16-le', 'utf-16-be', 'windows-1252'];
+
+/** Null for a file that is not text. */
+function decode(bytes: Buffer): string | null {
+  const { encoding } = chardet.detect(bytes, {
+    includeEncodings: ENCODINGS,
+    maxBytes: LIMITS.fileBytes,
+  });
+  return encoding && iconv.decode(bytes, encoding);
+}
 
 /** One spelling for text that looks the same, whichever system wrote it. */
 export const tidy = (text: string): string => text.replace(/\r\n?/g, '\n').normalize('NFC').trim();
@@ -69,11 +76,12 @@ function findHeader(text: string): { delimiter: string; position: number } | und
 }
 
 export async function readSheet(bytes: Buffer): Promise<Sheet> {
-  const text = (await decode(bytes)).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) {
+  const decoded = decode(bytes);
+  if (decoded === null || decoded.includes('\0')) {
     const kind = (await fileTypeFromBuffer(bytes))?.ext.toUpperCase() ?? 'not text';
     throw invalid({ file: `This file is ${kind}. In your spreadsheet, save it as "CSV UTF-8".` });
   }
+  const text = decoded.replace(/\r\n?/g, '\n');
   const found = findHeader(text);
   const [header, ...rows] = found
     ? rowsOf(text, found.delimiter, found.position + LIMITS.importRows + 2).slice(found.position)
@@ -90,5 +98,6 @@ export async function readSheet(bytes: Buffer): Promise<Sheet> {
   // Lists that were pasted together repeat the header.
   const repeatsHeader = ({ cells }: SheetRow): boolean =>
     header.cells.every((cell, position) => cell === cells[position]);
-  return { header, rows: rows.filter((row) => !repeatsHeader(row)) };
+  const isOneBytePerLetter = decoded.length === bytes.length;
+  return { header, rows: rows.filter((row) => !repeatsHeader(row)), isOneBytePerLetter };
 }

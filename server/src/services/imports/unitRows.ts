@@ -22,8 +22,9 @@ export type UnitRow = Partial<Record<Exclude<RegisterField, 'retired'>, string>>
 const REQUIRED_FIELDS = ['customer', 'site'] as const;
 const DATE_FIELDS: RegisterField[] = ['installedAt', 'warrantyEnd'];
 const QUOTED_CHARACTERS = 60;
-// With one of these anywhere in it, a UTF-8 file is decoded as something else.
-const SHIFT_CODES = ['\x0e', '\x0f', '\x1b'];
+// No word is spelled with a sign among its letters (Ch³odnie), or of accented ones alone (Õîëîä).
+const NO_WORD =
+  /\uFFFD|\p{L}[£¥¹³¿¼¾Ÿ]\p{L}{2}|\p{L}{2}[£¥¹³¿¼¾]\p{L}|\p{Ll}Ÿ|[£¯]\p{Ll}{2}|(?![äöüßÄÖÜ]{4})[À-ÿ]{4}/u;
 const yesOrNo = z.stringbool();
 
 /** What people type where they have no value. */
@@ -49,8 +50,6 @@ function readCell(
 
 function whyMisshapen({ cells, hasBrokenQuotes }: SheetRow, width: number): string | undefined {
   if (hasBrokenQuotes) return 'A quotation mark is not closed. Close or remove it.';
-  const garbled = cells.find((cell) => SHIFT_CODES.some((code) => cell.includes(code)));
-  if (garbled) return `${quoted(garbled)} holds a hidden control character. Type it again.`;
   const extra = cells.slice(width).find(Boolean);
   return (
     extra &&
@@ -58,8 +57,16 @@ function whyMisshapen({ cells, hasBrokenQuotes }: SheetRow, width: number): stri
   );
 }
 
+function whyIllegible({ cells }: SheetRow): string | undefined {
+  const illegible = cells.find((cell) => NO_WORD.test(cell));
+  return (
+    illegible &&
+    `${quoted(illegible)} looks garbled: the file's encoding is not UTF-8 or Western European. In your spreadsheet, choose Save as, then "CSV UTF-8".`
+  );
+}
+
 export function readUnitRows(
-  { header, rows }: Sheet,
+  { header, rows, isOneBytePerLetter }: Sheet,
   headers: string[],
   mapping: ColumnMapping,
   dateOrder?: DateOrder,
@@ -83,7 +90,8 @@ export function readUnitRows(
 
   for (const sheetRow of rows) {
     const row = sheetRow.number;
-    const misshapen = whyMisshapen(sheetRow, headers.length);
+    const misshapen =
+      (isOneBytePerLetter && whyIllegible(sheetRow)) || whyMisshapen(sheetRow, headers.length);
     const messages = misshapen ? [misshapen] : [];
     const values: Record<string, unknown> = { row };
     for (const field of misshapen ? [] : REGISTER_FIELDS) {
