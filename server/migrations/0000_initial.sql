@@ -598,19 +598,27 @@ CREATE INDEX "work_items_by_visit" ON "work_items" USING btree ("workspace_id","
 CREATE INDEX "incident_links_by_site" ON "incident_links" USING btree ("workspace_id","site_id");--> statement-breakpoint
 CREATE INDEX "incident_reports_unconfirmed" ON "incident_reports" USING btree ("created_at") WHERE "incident_reports"."request_id" is null;--> statement-breakpoint
 CREATE INDEX "plans_by_due_date" ON "maintenance_plans" USING btree ("workspace_id","active","next_due","id");--> statement-breakpoint
+CREATE INDEX "plans_in_order" ON "maintenance_plans" USING btree ("workspace_id","next_due","id");--> statement-breakpoint
+CREATE INDEX "plans_by_text" ON "maintenance_plans" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "plans_by_unit" ON "maintenance_plans" USING btree ("workspace_id","equipment_id");--> statement-breakpoint
 CREATE INDEX "plans_by_request" ON "maintenance_plans" USING btree ("workspace_id","request_id");--> statement-breakpoint
 CREATE INDEX "notifications_by_member" ON "notifications" USING btree ("member_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_unread_once" ON "notifications" USING btree ("member_id","kind","target_id") WHERE not "notifications"."read";--> statement-breakpoint
+CREATE INDEX "proposals_by_text" ON "proposals" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "proposals_by_request" ON "proposals" USING btree ("workspace_id","request_id");--> statement-breakpoint
 CREATE INDEX "proposals_by_status" ON "proposals" USING btree ("workspace_id","status","number");--> statement-breakpoint
 CREATE INDEX "proposals_by_sending" ON "proposals" USING btree ("workspace_id","sent_at");--> statement-breakpoint
 CREATE INDEX "proposals_by_answer" ON "proposals" USING btree ("workspace_id","answered_at");--> statement-breakpoint
+CREATE INDEX "components_by_arrival" ON "components" USING btree ("workspace_id","ordinal","id");--> statement-breakpoint
 CREATE INDEX "components_by_unit" ON "components" USING btree ("workspace_id","equipment_id");--> statement-breakpoint
+CREATE INDEX "coverage_by_arrival" ON "coverage" USING btree ("workspace_id","ordinal","id");--> statement-breakpoint
 CREATE INDEX "coverage_by_unit" ON "coverage" USING btree ("workspace_id","equipment_id");--> statement-breakpoint
+CREATE INDEX "customers_by_text" ON "customers" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "customers_by_name" ON "customers" USING btree ("workspace_id","sort_key","id");--> statement-breakpoint
+CREATE INDEX "equipment_by_text" ON "equipment" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "equipment_by_name" ON "equipment" USING btree ("workspace_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "equipment_by_site" ON "equipment" USING btree ("workspace_id","site_id");--> statement-breakpoint
+CREATE INDEX "sites_by_text" ON "sites" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "sites_by_name" ON "sites" USING btree ("workspace_id","sort_key","id");--> statement-breakpoint
 CREATE INDEX "sites_by_customer" ON "sites" USING btree ("workspace_id","customer_id");--> statement-breakpoint
 CREATE INDEX "reports_corrections" ON "reports" USING btree ("workspace_id","created_at") WHERE "reports"."version" > 1;--> statement-breakpoint
@@ -622,8 +630,10 @@ CREATE INDEX "signatures_by_report" ON "signatures" USING btree ("workspace_id",
 CREATE INDEX "signatures_without_pdf" ON "signatures" USING btree ("workspace_id") WHERE "signatures"."pdf_key" is null;--> statement-breakpoint
 CREATE INDEX "conflicts_by_visit" ON "conflicts" USING btree ("workspace_id","visit_id");--> statement-breakpoint
 CREATE INDEX "sync_batches_in_order" ON "sync_batches" USING btree ("member_id","device_id","ordinal");--> statement-breakpoint
+CREATE INDEX "parts_by_arrival" ON "parts" USING btree ("workspace_id","ordinal","id");--> statement-breakpoint
 CREATE INDEX "parts_by_request" ON "parts" USING btree ("workspace_id","request_id");--> statement-breakpoint
 CREATE INDEX "parts_by_status" ON "parts" USING btree ("workspace_id","status","ordinal");--> statement-breakpoint
+CREATE INDEX "requests_by_text" ON "requests" USING gin ("search_text" gin_trgm_ops) WITH (gin_pending_list_limit=256);--> statement-breakpoint
 CREATE INDEX "requests_by_opening" ON "requests" USING btree ("workspace_id","created_at");--> statement-breakpoint
 CREATE INDEX "requests_by_closing" ON "requests" USING btree ("workspace_id","closed_at");--> statement-breakpoint
 CREATE INDEX "requests_by_site" ON "requests" USING btree ("workspace_id","site_id");--> statement-breakpoint
@@ -635,7 +645,7 @@ CREATE INDEX "visits_by_end" ON "visits" USING btree ("workspace_id","end_at");-
 CREATE INDEX "visits_for_office" ON "visits" USING btree ("workspace_id","start_at","id") WHERE (late_work_at is not null or (needs_correction and cancel_reason is null));--> statement-breakpoint
 CREATE INDEX "visits_by_technician" ON "visits" USING btree ("workspace_id","technician_id","start_at");--> statement-breakpoint
 CREATE INDEX "visits_unfinished" ON "visits" USING btree ("workspace_id","technician_id") WHERE "visits"."status" in ('planned', 'in_progress', 'completed') or "visits"."needs_correction";--> statement-breakpoint
-CREATE INDEX "visits_completed" ON "visits" USING btree ("workspace_id",coalesce("started_at", "start_at")) WHERE "visits"."status" in ('completed', 'synced');--> statement-breakpoint
+CREATE INDEX "visits_completed" ON "visits" USING btree ("workspace_id",coalesce("started_at", "start_at"),"started_at","start_at") WHERE "visits"."status" in ('completed', 'synced');--> statement-breakpoint
 CREATE INDEX "visits_by_status" ON "visits" USING btree ("workspace_id","status","start_at","id");--> statement-breakpoint
 CREATE INDEX "visits_by_request" ON "visits" USING btree ("workspace_id","request_id");--> statement-breakpoint
 CREATE INDEX "visits_by_site" ON "visits" USING btree ("workspace_id","site_id");--> statement-breakpoint

@@ -34,6 +34,7 @@ export function upgrade(db: Db, target = DATABASE_FORMAT): Promise<void> {
     refuseNewer('database', format);
     if (format >= target) return;
     if (format === 0) {
+      await tx.execute(sql`create extension if not exists pg_trgm`);
       await tx.execute(sql`create schema meta`);
       await tx.execute(sql`create table meta.format as select 0 as version`);
     }

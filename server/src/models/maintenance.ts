@@ -1,6 +1,6 @@
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { recordColumns } from './columns';
-import { belongsTo, recordKey, searchColumns } from './recordTable';
+import { belongsTo, recordKey, searchColumns, searchIndex } from './recordTable';
 import { equipment } from './register';
 import { templates } from './templates';
 import { requests } from './work';
@@ -28,6 +28,8 @@ export const maintenancePlans = pgTable(
     belongsTo(table, table.templateId, templates),
     belongsTo(table, table.requestId, requests),
     index('plans_by_due_date').on(table.workspaceId, table.active, table.nextDue, table.id),
+    index('plans_in_order').on(table.workspaceId, table.nextDue, table.id),
+    searchIndex('plans', table),
     index('plans_by_unit').on(table.workspaceId, table.equipmentId),
     index('plans_by_request').on(table.workspaceId, table.requestId),
   ],

@@ -1,7 +1,7 @@
 import type { ProposalLine, ProposalStatus } from '@emw/core/records/proposals';
 import { index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
-import { belongsTo, recordKey, searchColumns } from './recordTable';
+import { belongsTo, recordKey, searchColumns, searchIndex } from './recordTable';
 import { requests } from './work';
 
 export const proposals = pgTable(
@@ -26,6 +26,7 @@ export const proposals = pgTable(
     recordKey(table),
     belongsTo(table, table.requestId, requests),
     unique('proposals_by_number').on(table.workspaceId, table.number),
+    searchIndex('proposals', table),
     index('proposals_by_request').on(table.workspaceId, table.requestId),
     index('proposals_by_status').on(table.workspaceId, table.status, table.number),
     index('proposals_by_sending').on(table.workspaceId, table.sentAt),

@@ -1,4 +1,12 @@
-import { bigint, foreignKey, primaryKey, text, type PgColumn } from 'drizzle-orm/pg-core';
+import {
+  bigint,
+  foreignKey,
+  index,
+  primaryKey,
+  text,
+  type ExtraConfigColumn,
+  type PgColumn,
+} from 'drizzle-orm/pg-core';
 
 interface Keyed {
   workspaceId: PgColumn;
@@ -23,3 +31,9 @@ export const searchColumns = () => ({
   searchText: text('search_text').notNull(),
   sortKey: text('sort_key').notNull(),
 });
+
+/** Finds parts of words. New entries wait in a list that every search reads, so it is kept short. */
+export const searchIndex = (name: string, { searchText }: { searchText: ExtraConfigColumn }) =>
+  index(`${name}_by_text`)
+    .using('gin', searchText.op('gin_trgm_ops'))
+    .with({ gin_pending_list_limit: 256 });

@@ -1,7 +1,7 @@
 import type { COVERAGE_KINDS, OpeningPeriod } from '@emw/core/records/register';
 import { boolean, date, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { recordColumns } from './columns';
-import { belongsTo, ordinal, recordKey, searchColumns } from './recordTable';
+import { belongsTo, ordinal, recordKey, searchColumns, searchIndex } from './recordTable';
 import { workspaceColumn } from './workspaces';
 
 export const customers = pgTable(
@@ -16,6 +16,7 @@ export const customers = pgTable(
   },
   (table) => [
     recordKey(table),
+    searchIndex('customers', table),
     index('customers_by_name').on(table.workspaceId, table.sortKey, table.id),
   ],
 );
@@ -36,6 +37,7 @@ export const sites = pgTable(
   (table) => [
     recordKey(table),
     belongsTo(table, table.customerId, customers),
+    searchIndex('sites', table),
     index('sites_by_name').on(table.workspaceId, table.sortKey, table.id),
     index('sites_by_customer').on(table.workspaceId, table.customerId),
   ],
@@ -61,6 +63,7 @@ export const equipment = pgTable(
     recordKey(table),
     belongsTo(table, table.siteId, sites),
     unique('equipment_by_code').on(table.qrCode),
+    searchIndex('equipment', table),
     index('equipment_by_name').on(table.workspaceId, table.sortKey, table.id),
     index('equipment_by_site').on(table.workspaceId, table.siteId),
   ],
@@ -79,6 +82,7 @@ export const components = pgTable(
   (table) => [
     recordKey(table),
     belongsTo(table, table.equipmentId, equipment),
+    index('components_by_arrival').on(table.workspaceId, table.ordinal, table.id),
     index('components_by_unit').on(table.workspaceId, table.equipmentId),
   ],
 );
@@ -95,6 +99,7 @@ export const coverage = pgTable(
   (table) => [
     recordKey(table),
     belongsTo(table, table.equipmentId, equipment),
+    index('coverage_by_arrival').on(table.workspaceId, table.ordinal, table.id),
     index('coverage_by_unit').on(table.workspaceId, table.equipmentId),
   ],
 );

@@ -3,7 +3,7 @@ import type { PART_STATUSES, PRIORITIES, RequestStatus } from '@emw/core/records
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
-import { belongsTo, ordinal, recordKey, searchColumns } from './recordTable';
+import { belongsTo, ordinal, recordKey, searchColumns, searchIndex } from './recordTable';
 import { equipment, sites } from './register';
 import { templateVersions } from './templates';
 import { members } from './workspaces';
@@ -33,6 +33,7 @@ export const requests = pgTable(
     recordKey(table),
     belongsTo(table, table.siteId, sites),
     unique('requests_by_number').on(table.workspaceId, table.number),
+    searchIndex('requests', table),
     index('requests_by_opening').on(table.workspaceId, table.createdAt),
     index('requests_by_closing').on(table.workspaceId, table.closedAt),
     index('requests_by_site').on(table.workspaceId, table.siteId),
@@ -80,8 +81,14 @@ export const visits = pgTable(
       .where(
         sql`${table.status} in ('planned', 'in_progress', 'completed') or ${table.needsCorrection}`,
       ),
+    // With its last two columns, a count never reads the table.
     index('visits_completed')
-      .on(table.workspaceId, sql`coalesce(${table.startedAt}, ${table.startAt})`)
+      .on(
+        table.workspaceId,
+        sql`coalesce(${table.startedAt}, ${table.startAt})`,
+        table.startedAt,
+        table.startAt,
+      )
       .where(sql`${table.status} in ('completed', 'synced')`),
     index('visits_by_status').on(table.workspaceId, table.status, table.startAt, table.id),
     index('visits_by_request').on(table.workspaceId, table.requestId),
@@ -112,6 +119,7 @@ export const parts = pgTable(
     recordKey(table),
     belongsTo(table, table.requestId, requests),
     belongsTo(table, table.equipmentId, equipment),
+    index('parts_by_arrival').on(table.workspaceId, table.ordinal, table.id),
     index('parts_by_request').on(table.workspaceId, table.requestId),
     index('parts_by_status').on(table.workspaceId, table.status, table.ordinal),
   ],

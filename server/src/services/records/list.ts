@@ -6,7 +6,7 @@ import * as z from 'zod';
 import type { Db } from '../../database/db';
 import { pageQuery, readPage, type Ordering, type Page } from '../../database/paging';
 import { invalid } from '../../errors';
-import { matchingWords } from '../search/matching';
+import { WordMatcher } from '../search/matching';
 import { answersOf } from './read';
 import { RowCache } from './rowCache';
 import { INTERNAL_COLUMNS, tableOf, type RecordRow } from './tables';
@@ -49,7 +49,11 @@ export async function listRecords(
   workspaceId: string,
   type: RecordType,
   query: unknown,
-  { latestFirst = false } = {},
+  {
+    latestFirst = false,
+    rows = new RowCache(db, workspaceId),
+    words = new WordMatcher(db, workspaceId),
+  } = {},
 ): Promise<Page<RecordRow>> {
   const { cursor, limit, q, ...filters } = listQuery.parse(query);
   const table = tableOf(type);
@@ -57,10 +61,10 @@ export async function listRecords(
   const conditions = [
     eq(table.workspaceId, workspaceId),
     ...Object.entries(filters).map(([name, sent]) => filterOn(columns, name, sent)),
-    ...matchingWords(workspaceId, type, q ?? ''),
+    ...(await words.conditionsFor(type, q ?? '')),
   ];
   const ordering = { ...orderingOf(columns), ...(latestFirst && { descending: true }) };
   const page = await readPage(db, table, conditions, ordering, { cursor, limit });
-  const items = await answersOf(new RowCache(db, workspaceId), type, page.items as RecordRow[]);
+  const items = await answersOf(rows, type, page.items as RecordRow[]);
   return { items, next: page.next };
 }

@@ -34,6 +34,5 @@ export function searchColumnsOf(type: RecordType, values: Values): Values {
 export const wordsOf = (query: string): string[] =>
   fold(query).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
 
-/** One condition for each word of `query`, matching any part of the folded text. */
-export const containsWords = (foldedText: SQLWrapper, query: string): SQL[] =>
-  wordsOf(query).map((word) => like(foldedText as SQL, `%${word.replace(/[\\%_]/g, '\\$&')}%`));
+export const containsWord = (foldedText: SQLWrapper, word: string): SQL =>
+  like(foldedText as SQL, `%${word.replace(/[\\%_]/g, '\\$&')}%`);
