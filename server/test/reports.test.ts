@@ -199,3 +199,13 @@ test.each([
     expect(await firm.office.get(`/visits/${visit.id}`)).toMatchObject({ needsCorrection });
   },
 );
+
+test('a version whose text is not in NFC can be sent again in a new batch', async () => {
+  const { visit } = await planJob(firm);
+  const { changes } = version(visit.id, { site: 'Café Müller'.normalize('NFD') });
+  const device = wireDevice(firm.technician);
+  await device.sync(changes);
+  expect(await device.sync(changes)).toMatchObject({ rejected: [], conflicts: [] });
+  const { items } = await firm.office.get(`/reports?visitId=${visit.id}`);
+  expect(items).toMatchObject([{ content: { site: 'Café Müller'.normalize('NFC') } }]);
+});

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ContentError, normalValue } from '../report/normalForm';
 import { defineRecord } from './define';
 import * as field from './fields';
 import { optional, removable, required } from './fields';
@@ -78,11 +79,21 @@ export type SigningOutcome = (typeof SIGNING_OUTCOMES)[number];
 
 export const correctionReason = field.text.min(5, 'Give a reason of at least 5 characters.');
 
-/** Checked but never rebuilt: the hash covers the content exactly as it was sent. */
-const reportContent = z.custom<Record<string, unknown>>(
-  (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
-  'The content must be an object.',
-);
+/** Every key is kept, in the form that is hashed and stored, so that a repeat equals the original. */
+const reportContent = z
+  .custom<Record<string, unknown>>(
+    (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+    'The content must be an object.',
+  )
+  .transform((content, context) => {
+    try {
+      return normalValue(content) as typeof content;
+    } catch (error) {
+      if (!(error instanceof ContentError)) throw error;
+      context.addIssue(error.message);
+      return z.NEVER;
+    }
+  });
 
 export const report = defineRecord({
   collection: 'reports',

@@ -7,7 +7,7 @@ import {
   type VisitUnit,
 } from '../sync/device/visits';
 import { REPORT_FORMAT, type ReportContent, type ReportUnit } from './content';
-import { ContentError } from './hash';
+import { ContentError } from './normalForm';
 import { heldWorkOf, itemsOf, versionsOf } from './held';
 import { latestOf } from './versions';
 import type { WorkAnswer } from './work';

@@ -1,7 +1,8 @@
 import { prose } from '@emw/core/records/fields';
 import { hashesCorrectedBy, isOwnFormat } from '@emw/core/report/content';
 import { REFUSAL_NEEDS_REASON } from '@emw/core/report/edits';
-import { acceptedBytesOf, ContentError } from '@emw/core/report/hash';
+import { acceptedBytesOf } from '@emw/core/report/hash';
+import { ContentError } from '@emw/core/report/normalForm';
 import { inCorrectionOrder } from '@emw/core/report/versions';
 import { and, eq } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
