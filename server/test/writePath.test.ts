@@ -259,3 +259,17 @@ test("founding a firm after removal signs out the former firm's devices", async 
   expect((await founder.get('/me')).member.role).toBe('owner');
   expect((await leaver.send('GET', '/me')).status).toBe(401);
 });
+
+test('a UUID in capitals names the same record and scope', async () => {
+  const { visit, scope } = await planJob(firm);
+  const id = randomUUID();
+  const finding = { visitId: visit.id.toUpperCase(), text: 'Ice on the coil' };
+  const answer = await wireDevice(technician).sync(
+    changesOf('finding', id.toUpperCase(), finding),
+    {
+      [`visit:${finding.visitId}`]: null,
+    },
+  );
+  expect(answer).toMatchObject({ rejected: [], gone: [], copies: [{ scope }] });
+  expect(await office.get(`/findings/${id}`)).toMatchObject({ text: finding.text });
+});

@@ -12,10 +12,13 @@ const token = name.regex(/^[\x20-\x7e]*$/);
 const rev = token.nullable();
 // A device's clock decides nothing, so nonsense there must not hold up its work.
 const deviceTime = name.optional().catch(undefined);
+// Some platforms print UUIDs in capitals.
+const caseless = name.toLowerCase();
 const address = { recordType: name, recordId: name, field: name };
 
 const change = z.object({
   ...address,
+  recordId: caseless,
   value: z.unknown().default(null),
   baseRev: rev.default(null),
   editedAt: deviceTime,
@@ -44,7 +47,7 @@ export const syncRequest = devicePosition
       .max(MOST_CHANGES, `A sync carries at most ${formatLimit(MOST_CHANGES)} changes.`)
       .default([]),
     held: z
-      .record(name, name.nullable())
+      .record(caseless, name.nullable())
       .refine(
         (held) => Object.keys(held).length <= LIMITS.syncScopes,
         `A sync names at most ${LIMITS.syncScopes} scopes.`,
