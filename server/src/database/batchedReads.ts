@@ -35,30 +35,41 @@ async function aggregate(db: Db, query: SQL): Promise<unknown[]> {
 export const selectJson = <Row>(db: Db, query: SQL): Promise<Row[]> =>
   aggregate(db, sql`select json_agg(found) from (${query}) as found`) as Promise<Row[]>;
 
-const shapeOf = memoize((table: PgTable) => {
-  const columns = Object.entries(getTableColumns(table));
-  return {
-    names: sql.raw(columns.map(([, { name }]) => `"${name}"`).join(', ')),
-    fields: columns.map(([field, column]) => ({
-      field,
-      custom: is(column, PgCustomColumn) ? column : undefined,
-    })),
-  };
-});
+const fieldsOf = memoize((table: PgTable) =>
+  Object.entries(getTableColumns(table)).map(([field, column]) => ({
+    field,
+    name: `"${column.name}"`,
+    custom: is(column, PgCustomColumn) ? column : undefined,
+  })),
+);
 
-/** Whole rows of one table. */
-export async function selectRows<T extends PgTable>(
+interface RowsWanted<Field> {
+  only?: Field[];
+  orderBy?: SQLWrapper[];
+  limit?: number;
+}
+
+/** Rows of one table: whole, unless `only` names their fields. */
+export async function selectRows<
+  T extends PgTable,
+  Field extends keyof T['$inferSelect'] = keyof T['$inferSelect'],
+>(
   db: Db,
   table: T,
   where: SQL | undefined,
-  { orderBy = [], limit }: { orderBy?: SQLWrapper[]; limit?: number } = {},
-): Promise<T['$inferSelect'][]> {
-  const { names, fields } = shapeOf(table);
+  { only, orderBy = [], limit }: RowsWanted<Field> = {},
+): Promise<Pick<T['$inferSelect'], Field>[]> {
+  const fields = fieldsOf(table).filter(({ field }) => only?.includes(field as Field) ?? true);
+  const names = sql.raw(fields.map(({ name }) => name).join(', '));
   const order = sql`order by ${sql.join(orderBy, sql`, `)}`.if(orderBy.length > 0);
+  const matching = sql`${table} where ${where}`;
+  // A subquery is planned on its own, which takes longer than most of these run.
+  const source = limit
+    ? sql`(select * from ${matching} ${order} limit ${limit}) as ${table}`
+    : matching;
   const tuples = await aggregate(
     db,
-    sql`select json_agg(json_build_array(${names})) from (
-      select * from ${table} where ${where} ${order} ${sql`limit ${limit}`.if(limit)}) as found`,
+    sql`select json_agg(json_build_array(${names}) ${order}) from ${source}`,
   );
   return (tuples as unknown[][]).map((tuple) => {
     const row: Record<string, unknown> = {};
@@ -66,6 +77,6 @@ export async function selectRows<T extends PgTable>(
       const value = tuple[position];
       row[field] = custom && value !== null ? custom.mapFromDriverValue(value) : value;
     });
-    return row;
+    return row as Pick<T['$inferSelect'], Field>;
   });
 }

@@ -1,5 +1,6 @@
 import { getTableColumns, is, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { PgCustomColumn, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
+import { partition } from 'es-toolkit';
 import type { Db } from './db';
 
 /** One parameter however long the list, unlike `inArray`. */
@@ -11,25 +12,29 @@ const namesOf = (columns: PgColumn[], prefix = ''): SQL =>
 
 type Fields = Record<string, unknown>;
 
-const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::json`;
+const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::json`;
 
 function insertStatement(table: PgTable, rows: object[]): { insert: SQL; columns: PgColumn[] } {
-  const fields = Object.entries(getTableColumns(table)).filter(
-    ([, column]) => !column.generatedIdentity,
-  );
+  const fields = Object.entries(getTableColumns(table))
+    .filter(([, column]) => !column.generatedIdentity)
+    .map(([field, column]) => ({ field, column, isCustom: is(column, PgCustomColumn) }));
+  const driverRowOf = (row: object, some: typeof fields): Fields => {
+    const values: Fields = {};
+    for (const { field, column, isCustom } of some) {
+      const value = (row as Fields)[field] ?? undefined;
+      values[column.name] =
+        isCustom && value !== undefined ? column.mapToDriverValue(value) : value;
+    }
+    return values;
+  };
   // Most of a statement's time is parsing, so a value that every row shares is sent once.
-  const shared: Fields = {};
-  const own = rows.map((): Fields => ({}));
-  for (const [field, column] of fields) {
-    const isCustom = is(column, PgCustomColumn);
-    const values = rows.map((row) => (row as Fields)[field] ?? null);
-    const put = (target: Fields, value: unknown): void => {
-      if (value !== null) target[column.name] = isCustom ? column.mapToDriverValue(value) : value;
-    };
-    if (values.every((value) => value === values[0])) put(shared, values[0]);
-    else own.forEach((target, position) => put(target, values[position]));
-  }
-  const columns = fields.map(([, column]) => column);
+  const first = rows[0] as Fields;
+  const [sharedFields, ownFields] = partition(fields, ({ field }) =>
+    rows.every((row) => (row as Fields)[field] === first[field]),
+  );
+  const shared = driverRowOf(first, sharedFields);
+  const own = rows.map((row) => driverRowOf(row, ownFields));
+  const columns = fields.map(({ column }) => column);
   const insert = sql`insert into ${table} (${namesOf(columns)}) select ${namesOf(columns)}
     from json_populate_recordset(json_populate_record(null::${table}, ${asJson(shared)}), ${asJson(own)})`;
   return { insert, columns };

@@ -22,7 +22,7 @@ export const entries = pgTable(
   },
   (table) => [
     recordKey(table),
-    belongsTo(table, table.visitId, visits),
+    // No foreign key: checking one for each entry is a tenth of a sync, and the write path has checked.
     index('entries_by_visit').on(table.workspaceId, table.visitId),
   ],
 );

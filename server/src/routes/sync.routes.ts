@@ -4,6 +4,7 @@ import { devicePosition, syncRequest } from '@emw/core/sync/wire';
 import * as z from 'zod';
 import { notFound } from '../errors';
 import { readHistory } from '../services/history/readHistory';
+import { drawDuePdfs } from '../services/reports/keptPdfs';
 import { listConflicts } from '../services/sync/listConflicts';
 import { downloadVisits, synchronize } from '../services/sync/sync';
 import { defineRoute, idParam } from './define';
@@ -25,8 +26,11 @@ export const syncRoutes = [
     access: ROLES,
     // Reading and repeating stay possible; a new batch is checked where it is decided.
     worksAfterTrial: true,
-    handle: ({ dependencies, actor, body }) =>
-      synchronize(dependencies, actor, syncRequest.parse(body)),
+    handle({ dependencies, actor, body, response }) {
+      // Every sync asks once it is answered, which takes up what a crash left undrawn.
+      response.once('finish', () => void drawDuePdfs(dependencies, actor.workspaceId));
+      return synchronize(dependencies, actor, syncRequest.parse(body));
+    },
   }),
   defineRoute({
     method: 'get',

@@ -1,10 +1,10 @@
-import { entryAddressOf } from '@emw/core/records/fieldWork';
+import { entryIdOf } from '@emw/core/records/fieldWork';
 import { isRecordType, type Values } from '@emw/core/records/registry';
 import { referencesOf } from '@emw/core/records/relations';
 import type { RecordLookup } from '@emw/core/records/subjects';
 import { recordKeyOf } from '@emw/core/sync/wire';
 import { and, eq } from 'drizzle-orm';
-import { groupBy } from 'es-toolkit';
+import { groupBy, memoize } from 'es-toolkit';
 import { selectRows } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
@@ -15,17 +15,16 @@ export interface RecordAddress {
   recordId: string;
 }
 
-const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
+const UUID = '[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}';
+const RECORD_ID = new RegExp(`^${UUID}$`);
+const ENTRY_ID = new RegExp(`^${entryIdOf({ visitId: UUID, unitId: UUID, itemId: UUID })}$`);
 
-export function isWellFormedId(type: string, id: string): boolean {
-  if (type !== 'entry') return UUID.test(id);
-  const parts = Object.values(entryAddressOf(id));
-  return parts.join(':') === id && parts.every((part) => UUID.test(part));
-}
+export const isWellFormedId = (type: string, id: string): boolean =>
+  (type === 'entry' ? ENTRY_ID : RECORD_ID).test(id);
 
 /** One workspace's rows, fetched a table at a time and each at most once. */
 export class RowCache {
-  private readonly rows = new Map<string, Values | undefined>();
+  private readonly rowsOf = memoize((_type: string) => new Map<string, Values | undefined>());
 
   private loading: Promise<unknown> = Promise.resolve();
 
@@ -34,8 +33,7 @@ export class RowCache {
     readonly workspaceId: string,
   ) {}
 
-  readonly find: RecordLookup = (recordType, recordId) =>
-    this.rows.get(recordKeyOf({ recordType, recordId }));
+  readonly find: RecordLookup = (recordType, recordId) => this.rowsOf(recordType).get(recordId);
 
   /** A row that `load` has found, or that was `put`. */
   get<T extends RowType>(type: T, id: string): Row<T> | undefined {
@@ -43,15 +41,16 @@ export class RowCache {
   }
 
   put(recordType: RowType, row: { id: string }): void {
-    this.rows.set(recordKeyOf({ recordType, recordId: row.id }), row);
+    this.rowsOf(recordType).set(row.id, row);
   }
 
   async load(addresses: Iterable<RecordAddress>): Promise<void> {
     const unknown: RecordAddress[] = [];
     for (const address of addresses) {
-      const key = recordKeyOf(address);
-      if (this.rows.has(key) || !isWellFormedId(address.recordType, address.recordId)) continue;
-      this.rows.set(key, undefined);
+      const { recordType, recordId } = address;
+      const rows = this.rowsOf(recordType);
+      if (rows.has(recordId) || !isWellFormedId(recordType, recordId)) continue;
+      rows.set(recordId, undefined);
       unknown.push(address);
     }
     const byType = Object.entries(groupBy(unknown, (one) => one.recordType));

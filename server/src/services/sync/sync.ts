@@ -43,8 +43,6 @@ export async function synchronize(
     if (!batch) await requireInOrder(snapshot, actor.memberId, request);
     return readCopies(snapshot, actor, request.held, dependencies.now());
   });
-  // Every sync asks, which takes up what a crash left undrawn.
-  if (!issues) void drawDuePdfs(dependencies, actor.workspaceId);
   const outcome = batch?.outcome ?? { applied: [], conflicts: [], rejected: [] };
   return { batchId, receipt: batch?.receipt ?? null, ...outcome, ...copies };
 }

@@ -1,6 +1,6 @@
 import { isRecordType, RECORD_TYPES, type RecordType } from '@emw/core/records/registry';
 import { recordKeyOf, type Change, type Outcome } from '@emw/core/sync/wire';
-import { partition } from 'es-toolkit';
+import { groupBy, partition } from 'es-toolkit';
 import { insertRows, upsertRows } from '../../database/bulk';
 import { history } from '../../models/sync';
 import { isWellFormedId } from '../records/rowCache';
@@ -22,13 +22,14 @@ export function groupIntoWrites(changes: Change[]): RecordWrite[] {
   const writes = new Map<string, RecordWrite>();
   for (const change of changes) {
     const { recordType, recordId } = change;
-    let write = writes.get(recordKeyOf(change));
+    const key = recordKeyOf(change);
+    let write = writes.get(key);
     if (!write) {
       write = new RecordWrite(recordType as RecordType, recordId);
-      writes.set(recordKeyOf(change), write);
+      writes.set(key, write);
       if (!isRecordType(recordType)) write.refuse('invalid', 'This kind of record is not known.');
       else if (!isWellFormedId(recordType, recordId)) {
-        write.refuse('invalid', "This record's id is not a lower-case UUID.");
+        write.refuse('invalid', "This record's id is not a UUID.");
       }
     }
     write.changes.push(change);
@@ -90,9 +91,13 @@ export async function applyWrites(
     context.rows.load(addresses),
   ]);
   const refusedRecords = new Set<string>();
+  const byType: Partial<Record<RecordType, RecordWrite[]>> = groupBy(
+    standing(writes),
+    ({ type }) => type,
+  );
   for (const type of RECORD_TYPES) {
-    const ofType = standing(writes).filter((write) => write.type === type);
-    if (ofType.length > 0) await writeType(context, type, ofType, ledger, refusedRecords);
+    const ofType = byType[type];
+    if (ofType) await writeType(context, type, ofType, ledger, refusedRecords);
   }
 
   const outcome: Outcome = { applied: [], conflicts: [], rejected: [] };
@@ -106,7 +111,7 @@ export async function applyWrites(
       const { change, value: localValue, serverValue, rev } = decided;
       const conflict = ledger.follow(write, decided);
       if (!conflict) {
-        outcome.applied.push({ ...addressOf(change), rev });
+        outcome.applied.push(Object.assign(addressOf(change), { rev }));
         continue;
       }
       held.push(conflict);

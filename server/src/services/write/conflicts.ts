@@ -1,6 +1,5 @@
-import { entryAddressOf } from '@emw/core/records/fieldWork';
 import { nextRev, sameValue } from '@emw/core/sync/decide';
-import { fieldKeyOf } from '@emw/core/sync/wire';
+import { fieldKeyOf, type FieldAddress } from '@emw/core/sync/wire';
 import { and, eq, or } from 'drizzle-orm';
 import { partition } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
@@ -30,7 +29,7 @@ export class ConflictLedger {
     // A day's entries are hundreds of long ids, and a few visits.
     const [entries, others] = partition(writes, ({ type }) => type === 'entry');
     const onRecords = or(
-      isAnyOf(conflicts.visitId, new Set(entries.map(({ id }) => entryAddressOf(id).visitId))),
+      isAnyOf(conflicts.visitId, new Set(entries.map(({ subjectId }) => subjectId))),
       isAnyOf(
         conflicts.recordId,
         others.map(({ id }) => id),
@@ -52,7 +51,7 @@ export class ConflictLedger {
     const { memberId, deviceId } = this.context;
     let own: ConflictRow | undefined;
 
-    for (const conflict of this.onField(fieldKeyOf(change))) {
+    for (const conflict of this.onField(change)) {
       // The rev differs when the author has held another value since the review was shown.
       const isResolved =
         change.resolves?.id === conflict.id && change.resolves.rev === conflict.rev;
@@ -117,8 +116,11 @@ export class ConflictLedger {
     });
   }
 
-  private onField(key: string): ConflictRow[] {
-    return [...(this.byField.get(key) ?? [])].flatMap((id) => this.byId.get(id) ?? []);
+  private onField(field: FieldAddress): ConflictRow[] {
+    if (this.byId.size === 0) return [];
+    return [...(this.byField.get(fieldKeyOf(field)) ?? [])].flatMap(
+      (id) => this.byId.get(id) ?? [],
+    );
   }
 
   private keep(conflict: ConflictRow): void {

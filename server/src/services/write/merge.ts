@@ -1,6 +1,5 @@
 import { OFFICE_ROLES } from '@emw/core/records/define';
 import { fieldErrorsOf } from '@emw/core/records/fields';
-import { entryAddressOf } from '@emw/core/records/fieldWork';
 import { canCreate, canEdit, canRead, isFixed } from '@emw/core/records/permissions';
 import { definitionOf, fieldLabelOf, fieldSchemaOf } from '@emw/core/records/registry';
 import { decide, nextRev, sameValue } from '@emw/core/sync/decide';
@@ -81,8 +80,13 @@ function mergeChange(
   // A record that the server lacks has no value to protect. An entry exists by its address.
   const baseRev = write.isNew && type !== 'entry' ? serverRev : change.baseRev;
   const key = fieldKeyOf(change);
-  const meeting = { sentValue: value, baseRev, serverValue, serverRev };
-  const decision = decide({ ...meeting, lastSent: lastSent.get(key) });
+  const decision = decide({
+    sentValue: value,
+    baseRev,
+    serverValue,
+    serverRev,
+    lastSent: lastSent.get(key),
+  });
   if (decision === 'replace') {
     values[field] = value;
     values.revs[field] = nextRev(serverRev, context.tag);
@@ -101,8 +105,7 @@ export function mergeRecord(
   const { type, id, before } = write;
   if (!canRead(context.role, type)) return write.refuse('forbidden', FORBIDDEN);
   const { workspaceId, now: createdAt, memberId: createdBy } = context;
-  const address = type === 'entry' && entryAddressOf(id);
-  Object.assign(write.after, before ?? { workspaceId, id, createdAt, createdBy, ...address });
+  Object.assign(write.after, before ?? { workspaceId, id, createdAt, createdBy }, write.address);
   write.values.revs = { ...before?.revs };
   for (const change of write.changes) mergeChange(context, write, change, lastSent, ledger);
   if (write.refusedChanges.size === write.changes.length) {

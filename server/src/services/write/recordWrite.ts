@@ -1,3 +1,4 @@
+import { entryAddressOf, type EntryAddress } from '@emw/core/records/fieldWork';
 import type { RecordType, Values } from '@emw/core/records/registry';
 import { visitIdOf } from '@emw/core/records/relations';
 import type { Decision } from '@emw/core/sync/decide';
@@ -31,6 +32,8 @@ export class RecordWrite<T extends RecordType = RecordType> {
   readonly decided: DecidedChange[] = [];
   /** Changes refused on their own, while the rest of the record goes on. */
   readonly refusedChanges = new Map<Change, Refusal>();
+  /** Of an entry. */
+  readonly address?: EntryAddress;
   refusal?: Refusal;
   before?: Row<T>;
   /** The row as it will be stored. Rules fill in the columns that the server sets. */
@@ -39,7 +42,9 @@ export class RecordWrite<T extends RecordType = RecordType> {
   constructor(
     readonly type: T,
     readonly id: string,
-  ) {}
+  ) {
+    this.address = type === 'entry' ? entryAddressOf(id) : undefined;
+  }
 
   get values(): Values & { revs: Revs } {
     return this.after;
@@ -54,7 +59,7 @@ export class RecordWrite<T extends RecordType = RecordType> {
   }
 
   get visitId(): string | null {
-    return visitIdOf(this.type, this.id, this.after);
+    return this.address?.visitId ?? visitIdOf(this.type, this.id, this.after);
   }
 
   /** The history files a visit's work under the visit. */

@@ -1,6 +1,7 @@
 import { definitionOf, isRecordType } from '@emw/core/records/registry';
 import { referencesOf, type Reference } from '@emw/core/records/relations';
 import { recordKeyOf } from '@emw/core/sync/wire';
+import { flatten } from 'es-toolkit';
 import type { WriteContext } from './context';
 import type { RecordWrite } from './recordWrite';
 
@@ -16,7 +17,7 @@ export async function checkReferences(
   refusedRecords: ReadonlySet<string>,
 ): Promise<void> {
   const references = writes.map(({ type, id, values }) => referencesOf(type, id, values));
-  await rows.load(references.flat());
+  await rows.load(flatten(references));
 
   writes.forEach((write, position) => {
     const exists = ({ field, recordType, recordId }: Reference): boolean =>
