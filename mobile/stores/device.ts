@@ -1,5 +1,5 @@
 import type { DeviceEngine } from '@emw/core/sync/device/types';
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { EngineHolder } from '@/lib/device/engineHolder';
@@ -44,9 +44,26 @@ export async function openDevice(memberId: string): Promise<void> {
   }
 }
 
+const KEYSTROKE_MS = 100;
+let keystroke: ReturnType<typeof setTimeout> | undefined;
+
+const redraw = (): void => useDeviceState.setState(({ revision }) => ({ revision: revision + 1 }));
+
+/** Lets a keystroke be shown and stored before counts and marks around it are drawn again. */
+export function putKeystrokeFirst(): void {
+  // With nothing waiting yet, the screen says "All synced", which must not outlive the truth.
+  if (device().status().waitingChanges === 0) return;
+  keystroke ??= setTimeout(() => {
+    keystroke = undefined;
+    redraw();
+  }, KEYSTROKE_MS);
+}
+
 /** Hands an open engine to the screens. */
 export function showEngine(memberId: string, engine: DeviceEngine): void {
-  engine.subscribe(() => useDeviceState.setState(({ revision }) => ({ revision: revision + 1 })));
+  engine.subscribe(() => {
+    if (!keystroke) redraw();
+  });
   useDeviceState.setState({ openFor: memberId, engine });
 }
 
@@ -85,4 +102,10 @@ function oncePerChange<T>(selector: (engine: DeviceEngine) => T): (state: Device
 /** Renders again when the result changes one level deep. The selector may build a new object. */
 export function useDevice<T>(selector: (engine: DeviceEngine) => T): T {
   return useDeviceState(useMemo(() => oncePerChange(selector), [selector]));
+}
+
+/** For what cannot wait for a keystroke to pass. */
+export function useDeviceAtOnce<T extends string>(selector: (engine: DeviceEngine) => T): T {
+  const engine = useDeviceState(engineOf);
+  return useSyncExternalStore(engine.subscribe, () => selector(engine));
 }

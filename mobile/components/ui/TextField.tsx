@@ -2,6 +2,7 @@ import { useId, useState, type ReactElement, type ReactNode, type Ref } from 're
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { EyeIcon, EyeOffIcon, type IconType } from '@/constants/icons';
 import { colors, sizes, space, typeScale } from '@/constants/theme';
+import { LayoutIsland } from '@/lib/platform/LayoutIsland';
 import { IconButton } from './Button';
 import { fieldBox, FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Text } from './Text';
@@ -36,6 +37,30 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
   const locked = disabled || input.editable === false;
+  const text = (
+    <TextInput
+      aria-label={label}
+      aria-invalid={Boolean(error)}
+      aria-describedby={error || hint ? noteId : undefined}
+      placeholderTextColor={colors.muted}
+      {...input}
+      editable={!locked}
+      secureTextEntry={secureTextEntry && !revealed}
+      onFocus={(event) => {
+        setFocused(true);
+        onFocus?.(event);
+      }}
+      onBlur={(event) => {
+        setFocused(false);
+        onBlur?.(event);
+      }}
+      style={[
+        styles.input,
+        input.multiline && styles.multiline,
+        large && !!input.value && styles.large,
+      ]}
+    />
+  );
   return (
     <FieldFrame {...{ label, hideLabel, optional, hint, error, style, noteId }}>
       <View
@@ -47,28 +72,7 @@ export function TextField({
         ]}
       >
         {Icon && <Icon color={colors.muted} size={sizes.icon} />}
-        <TextInput
-          aria-label={label}
-          aria-invalid={Boolean(error)}
-          aria-describedby={error || hint ? noteId : undefined}
-          placeholderTextColor={colors.muted}
-          {...input}
-          editable={!locked}
-          secureTextEntry={secureTextEntry && !revealed}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            input.multiline && styles.multiline,
-            large && !!input.value && styles.large,
-          ]}
-        />
+        {large ? <LayoutIsland style={styles.island}>{text}</LayoutIsland> : text}
         {typeof suffix === 'string' ? (
           <Text variant="label" color="muted">
             {suffix}
@@ -102,6 +106,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  island: { flex: 1, minWidth: 0, alignSelf: 'stretch' },
   multiline: {
     minHeight: 112,
     paddingVertical: space.md,

@@ -12,8 +12,9 @@ export interface BrowserStorage extends DeviceStorage {
 }
 
 /**
- * Opens the database as its only writer. Every write checks the owner's token in its own
- * transaction, so a tab that has lost the database can never write to it, however late it wakes.
+ * Opens the database as its only writer. A claim stores the ousted owner's token as a key, and
+ * every write begins by adding its own token as one. So the database itself refuses a tab that has
+ * lost it, however late that tab wakes, and a write commits without waiting for a busy page.
  */
 export async function claimDatabase(name: string, onLost: () => void): Promise<BrowserStorage> {
   const token = newId();
@@ -22,27 +23,36 @@ export async function claimDatabase(name: string, onLost: () => void): Promise<B
     blocking: () => database.close(),
     terminated: onLost,
   });
-  await database.put('owner', token, TOKEN);
+  const claiming = database.transaction('owner', 'readwrite');
+  const ousted = (await claiming.store.get(TOKEN)) as string | undefined;
+  await Promise.all([
+    ousted && claiming.store.put(true, ousted),
+    claiming.store.put(token, TOKEN),
+    claiming.done,
+  ]);
 
   async function asOwner(change: (writing: Writing) => Iterable<Promise<unknown>>): Promise<void> {
     const writing = database.transaction(STORES, 'readwrite', { durability: 'strict' });
-    const apply = async (): Promise<void> => {
-      try {
-        // The requests queue behind the check, which saves a wait; an abort takes them all back.
-        const owner = writing.objectStore('owner').get(TOKEN);
-        owner.catch(() => undefined);
-        // A request that fails aborts the transaction, which `done` reports.
-        for (const request of change(writing)) request.catch(() => undefined);
-        if ((await owner) !== token) {
-          onLost();
-          throw new Error('Another tab is using the stored data.');
-        }
-      } catch (error) {
-        writing.abort();
-        throw error;
-      }
-    };
-    await Promise.all([apply(), writing.done]);
+    const owners = writing.objectStore('owner');
+    // A request that fails aborts the transaction, which `done` reports.
+    const send = (request: Promise<unknown>): void => void request.catch(() => undefined);
+    try {
+      send(owners.add(true, token));
+      send(owners.delete(token));
+      for (const request of change(writing)) send(request);
+      writing.commit();
+    } catch (error) {
+      send(writing.done);
+      writing.abort();
+      throw error;
+    }
+    try {
+      await writing.done;
+    } catch (error) {
+      if ((await database.get('owner', TOKEN)) === token) throw error;
+      onLost();
+      throw new Error('Another tab is using the stored data.', { cause: error });
+    }
   }
 
   return {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Stack } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
@@ -49,7 +49,7 @@ type FieldMarksProps = Omit<FieldAddress, 'field'> &
   };
 
 /** Says that a field has an open conflict or a change that the server refused, and leads there. */
-export function FieldMarks({
+export const FieldMarks = memo(function FieldMarks({
   recordType,
   recordId,
   field,
@@ -80,7 +80,7 @@ export function FieldMarks({
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   mark: {

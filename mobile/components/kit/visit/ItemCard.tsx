@@ -11,6 +11,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { EllipsisIcon, HistoryIcon, PenLineIcon, XIcon } from '@/constants/icons';
 import { space } from '@/constants/theme';
+import { useDevice } from '@/stores/device';
 import { CheckAnswer } from './CheckAnswer';
 import { FieldMarks, historyPath } from './FieldMarks';
 import { READING, ReadingAnswer, type Focusable } from './ReadingAnswer';
@@ -22,17 +23,21 @@ import { useVisitForm } from './visitForm';
 interface ItemHeadingProps {
   item: TemplateItem;
   number: number;
-  done: boolean;
+  entryId: string;
+  refused: boolean;
   failed: boolean;
   showsTools: boolean;
   setShowsTools: (shows: boolean) => void;
 }
 
 const ItemHeading = memo(function ItemHeading(props: ItemHeadingProps) {
-  const { item, number, done, failed, showsTools, setShowsTools } = props;
+  const { item, number, entryId, refused, failed, showsTools, setShowsTools } = props;
+  const answered = useDevice(({ view }) =>
+    Boolean(view.get('entry', entryId)?.values.value?.trim()),
+  );
   return (
     <Row>
-      <StepNumber number={number} done={done} failed={failed} />
+      <StepNumber number={number} done={answered && !refused} failed={failed} />
       <Stack grow>
         <Text variant="strong">{item.label}</Text>
       </Stack>
@@ -87,7 +92,8 @@ export const ItemCard = memo(function ItemCard({
     >
       <ItemHeading
         {...{ item, number, failed, showsTools, setShowsTools }}
-        done={Boolean(answer.value?.trim()) && !answer.refusal}
+        entryId={recordId}
+        refused={answer.refusal !== null}
       />
       {showsTools && (
         <Row wrap>
@@ -113,7 +119,14 @@ export const ItemCard = memo(function ItemCard({
       )}
       {item.kind === 'check' && <CheckAnswer item={item} unit={unit} answer={answer} />}
       {item.kind === 'reading' && (
-        <ReadingAnswer ref={register} item={item} unitId={unit.id} answer={answer} onNext={next} />
+        <ReadingAnswer
+          ref={register}
+          item={item}
+          unitId={unit.id}
+          entryId={recordId}
+          answer={answer}
+          onNext={next}
+        />
       )}
       {item.kind === 'text' && (
         <TypedInput ref={register} typed={answer} label={item.label} hideLabel multiline />

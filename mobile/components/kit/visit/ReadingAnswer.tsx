@@ -2,7 +2,6 @@ import { memo, useImperativeHandle, useRef, type ReactElement, type Ref } from '
 import { Platform, StyleSheet, type TextInput } from 'react-native';
 import { NOT_MEASURED, type TemplateItem } from '@emw/core/records/templates';
 import {
-  outsideRange,
   parseReading,
   readingText,
   withDecimalMark,
@@ -99,6 +98,7 @@ interface ReadingAnswerProps {
   ref: Ref<Focusable>;
   item: TemplateItem;
   unitId: string;
+  entryId: string;
   answer: TypedField;
   onNext: () => void;
 }
@@ -107,6 +107,7 @@ export function ReadingAnswer({
   ref,
   item,
   unitId,
+  entryId,
   answer,
   onNext,
 }: ReadingAnswerProps): ReactElement {
@@ -159,10 +160,7 @@ export function ReadingAnswer({
           ))}
         </Row>
       )}
-      <RangeLine
-        item={item}
-        side={parsed.kind === 'answer' ? outsideRange(item, parsed.value) : null}
-      />
+      <RangeLine item={item} entryId={entryId} refused={answer.refusal !== null} />
       {!locked && (
         <Actions
           notMeasured={notMeasured}

@@ -4,7 +4,7 @@ import Svg, { Circle, Polyline } from 'react-native-svg';
 import { DECIMAL } from '@emw/core/records/fields';
 import type { TemplateItem } from '@emw/core/records/templates';
 import { answerText } from '@emw/core/report/wording';
-import { readingText } from '@emw/core/rules/readings';
+import { outsideRange, readingText } from '@emw/core/rules/readings';
 import { earlierReadingsOf } from '@emw/core/sync/device/visits';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -29,11 +29,17 @@ function rangeText(item: TemplateItem): string | null {
 
 interface RangeLineProps {
   item: TemplateItem;
-  side: 'below' | 'above' | null;
+  entryId: string;
+  /** The text in the field is not its value. */
+  refused: boolean;
 }
 
 /** One line either way, so that nothing moves under the thumb when the warning appears. */
-export const RangeLine = memo(function RangeLine({ item, side }: RangeLineProps) {
+export const RangeLine = memo(function RangeLine({ item, entryId, refused }: RangeLineProps) {
+  const side = useDevice(({ view }) => {
+    const value = view.get('entry', entryId)?.values.value;
+    return value && !refused ? outsideRange(item, value) : null;
+  });
   const range = rangeText(item);
   if (!range) return null;
   return (

@@ -1,8 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { joined } from '@emw/core/report/wording';
-import { parseReading } from '@emw/core/rules/readings';
-import { unparsedReadingsOf } from '@emw/core/sync/device/refusedText';
 import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
@@ -10,35 +8,10 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { ChevronDownIcon, ChevronLeftIcon, ChevronRightIcon } from '@/constants/icons';
-import { colors, sizes, space, type Tone } from '@/constants/theme';
-import { formatCount } from '@/lib/format';
-import { useDevice } from '@/stores/device';
-import { DEVICE_MARKS } from './numberMarks';
+import { colors, sizes } from '@/constants/theme';
+import { SaveState } from './SaveState';
 import { doneText, StepCards, useAnswerCount } from './StepCards';
 import type { Step } from './steps';
-import { useVisitForm } from './visitForm';
-
-function SaveState(): ReactElement {
-  const { held, scope, locked } = useVisitForm();
-  const [text, tone] = useDevice((engine): [string, Tone] => {
-    const { saving, saveFailure } = engine.status();
-    const unparsed = locked ? [] : unparsedReadingsOf(engine, held.id);
-    const wrong = unparsed.filter(
-      ({ text }) => parseReading(text, DEVICE_MARKS).kind !== 'unfinished',
-    );
-    if (saveFailure) return ['Not saved', 'danger'];
-    if (saving) return ['Saving…', 'neutral'];
-    if (wrong.length > 0) return [`${formatCount(unparsed.length, 'answer')} to fix`, 'danger'];
-    if (unparsed.length > 0) return [`${unparsed.length} unfinished`, 'neutral'];
-    if (locked) return ['Read only', 'neutral'];
-    return [engine.held(scope)?.firstEditAt === undefined ? '' : 'Saved', 'success'];
-  });
-  return (
-    <Text testID="save-state" variant="caption" tone={tone}>
-      {text}
-    </Text>
-  );
-}
 
 function StepProgress({ step }: { step: Step }): ReactElement {
   const count = useAnswerCount(step);
@@ -48,9 +21,7 @@ function StepProgress({ step }: { step: Step }): ReactElement {
       <Stack grow>
         <ProgressBar value={count.done} max={count.total} label="Items done" />
       </Stack>
-      <Stack align="flex-end" style={styles.saveState}>
-        <SaveState />
-      </Stack>
+      <SaveState />
     </Row>
   );
 }
@@ -117,5 +88,4 @@ export function StepBar({ steps, current, onOpen }: StepBarProps): ReactElement 
 
 const styles = StyleSheet.create({
   title: { flex: 1, minHeight: sizes.target, justifyContent: 'center' },
-  saveState: { minWidth: space.xxl + space.sm },
 });

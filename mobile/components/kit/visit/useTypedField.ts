@@ -4,7 +4,7 @@ import { InvalidEdit } from '@emw/core/sync/device/editor';
 import { refusedTextForm, type RefusedText } from '@emw/core/sync/device/refusedText';
 import type { Edit } from '@emw/core/sync/device/types';
 import type { Rev } from '@emw/core/sync/wire';
-import { device, useDevice } from '@/stores/device';
+import { device, putKeystrokeFirst, useDevice } from '@/stores/device';
 import { useSteady } from './useSteady';
 import { useVisitForm } from './visitForm';
 
@@ -136,7 +136,10 @@ export function useTypedField(address: FieldAddress, rules: TypingRules): TypedF
       setFocused(false);
       void endWhenKept();
     },
-    onChangeText: (text) => enter(text, rules.parse(text)),
+    onChangeText(text) {
+      putKeystrokeFirst();
+      enter(text, rules.parse(text));
+    },
     choose,
   };
 }
