@@ -119,6 +119,28 @@ test('a refused photo shows its cause, is in a saved copy, and can be tried agai
   expect((await firm.office.send('GET', `/files/${photo.fileKey}`)).status).toBe(200);
 });
 
+test('a refused photo goes only when confirmed, and then holds nothing back', async ({
+  page,
+  firm,
+}) => {
+  const json = { code: 'unsupported', message: 'This picture is damaged.' };
+  await page.route('**/api/files', (route) => route.fulfill({ status: 415, json }));
+  await addPhoto(page);
+  await expect(pill(page)).toHaveText('1 to review');
+  await pill(page).click();
+  await press(page, 'Discard');
+  await expect(shown(page, /It will be taken off its visit/)).toBeVisible();
+  await press(page, 'Cancel');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await picture(page, 'refused-photo');
+
+  await press(page, 'Discard');
+  await press(page, 'Discard for good');
+  await expect(pill(page)).toHaveText('All synced');
+  const { items } = await firm.office.get(`/photos?ownerId=${job.visit.id}`);
+  expect(items.filter(({ fileKey }) => fileKey)).toEqual([]);
+});
+
 test('a visit that the server has lost is kept until its work is saved', async ({ page }) => {
   await textbox(page, 'Remarks').fill('Seal is worn.');
   await expect(pill(page)).toHaveText('1 waiting');

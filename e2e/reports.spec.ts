@@ -128,3 +128,24 @@ test('acceptance check 8: a correction needs a reason, and the old signature app
     .toBe(2);
   expect(await firm.office.get(`/visits/${visit.id}`)).toMatchObject({ needsCorrection: false });
 });
+
+for (const [whose, goBack] of [
+  ['app', (page) => button(page, 'Back').click()],
+  ['browser', (page) => page.evaluate('history.back()')],
+] as const) {
+  test(`the ${whose}'s Back asks before it drops a half-signed report`, async ({ page, firm }) => {
+    const { visit } = await openUnit(page, firm);
+    await preview(page);
+    await sign(page);
+    await goBack(page);
+    await button(page, 'Stay').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await expect(page).toHaveURL(/complete$/);
+    expect(await inkOn(page)).toBeGreaterThan(1000);
+    await expect(page.getByRole('textbox', { name: 'Printed name' })).not.toHaveValue('');
+    await goBack(page);
+    await button(page, 'Discard and leave').click();
+    await expect(button(page, 'Complete')).toBeVisible();
+    await expect(page).toHaveURL(`/visits/${visit.id}`);
+  });
+}

@@ -177,3 +177,20 @@ test('every step passes axe on a phone and on a desktop', async ({ page, firm })
     }
   }
 });
+
+test('after the trial the add buttons are disabled, with the reason', async ({
+  page,
+  firm,
+  server,
+}) => {
+  const { visit } = await plannedVisit(firm);
+  await server.admin('subscription', firm.owner.email, 'expired');
+  await signIn(page, firm.technician);
+  await page.goto(`/visits/${visit.id}`);
+  await expect(page.getByRole('button', { name: /^Add a new unit/ })).toBeDisabled();
+  await openStep(page, 'Wrap up');
+  for (const name of ['Add finding', 'Add work done', 'Add photo', 'Add needed part']) {
+    await expect(button(page, name)).toBeDisabled();
+    await expect(button(page, name).locator('..')).toContainText('subscription has ended');
+  }
+});

@@ -1,3 +1,4 @@
+import '@/lib/platform/browserExits';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';

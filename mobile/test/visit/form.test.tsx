@@ -166,5 +166,5 @@ test('after the trial the form is read only', async () => {
   act(() => useSession.setState({ me: { ...me, workspace } }));
   expect(reading().props.editable).toBe(false);
   expect(screen.getByRole('radio', { name: 'Pass' })).toBeDisabled();
-  expect(screen.queryByLabelText('Add photo')).toBeNull();
+  expect(screen.getByLabelText('Add photo')).toBeDisabled();
 });

@@ -21,6 +21,7 @@ import { newId } from '@/lib/platform/ids';
 import { SignaturePad } from '@/lib/platform/SignaturePad';
 import { device } from '@/stores/device';
 import { ReportPreview } from './ReportPreview';
+import { useLeaveQuestion } from './useLeaveQuestion';
 
 const OUTCOMES = SIGNING_OUTCOMES.map((value) => ({ value, label: OUTCOME_NAMES[value] }));
 
@@ -53,6 +54,7 @@ export function SigningScreen({
   const [awaitsStorage, setAwaitsStorage] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const showEnd = useCallback(() => scroller.current?.scrollToEnd(), []);
+  useLeaveQuestion(Boolean(ink || signerName.trim() || note.trim()) && !busy && !awaitsStorage);
 
   const signs = outcome === 'signed';
   const problems = {

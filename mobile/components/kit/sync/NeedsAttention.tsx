@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { filesNamedBy } from '@emw/core/records/relations';
 import { joined } from '@emw/core/report/wording';
 import { groupByRecord } from '@emw/core/sync/device/queue';
 import { scopeNameOf, subjectOfChange } from '@emw/core/sync/device/subjects';
@@ -43,9 +44,17 @@ function Trouble({ scope, lines, cause, children }: TroubleProps): ReactElement 
   );
 }
 
-function Discard({ what, discard }: { what: string; discard: () => Promise<void> }): ReactElement {
+interface DiscardProps {
+  what: string;
+  /** What else follows from it. */
+  effect?: string;
+  discard: () => Promise<void>;
+}
+
+function Discard({ what, effect = '', discard }: DiscardProps): ReactElement {
   async function ask(): Promise<void> {
-    const message = `${what} exists only on this device. Discarding it cannot be undone.`;
+    const message =
+      `${what} exists only on this device. Discarding it cannot be undone. ${effect}`.trim();
     const question = { title: 'Discard this work?', message, confirmLabel: 'Discard for good' };
     if (await confirm({ ...question, destructive: true })) await attempt('Not discarded', discard);
   }
@@ -87,10 +96,19 @@ function RejectedRecord({ changes }: { changes: RejectedChange[] }): ReactElemen
 
 function RefusedFile({ file }: { file: LocalFile }): ReactElement {
   const name = useDevice(({ view }) => fileNameOf(view, file));
+  const isInReport = useDevice(({ view }) =>
+    filesNamedBy(
+      [...view.all('report'), ...view.all('signature')].map(({ values }) => values),
+    ).includes(file.key),
+  );
+  const effect = isInReport
+    ? 'A report shows it, so that visit will need a corrected report.'
+    : 'It will be taken off its visit.';
   return (
     <Trouble scope={file.scope} lines={[name]} cause={file.problem?.message ?? ''}>
-      <Fix scope={file.scope} />
       <Retry requeue={() => device().retryFile(file.key)} />
+      <SaveCopyButton scope={file.scope} />
+      <Discard what="This picture" effect={effect} discard={() => device().discardFile(file.key)} />
     </Trouble>
   );
 }

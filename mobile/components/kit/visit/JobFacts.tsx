@@ -94,13 +94,12 @@ export function JobFacts(): ReactElement {
             ]}
           />
         </Stack>
-        {!writeLock && (
-          <IconButton
-            icon={PencilIcon}
-            label="Edit site notes"
-            onPress={() => setEditingNotes(true)}
-          />
-        )}
+        <IconButton
+          icon={PencilIcon}
+          label="Edit site notes"
+          onPress={() => setEditingNotes(true)}
+          disabled={writeLock !== null}
+        />
       </Row>
       <FieldMarks recordType="site" recordId={siteId} />
       <FieldMarks recordType="request" recordId={visit.requestId} />

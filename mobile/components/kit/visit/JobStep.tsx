@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useVisitLock } from '@/components/kit/report/useVisitLock';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -19,7 +20,8 @@ interface JobStepProps {
 }
 
 export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
-  const { held, locked } = useVisitForm();
+  const { held } = useVisitForm();
+  const isReported = useVisitLock(held.id);
   const writeLock = useWriteLock();
   const [adding, setAdding] = useState<'new' | 'known' | null>(null);
   const others = useUnitOptions(held.siteId).filter(
@@ -35,34 +37,35 @@ export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
           <StepCards steps={steps} onOpen={onOpen} />
         </Section>
       )}
-      {!writeLock && (
-        <Section title="Found on site">
-          <ListGroup>
-            {!locked && others.length > 0 && (
-              <ListRow
-                icon={ListChecksIcon}
-                title="Add one of the site's units"
-                subtitle={`${others.length} not on this visit`}
-                onPress={() => setAdding('known')}
-              />
-            )}
-            {!locked && (
-              <ListRow
-                icon={PlusIcon}
-                title="Add a new unit"
-                subtitle="Not in the register yet"
-                onPress={() => setAdding('new')}
-              />
-            )}
+      <Section title="Found on site" hint={writeLock ?? undefined}>
+        <ListGroup>
+          {!isReported && others.length > 0 && (
             <ListRow
-              icon={WrenchIcon}
-              title="Start another job here"
-              subtitle="A new request, with a visit for you"
-              href={`/jobs/new?siteId=${held.siteId}`}
+              disabled={writeLock !== null}
+              icon={ListChecksIcon}
+              title="Add one of the site's units"
+              subtitle={`${others.length} not on this visit`}
+              onPress={() => setAdding('known')}
             />
-          </ListGroup>
-        </Section>
-      )}
+          )}
+          {!isReported && (
+            <ListRow
+              disabled={writeLock !== null}
+              icon={PlusIcon}
+              title="Add a new unit"
+              subtitle="Not in the register yet"
+              onPress={() => setAdding('new')}
+            />
+          )}
+          <ListRow
+            disabled={writeLock !== null}
+            icon={WrenchIcon}
+            title="Start another job here"
+            subtitle="A new request, with a visit for you"
+            href={`/jobs/new?siteId=${held.siteId}`}
+          />
+        </ListGroup>
+      </Section>
       <Section title="Recent visits">
         <Card>
           <RecentVisits />

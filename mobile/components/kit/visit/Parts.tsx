@@ -99,7 +99,7 @@ export function PartsSection({ unit }: { unit?: VisitUnit }): ReactElement {
       title="Parts needed"
       count={parts.length}
       addLabel="Add needed part"
-      locked={locked}
+      outsideReport
       onAdd={() => setOpen({})}
     >
       {parts.length > 0 && (

@@ -130,14 +130,13 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
                 ]}
               />
               <Row wrap>
-                {!writeLock && (
-                  <Button
-                    label="Edit unit"
-                    icon={PencilIcon}
-                    variant="soft"
-                    onPress={() => setEditing(true)}
-                  />
-                )}
+                <Button
+                  label="Edit unit"
+                  icon={PencilIcon}
+                  variant="soft"
+                  onPress={() => setEditing(true)}
+                  disabledReason={writeLock}
+                />
                 {!locked && (
                   <Button
                     label={unit.takenOff ? 'Put back on visit' : 'Take off visit'}

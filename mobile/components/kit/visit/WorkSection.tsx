@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
+import { useVisitLock } from '@/components/kit/report/useVisitLock';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { PlusIcon, type IconType } from '@/constants/icons';
+import { useWriteLock } from '@/stores/session';
 import { useVisitForm } from './visitForm';
 
 /** Null for the whole visit, and for the site's own form. */
@@ -24,23 +26,31 @@ interface WorkSectionProps {
   count: number;
   addLabel: string;
   icon?: IconType;
-  /** Replaces the visit's lock, for what a report does not hold. */
-  locked?: boolean;
+  /** No report holds these, so they can be added after one is issued. */
+  outsideReport?: boolean;
   onAdd: () => void;
   children: ReactNode;
 }
 
 /** A list of things recorded, with a button for one more. */
 export function WorkSection(props: WorkSectionProps): ReactElement {
-  const visit = useVisitForm();
-  const { title, count, addLabel, icon = PlusIcon, locked = visit.locked, onAdd } = props;
+  const { title, count, addLabel, icon = PlusIcon, outsideReport, onAdd } = props;
+  const isReported = useVisitLock(useVisitForm().held.id) && !outsideReport;
+  const writeLock = useWriteLock();
   return (
     <Section title={title} count={count || undefined}>
       {props.children}
-      {!locked && (
-        <Button label={addLabel} icon={icon} size="large" variant="secondary" onPress={onAdd} />
+      {!isReported && (
+        <Button
+          label={addLabel}
+          icon={icon}
+          size="large"
+          variant="secondary"
+          disabledReason={writeLock}
+          onPress={onAdd}
+        />
       )}
-      {locked && count === 0 && <Text color="muted">None recorded.</Text>}
+      {isReported && count === 0 && <Text color="muted">None recorded.</Text>}
     </Section>
   );
 }
