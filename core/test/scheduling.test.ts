@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { minutesOf, mondayOf, spanOfDays } from '../src/rules/calendar';
-import { clashesOf, firstFreeSlot, movedToDay } from '../src/rules/scheduling';
+import { calendarOf, clashesOf, firstFreeSlot, movedToDay } from '../src/rules/scheduling';
 
 const PARIS = 'Europe/Paris';
 // 1 March 2027 is a Monday, and Paris is an hour ahead of UTC until the 28th.
@@ -8,7 +8,7 @@ const at = (time, day = '01') => new Date(`2027-03-${day}T${time}:00+01:00`).toI
 const slot = (from, to, lastDay = '01') => ({ startAt: at(from), endAt: at(to, lastDay) });
 const period = (weekday, opens, closes) => ({ weekday, opens, closes });
 const fits = (times, hours) =>
-  clashesOf({ ...times, technicianId: 't' }, [], hours, PARIS).length === 0;
+  clashesOf({ ...times, technicianId: 't' }, [], hours, calendarOf(PARIS)).length === 0;
 
 test('a visit must lie wholly within the site’s hours, if it has any', () => {
   const withLunch = [period(1, '13:00', '17:00'), period(1, '08:00', '12:00')];

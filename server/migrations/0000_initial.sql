@@ -641,6 +641,7 @@ CREATE INDEX "requests_in_queue" ON "requests" USING btree ("workspace_id",(case
 CREATE INDEX "requests_by_unit" ON "requests" USING gin ("equipment_ids") WITH (fastupdate=false);--> statement-breakpoint
 CREATE INDEX "visits_by_start" ON "visits" USING btree ("workspace_id","start_at","id");--> statement-breakpoint
 CREATE INDEX "visits_by_end" ON "visits" USING btree ("workspace_id","end_at");--> statement-breakpoint
+CREATE INDEX "visits_by_time" ON "visits" USING gist (tstzrange(start_at, greatest(start_at, end_at)));--> statement-breakpoint
 CREATE INDEX "visits_for_office" ON "visits" USING btree ("workspace_id","start_at","id") WHERE (late_work_at is not null or (needs_correction and cancel_reason is null));--> statement-breakpoint
 CREATE INDEX "visits_by_technician" ON "visits" USING btree ("workspace_id","technician_id","start_at");--> statement-breakpoint
 CREATE INDEX "visits_unfinished" ON "visits" USING btree ("workspace_id","technician_id") WHERE "visits"."status" in ('planned', 'in_progress', 'completed') or "visits"."needs_correction";--> statement-breakpoint

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import type { OpeningPeriod } from '../records/register';
 import {
   dayAt,
@@ -29,15 +30,42 @@ export type Clash =
 const minuteOfClock = (time: string): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
+interface Calendar {
+  dayOf(day: string): {
+    weekday: number;
+    before: string;
+    after: string;
+    at(minute: number): string;
+  };
+  dayAround(instant: string): string;
+}
+
+/** A zone's calendar that remembers its answers, as a week's visits all ask the same ones. */
+export function calendarOf(zone: string): Calendar {
+  const dayOf = memoize((day: string) => ({
+    weekday: weekdayOf(day),
+    before: daysAfter(day, -1),
+    after: daysAfter(day, 1),
+    at: memoize((minute: number) => instantOn(day, minute, zone)),
+  }));
+  function dayAround(instant: string): string {
+    const inUtc = instant.slice(0, 10);
+    const { before, after, at } = dayOf(inUtc);
+    if (instant < at(0)) return before;
+    return instant < dayOf(after).at(0) ? inUtc : after;
+  }
+  return { dayOf, dayAround };
+}
+
 /** A day's opening periods, earliest first. */
-function openSlotsOn(day: string, hours: readonly OpeningPeriod[], zone: string): Slot[] {
-  const today = weekdayOf(day);
+function openSlotsOn(day: string, hours: readonly OpeningPeriod[], { dayOf }: Calendar): Slot[] {
+  const { weekday: today, at } = dayOf(day);
   return hours
     .filter(({ weekday }) => weekday === today)
     .sort((one, other) => one.opens.localeCompare(other.opens))
     .map(({ opens, closes }) => ({
-      startAt: instantOn(day, minuteOfClock(opens), zone),
-      endAt: instantOn(day, minuteOfClock(closes), zone),
+      startAt: at(minuteOfClock(opens)),
+      endAt: at(minuteOfClock(closes)),
     }));
 }
 
@@ -45,16 +73,20 @@ function openSlotsOn(day: string, hours: readonly OpeningPeriod[], zone: string)
 const DAYS_THAT_DECIDE = 8;
 
 /** Periods that touch count as one, over midnight too. */
-function isOpenThroughout(slot: Slot, hours: readonly OpeningPeriod[], zone: string): boolean {
-  const firstDay = dayAt(slot.startAt, zone);
+function isOpenThroughout(
+  slot: Slot,
+  hours: readonly OpeningPeriod[],
+  calendar: Calendar,
+): boolean {
+  let day = calendar.dayAround(slot.startAt);
   let openUntil = slot.startAt;
   for (let offset = 0; offset < DAYS_THAT_DECIDE; offset++) {
-    const day = daysAfter(firstDay, offset);
-    if (offset > 0 && openUntil < instantOn(day, 0, zone)) return false;
-    for (const { startAt, endAt } of openSlotsOn(day, hours, zone)) {
+    if (offset > 0 && openUntil < calendar.dayOf(day).at(0)) return false;
+    for (const { startAt, endAt } of openSlotsOn(day, hours, calendar)) {
       if (startAt <= openUntil && endAt > openUntil) openUntil = endAt;
     }
     if (openUntil >= slot.endAt) return true;
+    day = calendar.dayOf(day).after;
   }
   return true;
 }
@@ -64,7 +96,7 @@ export function clashesOf(
   visit: Slot & { id?: string; technicianId: string },
   booked: readonly Booking[],
   hours: readonly OpeningPeriod[] | null,
-  zone: string,
+  calendar: Calendar,
 ): Clash[] {
   const clashes = booked
     .filter(
@@ -74,8 +106,8 @@ export function clashesOf(
         overlaps(other, visit),
     )
     .map(({ title, startAt, endAt }): Clash => ({ kind: 'overlap', title, startAt, endAt }));
-  if (hours?.length && !isOpenThroughout(visit, hours, zone)) {
-    const open = openSlotsOn(dayAt(visit.startAt, zone), hours, zone);
+  if (hours?.length && !isOpenThroughout(visit, hours, calendar)) {
+    const open = openSlotsOn(calendar.dayAround(visit.startAt), hours, calendar);
     clashes.push({ kind: 'outside_hours', open });
   }
   return clashes;

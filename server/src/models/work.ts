@@ -14,6 +14,8 @@ export const dueOrLast = sql`coalesce(due_at, '3000-01-01 00:00:00+00')`;
 export const isNotClosed = sql`status <> 'closed'`;
 export const needsOfficeLook = sql`(late_work_at is not null or (needs_correction and cancel_reason is null))`;
 
+export const visitTime = sql`tstzrange(start_at, greatest(start_at, end_at))`;
+
 export const requests = pgTable(
   'requests',
   {
@@ -72,6 +74,7 @@ export const visits = pgTable(
     belongsTo(table, table.siteId, sites),
     index('visits_by_start').on(table.workspaceId, table.startAt, table.id),
     index('visits_by_end').on(table.workspaceId, table.endAt),
+    index('visits_by_time').using('gist', visitTime),
     index('visits_for_office')
       .on(table.workspaceId, table.startAt, table.id)
       .where(needsOfficeLook),

@@ -55,10 +55,15 @@ export async function readIndicators(
 ): Promise<Indicators> {
   const zone = actor.workspace.timeZone;
   const { step, slices } = sliced(period);
-  const starts = sql.param(slices.map((slice) => instantsOf(slice, zone).start));
+  const spans = slices.map((slice) => instantsOf(slice, zone));
+  const edge = (name: 'start' | 'end'): SQL =>
+    sql`${sql.param(spans.map((span) => span[name]))}::timestamptz[]`;
+  // A count for each slice reads an index alone, and sorts nothing into groups.
   const counting = (name: Counted, table: SQLWrapper, moment: SQLWrapper, only?: SQL): SQL =>
-    sql`select ${name}::text as name, width_bucket(${moment}, ${starts}::timestamptz[]) - 1 as slice,
-      count(*) as count from ${table} where ${and(within(actor, period, moment), only)} group by slice`;
+    sql`select ${name}::text as name, position - 1 as slice, (select count(*) from ${table}
+        where workspace_id = ${actor.workspaceId}
+          and ${and(sql`${moment} >= first and ${moment} < after`, only)}) as count
+      from unnest(${edge('start')}, ${edge('end')}) with ordinality as span(first, after, position)`;
   const counts = await queryRows<{ name: Counted; slice: number; count: number }>(
     db,
     sql`${counting('requestsOpened', requests, requests.createdAt)}

@@ -1,58 +1,55 @@
 import type { PlannerVisit } from '@emw/core/records/dispatch';
+import type { OpeningPeriod } from '@emw/core/records/register';
 import { joined } from '@emw/core/report/wording';
 import { overlaps, spanOfDays, type Slot } from '@emw/core/rules/calendar';
-import { clashesOf, type Clash } from '@emw/core/rules/scheduling';
-import { and, eq, gt, isNull, lt } from 'drizzle-orm';
+import { calendarOf, clashesOf, type Clash } from '@emw/core/rules/scheduling';
+import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
+import { selectJson } from '../../database/batchedReads';
 import type { Db } from '../../database/db';
 import { notFound } from '../../errors';
+import { toInstant } from '../../models/columns';
 import { customers, sites } from '../../models/register';
-import { requests, visits } from '../../models/work';
+import { requests, visits, visitTime } from '../../models/work';
 import type { Actor } from '../accounts/actor';
 import { RowCache } from '../records/rowCache';
 
+type Booked = Omit<PlannerVisit, 'place' | 'clashes'> & {
+  siteName: string;
+  customerName: string;
+  hours: OpeningPeriod[] | null;
+};
+
 /** The visits that take up any of this time. */
-function bookedDuring(
+async function bookedDuring(
   db: Db,
   workspaceId: string,
   { startAt, endAt }: Slot,
   technicianId?: string,
-) {
-  return db
-    .select({
-      id: visits.id,
-      requestId: visits.requestId,
-      siteId: visits.siteId,
-      technicianId: visits.technicianId,
-      startAt: visits.startAt,
-      endAt: visits.endAt,
-      status: visits.status,
-      revs: visits.revs,
-      title: requests.title,
-      siteName: sites.name,
-      customerName: customers.name,
-      hours: sites.openingHours,
-    })
-    .from(visits)
-    .innerJoin(
-      requests,
-      and(eq(requests.workspaceId, workspaceId), eq(requests.id, visits.requestId)),
-    )
-    .innerJoin(sites, and(eq(sites.workspaceId, workspaceId), eq(sites.id, visits.siteId)))
-    .innerJoin(
-      customers,
-      and(eq(customers.workspaceId, workspaceId), eq(customers.id, sites.customerId)),
-    )
-    .where(
-      and(
-        eq(visits.workspaceId, workspaceId),
-        lt(visits.startAt, endAt),
-        gt(visits.endAt, startAt),
-        isNull(visits.cancelReason),
-        technicianId ? eq(visits.technicianId, technicianId) : undefined,
-      ),
-    )
-    .orderBy(visits.startAt, visits.id);
+): Promise<Booked[]> {
+  if (endAt <= startAt) return [];
+  // The offset makes look-ups by key of what a plain join would read whole.
+  const booked = await selectJson<Booked>(
+    db,
+    sql`select visit.id, request_id as "requestId", visit.site_id as "siteId",
+        technician_id as "technicianId", start_at as "startAt", end_at as "endAt", visit.status,
+        visit.revs, title, "siteName", "customerName", hours
+      from ${visits} as visit, lateral (
+        select title, site.name as "siteName", customer.name as "customerName", opening_hours as hours
+        from ${requests} as request, ${sites} as site, ${customers} as customer
+        where (request.workspace_id, request.id) = (visit.workspace_id, visit.request_id)
+          and (site.workspace_id, site.id) = (visit.workspace_id, visit.site_id)
+          and (customer.workspace_id, customer.id) = (visit.workspace_id, site.customer_id)
+        offset 0) as job
+      where visit.workspace_id = ${workspaceId} and ${visitTime} && tstzrange(${startAt}, ${endAt})
+        and cancel_reason is null ${sql`and technician_id = ${technicianId}`.if(technicianId)}
+      order by start_at, visit.id`,
+  );
+  return booked.map((visit) => ({
+    ...visit,
+    startAt: toInstant(visit.startAt),
+    endAt: toInstant(visit.endAt),
+  }));
 }
 
 const covering = (one: Slot, other: Slot): Slot => ({
@@ -67,26 +64,31 @@ export async function readPlanner(
   { from, days }: { from: string; days: number },
 ): Promise<PlannerVisit[]> {
   const shown = spanOfDays(from, days, timeZone);
-  let booked = await bookedDuring(db, workspaceId, shown);
+  const booked = await bookedDuring(db, workspaceId, shown);
   // A visit that runs past the first or last midnight can overlap one that is not shown.
   const reach = booked.reduce(covering, shown);
-  if (reach.startAt < shown.startAt || reach.endAt > shown.endAt) {
-    booked = await bookedDuring(db, workspaceId, reach);
-  }
-  const byTechnician = groupBy(booked, ({ technicianId }) => technicianId);
-  return booked
-    .filter((visit) => overlaps(visit, shown))
-    .map(({ hours, siteName, customerName, revs, ...visit }) => ({
-      ...visit,
-      place: joined([customerName, siteName]),
-      revs: {
-        technicianId: revs.technicianId ?? null,
-        startAt: revs.startAt ?? null,
-        endAt: revs.endAt ?? null,
-        cancelReason: revs.cancelReason ?? null,
-      },
-      clashes: clashesOf(visit, byTechnician[visit.technicianId] ?? [], hours, timeZone),
-    }));
+  const outside = async (startAt: string, endAt: string): Promise<Booked[]> =>
+    (await bookedDuring(db, workspaceId, { startAt, endAt })).filter(
+      (visit) => !overlaps(visit, shown),
+    );
+  const before = await outside(reach.startAt, shown.startAt);
+  const after = await outside(shown.endAt, reach.endAt);
+  const calendar = calendarOf(timeZone);
+  const byTechnician = groupBy(
+    [...before, ...booked, ...after],
+    ({ technicianId }) => technicianId,
+  );
+  return booked.map(({ hours, siteName, customerName, revs, ...visit }) => ({
+    ...visit,
+    place: joined([customerName, siteName]),
+    revs: {
+      technicianId: revs.technicianId ?? null,
+      startAt: revs.startAt ?? null,
+      endAt: revs.endAt ?? null,
+      cancelReason: revs.cancelReason ?? null,
+    },
+    clashes: clashesOf(visit, byTechnician[visit.technicianId] ?? [], hours, calendar),
+  }));
 }
 
 /** The conflicts that a visit would have, before it is saved. */
@@ -98,5 +100,5 @@ export async function foreseeClashes(
   const [site] = await new RowCache(db, workspaceId).loadIds('site', [visit.siteId]);
   if (!site) throw notFound('site');
   const booked = await bookedDuring(db, workspaceId, visit, visit.technicianId);
-  return clashesOf(visit, booked, site.openingHours, timeZone);
+  return clashesOf(visit, booked, site.openingHours, calendarOf(timeZone));
 }

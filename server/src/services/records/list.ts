@@ -61,7 +61,7 @@ export async function listRecords(
   const conditions = [
     eq(table.workspaceId, workspaceId),
     ...Object.entries(filters).map(([name, sent]) => filterOn(columns, name, sent)),
-    ...(await words.conditionsFor(type, q ?? '')),
+    await words.conditionFor(type, q ?? ''),
   ];
   const ordering = { ...orderingOf(columns), ...(latestFirst && { descending: true }) };
   const page = await readPage(db, table, conditions, ordering, { cursor, limit });

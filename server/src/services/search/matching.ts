@@ -18,20 +18,11 @@ const PARENTS: Partial<Record<RecordType, [field: string, type: RecordType]>> = 
 };
 
 const FEW_ROWS = 500;
-
-interface Parent {
-  type: RecordType;
-  column: PgColumn;
-}
+/** Long tables, where a rare word must never be looked for row by row in the list's order. */
+const LISTED_FIRST = new Set<RecordType>(['equipment', 'request']);
 
 const columnsOf = (type: RecordType): Record<string, PgColumn | undefined> =>
   getTableColumns(tableOf(type));
-
-function parentOf(child: RecordType): Parent | undefined {
-  const [field = '', type] = PARENTS[child] ?? [];
-  const column = columnsOf(child)[field];
-  return type && column && { type, column };
-}
 
 function textOf(type: RecordType): SQLWrapper | undefined {
   const { searchText, name } = columnsOf(type);
@@ -56,52 +47,53 @@ export class WordMatcher {
     private readonly workspaceId: string,
   ) {}
 
-  /** One condition for each word, which the record or any of its parents may hold. */
-  async conditionsFor(type: RecordType, query: string): Promise<SQL[]> {
+  /** The record or any of its parents may hold each word. */
+  async conditionFor(type: RecordType, query: string): Promise<SQL | undefined> {
     const words = wordsOf(query);
-    const parent = parentOf(type);
-    if (words.length > 0 && parent && !textOf(type)) {
-      return [this.hasParent(parent, and(...(await this.conditionsFor(parent.type, query))))];
-    }
-    const conditions: SQL[] = [];
-    for (const word of words) {
-      const { condition, ids } = await this.match(type, word);
-      if (ids?.length === 0) return [sql`false`];
-      conditions.push(ids ? isAnyOf(tableOf(type).id, ids) : condition);
-    }
-    return conditions;
+    if (words.length === 0) return;
+    if (!LISTED_FIRST.has(type)) return this.holdsAll(type, words);
+    const { condition, ids } = await this.match(type, words);
+    return ids ? isAnyOf(tableOf(type).id, ids) : condition;
   }
 
-  private async match(type: RecordType, word: string): Promise<Match> {
-    const key = `${type} ${word}`;
-    if (!this.matches.has(key)) this.matches.set(key, await this.find(type, word));
-    return this.matches.get(key)!;
-  }
-
-  private async find(type: RecordType, word: string): Promise<Match> {
+  private async holdsAll(type: RecordType, words: string[]): Promise<SQL> {
     const text = textOf(type);
-    const own = text && containsWord(text, word);
-    const condition = or(own, await this.inParent(type, word)) ?? sql`false`;
+    if (!text) return this.inParent(type, words, sql``);
+    const conditions: (SQL | undefined)[] = [];
+    for (const word of words) {
+      // Beside an "or", PostgreSQL would list every matching parent first. The offset stops that.
+      const inParent = await this.inParent(type, [word], sql`offset 0`);
+      conditions.push(or(containsWord(text, word), inParent));
+    }
+    return and(...conditions) as SQL;
+  }
+
+  private async match(type: RecordType, words: string[]): Promise<Match> {
+    const key = [type, ...words].join(' ');
+    const known = this.matches.get(key);
+    if (known) return known;
+    const condition = await this.holdsAll(type, words);
     const found = await selectJson<{ id: string }>(
       this.db,
       sql`select id from ${tableOf(type)}
         where workspace_id = ${this.workspaceId} and ${condition} limit ${FEW_ROWS + 1}`,
     );
-    return { condition, ids: found.length > FEW_ROWS ? undefined : found.map(({ id }) => id) };
+    const match = {
+      condition,
+      ids: found.length > FEW_ROWS ? undefined : found.map(({ id }) => id),
+    };
+    this.matches.set(key, match);
+    return match;
   }
 
-  private async inParent(type: RecordType, word: string): Promise<SQL | undefined> {
-    const parent = parentOf(type);
-    if (!parent) return;
-    const { condition, ids } = await this.match(parent.type, word);
-    if (ids) return ids.length > 0 ? isAnyOf(parent.column, ids) : undefined;
-    // Beside an "or", PostgreSQL would list every matching parent first. The offset stops that.
-    return this.hasParent(parent, sql`${condition} offset 0`);
-  }
-
-  private hasParent({ type, column }: Parent, condition: SQL | undefined): SQL {
-    const table = tableOf(type);
-    return sql`exists (select from ${table} where ${table.workspaceId} = ${this.workspaceId}
-      and ${table.id} = ${column} and ${condition})`;
+  private async inParent(child: RecordType, words: string[], ending: SQL): Promise<SQL> {
+    const [field = '', type] = PARENTS[child] ?? [];
+    const column = columnsOf(child)[field];
+    if (!type || !column) return sql`false`;
+    const { condition, ids } = await this.match(type, words);
+    if (ids) return ids.length > 0 ? isAnyOf(column, ids) : sql`false`;
+    const parent = tableOf(type);
+    return sql`exists (select from ${parent} where ${parent.workspaceId} = ${this.workspaceId}
+      and ${parent.id} = ${column} and ${condition} ${ending})`;
   }
 }
