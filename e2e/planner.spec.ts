@@ -137,6 +137,14 @@ test('on a phone a job is placed by touch, and a visit is cancelled with a reaso
   await control(page, 'Save visit').tap();
   await expect(card(lane(page, TESS), 'Door sticks')).toHaveAccessibleName(/12:00 – 13:00/);
 
+  // A tap beside a sheet closes it, and presses nothing behind it.
+  const behind = await middleOf(control(page, 'Show week'));
+  await card(page, WARM).tap();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.touchscreen.tap(behind.x, behind.y);
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(control(page, 'Show week')).toBeVisible();
+
   await card(page, WARM).tap();
   await control(page, 'Cancel visit').click();
   await control(page, 'Cancel visit').click();

@@ -38,7 +38,7 @@ test('a unit gets coverage, a component, a document and a photo, and is moved an
   await page.goto(`/equipment/${units[0].id}`);
   await control(page, 'Add coverage').click();
   await page.getByRole('dialog').getByText('Warranty').click();
-  await page.getByLabel(/^Ends/).fill('2099-01-01');
+  await page.getByLabel(/^End date/).fill('2099-01-01');
   await control(page, 'Save coverage').click();
   await expect(page.getByText('In force')).toBeVisible();
 

@@ -9,7 +9,7 @@ import type { Firm } from '../../server/test/support/client';
 import { startServerProcess, type ServerProcess } from '../../server/test/support/process';
 
 export { expect };
-export { fileForm, newEmail, PASSWORD, verifiedAccount } from '../../server/test/support/client';
+export { newEmail, PASSWORD } from '../../server/test/support/client';
 
 export const PHONE = { viewport: { width: 390, height: 844 }, hasTouch: true };
 export const DESKTOP = { viewport: { width: 1280, height: 800 } };

@@ -30,7 +30,7 @@ export const addSite = (page: Page, name: string) =>
   add(page, 'Add site', 'Name', name, 'Save site');
 export const addUnit = (page: Page, name: string) =>
   add(page, 'Add unit', 'Name', name, 'Save unit');
-export const addRequest = (page: Page, title: string) =>
+const addRequest = (page: Page, title: string) =>
   add(page, 'New request', 'Title', title, 'Save request');
 
 interface VisitPlan {
@@ -40,7 +40,7 @@ interface VisitPlan {
   start?: string;
 }
 
-export async function planVisit(
+async function planVisit(
   page: Page,
   { technician, template = 'Routine service', start }: VisitPlan,
 ) {

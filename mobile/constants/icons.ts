@@ -1,7 +1,6 @@
 // Each icon comes from its own path: the package's index would add every icon to the bundle.
 export type { LucideIcon as IconType } from 'lucide-react-native';
 export { default as ArchiveIcon } from 'lucide-react-native/icons/archive';
-export { default as ArrowLeftIcon } from 'lucide-react-native/icons/arrow-left';
 export { default as ArrowRightIcon } from 'lucide-react-native/icons/arrow-right';
 export { default as BanIcon } from 'lucide-react-native/icons/ban';
 export { default as BellIcon } from 'lucide-react-native/icons/bell';
@@ -32,7 +31,6 @@ export { default as CopyIcon } from 'lucide-react-native/icons/copy';
 export { default as CreditCardIcon } from 'lucide-react-native/icons/credit-card';
 export { default as DownloadIcon } from 'lucide-react-native/icons/download';
 export { default as EllipsisIcon } from 'lucide-react-native/icons/ellipsis';
-export { default as ExternalLinkIcon } from 'lucide-react-native/icons/external-link';
 export { default as EyeIcon } from 'lucide-react-native/icons/eye';
 export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
@@ -60,7 +58,6 @@ export { default as PhoneIcon } from 'lucide-react-native/icons/phone';
 export { default as PlayIcon } from 'lucide-react-native/icons/play';
 export { default as PlusIcon } from 'lucide-react-native/icons/plus';
 export { default as PrinterIcon } from 'lucide-react-native/icons/printer';
-export { default as QrCodeIcon } from 'lucide-react-native/icons/qr-code';
 export { default as ReceiptIcon } from 'lucide-react-native/icons/receipt';
 export { default as RefreshCwIcon } from 'lucide-react-native/icons/refresh-cw';
 export { default as RepeatIcon } from 'lucide-react-native/icons/repeat';

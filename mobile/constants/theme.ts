@@ -1,5 +1,5 @@
 import { palette } from '@emw/core/brand';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const colors = {
   ...palette,
@@ -52,6 +52,7 @@ export const sizes = {
   icon: 20,
   rail: 224,
   wideFrom: 800,
+  roomyFrom: 1000,
 } as const;
 
 export const maxWidths = { dialog: 520, form: 720, page: 1120, full: undefined } as const;
@@ -59,15 +60,19 @@ export const maxWidths = { dialog: 520, form: 720, page: 1120, full: undefined }
 export const shadows = {
   card: '0 4px 14px rgba(6, 64, 26, 0.06)',
   floating: '0 8px 28px rgba(2, 24, 12, 0.16)',
+  focusInvalid: `0 0 0 1px ${colors.danger}, 0 0 0 4px ${colors.dangerSoft}`,
   focus: `0 0 0 1px ${colors.forest}, 0 0 0 4px ${colors.divider}`,
 } as const;
 
+// Left alone, a browser draws the scripts that the typeface lacks, such as Cyrillic, with serifs.
+const family = (name: string): string => (Platform.OS === 'web' ? `${name}, sans-serif` : name);
+
 export const fonts = {
-  regular: 'PlusJakartaSans_400Regular',
-  medium: 'PlusJakartaSans_500Medium',
-  semibold: 'PlusJakartaSans_600SemiBold',
-  bold: 'PlusJakartaSans_700Bold',
-  extrabold: 'PlusJakartaSans_800ExtraBold',
+  regular: family('PlusJakartaSans_400Regular'),
+  medium: family('PlusJakartaSans_500Medium'),
+  semibold: family('PlusJakartaSans_600SemiBold'),
+  bold: family('PlusJakartaSans_700Bold'),
+  extrabold: family('PlusJakartaSans_800ExtraBold'),
 } as const;
 
 export const typeScale = {

@@ -10,7 +10,7 @@ export interface Notifier {
   subscribe(onNews: () => void): () => void;
 }
 
-export const POLL_MS = 30_000;
+const POLL_MS = 30_000;
 
 const list: Notifier['list'] = (page) => getJson('/notifications', page);
 

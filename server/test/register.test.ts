@@ -30,6 +30,16 @@ test.each(['Łódź Chłodnie', 'Холод-Сервис', '北京冷链'])(
   },
 );
 
+test('a sheet counts its units as people do, and a long tag does not crowd out the serial', async () => {
+  const tag = 'NW-873-LONG-TAG-0001';
+  const { siteId } = await unitAt('Order', { name: 'Fan 10', tag, serial: '8939010102358478435' });
+  await office.post('/equipment', { siteId, name: 'Fan 2' });
+  const text = execFileSync('pdftotext', ['-raw', '-', '-'], {
+    input: await office.get(`/sites/${siteId}/labels.pdf`),
+  }).toString();
+  expect(text).toMatch(/Fan ?2[^]*Fan ?10[^]*8939010102358478435/);
+});
+
 test('a typed code forgives case, spaces and look-alikes, and opens for its own firm alone', async () => {
   const unit = await unitAt('Codes');
   const typed = printedCodeOf(unit.qrCode).toLowerCase().replaceAll('0', 'o').replaceAll('1', 'l');

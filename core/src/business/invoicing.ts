@@ -7,7 +7,7 @@ import { joined } from '../report/wording';
 import { formatMoney, totalsByCurrency, type Money } from '../rules/money';
 import { periodInput, type Period } from './period';
 
-export const WORK_TYPES = ['visit', 'part', 'proposal'] as const;
+const WORK_TYPES = ['visit', 'part', 'proposal'] as const;
 export const WORK_NAMES = { visit: 'Visit', part: 'Part', proposal: 'Accepted proposal' };
 
 export const invoicePackageInput = periodInput.safeExtend({

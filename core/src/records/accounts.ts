@@ -16,7 +16,7 @@ const newPassword = password.min(
   PASSWORD_MIN_LENGTH,
   `Use at least ${PASSWORD_MIN_LENGTH} characters.`,
 );
-export const emailCode = required(
+const emailCode = required(
   'Code',
   z
     .string('Enter the six digits from the email.')

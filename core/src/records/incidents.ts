@@ -5,7 +5,7 @@ import { optional, required } from './fields';
 
 export const MOST_INCIDENT_PHOTOS = 6;
 // Leaves room for the reporter's name and address in the request that it becomes.
-export const MOST_INCIDENT_CHARACTERS = 10_000;
+const MOST_INCIDENT_CHARACTERS = 10_000;
 const MOST_NAME_CHARACTERS = 200;
 
 export const incidentLinkForm = z.object({

@@ -95,8 +95,8 @@ export const coverage = defineRecord({
   fields: {
     equipmentId: required('Unit', field.id),
     kind: required('Kind', field.oneOf(COVERAGE_KINDS)),
-    startsAt: optional('Starts', field.date),
-    endsAt: required('Ends', field.date),
+    startsAt: optional('Start date', field.date),
+    endsAt: required('End date', field.date),
     reference: optional('Reference', field.text),
     removed: withDefault('Removed', field.flag, false),
   },

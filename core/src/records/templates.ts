@@ -57,7 +57,7 @@ export interface TemplateVersion {
   published: boolean;
 }
 
-export const CHECK_RESULTS = ['pass', 'fail', 'na'] as const;
+const CHECK_RESULTS = ['pass', 'fail', 'na'] as const;
 export const NOT_MEASURED = 'na';
 
 /** Why `value` cannot answer an item of this kind, or null when it can. */

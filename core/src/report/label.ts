@@ -22,12 +22,14 @@ interface LabelParagraph {
 }
 
 export function labelParagraphsOf({ firm, customer, site, unit }: LabelFacts): LabelParagraph[] {
-  const marks = joined([unit.tag, unit.serial && `Serial ${unit.serial}`]);
+  const marks = [unit.tag && `Tag ${unit.tag}`, unit.serial && `Serial ${unit.serial}`].filter(
+    (mark) => !!mark,
+  );
   const paragraphs: LabelParagraph[] = [
     { text: firm ?? '', style: { size: 7, color: PAPER.muted }, mostLines: 1 },
     { text: unitNameOf(unit), style: { size: 10, weight: 'bold' }, mostLines: 2 },
-    { text: joined([customer, site]), style: { size: 7.5 }, mostLines: 2 },
-    { text: marks, style: { size: 7.5 }, mostLines: 1 },
+    { text: joined([customer, site]), style: { size: 7.5 }, mostLines: marks.length > 1 ? 1 : 2 },
+    ...marks.map((text) => ({ text: text ?? '', style: { size: 7.5 }, mostLines: 1 })),
     { text: printedCodeOf(unit.qrCode), style: { size: 13, weight: 'bold' }, mostLines: 1 },
   ];
   return paragraphs.filter(({ text }) => text);

@@ -14,7 +14,7 @@ export interface PricedLine {
 const minorDigits = new Map<string, number>();
 
 /** The decimal places of the currency's minor unit: 2 for EUR, 0 for JPY, 3 for KWD. */
-export function minorDigitsOf(currency: string): number {
+function minorDigitsOf(currency: string): number {
   let digits = minorDigits.get(currency);
   if (digits === undefined) {
     const format = new Intl.NumberFormat('en', { style: 'currency', currency });
@@ -30,7 +30,7 @@ export function roundMoney(amount: Big | string, currency: string): string {
   return Big(amount).round(digits, Big.roundHalfUp).toFixed(digits);
 }
 
-export const sumMoney = (amounts: string[], currency: string): string =>
+const sumMoney = (amounts: string[], currency: string): string =>
   roundMoney(
     amounts.reduce((sum, amount) => sum.plus(amount), Big(0)),
     currency,

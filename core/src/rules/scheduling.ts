@@ -13,7 +13,7 @@ import {
 } from './calendar';
 
 export const USUAL_VISIT_MINUTES = 60;
-export const USUAL_START_MINUTE = 9 * 60;
+const USUAL_START_MINUTE = 9 * 60;
 
 export interface Booking extends Slot {
   id: string;

@@ -72,6 +72,7 @@ export const fieldBox = StyleSheet.create({
   },
   focused: { borderColor: colors.forest, boxShadow: shadows.focus },
   invalid: { borderColor: colors.danger },
+  focusedInvalid: { boxShadow: shadows.focusInvalid },
   disabled: { backgroundColor: colors.neutralSoft, borderColor: colors.divider },
 });
 

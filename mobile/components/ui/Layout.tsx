@@ -1,12 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  StyleSheet,
-  useWindowDimensions,
-  View,
-  type FlexStyle,
-  type ViewProps,
-} from 'react-native';
+import { StyleSheet, View, type FlexStyle, type ViewProps } from 'react-native';
 import { colors, space, type SpaceName } from '@/constants/theme';
+import { useIsRoomy } from './useIsWide';
 
 interface FlexProps extends ViewProps {
   gap?: SpaceName;
@@ -44,9 +39,6 @@ export function Divider(): ReactElement {
   return <View style={styles.divider} />;
 }
 
-/** Beside the side rail, two panes need more room than a table does. */
-const PANES_FROM = 1040;
-
 interface TwoPaneProps {
   main: ReactNode;
   side: ReactNode;
@@ -55,7 +47,7 @@ interface TwoPaneProps {
 }
 
 export function TwoPane({ main, side, sideFirst }: TwoPaneProps): ReactElement {
-  const beside = useWindowDimensions().width >= PANES_FROM;
+  const beside = useIsRoomy();
   const sidePane = (
     <Stack gap="lg" style={beside && styles.side}>
       {side}

@@ -1,12 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from './Button';
 import { Card } from './Card';
 import { Facts } from './Facts';
 import { Stack } from './Layout';
 import { RecordTable, type Column, type RecordTableProps } from './RecordTable';
 import { Text } from './Text';
-import { useIsWide } from './useIsWide';
+import { useIsRoomy } from './useIsWide';
 
 export type { Column };
 
@@ -14,26 +13,16 @@ interface RecordListProps<Item> extends RecordTableProps<Item> {
   /** A card's content on phones. Without it, the columns are shown as a title and facts. */
   card?: (item: Item) => ReactNode;
   empty?: ReactNode;
-  hasMore?: boolean;
-  loadingMore?: boolean;
-  onLoadMore?: () => void;
 }
 
-/** Cards on phones and a table on wide screens, a page at a time. */
-export function RecordList<Item>({
-  card,
-  empty,
-  hasMore,
-  loadingMore,
-  onLoadMore,
-  ...table
-}: RecordListProps<Item>): ReactElement {
-  const wide = useIsWide();
+/** Cards on phones and a table on wide screens. */
+export function RecordList<Item>({ card, empty, ...table }: RecordListProps<Item>): ReactElement {
+  const roomy = useIsRoomy();
   const { items, keyOf, columns, hrefOf, onPress } = table;
   if (items.length === 0) return <>{empty}</>;
   return (
     <Stack style={styles.list}>
-      {wide ? (
+      {roomy ? (
         <RecordTable {...table} />
       ) : (
         items.map((item) => (
@@ -41,15 +30,6 @@ export function RecordList<Item>({
             {card ? card(item) : <ColumnsAsFacts item={item} columns={columns} />}
           </Card>
         ))
-      )}
-      {hasMore && (
-        <Button
-          label="Load more"
-          variant="secondary"
-          busy={loadingMore}
-          onPress={onLoadMore}
-          style={styles.more}
-        />
       )}
     </Stack>
   );
@@ -71,4 +51,4 @@ function ColumnsAsFacts<Item>({
   );
 }
 
-const styles = StyleSheet.create({ list: { gap: 12 }, more: { alignSelf: 'center' } });
+const styles = StyleSheet.create({ list: { gap: 12 } });

@@ -52,8 +52,8 @@ export function Section({
 
 const styles = StyleSheet.create({
   section: { gap: 12 },
-  head: { minHeight: 32 },
+  head: { minHeight: 40 },
   // A button overhangs its heading, so that headings line up with or without one.
-  action: { marginVertical: -8 },
+  action: { marginVertical: -4 },
   bar: { width: 4, height: 18, borderRadius: radius.pill },
 });

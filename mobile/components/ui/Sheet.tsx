@@ -34,6 +34,11 @@ export function Sheet({
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
+  // Closed as the finger lifts, a browser would send the click that follows to the screen behind.
+  const dismissal =
+    Platform.OS === 'web'
+      ? { onClick: onClose }
+      : { onStartShouldSetResponder: () => true, onResponderRelease: onClose };
   return (
     <Modal
       transparent
@@ -48,12 +53,7 @@ export function Sheet({
         behavior="padding"
         style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.lg }]}
       >
-        <View
-          aria-hidden
-          style={StyleSheet.absoluteFill}
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
-        />
+        <View aria-hidden style={StyleSheet.absoluteFill} {...dismissal} />
         <View
           style={[styles.panel, wide ? styles.dialog : { paddingBottom: insets.bottom + space.sm }]}
         >

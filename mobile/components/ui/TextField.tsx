@@ -68,6 +68,7 @@ export function TextField({
           fieldBox.base,
           focused && fieldBox.focused,
           !!error && fieldBox.invalid,
+          !!error && focused && fieldBox.focusedInvalid,
           locked && fieldBox.disabled,
         ]}
       >

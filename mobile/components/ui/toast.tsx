@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, maxWidths, radius, shadows, space, tones, type Tone } from '@/constants/theme';
-import { Row, Stack } from './Layout';
+import { Stack } from './Layout';
 import { Text } from './Text';
 import { toneIcons } from './toneIcons';
 
@@ -24,12 +24,19 @@ function Notice({
   text1,
   text2,
   isVisible,
+  hide,
   props: { tone },
 }: ToastConfigParams<{ tone: Tone }>): ReactElement | null {
   if (!isVisible) return null;
   const Icon = toneIcons[tone];
   return (
-    <Row role={tone === 'danger' ? 'alert' : 'status'} style={styles.notice}>
+    // It covers the header's buttons, so a tap puts it away.
+    <Pressable
+      role={tone === 'danger' ? 'alert' : 'status'}
+      tabIndex={-1}
+      style={styles.notice}
+      onPress={() => hide()}
+    >
       <View style={[styles.stripe, { backgroundColor: tones[tone].ink }]} />
       <Icon color={tones[tone].ink} size={22} />
       <Stack gap="none" grow>
@@ -40,7 +47,7 @@ function Notice({
           </Text>
         ) : null}
       </Stack>
-    </Row>
+    </Pressable>
   );
 }
 
@@ -54,6 +61,8 @@ const styles = StyleSheet.create({
   notice: {
     width: '92%',
     maxWidth: maxWidths.dialog,
+    flexDirection: 'row',
+    alignItems: 'center',
     gap: 12,
     padding: space.md,
     paddingLeft: 20,

@@ -19,7 +19,6 @@ export const knownMe = z.object({
     subscriptionStatus: z.enum(SUBSCRIPTION_STATUSES),
   }),
 });
-export type KnownMe = z.output<typeof knownMe>;
 
 const session = z.object({
   /** How far the person has come. It stays `member` when the sign-in expires or they are removed. */

@@ -28,6 +28,7 @@ export function CalendarInput({
         fieldBox.base,
         focused && fieldBox.focused,
         !!field.error && fieldBox.invalid,
+        !!field.error && focused && fieldBox.focusedInvalid,
         disabled && fieldBox.disabled,
       ]}
     >

@@ -7,6 +7,7 @@ import {
 import { unitNameOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/report/wording';
 import { ExportButton } from '@/components/kit/exports/ExportButton';
+import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -26,9 +27,10 @@ const savePack = ({ id }: EvidencePack): Promise<void> =>
   saveExport(`/evidence-packs/${id}/export.zip`);
 
 function EarlierPacks({ equipmentId }: { equipmentId: string }): ReactElement | null {
-  const { data: packs = [], loadMore } = useRemoteList<EvidencePack>('/evidence-packs', {
+  const list = useRemoteList<EvidencePack>('/evidence-packs', {
     equipmentId,
   });
+  const packs = list.data ?? [];
   if (packs.length === 0) return null;
   return (
     <Section title="Packs made for this unit">
@@ -49,7 +51,7 @@ function EarlierPacks({ equipmentId }: { equipmentId: string }): ReactElement | 
           />
         ))}
       </ListGroup>
-      {loadMore && <Button label="Load more" variant="secondary" onPress={loadMore} />}
+      <LoadMore list={list} />
     </Section>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import type { HistoryLine } from '@emw/core/records/stored';
 import { isPlumbing } from '@emw/core/sync/valueText';
+import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
 import { useBacklog } from '@/components/kit/sync/useBacklog';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListGroup } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -70,14 +70,7 @@ export function HistoryScreen({ of, back }: { of: Params; back: string }): React
                   </ListGroup>
                 </Section>
               ))}
-              {history.loadMore && (
-                <Button
-                  label="Show earlier changes"
-                  variant="secondary"
-                  busy={history.fetching}
-                  onPress={history.loadMore}
-                />
-              )}
+              <LoadMore list={history} label="Show earlier changes" />
             </>
           )}
         </RemoteView>

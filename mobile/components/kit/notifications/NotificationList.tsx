@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MemberNotification, NotificationTarget } from '@emw/core/records/notifications';
+import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -81,14 +82,7 @@ export function NotificationList(): ReactElement {
           )
         }
       </RemoteView>
-      {list.loadMore && (
-        <Button
-          label="Load more"
-          variant="secondary"
-          busy={list.fetching}
-          onPress={list.loadMore}
-        />
-      )}
+      <LoadMore list={list} />
     </Screen>
   );
 }

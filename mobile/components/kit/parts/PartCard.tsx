@@ -14,6 +14,7 @@ import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Toggle } from '@/components/ui/Toggle';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { PackageIcon } from '@/constants/icons';
 import type { Labelled } from '@/lib/api/records';
 
@@ -33,6 +34,7 @@ export function PartCard({ part, withRequest }: PartCardProps): ReactElement {
   const { name, qty, status, labels } = part;
   const writable = useWritableFields('part', part);
   const { busy, blockedReason, run } = useChange();
+  const wide = useIsWide();
   const next = writable.includes('status') && NEXT_STEPS[status];
   const hasToggle = writable.includes('blocking') && status !== 'received';
   return (
@@ -68,6 +70,7 @@ export function PartCard({ part, withRequest }: PartCardProps): ReactElement {
             <ChangeButton
               label={next.label}
               variant="soft"
+              style={!wide && styles.spread}
               send={() => changeRecord('part', part, { status: next.status })}
             />
           )}
@@ -79,5 +82,6 @@ export function PartCard({ part, withRequest }: PartCardProps): ReactElement {
 
 const styles = StyleSheet.create({
   summary: { flexGrow: 1, flexShrink: 1, flexBasis: 280 },
+  spread: { flexGrow: 1 },
   actions: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Member } from '@emw/core/records/accounts';
 import type { PlannerVisit } from '@emw/core/records/dispatch';
@@ -7,6 +7,7 @@ import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { useIsRoomy } from '@/components/ui/useIsWide';
 import { CalendarDaysIcon } from '@/constants/icons';
 import { space } from '@/constants/theme';
 import { useRemote, useRemoteList } from '@/lib/api/queries';
@@ -24,8 +25,6 @@ import { usePeriod } from './usePeriod';
 import { VisitSheet } from './VisitSheet';
 import { WeekBoard } from './WeekBoard';
 
-const BESIDE_FROM = 1040;
-
 /** Technicians come first. Someone who has left the team stays while visits are theirs. */
 const teamOf = (members: Member[], visits: PlannerVisit[]): Member[] =>
   members
@@ -35,7 +34,7 @@ const teamOf = (members: Member[], visits: PlannerVisit[]): Member[] =>
 export function Planner(): ReactElement {
   const period = usePeriod();
   const { view, firstDay, days } = period;
-  const beside = useWindowDimensions().width >= BESIDE_FROM;
+  const beside = useIsRoomy();
   const members = useRemoteList<Member>('/members');
   const planned = useRemote<{ items: PlannerVisit[] }>('/planner', { from: firstDay, days });
   const { visits, move, blockedReason } = useMoves(planned.data?.items);

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { joined } from '@emw/core/report/wording';
 import { REQUEST_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
 import { placeOf } from '@/components/kit/requests/requestListing';
+import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -62,10 +63,11 @@ function JobCard({
 
 export const UnplannedWork = memo(function UnplannedWork(props: UnplannedWorkProps): ReactElement {
   const { beside } = props;
-  const { data, loadMore, fetching, problem, retry } = useRemoteList<Job>('/queue', {
+  const list = useRemoteList<Job>('/queue', {
     unplanned: true,
     limit: 25,
   });
+  const { data, problem, retry } = list;
   return (
     <Stack gap="xs" role="group" aria-label="Unplanned work" style={beside && styles.column}>
       <Text variant="label" level={2} style={styles.heading}>
@@ -83,9 +85,7 @@ export const UnplannedWork = memo(function UnplannedWork(props: UnplannedWorkPro
         {problem && !data && (
           <Button label="Not loaded. Try again" variant="secondary" onPress={retry} />
         )}
-        {loadMore && (
-          <Button label="Load more" variant="secondary" busy={fetching} onPress={loadMore} />
-        )}
+        <LoadMore list={list} />
       </ScrollView>
     </Stack>
   );

@@ -16,7 +16,7 @@ export interface Box extends Point {
   height: number;
 }
 
-export const laneKeyOf = ({ technicianId, day }: Lane): string => `${technicianId} ${day}`;
+const laneKeyOf = ({ technicianId, day }: Lane): string => `${technicianId} ${day}`;
 
 export const boxOf = (view: View): Promise<Box> =>
   new Promise((resolve) =>

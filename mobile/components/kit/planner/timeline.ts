@@ -5,7 +5,7 @@ export const HOUR_HEIGHT = 72;
 const SNAP_MINUTES = 15;
 
 /** How far down a day's timeline an instant is. One on another day is at the nearer end. */
-export function depthOf(instant: string, day: string, zone: string): number {
+function depthOf(instant: string, day: string, zone: string): number {
   const on = dayAt(instant, zone);
   const minute = on === day ? minuteAt(instant, zone) : on < day ? 0 : MINUTES_A_DAY;
   return (minute / 60) * HOUR_HEIGHT;

@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
+import { useIsWide } from '@/components/ui/useIsWide';
 import { CalendarClockIcon } from '@/constants/icons';
 import { useRecords, type Labelled } from '@/lib/api/records';
 import { formatSlot } from '@/lib/format';
@@ -18,6 +19,7 @@ import { CancelVisitSheet, isStillToDo } from './CancelVisitSheet';
 function PlannedVisit({ visit }: { visit: Labelled<'visit'> }): ReactElement {
   const { id, status, labels, cancelReason } = visit;
   const slot = formatSlot(visit.startAt, visit.endAt);
+  const wide = useIsWide();
   const [cancelling, setCancelling] = useState(false);
   const cancels = useWritableFields('visit', visit).includes('cancelReason') && isStillToDo(visit);
   return (
@@ -33,7 +35,12 @@ function PlannedVisit({ visit }: { visit: Labelled<'visit'> }): ReactElement {
           <WriteButton label="Cancel visit" variant="ghost" onPress={() => setCancelling(true)} />
         )}
         <EditButton type="visit" record={visit} label="Edit visit" variant="ghost" />
-        <Button label="Open visit" variant="soft" href={`/visits/${id}`} />
+        <Button
+          label="Open visit"
+          variant="soft"
+          href={`/visits/${id}`}
+          style={!wide && { flexGrow: 1 }}
+        />
       </Row>
       {cancelling && <CancelVisitSheet visit={visit} onClose={() => setCancelling(false)} />}
     </Card>

@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useIsRoomy } from '@/components/ui/useIsWide';
 import { colors, radius, space } from '@/constants/theme';
 import { useRemote } from '@/lib/api/queries';
 import { queryClient } from '@/lib/api/queryClient';
@@ -25,6 +26,7 @@ const LISTS = [
 export function Queue(): ReactElement {
   const { show } = useLocalSearchParams();
   const shown = LISTS.find(({ key }) => key === show) ?? LISTS[0];
+  const roomy = useIsRoomy();
   const counts = useRemote<QueueCounts>('/queue/counts').data;
   return (
     <Screen
@@ -42,7 +44,7 @@ export function Queue(): ReactElement {
               role="radio"
               aria-checked={chosen}
               onPress={() => router.setParams({ show: key })}
-              style={[styles.tile, chosen && styles.chosen]}
+              style={[styles.tile, { flexBasis: roomy ? '20%' : '40%' }, chosen && styles.chosen]}
             >
               <Text variant="title" color={chosen ? 'onDark' : 'ink'}>
                 {counts?.[key] ?? '–'}
@@ -62,7 +64,6 @@ export function Queue(): ReactElement {
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
-    flexBasis: 150,
     paddingVertical: space.sm,
     paddingHorizontal: 12,
     borderRadius: radius.button,

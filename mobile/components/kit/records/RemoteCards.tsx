@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
-import { Button } from '@/components/ui/Button';
 import type { RemoteList } from '@/lib/api/queries';
 
 interface RemoteCardsProps<Item> {
@@ -26,14 +26,7 @@ export function RemoteCards<Item extends { id: string }>({
           {items.map((item) => (
             <Fragment key={item.id}>{card(item)}</Fragment>
           ))}
-          {list.loadMore && (
-            <Button
-              label="Load more"
-              variant="secondary"
-              busy={list.fetching}
-              onPress={list.loadMore}
-            />
-          )}
+          <LoadMore list={list} />
         </>
       )}
     </RemoteView>

@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
+import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import type { ButtonVariant } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -37,16 +38,16 @@ export function RemoteRecords<Item extends { id: string }>({
   return (
     <RemoteView remote={list} quiet={quiet}>
       {(items) => (
-        <RecordList
-          {...listing}
-          label={title}
-          items={items}
-          keyOf={({ id }) => id}
-          empty={<EmptyState {...empty} icon={icon} action={add?.('primary')} />}
-          hasMore={list.loadMore !== null}
-          loadingMore={list.fetching}
-          onLoadMore={list.loadMore ?? undefined}
-        />
+        <>
+          <RecordList
+            {...listing}
+            label={title}
+            items={items}
+            keyOf={({ id }) => id}
+            empty={<EmptyState {...empty} icon={icon} action={add?.('primary')} />}
+          />
+          <LoadMore list={list} />
+        </>
       )}
     </RemoteView>
   );

@@ -16,6 +16,9 @@ const LABEL = { width: LABEL_MM.width * MM, height: LABEL_MM.height * MM };
 const SHEET = { left: 4.65 * MM, top: 15.15 * MM, gutter: 2.5 * MM, columns: 2, labels: 14 };
 const QUIET_MODULES = 4;
 
+/** Puts Freezer 2 before Freezer 10. */
+const naturally = new Intl.Collator('en', { numeric: true }).compare;
+
 type Unit = Row<'equipment'>;
 
 function drawCode(doc: PDFKit.PDFDocument, code: string, x: number, y: number): void {
@@ -80,7 +83,9 @@ export async function siteLabels(rows: RowCache, id: string): Promise<ExportFile
   const site = rows.get('site', id);
   if (!site) throw notFound('site');
   const unitsOf = await loadChildren(rows.db, rows.workspaceId, 'equipment', 'siteId', [id]);
-  const units = unitsOf(id).filter(({ retired }) => !retired);
+  const units = unitsOf(id)
+    .filter(({ retired }) => !retired)
+    .sort((one, other) => naturally(unitNameOf(one), unitNameOf(other)));
   if (units.length === 0) throw new ApiError(409, 'no_units', 'This site has no units in service.');
   return labelFile(rows, `Labels ${site.name}`, units, true);
 }
