@@ -1,5 +1,5 @@
 import { DESKTOP, expect, signIn, test } from './support/fixtures';
-import { control, input, pick, screenTitle } from './support/office';
+import { control, input, pick, screenTitle, openUnderMore } from './support/office';
 
 test('the owner changes a role, which the member’s open app follows, and removes a member', async ({
   page,
@@ -10,7 +10,7 @@ test('the owner changes a role, which the member’s open app follows, and remov
   const theirs = await newDevice(DESKTOP);
   await signIn(theirs, firm.technician);
   await signIn(page, firm.owner);
-  await control(page, 'Team').click();
+  await openUnderMore(page, 'Team');
 
   await page.getByText(firm.technician.email).click();
   await dialog.getByRole('radio', { name: 'Office' }).click();
@@ -18,7 +18,7 @@ test('the owner changes a role, which the member’s open app follows, and remov
   await expect(page.getByText('Role saved')).toBeVisible();
   await control(theirs, 'Sync center').click();
   await control(theirs, 'Sync now').click();
-  await theirs.getByRole('link', { name: firm.technician.name }).click();
+  await control(theirs, 'More').click();
   await expect(theirs.getByRole('main').getByText('Office', { exact: true })).toBeVisible();
 
   await page.getByText(firm.office.email).click();
@@ -36,7 +36,7 @@ test('the owner changes a role, which the member’s open app follows, and remov
 
 test('the owner edits the firm’s details, currency and time zone', async ({ page, firm }) => {
   await signIn(page, firm.owner);
-  await control(page, 'Settings').click();
+  await openUnderMore(page, 'Settings');
   await control(page, 'Edit').click();
   await input(page, 'Firm name').fill('Polar Cooling');
   await input(page, 'Currency').fill('pounds');
@@ -57,7 +57,7 @@ test('outside the demo, the subscription screen counts the days and sells nothin
   firm,
 }) => {
   await signIn(page, firm.owner);
-  await control(page, 'Subscription').click();
+  await openUnderMore(page, 'Subscription');
   await expect(page.getByText('21 days left in your trial')).toBeVisible();
   await expect(page.getByText('The operator of this server sets your subscription')).toBeVisible();
   await expect(control(page, 'Subscribe')).toHaveCount(0);

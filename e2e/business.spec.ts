@@ -8,6 +8,7 @@ import {
 } from '../server/test/support/exports';
 import { planJob } from '../server/test/support/job';
 import { DESKTOP, expect, signIn, test } from './support/fixtures';
+import { openUnderMore } from './support/office';
 
 test.use(DESKTOP);
 
@@ -61,7 +62,7 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
   await expect(page.getByText(/Already exported in package 1/)).toHaveCount(2);
   await expect(page.getByRole('checkbox', { name: 'Fan motor' })).not.toBeChecked();
 
-  await open('Evidence packs');
+  await openUnderMore(page, 'Evidence packs');
   await open('Freezer 1');
   await page.getByRole('checkbox', { name: 'Purchase invoice' }).click();
   await page.getByRole('checkbox', { name: /version 1/ }).click();
@@ -71,7 +72,7 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
   expect(textInPdf(pack['Cover.pdf'])).toMatch(new RegExp(`Claim 4711.*${manual.fileKey}`));
   await expect(page.getByRole('button', { name: 'Export Evidence pack 1' })).toBeVisible();
 
-  await open('Settings');
+  await openUnderMore(page, 'Settings');
   const everything = filesInZip(await downloadedBy(page, 'Export the workspace'));
   expect(String(everything[`files/${manual.fileKey}.txt`])).toBe('Purchase invoice');
 });

@@ -1,5 +1,5 @@
 import { expect, signIn, test } from './support/fixtures';
-import { control } from './support/office';
+import { control, openUnderMore } from './support/office';
 import { screensOfDemo } from './support/tour';
 
 test.use({ demo: true, serviceWorkers: 'block' });
@@ -9,7 +9,7 @@ test('in the demo the owner can expire, restore and buy the subscription', async
   firm,
 }) => {
   await signIn(page, firm.owner);
-  await control(page, 'Subscription').click();
+  await openUnderMore(page, 'Subscription');
   await page.getByRole('radio', { name: 'Expired' }).click();
   await expect(page.getByText('Read only', { exact: true })).toBeVisible();
   await control(page, 'Restore purchase').click();

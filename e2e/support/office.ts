@@ -10,6 +10,12 @@ export const input = (page: Page | Locator, name: string) =>
 export const screenTitle = (page: Page, name: string) =>
   page.getByRole('heading', { level: 1, name, exact: true });
 
+/** Opens a screen that the side rail has no room for. */
+export async function openUnderMore(page: Page, name: string) {
+  await control(page.getByRole('navigation'), 'More').click();
+  await control(page.getByRole('main'), name).click();
+}
+
 export async function pick(page: Page, field: string, option: string) {
   await page.getByRole('button', { name: `${field}:` }).click();
   await page.getByRole('dialog').getByRole('button', { name: option }).click();
