@@ -30,6 +30,10 @@ export const instantOn = (day: string, minute: number, zone: string): string =>
       .setZone(zone, { keepLocalTime: true }),
   );
 
+/** The last minute of a day, when what is due on it becomes overdue. */
+export const endOfDay = (day: string, zone: string): string =>
+  instantOn(day, MINUTES_A_DAY - 1, zone);
+
 /** What a zone's clocks show at an instant, in minutes past midnight. */
 export function minuteAt(instant: string, zone: string): number {
   const { hour, minute } = DateTime.fromISO(instant, { zone });

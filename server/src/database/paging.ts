@@ -1,7 +1,9 @@
-import { and, asc, desc, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { invert, mapValues } from 'es-toolkit';
 import * as z from 'zod';
 import { invalid } from '../errors';
+import { selectRows } from './batchedReads';
 import type { Db } from './db';
 
 const DEFAULT_PAGE = 50;
@@ -23,11 +25,12 @@ export interface Page<Item> {
   next: string | null;
 }
 
-type SortExpression = SQL & { columnType: string };
+type ValueIn = (row: Record<string, unknown>) => unknown;
+type SortExpression = SQL & { columnType: string; valueIn: ValueIn };
 
-/** An expression to order by, whose values have the type of `column`. */
-export const sortedLike = (column: PgColumn, expression: SQL): SortExpression =>
-  Object.assign(sql`${expression}`.mapWith(column), { columnType: column.columnType });
+/** An expression to order by, whose values have the type of `column` and are those of `valueIn`. */
+export const sortedLike = (column: PgColumn, expression: SQL, valueIn: ValueIn): SortExpression =>
+  Object.assign(sql`${expression}`, { columnType: column.columnType, valueIn });
 
 /** Columns without nulls that together are unique. */
 export interface Ordering {
@@ -64,15 +67,16 @@ export async function readPage<T extends PgTable>(
   ordering: Ordering,
   { cursor, limit }: PageQuery,
 ): Promise<Page<T['$inferSelect']>> {
-  const rows = await db
-    .select({ row: table as PgTable, key: Object.fromEntries(ordering.by.entries()) })
-    .from(table as PgTable)
-    .where(and(...conditions, cursor ? after(ordering, cursor) : undefined))
-    .orderBy(...ordering.by.map(ordering.descending ? desc : asc))
-    .limit(limit + 1);
+  const where = and(...conditions, cursor ? after(ordering, cursor) : undefined);
+  const orderBy = ordering.by.map(ordering.descending ? desc : asc);
+  const rows = await selectRows(db, table, where, { orderBy, limit: limit + 1 });
   const last = rows.length > limit ? rows[limit - 1] : undefined;
+  const fieldOf = invert(mapValues(getTableColumns(table as PgTable), ({ name }) => name));
+  const key =
+    last &&
+    ordering.by.map((one) => ('valueIn' in one ? one.valueIn(last) : last[fieldOf[one.name]!]));
   return {
-    items: rows.slice(0, limit).map(({ row }) => row as T['$inferSelect']),
-    next: last ? Buffer.from(JSON.stringify(Object.values(last.key))).toString('base64url') : null,
+    items: rows.slice(0, limit),
+    next: key ? Buffer.from(JSON.stringify(key)).toString('base64url') : null,
   };
 }

@@ -1,5 +1,5 @@
 import type { GeneratedVisitForm, PlansForUnitsForm } from '@emw/core/records/maintenance';
-import { instantOn, MINUTES_A_DAY } from '@emw/core/rules/calendar';
+import { endOfDay } from '@emw/core/rules/calendar';
 import { sortBy, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
@@ -90,7 +90,7 @@ async function requestFor(context: WriteContext, plan: Plan, plans: Plan[]): Pro
     siteId,
     equipmentIds: uniq(plans.map(({ equipmentId }) => equipmentId)),
     title: plan.nextAction,
-    dueAt: instantOn(plan.nextDue, MINUTES_A_DAY - 1, zone),
+    dueAt: endOfDay(plan.nextDue, zone),
   };
   await saveRecords(context, [{ type: 'request', id, values }]);
   return id;

@@ -27,8 +27,10 @@ export const isUnplanned = sql`(requests.status in ('open', 'waiting_parts') and
 
 const MOST_URGENT_FIRST = {
   by: [
-    sortedLike(requests.number, priorityRank),
-    sortedLike(requests.dueAt, dueOrLast),
+    sortedLike(requests.number, priorityRank, ({ priority }) =>
+      ['high', 'normal', 'low'].indexOf(String(priority)),
+    ),
+    sortedLike(requests.dueAt, dueOrLast, ({ dueAt }) => dueAt ?? '3000-01-01T00:00:00Z'),
     requests.number,
   ],
 };

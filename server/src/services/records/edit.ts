@@ -16,6 +16,8 @@ import { forbidden } from '../../errors';
 import type { Actor } from '../accounts/actor';
 import { withWriteLock } from '../write/context';
 import { saveRecords } from '../write/saveRecords';
+import { withDaysRead } from './days';
+import { DERIVED_FIELDS } from './derived';
 import { readRecord } from './read';
 import { tableOf, type RecordRow } from './tables';
 
@@ -33,8 +35,9 @@ export function createRecord(
   const columns = getTableColumns(tableOf(type));
   // What the server sets is passed over, so that a record that was read can be posted as a new one.
   const isServers = (name: string): boolean =>
-    !fieldSchemaOf(type, name) && (name in columns || name === 'labels');
-  const values = pickBy(sent, (value, name) => {
+    !fieldSchemaOf(type, name) &&
+    (name in columns || ['labels', ...(DERIVED_FIELDS[type] ?? [])].includes(name));
+  const values = pickBy(withDaysRead(type, sent, actor.workspace.timeZone), (value, name) => {
     const isBlank = value === null && blankValuesOf(type)[name] === null;
     return !isServers(name) && !isBlank;
   });
@@ -59,7 +62,9 @@ export function editRecord(
 ): Promise<RecordRow> {
   return withWriteLock(dependencies, actor, async (context) => {
     const current = await readRecord(context.rows, type, id);
-    await saveRecords(context, [{ type, id, ...editOf(current) }]);
+    const edit = editOf(current);
+    const values = withDaysRead(type, edit.values, actor.workspace.timeZone);
+    await saveRecords(context, [{ type, id, ...edit, values }]);
     return readRecord(context.rows, type, id);
   });
 }

@@ -2,6 +2,7 @@ import type { RecordType } from '@emw/core/records/registry';
 import { definitionOf } from '@emw/core/records/registry';
 import { recordNameOf } from '@emw/core/records/subjects';
 import { notFound } from '../../errors';
+import { loadDerived } from './derived';
 import type { RowCache } from './rowCache';
 import { toAnswer, type RecordRow, type RowType } from './tables';
 
@@ -14,8 +15,9 @@ export async function answersOf(
   type: RecordType,
   found: RecordRow[],
 ): Promise<RecordRow[]> {
+  const derivedOf = await loadDerived(rows, type, found);
   const answers = found.map((row) => ({
-    answer: toAnswer(type, row),
+    answer: { ...toAnswer(type, row), ...derivedOf(row) },
     ids: { ...row } as Record<string, unknown>,
     labels: {} as Record<string, string | null>,
   }));
