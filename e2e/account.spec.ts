@@ -27,7 +27,7 @@ test('the owner changes a role, which the member’s open app follows, and remov
   await expect(page.getByText(firm.office.email)).toHaveCount(0);
   expect((await firm.office.send('GET', '/customers')).body.code).toBe('member_removed');
 
-  await page.getByText(firm.owner.email).click();
+  await page.getByRole('table').getByText(firm.owner.email).click();
   await dialog.getByRole('radio', { name: 'Technician' }).click();
   await control(dialog, 'Save role').click();
   await control(page, 'Change my role').click();
