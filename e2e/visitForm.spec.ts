@@ -1,4 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
+import { planJob } from '../server/test/support/job';
 import { DESKTOP, expect, PHONE, signIn, test } from './support/fixtures';
 import {
   button,
@@ -193,4 +194,17 @@ test('after the trial the add buttons are disabled, with the reason', async ({
     await expect(button(page, name)).toBeDisabled();
     await expect(button(page, name).locator('..')).toContainText('subscription has ended');
   }
+});
+
+test('the form stays where it is when the pill grows', async ({ page, context, firm }) => {
+  const { visit, units } = await planJob(firm, { unitCount: 2 });
+  await signIn(page, firm.technician);
+  await page.goto(`/visits/${visit.id}?unit=${units[0].id}`);
+  await expectSyncStatus(page, 'All synced');
+  await context.setOffline(true);
+  const before = await button(page, 'Next step').boundingBox();
+  await page.getByRole('radio', { name: 'Pass' }).click();
+  await expectSyncStatus(page, 'Offline · 1 waiting');
+  expect(await button(page, 'Next step').boundingBox()).toEqual(before);
+  await page.screenshot({ path: test.info().outputPath('form.png') });
 });

@@ -15,10 +15,22 @@ import { useRemoteList, type Params } from '@/lib/api/queries';
 import { formatDay } from '@/lib/format';
 import { HistoryRow } from './HistoryRow';
 
+// A new photo, finding or signature already shows its unit and time on its main line.
+const SHOWN_BESIDE: Partial<Record<string, string[]>> = {
+  photo: ['equipmentId', 'takenAt'],
+  finding: ['equipmentId'],
+  workItem: ['equipmentId'],
+  signature: ['signedAt', 'imageKey'],
+};
+
+const isNews = ({ recordType, field, outcome, oldValue }: HistoryLine): boolean =>
+  !isPlumbing(field) &&
+  !(outcome === 'applied' && oldValue === null && SHOWN_BESIDE[recordType]?.includes(field));
+
 /** Runs of lines from one day. The order stays the server's, whatever a device's clock said. */
 function byDay(lines: HistoryLine[]): { day: string; lines: HistoryLine[] }[] {
   const days: ReturnType<typeof byDay> = [];
-  for (const line of lines.filter(({ field }) => !isPlumbing(field))) {
+  for (const line of lines.filter(isNews)) {
     const day = formatDay(line.receivedAt);
     const last = days.at(-1);
     if (last?.day === day) last.lines.push(line);

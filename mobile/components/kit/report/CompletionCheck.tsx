@@ -6,6 +6,7 @@ import type { DeviceEngine } from '@emw/core/sync/device/types';
 import { proposedTimesOf, type HeldVisit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
+import { SyncPill } from '@/components/kit/sync/SyncPill';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { FieldFrame } from '@/components/ui/FieldFrame';
@@ -80,6 +81,7 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
       title="Complete the visit"
       subtitle={held.request.title}
       back={`/visits/${held.id}`}
+      status={<SyncPill />}
       width="form"
       footer={
         <WriteButton

@@ -7,9 +7,10 @@ import { ReportActions } from '@/components/kit/report/ReportActions';
 import { useVisitLock } from '@/components/kit/report/useVisitLock';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
 import { IconButton } from '@/components/ui/Button';
+import { Row, Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { ScanLineIcon } from '@/constants/icons';
-import { colors, maxWidths, space } from '@/constants/theme';
+import { colors, maxWidths, sizes, space } from '@/constants/theme';
 import { useWriteLock } from '@/stores/session';
 import { StepBar } from './StepBar';
 import { StepBody } from './StepBody';
@@ -33,6 +34,25 @@ function useKeyboardShown(): boolean {
   return shown;
 }
 
+/** Scanning is here because beside a long pill it would wrap the header, and move the form. */
+function Actions({ held }: { held: HeldVisit }): ReactElement {
+  return (
+    <Row align="flex-start">
+      {held.units.length > 1 && (
+        <IconButton
+          icon={ScanLineIcon}
+          label="Scan a unit"
+          href={`/scan?visit=${held.id}`}
+          style={styles.scan}
+        />
+      )}
+      <Stack grow>
+        <ReportActions visitId={held.id} />
+      </Stack>
+    </Row>
+  );
+}
+
 function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
   const isReported = useVisitLock(held.id);
   const locked = useWriteLock() !== null || isReported;
@@ -53,19 +73,9 @@ function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
         subtitle={hasPanes ? held.site.name : undefined}
         back="/"
         status={<SyncPill />}
-        actions={
-          held.units.length > 1 && (
-            <IconButton
-              icon={ScanLineIcon}
-              label="Scan a unit"
-              variant="onDark"
-              href={`/scan?visit=${held.id}`}
-            />
-          )
-        }
         width="full"
         scroll={false}
-        footer={typing ? null : <ReportActions visitId={held.id} />}
+        footer={typing ? null : <Actions held={held} />}
       >
         <View style={styles.panes}>
           {hasPanes && (
@@ -101,6 +111,7 @@ export function VisitScreen({ visitId }: { visitId: string }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  scan: { width: sizes.button, height: sizes.button },
   panes: { flex: 1, flexDirection: 'row' },
   side: { flexGrow: 0, width: 350, borderRightWidth: 1, borderColor: colors.divider },
   sideContent: { padding: space.md, paddingLeft: space.xl },
