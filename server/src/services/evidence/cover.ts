@@ -96,7 +96,7 @@ export async function coverOf(
           { title: 'Evidence', share: 0.28 },
           { title: 'File and SHA-256', share: 0.72 },
         ],
-        rows: packed.map(({ item, file, sha256, path }) => ({
+        rows: packed.map(({ item, sha256, path }) => ({
           cells: [
             [item.title, item.detail, item.superseded && 'A later version exists.'],
             [path, sha256],
