@@ -20,7 +20,7 @@ export interface Reachable {
 
 export const PASSWORD = 'correct horse battery';
 
-export const newEmail = (name = 'person') => `${name}-${randomUUID().slice(0, 5)}@example.test`;
+export const newEmail = (name = 'person') => `${name}-${randomUUID().slice(-12)}@example.test`;
 
 /** `get`, `post`, `patch` and `delete` give the body and throw on a refusal; `send` never throws. */
 export function apiClient(url: string, token?: string) {
