@@ -58,6 +58,19 @@ test('search ignores case and accents, and finds part of a serial', async () => 
   expect((await search(stranger.office, '8930')).equipment).toEqual([]);
 });
 
+test.each([
+  ['Ψυκτική Ελλάδα', 'ΕΛΛΑΔΑ'],
+  ['Καστοριά', 'ΚΑΣ'],
+  ['Холодёнок', 'холоденок'],
+  ['GROẞKÜCHE', 'großküche'],
+  ['İzmir Soğutma', 'izmir sogutma'],
+  ["O'Brien & Sons", 'O’Brien'],
+  ['ＡＢＣ冷蔵', 'abc'],
+])('search finds %s by %s', async (name, q) => {
+  const customer = await office.post('/customers', { name });
+  expect(idsOf((await search(office, q)).customers)).toEqual([customer.id]);
+});
+
 test("search finds a visit by its request's words, and shows proposals to the office alone", async () => {
   const { visit, request } = await planJob(firm);
   const proposal = await office.post('/proposals', {

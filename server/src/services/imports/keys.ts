@@ -1,12 +1,11 @@
+import { withPlainPunctuation } from '../records/searchText';
 import { tidy } from './sheet';
 
 /** Compares names as people do: whatever their letter case, spacing and style of punctuation. Accents count. */
 export const keyOf = (...parts: (string | null | undefined)[]): string =>
-  tidy(parts.map((part) => part?.trim().replace(/\s+/g, ' ')).join('\0'))
-    .toLowerCase()
-    .replace(/[‘’]/g, "'")
-    .replace(/[“”]/g, '"')
-    .replace(/[–—]/g, '-');
+  withPlainPunctuation(
+    tidy(parts.map((part) => part?.trim().replace(/\s+/g, ' ')).join('\0')),
+  ).toLowerCase();
 
 /** Items without a key are left out. */
 export function groupedBy<T>(

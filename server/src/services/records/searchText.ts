@@ -17,8 +17,16 @@ const SEARCHED: Partial<Record<RecordType, string[]>> = {
   proposal: ['title', 'customerEmail', 'lines'],
 };
 
-/** Text without its case and accents. */
-export const fold = (text: string): string => deburr(text).toLowerCase();
+/** Phones and word processors curl quotes and lengthen dashes as they are typed. */
+export const withPlainPunctuation = (text: string): string =>
+  text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/[–—]/g, '-');
+
+/** Text without its case and accents, in any script. */
+export const fold = (text: string): string =>
+  // By itself `deburr` takes only Latin letters apart, and lower case has a sigma for words' ends.
+  withPlainPunctuation(deburr(text.normalize('NFKD').toLowerCase()))
+    .replaceAll('ς', 'σ')
+    .normalize();
 
 export function searchColumnsOf(type: RecordType, values: Values): Values {
   const fields = SEARCHED[type];
