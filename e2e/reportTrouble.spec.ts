@@ -71,6 +71,25 @@ test('a reading that does not parse holds the report back, and a refusal needs i
   await expectAccessible(page, 'locked');
 });
 
+test('completing shows the time worked, and questions one that runs overnight', async ({
+  page,
+  firm,
+}) => {
+  await openUnit(page, firm.technician, await planJob(firm));
+  await button(page, 'Complete').click();
+  await expect(button(page, 'Preview report')).toBeVisible();
+  const time = (label) => page.getByLabel(label, { exact: true }).filter({ visible: true });
+  await time('Work started').fill('2026-03-02T13:00');
+  await time('Work ended').fill('2026-03-03T15:05');
+  await expect(shown(page, 'Time worked: 26 h 5 min')).toBeVisible();
+  await expect(shown(page, 'more than a working day')).toBeVisible();
+  await expectAccessible(page, 'overnight');
+
+  await time('Work ended').fill('2026-03-02T14:30');
+  await expect(shown(page, 'Time worked: 1 h 30 min')).toBeVisible();
+  await expect(shown(page, 'more than a working day')).toBeHidden();
+});
+
 test('field case 14: a stray tap is not a signature', async ({ page, firm }) => {
   await openUnit(page, firm.technician, await planJob(firm));
   await preview(page);

@@ -18,6 +18,7 @@ import { CalendarInput } from '@/lib/platform/CalendarInput';
 import { instantOf, wallClockOf } from '@/lib/wallClock';
 import { device, useDevice } from '@/stores/device';
 import { OpenItems } from './OpenItems';
+import { TimeWorked } from './TimeWorked';
 
 const TIMES = ['startedAt', 'endedAt'] as const;
 
@@ -112,6 +113,7 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
               </FieldFrame>
             );
           })}
+          {startedAt && endedAt && !backwards ? <TimeWorked {...{ startedAt, endedAt }} /> : null}
         </Card>
       </Section>
     </Screen>
