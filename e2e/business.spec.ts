@@ -1,12 +1,8 @@
 import type { Page } from '@playwright/test';
 import { readFile } from 'node:fs/promises';
-import {
-  attachDocument,
-  completeVisit,
-  filesInZip,
-  textInPdf,
-} from '../server/test/support/exports';
+import { attachDocument, completeVisit, filesInZip } from '../server/test/support/exports';
 import { planJob } from '../server/test/support/job';
+import { textInPdf } from '../server/test/support/pdf';
 import { DESKTOP, expect, signIn, test } from './support/fixtures';
 import { openUnderMore } from './support/office';
 
@@ -56,7 +52,9 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
   await page.getByRole('button', { name: 'Review 2 lines' }).click();
   await page.getByRole('button', { name: 'Mark reviewed' }).click();
   expect(String(await downloadedBy(page, 'Export CSV'))).toMatch(/Tess Turner.*1\.50[^]*Fan motor/);
-  expect(textInPdf(await downloadedBy(page, 'Export PDF'))).toContain('Reviewed by Olive Owens');
+  expect(await textInPdf(await downloadedBy(page, 'Export PDF'))).toContain(
+    'Reviewed by Olive Owens',
+  );
   await expect(page.getByText(/First exported on/)).toBeVisible();
   await page.goto('/invoicing/new?from=2025-03-01&to=2025-03-31');
   await expect(page.getByText(/Already exported in package 1/)).toHaveCount(2);
@@ -69,7 +67,7 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
   await page.getByLabel(/^Note for the cover/).fill('Claim 4711');
   const pack = filesInZip(await downloadedBy(page, 'Export 2 files as ZIP'));
   expect(Object.keys(pack)).toHaveLength(4);
-  expect(textInPdf(pack['Cover.pdf'])).toMatch(new RegExp(`Claim 4711.*${manual.fileKey}`));
+  expect(await textInPdf(pack['Cover.pdf'])).toMatch(new RegExp(`Claim 4711.*${manual.fileKey}`));
   await expect(page.getByRole('button', { name: 'Export Evidence pack 1' })).toBeVisible();
 
   await openUnderMore(page, 'Settings');

@@ -1,13 +1,12 @@
-import { execFileSync } from 'node:child_process';
-import { writeFile } from 'node:fs/promises';
-import sharp from 'sharp';
+import { readFile, writeFile } from 'node:fs/promises';
+import { pictureOfFirstPage } from '../../server/test/support/pdf';
 
 const FRAME = { width: 640, height: 480 };
 
 /** Writes a PDF's first page as a one-frame grey video, which Chromium's fake camera loops. */
 export async function filmPage(pdfPath: string, videoPath: string) {
-  const page = execFileSync('pdftoppm', ['-png', '-r', '160', '-singlefile', pdfPath]);
-  const luma = await sharp(page)
+  const page = await pictureOfFirstPage(await readFile(pdfPath), 160);
+  const luma = await page
     .resize({ ...FRAME, fit: 'contain', background: 'white' })
     .extractChannel('green')
     .raw()

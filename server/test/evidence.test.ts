@@ -2,15 +2,9 @@ import { rm } from 'node:fs/promises';
 import sharp from 'sharp';
 import { afterEach, expect, test, vi } from 'vitest';
 import { fileForm } from './support/client';
-import {
-  attachDocument,
-  change,
-  filesInZip,
-  issueReport,
-  sha256Of,
-  textInPdf,
-} from './support/exports';
+import { attachDocument, change, filesInZip, issueReport, sha256Of } from './support/exports';
 import { planJob } from './support/job';
+import { textInPdf } from './support/pdf';
 import { DAY, serverForFile } from './support/server';
 
 const server = await serverForFile();
@@ -78,7 +72,7 @@ test('a pack holds the chosen files and exact report version, under a cover that
     ['photos/003 Iced Freezer 1.png', photo.fileKey],
   ]);
   expect(String(sums)).toBe(hashes.map(([path, hash]) => `${hash}  ${path}\n`).join(''));
-  const text = textInPdf(cover);
+  const text = await textInPdf(cover);
   const facts = ['Freezer 1', 'Холод', '000123', 'Claim 4711', 'A later version exists.'];
   for (const expected of [
     ...facts,

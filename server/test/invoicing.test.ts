@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { afterEach, expect, test } from 'vitest';
-import { change, completeVisit, issueReport, textInPdf } from './support/exports';
+import { change, completeVisit, issueReport } from './support/exports';
 import { planJob } from './support/job';
+import { textInPdf } from './support/pdf';
 import { sendProposal } from './support/proposals';
 import { DAY, serverForFile } from './support/server';
 
@@ -76,7 +77,7 @@ test("after the trial, a period's work is reviewed and exported, each part and p
     { Proposal: 'P-0002', Amount: '15000', Currency: 'JPY' },
     { Amount: '-10' },
   ]);
-  const text = textInPdf(await office.get(`${path}/export.pdf`));
+  const text = await textInPdf(await office.get(`${path}/export.pdf`));
   for (const expected of [
     'Not an invoice',
     '1 Mar 2025 to 31 Mar 2025',
@@ -103,7 +104,7 @@ test('work that is in another package is flagged, whichever was made first', asy
   await csvOf(await pack(MARCH));
   expect(flagsOf((await office.get(april)).items)).toEqual(repeated('exported'));
   expect((await csvOf(april))[1].Flags).toContain('Already exported in package 2');
-  expect(textInPdf(await office.get(`${april}/export.pdf`))).toContain(
+  expect(await textInPdf(await office.get(`${april}/export.pdf`))).toContain(
     'Already exported in package 2',
   );
 });

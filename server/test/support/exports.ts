@@ -1,6 +1,5 @@
 import { canonicalFormOf } from '@emw/core/report/hash';
 import { unzipSync } from 'fflate';
-import { execFileSync } from 'node:child_process';
 import { createHash, randomUUID } from 'node:crypto';
 import { fileForm, type ApiClient } from './client';
 import { changesOf, wireDevice, type Job } from './job';
@@ -12,10 +11,6 @@ export const filesInZip = (zip: Uint8Array) =>
   Object.fromEntries(
     Object.entries(unzipSync(zip)).map(([path, bytes]) => [path, Buffer.from(bytes)]),
   );
-
-/** On one line, in the order in which it was drawn. */
-export const textInPdf = (pdf: Uint8Array) =>
-  execFileSync('pdftotext', ['-raw', '-', '-'], { input: pdf }).toString().replace(/\s+/g, ' ');
 
 /** Issues a visit's first report, or a correction of `earlier`. */
 export async function issueReport(member: ApiClient, visitId: string, earlier?) {
