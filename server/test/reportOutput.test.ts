@@ -5,6 +5,7 @@ import { expect, test } from 'vitest';
 import { sampleReport } from '../../core/test/sampleReport';
 import { runsOf } from '../src/services/pdf/fonts';
 import { pdfOf } from '../src/services/pdf/layout';
+import { pagesInPdf } from './support/pdf';
 
 const layoutFor = (content) =>
   layoutOf({ content, contentHash: 'd'.repeat(64), number: 1, provisional: false });
@@ -35,6 +36,20 @@ test('a corrupt photo and a note longer than a page still give a PDF', async () 
   const pdf = await pdfOf(layoutFor(content), async () => Buffer.from('not a picture'));
   expect(pdf.toString('latin1').match(/\/Type \/Page\b/g).length).toBeGreaterThan(3);
 });
+
+test.each([
+  ['a usual', 'Cold room 1', 'Cold room 1, continued'],
+  ['the longest', 'x'.repeat(20_000), 'x…, continued'],
+])(
+  'readings that run onto another page name their unit, with %s name',
+  async (_, name, heading) => {
+    const content = sampleReport(1, []);
+    content.units[0].name = name;
+    content.items = Array.from({ length: 60 }, (_, at) => ({ ...content.items[3], id: `${at}` }));
+    const pages = await pagesInPdf(await pdfOf(layoutFor(content), async () => Buffer.of()));
+    expect(pages.findLast((page) => page.includes('Not recorded'))).toContain(heading);
+  },
+);
 
 test("people's text stays text in the printed page", () => {
   const markup = '"></style></title><script>alert(1)</script>';

@@ -30,7 +30,13 @@ export type Block =
   | { kind: 'notice'; tone: 'information' | 'failed'; title: string; lines: string[] }
   | { kind: 'heading'; text: string; detail: string | null }
   | { kind: 'paragraph'; text: string }
-  | { kind: 'answers'; columns: [string, string, string]; rows: AnswerRow[] }
+  | {
+      kind: 'answers';
+      columns: [string, string, string];
+      /** Heads the first column where the table runs onto another page. */
+      continued?: string;
+      rows: AnswerRow[];
+    }
   | { kind: 'list'; title: string; items: string[] }
   | { kind: 'photos'; photos: PrintedPhoto[] }
   | { kind: 'signing'; title: string; imageKey: string | null; lines: string[] };

@@ -98,6 +98,9 @@ function attentionOf(sections: { unit: ReportUnit; rows: AnswerRow[] }[]): Block
     : [];
 }
 
+// A name may be longer than the page that repeats it.
+const shortened = (name: string): string => name.replace(/\s+/g, ' ').replace(/^(.{60}).+/u, '$1…');
+
 export function bodyOf(content: ReportContent, clock: ReportClock): Block[] {
   const { job, units, items } = content;
   const sections = units.map((unit) => ({
@@ -116,6 +119,7 @@ export function bodyOf(content: ReportContent, clock: ReportClock): Block[] {
       {
         kind: 'answers',
         columns: ['Item', 'Result', rows.some(({ previous }) => previous) ? 'Previous' : ''],
+        continued: `${shortened(unit.name)}, continued`,
         rows,
       },
       ...notesAndPhotos(content, (unitId) => unitId === unit.id),

@@ -48,15 +48,16 @@ async function drawMasthead(sheet: Sheet, block: BlockOf<'masthead'>): Promise<v
   sheet.rule(2, PAPER.accent);
 }
 
-async function drawAnswers(sheet: Sheet, { columns, rows }: BlockOf<'answers'>): Promise<void> {
+async function drawAnswers(sheet: Sheet, block: BlockOf<'answers'>): Promise<void> {
+  const { columns, continued = columns[0], rows } = block;
   const shares = [0.48, 0.32, 0.2] as const;
-  const header = (): Promise<void> =>
+  const header = (titles: string[]): Promise<void> =>
     sheet.row(
-      shares.map((share, index) => cell(share, [columns[index] ?? null, LABEL])),
+      shares.map((share, index) => cell(share, [titles[index] ?? null, LABEL])),
       { wash: PAPER.wash, padding: PADDING, keepWithNext: 32 },
     );
-  await header();
-  sheet.repeated = header;
+  await header(columns);
+  sheet.repeated = () => header([continued, ...columns.slice(1)]);
   for (const { label, note, result, remark, previous, tone, wide } of rows) {
     const value: Paragraph[] = [
       [result, toned(PAPER_TONES[tone])],
