@@ -5,7 +5,8 @@ import { useSession } from '@/stores/session';
 /** An ISO instant, a `YYYY-MM-DD` date, or milliseconds since 1970. */
 export type Moment = string | number;
 
-export const deviceLocale = (): string => getLocales()[0]?.languageTag ?? 'en';
+// Read once: asking the platform takes far longer than formatting a date.
+export const DEVICE_LOCALE: string = getLocales()[0]?.languageTag ?? 'en';
 
 export const deviceZone = (): string => getCalendars()[0]?.timeZone ?? 'UTC';
 
@@ -14,7 +15,7 @@ export const workspaceZone = (): string =>
 
 /** The moment on the workspace's clock. A bare date stays on its day. */
 export function inWorkspaceZone(moment: Moment = Date.now()): DateTime {
-  const options = { zone: workspaceZone(), locale: deviceLocale() };
+  const options = { zone: workspaceZone(), locale: DEVICE_LOCALE };
   return typeof moment === 'number'
     ? DateTime.fromMillis(moment, options)
     : DateTime.fromISO(moment, options);
@@ -76,4 +77,4 @@ export function formatRelative(moment: Moment, now: Moment = Date.now()): string
 
 /** "1 visit", "3 visits" */
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
-  `${count.toLocaleString(deviceLocale())} ${count === 1 ? one : many}`;
+  `${count.toLocaleString(DEVICE_LOCALE)} ${count === 1 ? one : many}`;

@@ -7,7 +7,7 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { CalendarIcon, XIcon } from '@/constants/icons';
 import { colors } from '@/constants/theme';
-import { deviceLocale, inWorkspaceZone } from '@/lib/format';
+import { DEVICE_LOCALE, inWorkspaceZone } from '@/lib/format';
 import type { CalendarInputProps } from './calendarInputProps';
 
 // The value has no zone. Running the picker in UTC keeps the phone's own zone from shifting it.
@@ -26,7 +26,7 @@ export function CalendarInput({
   disabled,
 }: CalendarInputProps): ReactElement {
   const [unfolded, setUnfolded] = useState(false);
-  const chosen = DateTime.fromISO(value, { zone: ZONE, locale: deviceLocale() });
+  const chosen = DateTime.fromISO(value, { zone: ZONE, locale: DEVICE_LOCALE });
   const thisHour = inWorkspaceZone().startOf('hour').setZone(ZONE, { keepLocalTime: true });
   const shown = (chosen.isValid ? chosen : thisHour).toJSDate();
   const choose = (date: Date): void => onChange(date.toISOString().slice(0, MODES[mode].length));

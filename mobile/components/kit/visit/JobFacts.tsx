@@ -14,7 +14,7 @@ import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { ClockIcon, MapPinIcon, PencilIcon, PhoneIcon, UserIcon } from '@/constants/icons';
-import { deviceLocale, formatSlot } from '@/lib/format';
+import { DEVICE_LOCALE, formatSlot } from '@/lib/format';
 import { useDevice } from '@/stores/device';
 import { useWriteLock } from '@/stores/session';
 import { FieldMarks } from './FieldMarks';
@@ -24,7 +24,7 @@ import { useVisitForm } from './visitForm';
 /** Days with the same hours share a line. */
 export function openingHoursText(periods: OpeningPeriod[]): string {
   const daysByHours = new Map<string, string[]>();
-  const week = Info.weekdays('short', { locale: deviceLocale() });
+  const week = Info.weekdays('short', { locale: DEVICE_LOCALE });
   week.forEach((day, index) => {
     const hours = periods
       .filter(({ weekday }) => weekday === index + 1)
