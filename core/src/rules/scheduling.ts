@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function';
 import type { OpeningPeriod } from '../records/register';
 import {
   dayAt,
