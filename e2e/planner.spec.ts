@@ -189,3 +189,17 @@ test('the forms show conflicts too, and a site’s jobs are grouped into consecu
     { title: 'Light flickers', ...slot('11:45', '12:30') },
   ]);
 });
+
+test('a planner whose code did not arrive says so, and opens at the next try', async ({
+  newDevice,
+  firm,
+}) => {
+  await scene(firm);
+  const page = await newDevice({ serviceWorkers: 'block' });
+  await signIn(page, firm.office);
+  await page.route('**/Planner-*.js', (route) => route.abort(), { times: 1 });
+  await page.goto(`/planner?day=${DAY}`);
+  await expect(page.getByText('The planner did not load.')).toBeVisible();
+  await control(page, 'Try again').click();
+  await expect(card(page, WARM)).toBeVisible();
+});

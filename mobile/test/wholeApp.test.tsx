@@ -65,8 +65,9 @@ test('the phone app signs in to the real server, downloads a day and draws every
   const screens = await screensOfDemo({ get: async (path) => (await api.get(path)).data });
   for (const [name, address] of Object.entries(screens)) {
     act(() => router.replace(address));
-    // The planner's code is loaded only when it opens.
     await screen.findAllByRole('heading', undefined, PATIENCE);
+    // The planner's code is loaded only when it opens.
+    if (address.startsWith('/planner')) await screen.findByTestId('board', undefined, PATIENCE);
     await settled();
     const crashed = screen.queryByText('This screen stopped working') !== null;
     const stray = [screen.toJSON()].flat().flatMap(strayTextIn);
