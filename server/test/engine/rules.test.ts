@@ -267,6 +267,29 @@ describe('a restored server', () => {
     expect(await findings()).toEqual(['Before', 'Recent']);
   });
 
+  test("typing goes on in a colleague's record that a restore has lost", async () => {
+    const { phone, laptop, visitId, backUp, findings, heldValues } = await sceneOn(server);
+    const backup = await backUp();
+    const id = await laptop.note(visitId, 'Ice');
+    await laptop.sync();
+    await phone.sync();
+    await backup.restore();
+    const type = (text: string) => phone.write(`visit:${visitId}`, 'finding', { text }, id);
+    await type('Ice on');
+    await phone.sync();
+    expect(phone.engine.unsent().rejected).toMatchObject([{ value: 'Ice on' }]);
+
+    expect(await type('Ice on the coil').catch(String)).toBe(id);
+    await expect(type('x'.repeat(20_001))).rejects.toThrow('20,000');
+    await phone.sync();
+    expect(phone.engine.unsent().rejected).toMatchObject([{ value: 'Ice on the coil' }]);
+
+    await laptop.sync();
+    await phone.engine.retryRecord('finding', id);
+    await phone.sync();
+    expect([await findings(), await heldValues()]).toEqual([['Ice'], ['Ice on the coil']]);
+  });
+
   test('a restored server never issues a rev twice', async () => {
     const { firm, reading, backUp } = await sceneOn(server);
     const backup = await backUp();

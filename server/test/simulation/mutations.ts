@@ -157,6 +157,12 @@ export const MUTATIONS: Mutation[] = [
     put: 'if (known >= 0 || lastBatchId === null) tx.updateMeta({ lastBatchId, lastReceipt,',
   },
   {
+    rule: "typing goes on in a colleague's record that a restore has lost",
+    file: device('editor'),
+    find: 'const parsed = isKnownInPart',
+    put: 'const parsed = false',
+  },
+  {
     rule: 'a restored server never issues a rev twice',
     file: 'core/src/sync/decide.ts',
     find: '-${tag}`',

@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import { fieldErrorsOf, type FieldErrors } from '../../records/fields';
 import { blankValuesOf, definitionOf, type Values } from '../../records/registry';
 import { sameValue } from '../decide';
@@ -97,10 +98,12 @@ export class Editor {
     const shown = this.view.get(recordType, recordId);
     const before: Values = { ...(shown?.values ?? blankValuesOf(recordType)) };
     const typed = Object.entries(values).filter(([, value]) => value !== undefined);
-    const parsed = definitionOf(recordType).schema.safeParse({
-      ...before,
-      ...Object.fromEntries(typed),
-    });
+    const { schema, fields } = definitionOf(recordType);
+    // Of a record that a restore has lost, the device knows only the fields that it edited.
+    const isKnownInPart = shown?.localOnly && !schema.safeParse(before).success;
+    const parsed = isKnownInPart
+      ? z.object(fields).partial().safeParse(values)
+      : schema.safeParse({ ...before, ...Object.fromEntries(typed) });
     if (!parsed.success) throw new InvalidEdit(fieldErrorsOf(parsed.error));
 
     return typed.flatMap(([field]) => {
