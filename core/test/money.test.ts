@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { formatMoney, roundMoney, totalOf, totalsByCurrency } from '../src/rules/money';
+import { formatMoney, roundMoney, totalOf, totalsByCurrency } from '../src/utils/money';
 
 test.each([
   ['1.005', 'EUR', '1.01'],

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { minutesOf, mondayOf, spanOfDays } from '../src/rules/calendar';
+import { minutesOf, mondayOf, spanOfDays } from '../src/utils/calendar';
 import { calendarOf, clashesOf, firstFreeSlot, movedToDay } from '../src/rules/scheduling';
 
 const PARIS = 'Europe/Paris';

@@ -1,6 +1,6 @@
 import type { Db } from './database/db';
 import type { EmailSender } from './services/email/sender';
-import type { FileStore } from './services/files/store';
+import type { FileStore } from './base/files/store';
 
 export interface AppSettings {
   /** The address used in links, without a trailing slash. */

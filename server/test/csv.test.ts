@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { text } from 'node:stream/consumers';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { csvChunks, unguarded } from '../src/services/exports/csv';
+import { csvChunks, unguarded } from '../src/base/files/csv';
 
 async function cellsWrittenFor(values) {
   const file = await text(csvChunks({ Value: (value) => value, End: () => 'end' }, values));

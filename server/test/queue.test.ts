@@ -1,4 +1,4 @@
-import { dayAt, daysAfter, instantOn } from '@emw/core/rules/calendar';
+import { dayAt, daysAfter, instantOn } from '@emw/core/utils/calendar';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test } from 'vitest';
 import { changesOf, planJob, wireDevice } from './support/job';

@@ -3,8 +3,8 @@ import { layoutOf } from '@emw/core/report/layout';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { sampleReport } from '../../core/test/sampleReport';
-import { runsOf } from '../src/services/pdf/fonts';
-import { pdfOf } from '../src/services/pdf/layout';
+import { runsOf } from '../src/base/pdf/fonts';
+import { pdfOf } from '../src/base/pdf/layout';
 import { pagesInPdf } from './support/pdf';
 
 const layoutFor = (content) =>

@@ -4,7 +4,7 @@ import { formatLimit, LIMITS } from '../limits';
 import * as field from '../records/fields';
 import type { ProposalLine } from '../records/proposals';
 import { joined } from '../report/wording';
-import { formatMoney, totalsByCurrency, type Money } from '../rules/money';
+import { formatMoney, totalsByCurrency, type Money } from '../utils/money';
 import { periodInput, type Period } from './period';
 
 const WORK_TYPES = ['visit', 'part', 'proposal'] as const;

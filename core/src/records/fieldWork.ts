@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ContentError, normalValue } from '../report/normalForm';
+import { ContentError, normalValue } from './normalForm';
 import { defineRecord } from './define';
 import * as field from './fields';
 import { optional, removable, required } from './fields';

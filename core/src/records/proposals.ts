@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { totalOf } from '../rules/money';
+import { totalOf } from '../utils/money';
 import { defineRecord, OFFICE_ROLES } from './define';
 import * as field from './fields';
 import { required } from './fields';

@@ -3,7 +3,7 @@ import canonicalize from 'canonicalize';
 import { LIMITS } from '../limits';
 import type { Sha256 } from '../sync/device/ports';
 import { contentEnvelope, isOwnFormat, REPORT_FORMAT, type AnyContent } from './content';
-import { ContentError, normalValue } from './normalForm';
+import { ContentError, normalValue } from '../records/normalForm';
 
 const MEGABYTE = 1024 * 1024;
 /** Leaves room for the rest of the one sync that must carry it. */

@@ -1,6 +1,6 @@
 import { DateTime } from 'luxon';
 import type { Editable } from '../records/registry';
-import { daysAfter } from './calendar';
+import { daysAfter } from '../utils/calendar';
 
 type Interval = Pick<Editable<'maintenancePlan'>, 'intervalDays' | 'intervalMonths'>;
 

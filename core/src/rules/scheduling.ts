@@ -10,7 +10,7 @@ import {
   slotFrom,
   weekdayOf,
   type Slot,
-} from './calendar';
+} from '../utils/calendar';
 
 export const USUAL_VISIT_MINUTES = 60;
 const USUAL_START_MINUTE = 9 * 60;

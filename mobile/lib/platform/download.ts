@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { safeFileName } from '@emw/core/fileNames';
+import { safeFileName } from '@emw/core/utils/fileNames';
 import { api } from '@/lib/api/client';
 import { useSession } from '@/stores/session';
 import type { FileOffer } from '../sharing';

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
-import { safeFileName } from '@emw/core/fileNames';
+import { safeFileName } from '@emw/core/utils/fileNames';
 import type { NamedFile, TextOutcome } from '../sharing';
 import { writeToDisk } from './disk';
 

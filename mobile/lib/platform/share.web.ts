@@ -1,5 +1,5 @@
 import { setStringAsync } from 'expo-clipboard';
-import { safeFileName } from '@emw/core/fileNames';
+import { safeFileName } from '@emw/core/utils/fileNames';
 import type { NamedFile, TextOutcome } from '../sharing';
 
 const DOWNLOAD_START_MS = 60_000;

@@ -4,7 +4,7 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
-import { versionsOf } from '@emw/core/report/held';
+import { versionsOf } from '@emw/core/sync/device/report/held';
 import { heldVisitOf } from '@emw/core/sync/device/visits';
 import { CompleteScreen } from '@/components/kit/report/CompleteScreen';
 import { VersionsScreen } from '@/components/kit/report/VersionsScreen';

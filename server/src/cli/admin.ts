@@ -5,7 +5,7 @@ import { embeddedFolderIn, openEmbedded } from '../database/embedded';
 import { FolderInUse } from '../database/folderLock';
 import { openPostgres } from '../database/postgres';
 import { fileFolderIn } from '../paths';
-import { openFileStore } from '../services/files/store';
+import { openFileStore } from '../base/files/store';
 import { parseAdminCommand } from './adminCommands';
 import { runningDemos } from './demo';
 import { askServer, type Reply } from './mailbox';

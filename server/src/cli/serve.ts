@@ -4,7 +4,7 @@ import { openDatabase } from '../database/open';
 import type { Dependencies } from '../dependencies';
 import { fileFolderIn, WEB_APP_DIR } from '../paths';
 import { loggingSender, smtpSender } from '../services/email/sender';
-import { openFileStore } from '../services/files/store';
+import { openFileStore } from '../base/files/store';
 import { parseAdminCommand } from './adminCommands';
 import { listen } from './listener';
 import { openMailbox } from './mailbox';

@@ -2,7 +2,7 @@ import type { Role } from '@emw/core/records/define';
 import type { Request } from 'express';
 import type { Dependencies } from '../dependencies';
 import { ApiError, forbidden } from '../errors';
-import { actorFrom, type Actor } from '../services/accounts/actor';
+import { actorFrom, type Actor } from '../base/actor';
 import { findSession, type Session } from '../services/accounts/sessions';
 
 /** Anyone; any signed-in account; a verified account; or a current member with one of these roles. */

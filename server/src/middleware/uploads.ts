@@ -6,7 +6,7 @@ import { basename, dirname } from 'node:path';
 import { promisify } from 'node:util';
 import type { Dependencies } from '../dependencies';
 import { invalid, tooLarge } from '../errors';
-import type { Upload } from '../services/files/files';
+import type { Upload } from '../base/files/files';
 
 interface Exchange {
   dependencies: Dependencies;

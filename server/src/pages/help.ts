@@ -14,7 +14,7 @@ import express, { type Router } from 'express';
 import { once } from 'es-toolkit';
 import { buffer } from 'node:stream/consumers';
 import { HELP_VIDEOS_DIR } from '../paths';
-import { csvChunks } from '../services/exports/csv';
+import { csvChunks } from '../base/files/csv';
 import { checklistPdfOf } from '../services/help/checklistPdf';
 
 // A new unit has no label code yet, and is not retired.

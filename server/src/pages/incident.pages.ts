@@ -6,7 +6,7 @@ import { ApiError, invalid } from '../errors';
 import { limiterOf } from '../middleware/rateLimit';
 import { withUploads } from '../middleware/uploads';
 import { hashToken } from '../services/accounts/tokens';
-import type { Upload } from '../services/files/files';
+import type { Upload } from '../base/files/files';
 import { incidentPathOf, openLink, type OpenedLink } from '../services/incidents/links';
 import { redrawPhoto } from '../services/incidents/photos';
 import {

@@ -2,7 +2,7 @@ import { MOST_INCIDENT_PHOTOS } from '@emw/core/records/incidents';
 import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/report/wording';
 import { html } from 'hono/html';
-import { IMAGE_TYPES } from '../services/files/inspect';
+import { IMAGE_TYPES } from '../base/files/inspect';
 import type { OpenedLink } from '../services/incidents/links';
 import type { IncidentReport } from '../services/incidents/reports';
 import { codeField, field, newsOf, type FormState } from './forms';

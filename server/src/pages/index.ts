@@ -6,7 +6,7 @@ import { reportedError } from '../middleware/errors';
 import { customerPageHeaders } from '../middleware/headers';
 import { limitRate, PER_NETWORK_ADDRESS } from '../middleware/rateLimit';
 import { FirmUnavailable } from '../services/customers/firm';
-import { brandFontOf } from '../services/pdf/fonts';
+import { brandFontOf } from '../base/pdf/fonts';
 import { incidentPages } from './incident.pages';
 import { card, sendPage, type PageContent } from './layout';
 import { proposalPages } from './proposal.pages';

@@ -1,5 +1,5 @@
 import { proposalReferenceOf } from '@emw/core/records/proposals';
-import { formatMoney, lineTotalOf } from '@emw/core/rules/money';
+import { formatMoney, lineTotalOf } from '@emw/core/utils/money';
 import { html } from 'hono/html';
 import { DateTime } from 'luxon';
 import type { OpenedProposal } from '../services/proposals/answering';

@@ -6,7 +6,7 @@ import { notFound } from '../errors';
 import { admit, type Access, type Identity } from '../middleware/access';
 import { readJson } from '../middleware/jsonBody';
 import { limiterOf, type RateLimit } from '../middleware/rateLimit';
-import { requireSubscription } from '../services/accounts/actor';
+import { requireSubscription } from '../base/actor';
 
 export type RouteContext<A extends Access> = Identity<A> & {
   db: Db;

@@ -3,8 +3,8 @@ import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
 import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { withUpload } from '../middleware/uploads';
-import { locateFile, storedHashOf, storeUpload } from '../services/files/files';
-import { IMAGE_TYPES } from '../services/files/inspect';
+import { locateFile, storedHashOf, storeUpload } from '../base/files/files';
+import { IMAGE_TYPES } from '../base/files/inspect';
 import { onFileArrived } from '../services/visits/files';
 import { defineRoute } from './define';
 

@@ -5,7 +5,7 @@ import { attempt, mapKeys } from 'es-toolkit';
 import { readFile } from 'node:fs/promises';
 import * as z from 'zod';
 import { withUpload } from '../middleware/uploads';
-import { sendCsv } from '../services/exports/csv';
+import { sendCsv } from '../base/files/csv';
 import { REGISTER_CSV, unitsToExport } from '../services/exports/registerCsv';
 import { fieldNamed } from '../services/imports/columns';
 import { importRegister } from '../services/imports/importRegister';

@@ -1,7 +1,7 @@
 import { OFFICE_ROLES } from '@emw/core/records/define';
 import { generatedVisitForm, plansForUnitsForm } from '@emw/core/records/maintenance';
 import { companionsOf, generateVisit, planUnits } from '../services/maintenance/plans';
-import { withWriteLock } from '../services/write/context';
+import { withWriteLock } from '../base/write/context';
 import { defineRoute, idParam } from './define';
 
 export const maintenanceRoutes = [

@@ -1,5 +1,5 @@
 import { OFFICE_ROLES, ROLES } from '@emw/core/records/define';
-import { groupedJobsForm } from '@emw/core/records/dispatch';
+import { groupedJobsForm } from '@emw/core/business/dispatch';
 import * as field from '@emw/core/records/fields';
 import * as z from 'zod';
 import { groupJobs } from '../services/planning/groupJobs';

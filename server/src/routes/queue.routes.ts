@@ -6,8 +6,8 @@ import { countQueue } from '../services/queue/counts';
 import { listVisitsToCheck, markLateWorkSeen } from '../services/queue/fieldWork';
 import { listOverduePlans } from '../services/queue/maintenance';
 import { listQueue } from '../services/queue/requests';
-import { readRecord } from '../services/records/read';
-import { RowCache } from '../services/records/rowCache';
+import { readRecord } from '../base/reads/read';
+import { RowCache } from '../base/records/rowCache';
 import { blockersOf } from '../services/requests/status';
 import { defineRoute, idParam } from './define';
 

@@ -2,10 +2,10 @@ import { OFFICE_ROLES, ROLES } from '@emw/core/records/define';
 import { canCreate, canEdit, canRead } from '@emw/core/records/permissions';
 import { definitionOf, RECORD_TYPES, type RecordType } from '@emw/core/records/registry';
 import * as z from 'zod';
-import { createRecord, editRecord } from '../services/records/edit';
-import { listRecords } from '../services/records/list';
-import { readRecord } from '../services/records/read';
-import { RowCache } from '../services/records/rowCache';
+import { createRecord, editRecord } from '../base/write/edit';
+import { listRecords } from '../base/reads/list';
+import { readRecord } from '../base/reads/read';
+import { RowCache } from '../base/records/rowCache';
 import { defineRoute, idParam, type ApiRoute } from './define';
 
 export const baseRevs = z

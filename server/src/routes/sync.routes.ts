@@ -5,8 +5,8 @@ import * as z from 'zod';
 import { notFound } from '../errors';
 import { readHistory } from '../services/history/readHistory';
 import { drawDuePdfs } from '../services/reports/keptPdfs';
-import { listConflicts } from '../services/sync/listConflicts';
-import { downloadVisits, synchronize } from '../services/sync/sync';
+import { listConflicts } from '../base/sync/listConflicts';
+import { downloadVisits, synchronize } from '../base/sync/sync';
 import { defineRoute, idParam } from './define';
 
 const downloadQuery = z.object({

@@ -1,14 +1,14 @@
 import { entryIdOf } from '@emw/core/records/fieldWork';
 import type { Editable, RecordType } from '@emw/core/records/registry';
-import { contentOf } from '@emw/core/report/compose';
-import { issueEdits, type Ending } from '@emw/core/report/edits';
+import { contentOf } from '@emw/core/sync/device/report/compose';
+import { issueEdits, type Ending } from '@emw/core/sync/device/report/edits';
 import { freezeContent } from '@emw/core/report/hash';
 import type { DeviceEngine, Edit, SyncFailure } from '@emw/core/sync/device/types';
 import { heldVisitOf, type HeldVisit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../dependencies';
-import type { Actor } from '../services/accounts/actor';
+import type { Actor } from '../base/actor';
 import { openLocalDevice, sha256 } from './localDevice';
 import { gaugePhoto, signaturePicture } from './pictures';
 

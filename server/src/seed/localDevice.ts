@@ -4,9 +4,9 @@ import type { DeviceEngine } from '@emw/core/sync/device/types';
 import { syncRequest } from '@emw/core/sync/wire';
 import { createHash, randomUUID } from 'node:crypto';
 import type { Dependencies } from '../dependencies';
-import type { Actor } from '../services/accounts/actor';
-import { readStoredFile, storeBytes } from '../services/files/files';
-import { downloadVisits, synchronize } from '../services/sync/sync';
+import type { Actor } from '../base/actor';
+import { readStoredFile, storeBytes } from '../base/files/files';
+import { downloadVisits, synchronize } from '../base/sync/sync';
 import { onFileArrived } from '../services/visits/files';
 
 export const sha256 = async (bytes: Uint8Array): Promise<string> =>

@@ -1,4 +1,4 @@
-import { dayAt } from '@emw/core/rules/calendar';
+import { dayAt } from '@emw/core/utils/calendar';
 import type { DemoFirm } from './office';
 import type { DemoRegister } from './register';
 

@@ -1,8 +1,8 @@
 import type { Editable, RecordType } from '@emw/core/records/registry';
 import { DateTime } from 'luxon';
 import type { Dependencies } from '../dependencies';
-import type { Actor } from '../services/accounts/actor';
-import { createRecord, editRecord } from '../services/records/edit';
+import type { Actor } from '../base/actor';
+import { createRecord, editRecord } from '../base/write/edit';
 
 /** The sample firm's people, and a clock that can be put back to write its history. */
 export class DemoFirm {

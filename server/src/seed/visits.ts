@@ -1,5 +1,5 @@
 import type { Editable } from '@emw/core/records/registry';
-import type { Actor } from '../services/accounts/actor';
+import type { Actor } from '../base/actor';
 import { FieldVisit } from './fieldVisit';
 import type { DemoFirm } from './office';
 import type { DemoRegister, DemoSite } from './register';

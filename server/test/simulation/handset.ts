@@ -2,7 +2,7 @@ import { openDeviceEngine } from '@emw/core/sync/device/engine';
 import { StorageFailure } from '@emw/core/sync/device/store';
 import type { DeviceEngine, Edit } from '@emw/core/sync/device/types';
 import { sha256 } from '../../src/seed/localDevice';
-import type { Actor } from '../../src/services/accounts/actor';
+import type { Actor } from '../../src/base/actor';
 import type { Disk } from '../support/disk';
 import { transportOf } from './network';
 import { Person, type Typed } from './oracle';

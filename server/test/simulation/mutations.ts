@@ -8,7 +8,7 @@ export interface Mutation {
 }
 
 const device = (name: string) => `core/src/sync/device/${name}.ts`;
-const service = (name: string) => `server/src/services/${name}.ts`;
+const base = (name: string) => `server/src/base/${name}.ts`;
 
 export function mutate(source: string, { rule, file, find, put }: Mutation) {
   const parts = source.split(find);
@@ -25,7 +25,7 @@ export const MUTATIONS: Mutation[] = [
   },
   {
     rule: 'a repeated batch gets its first outcome and fresh copies',
-    file: service('sync/sync'),
+    file: base('sync/sync'),
     find: 'if (earlier) return earlier;',
     put: 'if (earlier) return { ...earlier, outcome: await applyWrites(context, groupIntoWrites(changes)) };',
   },
@@ -43,19 +43,19 @@ export const MUTATIONS: Mutation[] = [
   },
   {
     rule: 'a resolution leaves open a conflict whose held value has changed',
-    file: service('write/conflicts'),
+    file: base('write/conflicts'),
     find: ' && change.resolves.rev === conflict.rev',
     put: '',
   },
   {
     rule: "a resolver gets a new conflict when the server's value has moved again",
-    file: service('write/merge'),
+    file: base('write/merge'),
     find: "write.isNew && type !== 'entry' ?",
     put: "change.resolves || (write.isNew && type !== 'entry') ?",
   },
   {
     rule: 'a value changed and changed back still reaches the device',
-    file: service('copies/readCopies'),
+    file: base('copies/readCopies'),
     find: 'JSON.stringify(records)',
     put: 'JSON.stringify(records.map(({ values }) => values))',
   },
@@ -122,13 +122,13 @@ export const MUTATIONS: Mutation[] = [
   },
   {
     rule: 'a sync with nothing to send still finds a gap',
-    file: service('sync/sync'),
+    file: base('sync/sync'),
     find: 'if (!batch) await requireInOrder(',
     put: 'if (false) await requireInOrder(',
   },
   {
     rule: 'a download gives lost work back before it takes copies',
-    file: service('sync/sync'),
+    file: base('sync/sync'),
     find: 'if (position) await requireInOrder(',
     put: 'if (false) await requireInOrder(',
   },
@@ -146,7 +146,7 @@ export const MUTATIONS: Mutation[] = [
   },
   {
     rule: 'a late duplicate that a restored server rejects is told to its device',
-    file: service('sync/batches'),
+    file: base('sync/batches'),
     find: 'if (previousReceipt &&',
     put: 'if (false &&',
   },

@@ -1,9 +1,9 @@
 import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';
 import { syncRequest } from '@emw/core/sync/wire';
 import { ApiError, invalid, tooLarge } from '../../src/errors';
-import { requireSubscription, type Actor } from '../../src/services/accounts/actor';
-import { readStoredFile, storeBytes } from '../../src/services/files/files';
-import { downloadVisits, synchronize } from '../../src/services/sync/sync';
+import { requireSubscription, type Actor } from '../../src/base/actor';
+import { readStoredFile, storeBytes } from '../../src/base/files/files';
+import { downloadVisits, synchronize } from '../../src/base/sync/sync';
 import { onFileArrived } from '../../src/services/visits/files';
 import type { Handset } from './handset';
 import { INJECTED, type World } from './world';

@@ -1,7 +1,7 @@
 import { getTableName, sql } from 'drizzle-orm';
 import { camelCase, memoize } from 'es-toolkit';
 import { queryRows, type Db } from '../../src/database/db';
-import { tableOf } from '../../src/services/records/tables';
+import { tableOf } from '../../src/base/records/tables';
 
 export const WATCHED = [
   'site',

@@ -1,13 +1,13 @@
 import { entryIdOf } from '@emw/core/records/fieldWork';
-import { contentOf } from '@emw/core/report/compose';
-import { issueEdits, signatureEdit } from '@emw/core/report/edits';
+import { contentOf } from '@emw/core/sync/device/report/compose';
+import { issueEdits, signatureEdit } from '@emw/core/sync/device/report/edits';
 import { canonicalFormOf, freezeContent } from '@emw/core/report/hash';
-import { versionsOf } from '@emw/core/report/held';
+import { versionsOf } from '@emw/core/sync/device/report/held';
 import type { Edit } from '@emw/core/sync/device/types';
 import { heldVisitOf, type HeldVisit } from '@emw/core/sync/device/visits';
 import { fieldKeyOf } from '@emw/core/sync/wire';
 import { sha256 } from '../../src/seed/localDevice';
-import { createRecord, editRecord } from '../../src/services/records/edit';
+import { createRecord, editRecord } from '../../src/base/write/edit';
 import { pictureOf } from '../support/device';
 import { unlessStorage, type Handset } from './handset';
 import { BAD } from './network';

@@ -1,7 +1,7 @@
 import type { HttpAnswer } from '@emw/core/sync/device/ports';
 import type { Dependencies } from '../../src/dependencies';
 import { toApiError } from '../../src/middleware/errors';
-import type { Actor } from '../../src/services/accounts/actor';
+import type { Actor } from '../../src/base/actor';
 import { drawDuePdfs } from '../../src/services/reports/keptPdfs';
 import { Chance } from './chance';
 import { Handset } from './handset';

@@ -1,5 +1,5 @@
-import { contentOf } from '@emw/core/report/compose';
-import { issueEdits } from '@emw/core/report/edits';
+import { contentOf } from '@emw/core/sync/device/report/compose';
+import { issueEdits } from '@emw/core/sync/device/report/edits';
 import { freezeContent } from '@emw/core/report/hash';
 import { openDeviceEngine } from '@emw/core/sync/device/engine';
 import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';

@@ -11,7 +11,7 @@ import type { AppSettings, Dependencies } from '../../src/dependencies';
 import { actorOf } from '../../src/middleware/access';
 import { findSession } from '../../src/services/accounts/sessions';
 import type { EmailMessage } from '../../src/services/email/sender';
-import { openFileStore, type FileStore } from '../../src/services/files/store';
+import { openFileStore, type FileStore } from '../../src/base/files/store';
 import { apiClient, createFirm } from './client';
 import { openTestDatabase } from './database';
 

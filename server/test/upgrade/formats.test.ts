@@ -8,7 +8,7 @@ import { readSettings } from '../../src/config/settings';
 import { DATABASE_FORMAT } from '../../src/database/format';
 import { openDatabase } from '../../src/database/open';
 import { fileFolderIn } from '../../src/paths';
-import { openFileStore } from '../../src/services/files/store';
+import { openFileStore } from '../../src/base/files/store';
 import { findingsOf, newInstallation, PATIENCE } from '../operating/scene';
 import { PASSWORD } from '../support/client';
 import { openTestDevice } from '../support/device';

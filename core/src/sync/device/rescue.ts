@@ -1,6 +1,6 @@
 import type { Values } from '../../records/registry';
 import type { AnswerRow, Block, ReportLayout } from '../../report/blocks';
-import { versionsOf } from '../../report/held';
+import { versionsOf } from './report/held';
 import { layoutOf } from '../../report/layout';
 import { joined } from '../../report/wording';
 import { idInScope } from '../scopes';

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { bothTexts, wordDifference, type TextRun } from '@emw/core/sync/wordDifference';
+import { bothTexts, wordDifference, type TextRun } from '@emw/core/utils/wordDifference';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';

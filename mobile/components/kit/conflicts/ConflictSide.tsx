@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import type { TextRun } from '@emw/core/sync/wordDifference';
+import type { TextRun } from '@emw/core/utils/wordDifference';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';

@@ -10,7 +10,7 @@ import {
 } from '@emw/core/rules/myDay';
 import type { ScheduledVisit } from '@emw/core/sync/device/schedule';
 import { ME_SCOPE } from '@emw/core/sync/scopes';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { device, useDevice } from '@/stores/device';
 
 const MEMO = 'seenSchedule';

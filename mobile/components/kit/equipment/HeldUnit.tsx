@@ -4,7 +4,7 @@ import { joined } from '@emw/core/report/wording';
 import type { ShownRecord } from '@emw/core/sync/device/types';
 import { PhotoGallery } from '@/components/kit/photos/PhotoGallery';
 import { RecordDetails } from '@/components/kit/records/RecordDetails';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';

@@ -5,7 +5,7 @@ import { AddPhotoSheet } from '@/components/kit/photos/AddPhotoSheet';
 import { PhotoGallery } from '@/components/kit/photos/PhotoGallery';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { IconButton } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Layout';

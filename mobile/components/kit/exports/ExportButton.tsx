@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { DownloadIcon } from '@/constants/icons';
 import { useOnline } from '@/stores/connection';

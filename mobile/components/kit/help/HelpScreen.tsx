@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { NOT_A_REPLACEMENT, SHELVES } from '@emw/core/help/library';
 import { downloadPathOf, DOWNLOADS, playerPathOf, VIDEOS } from '@emw/core/help/media';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { Banner } from '@/components/ui/Banner';
 import { TwoPane } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { IncidentLink, NewIncidentLink } from '@emw/core/records/incidents';
 import { ChangeButton } from '@/components/kit/records/ChangeButton';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/confirm';

@@ -6,7 +6,7 @@ import {
   type Indicators,
   type ProposalTotals,
 } from '@emw/core/business/indicators';
-import { formatMoney } from '@emw/core/rules/money';
+import { formatMoney } from '@emw/core/utils/money';
 import { PeriodPicker, usePeriod } from '@/components/kit/exports/PeriodPicker';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { Card } from '@/components/ui/Card';

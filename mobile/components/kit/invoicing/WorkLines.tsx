@@ -6,7 +6,7 @@ import {
   type WorkTotals,
 } from '@emw/core/business/invoicing';
 import { joined } from '@emw/core/report/wording';
-import { formatMoney } from '@emw/core/rules/money';
+import { formatMoney } from '@emw/core/utils/money';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';
 import { InPortions } from '@/components/ui/InPortions';

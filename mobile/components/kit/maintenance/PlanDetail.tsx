@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { generatedVisitForm } from '@emw/core/records/maintenance';
 import { canCreate } from '@emw/core/records/permissions';
-import { instantOn, slotFrom } from '@emw/core/rules/calendar';
+import { instantOn, slotFrom } from '@emw/core/utils/calendar';
 import { intervalWordsOf } from '@emw/core/rules/recurrence';
 import { USUAL_VISIT_MINUTES } from '@emw/core/rules/scheduling';
 import { FormDateTime } from '@/components/kit/form/FormDate';

@@ -1,7 +1,7 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import type { MemberNotification, ReadMark } from '@emw/core/records/notifications';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { remoteOf, type RemoteList } from '@/lib/api/queries';
 import { queryClient } from '@/lib/api/queryClient';
 import { pollingNotifier as notifier } from '@/lib/notifier';

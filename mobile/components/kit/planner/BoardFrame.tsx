@@ -1,7 +1,7 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Member } from '@emw/core/records/accounts';
-import type { PlannerVisit } from '@emw/core/records/dispatch';
+import type { PlannerVisit } from '@emw/core/business/dispatch';
 import { colors, radius } from '@/constants/theme';
 import type { DropZones } from './dropZones';
 import type { Landing } from './useDrag';

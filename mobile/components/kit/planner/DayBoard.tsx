@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { instantOn } from '@emw/core/rules/calendar';
+import { instantOn } from '@emw/core/utils/calendar';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, radius, space } from '@/constants/theme';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { visit } from '@emw/core/records/work';
-import type { Slot } from '@emw/core/rules/calendar';
+import type { Slot } from '@emw/core/utils/calendar';
 import { FormDateTime } from '@/components/kit/form/FormDate';
 import { FormSheet } from '@/components/kit/form/FormScreen';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';

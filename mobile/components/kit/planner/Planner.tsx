@@ -2,7 +2,7 @@ import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Member } from '@emw/core/records/accounts';
-import type { PlannerVisit } from '@emw/core/records/dispatch';
+import type { PlannerVisit } from '@emw/core/business/dispatch';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';

@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import type { PlannerVisit } from '@emw/core/records/dispatch';
+import type { PlannerVisit } from '@emw/core/business/dispatch';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { isStillToDo } from '@/components/kit/planning/CancelVisitSheet';
 import { clashReasonOf } from '@/components/kit/planning/clashes';

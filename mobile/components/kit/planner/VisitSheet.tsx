@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import type { PlannerVisit } from '@emw/core/records/dispatch';
+import type { PlannerVisit } from '@emw/core/business/dispatch';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { CancelVisitSheet, isStillToDo } from '@/components/kit/planning/CancelVisitSheet';
 import { ClashBanner } from '@/components/kit/planning/ClashBanner';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { daysAfter, overlaps, spanOfDays } from '@emw/core/rules/calendar';
+import { daysAfter, overlaps, spanOfDays } from '@emw/core/utils/calendar';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { colors, sizes, space } from '@/constants/theme';

@@ -1,4 +1,4 @@
-import type { PlannerVisit } from '@emw/core/records/dispatch';
+import type { PlannerVisit } from '@emw/core/business/dispatch';
 import {
   dayAt,
   instantOn,
@@ -6,7 +6,7 @@ import {
   minutesOf,
   slotFrom,
   type Slot,
-} from '@emw/core/rules/calendar';
+} from '@emw/core/utils/calendar';
 import { firstFreeSlot, movedToDay, USUAL_VISIT_MINUTES } from '@emw/core/rules/scheduling';
 import { nextFullHour } from '@/components/kit/planning/PlanFields';
 import { workspaceZone } from '@/lib/format';

@@ -1,4 +1,4 @@
-import { dayAt, minuteAt, MINUTES_A_DAY, type Slot } from '@emw/core/rules/calendar';
+import { dayAt, minuteAt, MINUTES_A_DAY, type Slot } from '@emw/core/utils/calendar';
 import { sizes } from '@/constants/theme';
 
 export const HOUR_HEIGHT = 72;

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
-import type { PlannerVisit } from '@emw/core/records/dispatch';
-import type { Slot } from '@emw/core/rules/calendar';
+import type { PlannerVisit } from '@emw/core/business/dispatch';
+import type { Slot } from '@emw/core/utils/calendar';
 import type { Labelled } from '@/lib/api/records';
 import { DropZones, type Lane, type Point } from './dropZones';
 

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { PlannerVisit } from '@emw/core/records/dispatch';
+import type { PlannerVisit } from '@emw/core/business/dispatch';
 import type { Clash } from '@emw/core/rules/scheduling';
 import { CLASHES_PATH, clashReasonOf } from '@/components/kit/planning/clashes';
 import { changeRecord, useChange } from '@/components/kit/records/useChange';

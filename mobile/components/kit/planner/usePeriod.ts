@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { DateTime } from 'luxon';
 import { date } from '@emw/core/records/fields';
-import { daysAfter, mondayOf } from '@emw/core/rules/calendar';
+import { daysAfter, mondayOf } from '@emw/core/utils/calendar';
 import { dayOf, formatDate, inWorkspaceZone } from '@/lib/format';
 
 export type PlannerView = 'day' | 'week';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { cancellationForm } from '@emw/core/records/dispatch';
+import { cancellationForm } from '@emw/core/business/dispatch';
 import type { Stored } from '@emw/core/records/stored';
 import { FormSheet } from '@/components/kit/form/FormScreen';
 import { FormText } from '@/components/kit/form/FormText';

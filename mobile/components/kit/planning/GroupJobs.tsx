@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { OFFICE_ROLES } from '@emw/core/records/define';
-import { groupedJobsForm, MOST_GROUPED } from '@emw/core/records/dispatch';
-import { slotFrom } from '@emw/core/rules/calendar';
+import { groupedJobsForm, MOST_GROUPED } from '@emw/core/business/dispatch';
+import { slotFrom } from '@emw/core/utils/calendar';
 import { consecutiveSlot, USUAL_VISIT_MINUTES } from '@emw/core/rules/scheduling';
 import { FormDateTime } from '@/components/kit/form/FormDate';
 import { FormMultiSelect } from '@/components/kit/form/FormMultiSelect';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { Member } from '@emw/core/records/accounts';
-import { minutesOf, slotFrom } from '@emw/core/rules/calendar';
+import { minutesOf, slotFrom } from '@emw/core/utils/calendar';
 import { USUAL_VISIT_MINUTES, type Clash } from '@emw/core/rules/scheduling';
 import { FormDateTime } from '@/components/kit/form/FormDate';
 import { FormPicker } from '@/components/kit/form/FormPicker';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { canEdit } from '@emw/core/records/permissions';
-import { slotFrom } from '@emw/core/rules/calendar';
+import { slotFrom } from '@emw/core/utils/calendar';
 import { USUAL_VISIT_MINUTES } from '@emw/core/rules/scheduling';
 import { FormUnits } from '@/components/kit/equipment/FormUnits';
 import { FormDateTime } from '@/components/kit/form/FormDate';

@@ -1,4 +1,4 @@
-import type { Slot } from '@emw/core/rules/calendar';
+import type { Slot } from '@emw/core/utils/calendar';
 import type { Clash } from '@emw/core/rules/scheduling';
 import { formatTimeRange } from '@/lib/format';
 

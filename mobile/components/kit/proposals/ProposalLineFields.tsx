@@ -8,7 +8,7 @@ import {
   type proposal,
   type ProposalLine,
 } from '@emw/core/records/proposals';
-import { formatMoney, totalOf } from '@emw/core/rules/money';
+import { formatMoney, totalOf } from '@emw/core/utils/money';
 import { FormText } from '@/components/kit/form/FormText';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
 import { WriteButton } from '@/components/kit/records/WriteButtons';

@@ -1,5 +1,5 @@
 import { Fragment, type ReactElement } from 'react';
-import { formatMoney, lineTotalOf } from '@emw/core/rules/money';
+import { formatMoney, lineTotalOf } from '@emw/core/utils/money';
 import { Card } from '@/components/ui/Card';
 import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';

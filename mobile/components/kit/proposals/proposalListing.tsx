@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { proposalReferenceOf, type ProposalStatus } from '@emw/core/records/proposals';
 import { joined } from '@emw/core/report/wording';
-import { formatMoney } from '@emw/core/rules/money';
+import { formatMoney } from '@emw/core/utils/money';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import type { Listing } from '@/components/kit/records/RemoteRecords';
 import { placeOf } from '@/components/kit/requests/requestListing';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { QueueCounts } from '@emw/core/records/dispatch';
+import type { QueueCounts } from '@emw/core/business/dispatch';
 import { AddButton } from '@/components/kit/records/WriteButtons';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import type { Editable, RecordType } from '@emw/core/records/registry';
 import type { Revs } from '@emw/core/sync/wire';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { patchJson } from '@/lib/api/json';
 import { queryClient } from '@/lib/api/queryClient';
 import { pathOf } from '@/lib/api/records';

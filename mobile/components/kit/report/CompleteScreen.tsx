@@ -1,10 +1,10 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { ReportLayout } from '@emw/core/report/blocks';
-import { contentOf } from '@emw/core/report/compose';
-import { issueEdits, signatureEdit, type Ending } from '@emw/core/report/edits';
+import { contentOf } from '@emw/core/sync/device/report/compose';
+import { issueEdits, signatureEdit, type Ending } from '@emw/core/sync/device/report/edits';
 import { freezeContent } from '@emw/core/report/hash';
-import { versionsOf } from '@emw/core/report/held';
+import { versionsOf } from '@emw/core/sync/device/report/held';
 import { layoutOf } from '@emw/core/report/layout';
 import type { Edit } from '@emw/core/sync/device/types';
 import type { HeldVisit } from '@emw/core/sync/device/visits';

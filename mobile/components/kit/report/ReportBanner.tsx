@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
-import { standingOf, type ReportStanding } from '@emw/core/report/held';
+import { standingOf, type ReportStanding } from '@emw/core/sync/device/report/held';
 import { versionNameOf } from '@emw/core/report/versions';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { LockIcon, PencilIcon } from '@/constants/icons';

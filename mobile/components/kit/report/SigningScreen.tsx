@@ -4,7 +4,7 @@ import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SIGNING_OUTCOMES, type SigningOutcome } from '@emw/core/records/fieldWork';
 import type { ReportLayout } from '@emw/core/report/blocks';
-import { REFUSAL_NEEDS_REASON, type Ending } from '@emw/core/report/edits';
+import { REFUSAL_NEEDS_REASON, type Ending } from '@emw/core/sync/device/report/edits';
 import { ACKNOWLEDGEMENT, OUTCOME_NAMES } from '@emw/core/report/wording';
 import type { Edit } from '@emw/core/sync/device/types';
 import { visitScope } from '@emw/core/sync/scopes';

@@ -1,11 +1,15 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { versionDifference } from '@emw/core/report/difference';
 import { shortHashOf } from '@emw/core/report/hash';
-import { versionsCorrectedBy, type HeldSignature, type HeldVersion } from '@emw/core/report/held';
+import {
+  versionsCorrectedBy,
+  type HeldSignature,
+  type HeldVersion,
+} from '@emw/core/sync/device/report/held';
 import { layoutOf } from '@emw/core/report/layout';
 import { latestOf, versionNameOf } from '@emw/core/report/versions';
 import { joined, OUTCOME_NAMES } from '@emw/core/report/wording';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

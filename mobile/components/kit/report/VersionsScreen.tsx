@@ -1,5 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { versionsOf } from '@emw/core/report/held';
+import { versionsOf } from '@emw/core/sync/device/report/held';
 import type { HeldVisit } from '@emw/core/sync/device/visits';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
 import { EmptyState } from '@/components/ui/EmptyState';

@@ -12,7 +12,7 @@ import { formatCount } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
 import { device, useDevice } from '@/stores/device';
 import { useSession, useWriteLock } from '@/stores/session';
-import { attempt } from './attempt';
+import { attempt } from '@/lib/attempt';
 import { SaveCopyButton } from './SaveCopyButton';
 import { useBacklog } from './useBacklog';
 

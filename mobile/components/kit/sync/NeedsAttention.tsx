@@ -13,7 +13,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { DEVICE_WORDING } from '@/lib/device/valueWording';
 import { device, useDevice } from '@/stores/device';
-import { attempt } from './attempt';
+import { attempt } from '@/lib/attempt';
 import { SaveCopyButton } from './SaveCopyButton';
 import { scopePathOf } from './scopePath';
 import { useBacklog } from './useBacklog';

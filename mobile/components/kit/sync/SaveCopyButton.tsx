@@ -11,7 +11,7 @@ import { dayOf } from '@/lib/format';
 import { shareFile } from '@/lib/platform/share';
 import { device } from '@/stores/device';
 import { useSession } from '@/stores/session';
-import { attempt } from './attempt';
+import { attempt } from '@/lib/attempt';
 
 /** One web page with its pictures inside, which any phone or computer opens without this app. */
 async function saveCopy(scopes: string[]): Promise<void> {

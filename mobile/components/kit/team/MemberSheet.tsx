@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { roleForm, type Member } from '@emw/core/records/accounts';
 import { FormSheet } from '@/components/kit/form/FormScreen';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
-import { attempt } from '@/components/kit/sync/attempt';
+import { attempt } from '@/lib/attempt';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { toast } from '@/components/ui/toast';

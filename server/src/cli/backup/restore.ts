@@ -10,8 +10,8 @@ import { openDatabase } from '../../database/open';
 import { OperatorError } from '../../errors';
 import { files } from '../../models/files';
 import { fileFolderIn } from '../../paths';
-import { IMAGE_TYPES } from '../../services/files/inspect';
-import { openFileStore, sha256Of, type FileStore } from '../../services/files/store';
+import { IMAGE_TYPES } from '../../base/files/inspect';
+import { openFileStore, sha256Of, type FileStore } from '../../base/files/store';
 import { fileIn, manifestIn, manifestSchema, tableIn, type Manifest } from './layout';
 
 type Place = Pick<Settings, 'dataDir' | 'databaseUrl'>;

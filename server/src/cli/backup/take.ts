@@ -7,7 +7,7 @@ import { formatOf } from '../../database/format';
 import { OperatorError } from '../../errors';
 import { flushTree } from '../../flush';
 import { files } from '../../models/files';
-import { sha256Of, type FileStore } from '../../services/files/store';
+import { sha256Of, type FileStore } from '../../base/files/store';
 import { fileIn, manifestIn, tableIn, type Manifest } from './layout';
 
 async function dumpTables(snapshot: Db, folder: string): Promise<Manifest> {

@@ -6,7 +6,7 @@ import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, refusedAt } from '../../errors';
 import { users } from '../../models/accounts';
-import { acceptInvitation } from '../team/membership';
+import { acceptInvitation } from './membership';
 import { redeemCode, sendCode } from './codes';
 import { openSession } from './sessions';
 

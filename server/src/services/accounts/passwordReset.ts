@@ -2,7 +2,7 @@ import type { ResetPasswordForm } from '@emw/core/records/accounts';
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import { users } from '../../models/accounts';
-import { acceptInvitation } from '../team/membership';
+import { acceptInvitation } from './membership';
 import { findUser, hashPassword } from './accounts';
 import { redeemCode, sendCode, wrongCode } from './codes';
 import { endAllSessions, openSession } from './sessions';

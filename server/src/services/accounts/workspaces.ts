@@ -7,9 +7,9 @@ import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { members, workspaces } from '../../models/workspaces';
-import { addMember } from '../team/membership';
+import { addMember } from './membership';
 import { createStarterTemplates } from '../templates/starters';
-import { actorFrom, type Actor } from './actor';
+import { actorFrom, type Actor } from '../../base/actor';
 
 /** Creates the workspace, on trial, with this account as its owner. */
 export function createWorkspace(

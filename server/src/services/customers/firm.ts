@@ -1,9 +1,9 @@
 import { subscriptionStatusAt } from '@emw/core/rules/trial';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
-import type { RowCache } from '../records/rowCache';
-import type { Row } from '../records/tables';
-import type { Writer } from '../write/context';
+import type { RowCache } from '../../base/records/rowCache';
+import type { Row } from '../../base/records/tables';
+import type { Writer } from '../../base/write/context';
 
 export type Firm = Row<'workspace'>;
 

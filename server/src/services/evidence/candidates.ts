@@ -8,9 +8,9 @@ import type { Db } from '../../database/db';
 import { documents, photos } from '../../models/fieldWork';
 import { reports, signatures } from '../../models/reports';
 import { requests, visits } from '../../models/work';
-import type { Actor } from '../accounts/actor';
-import { filesLacking } from '../files/lacking';
-import type { Row } from '../records/tables';
+import type { Actor } from '../../base/actor';
+import { filesLacking } from '../../base/files/lacking';
+import type { Row } from '../../base/records/tables';
 
 const SOURCES = {
   equipment: 'Kept with the unit',

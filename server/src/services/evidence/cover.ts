@@ -11,12 +11,12 @@ import { coverageStateOn, type CoverageState } from '@emw/core/rules/coverage';
 import { compact } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import type { Dependencies } from '../../dependencies';
-import type { Actor } from '../accounts/actor';
-import type { StoredFile } from '../files/files';
-import { dateText, tablePdfOf } from '../pdf/tables';
-import { loadChildren } from '../records/children';
-import { RowCache } from '../records/rowCache';
-import type { Row } from '../records/tables';
+import type { Actor } from '../../base/actor';
+import type { StoredFile } from '../../base/files/files';
+import { dateText, tablePdfOf } from '../../base/pdf/tables';
+import { loadChildren } from '../../base/records/children';
+import { RowCache } from '../../base/records/rowCache';
+import type { Row } from '../../base/records/tables';
 
 export interface PackedFile {
   item: EvidenceItem;

@@ -4,7 +4,7 @@ import {
   type EvidencePack,
   type EvidencePackInput,
 } from '@emw/core/business/evidence';
-import { safeFileName } from '@emw/core/fileNames';
+import { safeFileName } from '@emw/core/utils/fileNames';
 import { unitNameOf } from '@emw/core/records/names';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../database/bulk';
@@ -14,15 +14,15 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError, invalid, notFound } from '../../errors';
 import { evidencePacks } from '../../models/business';
 import { files } from '../../models/files';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../base/actor';
 import { nextNumbered } from '../exports/numbering';
 import type { ExportFile } from '../exports/send';
 import { entryOfFile, extensionOf, lostAmong } from '../exports/storedFiles';
 import { entryOfBytes, ZIP_MIME, zipChunks } from '../exports/zip';
-import { storedHashOf } from '../files/files';
-import { RowCache } from '../records/rowCache';
-import type { Row } from '../records/tables';
-import { withWriteLock } from '../write/context';
+import { storedHashOf } from '../../base/files/files';
+import { RowCache } from '../../base/records/rowCache';
+import type { Row } from '../../base/records/tables';
+import { withWriteLock } from '../../base/write/context';
 import { evidenceOf } from './candidates';
 import { coverOf, type PackedFile } from './cover';
 

@@ -1,8 +1,8 @@
 import { eq, max } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { randomUUID } from 'node:crypto';
-import type { Actor } from '../accounts/actor';
-import type { WriteContext } from '../write/context';
+import type { Actor } from '../../base/actor';
+import type { WriteContext } from '../../base/write/context';
 
 interface Numbered {
   workspaceId: string;

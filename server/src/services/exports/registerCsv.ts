@@ -2,7 +2,7 @@ import { REGISTER_COLUMNS, type RegisterField } from '@emw/core/records/register
 import { mapKeys, sortBy } from 'es-toolkit';
 import type { Db } from '../../database/db';
 import { loadRegister, type Unit } from '../imports/register';
-import type { Cell, CsvColumns } from './csv';
+import type { Cell, CsvColumns } from '../../base/files/csv';
 
 const CELLS: Record<RegisterField, (unit: Unit) => Cell> = {
   customer: ({ site }) => site.customer.name,

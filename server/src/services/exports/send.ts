@@ -1,4 +1,4 @@
-import { safeFileName } from '@emw/core/fileNames';
+import { safeFileName } from '@emw/core/utils/fileNames';
 import type { Request, Response } from 'express';
 import { pipeline } from 'node:stream/promises';
 

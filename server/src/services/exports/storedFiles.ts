@@ -1,8 +1,8 @@
 import { extension } from 'mime-types';
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
-import type { StoredFile } from '../files/files';
-import type { FileStore } from '../files/store';
+import type { StoredFile } from '../../base/files/files';
+import type { FileStore } from '../../base/files/store';
 import type { ZipEntry } from './zip';
 
 /** The files that the database lists and the disk has lost or cut short. */

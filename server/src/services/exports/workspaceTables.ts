@@ -7,7 +7,7 @@ import { incidentLinks, incidentReports } from '../../models/incidents';
 import { notifications } from '../../models/notifications';
 import { conflicts, history } from '../../models/sync';
 import { invitations } from '../../models/workspaces';
-import { INTERNAL_COLUMNS, TABLES } from '../records/tables';
+import { INTERNAL_COLUMNS, TABLES } from '../../base/records/tables';
 
 export type ExportedTable = PgTable & { workspaceId: PgColumn };
 

@@ -2,8 +2,8 @@ import { PRODUCT_NAME } from '@emw/core/brand';
 import { CHECKLIST_CAUTION } from '@emw/core/help/checklists';
 import type { TemplateInput } from '@emw/core/records/templates';
 import { PAPER } from '@emw/core/report/paper';
-import { Sheet, type Cell, type Paragraph } from '../pdf/sheet';
-import type { TextStyle } from '../pdf/text';
+import { Sheet, type Cell, type Paragraph } from '../../base/pdf/sheet';
+import type { TextStyle } from '../../base/pdf/text';
 
 const TITLE: TextStyle = { size: 18, weight: 'bold', color: PAPER.accent };
 const BODY: TextStyle = { size: 9.5 };

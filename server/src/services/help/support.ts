@@ -1,7 +1,7 @@
 import type { SupportForm } from '@emw/core/help/support';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../base/actor';
 
 export async function sendSupportMessage(
   { config, email }: Dependencies,

@@ -8,9 +8,9 @@ import type { Db } from '../../database/db';
 import { pageQuery, readPage, type Page } from '../../database/paging';
 import { forbidden, invalid, notFound } from '../../errors';
 import { history } from '../../models/sync';
-import type { Actor } from '../accounts/actor';
-import { isWellFormedId, RowCache } from '../records/rowCache';
-import { subjectsOf } from '../records/subjects';
+import type { Actor } from '../../base/actor';
+import { isWellFormedId, RowCache } from '../../base/records/rowCache';
+import { subjectsOf } from '../../base/records/subjects';
 
 const historyQuery = pageQuery.extend({
   visitId: idField.optional(),

@@ -5,7 +5,7 @@ import {
   type RegisterField,
 } from '@emw/core/records/registerFile';
 import { invalid } from '../../errors';
-import { fold } from '../records/searchText';
+import { fold } from '../../base/records/searchText';
 
 const OTHER_HEADERS: Partial<Record<RegisterField, string[]>> = {
   customer: ['customer name', 'client', 'client name', 'company'],

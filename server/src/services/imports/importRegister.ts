@@ -2,8 +2,8 @@ import type { ColumnMapping, DateOrder, ImportResult } from '@emw/core/records/r
 import { chunk, partition, sortBy } from 'es-toolkit';
 import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import type { Dependencies } from '../../dependencies';
-import { withWriteLock, type Writer } from '../write/context';
-import { saveRecords } from '../write/saveRecords';
+import { withWriteLock, type Writer } from '../../base/write/context';
+import { saveRecords } from '../../base/write/saveRecords';
 import { distinctHeaders, mappingFor } from './columns';
 import { planImport } from './plan';
 import { loadRegister } from './register';

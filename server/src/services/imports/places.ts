@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { RecordSave } from '../write/saveRecords';
+import type { RecordSave } from '../../base/write/saveRecords';
 import { groupedBy, keyOf } from './keys';
 import type { Register, Site, Unit } from './register';
 import type { UnitRow } from './unitRows';

@@ -8,7 +8,7 @@ import {
 import type { Values } from '@emw/core/records/registry';
 import { pick } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
-import type { RecordSave } from '../write/saveRecords';
+import type { RecordSave } from '../../base/write/saveRecords';
 import { matchUnits } from './matchUnits';
 import { placeRows, type Placement } from './places';
 import type { Register, Unit } from './register';

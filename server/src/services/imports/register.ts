@@ -2,7 +2,7 @@ import { and, eq } from 'drizzle-orm';
 import { selectRows } from '../../database/batchedReads';
 import type { Db } from '../../database/db';
 import { coverage, customers, equipment, sites } from '../../models/register';
-import type { Row } from '../records/tables';
+import type { Row } from '../../base/records/tables';
 
 export type Site = Row<'site'> & { customer: Row<'customer'> };
 /** The warranty that ends last comes first. */

@@ -5,7 +5,7 @@ import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import { invalid, refusedAt } from '../../errors';
-import { unguarded } from '../exports/csv';
+import { unguarded } from '../../base/files/csv';
 import { fieldNamed } from './columns';
 
 export interface SheetRow {

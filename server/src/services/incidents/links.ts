@@ -8,12 +8,12 @@ import { pageQuery, readPage, type Page } from '../../database/paging';
 import type { Dependencies } from '../../dependencies';
 import { invalid, notFound, refusedAt } from '../../errors';
 import { incidentLinks } from '../../models/incidents';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../base/actor';
 import { hashToken, newToken } from '../accounts/tokens';
 import { linkInactive, openFirm, type Firm } from '../customers/firm';
-import { RowCache } from '../records/rowCache';
-import type { Row } from '../records/tables';
-import { withWriteLock, type WriteContext } from '../write/context';
+import { RowCache } from '../../base/records/rowCache';
+import type { Row } from '../../base/records/tables';
+import { withWriteLock, type WriteContext } from '../../base/write/context';
 
 type LinkRow = typeof incidentLinks.$inferSelect;
 

@@ -1,9 +1,9 @@
 import { fileTypeFromFile } from 'file-type';
 import sharp from 'sharp';
 import { invalid } from '../../errors';
-import type { Upload } from '../files/files';
-import { MOST_MEGAPIXELS } from '../files/images';
-import { IMAGE_TYPES } from '../files/inspect';
+import type { Upload } from '../../base/files/files';
+import { MOST_MEGAPIXELS } from '../../base/files/images';
+import { IMAGE_TYPES } from '../../base/files/inspect';
 
 const LONGEST_SIDE = 2048;
 

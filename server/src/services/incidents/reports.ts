@@ -6,11 +6,11 @@ import { ApiError } from '../../errors';
 import { incidentReports, waitingPhotos } from '../../models/incidents';
 import { forgetExpiredCodes, redeemCode, sendCode } from '../accounts/codes';
 import { customerOf } from '../customers/firm';
-import { storeBytes } from '../files/files';
+import { storeBytes } from '../../base/files/files';
 import { notify, officeMemberIds } from '../notifications/notify';
-import { isWellFormedId, RowCache } from '../records/rowCache';
-import { withWriteLock, type WriteContext } from '../write/context';
-import { saveRecords, type RecordSave } from '../write/saveRecords';
+import { isWellFormedId, RowCache } from '../../base/records/rowCache';
+import { withWriteLock, type WriteContext } from '../../base/write/context';
+import { saveRecords, type RecordSave } from '../../base/write/saveRecords';
 import { openLink, type OpenedLink } from './links';
 
 const UNCONFIRMED_MINUTES = 60;

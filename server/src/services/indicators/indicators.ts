@@ -6,7 +6,7 @@ import {
   type ProposalTotals,
 } from '@emw/core/business/indicators';
 import { instantsOf, sliced, type Period } from '@emw/core/business/period';
-import { roundMoney } from '@emw/core/rules/money';
+import { roundMoney } from '@emw/core/utils/money';
 import { and, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { sumBy, uniq } from 'es-toolkit';
 import { DateTime } from 'luxon';
@@ -15,7 +15,7 @@ import type { Dependencies } from '../../dependencies';
 import { maintenancePlans } from '../../models/maintenance';
 import { proposals } from '../../models/proposals';
 import { requests, visitIsCompleted, visitPerformedAt, visits } from '../../models/work';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../base/actor';
 
 /** The rows of the workspace whose moment lies in the period. */
 function within({ workspaceId, workspace }: Actor, period: Period, moment: SQLWrapper): SQL {

@@ -10,7 +10,7 @@ import { groupBy, keyBy } from 'es-toolkit';
 import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { invoiceLines, invoicePackages } from '../../models/business';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../base/actor';
 import type { CurrentLine } from './lines';
 
 function correctionOf(kept: WorkLine, now: WorkLine, since: string): WorkFlag[] {

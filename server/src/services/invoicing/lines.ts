@@ -11,7 +11,7 @@ import { customers, sites } from '../../models/register';
 import { reports } from '../../models/reports';
 import { parts, requests, visitPerformedAt, visits } from '../../models/work';
 import { members } from '../../models/workspaces';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../base/actor';
 
 /** A line as its record stands now, with the reasons why it may not be ready to invoice. */
 export interface CurrentLine {

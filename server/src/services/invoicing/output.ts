@@ -10,14 +10,14 @@ import {
 import type { ProposalLine } from '@emw/core/records/proposals';
 import { mastheadOf } from '@emw/core/report/layout';
 import { clockOf, joined } from '@emw/core/report/wording';
-import { formatMoney, lineTotalOf } from '@emw/core/rules/money';
+import { formatMoney, lineTotalOf } from '@emw/core/utils/money';
 import { compact } from 'es-toolkit';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
-import type { Actor } from '../accounts/actor';
-import { csvChunks, type CsvColumns } from '../exports/csv';
+import type { Actor } from '../../base/actor';
+import { csvChunks, type CsvColumns } from '../../base/files/csv';
 import type { ExportFile } from '../exports/send';
-import { dateText, tablePdfOf, type Table } from '../pdf/tables';
+import { dateText, tablePdfOf, type Table } from '../../base/pdf/tables';
 import { findPackage, markExported, readPackage } from './packages';
 
 const PACKAGE_FORMATS = { csv: 'text/csv', pdf: 'application/pdf' };

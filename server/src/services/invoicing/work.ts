@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 import { queryRows, type Db } from '../../database/db';
 import { refusedAt } from '../../errors';
 import { visitIsCompleted, visitPerformedAt } from '../../models/work';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../base/actor';
 import { currentLines, type CurrentLine, type WorkIds } from './lines';
 
 export function idsByType(items: { type: keyof WorkIds; id: string }[]): WorkIds {

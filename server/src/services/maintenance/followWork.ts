@@ -3,11 +3,11 @@ import { dueAfter } from '@emw/core/rules/recurrence';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../database/bulk';
 import { maintenancePlans } from '../../models/maintenance';
-import { loadChildren } from '../records/children';
-import type { Row } from '../records/tables';
-import type { WriteContext } from '../write/context';
-import { writesOf, type RecordWrite } from '../write/recordWrite';
-import { saveRecords } from '../write/saveRecords';
+import { loadChildren } from '../../base/records/children';
+import type { Row } from '../../base/records/tables';
+import type { WriteContext } from '../../base/write/context';
+import { writesOf, type RecordWrite } from '../../base/write/recordWrite';
+import { saveRecords } from '../../base/write/saveRecords';
 
 type Plan = Row<'maintenancePlan'>;
 

@@ -1,16 +1,16 @@
 import type { GeneratedVisitForm, PlansForUnitsForm } from '@emw/core/records/maintenance';
-import { endOfDay } from '@emw/core/rules/calendar';
+import { endOfDay } from '@emw/core/utils/calendar';
 import { sortBy, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
 import { ApiError, invalid, notFound } from '../../errors';
-import { loadChildren } from '../records/children';
-import { answersOf, readRecord } from '../records/read';
-import { RowCache } from '../records/rowCache';
-import type { RecordRow, Row } from '../records/tables';
+import { loadChildren } from '../../base/records/children';
+import { answersOf, readRecord } from '../../base/reads/read';
+import { RowCache } from '../../base/records/rowCache';
+import type { RecordRow, Row } from '../../base/records/tables';
 import { readTemplate } from '../templates/templates';
-import type { WriteContext } from '../write/context';
-import { saveRecords } from '../write/saveRecords';
+import type { WriteContext } from '../../base/write/context';
+import { saveRecords } from '../../base/write/saveRecords';
 import { linkPlans } from './followWork';
 
 type Plan = Row<'maintenancePlan'>;

@@ -1,6 +1,6 @@
-import { subjectsOf } from '../records/subjects';
-import type { ConflictRow } from '../write/conflicts';
-import type { WriteContext } from '../write/context';
+import { subjectsOf } from '../../base/records/subjects';
+import type { ConflictRow } from '../../base/write/conflicts';
+import type { WriteContext } from '../../base/write/context';
 import { notify, officeMemberIds } from './notify';
 
 export async function notifyOfConflicts(

@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 import { insertRows, isAnyOf } from '../../database/bulk';
 import { notifications } from '../../models/notifications';
 import { members } from '../../models/workspaces';
-import type { WriteContext } from '../write/context';
+import type { WriteContext } from '../../base/write/context';
 
 export async function officeMemberIds({ tx, workspaceId }: WriteContext): Promise<string[]> {
   const office = await tx

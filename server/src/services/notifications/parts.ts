@@ -1,7 +1,7 @@
 import { isBlockingPart } from '@emw/core/rules/closing';
-import { loadChildren } from '../records/children';
-import type { WriteContext } from '../write/context';
-import type { RecordWrite } from '../write/recordWrite';
+import { loadChildren } from '../../base/records/children';
+import type { WriteContext } from '../../base/write/context';
+import type { RecordWrite } from '../../base/write/recordWrite';
 import { notify, officeMemberIds } from './notify';
 
 /** Tells the office, whoever asked for a blocking part, and the request's technicians that it came. */

@@ -1,7 +1,7 @@
 import type { Notice } from '@emw/core/records/notifications';
 import { DateTime } from 'luxon';
-import type { WriteContext } from '../write/context';
-import type { RecordWrite } from '../write/recordWrite';
+import type { WriteContext } from '../../base/write/context';
+import type { RecordWrite } from '../../base/write/recordWrite';
 import { notify } from './notify';
 
 type News = Pick<Notice, 'kind' | 'message'> & { memberId: string };

@@ -1,4 +1,4 @@
-import type { GroupedJobsForm } from '@emw/core/records/dispatch';
+import type { GroupedJobsForm } from '@emw/core/business/dispatch';
 import { consecutiveSlot } from '@emw/core/rules/scheduling';
 import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -6,12 +6,12 @@ import { isAnyOf } from '../../database/bulk';
 import type { Dependencies } from '../../dependencies';
 import { invalid, notFound } from '../../errors';
 import { requests } from '../../models/work';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../base/actor';
 import { isUnplanned } from '../queue/requests';
-import { answersOf } from '../records/read';
-import type { RecordRow } from '../records/tables';
-import { withWriteLock } from '../write/context';
-import { saveRecords } from '../write/saveRecords';
+import { answersOf } from '../../base/reads/read';
+import type { RecordRow } from '../../base/records/tables';
+import { withWriteLock } from '../../base/write/context';
+import { saveRecords } from '../../base/write/saveRecords';
 
 /** Plans all the visits or none. Only unplanned requests are taken, so a retry plans nothing twice. */
 export function groupJobs(

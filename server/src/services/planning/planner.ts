@@ -1,7 +1,7 @@
-import type { PlannerVisit } from '@emw/core/records/dispatch';
+import type { PlannerVisit } from '@emw/core/business/dispatch';
 import type { OpeningPeriod } from '@emw/core/records/register';
 import { joined } from '@emw/core/report/wording';
-import { overlaps, spanOfDays, type Slot } from '@emw/core/rules/calendar';
+import { overlaps, spanOfDays, type Slot } from '@emw/core/utils/calendar';
 import { calendarOf, clashesOf, type Clash } from '@emw/core/rules/scheduling';
 import { sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
@@ -11,8 +11,8 @@ import { notFound } from '../../errors';
 import { toInstant } from '../../models/columns';
 import { customers, sites } from '../../models/register';
 import { requests, visits, visitTime } from '../../models/work';
-import type { Actor } from '../accounts/actor';
-import { RowCache } from '../records/rowCache';
+import type { Actor } from '../../base/actor';
+import { RowCache } from '../../base/records/rowCache';
 
 type Booked = Omit<PlannerVisit, 'place' | 'clashes'> & {
   siteName: string;

@@ -7,8 +7,8 @@ import { redeemCode, sendCode } from '../accounts/codes';
 import { hashToken, newToken } from '../accounts/tokens';
 import { customerOf, linkInactive, openFirm, type Firm } from '../customers/firm';
 import { notify, officeMemberIds } from '../notifications/notify';
-import { RowCache } from '../records/rowCache';
-import { withWriteLock } from '../write/context';
+import { RowCache } from '../../base/records/rowCache';
+import { withWriteLock } from '../../base/write/context';
 import { loadProposal, stampProposal, type Proposal } from './sending';
 
 /** How long a right code keeps the proposal open in the browser that entered it. */

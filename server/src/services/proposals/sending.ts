@@ -5,13 +5,13 @@ import { upsertRows } from '../../database/bulk';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, notFound } from '../../errors';
 import { proposalLinks, proposals } from '../../models/proposals';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../../base/actor';
 import { hashToken, newToken } from '../accounts/tokens';
-import { readRecord } from '../records/read';
-import { RowCache } from '../records/rowCache';
-import { searchColumnsOf } from '../records/searchText';
-import type { RecordRow, Row } from '../records/tables';
-import { withWriteLock, type WriteContext } from '../write/context';
+import { readRecord } from '../../base/reads/read';
+import { RowCache } from '../../base/records/rowCache';
+import { searchColumnsOf } from '../../base/records/searchText';
+import type { RecordRow, Row } from '../../base/records/tables';
+import { withWriteLock, type WriteContext } from '../../base/write/context';
 
 export type Proposal = Row<'proposal'>;
 

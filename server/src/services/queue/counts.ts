@@ -1,11 +1,11 @@
-import type { QueueCounts } from '@emw/core/records/dispatch';
+import type { QueueCounts } from '@emw/core/business/dispatch';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import { maintenancePlans } from '../../models/maintenance';
 import { conflicts } from '../../models/sync';
 import { isNotClosed, needsOfficeLook, parts, requests, visits } from '../../models/work';
-import type { Actor } from '../accounts/actor';
-import type { WorkspaceTable } from '../records/tables';
+import type { Actor } from '../../base/actor';
+import type { WorkspaceTable } from '../../base/records/tables';
 import { isOverduePlan } from './maintenance';
 
 export async function countQueue(

@@ -3,11 +3,11 @@ import type { Db } from '../../database/db';
 import { readPage, type Page, type PageQuery } from '../../database/paging';
 import type { Dependencies } from '../../dependencies';
 import { needsOfficeLook, visits } from '../../models/work';
-import type { Actor } from '../accounts/actor';
-import { answersOf, readRecord } from '../records/read';
-import { RowCache } from '../records/rowCache';
-import type { RecordRow } from '../records/tables';
-import { withWriteLock } from '../write/context';
+import type { Actor } from '../../base/actor';
+import { answersOf, readRecord } from '../../base/reads/read';
+import { RowCache } from '../../base/records/rowCache';
+import type { RecordRow } from '../../base/records/tables';
+import { withWriteLock } from '../../base/write/context';
 
 /** Visits with late work or with work that differs from their report, oldest first. */
 export async function listVisitsToCheck(

@@ -1,12 +1,12 @@
-import { dayAt } from '@emw/core/rules/calendar';
+import { dayAt } from '@emw/core/utils/calendar';
 import { and, eq, lt, type SQL } from 'drizzle-orm';
 import { readPage, type Page, type PageQuery } from '../../database/paging';
 import type { Dependencies } from '../../dependencies';
 import { maintenancePlans as plans } from '../../models/maintenance';
-import type { Actor } from '../accounts/actor';
-import { answersOf } from '../records/read';
-import { RowCache } from '../records/rowCache';
-import type { RecordRow } from '../records/tables';
+import type { Actor } from '../../base/actor';
+import { answersOf } from '../../base/reads/read';
+import { RowCache } from '../../base/records/rowCache';
+import type { RecordRow } from '../../base/records/tables';
 
 export const isOverduePlan = (now: Date, zone: string): SQL | undefined =>
   and(eq(plans.active, true), lt(plans.nextDue, dayAt(now.toISOString(), zone)));

@@ -1,16 +1,16 @@
-import { DUE_FILTERS, type DueFilter } from '@emw/core/records/dispatch';
+import { DUE_FILTERS, type DueFilter } from '@emw/core/business/dispatch';
 import * as field from '@emw/core/records/fields';
 import { PRIORITIES, REQUEST_STATUSES } from '@emw/core/records/work';
-import { dayAt, spanOfDays } from '@emw/core/rules/calendar';
+import { dayAt, spanOfDays } from '@emw/core/utils/calendar';
 import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
 import { pageQuery, readPage, sortedLike, type Page } from '../../database/paging';
 import type { Dependencies } from '../../dependencies';
 import { dueOrLast, isNotClosed, priorityRank, requests } from '../../models/work';
-import type { Actor } from '../accounts/actor';
-import { answersOf } from '../records/read';
-import { RowCache } from '../records/rowCache';
-import type { RecordRow } from '../records/tables';
+import type { Actor } from '../../base/actor';
+import { answersOf } from '../../base/reads/read';
+import { RowCache } from '../../base/records/rowCache';
+import type { RecordRow } from '../../base/records/tables';
 
 const queueQuery = pageQuery.extend({
   status: field.oneOf(REQUEST_STATUSES).optional(),

@@ -6,10 +6,10 @@ import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import { ApiError, notFound } from '../../errors';
 import type { ExportFile } from '../exports/send';
-import { drawLines, typeset } from '../pdf/text';
-import { loadChildren } from '../records/children';
-import type { RowCache } from '../records/rowCache';
-import type { Row } from '../records/tables';
+import { drawLines, typeset } from '../../base/pdf/text';
+import { loadChildren } from '../../base/records/children';
+import type { RowCache } from '../../base/records/rowCache';
+import type { Row } from '../../base/records/tables';
 
 const MM = 72 / 25.4;
 const LABEL = { width: LABEL_MM.width * MM, height: LABEL_MM.height * MM };

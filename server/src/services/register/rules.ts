@@ -1,7 +1,7 @@
 import { LABEL_ALPHABET, LABEL_CODE_LENGTH } from '@emw/core/rules/labels';
 import { randomInt } from 'node:crypto';
-import type { WriteContext } from '../write/context';
-import type { RecordRule } from '../write/recordWrite';
+import type { WriteContext } from '../../base/write/context';
+import type { RecordRule } from '../../base/write/recordWrite';
 
 const newLabelCode = (): string =>
   Array.from(

@@ -5,7 +5,7 @@ import { queryRows } from '../../database/db';
 import { pageQuery, type Page } from '../../database/paging';
 import { notFound } from '../../errors';
 import { toInstant } from '../../models/columns';
-import type { RowCache } from '../records/rowCache';
+import type { RowCache } from '../../base/records/rowCache';
 
 // One unit's events are few, so the cursor simply counts them.
 const timelineQuery = pageQuery.extend({

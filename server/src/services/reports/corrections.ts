@@ -1,6 +1,6 @@
 import { correctionCauseOf, ownWorkOf } from '@emw/core/report/work';
-import { loadVisitWork } from '../visits/work';
-import type { WriteContext } from '../write/context';
+import { loadVisitWork } from '../../base/records/visitWork';
+import type { WriteContext } from '../../base/write/context';
 
 /** Of these visits, which all have a report, those whose latest version no longer stands. */
 export async function visitsNeedingCorrection(

@@ -6,9 +6,9 @@ import { setTimeout as delay } from 'node:timers/promises';
 import type { Dependencies } from '../../dependencies';
 import { reports, signatures } from '../../models/reports';
 import { awaitedFiles } from '../../models/sync';
-import { filesLacking } from '../files/lacking';
-import { readStoredFile, storeBytes } from '../files/files';
-import { pdfOf } from '../pdf/layout';
+import { filesLacking } from '../../base/files/lacking';
+import { readStoredFile, storeBytes } from '../../base/files/files';
+import { pdfOf } from '../../base/pdf/layout';
 
 type Report = typeof reports.$inferSelect;
 type Signature = typeof signatures.$inferSelect;

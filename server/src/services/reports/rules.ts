@@ -1,15 +1,15 @@
 import { prose } from '@emw/core/records/fields';
 import { hashesCorrectedBy, isOwnFormat } from '@emw/core/report/content';
-import { REFUSAL_NEEDS_REASON } from '@emw/core/report/edits';
+import { REFUSAL_NEEDS_REASON } from '@emw/core/sync/device/report/edits';
 import { acceptedBytesOf } from '@emw/core/report/hash';
-import { ContentError } from '@emw/core/report/normalForm';
+import { ContentError } from '@emw/core/records/normalForm';
 import { inCorrectionOrder } from '@emw/core/report/versions';
 import { and, eq } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { isAnyOf } from '../../database/bulk';
 import { reports } from '../../models/reports';
-import type { WriteContext } from '../write/context';
-import type { RecordRule, RecordWrite } from '../write/recordWrite';
+import type { WriteContext } from '../../base/write/context';
+import type { RecordRule, RecordWrite } from '../../base/write/recordWrite';
 
 type ReportWrite = RecordWrite<'report'>;
 

@@ -4,9 +4,9 @@ import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../database/bulk';
 import { reports } from '../../models/reports';
 import { conflicts } from '../../models/sync';
-import { loadVisitWork } from '../visits/work';
-import type { WriteContext } from '../write/context';
-import type { RecordWrite } from '../write/recordWrite';
+import { loadVisitWork } from '../../base/records/visitWork';
+import type { WriteContext } from '../../base/write/context';
+import type { RecordWrite } from '../../base/write/recordWrite';
 
 /**
  * Content in another client's format cannot be read, so it stands for the work as its device showed

@@ -9,9 +9,9 @@ import {
 import { DateTime } from 'luxon';
 import { upsertRows } from '../../database/bulk';
 import { requests } from '../../models/work';
-import { loadChildren } from '../records/children';
-import type { RowCache } from '../records/rowCache';
-import type { WriteContext } from '../write/context';
+import { loadChildren } from '../../base/records/children';
+import type { RowCache } from '../../base/records/rowCache';
+import type { WriteContext } from '../../base/write/context';
 
 const visitsAndPartsOf = ({ db, workspaceId }: RowCache, requestIds: string[]) =>
   Promise.all([

@@ -1,10 +1,10 @@
 import { canRead } from '@emw/core/records/permissions';
 import { definitionOf } from '@emw/core/records/registry';
 import type { Db } from '../../database/db';
-import type { Actor } from '../accounts/actor';
-import { listRecords } from '../records/list';
-import { RowCache } from '../records/rowCache';
-import { WordMatcher } from './matching';
+import type { Actor } from '../../base/actor';
+import { listRecords } from '../../base/reads/list';
+import { RowCache } from '../../base/records/rowCache';
+import { WordMatcher } from '../../base/reads/matching';
 
 const GROUPS = ['request', 'visit', 'proposal', 'equipment', 'customer', 'site'] as const;
 const FOUND_PER_GROUP = 20;

@@ -5,8 +5,8 @@ import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { notFound, refusedAt } from '../../errors';
 import { invitations, members } from '../../models/workspaces';
-import type { Actor } from '../accounts/actor';
-import { acceptInvitation } from './membership';
+import type { Actor } from '../../base/actor';
+import { acceptInvitation } from '../accounts/membership';
 
 const { id, email, role, createdAt } = invitations;
 const shown = { id, email, role, createdAt };

@@ -5,8 +5,8 @@ import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, notFound } from '../../errors';
 import { members } from '../../models/workspaces';
-import type { Actor } from '../accounts/actor';
-import type { MemberRow } from './membership';
+import type { Actor } from '../../base/actor';
+import type { MemberRow } from '../accounts/membership';
 
 export const describeMember = ({ removedAt, ...member }: MemberRow): Member => ({
   ...member,

@@ -10,8 +10,8 @@ import type { Db } from '../../database/db';
 import { ApiError, notFound } from '../../errors';
 import { templates, templateVersions } from '../../models/templates';
 import { workspaces } from '../../models/workspaces';
-import { RowCache } from '../records/rowCache';
-import type { Row } from '../records/tables';
+import { RowCache } from '../../base/records/rowCache';
+import type { Row } from '../../base/records/tables';
 
 export interface TemplateAnswer {
   id: string;

@@ -3,11 +3,11 @@ import { and, eq } from 'drizzle-orm';
 import { insertRows, isAnyOf } from '../../database/bulk';
 import type { Dependencies } from '../../dependencies';
 import { awaitedFiles } from '../../models/sync';
-import { filesLacking } from '../files/lacking';
+import { filesLacking } from '../../base/files/lacking';
 import { drawDuePdfs } from '../reports/keptPdfs';
 import { refreshRequests } from '../requests/status';
-import { withWriteLock, type WriteContext } from '../write/context';
-import type { RecordWrite } from '../write/recordWrite';
+import { withWriteLock, type WriteContext } from '../../base/write/context';
+import type { RecordWrite } from '../../base/write/recordWrite';
 import { refreshVisits } from './status';
 
 const NAMING_TYPES = ['photo', 'report', 'signature'];

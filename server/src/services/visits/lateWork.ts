@@ -3,9 +3,9 @@ import { isAnyOf, upsertRows } from '../../database/bulk';
 import { history } from '../../models/sync';
 import { visits } from '../../models/work';
 import { notify, officeMemberIds } from '../notifications/notify';
-import type { Row } from '../records/tables';
-import type { WriteContext } from '../write/context';
-import type { RecordWrite } from '../write/recordWrite';
+import type { Row } from '../../base/records/tables';
+import type { WriteContext } from '../../base/write/context';
+import type { RecordWrite } from '../../base/write/recordWrite';
 
 /** Anyone may help on a colleague's visit; it is late work only if the visit was once the writer's. */
 async function visitsTakenFromWriter(

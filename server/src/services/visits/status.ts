@@ -4,8 +4,8 @@ import { upsertRows } from '../../database/bulk';
 import { queryRows } from '../../database/db';
 import { visits } from '../../models/work';
 import { visitsNeedingCorrection } from '../reports/corrections';
-import type { Row } from '../records/tables';
-import type { WriteContext } from '../write/context';
+import type { Row } from '../../base/records/tables';
+import type { WriteContext } from '../../base/write/context';
 
 interface Facts {
   id: string;

@@ -13,13 +13,13 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { forbidden } from '../../errors';
-import type { Actor } from '../accounts/actor';
-import { withWriteLock } from '../write/context';
-import { saveRecords } from '../write/saveRecords';
+import type { Actor } from '../actor';
+import { withWriteLock } from './context';
+import { saveRecords } from './saveRecords';
 import { withDaysRead } from './days';
-import { DERIVED_FIELDS } from './derived';
-import { readRecord } from './read';
-import { tableOf, type RecordRow } from './tables';
+import { DERIVED_FIELDS } from '../reads/derived';
+import { readRecord } from '../reads/read';
+import { tableOf, type RecordRow } from '../records/tables';
 
 const newRecord = z.looseObject({ id: idField.optional() }, 'Send the fields as a JSON object.');
 

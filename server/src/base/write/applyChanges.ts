@@ -8,12 +8,12 @@ import { searchColumnsOf } from '../records/searchText';
 import { tableOf } from '../records/tables';
 import { ConflictLedger, type ConflictRow } from './conflicts';
 import type { WriteContext } from './context';
-import { applyEffects } from './effects';
+import { applyEffects } from '../../services/effects';
 import { historyOf, loadLastSent } from './history';
 import { mergeRecord } from './merge';
 import { RecordWrite, type RecordRule } from './recordWrite';
 import { checkReferences } from './references';
-import { RULES } from './rules';
+import { RULES } from '../../services/rules';
 
 const addressOf = ({ recordType, recordId, field }: Change) => ({ recordType, recordId, field });
 const standing = (writes: RecordWrite[]): RecordWrite[] => writes.filter(({ refusal }) => !refusal);

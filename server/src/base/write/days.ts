@@ -1,6 +1,6 @@
 import { date, instant } from '@emw/core/records/fields';
 import type { RecordType, Values } from '@emw/core/records/registry';
-import { endOfDay } from '@emw/core/rules/calendar';
+import { endOfDay } from '@emw/core/utils/calendar';
 import { mapValues } from 'es-toolkit';
 
 type Reading = (sent: unknown, zone: string) => unknown;

@@ -3,9 +3,9 @@ import type { RecordType, Values } from '@emw/core/records/registry';
 import { sortBy } from 'es-toolkit';
 import { createHash } from 'node:crypto';
 import { loadPastReadings } from '../copies/past';
-import { loadChildren } from './children';
-import type { RowCache } from './rowCache';
-import type { Row } from './tables';
+import { loadChildren } from '../records/children';
+import type { RowCache } from '../records/rowCache';
+import type { Row } from '../records/tables';
 
 /** Loads what a page of rows needs, and returns the way to each row's own fields. */
 type Derivation<T extends RecordType> = (

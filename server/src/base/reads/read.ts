@@ -3,8 +3,8 @@ import { definitionOf } from '@emw/core/records/registry';
 import { recordNameOf } from '@emw/core/records/subjects';
 import { notFound } from '../../errors';
 import { loadDerived } from './derived';
-import type { RowCache } from './rowCache';
-import { toAnswer, type RecordRow, type RowType } from './tables';
+import type { RowCache } from '../records/rowCache';
+import { toAnswer, type RecordRow, type RowType } from '../records/tables';
 
 /** A record also shows the names of these, when its parent has them. */
 const INHERITED = { siteId: 'site', customerId: 'customer' } as const;

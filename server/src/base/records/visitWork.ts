@@ -5,8 +5,8 @@ import { selectRows } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { entries } from '../../models/fieldWork';
-import { loadChildren } from '../records/children';
-import type { Row } from '../records/tables';
+import { loadChildren } from './children';
+import type { Row } from './tables';
 
 type Entry = Pick<Row<'entry'>, 'id' | 'revs' | 'value' | 'note'> & EntryAddress;
 

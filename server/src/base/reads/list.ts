@@ -6,10 +6,10 @@ import * as z from 'zod';
 import type { Db } from '../../database/db';
 import { pageQuery, readPage, type Ordering, type Page } from '../../database/paging';
 import { invalid } from '../../errors';
-import { WordMatcher } from '../search/matching';
+import { WordMatcher } from './matching';
 import { answersOf } from './read';
-import { RowCache } from './rowCache';
-import { INTERNAL_COLUMNS, tableOf, type RecordRow } from './tables';
+import { RowCache } from '../records/rowCache';
+import { INTERNAL_COLUMNS, tableOf, type RecordRow } from '../records/tables';
 
 type Columns = Record<string, PgColumn | undefined>;
 

@@ -1,8 +1,8 @@
-import type { SigningOutcome } from '../records/fieldWork';
-import type { Edit } from '../sync/device/types';
-import { visitScope } from '../sync/scopes';
-import type { ReportContent } from './content';
-import type { FrozenContent } from './hash';
+import type { SigningOutcome } from '../../../records/fieldWork';
+import type { Edit } from '../types';
+import { visitScope } from '../../scopes';
+import type { ReportContent } from '../../../report/content';
+import type { FrozenContent } from '../../../report/hash';
 
 export interface NewSignature {
   /** A new UUID. */

@@ -1,7 +1,7 @@
 import type { RecordType, Values } from '@emw/core/records/registry';
 import type { Revs } from '@emw/core/sync/wire';
 import { ApiError } from '../../errors';
-import { describeConflicts } from '../sync/conflicts';
+import { describeConflicts } from '../records/conflicts';
 import { applyWrites } from './applyChanges';
 import type { WriteContext } from './context';
 import { RecordWrite, type Refusal } from './recordWrite';

@@ -1,8 +1,8 @@
 import type { Role } from '@emw/core/records/define';
 import type { Stored } from '@emw/core/records/stored';
 import { subscriptionStatusAt } from '@emw/core/rules/trial';
-import { ApiError } from '../../errors';
-import type { members, workspaces } from '../../models/workspaces';
+import { ApiError } from '../errors';
+import type { members, workspaces } from '../models/workspaces';
 
 /** The member on whose behalf work is done. Every query is limited to their `workspaceId`. */
 export interface Actor {

@@ -7,8 +7,8 @@ import { conflicts } from '../../models/sync';
 import { loadChildren } from '../records/children';
 import type { RowCache } from '../records/rowCache';
 import type { Row } from '../records/tables';
-import { describeConflicts } from '../sync/conflicts';
-import { loadVisitWork, type VisitWorkRows } from '../visits/work';
+import { describeConflicts } from '../records/conflicts';
+import { loadVisitWork, type VisitWorkRows } from '../records/visitWork';
 import { loadPastReadings } from './past';
 import { copied, copiedConflict, copiedTemplate, type ScopeRecords } from './records';
 

@@ -6,7 +6,7 @@ import type { Db } from '../../database/db';
 import { ApiError } from '../../errors';
 import { users } from '../../models/accounts';
 import { invitations, members } from '../../models/workspaces';
-import { endAllSessions } from '../accounts/sessions';
+import { endAllSessions } from './sessions';
 
 export type MemberRow = typeof members.$inferSelect;
 

@@ -1,15 +1,15 @@
-import { followMaintenance } from '../maintenance/followWork';
-import { notifyOfConflicts } from '../notifications/conflicts';
-import { notifyOfReceivedParts } from '../notifications/parts';
-import { notifyOfPlanning } from '../notifications/planning';
-import { keepWorkAtArrival } from '../reports/workAtArrival';
-import { refreshRequests } from '../requests/status';
-import { followNamedFiles } from '../visits/files';
-import { noteLateWork } from '../visits/lateWork';
-import { refreshVisits } from '../visits/status';
-import type { ConflictRow } from './conflicts';
-import type { WriteContext } from './context';
-import { writesOf, type RecordWrite } from './recordWrite';
+import { followMaintenance } from './maintenance/followWork';
+import { notifyOfConflicts } from './notifications/conflicts';
+import { notifyOfReceivedParts } from './notifications/parts';
+import { notifyOfPlanning } from './notifications/planning';
+import { keepWorkAtArrival } from './reports/workAtArrival';
+import { refreshRequests } from './requests/status';
+import { followNamedFiles } from './visits/files';
+import { noteLateWork } from './visits/lateWork';
+import { refreshVisits } from './visits/status';
+import type { ConflictRow } from '../base/write/conflicts';
+import type { WriteContext } from '../base/write/context';
+import { writesOf, type RecordWrite } from '../base/write/recordWrite';
 
 /** What follows from accepted writes, in their transaction. */
 export async function applyEffects(

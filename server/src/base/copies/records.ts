@@ -2,7 +2,7 @@ import type { RecordType } from '@emw/core/records/registry';
 import type { CopiedType, CopiedValues } from '@emw/core/records/stored';
 import type { CopyRecord } from '@emw/core/sync/wire';
 import { toCopyRecord, type RecordRow, type Row } from '../records/tables';
-import type { DescribedConflict } from '../sync/conflicts';
+import type { DescribedConflict } from '../records/conflicts';
 
 /** The records of each scope that exists, by scope. */
 export type ScopeRecords = Map<string, CopyRecord[]>;

@@ -1,16 +1,16 @@
-import type { CopiedValues } from '../records/stored';
-import type { DeviceView, ShownRecord } from '../sync/device/types';
-import { heldVisitOf, visitWorkOf, type HeldVisit } from '../sync/device/visits';
-import { hashesCorrectedBy, type ReportItem } from './content';
-import { workDifference, type Difference } from './difference';
-import { latestOf, numbered, type VersionNumber } from './versions';
+import type { CopiedValues } from '../../../records/stored';
+import type { DeviceView, ShownRecord } from '../types';
+import { heldVisitOf, visitWorkOf, type HeldVisit } from '../visits';
+import { hashesCorrectedBy, type ReportItem } from '../../../report/content';
+import { workDifference, type Difference } from '../../../report/difference';
+import { latestOf, numbered, type VersionNumber } from '../../../report/versions';
 import {
   correctionCauseOf,
   ownWorkOf,
   workReportedBy,
   type CorrectionCause,
   type OwnWork,
-} from './work';
+} from '../../../report/work';
 
 export type HeldSignature = CopiedValues<'signature'> & { id: string };
 

@@ -1,16 +1,11 @@
-import { requestReferenceOf } from '../records/names';
-import type { DeviceView } from '../sync/device/types';
-import {
-  earlierReadingsOf,
-  heldVisitOf,
-  type HeldVisit,
-  type VisitUnit,
-} from '../sync/device/visits';
-import { REPORT_FORMAT, type ReportContent, type ReportUnit } from './content';
-import { ContentError } from './normalForm';
+import { requestReferenceOf } from '../../../records/names';
+import type { DeviceView } from '../types';
+import { earlierReadingsOf, heldVisitOf, type HeldVisit, type VisitUnit } from '../visits';
+import { REPORT_FORMAT, type ReportContent, type ReportUnit } from '../../../report/content';
+import { ContentError } from '../../../records/normalForm';
 import { heldWorkOf, itemsOf, versionsOf } from './held';
-import { latestOf } from './versions';
-import type { WorkAnswer } from './work';
+import { latestOf } from '../../../report/versions';
+import type { WorkAnswer } from '../../../report/work';
 
 /** The request's reference, which search finds, with four characters to tell its visits apart. */
 function referenceOf({ id, request }: HeldVisit): string {

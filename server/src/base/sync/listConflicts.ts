@@ -5,9 +5,9 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Db } from '../../database/db';
 import { pageQuery, readPage, type Page } from '../../database/paging';
 import { conflicts } from '../../models/sync';
-import type { Actor } from '../accounts/actor';
+import type { Actor } from '../actor';
 import { RowCache } from '../records/rowCache';
-import { describeConflicts, type DescribedConflict } from './conflicts';
+import { describeConflicts, type DescribedConflict } from '../records/conflicts';
 
 const conflictQuery = pageQuery.extend({
   id: idField.optional(),

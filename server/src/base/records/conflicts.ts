@@ -4,9 +4,9 @@ import { fieldKeyOf } from '@emw/core/sync/wire';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../database/bulk';
 import { history } from '../../models/sync';
-import type { RowCache } from '../records/rowCache';
-import { subjectsOf } from '../records/subjects';
-import type { RecordRow } from '../records/tables';
+import type { RowCache } from './rowCache';
+import { subjectsOf } from './subjects';
+import type { RecordRow } from './tables';
 import type { ConflictRow } from '../write/conflicts';
 
 export type DescribedConflict = Conflict & { id: string };

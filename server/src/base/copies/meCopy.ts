@@ -9,10 +9,10 @@ import type { Db } from '../../database/db';
 import { toInstant } from '../../models/columns';
 import { conflicts } from '../../models/sync';
 import { members } from '../../models/workspaces';
-import { workspaceAt, type Actor } from '../accounts/actor';
+import { workspaceAt, type Actor } from '../actor';
 import type { RowCache } from '../records/rowCache';
 import type { Row } from '../records/tables';
-import { describeConflicts } from '../sync/conflicts';
+import { describeConflicts } from '../records/conflicts';
 import { copied, copiedConflict, copiedTemplate, readOnly } from './records';
 
 // Two days back covers "today" in every time zone.
