@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { formatLimit, LIMITS } from '../limits';
 import * as field from '../records/fields';
 import type { ProposalLine } from '../records/proposals';
-import { joined } from '../report/wording';
+import { joined } from '../utils/text';
 import { formatMoney, totalsByCurrency, type Money } from '../utils/money';
 import { periodInput, type Period } from './period';
 

@@ -2,7 +2,8 @@ import { outsideRange } from '../rules/readings';
 import type { AnswerRow, Block, FactGroup, RowTone } from './blocks';
 import type { AnyContent, ReportAnswer, ReportContent, ReportItem, ReportUnit } from './content';
 import { plainValuesOf } from './plainValues';
-import { answerText, joined, NOT_RECORDED, type ReportClock } from './wording';
+import { answerText, NOT_RECORDED, type ReportClock } from './wording';
+import { joined } from '../utils/text';
 
 const UNANSWERED: ReportAnswer = { value: null, note: null, previous: null };
 

@@ -1,6 +1,7 @@
 import { isOwnFormat, type AnyContent, type ReportContent, type ReportItem } from './content';
 import { plainValuesOf } from './plainValues';
-import { answerText, clockOf, joined } from './wording';
+import { answerText, clockOf } from './wording';
+import { joined } from '../utils/text';
 import { workInContent, type OwnWork } from './work';
 
 /** One side of a difference. A photo has its file. */

@@ -3,7 +3,7 @@ import type { Editable } from '../records/registry';
 import { printedCodeOf } from '../rules/labels';
 import { escaped } from './html';
 import { PAPER } from './paper';
-import { joined } from './wording';
+import { joined } from '../utils/text';
 
 /** One label of the common A4 sheet of fourteen, in millimetres. */
 export const LABEL_MM = { width: 99.1, height: 38.1 };

@@ -4,7 +4,8 @@ import { bodyOf, plainBodyOf } from './body';
 import { hashesCorrectedBy, isOwnFormat, type AnyContent, type ReportContent } from './content';
 import { shortHashOf, type FrozenContent } from './hash';
 import { versionNameOf, type VersionNumber } from './versions';
-import { ACKNOWLEDGEMENT, clockOf, joined, OUTCOME_NAMES, type ReportClock } from './wording';
+import { ACKNOWLEDGEMENT, clockOf, OUTCOME_NAMES, type ReportClock } from './wording';
+import { joined } from '../utils/text';
 
 export interface Signing {
   outcome: SigningOutcome;

@@ -1,6 +1,7 @@
 import { DateTime, IANAZone } from 'luxon';
 import type { SigningOutcome } from '../records/fieldWork';
 import { NOT_MEASURED } from '../records/templates';
+import { joined } from '../utils/text';
 import type { ReportItem } from './content';
 
 export const NOT_RECORDED = 'Not recorded';
@@ -19,9 +20,6 @@ const CHECK_NAMES = new Map([
   ['fail', 'Fail'],
   ['na', 'N/A'],
 ]);
-
-export const joined = (parts: (string | false | null | undefined)[], separator = ' · '): string =>
-  parts.filter(Boolean).join(separator);
 
 export function answerText(item: Pick<ReportItem, 'kind' | 'unit'>, value: string | null): string {
   if (value === null) return NOT_RECORDED;

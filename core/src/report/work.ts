@@ -1,5 +1,5 @@
 import type { Editable } from '../records/registry';
-import { sameValue } from '../sync/decide';
+import { sameValue } from '../utils/sameValue';
 import {
   isOwnFormat,
   type AnyContent,

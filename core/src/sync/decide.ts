@@ -1,11 +1,5 @@
-import canonicalize from 'canonicalize';
+import { sameValue } from '../utils/sameValue';
 import type { Rev } from './wire';
-
-export function sameValue(left: unknown, right: unknown): boolean {
-  if ((left ?? null) === (right ?? null)) return true;
-  if (!left || !right || typeof left !== 'object' || typeof right !== 'object') return false;
-  return canonicalize(left) === canonicalize(right);
-}
 
 export interface FieldMeeting {
   sentValue: unknown;

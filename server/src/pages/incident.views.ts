@@ -1,6 +1,6 @@
 import { MOST_INCIDENT_PHOTOS } from '@emw/core/records/incidents';
 import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { html } from 'hono/html';
 import { IMAGE_TYPES } from '../base/files/inspect';
 import type { OpenedLink } from '../services/incidents/links';

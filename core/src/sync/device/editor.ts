@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { fieldErrorsOf, type FieldErrors } from '../../records/fields';
 import { blankValuesOf, definitionOf, type Values } from '../../records/registry';
-import { sameValue } from '../decide';
+import { sameValue } from '../../utils/sameValue';
 import { ME_SCOPE } from '../scopes';
 import { fieldKeyOf, recordKeyOf } from '../wire';
 import type { DevicePorts } from './ports';

@@ -2,7 +2,7 @@ import type { Values } from '../../records/registry';
 import type { AnswerRow, Block, ReportLayout } from '../../report/blocks';
 import { versionsOf } from './report/held';
 import { layoutOf } from '../../report/layout';
-import { joined } from '../../report/wording';
+import { joined } from '../../utils/text';
 import { idInScope } from '../scopes';
 import { isFileField, isPlumbing, valueText, type ValueWording } from '../valueText';
 import { fieldKeyOf } from '../wire';

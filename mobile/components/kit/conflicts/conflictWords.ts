@@ -1,4 +1,4 @@
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import type { DeviceEngine, OpenConflict } from '@emw/core/sync/device/types';
 import { valueText } from '@emw/core/sync/valueText';
 import { DEVICE_WORDING } from '@/lib/device/valueWording';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import type { ScheduleNews } from '@emw/core/rules/myDay';
 import type { ScheduledVisit } from '@emw/core/sync/device/schedule';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import type { ShownRecord } from '@emw/core/sync/device/types';
 import { PhotoGallery } from '@/components/kit/photos/PhotoGallery';
 import { RecordDetails } from '@/components/kit/records/RecordDetails';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
 import { PlanSection } from '@/components/kit/maintenance/PlanList';
 import { recordLink } from '@/components/kit/records/RecordDetails';

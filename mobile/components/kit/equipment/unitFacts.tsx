@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Editable } from '@emw/core/records/registry';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { coverageStateOn } from '@emw/core/rules/coverage';
 import { printedCodeOf } from '@emw/core/rules/labels';
 import { Badge } from '@/components/ui/Badge';

@@ -1,5 +1,5 @@
 import { unitNameOf } from '@emw/core/records/names';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import type { Listing } from '@/components/kit/records/RemoteRecords';
 import { Badge } from '@/components/ui/Badge';

@@ -5,7 +5,7 @@ import {
   type EvidencePack,
 } from '@emw/core/business/evidence';
 import { unitNameOf } from '@emw/core/records/names';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { ExportButton } from '@/components/kit/exports/ExportButton';
 import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { RemoteView } from '@/components/kit/remote/RemoteView';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { EVIDENCE_TYPES, type EvidenceItem } from '@emw/core/business/evidence';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { StoredPicture } from '@/components/kit/photos/StoredPicture';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { HistoryLine } from '@emw/core/records/stored';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { valueText } from '@emw/core/sync/valueText';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { invoicePackageNameOf, type InvoicePackage } from '@emw/core/business/invoicing';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { formatPeriod } from '@/components/kit/exports/PeriodPicker';
 import { RecordListScreen } from '@/components/kit/records/RecordListScreen';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';

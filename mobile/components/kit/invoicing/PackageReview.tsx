@@ -5,7 +5,7 @@ import {
   NOT_AN_INVOICE,
   type InvoicePackageDetail,
 } from '@emw/core/business/invoicing';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { ExportButton } from '@/components/kit/exports/ExportButton';
 import { formatPeriod } from '@/components/kit/exports/PeriodPicker';
 import { StaleNotice } from '@/components/kit/remote/RemoteView';

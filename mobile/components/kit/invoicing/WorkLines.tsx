@@ -5,7 +5,7 @@ import {
   type FlaggedLine,
   type WorkTotals,
 } from '@emw/core/business/invoicing';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { formatMoney } from '@emw/core/utils/money';
 import { Card } from '@/components/ui/Card';
 import { Facts } from '@/components/ui/Facts';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { intervalWordsOf } from '@emw/core/rules/recurrence';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import type { Listing } from '@/components/kit/records/RemoteRecords';

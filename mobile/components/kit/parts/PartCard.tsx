@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { isBlockingPart } from '@emw/core/rules/closing';
 import { ChangeButton } from '@/components/kit/records/ChangeButton';
 import { recordLink } from '@/components/kit/records/RecordDetails';

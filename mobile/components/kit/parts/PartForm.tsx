@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
 import { canEdit } from '@emw/core/records/permissions';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { FormChoice, FormToggle } from '@/components/kit/form/FormChoice';
 import { FormRecordPicker } from '@/components/kit/form/FormPicker';
 import { FormText } from '@/components/kit/form/FormText';

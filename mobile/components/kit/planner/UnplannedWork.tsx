@@ -1,6 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { REQUEST_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
 import { placeOf } from '@/components/kit/requests/requestListing';
 import { LoadMore } from '@/components/kit/remote/LoadMore';

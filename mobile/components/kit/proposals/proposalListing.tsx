@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { proposalReferenceOf, type ProposalStatus } from '@emw/core/records/proposals';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { formatMoney } from '@emw/core/utils/money';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import type { Listing } from '@/components/kit/records/RemoteRecords';

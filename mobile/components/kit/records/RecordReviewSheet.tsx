@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Member } from '@emw/core/records/accounts';
 import type { Conflict } from '@emw/core/records/stored';
 import { isProse, valueText } from '@emw/core/sync/valueText';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { ConflictChoice, type ConflictPick } from '@/components/kit/conflicts/ConflictChoice';
 import { Button } from '@/components/ui/Button';
 import { Section } from '@/components/ui/Section';

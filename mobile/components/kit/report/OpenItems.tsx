@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { entryIdOf } from '@emw/core/records/fieldWork';
-import { joined, NOT_RECORDED } from '@emw/core/report/wording';
+import { NOT_RECORDED } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import type { UnparsedReading } from '@emw/core/sync/device/refusedText';
 import type { HeldVisit } from '@emw/core/sync/device/visits';
 import { Banner } from '@/components/ui/Banner';

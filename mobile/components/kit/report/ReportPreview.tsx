@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AnswerRow, Block, ReportLayout, RowTone } from '@emw/core/report/blocks';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { StoredPicture } from '@/components/kit/photos/StoredPicture';
 import { Card } from '@/components/ui/Card';
 import { Divider, Row, Stack } from '@/components/ui/Layout';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type * as z from 'zod';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { FormRecordPicker } from '@/components/kit/form/FormPicker';
 import type { FieldProps } from '@/components/kit/form/useField';
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { filesNamedBy } from '@emw/core/records/relations';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { groupByRecord } from '@emw/core/sync/device/queue';
 import { scopeNameOf, subjectOfChange } from '@emw/core/sync/device/subjects';
 import type { LocalFile, RejectedChange } from '@emw/core/sync/device/types';

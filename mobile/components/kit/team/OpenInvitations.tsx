@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Invitation } from '@emw/core/records/accounts';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
 import { IconButton } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { ItemKind, TemplateItem } from '@emw/core/records/templates';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { Banner } from '@/components/ui/Banner';
 import { ChipChoice } from '@/components/ui/Choice';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { ITEM_KINDS } from '@emw/core/records/templates';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { RecordListScreen } from '@/components/kit/records/RecordListScreen';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import type { Listing } from '@/components/kit/records/RemoteRecords';

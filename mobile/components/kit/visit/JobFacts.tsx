@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { requestReferenceOf } from '@emw/core/records/names';
 import type { OpeningPeriod } from '@emw/core/records/register';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { deviceVisitStatusOf } from '@emw/core/sync/device/visits';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { Badge } from '@/components/ui/Badge';

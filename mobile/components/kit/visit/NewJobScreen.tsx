@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { request, visit } from '@emw/core/records/work';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { visitScope } from '@emw/core/sync/scopes';
 import { FormChoice } from '@/components/kit/form/FormChoice';
 import { FormDateTime } from '@/components/kit/form/FormDate';

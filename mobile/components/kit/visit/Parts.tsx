@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { canEdit } from '@emw/core/records/permissions';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import type { ShownRecord } from '@emw/core/sync/device/types';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { FormToggle } from '@/components/kit/form/FormChoice';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import type { Edit } from '@emw/core/sync/device/types';
 import type { HeldVisit } from '@emw/core/sync/device/visits';
 import { siteScope, visitScope } from '@emw/core/sync/scopes';

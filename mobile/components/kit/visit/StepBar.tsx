@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { coverageInForce, lastEndedCoverage } from '@emw/core/rules/coverage';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { Badge } from '@/components/ui/Badge';

@@ -1,4 +1,5 @@
-import { nextRev, sameValue } from '@emw/core/sync/decide';
+import { nextRev } from '@emw/core/sync/decide';
+import { sameValue } from '@emw/core/utils/sameValue';
 import { fieldKeyOf, type FieldAddress } from '@emw/core/sync/wire';
 import { and, eq, or } from 'drizzle-orm';
 import { partition } from 'es-toolkit';

@@ -6,7 +6,8 @@ import {
 import { unitNameOf } from '@emw/core/records/names';
 import type { Block } from '@emw/core/report/blocks';
 import { mastheadOf } from '@emw/core/report/layout';
-import { clockOf, joined, NOT_RECORDED } from '@emw/core/report/wording';
+import { clockOf, NOT_RECORDED } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { coverageStateOn, type CoverageState } from '@emw/core/rules/coverage';
 import { compact } from 'es-toolkit';
 import { DateTime } from 'luxon';

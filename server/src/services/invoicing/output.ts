@@ -9,7 +9,8 @@ import {
 } from '@emw/core/business/invoicing';
 import type { ProposalLine } from '@emw/core/records/proposals';
 import { mastheadOf } from '@emw/core/report/layout';
-import { clockOf, joined } from '@emw/core/report/wording';
+import { clockOf } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { formatMoney, lineTotalOf } from '@emw/core/utils/money';
 import { compact } from 'es-toolkit';
 import type { Dependencies } from '../../dependencies';

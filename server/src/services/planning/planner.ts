@@ -1,6 +1,6 @@
 import type { PlannerVisit } from '@emw/core/business/dispatch';
 import type { OpeningPeriod } from '@emw/core/records/register';
-import { joined } from '@emw/core/report/wording';
+import { joined } from '@emw/core/utils/text';
 import { overlaps, spanOfDays, type Slot } from '@emw/core/utils/calendar';
 import { calendarOf, clashesOf, type Clash } from '@emw/core/rules/scheduling';
 import { sql } from 'drizzle-orm';
