@@ -43,7 +43,18 @@ function byScope<R extends { scope: string }>(
   return (scope) => (groups[scope] ?? []).map(toRecord);
 }
 
-/** The latest readings of each item and unit of measure, among synced visits. */
+/** What the newest version of `visit` says of the entry `recorded`. `jsonb` cannot hold U+0000. */
+const ISSUED_VALUE = sql`(
+  select jsonb_path_query_first(
+    coalesce(work_at_arrival, replace(content, '\\u0000', '\\u0020')::jsonb),
+    case when work_at_arrival is null
+      then format('$.units[*] ? (@.id == "%s").answers."%s".value', recorded.unit_id, recorded.item_id)
+      else format('$.answers[*] ? (@.unitId == "%s" && @.itemId == "%s").value', recorded.unit_id, recorded.item_id)
+    end::jsonpath) #>> '{}'
+  from reports where workspace_id = visit.workspace_id and visit_id = visit.id
+  order by version desc limit 1)`;
+
+/** The latest issued readings of each item and unit of measure, among synced visits. */
 export async function loadPastReadings(
   { db, workspaceId }: RowCache,
   wanted: PastOf[],
@@ -59,11 +70,14 @@ export async function loadPastReadings(
           order by visit.performed_at desc, visit.id) as age
         from ${finishedVisitsOf(workspaceId, wanted, ['synced'])}
         cross join lateral (
-          select visit_id, unit_id, item_id, measure, value from entries
+          select visit_id, unit_id, item_id, measure,
+            case when visit.needs_correction then ${ISSUED_VALUE} else value end as value
+          from entries as recorded
           where workspace_id = ${workspaceId} and visit_id = visit.id
-            and measure is not null and value <> 'na' and unit_id = any(wanted."unitIds")
+            and measure is not null and unit_id = any(wanted."unitIds")
           offset 0
         ) as entry
+        where entry.value <> 'na'
       ) as reading
       where age <= ${READINGS_IN_A_TREND}
       group by scope, visit_id, unit_id, performed_at
