@@ -105,10 +105,10 @@ describe('asking for a correction', () => {
   test('blank and removed records are not work', () => {
     const records = {
       visit: { startedAt: null, endedAt: null },
-      entries: [{ unitId: 'unit', itemId: 'item', value: ' ', note: null }],
-      findings: [{ id: 'finding', equipmentId: null, text: null }],
-      workItems: [{ id: 'work', equipmentId: null, text: '\n' }],
-      photos: [{ id: 'photo', equipmentId: null, fileKey: null, caption: 'Gone' }],
+      entry: [{ unitId: 'unit', itemId: 'item', value: ' ', note: null }],
+      finding: [{ id: 'finding', equipmentId: null, text: null }],
+      workItem: [{ id: 'work', equipmentId: null, text: '\n' }],
+      photo: [{ id: 'photo', equipmentId: null, fileKey: null, caption: 'Gone' }],
     };
     expect(ownWorkOf(records)).toMatchObject({
       answers: [],

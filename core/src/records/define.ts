@@ -16,11 +16,20 @@ export interface TechnicianRights<Field extends string> {
   editOwn?: readonly Field[];
 }
 
+/** A visit's records travel in its copy, and its status and "Save a copy" follow them. */
+interface Belonging<Field extends string> {
+  type: 'visit';
+  by: 'visitId' | 'ownerId';
+  /** Makes it recorded work, for as long as any of these fields holds a value. */
+  work?: readonly Field[];
+}
+
 interface Declaration<S extends Shape> {
   /** The path segment of its routes. */
   collection: string;
   label: string;
   fields: S;
+  belongsTo?: Belonging<FieldOf<S>>;
   /** Fields that hold another record's id (or a list of ids), with that record's type. */
   references?: Partial<Record<FieldOf<S>, string>>;
   /** Fields that cannot change once the record exists. */
@@ -36,12 +45,14 @@ export interface RecordDefinition<S extends Shape = Shape> extends Declaration<S
   schema: z.ZodObject<S>;
 }
 
-export function defineRecord<S extends Shape>(declaration: Declaration<S>): RecordDefinition<S> {
+export function defineRecord<S extends Shape, const B = unknown>(
+  declaration: Declaration<S> & { belongsTo?: B },
+): RecordDefinition<S> & { belongsTo: B } {
   const schema = z.object(declaration.fields).superRefine((values, context) => {
     if (context.issues.length > 0) return;
     for (const [field, message] of Object.entries(declaration.check?.(values) || {})) {
       context.addIssue({ code: 'custom', path: [field], message });
     }
   });
-  return { ...declaration, schema };
+  return { ...declaration, schema } as RecordDefinition<S> & { belongsTo: B };
 }

@@ -1,5 +1,5 @@
 import { entryAddressOf } from './fieldWork';
-import { definitionOf, type RecordType, type Values } from './registry';
+import { definitionOf, RECORD_TYPES, type RecordType, type Values } from './registry';
 
 export interface Reference {
   field: string;
@@ -35,6 +35,13 @@ export function visitIdOf(type: RecordType, recordId: string, values: Values): s
 }
 
 const FILE_FIELDS = ['fileKey', 'imageKey'];
+
+/** The record types whose values can name a file. */
+export const FILE_NAMING_TYPES: ReadonlySet<string> = new Set(
+  RECORD_TYPES.filter((type) =>
+    [...FILE_FIELDS, 'content'].some((field) => field in definitionOf(type).fields),
+  ),
+);
 
 /** The keys of the uploaded files that these values name, at any depth: a report's content names photos. */
 export function filesNamedBy(values: unknown): string[] {

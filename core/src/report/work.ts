@@ -32,10 +32,10 @@ type PhotoRecord = { id: string } & Pick<Editable<'photo'>, 'equipmentId' | 'fil
 /** A visit's plain records, removed ones included, from a device's view or the server's tables. */
 export interface WorkRecords {
   visit: Pick<Editable<'visit'>, 'startedAt' | 'endedAt'>;
-  entries: readonly WorkAnswer[];
-  findings: readonly NoteRecord[];
-  workItems: readonly NoteRecord[];
-  photos: readonly PhotoRecord[];
+  entry: readonly WorkAnswer[];
+  finding: readonly NoteRecord[];
+  workItem: readonly NoteRecord[];
+  photo: readonly PhotoRecord[];
 }
 
 const written = (text: string | null): string | null =>
@@ -49,11 +49,11 @@ function notesOf(records: readonly NoteRecord[]): ReportNote[] {
 }
 
 /** Leaves out what is blank or removed, and keeps the records' order. */
-export function ownWorkOf({ visit, entries, findings, workItems, photos }: WorkRecords): OwnWork {
+export function ownWorkOf({ visit, entry, finding, workItem, photo }: WorkRecords): OwnWork {
   return {
     startedAt: visit.startedAt ?? null,
     endedAt: visit.endedAt ?? null,
-    answers: entries
+    answers: entry
       .map(({ unitId, itemId, value, note }) => ({
         unitId,
         itemId,
@@ -61,9 +61,9 @@ export function ownWorkOf({ visit, entries, findings, workItems, photos }: WorkR
         note: written(note),
       }))
       .filter(({ value, note }) => value !== null || note !== null),
-    findings: notesOf(findings),
-    workDone: notesOf(workItems),
-    photos: photos.flatMap(({ id, equipmentId, fileKey, caption }) =>
+    findings: notesOf(finding),
+    workDone: notesOf(workItem),
+    photos: photo.flatMap(({ id, equipmentId, fileKey, caption }) =>
       fileKey ? [{ id, unitId: equipmentId ?? null, fileKey, caption: written(caption) }] : [],
     ),
   };

@@ -1,4 +1,5 @@
-import type { Values } from '../../records/registry';
+import { definitionOf, type Values } from '../../records/registry';
+import { filesNamedBy } from '../../records/relations';
 import type { AnswerRow, Block, ReportLayout } from '../../report/blocks';
 import { versionsOf } from './report/held';
 import { layoutOf } from '../../report/layout';
@@ -9,20 +10,25 @@ import { fieldKeyOf } from '../wire';
 import { unparsedReadingsOf } from './refusedText';
 import { scopeNameOf, subjectOfChange } from './subjects';
 import type { DeviceEngine, DeviceView, LocalChange, UnsentWork } from './types';
-import { visitWorkOf } from './visits';
+import { allWorkOf } from './visits';
 
 const NOT_SENT = 'Not sent';
 // Reports are printed whole, and a picture's details go in its caption.
 const DRAWN_TYPES = ['report', 'signature', 'photo'];
 
+const isListed = ({ recordType, field }: LocalChange): boolean =>
+  !DRAWN_TYPES.includes(recordType) && !isPlumbing(field);
+
 /** A visit's recorded work in the shape of changes, so that sent and unsent work read alike. */
 function recordedWorkOf(view: DeviceView, scope: string): LocalChange[] {
-  const { entries, findings, workItems } = visitWorkOf(view, idInScope('visit', scope) ?? '');
-  return [...entries, ...findings, ...workItems].flatMap(({ recordType, id, values }) =>
-    ['value', 'note', 'text'].flatMap((field) => {
+  const work = allWorkOf(view, idInScope('visit', scope) ?? '');
+  return work.flatMap(({ recordType, id, values }) =>
+    Object.keys(definitionOf(recordType).fields).flatMap((field) => {
       const value = (values as Values)[field];
       const change = { scope, recordType, recordId: id, field, value };
-      return value ? [{ ...change, baseRev: null, editedAt: '', sequence: 0 }] : [];
+      // The unit is named on each of the record's rows.
+      if (value === null || value === '' || field === 'equipmentId') return [];
+      return [{ ...change, baseRev: null, editedAt: '', sequence: 0 }];
     }),
   );
 }
@@ -41,12 +47,10 @@ function rowsOf(
     return { label, note, result, remark: null, previous, tone: 'plain', wide: false };
   };
   const rows = new Map<string, AnswerRow>();
-  for (const change of recordedWorkOf(view, scope))
+  for (const change of recordedWorkOf(view, scope).filter(isListed))
     rows.set(fieldKeyOf(change), rowOf(change, null));
-  for (const change of unsent) {
-    if (DRAWN_TYPES.includes(change.recordType) || isPlumbing(change.field)) continue;
+  for (const change of unsent.filter(isListed))
     rows.set(fieldKeyOf(change), rowOf(change, NOT_SENT));
-  }
   for (const { entryId, text } of unparsedReadingsOf(engine, idInScope('visit', scope) ?? '')) {
     const typed = { scope, recordType: 'entry', recordId: entryId, field: 'value', value: text };
     rows.set(entryId, rowOf(typed as LocalChange, 'Typed, but not a number'));
@@ -70,7 +74,7 @@ function blocksOf(
   const rows = rowsOf(engine, scope, unsent, wording);
 
   const keys = [
-    ...visitWorkOf(view, visitId).photos.map(({ values }) => values.fileKey),
+    ...allWorkOf(view, visitId).flatMap(({ values }) => filesNamedBy(values)),
     ...unsent.filter(({ field }) => isFileField(field)).map(({ value }) => value),
     ...files.filter((file) => file.scope === scope).map(({ key }) => key),
   ].filter((key) => typeof key === 'string');

@@ -1,6 +1,15 @@
 import { unitNameOf } from '../../records/names';
 import type { CopiedValues, VisitStatus } from '../../records/stored';
 import type { TemplateItem } from '../../records/templates';
+import {
+  byType,
+  isRecorded,
+  unitIdOf,
+  visitFieldOf,
+  WORK_TYPES,
+  type VisitRecordType,
+  type WorkType,
+} from '../../records/visitRecords';
 import { latestOf } from '../../report/versions';
 import { visitStatusOf } from '../../rules/visitStatus';
 import { visitScope } from '../scopes';
@@ -27,28 +36,24 @@ export interface HeldVisit {
   units: VisitUnit[];
 }
 
-export interface VisitWork {
-  entries: ShownRecord<'entry'>[];
-  findings: ShownRecord<'finding'>[];
-  workItems: ShownRecord<'workItem'>[];
-  photos: ShownRecord<'photo'>[];
-}
+/** Blank and removed ones too. The list keeps its identity until one of them changes. */
+export const recordsOfVisit = <T extends VisitRecordType>(
+  view: DeviceView,
+  type: T,
+  visitId: string,
+): readonly ShownRecord<T>[] => view.where(type, visitFieldOf(type) as never, visitId);
+
+export type VisitWork = { [T in WorkType]: ShownRecord<T>[] };
 
 /** What is recorded on a visit, without blank answers and removed items. */
-export function visitWorkOf(view: DeviceView, visitId: string): VisitWork {
-  const notesOf = <T extends 'finding' | 'workItem'>(type: T): ShownRecord<T>[] =>
-    view
-      .where(type as 'finding', 'visitId', visitId)
-      .filter(({ values }) => values.text !== null) as ShownRecord<T>[];
-  return {
-    entries: view
-      .where('entry', 'visitId', visitId)
-      .filter(({ values }) => values.value || values.note),
-    findings: notesOf('finding'),
-    workItems: notesOf('workItem'),
-    photos: view.where('photo', 'ownerId', visitId).filter(({ values }) => values.fileKey),
-  };
-}
+export const visitWorkOf = (view: DeviceView, visitId: string): VisitWork =>
+  byType(WORK_TYPES, (type) =>
+    recordsOfVisit(view, type, visitId).filter(({ values }) => isRecorded(type, values)),
+  ) as VisitWork;
+
+/** The same, as one list. */
+export const allWorkOf = (view: DeviceView, visitId: string): ShownRecord<WorkType>[] =>
+  Object.values(visitWorkOf(view, visitId)).flat();
 
 /** Everything that a visit's form needs, or null until it is downloaded. A new object on each call. */
 export function heldVisitOf(view: DeviceView, id: string): HeldVisit | null {
@@ -62,11 +67,7 @@ export function heldVisitOf(view: DeviceView, id: string): HeldVisit | null {
   const { siteId } = request;
   const listed = visit.equipmentIds ?? request.equipmentIds;
   const planned = new Set(listed.length > 0 ? listed : [siteId]);
-  const { entries, findings, workItems, photos } = visitWorkOf(view, id);
-  const worked = [
-    ...entries.map(({ values }) => values.unitId),
-    ...[...findings, ...workItems, ...photos].flatMap(({ values }) => values.equipmentId ?? []),
-  ];
+  const worked = allWorkOf(view, id).flatMap(({ values }) => unitIdOf(values) ?? []);
   const units = [...new Set([...planned, ...worked])].map((unitId) => {
     const equipment = view.get('equipment', unitId)?.values;
     const name = equipment ? unitNameOf(equipment) : site.name;
@@ -114,11 +115,10 @@ export function deviceVisitStatusOf(
   const held = heldVisitOf(view, visitId);
   if (!held) return view.get('scheduleItem', visitId)?.values.status ?? 'planned';
   const scope = engine.held(visitScope(visitId));
-  const work: unknown[][] = Object.values(visitWorkOf(view, visitId));
   return visitStatusOf({
     cancelled: held.visit.cancelReason !== null,
     hasReport: view.where('report', 'visitId', visitId).length > 0,
-    hasWork: work.some((records) => records.length > 0),
+    hasWork: allWorkOf(view, visitId).length > 0,
     unsettled:
       unsent.scopes.has(visitScope(visitId)) ||
       Boolean(scope?.gone) ||

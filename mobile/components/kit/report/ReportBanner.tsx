@@ -1,4 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
+import { VISIT_RECORD_TYPES } from '@emw/core/records/visitRecords';
+import { recordsOfVisit } from '@emw/core/sync/device/visits';
 import { standingOf, type ReportStanding } from '@emw/core/sync/device/report/held';
 import { versionNameOf } from '@emw/core/report/versions';
 import { attempt } from '@/lib/attempt';
@@ -13,10 +15,7 @@ import { closeCorrection, draftVersionOf, isIssued } from './useVisitLock';
 function useStanding(visitId: string): ReportStanding {
   const records = useDevice(({ view }) => [
     view.get('visit', visitId),
-    view.where('photo', 'ownerId', visitId),
-    ...(['entry', 'finding', 'workItem', 'report'] as const).map((type) =>
-      view.where(type, 'visitId', visitId),
-    ),
+    ...VISIT_RECORD_TYPES.map((type) => recordsOfVisit(view, type, visitId)),
   ]);
   return useMemo(() => records && standingOf(device().view, visitId), [records, visitId]);
 }

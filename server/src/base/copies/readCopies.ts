@@ -1,4 +1,4 @@
-import { filesNamedBy } from '@emw/core/records/relations';
+import { FILE_NAMING_TYPES, filesNamedBy } from '@emw/core/records/relations';
 import { idInScope, ME_SCOPE } from '@emw/core/sync/scopes';
 import type { CopyRecord, DownloadAnswer } from '@emw/core/sync/wire';
 import { createHash } from 'node:crypto';
@@ -15,7 +15,6 @@ export type HeldTags = Record<string, string | null>;
 
 // 64 bits: a tag is only ever compared with the same scope's previous one.
 const TAG_CHARACTERS = 16;
-const NAMING_TYPES = new Set(['photo', 'document', 'report', 'signature']);
 
 /** Revs are hashed too: a value changed and changed back must still reach the device. */
 const tagOf = (records: CopyRecord[]): string =>
@@ -50,7 +49,7 @@ export async function readCopies(
 
   const named = [...found.values()]
     .flat()
-    .filter(({ recordType }) => NAMING_TYPES.has(recordType))
+    .filter(({ recordType }) => FILE_NAMING_TYPES.has(recordType))
     .flatMap(({ values }) => filesNamedBy(values));
   return {
     serverTime: now.toISOString(),

@@ -1,3 +1,4 @@
+import { unitIdOf, VISIT_RECORD_TYPES, WORK_TYPES } from '@emw/core/records/visitRecords';
 import { visitScope } from '@emw/core/sync/scopes';
 import { and, eq } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
@@ -8,16 +9,12 @@ import { loadChildren } from '../records/children';
 import type { RowCache } from '../records/rowCache';
 import type { Row } from '../records/tables';
 import { describeConflicts } from '../records/conflicts';
-import { loadVisitWork, type VisitWorkRows } from '../records/visitWork';
+import { loadVisitWork, type VisitRows } from '../records/visitWork';
 import { loadPastReadings } from './past';
 import { copied, copiedConflict, copiedTemplate, type ScopeRecords } from './records';
 
-function unitIdsOf(visit: Row<'visit'>, work: VisitWorkRows): string[] {
-  const named = [...work.findings, ...work.workItems, ...work.photos];
-  const worked = [
-    ...work.entries.map(({ unitId }) => unitId),
-    ...named.flatMap(({ equipmentId }) => equipmentId ?? []),
-  ];
+function unitIdsOf(visit: Row<'visit'>, work: VisitRows): string[] {
+  const worked = WORK_TYPES.flatMap((type) => work[type].flatMap((row) => unitIdOf(row) ?? []));
   return [...new Set([...visit.equipmentIds, ...worked])].filter((id) => id !== visit.siteId);
 }
 
@@ -32,9 +29,8 @@ export async function loadVisitCopies(
   const ids = visits.map(({ id }) => id);
   const requestIds = visits.map(({ requestId }) => requestId);
   const ofVisits = and(eq(conflicts.workspaceId, workspaceId), isAnyOf(conflicts.visitId, ids));
-  const [workOf, signaturesOf, partsOf, open] = await Promise.all([
+  const [workOf, partsOf, open] = await Promise.all([
     loadVisitWork(db, workspaceId, ids),
-    loadChildren(db, workspaceId, 'signature', 'visitId', ids),
     loadChildren(db, workspaceId, 'part', 'requestId', requestIds),
     selectRows(db, conflicts, ofVisits, { orderBy: [conflicts.ordinal] }),
     rows.loadIds('request', requestIds),
@@ -55,7 +51,7 @@ export async function loadVisitCopies(
   const pastReadingsOf = await loadPastReadings(
     rows,
     visits
-      .filter((visit) => workOf(visit.id).reports.length > 0 || movedUnitsOf(visit).length > 0)
+      .filter((visit) => workOf(visit.id).report.length > 0 || movedUnitsOf(visit).length > 0)
       .map(({ id, siteId, startedAt, startAt }) => ({
         scope: visitScope(id),
         siteId,
@@ -75,12 +71,7 @@ export async function loadVisitCopies(
         ...copied('part', partsOf(requestId)),
         copiedTemplate(template, currentTemplateIds.has(templateVersionId)),
         ...copied('equipment', movedUnitsOf(visit)),
-        ...copied('entry', work.entries),
-        ...copied('finding', work.findings),
-        ...copied('workItem', work.workItems),
-        ...copied('photo', work.photos),
-        ...copied('report', work.reports),
-        ...copied('signature', signaturesOf(id)),
+        ...VISIT_RECORD_TYPES.flatMap((type) => copied(type, work[type])),
         ...pastReadingsOf(visitScope(id)),
         ...(conflictsOf[id] ?? []).map(copiedConflict),
       ];

@@ -1,5 +1,11 @@
-import { definitionOf, type RecordType, type Values } from '@emw/core/records/registry';
+import {
+  definitionOf,
+  type Editable,
+  type RecordType,
+  type Values,
+} from '@emw/core/records/registry';
 import type { CopyRecord, Revs } from '@emw/core/sync/wire';
+import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { documents, entries, findings, photos, workItems } from '../../models/fieldWork';
 import { maintenancePlans } from '../../models/maintenance';
@@ -9,6 +15,9 @@ import { reports, signatures } from '../../models/reports';
 import { templates, templateVersions } from '../../models/templates';
 import { parts, requests, visits } from '../../models/work';
 import { members, workspaces } from '../../models/workspaces';
+
+/** Without a column, a field would be accepted and then lost. */
+type TableFor<T extends RecordType> = PgTable & Record<keyof Editable<T>, PgColumn>;
 
 /** The table of each record type, and of what records point to. */
 export const TABLES = {
@@ -33,7 +42,7 @@ export const TABLES = {
   member: members,
   template: templates,
   templateVersion: templateVersions,
-} satisfies Record<RecordType, PgTable> & Record<string, PgTable>;
+} satisfies { [T in RecordType]: TableFor<T> } & Record<string, PgTable>;
 
 export type RowType = keyof typeof TABLES;
 export type Row<T extends RowType = RowType> = (typeof TABLES)[T]['$inferSelect'];
@@ -41,6 +50,9 @@ export type RecordRow = Values & { id: string; revs: Revs };
 
 export type WorkspaceTable = PgTable & { workspaceId: PgColumn; id: PgColumn };
 export const tableOf = (type: RowType): WorkspaceTable => TABLES[type];
+
+export const columnOf = (type: RowType, field: string): PgColumn =>
+  (getTableColumns(tableOf(type)) as Record<string, PgColumn>)[field]!;
 
 /** Columns that serve the server alone. They are neither answered nor filtered by. */
 export const INTERNAL_COLUMNS = new Set([

@@ -11,7 +11,7 @@ export async function visitsNeedingCorrection(
   const visits = await rows.loadIds('visit', visitIds);
   const outdated = visits.filter((visit) => {
     const work = workOf(visit.id);
-    return correctionCauseOf(work.reports, ownWorkOf({ ...work, visit })) !== null;
+    return correctionCauseOf(work.report, ownWorkOf({ ...work, visit })) !== null;
   });
   return new Set(outdated.map(({ id }) => id));
 }

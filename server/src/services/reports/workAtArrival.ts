@@ -1,5 +1,6 @@
+import { byType, WORK_TYPES } from '@emw/core/records/visitRecords';
 import { isOwnFormat } from '@emw/core/report/content';
-import { ownWorkOf } from '@emw/core/report/work';
+import { ownWorkOf, type WorkRecords } from '@emw/core/report/work';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../database/bulk';
 import { reports } from '../../models/reports';
@@ -33,14 +34,9 @@ export async function keepWorkAtArrival(
   for (const { id, after } of arrived) {
     const visit = rows.get('visit', after.visitId);
     if (!visit) continue;
-    const { entries, findings, workItems, photos } = workOf(visit.id);
-    after.workAtArrival = ownWorkOf({
-      visit: asShown(visit),
-      entries: entries.map(asShown),
-      findings: findings.map(asShown),
-      workItems: workItems.map(asShown),
-      photos: photos.map(asShown),
-    });
+    const work = workOf(visit.id);
+    const shown = byType(WORK_TYPES, (type) => work[type].map((row) => asShown(row)));
+    after.workAtArrival = ownWorkOf({ ...shown, visit: asShown(visit) } as WorkRecords);
     await tx
       .update(reports)
       .set({ workAtArrival: after.workAtArrival })

@@ -1,4 +1,5 @@
-import { filesNamedBy } from '@emw/core/records/relations';
+import { definitionOf } from '@emw/core/records/registry';
+import { FILE_NAMING_TYPES, filesNamedBy } from '@emw/core/records/relations';
 import { and, eq } from 'drizzle-orm';
 import { insertRows, isAnyOf } from '../../database/bulk';
 import type { Dependencies } from '../../dependencies';
@@ -10,8 +11,6 @@ import { withWriteLock, type WriteContext } from '../../base/write/context';
 import type { RecordWrite } from '../../base/write/recordWrite';
 import { refreshVisits } from './status';
 
-const NAMING_TYPES = ['photo', 'report', 'signature'];
-
 /** Notes which files a visit now waits for. */
 export async function followNamedFiles(
   context: WriteContext,
@@ -20,7 +19,7 @@ export async function followNamedFiles(
   const { tx, workspaceId } = context;
   const naming = writes.filter(
     ({ type, visitId, changesAnything }) =>
-      NAMING_TYPES.includes(type) && visitId && changesAnything,
+      FILE_NAMING_TYPES.has(type) && definitionOf(type).belongsTo && visitId && changesAnything,
   );
   const edited = naming.filter(({ isNew }) => !isNew).map(({ id }) => id);
   if (edited.length > 0) {

@@ -1,10 +1,11 @@
+import { visitFieldOf, WORK_TYPES, workFieldsOf } from '@emw/core/records/visitRecords';
 import { visitStatusOf } from '@emw/core/rules/visitStatus';
-import { sql } from 'drizzle-orm';
+import { getTableName, sql } from 'drizzle-orm';
 import { upsertRows } from '../../database/bulk';
 import { queryRows } from '../../database/db';
 import { visits } from '../../models/work';
 import { visitsNeedingCorrection } from '../reports/corrections';
-import type { Row } from '../../base/records/tables';
+import { columnOf, tableOf, type Row } from '../../base/records/tables';
 import type { WriteContext } from '../../base/write/context';
 
 interface Facts {
@@ -31,6 +32,25 @@ const LACKS_ITS_SIGNATURE = `outcome = 'signed'
     where later.workspace_id = reports.workspace_id and later.visit_id = visit.id
       and later.version > reports.version and strpos(later.content, reports.content_hash) > 0)`;
 
+// `offset 0` keeps each test an index probe; the planner may otherwise hash a whole table.
+const has = (table: string, condition = 'true', owner = 'visit_id'): string =>
+  `exists (select from ${table}
+    where workspace_id = firm and ${owner} = visit.id and (${condition}) offset 0)`;
+
+/** `isRecorded`, for any of a visit's rows. */
+const HAS_WORK = WORK_TYPES.map((type) => {
+  const isFilled = type === 'entry' ? `<> ''` : 'is not null';
+  const filled = workFieldsOf(type).map((field) => `"${columnOf(type, field).name}" ${isFilled}`);
+  return has(
+    getTableName(tableOf(type)),
+    filled.join(' or '),
+    columnOf(type, visitFieldOf(type)).name,
+  );
+}).join(' or ');
+
+const IS_UNSETTLED = `${has('conflicts')} or ${has('reports', LACKS_ITS_SIGNATURE)}
+  or ${has('awaited_files', `not ${IS_OF_A_CORRECTED_VERSION}`)}`;
+
 /** Derives these visits' status again, and returns those that changed. */
 export async function refreshVisits(
   context: WriteContext,
@@ -39,20 +59,13 @@ export async function refreshVisits(
   const { tx, rows, workspaceId } = context;
   const ids = (await rows.loadIds('visit', visitIds)).map(({ id }) => id);
   if (ids.length === 0) return [];
-  // `offset 0` keeps each test an index probe; the planner may otherwise hash a whole table.
-  const has = (table: string, condition = 'true', owner = 'visit_id') =>
-    sql`exists (select from ${sql.raw(table)} where workspace_id = ${workspaceId}
-      and ${sql.raw(owner)} = visit.id and (${sql.raw(condition)}) offset 0)`;
   const facts = await queryRows<Facts>(
     tx,
     sql`select visit.id,
-      ${has('entries', `value <> '' or note <> ''`)} or ${has('findings', 'text is not null')}
-        or ${has('work_items', 'text is not null')}
-        or ${has('photos', 'file_key is not null', 'owner_id')} as "hasWork",
-      ${has('reports')} as "hasReport",
-      ${has('conflicts')} or ${has('awaited_files', `not ${IS_OF_A_CORRECTED_VERSION}`)}
-        or ${has('reports', LACKS_ITS_SIGNATURE)} as unsettled
-    from unnest(${sql.param(ids)}::uuid[]) as visit(id)`,
+      ${sql.raw(HAS_WORK)} as "hasWork",
+      ${sql.raw(has('reports'))} as "hasReport",
+      ${sql.raw(IS_UNSETTLED)} as unsettled
+    from unnest(${sql.param(ids)}::uuid[]) as visit(id), cast(${workspaceId} as uuid) as firm`,
   );
   const issued = facts.filter(({ hasReport }) => hasReport).map(({ id }) => id);
   const differing = issued.length > 0 ? await visitsNeedingCorrection(context, issued) : new Set();

@@ -1,6 +1,7 @@
 import type { CopiedValues } from '../../../records/stored';
+import { byType, WORK_TYPES } from '../../../records/visitRecords';
 import type { DeviceView, ShownRecord } from '../types';
-import { heldVisitOf, visitWorkOf, type HeldVisit } from '../visits';
+import { heldVisitOf, recordsOfVisit, type HeldVisit } from '../visits';
 import { hashesCorrectedBy, type ReportItem } from '../../../report/content';
 import { workDifference, type Difference } from '../../../report/difference';
 import { latestOf, numbered, type VersionNumber } from '../../../report/versions';
@@ -10,6 +11,7 @@ import {
   workReportedBy,
   type CorrectionCause,
   type OwnWork,
+  type WorkRecords,
 } from '../../../report/work';
 
 export type HeldSignature = CopiedValues<'signature'> & { id: string };
@@ -40,15 +42,9 @@ export function versionsOf(view: DeviceView, visitId: string): HeldVersion[] {
 export const versionsCorrectedBy = (version: HeldVersion, all: HeldVersion[]): HeldVersion[] =>
   all.filter(({ contentHash }) => hashesCorrectedBy(version.content).includes(contentHash));
 
-export function heldWorkOf(view: DeviceView, held: HeldVisit): OwnWork {
-  const { entries, findings, workItems, photos } = visitWorkOf(view, held.id);
-  return ownWorkOf({
-    visit: held.visit,
-    entries: entries.map(plain),
-    findings: findings.map(plain),
-    workItems: workItems.map(plain),
-    photos: photos.map(plain),
-  });
+export function heldWorkOf(view: DeviceView, { id, visit }: HeldVisit): OwnWork {
+  const records = byType(WORK_TYPES, (type) => recordsOfVisit(view, type, id).map(plain));
+  return ownWorkOf({ ...records, visit } as WorkRecords);
 }
 
 export const itemsOf = ({ template }: HeldVisit): ReportItem[] =>
