@@ -15,12 +15,12 @@ export const entry = defineRecord({
   technician: ANY_MEMBER,
 });
 
-export interface EntryAddress {
+export type EntryAddress = {
   visitId: string;
   /** The unit's id, or the site's on a visit without units. */
   unitId: string;
   itemId: string;
-}
+};
 
 /** Built from its address, so that two devices name the same answer. */
 export const entryIdOf = ({ visitId, unitId, itemId }: EntryAddress): string =>

@@ -23,6 +23,8 @@ const change = z.object({
   baseRev: rev.default(null),
   editedAt: deviceTime,
   resolves: z.object({ id, rev: token }).nullish(),
+  /** Its author was not shown this device's earlier edit of the field, as in a second tab. */
+  unseen: z.boolean().optional(),
 });
 export type Change = z.output<typeof change>;
 export type FieldAddress = Pick<Change, 'recordType' | 'recordId' | 'field'>;

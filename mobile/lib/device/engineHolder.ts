@@ -9,19 +9,6 @@ export interface HolderPorts {
   whileOwning(engine: DeviceEngine): () => void;
 }
 
-/** An edit is based on what this tab showed, whatever another tab has stored since. */
-const withBases = ({ view }: DeviceEngine, edit: Edit): Edit => ({
-  ...edit,
-  bases: Object.fromEntries(
-    Object.keys(edit.values).map((field) => [
-      field,
-      edit.bases?.[field] === undefined
-        ? view.baseOf(edit.recordType, edit.recordId, field)
-        : edit.bases[field],
-    ]),
-  ),
-});
-
 /**
  * Keeps an engine on show while the store passes between browser tabs. A tab that has given the
  * store away goes on showing its last engine, and opens a new one as soon as it is used again.
@@ -71,12 +58,11 @@ export class EngineHolder {
   }
 
   async edit(edits: Edit[]): Promise<void> {
-    const based = edits.map((edit) => withBases(this.shown, edit));
-    if (this.stopOwning) return this.record(based);
+    if (this.stopOwning) return this.record(edits);
     const saved = new Promise<void>((resolve, reject) => {
-      this.outcomes.set(based, (outcome) => void outcome.then(resolve, reject));
+      this.outcomes.set(edits, (outcome) => void outcome.then(resolve, reject));
     });
-    this.unstored.add(based);
+    this.unstored.add(edits);
     this.notify();
     await Promise.all([this.own(), saved]);
   }

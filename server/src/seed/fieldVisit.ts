@@ -83,6 +83,7 @@ export class FieldVisit {
     values: Partial<Editable<T>>,
     recordId: string = randomUUID(),
   ): Promise<void> {
-    return this.device.edit({ scope: this.scope, recordType, recordId, values } as Edit);
+    const shown = this.device.view.get(recordType, recordId);
+    return this.device.edit({ scope: this.scope, recordType, recordId, values, shown } as Edit);
   }
 }

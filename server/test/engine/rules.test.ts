@@ -89,14 +89,65 @@ describe('editing', () => {
   });
 
   test('an edit is based on the value seen when it began', async () => {
-    const { phone, job, reading, officeTypes, stored, heldValues } = await sceneOn(server);
-    const bases = { value: phone.engine.view.baseOf('entry', reading, 'value') };
+    const { phone, reading, officeTypes, stored, heldValues } = await sceneOn(server);
+    const form = phone.formOf('entry', reading);
     await officeTypes('1');
     await phone.sync();
-    const address = { scope: job.scope, recordType: 'entry', recordId: reading } as const;
-    await phone.engine.edit({ ...address, values: { value: '2' }, bases });
+    await form.save({ value: '2' });
     await phone.sync();
     expect([await stored(), await heldValues()]).toEqual(['1', ['2']]);
+  });
+
+  test('an edit over an unsent value that was not shown keeps both', async () => {
+    const { phone, reading, stored, heldValues } = await sceneOn(server);
+    await phone.type(reading, '1');
+    const staleTab = phone.formOf('entry', reading);
+    await phone.type(reading, '2');
+    await staleTab.save({ value: '3' });
+    await phone.type(reading, '34');
+    await phone.relaunch();
+    await phone.sync();
+    expect([await stored(), await heldValues()]).toEqual(['2', ['34']]);
+  });
+
+  test('an edit over a sent value that was not shown keeps both', async () => {
+    const { phone, reading, stored, heldValues } = await sceneOn(server);
+    const staleTab = phone.formOf('entry', reading);
+    await phone.type(reading, '2');
+    await phone.sync();
+    await staleTab.save({ value: '3' });
+    await phone.sync();
+    expect([await stored(), await heldValues()]).toEqual(['2', ['3']]);
+  });
+
+  test('an edit over a held value that was not shown leaves it held', async () => {
+    const { phone, reading, disagree, stored, heldValues } = await sceneOn(server);
+    const staleTab = phone.formOf('entry', reading);
+    await disagree();
+    await staleTab.save({ value: '3' });
+    await phone.sync();
+    expect([await stored(), await heldValues()]).toEqual(['1', ['2', '3']]);
+  });
+
+  test('a choice in a review leaves alone a later edit that it did not show', async () => {
+    const { phone, reading, disagree, stored, heldValues } = await sceneOn(server);
+    await disagree();
+    const [conflict] = phone.engine.view.conflicts();
+    await phone.type(reading, '3');
+    await phone.engine.resolve(conflict, '1');
+    await phone.sync();
+    expect([await stored(), await heldValues()]).toEqual(['1', ['3']]);
+  });
+
+  test('an edit that makes a record never changes one that exists', async () => {
+    const { phone, job, visitId, findings } = await sceneOn(server);
+    const id = crypto.randomUUID();
+    const newFinding = phone.formOf('finding', id, job.scope);
+    await newFinding.save({ visitId, text: 'Worn seal' });
+    await newFinding.save({ visitId, text: 'Worn seal' });
+    await expect(newFinding.save({ visitId, text: 'Loose hinge' })).rejects.toThrow('already');
+    await phone.sync();
+    expect(await findings()).toEqual(['Worn seal']);
   });
 
   test("an edit over a held value takes that value's base", async () => {

@@ -71,8 +71,26 @@ export const MUTATIONS: Mutation[] = [
   {
     rule: 'an edit is based on the value seen when it began',
     file: device('editor'),
-    find: 'begunOn === undefined ? shownBase : begunOn',
-    put: 'shownBase',
+    find: 'shown?.bases[field] ?? null',
+    put: 'current?.bases[field] ?? null',
+  },
+  {
+    rule: 'an edit over an unsent value that was not shown keeps both',
+    file: device('editor'),
+    find: 'made.unseen ? sequence :',
+    put: 'false ? sequence :',
+  },
+  {
+    rule: 'an edit over a sent value that was not shown keeps both',
+    file: service('write/merge'),
+    find: 'change.unseen',
+    put: 'false',
+  },
+  {
+    rule: 'an edit over a held value that was not shown leaves it held',
+    file: service('write/conflicts'),
+    find: 'isOwn && change.unseen',
+    put: 'false',
   },
   {
     rule: "an edit over a held value takes that value's base",

@@ -10,6 +10,10 @@ export interface Typed {
   answeredFor: Set<unknown>;
   /** The server's value that they typed straight over, when nothing else was on the screen. */
   over?: { value: unknown };
+  /** What the screen showed in the field when they began. */
+  looked?: unknown;
+  /** Made on a stale screen, as in a second tab: it knows nothing of what came meanwhile. */
+  isStale?: boolean;
   /** The screen said "Saved". */
   saved: boolean;
   /** Discarded with a confirmation, or gone with the phone that held it. */
@@ -33,9 +37,12 @@ export class Person {
     this.answered.set(key, [...(this.answered.get(key) ?? []), value ?? null]);
   }
 
-  types(key: string, value: unknown, over?: Typed['over']) {
-    const [saw, answeredFor] = [new Set(this.seen.get(key)), new Set(this.answered.get(key))];
-    const typed = { key, value, saw, answeredFor, over, saved: false, givenUp: false };
+  knowledgeOf(key: string) {
+    return { saw: new Set(this.seen.get(key)), answeredFor: new Set(this.answered.get(key)) };
+  }
+
+  types(key: string, value: unknown, how: Partial<Typed> = {}): Typed {
+    const typed = { key, value, ...this.knowledgeOf(key), saved: false, givenUp: false, ...how };
     this.typed.push(typed);
     this.answersFor(key, value);
     return typed;
@@ -48,12 +55,28 @@ export class Person {
   /** For each field, the last saved edit and the unsaved ones that may have replaced it. */
   lastWords(): Typed[][] {
     return [...new Set(this.typed.map(({ key }) => key))].flatMap((key) => {
-      const edits = this.typedIn(key);
-      const last = edits.findLastIndex(({ saved }) => saved);
-      const words = edits.slice(last);
-      return last < 0 || words.some(({ givenUp }) => givenUp) ? [] : [words];
+      return lastWordsAmong(this.typedIn(key));
     });
   }
+
+  /** The same for what stood before each stale edit, unless they later typed over it knowingly. */
+  overlookedWords(): Typed[][] {
+    return this.typed
+      .filter(({ isStale }) => isStale)
+      .flatMap((stale) => {
+        const edits = this.typedIn(stale.key);
+        const later = edits.splice(edits.indexOf(stale));
+        return lastWordsAmong(edits).filter(
+          (words) => !later.some(({ looked }) => words.some(({ value }) => value === looked)),
+        );
+      });
+  }
+}
+
+function lastWordsAmong(edits: Typed[]): Typed[][] {
+  const last = edits.findLastIndex(({ saved }) => saved);
+  const words = edits.slice(last);
+  return last < 0 || words.some(({ givenUp }) => givenUp) ? [] : [words];
 }
 
 export function promise(name: string, isKept: unknown, breach: () => string): void {
@@ -143,7 +166,8 @@ export class Oracle {
         .typedIn(key)
         .filter((typed) => typed.value === value)
         .every(({ over }) => over && over.value !== null && over.value === last?.value);
-      const isEarned = last && last.by !== author.name && !(isUnambiguous && sawLast);
+      const wasStale = author.typedIn(key).some(({ isStale }) => isStale);
+      const isEarned = last && (last.by !== author.name || wasStale) && !(isUnambiguous && sawLast);
       promise('Quiet', isEarned, () => `${author.name}'s ${value} in ${key} met nobody's edit.`);
     }
   }

@@ -24,7 +24,7 @@ export function checkStillShown({ oracle }: World, { name, person, engine }: Han
 
 export function checkKept({ oracle }: World, { name, person, engine, pictures }: Handset) {
   const { rejected } = engine.unsent();
-  for (const words of person.lastWords()) {
+  for (const words of [...person.lastWords(), ...person.overlookedWords()]) {
     const isKept = words.some(
       (typed) =>
         oracle.hasArrived(typed) ||

@@ -64,12 +64,14 @@ export const type: Work = async (world, handset, visit) => {
   const looked = shown?.values[field] ?? null;
   if (looked === value) return;
   person.sees(key, looked);
-  const bases = { [field]: engine.view.baseOf(recordType, recordId, field) };
-  const edit = { ...editOf(visit.id, recordType, recordId, { [field]: value }), bases };
+  const edit = { ...editOf(visit.id, recordType, recordId, { [field]: value }), shown };
+  const knownThen = person.knowledgeOf(key);
   const finish = async (over?: { value: unknown }) => {
     const now = engine.view.get(recordType, recordId);
     if ((!now && recordType !== 'entry') || (now?.values[field] ?? null) === value) return;
-    await handset.save([person.types(key, value, over)], () => engine.edit(edit));
+    const isStale = (now?.values[field] ?? null) !== looked;
+    const typed = person.types(key, value, { over, looked, isStale, ...(isStale && knownThen) });
+    await handset.save([typed], () => engine.edit(edit));
   };
   if (world.chance.percent(80)) return finish(shown?.states[field] ? undefined : { value: looked });
   world.tell(`${handset.name} begins an edit over ${looked}`);
@@ -92,7 +94,9 @@ export async function review(world: World, handset: Handset) {
   world.tell(`${handset.name} reviews ${localValue} against ${serverValue}`);
   person.sees(key, serverValue);
   person.answersFor(key, localValue);
-  await handset.save([person.types(key, value)], () => engine.resolve(conflict, value));
+  const shown = engine.view.get(recordType, conflict.recordId);
+  const typed = person.types(key, value, { looked: shown?.values[field] });
+  await handset.save([typed], () => engine.resolve(conflict, value, shown));
 }
 
 export const addFinding: Work = async (world, handset, { id }) => {

@@ -93,8 +93,15 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
       device.network = network;
       return device.engine.sync().finally(() => (device.network = working));
     },
+    /** A screen that shows the record as it is now, however much later it saves. */
+    formOf(recordType: string, recordId: string, scope = `visit:${recordId.split(':')[0]}`) {
+      const shown = device.engine.view.get(recordType as 'entry', recordId);
+      const save = (values: object) =>
+        device.engine.edit({ scope, recordType, recordId, values, shown } as Edit);
+      return { save };
+    },
     async write(scope: string, recordType: string, values: object, id: string = randomUUID()) {
-      await device.engine.edit({ scope, recordType, recordId: id, values } as Edit);
+      await device.formOf(recordType, id, scope).save(values);
       return id;
     },
     type: (entryId: string, value: string | null) =>

@@ -1,4 +1,5 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
+import { uniqBy } from 'es-toolkit/array';
 import { LIMITS } from '../../limits';
 import { RECORD_TYPES } from '../../records/registry';
 import { fieldKeyOf, recordKeyOf, type Change, type OrderRefusal, type SyncAnswer } from '../wire';
@@ -6,6 +7,7 @@ import {
   filesNamedByChange,
   groupByRecord,
   keepRejected,
+  queueKeyOf,
   referencesOfChanges,
   sendFileAgain,
 } from './queue';
@@ -17,12 +19,16 @@ import type { LocalChange } from './types';
 const BATCH_SCOPES = LIMITS.syncScopes - 1;
 const ABANDONED_REMEMBERED = 100;
 
-export const toWire = ({ scope: _scope, sequence: _sequence, ...change }: LocalChange): Change =>
-  change;
+export function toWire(local: LocalChange): Change {
+  const { scope: _scope, sequence: _sequence, branch: _branch, ...change } = local;
+  return change;
+}
 
 /** Whole records, one visit after another, each after the unsent records that it points to. */
 function recordsInSendingOrder(pending: Iterable<LocalChange>): LocalChange[][] {
-  const changes = [...pending].sort((left, right) => left.sequence - right.sequence);
+  const inOrder = [...pending].sort((left, right) => left.sequence - right.sequence);
+  // An answer names changes by their field, so a field's second branch waits for the next batch.
+  const changes = uniqBy(inOrder, fieldKeyOf);
   const scopeStarts = new Map<string, number>();
   for (const { scope, sequence } of changes) {
     if (!scopeStarts.has(scope)) scopeStarts.set(scope, sequence);
@@ -58,7 +64,7 @@ export function freezeBatch(tx: Transaction, id: string): void {
     changes.push(...record);
   }
   if (changes.length === 0) return;
-  for (const change of changes) tx.remove('pending', fieldKeyOf(change));
+  for (const change of changes) tx.remove('pending', queueKeyOf(change));
   tx.put('batch', id, { id, changes });
   tx.updateMeta({ outbox: [...tx.meta.outbox, id] });
 }

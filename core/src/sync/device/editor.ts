@@ -3,11 +3,11 @@ import { fieldErrorsOf, type FieldErrors } from '../../records/fields';
 import { blankValuesOf, definitionOf, type Values } from '../../records/registry';
 import { sameValue } from '../../utils/sameValue';
 import { ME_SCOPE } from '../scopes';
-import { fieldKeyOf, recordKeyOf } from '../wire';
+import { recordKeyOf } from '../wire';
 import type { DevicePorts } from './ports';
-import { collapse, enqueue, requeueRejected } from './queue';
+import { collapse, enqueue, queueKeyOf, requeueRejected } from './queue';
 import type { DeviceStore } from './store';
-import type { Edit, LocalChange, OpenConflict } from './types';
+import type { Edit, LocalChange, OpenConflict, Shown } from './types';
 import type { LayeredView } from './view';
 
 export class InvalidEdit extends Error {
@@ -17,6 +17,9 @@ export class InvalidEdit extends Error {
 }
 
 type NewChange = Omit<LocalChange, 'editedAt' | 'sequence'>;
+type NewAddress = Pick<NewChange, 'recordType' | 'recordId' | 'field'>;
+
+const ALREADY_SAVED = 'This has already been saved. Open it to change it.';
 
 /** Turns what people do into changes, shows them at once, and holds them until storage has them. */
 export class Editor {
@@ -41,14 +44,17 @@ export class Editor {
     return this.record(edits.flatMap((edit) => this.changesOf(edit)));
   }
 
-  async resolve(conflict: OpenConflict, chosen: unknown): Promise<void> {
+  async resolve(conflict: OpenConflict, chosen: unknown, shown?: Shown): Promise<void> {
     const { id, rev, recordType, recordId, field, serverRev } = conflict;
     const parsed = definitionOf(recordType).fields[field]?.safeParse(chosen);
     if (parsed?.error) throw new InvalidEdit({ [field]: parsed.error.issues[0]?.message ?? '' });
     const scope = this.store.tables.scope.has(conflict.scope) ? conflict.scope : ME_SCOPE;
     const address = { scope, recordType, recordId, field };
     const value = parsed?.data ?? null;
-    return this.record([{ ...address, value, baseRev: serverRev, resolves: { id, rev } }]);
+    const seen = shown ? shown.values[field] : conflict.localValue;
+    const unseen = this.view.shownChangeOf(address) && this.differsFromShown(address, seen, value);
+    const choice = { ...address, value, baseRev: serverRev, resolves: { id, rev } };
+    return this.record([{ ...choice, ...(unseen && { unseen }) }]);
   }
 
   async save(): Promise<void> {
@@ -59,8 +65,8 @@ export class Editor {
         for (const key of this.rejectedNewRecordsAmong(changes)) requeueRejected(tx, key);
         return changes;
       });
-      const settled = saved.filter((change) => this.unsaved.get(fieldKeyOf(change)) === change);
-      for (const change of settled) this.unsaved.delete(fieldKeyOf(change));
+      const settled = saved.filter((change) => this.unsaved.get(queueKeyOf(change)) === change);
+      for (const change of settled) this.unsaved.delete(queueKeyOf(change));
       this.view.showUnsaved(settled, false);
       this.failure = null;
     } catch (error) {
@@ -73,10 +79,13 @@ export class Editor {
 
   private record(changes: NewChange[]): Promise<void> {
     const editedAt = new Date(this.ports.now()).toISOString();
-    for (const change of changes) {
-      const key = fieldKeyOf(change);
+    for (const made of changes) {
+      const sequence = ++this.lastSequence;
+      const branch = made.unseen ? sequence : this.view.shownChangeOf(made)?.branch;
+      const change = { ...made, editedAt, sequence, ...(branch !== undefined && { branch }) };
+      const key = queueKeyOf(change);
       const earlier = this.unsaved.get(key);
-      const merged = collapse(earlier, { ...change, editedAt, sequence: ++this.lastSequence });
+      const merged = collapse(earlier, change);
       this.unsaved.set(key, merged);
       this.view.showUnsaved([merged], true);
       if (earlier) this.view.showUnsaved([earlier], false);
@@ -94,30 +103,42 @@ export class Editor {
     return new Set(mended.map(recordKeyOf));
   }
 
-  private changesOf({ scope, recordType, recordId, values, bases = {} }: Edit): NewChange[] {
-    const shown = this.view.get(recordType, recordId);
-    const before: Values = { ...(shown?.values ?? blankValuesOf(recordType)) };
+  /** Whether `value` would replace something other than what the person saw. */
+  private differsFromShown(address: NewAddress, seen: unknown, value: unknown): boolean {
+    const { recordType, recordId, field } = address;
+    const now: Values = this.view.get(recordType, recordId)?.values ?? blankValuesOf(recordType);
+    return !sameValue(now[field], seen) && !sameValue(now[field], value);
+  }
+
+  private changesOf({ scope, recordType, recordId, values, shown }: Edit): NewChange[] {
+    const current = this.view.get(recordType, recordId);
+    const blank = blankValuesOf(recordType);
+    const before: Values = current?.values ?? blank;
     const typed = Object.entries(values).filter(([, value]) => value !== undefined);
     const { schema, fields } = definitionOf(recordType);
     // Of a record that a restore has lost, the device knows only the fields that it edited.
-    const isKnownInPart = shown?.localOnly && !schema.safeParse(before).success;
+    const isKnownInPart = current?.localOnly && !schema.safeParse(before).success;
     const parsed = isKnownInPart
       ? z.object(fields).partial().safeParse(values)
       : schema.safeParse({ ...before, ...Object.fromEntries(typed) });
     if (!parsed.success) throw new InvalidEdit(fieldErrorsOf(parsed.error));
 
+    // An entry exists by its address. Any other record is made once, and a repeat changes nothing.
+    const isMadeAgain = current && !shown && recordType !== 'entry';
     return typed.flatMap(([field]) => {
+      if (!Object.hasOwn(parsed.data, field)) return [];
       const value = parsed.data[field];
-      const shownBase = shown?.bases[field] ?? null;
-      const begunOn = bases[field];
-      const baseRev = begunOn === undefined ? shownBase : begunOn;
+      if (isMadeAgain) {
+        if (sameValue(value, before[field])) return [];
+        throw new InvalidEdit({ [field]: ALREADY_SAVED });
+      }
+      const seen = shown?.values[field] ?? blank[field];
       // A form hands over fields that nobody touched; sending them could raise a conflict.
-      const isUntouched =
-        sameValue(value, before[field]) &&
-        baseRev === shownBase &&
-        shown?.states[field] !== 'rejected';
-      if (isUntouched || !Object.hasOwn(parsed.data, field)) return [];
-      return [{ scope, recordType, recordId, field, value, baseRev }];
+      if (sameValue(value, seen) && current?.states[field] !== 'rejected') return [];
+      const address = { scope, recordType, recordId, field };
+      const unseen = this.differsFromShown(address, seen, value);
+      const baseRev = shown?.bases[field] ?? null;
+      return [{ ...address, value, baseRev, ...(unseen && { unseen }) }];
     });
   }
 }

@@ -74,7 +74,7 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
       if (removesFile) await files.collect().catch(ignore);
     },
     retrySave: () => editor.save(),
-    resolve: (conflict, value) => editor.resolve(conflict, value),
+    resolve: (...choice) => editor.resolve(...choice),
     addFile: (scope, bytes, mime) => files.add(scope, bytes, mime),
     readFile: (key) => files.read(key),
     file: (key) => tables.file.get(key),
@@ -95,11 +95,12 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
         view
           .where('photo', 'fileKey', key)
           .filter(({ values }) => values.ownerType === 'visit')
-          .map(({ id, values }) => ({
-            scope: visitScope(values.ownerId),
+          .map((shown) => ({
+            scope: visitScope(shown.values.ownerId),
             recordType: 'photo',
-            recordId: id,
+            recordId: shown.id,
             values: { fileKey: null },
+            shown,
           })),
       );
       await files.discard(key);

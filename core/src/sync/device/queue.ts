@@ -6,6 +6,10 @@ import type { LocalChange, RejectedChange } from './types';
 export const filesNamedByChange = ({ field, value }: Pick<Change, 'field' | 'value'>): string[] =>
   filesNamedBy({ [field]: value });
 
+/** Where a change waits. A later change with the same key replaces it. */
+export const queueKeyOf = (change: LocalChange): string =>
+  change.branch === undefined ? fieldKeyOf(change) : `${fieldKeyOf(change)}#${change.branch}`;
+
 export function groupByRecord<C extends LocalChange>(changes: Iterable<C>): Map<string, C[]> {
   const records = new Map<string, C[]>();
   for (const change of changes) {
@@ -24,14 +28,21 @@ export function referencesOfChanges(changes: LocalChange[]): Reference[] {
   return first ? referencesOf(first.recordType, first.recordId, values) : [];
 }
 
+/** `later`, where `earlier` will never be sent. */
+const inPlaceOf = (earlier: LocalChange | undefined, later: LocalChange): LocalChange => ({
+  ...later,
+  ...(earlier?.unseen && { unseen: true }),
+});
+
 /**
  * Two unsent edits of one field become the newest value on the first base. A resolution brings its
  * own base: the person was shown that value.
  */
 export function collapse(earlier: LocalChange | undefined, later: LocalChange): LocalChange {
-  if (!earlier || later.resolves) return { ...later };
+  const newest = inPlaceOf(earlier, later);
+  if (!earlier || later.resolves) return newest;
   return {
-    ...later,
+    ...newest,
     baseRev: earlier.baseRev,
     ...(earlier.resolves && { resolves: earlier.resolves }),
   };
@@ -55,7 +66,7 @@ export function rejectedFamilyOf(tx: Transaction, recordKey: string): RejectedCh
 
 export function requeueRejected(tx: Transaction, recordKey: string): void {
   for (const { code: _code, message: _message, ...change } of rejectedFamilyOf(tx, recordKey)) {
-    const key = fieldKeyOf(change);
+    const key = queueKeyOf(change);
     if (!tx.get('rejected', key)) continue;
     tx.remove('rejected', key);
     tx.put('pending', key, change);
@@ -63,7 +74,7 @@ export function requeueRejected(tx: Transaction, recordKey: string): void {
 }
 
 export function discardRejected(tx: Transaction, recordKey: string): void {
-  for (const change of rejectedFamilyOf(tx, recordKey)) tx.remove('rejected', fieldKeyOf(change));
+  for (const change of rejectedFamilyOf(tx, recordKey)) tx.remove('rejected', queueKeyOf(change));
 }
 
 /** Keeps refused changes for the person to see, except those that a later edit has replaced. */
@@ -76,12 +87,15 @@ export function keepRejected(tx: Transaction, refused: RejectedChange[]): void {
     ...tx.tables.pending.values(),
     ...tx.tables.rejected.values(),
   ]) {
-    const key = fieldKeyOf(change);
+    const key = queueKeyOf(change);
     newest.set(key, Math.max(newest.get(key) ?? 0, change.sequence));
   }
   for (const change of refused) {
-    const key = fieldKeyOf(change);
+    const key = queueKeyOf(change);
     if (change.sequence >= (newest.get(key) ?? 0)) tx.put('rejected', key, change);
+    // The server took nothing from the refused change, so the edit made over it stands for both.
+    const later = tx.get('pending', key);
+    if (later && later.sequence > change.sequence) tx.put('pending', key, inPlaceOf(change, later));
   }
 }
 
@@ -91,10 +105,11 @@ export function sendFileAgain(tx: Transaction, key: string): void {
 }
 
 export function enqueue(tx: Transaction, change: LocalChange): void {
-  const key = fieldKeyOf(change);
+  const key = queueKeyOf(change);
+  const newest = inPlaceOf(tx.get('rejected', key), change);
   // Otherwise a retry would put the older value over this one.
   tx.remove('rejected', key);
-  tx.put('pending', key, collapse(tx.get('pending', key), change));
+  tx.put('pending', key, collapse(tx.get('pending', key), newest));
 
   const held = tx.get('scope', change.scope);
   const firstEditAt = held?.firstEditAt ?? tx.now;

@@ -8,6 +8,8 @@ export interface RefusedText {
   message: string;
   /** The rev that the person was looking at when they began. */
   base: Rev;
+  /** The value that the text stands in place of. */
+  over?: string | null;
 }
 
 export const refusedTextForm = (recordType: string, field: string): string =>

@@ -1,8 +1,8 @@
 import { hasExpired } from '../../rules/retention';
 import { idInScope, ME_SCOPE } from '../scopes';
-import { fieldKeyOf } from '../wire';
 import { sentBatchesOf } from './batches';
 import { dropScope, withSites } from './copies';
+import { queueKeyOf } from './queue';
 import type { Transaction } from './store';
 import { META_KEY, type Tables } from './tables';
 import type { DeviceView, LocalChange, UnsentWork } from './types';
@@ -65,7 +65,7 @@ export function keepOnlyUnsentWork(tx: Transaction, view: DeviceView): void {
 export function discardScope(tx: Transaction, scope: string): void {
   for (const table of ['pending', 'rejected'] as const) {
     for (const change of tx.tables[table].values()) {
-      if (change.scope === scope) tx.remove(table, fieldKeyOf(change));
+      if (change.scope === scope) tx.remove(table, queueKeyOf(change));
     }
   }
   for (const file of tx.tables.file.values()) {

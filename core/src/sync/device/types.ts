@@ -1,6 +1,6 @@
-import type { Editable, RecordType } from '../../records/registry';
+import type { Editable, RecordType, Values } from '../../records/registry';
 import type { Conflict, CopiedType, CopiedValues } from '../../records/stored';
-import type { Change, Rev, Revs } from '../wire';
+import type { Change, Revs } from '../wire';
 
 /** A change that this device made. */
 export interface LocalChange extends Change {
@@ -10,11 +10,19 @@ export interface LocalChange extends Change {
   scope: string;
   /** Orders this device's edits without trusting its clock. */
   sequence: number;
+  /** Shared by an `unseen` change and the edits made over it. Only one branch's changes collapse. */
+  branch?: number;
 }
 
 export interface RejectedChange extends LocalChange {
   code: string;
   message: string;
+}
+
+/** A record as a person had it in front of them. Any `ShownRecord` is one. */
+export interface Shown {
+  values: Values;
+  bases: Revs;
 }
 
 export type Edit = {
@@ -23,8 +31,11 @@ export type Edit = {
     recordType: T;
     recordId: string;
     values: Partial<Editable<T>>;
-    /** From `view.baseOf` when the person began. A field left out takes the base shown now. */
-    bases?: Revs;
+    /**
+     * What the screen drew before the person changed it. Left out, they were shown nothing, so the
+     * edit can only make a new record or fill in a blank answer.
+     */
+    shown?: Shown;
   };
 }[RecordType];
 
@@ -56,7 +67,6 @@ export interface DeviceView {
     field: keyof CopiedValues<T> & string,
     value: string,
   ): readonly ShownRecord<T>[];
-  baseOf(type: RecordType, id: string, field: string): Rev;
   /** Open conflicts, less those already resolved on this device. */
   conflicts(): readonly OpenConflict[];
 }
@@ -159,12 +169,13 @@ export interface DeviceEngine {
   /**
    * Shows the edits at once and resolves when all are in storage, in one write. It rejects an
    * invalid value without showing it. After a failed write it rejects too, but the edits stay shown
-   * as `unsaved` and go with the next write.
+   * as `unsaved` and go with the next write. An edit of a value other than the one `shown` keeps
+   * both, and they meet in a conflict.
    */
   edit(...edits: Edit[]): Promise<void>;
   retrySave(): Promise<void>;
-  /** Chooses `value` for a conflict as it was shown. */
-  resolve(conflict: OpenConflict, value: unknown): Promise<void>;
+  /** Chooses `value` for a conflict, which was drawn beside the record `shown`. */
+  resolve(conflict: OpenConflict, value: unknown, shown?: Shown): Promise<void>;
   /** Stores a file and returns its key. It is uploaded once an edit names it. */
   addFile(scope: string, bytes: Uint8Array, mime: string): Promise<string>;
   /** From the device, else from the server; null when neither can give it. */

@@ -1,7 +1,7 @@
 import { entryAddressOf } from '../../records/fieldWork';
-import { blankValuesOf, isRecordType, type RecordType, type Values } from '../../records/registry';
+import { blankValuesOf, isRecordType, type Values } from '../../records/registry';
 import type { Conflict, CopiedType } from '../../records/stored';
-import { recordKeyOf, type CopyRecord, type Rev, type Revs } from '../wire';
+import { recordKeyOf, type CopyRecord, type FieldAddress, type Rev, type Revs } from '../wire';
 import { RecordIndex } from './recordIndex';
 import { META_KEY, type RowChange, type StoredCopy, type Tables } from './tables';
 import type { DeviceView, FieldState, LocalChange, OpenConflict, ShownRecord } from './types';
@@ -54,8 +54,12 @@ export class LayeredView implements DeviceView {
     return this.indexOf(type).where(field, value) as readonly ShownRecord<T>[];
   }
 
-  baseOf(type: RecordType, id: string, field: string): Rev {
-    return this.get(type, id)?.bases[field] ?? null;
+  /** The unacknowledged change that a field shows, if any. */
+  shownChangeOf(address: FieldAddress): LocalChange | undefined {
+    const changes = [...(this.layers.get(recordKeyOf(address))?.changes.keys() ?? [])];
+    return changes
+      .filter(({ field }) => field === address.field)
+      .sort((left, right) => right.sequence - left.sequence)[0];
   }
 
   conflicts(): readonly OpenConflict[] {

@@ -36,6 +36,7 @@ export function useReview(conflict: OpenConflict): Review {
   const heldValue = useDevice((engine) =>
     isMine ? ownValueOf(engine, conflict) : conflict.localValue,
   );
+  const shown = useDevice(({ view }) => view.get(conflict.recordType, conflict.recordId));
   const shownRevs = `${conflict.rev} ${conflict.serverRev}`;
   const [chosen, setChosen] = useState<{ pick: ConflictPick; revs: string }>();
   const [error, setError] = useState<string>();
@@ -55,7 +56,8 @@ export function useReview(conflict: OpenConflict): Review {
     if (!pick) return false;
     const sides = { mine: heldValue, server: conflict.serverValue };
     try {
-      await device().resolve(conflict, pick.side === 'combined' ? pick.text : sides[pick.side]);
+      const value = pick.side === 'combined' ? pick.text : sides[pick.side];
+      await device().resolve(conflict, value, shown);
     } catch (failure) {
       setError(problemOf(failure).message);
       return false;

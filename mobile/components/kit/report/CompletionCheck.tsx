@@ -65,9 +65,7 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
         recordType: 'visit',
         recordId: held.id,
         values: Object.fromEntries(changed.map((field) => [field, times[field]])),
-        bases: Object.fromEntries(
-          changed.map((field) => [field, began.record?.bases[field] ?? null]),
-        ),
+        shown: began.record,
       });
       await onConfirmed();
     } catch (error) {

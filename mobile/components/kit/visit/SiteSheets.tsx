@@ -23,7 +23,8 @@ const MOST_SHOWN = 30;
 function membershipEdit({ id, visit, request }: HeldVisit, unitId: string, isOn: boolean): Edit {
   const others = (visit.equipmentIds ?? request.equipmentIds).filter((each) => each !== unitId);
   const values = { equipmentIds: isOn ? [...others, unitId] : others };
-  return { scope: visitScope(id), recordType: 'visit', recordId: id, values };
+  const shown = device().view.get('visit', id);
+  return { scope: visitScope(id), recordType: 'visit', recordId: id, values, shown };
 }
 
 /** A failed write stays shown in the app's own warning. */

@@ -87,13 +87,15 @@ function UploadState({ photo }: { photo: GalleryPhoto }): ReactElement {
 export function PhotosSection({ unit }: { unit?: VisitUnit }): ReactElement {
   const { held, scope, locked } = useVisitForm();
   const [adding, setAdding] = useState(false);
-  const photos = useDevice(({ view }) => view.where('photo', 'ownerId', held.id))
+  const records = useDevice(({ view }) => view.where('photo', 'ownerId', held.id));
+  const photos = records
     .filter(({ values }) => belongsTo(unit, values))
     .flatMap(({ id, values: { fileKey, caption } }) => (fileKey ? [{ id, fileKey, caption }] : []));
 
   function remove({ id }: GalleryPhoto): void {
+    const shown = records.find((record) => record.id === id);
     device()
-      .edit({ scope, recordType: 'photo', recordId: id, values: { fileKey: null } })
+      .edit({ scope, recordType: 'photo', recordId: id, values: { fileKey: null }, shown })
       // A failed write stays shown in the app's own warning.
       .catch(() => undefined);
   }

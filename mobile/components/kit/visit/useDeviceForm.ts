@@ -45,7 +45,8 @@ export function useDeviceForm<T extends RecordType>(
         ([field, value]) => !isSameValue(value, origin.values[field]),
       );
       const values = { ...create?.values, ...Object.fromEntries(changed) };
-      const edit = { scope, recordType, recordId, values, bases: origin.base } as Edit;
+      const began = create ? undefined : { values: origin.values, bases: origin.base };
+      const edit = { scope, recordType, recordId, values, shown: began } as Edit;
       await device().edit(edit, ...(options.alongWith?.() ?? []));
       options.onSaved();
     },

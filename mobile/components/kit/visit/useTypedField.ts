@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import type { RecordType, Values } from '@emw/core/records/registry';
 import { InvalidEdit } from '@emw/core/sync/device/editor';
 import { refusedTextForm, type RefusedText } from '@emw/core/sync/device/refusedText';
-import type { Edit } from '@emw/core/sync/device/types';
+import type { Edit, Shown } from '@emw/core/sync/device/types';
 import type { Rev } from '@emw/core/sync/wire';
 import { device, putKeystrokeFirst, useDevice } from '@/stores/device';
 import { useSteady } from './useSteady';
@@ -36,12 +36,14 @@ export interface TypedField {
   choose(value: string | null): void;
 }
 
-/** One spell of editing. Its text and base are the person's, whatever a sync brings meanwhile. */
-interface Spell {
+/** From the first keystroke to leaving the field. Its text is the person's, whatever a sync brings. */
+interface Typing {
   base: Rev;
+  /** The value that the next keystroke replaces: the one first shown, then each one saved. */
+  over: string | null;
   hasSaved: boolean;
   hasDraft: boolean;
-  /** The latest keystroke's write; true if what is shown can be had again without this spell. */
+  /** The latest keystroke's write; true if what is shown can be had again from the device. */
   kept: Promise<boolean>;
 }
 
@@ -52,54 +54,64 @@ export function useTypedField(address: FieldAddress, rules: TypingRules): TypedF
   const { recordType, recordId, field } = address;
   const { scope, locked } = useVisitForm();
   const form = refusedTextForm(recordType, field);
-  const { value, base, draft } = useDevice((engine) => ({
-    value: ((engine.view.get(recordType, recordId)?.values as Values | undefined)?.[field] ??
-      null) as string | null,
-    base: engine.view.baseOf(recordType, recordId, field),
-    draft: engine.draft(form, recordId)?.payload as RefusedText | undefined,
-  }));
+  const { value, base, draft } = useDevice((engine) => {
+    const record: Shown | undefined = engine.view.get(recordType, recordId);
+    return {
+      value: (record?.values[field] ?? null) as string | null,
+      base: record?.bases[field] ?? null,
+      draft: engine.draft(form, recordId)?.payload as RefusedText | undefined,
+    };
+  });
   const stored = (!locked && draft) || { text: rules.textOf(value), message: null };
   const [typed, setTyped] = useState<{ text: string; message: string | null } | null>(null);
   const [focused, setFocused] = useState(false);
-  const spell = useRef<Spell | null>(null);
+  const typing = useRef<Typing | null>(null);
   const hasFocus = useRef(false);
 
-  const begin = (): Spell =>
-    (spell.current ??= {
+  const begin = (): Typing =>
+    (typing.current ??= {
       base: draft ? draft.base : base,
+      over: draft ? (draft.over ?? null) : value,
       hasSaved: false,
       hasDraft: Boolean(draft),
       kept: Promise.resolve(true),
     });
 
   async function endWhenKept(): Promise<void> {
-    const kept = spell.current?.kept;
-    if (!(await kept) || hasFocus.current || spell.current?.kept !== kept) return;
-    spell.current = null;
+    const kept = typing.current?.kept;
+    if (!(await kept) || hasFocus.current || typing.current?.kept !== kept) return;
+    typing.current = null;
     setTyped(null);
   }
 
-  function write(now: Spell, next: string | null): Promise<void> {
+  async function write(now: Typing, next: string | null): Promise<void> {
     const isNew = !device().view.get(recordType, recordId);
     const values = { ...(isNew && rules.createWith), [field]: next };
-    const bases = { [field]: now.base };
-    return device().edit({ scope, recordType, recordId, values, bases } as Edit);
+    const { over } = now;
+    const shown = { values: { [field]: over }, bases: { [field]: now.base } };
+    now.over = next;
+    try {
+      await device().edit({ scope, recordType, recordId, values, shown } as Edit);
+    } catch (error) {
+      if (error instanceof InvalidEdit && now.over === next) now.over = over;
+      throw error;
+    }
   }
 
-  async function refuse(now: Spell, text: string, message: string): Promise<boolean> {
+  async function refuse(now: Typing, text: string, message: string): Promise<boolean> {
     const say = (said: string): void =>
       setTyped((shown) => (shown?.text === text ? { text, message: said } : shown));
     say(message);
-    now.hasDraft = true;
-    const writes = [device().saveDraft(form, recordId, { text, message, base: now.base })];
-    if (rules.allOrNothing && now.hasSaved) writes.push(write(now, null));
-    now.hasSaved = false;
-    const [drafted] = await Promise.allSettled(writes);
-    if (drafted?.status === 'rejected') say(`${message} ${NOT_KEPT}`);
-    return drafted?.status === 'fulfilled';
+    const takingBack = rules.allOrNothing && now.hasSaved ? write(now, null) : null;
+    Object.assign(now, { hasSaved: false, hasDraft: true });
+    const refused: RefusedText = { text, message, base: now.base, over: now.over };
+    const drafting = device().saveDraft(form, recordId, refused);
+    const [drafted] = await Promise.allSettled([drafting, takingBack]);
+    if (drafted.status === 'rejected') say(`${message} ${NOT_KEPT}`);
+    return drafted.status === 'fulfilled';
   }
 
-  async function accept(now: Spell, text: string, next: string | null): Promise<boolean> {
+  async function accept(now: Typing, text: string, next: string | null): Promise<boolean> {
     const writes = [write(now, next)];
     if (now.hasDraft) writes.push(device().removeDraft(form, recordId));
     Object.assign(now, { hasSaved: true, hasDraft: false });
@@ -127,8 +139,6 @@ export function useTypedField(address: FieldAddress, rules: TypingRules): TypedF
     focused,
     onFocus() {
       hasFocus.current = true;
-      begin();
-      setTyped((before) => before ?? stored);
       setFocused(true);
     },
     onBlur() {

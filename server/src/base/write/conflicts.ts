@@ -59,7 +59,9 @@ export class ConflictLedger {
       const isOwn = conflict.deviceId === deviceId && conflict.memberId === memberId;
       const isChosen = sameValue(conflict.localValue, value);
       if (isResolved && !isChosen) this.recordNotChosen(conflict, value);
-      if (isResolved || (decision !== 'conflict' && (isOwn || isChosen))) this.close(conflict);
+      if (isResolved || (decision !== 'conflict' && isChosen)) this.close(conflict);
+      else if (isOwn && change.unseen && !isChosen) this.disown(conflict);
+      else if (isOwn && decision !== 'conflict') this.close(conflict);
       else if (isOwn) own = conflict;
     }
     return decision === 'conflict' ? this.hold(write, decided, own) : undefined;
@@ -128,6 +130,12 @@ export class ConflictLedger {
     const key = fieldKeyOf(conflict);
     this.byId.set(conflict.id, conflict);
     this.byField.set(key, (this.byField.get(key) ?? new Set<string>()).add(conflict.id));
+  }
+
+  /** It stays open as if from another device, so that this device's next value does not replace it. */
+  private disown(conflict: ConflictRow): void {
+    conflict.deviceId = randomUUID();
+    this.touched.add(conflict.id);
   }
 
   private close({ id }: ConflictRow): void {

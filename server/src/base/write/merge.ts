@@ -86,7 +86,7 @@ function mergeChange(
     baseRev,
     serverValue,
     serverRev,
-    lastSent: lastSent.get(key),
+    lastSent: change.unseen ? undefined : lastSent.get(key),
   });
   if (decision === 'replace') {
     values[field] = value;
