@@ -1,5 +1,7 @@
+import type { Change } from '@emw/core/sync/wire';
+import type { WriteSteps } from './base/write/context';
 import type { Db } from './database/db';
-import type { EmailSender } from './services/email/sender';
+import type { EmailSender } from './base/email';
 import type { FileStore } from './base/files/store';
 
 export interface AppSettings {
@@ -14,11 +16,17 @@ export interface AppSettings {
   webAppDir: string;
 }
 
+export interface Topics extends WriteSteps {
+  /** Once a sync's changes are committed, and before its copies are read. */
+  afterBatch(dependencies: Dependencies, workspaceId: string, changes: Change[]): Promise<void>;
+}
+
 export interface Dependencies {
   db: Db;
   config: AppSettings;
   now(): Date;
   email: EmailSender;
   files: FileStore;
+  topics: Topics;
   log(line: string): void;
 }

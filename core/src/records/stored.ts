@@ -1,10 +1,12 @@
-import type { OwnWork } from '../report/work';
-import type { Rev, Revs } from '../sync/wire';
 import type { Role } from './define';
 import type { EntryAddress } from './fieldWork';
 import type { ProposalStatus } from './proposals';
 import type { Editable, RecordType } from './registry';
 import type { ItemKind, TemplateVersion } from './templates';
+
+/** A counter and a random tag. Compare revs for equality only; `null` means never set. */
+export type Rev = string | null;
+export type Revs = Record<string, Rev>;
 
 export const SUBSCRIPTION_STATUSES = ['trial', 'active', 'expired'] as const;
 export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
@@ -35,7 +37,7 @@ interface ServerFields {
     answeredAt: string | null;
   };
   entry: EntryAddress;
-  report: { version: number; pdfKey: string | null; workAtArrival: OwnWork | null };
+  report: { version: number; pdfKey: string | null; workAtArrival: object | null };
   signature: { visitId: string; pdfKey: string | null };
 }
 

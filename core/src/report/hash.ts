@@ -1,9 +1,11 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import canonicalize from 'canonicalize';
 import { LIMITS } from '../limits';
-import type { Sha256 } from '../sync/device/ports';
 import { contentEnvelope, isOwnFormat, REPORT_FORMAT, type AnyContent } from './content';
 import { ContentError, normalValue } from '../records/normalForm';
+
+/** SHA-256 as lower-case hex. */
+export type Sha256 = (bytes: Uint8Array) => Promise<string>;
 
 const MEGABYTE = 1024 * 1024;
 /** Leaves room for the rest of the one sync that must carry it. */

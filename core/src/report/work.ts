@@ -96,12 +96,12 @@ export const sameWork = (left: OwnWork, right: OwnWork): boolean =>
 interface Reported {
   content: AnyContent;
   /** Kept by the server for content whose format we cannot read. */
-  workAtArrival?: OwnWork | null;
+  workAtArrival?: object | null;
 }
 
 /** The work that a version stands for. */
 export const workReportedBy = ({ content, workAtArrival }: Reported): OwnWork | null =>
-  isOwnFormat(content) ? workInContent(content) : (workAtArrival ?? null);
+  isOwnFormat(content) ? workInContent(content) : ((workAtArrival ?? null) as OwnWork | null);
 
 export type CorrectionCause = 'forked' | 'differs';
 

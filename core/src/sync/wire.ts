@@ -1,10 +1,9 @@
 import * as z from 'zod';
 import { formatLimit, LIMITS } from '../limits';
 import { id } from '../records/fields';
+import type { Rev, Revs } from '../records/stored';
 
-/** A counter and a random tag. Compare revs for equality only; `null` means never set. */
-export type Rev = string | null;
-export type Revs = Record<string, Rev>;
+export type { Rev, Revs };
 
 // Names are only bounded here, so that an unknown one rejects its own change and not the batch.
 const name = z.string().max(200);

@@ -1,12 +1,8 @@
 import { useEffect, useState } from 'react';
 import { displayFile } from '@/lib/platform/displayFile';
+import type { DisplayedFile } from '@/lib/platform/displayedFile';
 import { useOnline } from '@/stores/connection';
 import { device, useDevice } from '@/stores/device';
-
-export interface DisplayedFile {
-  uri: string;
-  release(): void;
-}
 
 export interface FileUri {
   uri: string | null;

@@ -1,5 +1,5 @@
 import { File, Paths } from 'expo-file-system';
-import type { DisplayedFile } from '../device/useFileUri';
+import type { DisplayedFile } from './displayedFile';
 import { writeToDisk } from './disk';
 
 /** Images load from a file, so that a photo's bytes do not stay in memory as a data URI. */

@@ -1,5 +1,5 @@
 import { fileTypeOf } from '../device/fileType';
-import type { DisplayedFile } from '../device/useFileUri';
+import type { DisplayedFile } from './displayedFile';
 
 export function displayFile(_key: string, bytes: Uint8Array): DisplayedFile {
   const blob = new Blob([bytes as Uint8Array<ArrayBuffer>], { type: fileTypeOf(bytes) });

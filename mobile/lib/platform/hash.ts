@@ -1,4 +1,4 @@
-import type { Sha256 } from '@emw/core/sync/device/ports';
+import type { Sha256 } from '@emw/core/report/hash';
 import { bytesToHex } from '@noble/hashes/utils.js';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 

@@ -1,4 +1,4 @@
-import type { Sha256 } from '@emw/core/sync/device/ports';
+import type { Sha256 } from '@emw/core/report/hash';
 import { sha256 as digest } from '@noble/hashes/sha2.js';
 import { bytesToHex } from '@noble/hashes/utils.js';
 

@@ -80,6 +80,8 @@ export const conflicts = pgTable(
   ],
 );
 
+export type ConflictRow = Omit<typeof conflicts.$inferSelect, 'ordinal'>;
+
 export const syncBatches = pgTable(
   'sync_batches',
   {

@@ -1,11 +1,7 @@
 import { OFFICE_ROLES, ROLES } from '@emw/core/records/define';
 import { templateSave } from '@emw/core/records/templates';
-import {
-  currentTemplateVersions,
-  publishTemplate,
-  readTemplate,
-  toTemplateAnswer,
-} from '../services/templates/templates';
+import { publishTemplate, readTemplate, toTemplateAnswer } from '../services/templates/templates';
+import { currentTemplateVersions } from '../base/records/currentTemplates';
 import { defineRoute, idParam } from './define';
 
 export const templateRoutes = [

@@ -1,7 +1,7 @@
 import type { ProposalAnswer, ProposalLine } from '@emw/core/records/proposals';
 import type { Dependencies } from '../dependencies';
 import { hashToken } from '../services/accounts/tokens';
-import type { EmailMessage } from '../services/email/sender';
+import type { EmailMessage } from '../base/email';
 import { createLink, openLink } from '../services/incidents/links';
 import { confirmReport, findReport, holdReport } from '../services/incidents/reports';
 import * as answering from '../services/proposals/answering';

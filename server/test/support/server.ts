@@ -10,7 +10,8 @@ import type { OpenDatabase } from '../../src/database/db';
 import type { AppSettings, Dependencies } from '../../src/dependencies';
 import { actorOf } from '../../src/middleware/access';
 import { findSession } from '../../src/services/accounts/sessions';
-import type { EmailMessage } from '../../src/services/email/sender';
+import type { EmailMessage } from '../../src/base/email';
+import { TOPICS } from '../../src/services/topics';
 import { openFileStore, type FileStore } from '../../src/base/files/store';
 import { apiClient, createFirm } from './client';
 import { openTestDatabase } from './database';
@@ -56,6 +57,7 @@ export async function startServer(
     now: clock.now,
     email: { send: async (message) => void emails.push(message) },
     files: options.files ?? (await openFileStore(join(folder, 'files'))),
+    topics: TOPICS,
     log(line) {
       logged.push(line);
       if (line.includes('\n    at ')) console.error(line);

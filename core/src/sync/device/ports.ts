@@ -1,3 +1,4 @@
+import type { Sha256 } from '../../report/hash';
 import type { DevicePosition, SyncRequest } from '../wire';
 
 /** JSON values by key; `undefined` deletes. */
@@ -40,9 +41,6 @@ export interface Transport {
   /** A 200 has the bytes as its body, and may state their hash. */
   fetchFile(key: string): Promise<HttpAnswer & { sha256?: string }>;
 }
-
-/** SHA-256 as lower-case hex. */
-export type Sha256 = (bytes: Uint8Array) => Promise<string>;
 
 export interface DevicePorts {
   storage: DeviceStorage;

@@ -5,7 +5,7 @@ import { createHash } from 'node:crypto';
 import type { Db } from '../../database/db';
 import type { Actor } from '../actor';
 import { RowCache } from '../records/rowCache';
-import { currentTemplateVersions } from '../../services/templates/templates';
+import { currentTemplateVersions } from '../records/currentTemplates';
 import { filesLacking } from '../files/lacking';
 import { loadMeCopy } from './meCopy';
 import { loadSiteCopies } from './siteCopies';

@@ -3,11 +3,10 @@ import { ME_SCOPE, siteScope, visitScope } from '@emw/core/sync/scopes';
 import { fieldKeyOf } from '@emw/core/sync/wire';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../database/bulk';
-import { history } from '../../models/sync';
+import { history, type ConflictRow } from '../../models/sync';
 import type { RowCache } from './rowCache';
 import { subjectsOf } from './subjects';
 import type { RecordRow } from './tables';
-import type { ConflictRow } from '../write/conflicts';
 
 export type DescribedConflict = Conflict & { id: string };
 

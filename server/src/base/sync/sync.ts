@@ -5,7 +5,6 @@ import { notFound } from '../../errors';
 import { requireSubscription, type Actor } from '../actor';
 import { inSnapshot, readCopies } from '../copies/readCopies';
 import { RowCache } from '../records/rowCache';
-import { drawDuePdfs } from '../../services/reports/keptPdfs';
 import { applyWrites, groupIntoWrites } from '../write/applyChanges';
 import { withWriteLock } from '../write/context';
 import { findBatch, keepBatch, requireInOrder, type DecidedBatch } from './batches';
@@ -35,10 +34,7 @@ export async function synchronize(
 ): Promise<SyncAnswer> {
   const batchId = request.batchId ?? null;
   const batch = batchId ? await decideOnce(dependencies, actor, request, batchId) : undefined;
-  const issues = request.changes.some(({ recordType }) =>
-    ['report', 'signature'].includes(recordType),
-  );
-  if (issues) await drawDuePdfs(dependencies, actor.workspaceId);
+  await dependencies.topics.afterBatch(dependencies, actor.workspaceId, request.changes);
   const copies = await inSnapshot(dependencies.db, async (snapshot) => {
     if (!batch) await requireInOrder(snapshot, actor.memberId, request);
     return readCopies(snapshot, actor, request.held, dependencies.now());

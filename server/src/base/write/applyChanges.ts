@@ -2,18 +2,16 @@ import { isRecordType, RECORD_TYPES, type RecordType } from '@emw/core/records/r
 import { recordKeyOf, type Change, type Outcome } from '@emw/core/sync/wire';
 import { groupBy, partition } from 'es-toolkit';
 import { insertRows, upsertRows } from '../../database/bulk';
-import { history } from '../../models/sync';
+import { history, type ConflictRow } from '../../models/sync';
 import { isWellFormedId } from '../records/rowCache';
 import { searchColumnsOf } from '../records/searchText';
 import { tableOf } from '../records/tables';
-import { ConflictLedger, type ConflictRow } from './conflicts';
-import type { WriteContext } from './context';
-import { applyEffects } from '../../services/effects';
+import { ConflictLedger } from './conflicts';
+import type { RecordRule, WriteContext } from './context';
 import { historyOf, loadLastSent } from './history';
 import { mergeRecord } from './merge';
-import { RecordWrite, type RecordRule } from './recordWrite';
+import { RecordWrite } from './recordWrite';
 import { checkReferences } from './references';
-import { RULES } from '../../services/rules';
 
 const addressOf = ({ recordType, recordId, field }: Change) => ({ recordType, recordId, field });
 const standing = (writes: RecordWrite[]): RecordWrite[] => writes.filter(({ refusal }) => !refusal);
@@ -44,12 +42,12 @@ async function writeType(
   ledger: ConflictLedger,
   refusedRecords: Set<string>,
 ): Promise<void> {
-  const { tx, rows } = context;
+  const { tx, rows, topics } = context;
   for (const write of writes) write.before = rows.get(type, write.id);
   const lastSent = await loadLastSent(context, writes);
   for (const write of writes) mergeRecord(context, write, lastSent, ledger);
   await checkReferences(context, standing(writes), refusedRecords);
-  await (RULES[type] as RecordRule<RecordType> | undefined)?.(context, standing(writes));
+  await (topics.rules[type] as RecordRule<RecordType> | undefined)?.(context, standing(writes));
 
   const changed = standing(writes).filter(({ changesAnything }) => changesAnything);
   for (const { after } of changed)
@@ -132,6 +130,7 @@ export async function applyWrites(
     ...ledger.notChosen,
     ...accepted.flatMap((write) => historyOf(context, write)),
   ]);
-  await applyEffects(context, accepted, [...ledger.opened.values()]);
+  const opened = [...ledger.opened.values()];
+  for (const effect of context.topics.effects) await effect(context, accepted, opened);
   return outcome;
 }

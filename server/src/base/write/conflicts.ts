@@ -6,12 +6,10 @@ import { partition } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { selectRows } from '../../database/batchedReads';
 import { isAnyOf, upsertRows } from '../../database/bulk';
-import { conflicts } from '../../models/sync';
+import { conflicts, type ConflictRow } from '../../models/sync';
 import type { WriteContext } from './context';
 import { editedAtOf, type HistoryRow } from './history';
 import type { DecidedChange, RecordWrite } from './recordWrite';
-
-export type ConflictRow = Omit<typeof conflicts.$inferSelect, 'ordinal'>;
 
 /** The open conflicts on a batch's records, as the batch opens, replaces and closes them. */
 export class ConflictLedger {

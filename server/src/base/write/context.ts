@@ -1,10 +1,12 @@
 import type { Role } from '@emw/core/records/define';
+import type { RecordType } from '@emw/core/records/registry';
 import { eq } from 'drizzle-orm';
 import { randomBytes } from 'node:crypto';
 import type { Db } from '../../database/db';
-import type { Dependencies } from '../../dependencies';
+import type { ConflictRow } from '../../models/sync';
 import { workspaces } from '../../models/workspaces';
 import { RowCache } from '../records/rowCache';
+import type { RecordWrite } from './recordWrite';
 
 /** Who writes. A customer's page writes for no member. */
 export interface Writer {
@@ -16,39 +18,53 @@ export interface Writer {
 }
 
 export interface WriteContext extends Writer {
-  dependencies: Dependencies;
+  topics: WriteSteps;
   tx: Db;
   rows: RowCache;
   now: string;
   /** Random, and shared by every rev of this write. */
   tag: string;
-  afterCommit(work: () => void): void;
+}
+
+/**
+ * What is particular to a record type. It sees every valid write of that type in the batch, with
+ * the records that they point to already in `context.rows`; it may refuse one, or fill in `after`.
+ */
+export type RecordRule<T extends RecordType> = (
+  context: WriteContext,
+  writes: RecordWrite<T>[],
+) => void | Promise<void>;
+
+export interface WriteSteps {
+  rules: { [T in RecordType]?: RecordRule<T> };
+  /** What follows from accepted writes: run in this order, in their transaction. */
+  effects: ((
+    context: WriteContext,
+    writes: RecordWrite[],
+    opened: ConflictRow[],
+  ) => Promise<void>)[];
 }
 
 /**
  * One transaction that holds the workspace's write lock. A firm's writes are few and short, and
  * running them in turn keeps every rule across records true, on any number of server processes.
  */
-export async function withWriteLock<T>(
-  dependencies: Dependencies,
+export function withWriteLock<T>(
+  { db, now, topics }: { db: Db; now(): Date; topics: WriteSteps },
   { workspaceId, memberId, role, deviceId }: Writer,
   work: (context: WriteContext) => Promise<T>,
 ): Promise<T> {
-  const followUps: (() => void)[] = [];
-  const result = await dependencies.db.transaction(async (tx) => {
+  return db.transaction(async (tx) => {
     const rows = new RowCache(tx, workspaceId);
     const locked = tx.select().from(workspaces).where(eq(workspaces.id, workspaceId));
     for (const workspace of await locked.for('no key update')) rows.put('workspace', workspace);
     return work({
       ...{ workspaceId, memberId, role, deviceId },
-      dependencies,
+      topics,
       tx,
       rows,
-      now: dependencies.now().toISOString(),
+      now: now().toISOString(),
       tag: randomBytes(6).toString('base64url'),
-      afterCommit: (followUp) => followUps.push(followUp),
     });
   });
-  for (const followUp of followUps) followUp();
-  return result;
 }

@@ -6,9 +6,9 @@ import { isAnyOf } from '../../database/bulk';
 import { history } from '../../models/sync';
 import type { RecordRow } from '../records/tables';
 import type { WriteContext } from './context';
-import type { LastSent } from './merge';
 import type { RecordWrite } from './recordWrite';
 
+export type LastSent = Map<string, { value: unknown }>;
 export type HistoryRow = typeof history.$inferInsert;
 
 const OUTCOMES = { replace: 'applied', unchanged: 'unchanged', conflict: 'held' } as const;

@@ -7,9 +7,8 @@ import { sameValue } from '@emw/core/utils/sameValue';
 import { fieldKeyOf, type Change } from '@emw/core/sync/wire';
 import type { ConflictLedger } from './conflicts';
 import type { WriteContext } from './context';
+import type { LastSent } from './history';
 import type { RecordWrite, Refusal } from './recordWrite';
-
-export type LastSent = Map<string, { value: unknown }>;
 
 const FORBIDDEN = 'Your role does not allow this.';
 

@@ -4,7 +4,6 @@ import { visitIdOf } from '@emw/core/records/relations';
 import type { Decision } from '@emw/core/sync/decide';
 import type { Change, Rev, Revs } from '@emw/core/sync/wire';
 import type { Row } from '../records/tables';
-import type { WriteContext } from './context';
 
 export interface Refusal {
   code: string;
@@ -77,15 +76,6 @@ export class RecordWrite<T extends RecordType = RecordType> {
     this.refusal ??= { code, message, ...(field && { fields: { [field]: message } }) };
   }
 }
-
-/**
- * What is particular to a record type. It sees every valid write of that type in the batch, with
- * the records that they point to already in `context.rows`; it may refuse one, or fill in `after`.
- */
-export type RecordRule<T extends RecordType> = (
-  context: WriteContext,
-  writes: RecordWrite<T>[],
-) => void | Promise<void>;
 
 export const writesOf = <T extends RecordType>(writes: RecordWrite[], type: T): RecordWrite<T>[] =>
   writes.filter((write) => write.type === type) as unknown as RecordWrite<T>[];

@@ -57,7 +57,8 @@ export async function listLinks(
 }
 
 async function issue(
-  { dependencies, tx, rows, workspaceId, memberId, now }: WriteContext,
+  { config }: Dependencies,
+  { tx, rows, workspaceId, memberId, now }: WriteContext,
   { siteId, equipmentId, expiresAt }: IncidentLinkForm,
 ): Promise<NewIncidentLink> {
   const [site] = await rows.loadIds('site', [siteId]);
@@ -75,7 +76,7 @@ async function issue(
     ...{ tokenHash: hashToken(token), revokedAt: null, createdAt: now, createdBy: memberId },
   };
   await tx.insert(incidentLinks).values(link);
-  return { ...answerOf(rows, link), url: dependencies.config.publicUrl + incidentPathOf(token) };
+  return { ...answerOf(rows, link), url: config.publicUrl + incidentPathOf(token) };
 }
 
 export const createLink = (
@@ -83,7 +84,7 @@ export const createLink = (
   actor: Actor,
   form: IncidentLinkForm,
 ): Promise<NewIncidentLink> =>
-  withWriteLock(dependencies, actor, (context) => issue(context, form));
+  withWriteLock(dependencies, actor, (context) => issue(dependencies, context, form));
 
 async function revoke({ tx, rows, workspaceId, now }: WriteContext, id: string): Promise<LinkRow> {
   const [link] = await tx
@@ -111,7 +112,9 @@ export const replaceLink = (
   actor: Actor,
   id: string,
 ): Promise<NewIncidentLink> =>
-  withWriteLock(dependencies, actor, async (context) => issue(context, await revoke(context, id)));
+  withWriteLock(dependencies, actor, async (context) =>
+    issue(dependencies, context, await revoke(context, id)),
+  );
 
 export interface OpenedLink {
   link: LinkRow;

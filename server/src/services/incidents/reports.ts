@@ -106,7 +106,8 @@ function titleOf(text: string): string {
 }
 
 async function photoSavesOf(
-  { dependencies: { files }, tx, workspaceId }: WriteContext,
+  { files }: Dependencies,
+  { tx, workspaceId }: WriteContext,
   report: IncidentReport,
   requestId: string,
 ): Promise<RecordSave[]> {
@@ -143,7 +144,7 @@ export async function confirmReport(
     const values = { siteId: site.id, equipmentIds: unit ? [unit.id] : [], title, description };
     await saveRecords(context, [
       { type: 'request', id: requestId, values },
-      ...(await photoSavesOf(context, report, requestId)),
+      ...(await photoSavesOf(dependencies, context, report, requestId)),
     ]);
     await tx
       .update(incidentReports)

@@ -1,5 +1,5 @@
 import { dayOfMonthFor } from '@emw/core/rules/recurrence';
-import type { RecordRule } from '../../base/write/recordWrite';
+import type { RecordRule } from '../../base/write/context';
 
 export const planRule: RecordRule<'maintenancePlan'> = ({ rows }, writes) => {
   for (const write of writes) {

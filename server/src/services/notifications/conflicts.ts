@@ -1,5 +1,5 @@
 import { subjectsOf } from '../../base/records/subjects';
-import type { ConflictRow } from '../../base/write/conflicts';
+import type { ConflictRow } from '../../models/sync';
 import type { WriteContext } from '../../base/write/context';
 import { notify, officeMemberIds } from './notify';
 

@@ -1,7 +1,7 @@
 import { totalOf } from '@emw/core/utils/money';
 import { proposals } from '../../models/proposals';
 import { numberNewRecords } from '../../base/write/numbering';
-import type { RecordRule } from '../../base/write/recordWrite';
+import type { RecordRule } from '../../base/write/context';
 
 export const proposalRule: RecordRule<'proposal'> = async (context, writes) => {
   for (const write of writes) {

@@ -1,7 +1,6 @@
 import { LABEL_ALPHABET, LABEL_CODE_LENGTH } from '@emw/core/rules/labels';
 import { randomInt } from 'node:crypto';
-import type { WriteContext } from '../../base/write/context';
-import type { RecordRule } from '../../base/write/recordWrite';
+import type { RecordRule, WriteContext } from '../../base/write/context';
 
 const newLabelCode = (): string =>
   Array.from(

@@ -8,8 +8,8 @@ import { and, eq } from 'drizzle-orm';
 import { createHash } from 'node:crypto';
 import { isAnyOf } from '../../database/bulk';
 import { reports } from '../../models/reports';
-import type { WriteContext } from '../../base/write/context';
-import type { RecordRule, RecordWrite } from '../../base/write/recordWrite';
+import type { RecordRule, WriteContext } from '../../base/write/context';
+import type { RecordWrite } from '../../base/write/recordWrite';
 
 type ReportWrite = RecordWrite<'report'>;
 

@@ -1,8 +1,8 @@
 import { requests } from '../../models/work';
 import { unitsElsewhere } from '../register/rules';
-import type { WriteContext } from '../../base/write/context';
+import type { RecordRule, WriteContext } from '../../base/write/context';
 import { numberNewRecords } from '../../base/write/numbering';
-import type { RecordRule, RecordWrite } from '../../base/write/recordWrite';
+import type { RecordWrite } from '../../base/write/recordWrite';
 import { blockersOf } from './status';
 
 async function followClosing(context: WriteContext, write: RecordWrite<'request'>): Promise<void> {

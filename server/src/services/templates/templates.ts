@@ -4,7 +4,7 @@ import type {
   TemplateSave,
   TemplateVersion,
 } from '@emw/core/records/templates';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
 import { ApiError, notFound } from '../../errors';
@@ -26,24 +26,6 @@ export function toTemplateAnswer(rows: Row<'templateVersion'>[]): TemplateAnswer
   const versions = rows.map(({ workspaceId: _, ...version }) => ({ ...version, published: true }));
   return { id: newest.templateId, name: newest.name, versions };
 }
-
-export const currentTemplateVersions = (
-  db: Db,
-  workspaceId: string,
-): Promise<Row<'templateVersion'>[]> =>
-  db
-    .select(getTableColumns(templateVersions))
-    .from(templates)
-    .innerJoin(
-      templateVersions,
-      and(
-        eq(templateVersions.workspaceId, templates.workspaceId),
-        eq(templateVersions.templateId, templates.id),
-        eq(templateVersions.version, templates.currentVersion),
-      ),
-    )
-    .where(eq(templates.workspaceId, workspaceId))
-    .orderBy(templates.ordinal);
 
 export async function readTemplate(
   db: Db,

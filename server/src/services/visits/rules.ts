@@ -1,8 +1,8 @@
 import { formatLimit, LIMITS } from '@emw/core/limits';
 import { answerProblem } from '@emw/core/records/templates';
 import { unitsElsewhere } from '../register/rules';
-import type { WriteContext } from '../../base/write/context';
-import type { RecordRule, RecordWrite } from '../../base/write/recordWrite';
+import type { RecordRule, WriteContext } from '../../base/write/context';
+import type { RecordWrite } from '../../base/write/recordWrite';
 
 function checkPlanning(context: WriteContext, write: RecordWrite<'visit'>): void {
   const { rows, role, memberId, deviceId } = context;

@@ -1,5 +1,5 @@
 import nodemailer from 'nodemailer';
-import { ApiError } from '../../errors';
+import { ApiError } from '../errors';
 
 export interface EmailMessage {
   to: string;

@@ -1,0 +1,4 @@
+export interface DisplayedFile {
+  uri: string;
+  release(): void;
+}

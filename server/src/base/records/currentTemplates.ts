@@ -1,0 +1,22 @@
+import { and, eq, getTableColumns } from 'drizzle-orm';
+import type { Db } from '../../database/db';
+import { templates, templateVersions } from '../../models/templates';
+import type { Row } from './tables';
+
+export const currentTemplateVersions = (
+  db: Db,
+  workspaceId: string,
+): Promise<Row<'templateVersion'>[]> =>
+  db
+    .select(getTableColumns(templateVersions))
+    .from(templates)
+    .innerJoin(
+      templateVersions,
+      and(
+        eq(templateVersions.workspaceId, templates.workspaceId),
+        eq(templateVersions.templateId, templates.id),
+        eq(templateVersions.version, templates.currentVersion),
+      ),
+    )
+    .where(eq(templates.workspaceId, workspaceId))
+    .orderBy(templates.ordinal);

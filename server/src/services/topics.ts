@@ -1,0 +1,61 @@
+import { writesOf, type RecordWrite } from '../base/write/recordWrite';
+import type { WriteContext } from '../base/write/context';
+import type { Topics } from '../dependencies';
+import { followMaintenance } from './maintenance/followWork';
+import { planRule } from './maintenance/rules';
+import { notifyOfConflicts } from './notifications/conflicts';
+import { notifyOfReceivedParts } from './notifications/parts';
+import { notifyOfPlanning } from './notifications/planning';
+import { proposalRule } from './proposals/rules';
+import { equipmentRule, photoRule } from './register/rules';
+import { drawDuePdfs } from './reports/keptPdfs';
+import { reportRule, signatureRule } from './reports/rules';
+import { keepWorkAtArrival } from './reports/workAtArrival';
+import { partRule, requestRule } from './requests/rules';
+import { refreshRequests } from './requests/status';
+import { followNamedFiles } from './visits/files';
+import { noteLateWork } from './visits/lateWork';
+import { entryRule, visitRule } from './visits/rules';
+import { refreshVisits } from './visits/status';
+
+/** Plans and requests follow their visits' status. */
+async function refreshStatuses(context: WriteContext, writes: RecordWrite[]): Promise<void> {
+  const visitIds = writes.flatMap(({ visitId }) => visitId ?? []);
+  const changedVisits = await refreshVisits(context, visitIds);
+  await followMaintenance(context, writes, changedVisits);
+  const newVisits = writesOf(writes, 'visit').filter(({ isNew }) => isNew);
+  await refreshRequests(context, [
+    ...changedVisits.map(({ requestId }) => requestId),
+    ...[...newVisits, ...writesOf(writes, 'part')].map(({ after }) => after.requestId),
+    ...writesOf(writes, 'request').map(({ id }) => id),
+  ]);
+}
+
+/** All that the topics add to the write path, which imports none of them. */
+export const TOPICS: Topics = {
+  rules: {
+    equipment: equipmentRule,
+    maintenancePlan: planRule,
+    request: requestRule,
+    visit: visitRule,
+    part: partRule,
+    proposal: proposalRule,
+    entry: entryRule,
+    photo: photoRule,
+    report: reportRule,
+    signature: signatureRule,
+  },
+  effects: [
+    followNamedFiles,
+    (context, writes) => keepWorkAtArrival(context, writesOf(writes, 'report')),
+    noteLateWork,
+    (context, _writes, opened) => notifyOfConflicts(context, opened),
+    (context, writes) => notifyOfPlanning(context, writesOf(writes, 'visit')),
+    (context, writes) => notifyOfReceivedParts(context, writesOf(writes, 'part')),
+    refreshStatuses,
+  ],
+  async afterBatch(dependencies, workspaceId, changes) {
+    const issues = changes.some(({ recordType }) => ['report', 'signature'].includes(recordType));
+    if (issues) await drawDuePdfs(dependencies, workspaceId);
+  },
+};
