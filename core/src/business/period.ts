@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 import { date, required } from '../records/fields';
+import { calendarDay, daysAfter, instantOn } from '../utils/calendar';
 
 /** Days in the workspace's time zone. The first and the last both count. */
 export interface Period {
@@ -9,7 +10,6 @@ export interface Period {
   to: string;
 }
 
-const calendarDay = (day: string): DateTime => DateTime.fromISO(day, { zone: 'UTC' });
 const between = (first: DateTime, last: DateTime): Period => ({
   from: String(first.toISODate()),
   to: String(last.toISODate()),
@@ -26,13 +26,10 @@ export const periodInput = z
     { path: ['to'], error: `A period is at most ${LIMITS.periodYears} years.` },
   );
 
-const startOfDay = (day: DateTime, zone: string): string =>
-  DateTime.fromISO(String(day.toISODate()), { zone }).toJSDate().toISOString();
-
 /** `start` is the period's first instant, and `end` the first that is after it. */
 export const instantsOf = ({ from, to }: Period, zone: string): { start: string; end: string } => ({
-  start: startOfDay(calendarDay(from), zone),
-  end: startOfDay(calendarDay(to).plus({ days: 1 }), zone),
+  start: instantOn(from, 0, zone),
+  end: instantOn(daysAfter(to, 1), 0, zone),
 });
 
 export function usualPeriods(today: string): (Period & { label: string })[] {

@@ -1,5 +1,5 @@
-import { DateTime } from 'luxon';
 import type { ScheduleItem } from '../records/stored';
+import { dayAt, spanOfDays } from '../utils/calendar';
 
 export type DayVisit = ScheduleItem & { id: string };
 
@@ -20,8 +20,8 @@ export function sectionsOf<Visit extends Timed>(
   now: number,
   zone: string,
 ): DaySections<Visit> {
-  const dayStart = DateTime.fromMillis(now, { zone }).startOf('day');
-  const [from, until] = [dayStart.toMillis(), dayStart.plus({ days: 1 }).startOf('day').toMillis()];
+  const today = spanOfDays(dayAt(new Date(now).toISOString(), zone), 1, zone);
+  const [from, until] = [Date.parse(today.startAt), Date.parse(today.endAt)];
   const sections: DaySections<Visit> = { overdue: [], today: [], upcoming: [] };
   for (const visit of [...visits].sort((a, b) => Date.parse(a.startAt) - Date.parse(b.startAt))) {
     if (Date.parse(visit.startAt) >= until) sections.upcoming.push(visit);

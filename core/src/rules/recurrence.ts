@@ -1,6 +1,6 @@
-import { DateTime } from 'luxon';
+import type { DateTime } from 'luxon';
 import type { Editable } from '../records/registry';
-import { daysAfter } from '../utils/calendar';
+import { calendarDay, daysAfter } from '../utils/calendar';
 
 type Interval = Pick<Editable<'maintenancePlan'>, 'intervalDays' | 'intervalMonths'>;
 
@@ -10,20 +10,20 @@ export interface Rhythm extends Interval {
   dayOfMonth: number;
 }
 
-const dateOf = (day: string): DateTime => DateTime.fromISO(day, { zone: 'utc' });
-
 const onDay = (month: DateTime, day: number): DateTime =>
   month.set({ day: Math.min(day, month.endOf('month').day) });
 
 /** Counted from the due date, never from the day on which the work was done. */
 export function dueAfter({ nextDue, intervalDays, intervalMonths, dayOfMonth }: Rhythm): string {
   if (intervalDays !== null) return daysAfter(nextDue, intervalDays);
-  return onDay(dateOf(nextDue).plus({ months: intervalMonths ?? 0 }), dayOfMonth).toISODate() ?? '';
+  return (
+    onDay(calendarDay(nextDue).plus({ months: intervalMonths ?? 0 }), dayOfMonth).toISODate() ?? ''
+  );
 }
 
 /** A plan keeps to the 31st while it is due on 28 February; any other date sets a new rhythm. */
 export function dayOfMonthFor(nextDue: string, keptSoFar?: number): number {
-  const due = dateOf(nextDue);
+  const due = calendarDay(nextDue);
   return keptSoFar !== undefined && onDay(due, keptSoFar).equals(due) ? keptSoFar : due.day;
 }
 

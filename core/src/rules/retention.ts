@@ -1,4 +1,5 @@
-export const DAY_MS = 24 * 60 * 60 * 1000;
+import { DAY_MS } from '../utils/calendar';
+
 export const RETENTION_MS = 7 * DAY_MS;
 export const UNSENT_WARNING_MS = 6 * DAY_MS;
 

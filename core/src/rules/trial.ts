@@ -1,15 +1,14 @@
 import type { SubscriptionStatus } from '../records/stored';
+import { DAY_MS, daysOn } from '../utils/calendar';
 
 export const TRIAL_DAYS = 21;
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 export interface Subscription {
   subscriptionStatus: SubscriptionStatus;
   trialEndsAt: string;
 }
 
-export const trialEndFrom = (start: Date): string =>
-  new Date(start.getTime() + TRIAL_DAYS * DAY_MS).toISOString();
+export const trialEndFrom = (start: Date): string => daysOn(start, TRIAL_DAYS);
 
 /** A part of a day counts as a day. */
 export const trialDaysLeft = ({ trialEndsAt }: { trialEndsAt: string }, now: Date): number =>

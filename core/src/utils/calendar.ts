@@ -7,6 +7,7 @@ export interface Slot {
 }
 
 export const MINUTES_A_DAY = 24 * 60;
+export const DAY_MS = MINUTES_A_DAY * 60_000;
 
 const instantOf = (moment: DateTime): string => moment.toJSDate().toISOString();
 
@@ -14,21 +15,24 @@ const instantOf = (moment: DateTime): string => moment.toJSDate().toISOString();
 export const dayAt = (instant: string, zone: string): string =>
   DateTime.fromISO(instant, { zone }).toISODate() ?? '';
 
+/** A day as a date in no zone, where every day has 24 hours. */
+export const calendarDay = (day: string): DateTime => DateTime.fromISO(day, { zone: 'utc' });
+
+/** The instant that is whole 24 hours away. */
+export const daysOn = (from: Date, days: number): string =>
+  new Date(from.getTime() + days * DAY_MS).toISOString();
+
 export const daysAfter = (day: string, days: number): string =>
-  DateTime.fromISO(day, { zone: 'utc' }).plus({ days }).toISODate() ?? '';
+  calendarDay(day).plus({ days }).toISODate() ?? '';
 
 /** From 1 (Monday) to 7. */
-export const weekdayOf = (day: string): number => DateTime.fromISO(day, { zone: 'utc' }).weekday;
+export const weekdayOf = (day: string): number => calendarDay(day).weekday;
 
 export const mondayOf = (day: string): string => daysAfter(day, 1 - weekdayOf(day));
 
 /** The instant at which a zone's clocks show `minute` minutes past a day's midnight. */
 export const instantOn = (day: string, minute: number, zone: string): string =>
-  instantOf(
-    DateTime.fromISO(day, { zone: 'utc' })
-      .plus({ minutes: minute })
-      .setZone(zone, { keepLocalTime: true }),
-  );
+  instantOf(calendarDay(day).plus({ minutes: minute }).setZone(zone, { keepLocalTime: true }));
 
 /** The last minute of a day, when what is due on it becomes overdue. */
 export const endOfDay = (day: string, zone: string): string =>

@@ -1,2 +1,21 @@
+import { deburr } from 'es-toolkit/string';
+
+const MOST_WORDS = 12;
+
 export const joined = (parts: (string | false | null | undefined)[], separator = ' · '): string =>
   parts.filter(Boolean).join(separator);
+
+/** Phones and word processors curl quotes and lengthen dashes as they are typed. */
+export const withPlainPunctuation = (text: string): string =>
+  text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/[–—]/g, '-');
+
+/** Text without its case and accents, in any script. */
+export const fold = (text: string): string =>
+  // By itself `deburr` takes only Latin letters apart, and lower case has a sigma for words' ends.
+  withPlainPunctuation(deburr(text.normalize('NFKD').toLowerCase()))
+    .replaceAll('ς', 'σ')
+    .normalize();
+
+/** What a search looks for. */
+export const wordsOf = (query: string): string[] =>
+  fold(query).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);

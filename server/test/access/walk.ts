@@ -1,4 +1,4 @@
-import { DAY_MS } from '@emw/core/rules/retention';
+import { DAY_MS } from '@emw/core/utils/calendar';
 import { unzipSync } from 'fflate';
 import { randomUUID } from 'node:crypto';
 import { API_ROUTES } from '../../src/routes';

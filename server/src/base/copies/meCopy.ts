@@ -1,7 +1,7 @@
 import { OFFICE_ROLES } from '@emw/core/records/define';
 import { canRead } from '@emw/core/records/permissions';
 import type { ScheduleItem } from '@emw/core/records/stored';
-import { DAY_MS } from '@emw/core/rules/retention';
+import { DAY_MS } from '@emw/core/utils/calendar';
 import type { CopyRecord } from '@emw/core/sync/wire';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { selectJson, selectRows } from '../../database/batchedReads';

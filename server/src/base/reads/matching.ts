@@ -4,7 +4,8 @@ import type { PgColumn } from 'drizzle-orm/pg-core';
 import { selectJson } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
-import { containsWord, wordsOf } from '../records/searchText';
+import { containsWord } from '../records/searchText';
+import { wordsOf } from '@emw/core/utils/text';
 import { tableOf } from '../records/tables';
 
 /** People also look for a record by the words of what it belongs to. */

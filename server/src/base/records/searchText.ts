@@ -1,11 +1,10 @@
 import { requestReferenceOf } from '@emw/core/records/names';
 import { proposalReferenceOf, type ProposalLine } from '@emw/core/records/proposals';
 import type { RecordType, Values } from '@emw/core/records/registry';
+import { fold } from '@emw/core/utils/text';
 import { like, type SQL, type SQLWrapper } from 'drizzle-orm';
-import { deburr } from 'es-toolkit';
 
 const SORT_KEY_CHARACTERS = 100;
-const MOST_WORDS = 12;
 
 // In the order that lists sort by.
 const SEARCHED: Partial<Record<RecordType, string[]>> = {
@@ -17,17 +16,6 @@ const SEARCHED: Partial<Record<RecordType, string[]>> = {
   proposal: ['title', 'customerEmail', 'lines'],
 };
 
-/** Phones and word processors curl quotes and lengthen dashes as they are typed. */
-export const withPlainPunctuation = (text: string): string =>
-  text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/[–—]/g, '-');
-
-/** Text without its case and accents, in any script. */
-export const fold = (text: string): string =>
-  // By itself `deburr` takes only Latin letters apart, and lower case has a sigma for words' ends.
-  withPlainPunctuation(deburr(text.normalize('NFKD').toLowerCase()))
-    .replaceAll('ς', 'σ')
-    .normalize();
-
 export function searchColumnsOf(type: RecordType, values: Values): Values {
   const fields = SEARCHED[type];
   if (!fields) return {};
@@ -38,9 +26,6 @@ export function searchColumnsOf(type: RecordType, values: Values): Values {
   const searchText = fold([...fields.flatMap(textOf), reference].filter(Boolean).join(' '));
   return { searchText, sortKey: [...searchText].slice(0, SORT_KEY_CHARACTERS).join('') };
 }
-
-export const wordsOf = (query: string): string[] =>
-  fold(query).split(/\s+/).filter(Boolean).slice(0, MOST_WORDS);
 
 export const containsWord = (foldedText: SQLWrapper, word: string): SQL =>
   like(foldedText as SQL, `%${word.replace(/[\\%_]/g, '\\$&')}%`);

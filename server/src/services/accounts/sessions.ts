@@ -1,10 +1,10 @@
+import { daysOn } from '@emw/core/utils/calendar';
 import { and, eq, gt, lte, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../database/db';
 import { sessions, users } from '../../models/accounts';
 import { members, workspaces } from '../../models/workspaces';
 import { hashToken, newToken } from './tokens';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const IDLE_DAYS = 90;
 
 export interface Session {
@@ -15,9 +15,6 @@ export interface Session {
   workspace: typeof workspaces.$inferSelect | null;
 }
 
-const daysAfter = (now: Date, days: number): string =>
-  new Date(now.getTime() + days * DAY_MS).toISOString();
-
 export async function openSession(db: Db, userId: string, now: Date): Promise<string> {
   const token = newToken();
   await db
@@ -25,7 +22,7 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
     .where(and(eq(sessions.userId, userId), lte(sessions.expiresAt, now.toISOString())));
   await db
     .insert(sessions)
-    .values({ tokenHash: hashToken(token), userId, expiresAt: daysAfter(now, IDLE_DAYS) });
+    .values({ tokenHash: hashToken(token), userId, expiresAt: daysOn(now, IDLE_DAYS) });
   return token;
 }
 
@@ -48,10 +45,10 @@ export async function findSession(db: Db, token: string, now: Date): Promise<Ses
   if (!found) return undefined;
 
   // Use keeps a session alive, at the cost of one write a day.
-  if (found.expiresAt < daysAfter(now, IDLE_DAYS - 1)) {
+  if (found.expiresAt < daysOn(now, IDLE_DAYS - 1)) {
     await db
       .update(sessions)
-      .set({ expiresAt: daysAfter(now, IDLE_DAYS) })
+      .set({ expiresAt: daysOn(now, IDLE_DAYS) })
       .where(eq(sessions.tokenHash, tokenHash));
   }
   return { tokenHash, user: found.user, member: found.member, workspace: found.workspace };

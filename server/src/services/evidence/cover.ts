@@ -7,10 +7,10 @@ import { unitNameOf } from '@emw/core/records/names';
 import type { Block } from '@emw/core/report/blocks';
 import { mastheadOf } from '@emw/core/report/layout';
 import { clockOf, NOT_RECORDED } from '@emw/core/report/wording';
+import { dayAt } from '@emw/core/utils/calendar';
 import { joined } from '@emw/core/utils/text';
 import { coverageStateOn, type CoverageState } from '@emw/core/rules/coverage';
 import { compact } from 'es-toolkit';
-import { DateTime } from 'luxon';
 import type { Dependencies } from '../../dependencies';
 import type { Actor } from '../../base/actor';
 import type { StoredFile } from '../../base/files/files';
@@ -49,7 +49,7 @@ export async function coverOf(
   const [site] = await rows.loadIds('site', [unit.siteId]);
   const [customer] = await rows.loadIds('customer', compact([site?.customerId]));
   const coverageOf = await loadChildren(db, workspaceId, 'coverage', 'equipmentId', [unit.id]);
-  const today = String(DateTime.fromJSDate(now(), { zone: workspace.timeZone }).toISODate());
+  const today = dayAt(now().toISOString(), workspace.timeZone);
   const terms = coverageOf(unit.id)
     .filter(({ removed }) => !removed)
     .map((term) => coverageLineOf(term, today));

@@ -5,7 +5,7 @@ import {
   type RegisterField,
 } from '@emw/core/records/registerFile';
 import { invalid } from '../../errors';
-import { fold } from '../../base/records/searchText';
+import { fold } from '@emw/core/utils/text';
 
 const OTHER_HEADERS: Partial<Record<RegisterField, string[]>> = {
   customer: ['customer name', 'client', 'client name', 'company'],

@@ -1,7 +1,7 @@
 import { date } from '@emw/core/records/fields';
 import type { DateOrder } from '@emw/core/records/registerFile';
 import { DateTime, Info } from 'luxon';
-import { fold } from '../../base/records/searchText';
+import { fold } from '@emw/core/utils/text';
 
 /** A cell's date, or why it has none; `problem` continues a sentence that quotes the cell. */
 export interface DateReading {

@@ -1,4 +1,4 @@
-import { withPlainPunctuation } from '../../base/records/searchText';
+import { withPlainPunctuation } from '@emw/core/utils/text';
 import { tidy } from './sheet';
 
 /** Compares names as people do: whatever their letter case, spacing and style of punctuation. Accents count. */

@@ -6,10 +6,10 @@ import {
   type ProposalTotals,
 } from '@emw/core/business/indicators';
 import { instantsOf, sliced, type Period } from '@emw/core/business/period';
+import { dayAt } from '@emw/core/utils/calendar';
 import { roundMoney } from '@emw/core/utils/money';
 import { and, eq, lt, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { sumBy, uniq } from 'es-toolkit';
-import { DateTime } from 'luxon';
 import { queryRows, type Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { maintenancePlans } from '../../models/maintenance';
@@ -80,7 +80,7 @@ export async function readIndicators(
     };
   };
 
-  const today = String(DateTime.fromJSDate(now(), { zone }).toISODate());
+  const today = dayAt(now().toISOString(), zone);
   const { workspaceId, active, nextDue } = maintenancePlans;
   const isOverdue = and(eq(workspaceId, actor.workspaceId), eq(active, true), lt(nextDue, today));
   return {
