@@ -3,6 +3,31 @@ import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+/** Each folder of core may import only those before it. */
+const CORE_FOLDERS = ['utils', 'records', 'rules', 'report', 'business', 'help', 'sync'];
+const SERVER_EDGES = ['routes', 'pages', 'middleware', 'seed', 'cli'];
+
+const NO_IO = { regex: '^(node:|react|expo|@emw/)', message: 'core does no I/O.' };
+
+/** By the import's text alone, which costs nothing. oxlint looks for cycles. */
+const mayNotImport = (files, above, ...others) => ({
+  files: [files],
+  rules: {
+    'no-restricted-imports': [
+      'error',
+      {
+        patterns: [
+          ...above.map((folder) => ({
+            regex: `^(@/components/|(\\.\\.?/)+)${folder}(/|$)`,
+            message: `Imports run one way, and ${folder} is above this folder.`,
+          })),
+          ...others,
+        ],
+      },
+    ],
+  },
+});
+
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', 'data/', 'test-results/', 'playwright-report/']),
   { files: ['mobile/**'], extends: [expo] },
@@ -29,13 +54,12 @@ export default defineConfig(
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
-  {
-    files: ['core/src/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [{ regex: '^(node:|react|expo|@emw/)', message: 'core does no I/O.' }] },
-      ],
-    },
-  },
+  mayNotImport('core/src/**', [], NO_IO),
+  CORE_FOLDERS.map((folder, position) =>
+    mayNotImport(`core/src/${folder}/**`, CORE_FOLDERS.slice(position + 1), NO_IO),
+  ),
+  mayNotImport('server/src/{database,models}/**', ['base', 'services', ...SERVER_EDGES]),
+  mayNotImport('server/src/{dependencies.ts,base/**}', ['services', ...SERVER_EDGES]),
+  mayNotImport('server/src/services/**', SERVER_EDGES),
+  mayNotImport('mobile/components/ui/**', ['kit']),
 );

@@ -1,10 +1,9 @@
 import * as z from 'zod';
 import { MINUTES_A_DAY } from '../utils/calendar';
 import type { Booking, Clash } from '../rules/scheduling';
-import type { Revs } from '../sync/wire';
 import * as field from '../records/fields';
 import { required } from '../records/fields';
-import type { VisitStatus } from '../records/stored';
+import type { Revs, VisitStatus } from '../records/stored';
 import { visit } from '../records/work';
 
 /** A visit as the planner shows it. */
