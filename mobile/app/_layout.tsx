@@ -6,9 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
 import { useDeviceSettled } from '@/components/kit/sync/DeviceGate';
-import { ConfirmHost } from '@/components/ui/confirm';
-import { ToastHost } from '@/components/ui/toast';
-import { TopLayer, TopLayerContent } from '@/components/ui/TopLayer';
+import { AppFrame } from '@/components/ui/AppFrame';
 import { fontFiles } from '@/constants/fontFiles';
 import { queryClient } from '@/lib/api/queryClient';
 
@@ -29,11 +27,9 @@ export default function RootLayout(): ReactElement | null {
   return (
     <QueryClientProvider client={queryClient}>
       <StatusBar style="light" />
-      <TopLayerContent value={<ConfirmHost />}>
-        <TopLayer />
+      <AppFrame>
         <ScreenStack />
-      </TopLayerContent>
-      <ToastHost />
+      </AppFrame>
     </QueryClientProvider>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import {
-  KeyboardAvoidingView,
   RefreshControl,
   ScrollView,
   StyleSheet,
@@ -66,7 +65,7 @@ export function Screen({
   const body = useBodyStyle(width);
   const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView role="main" behavior="padding" style={styles.screen}>
+    <View role="main" style={styles.screen}>
       <ScreenHeader {...header} column={column} />
       {pinned ? <View style={[column, styles.pinned]}>{pinned}</View> : null}
       {scroll ? (
@@ -97,7 +96,7 @@ export function Screen({
           </View>
         </View>
       ) : null}
-    </KeyboardAvoidingView>
+    </View>
   );
 }
 

@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XIcon } from '@/constants/icons';
 import { colors, maxWidths, radius, shadows, space } from '@/constants/theme';
+import { readFrom } from '@/lib/platform/focus';
 import { IconButton } from './Button';
+import { Layer } from './Layer';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
-import { TopLayer } from './TopLayer';
 import { useIsWide } from './useIsWide';
 
 interface SheetProps {
@@ -21,71 +22,64 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** A bottom sheet on phones and a centred dialog on wide screens. */
-export function Sheet({
-  visible,
+function Panel({
   title,
   subtitle,
   onClose,
   footer,
   scroll = true,
   children,
-}: SheetProps): ReactElement | null {
+}: Omit<SheetProps, 'visible'>): ReactElement {
   const wide = useIsWide();
   const insets = useSafeAreaInsets();
-  if (!visible) return null;
   // Closed as the finger lifts, a browser would send the click that follows to the screen behind.
   const dismissal =
     Platform.OS === 'web'
       ? { onClick: onClose }
       : { onStartShouldSetResponder: () => true, onResponderRelease: onClose };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.lg }]}
+    <View style={[styles.scrim, wide && styles.centred, { paddingTop: insets.top + space.lg }]}>
+      <View aria-hidden style={StyleSheet.absoluteFill} {...dismissal} />
+      <View
+        style={[styles.panel, wide ? styles.dialog : { paddingBottom: insets.bottom + space.sm }]}
       >
-        <View aria-hidden style={StyleSheet.absoluteFill} {...dismissal} />
-        <View
-          style={[styles.panel, wide ? styles.dialog : { paddingBottom: insets.bottom + space.sm }]}
-        >
-          <Row style={styles.head}>
-            <Stack gap="none" grow>
-              <Text variant="heading" level={2}>
-                {title}
+        <Row style={styles.head}>
+          <Stack gap="none" grow>
+            <Text ref={readFrom} variant="heading" level={2}>
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant="small" color="muted">
+                {subtitle}
               </Text>
-              {subtitle ? (
-                <Text variant="small" color="muted">
-                  {subtitle}
-                </Text>
-              ) : null}
-            </Stack>
-            <IconButton icon={XIcon} label="Close" onPress={onClose} />
-          </Row>
-          {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={[styles.body, styles.shrink]}>{children}</View>
-          )}
-          {footer ? (
-            <Stack gap="sm" style={styles.footer}>
-              {footer}
-            </Stack>
-          ) : null}
-        </View>
-      </KeyboardAvoidingView>
-      <TopLayer />
-    </Modal>
+            ) : null}
+          </Stack>
+          <IconButton icon={XIcon} label="Close" onPress={onClose} />
+        </Row>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.body, styles.shrink]}>{children}</View>
+        )}
+        {footer ? (
+          <Stack gap="sm" style={styles.footer}>
+            {footer}
+          </Stack>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+/** A bottom sheet on phones and a centred dialog on wide screens. */
+export function Sheet({ visible, ...panel }: SheetProps): ReactElement | null {
+  if (!visible) return null;
+  return (
+    <Layer label={panel.title} onClose={panel.onClose}>
+      <Panel {...panel} />
+    </Layer>
   );
 }
 

@@ -9,6 +9,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { notePress } from '@/lib/platform/focus';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress?: () => void;
@@ -37,6 +38,7 @@ export function Tappable({
       if (opensElsewhere) return;
       click.preventDefault();
     }
+    notePress(event);
     if (onPress) onPress();
     else if (href) router.push(href);
   }

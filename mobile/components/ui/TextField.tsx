@@ -1,8 +1,9 @@
 import { useId, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { EyeIcon, EyeOffIcon, type IconType } from '@/constants/icons';
 import { colors, sizes, space, typeScale } from '@/constants/theme';
 import { LayoutIsland } from '@/lib/platform/LayoutIsland';
+import { TextBox } from '@/lib/platform/TextBox';
 import { IconButton } from './Button';
 import { fieldBox, FieldFrame, type FieldFrameProps } from './FieldFrame';
 import { Text } from './Text';
@@ -38,7 +39,7 @@ export function TextField({
   const [revealed, setRevealed] = useState(false);
   const locked = disabled || input.editable === false;
   const text = (
-    <TextInput
+    <TextBox
       aria-label={label}
       aria-invalid={Boolean(error)}
       aria-describedby={error || hint ? noteId : undefined}

@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { entryIdOf } from '@emw/core/records/fieldWork';
 import { openDeviceEngine } from '@emw/core/sync/device/engine';
 import { VisitScreen } from '@/components/kit/visit/VisitScreen';
@@ -6,6 +6,7 @@ import { sha256 } from '@/lib/platform/hash';
 import { newId } from '@/lib/platform/ids';
 import { device, showEngine } from '@/stores/device';
 import { useSession } from '@/stores/session';
+import { renderInApp } from '../support/renderInApp';
 
 const names = 'member customer site unit request visit template seal temperature'.split(' ');
 export const ids = Object.fromEntries(names.map((name) => [name, newId()]));
@@ -97,4 +98,4 @@ export function newPhone() {
   return phone;
 }
 
-export const showVisit = () => render(<VisitScreen visitId={ids.visit} />);
+export const showVisit = () => renderInApp(<VisitScreen visitId={ids.visit} />);

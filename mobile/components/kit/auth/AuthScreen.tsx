@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PRODUCT_NAME } from '@emw/core/brand';
 import { BrandMark } from '@/components/ui/BrandMark';
@@ -29,50 +29,48 @@ export function AuthScreen({ title, intro, children }: AuthScreenProps): ReactEl
       end={[1, 0.6]}
       style={[styles.fill, { paddingTop: top }]}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          bounces={false}
-          contentContainerStyle={[styles.page, wide && styles.pageWide]}
-        >
-          <View style={[styles.hero, wide && styles.half]}>
-            <Stack style={styles.column}>
-              <Row gap="md">
-                <BrandMark size={48} />
-                <Text variant="eyebrow" color="lime">
-                  {PRODUCT_NAME}
-                </Text>
-              </Row>
-              <Text variant="display" color="onDark">
-                Every unit, every visit, with or without a signal.
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        bounces={false}
+        contentContainerStyle={[styles.page, wide && styles.pageWide]}
+      >
+        <View style={[styles.hero, wide && styles.half]}>
+          <Stack style={styles.column}>
+            <Row gap="md">
+              <BrandMark size={48} />
+              <Text variant="eyebrow" color="lime">
+                {PRODUCT_NAME}
               </Text>
-              {wide && (
-                <Text color="onDarkMuted">
-                  Keep the register of what you install and service, record visits offline, and hand
-                  over signed reports.
-                </Text>
-              )}
+            </Row>
+            <Text variant="display" color="onDark">
+              Every unit, every visit, with or without a signal.
+            </Text>
+            {wide && (
+              <Text color="onDarkMuted">
+                Keep the register of what you install and service, record visits offline, and hand
+                over signed reports.
+              </Text>
+            )}
+          </Stack>
+        </View>
+        <View
+          style={[
+            styles.sheet,
+            wide && [styles.half, styles.sheetWide],
+            { paddingBottom: bottom + space.lg },
+          ]}
+        >
+          <Stack style={styles.column}>
+            <Stack gap="xs">
+              <Text variant="title" level={1}>
+                {title}
+              </Text>
+              <Text color="muted">{intro}</Text>
             </Stack>
-          </View>
-          <View
-            style={[
-              styles.sheet,
-              wide && [styles.half, styles.sheetWide],
-              { paddingBottom: bottom + space.lg },
-            ]}
-          >
-            <Stack style={styles.column}>
-              <Stack gap="xs">
-                <Text variant="title" level={1}>
-                  {title}
-                </Text>
-                <Text color="muted">{intro}</Text>
-              </Stack>
-              {children}
-            </Stack>
-          </View>
-        </ScrollView>
-      </KeyboardAvoidingView>
+            {children}
+          </Stack>
+        </View>
+      </ScrollView>
     </LinearGradient>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useNotificationWatch } from '@/components/kit/notifications/inbox';
 import { useIsWide } from '@/components/ui/useIsWide';
+import { useKeyboardShown } from '@/components/ui/useKeyboardShown';
 import { colors } from '@/constants/theme';
 import { useRole } from '@/stores/session';
 import { destinationsFor, MORE } from './destinations';
@@ -18,7 +19,8 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
   const path = usePathname();
   const role = useRole();
   const atRoot = [...destinationsFor(role), MORE].some(({ href }) => href === path);
-  const docked = atRoot && !wide;
+  const typing = useKeyboardShown();
+  const docked = atRoot && !wide && !typing;
 
   // The rail and the dock clear their own edge of the display, so screens need not.
   const insets = useSafeAreaInsets();

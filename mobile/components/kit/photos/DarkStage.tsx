@@ -1,13 +1,13 @@
-import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
-import { initialWindowMetrics, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/Button';
+import { Layer } from '@/components/ui/Layer';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { TopLayer } from '@/components/ui/TopLayer';
 import { XIcon } from '@/constants/icons';
 import { colors, maxWidths, space } from '@/constants/theme';
+import { readFrom } from '@/lib/platform/focus';
 
 interface DarkStageProps {
   title: string;
@@ -17,43 +17,33 @@ interface DarkStageProps {
   children: ReactNode;
 }
 
-/** The whole display for a picture, with its controls under the thumb. */
-export function DarkStage({
-  title,
-  onClose,
-  tools,
-  controls,
-  children,
-}: DarkStageProps): ReactElement {
+function Stage({ title, onClose, tools, controls, children }: DarkStageProps): ReactElement {
   const insets = useSafeAreaInsets();
-  // A screen above the dock is told of no bottom inset, but this covers the dock too.
-  const bottom = Math.max(insets.bottom, initialWindowMetrics?.insets.bottom ?? 0);
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
-      <StatusBar style="light" />
-      <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-        <Row style={[styles.bar, { marginTop: insets.top }]}>
-          <Stack grow>
-            <Text variant="heading" color="onDark" level={2}>
-              {title}
-            </Text>
-          </Stack>
-          {tools}
-          <IconButton icon={XIcon} label="Close" variant="onDark" onPress={onClose} />
-        </Row>
-        <View style={styles.picture}>{children}</View>
-        <Stack gap="sm" style={[styles.bar, styles.controls, { marginBottom: bottom }]}>
-          {controls}
+    <View style={[styles.stage, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <Row style={[styles.bar, { marginTop: insets.top }]}>
+        <Stack grow>
+          <Text ref={readFrom} variant="heading" color="onDark" level={2}>
+            {title}
+          </Text>
         </Stack>
-      </KeyboardAvoidingView>
-      <TopLayer />
-    </Modal>
+        {tools}
+        <IconButton icon={XIcon} label="Close" variant="onDark" onPress={onClose} />
+      </Row>
+      <View style={styles.picture}>{children}</View>
+      <Stack gap="sm" style={[styles.bar, styles.controls, { marginBottom: insets.bottom }]}>
+        {controls}
+      </Stack>
+    </View>
+  );
+}
+
+/** The whole display for a picture, with its controls under the thumb. */
+export function DarkStage(stage: DarkStageProps): ReactElement {
+  return (
+    <Layer label={stage.title} onClose={stage.onClose}>
+      <Stage {...stage} />
+    </Layer>
   );
 }
 

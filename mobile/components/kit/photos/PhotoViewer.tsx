@@ -38,7 +38,7 @@ export function PhotoViewer({
     />
   );
 
-  // Asked here, because a phone shows no second dialog over this one.
+  // Asked here, so that the picture stays in view.
   const question = (
     <Card>
       <Text variant="strong">Remove this photo?</Text>
