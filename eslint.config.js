@@ -9,6 +9,11 @@ const SERVER_EDGES = ['routes', 'pages', 'middleware', 'seed', 'cli'];
 
 const NO_IO = { regex: '^(node:|react|expo|@emw/)', message: 'core does no I/O.' };
 
+const BROKEN_ON_PHONES = [
+  ['react-native', 'Modal', 'On iOS it can stay behind and swallow touches. Use Sheet or Layer.'],
+  ['react-native', 'KeyboardAvoidingView', 'LayerHost avoids the keyboard for the whole app.'],
+].map(([name, imported, message]) => ({ name, importNames: [imported], message }));
+
 /** By the import's text alone, which costs nothing. oxlint looks for cycles. */
 const mayNotImport = (files, above, ...others) => ({
   files: [files],
@@ -62,4 +67,8 @@ export default defineConfig(
   mayNotImport('server/src/{dependencies.ts,base/**}', ['services', ...SERVER_EDGES]),
   mayNotImport('server/src/services/**', SERVER_EDGES),
   mayNotImport('mobile/components/ui/**', ['kit']),
+  {
+    files: ['mobile/{app,components,lib,stores}/**/*.{ts,tsx}'],
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: BROKEN_ON_PHONES }] },
+  },
 );

@@ -1,4 +1,5 @@
 import { createContext, use, type ReactElement, type ReactNode } from 'react';
+// eslint-disable-next-line @typescript-eslint/no-restricted-imports -- the app's only one
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import {
   SafeAreaInsetsContext,
