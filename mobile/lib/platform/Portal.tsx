@@ -63,6 +63,7 @@ export function Portal({ children }: { children: ReactNode }): null {
   const Contexts = useContextBridge();
   const [failure, setFailure] = useState<Failure>();
   const guarded = (
+    // eslint-disable-next-line react-hooks/static-components -- the hook always returns the same one
     <Contexts>
       <Guard content={children} onFailure={setFailure} />
     </Contexts>
