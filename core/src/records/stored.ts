@@ -26,6 +26,7 @@ interface ServerFields {
     status: VisitStatus;
     needsCorrection: boolean;
     lateWorkAt: string | null;
+    performedBy: string | null;
   };
   proposal: {
     number: number;

@@ -2,10 +2,12 @@ import type { ProposalStatus } from '../records/proposals';
 import type { Editable } from '../records/registry';
 import type { VisitStatus } from '../records/stored';
 import type { RequestStatus } from '../records/work';
+import { isFinished } from './finishedVisits';
 
 interface VisitState {
   status: VisitStatus;
   needsCorrection: boolean;
+  performedBy: string | null;
 }
 type PartState = Pick<Editable<'part'>, 'status' | 'blocking'>;
 
@@ -30,7 +32,7 @@ export const isUnanswered = ({ status }: { status: ProposalStatus }): boolean =>
 
 /** The status of a request that is not closed. */
 export function requestStatusOf(visits: VisitState[], parts: PartState[]): RequestStatus {
-  const live = visits.filter(({ status }) => status !== 'cancelled');
+  const live = visits.filter((visit) => visit.status !== 'cancelled' || isFinished(visit));
   if (parts.some(isBlockingPart)) return 'waiting_parts';
   if (live.length === 0) return 'open';
   if (live.every((visit) => whyIncomplete(visit) === null)) return 'ready_to_close';

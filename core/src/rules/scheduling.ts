@@ -11,6 +11,7 @@ import {
   weekdayOf,
   type Slot,
 } from '../utils/calendar';
+import { isFinished } from './finishedVisits';
 
 export const USUAL_VISIT_MINUTES = 60;
 const USUAL_START_MINUTE = 9 * 60;
@@ -19,6 +20,7 @@ export interface Booking extends Slot {
   id: string;
   technicianId: string;
   title: string;
+  performedBy?: string | null;
 }
 
 /** A scheduling conflict. It warns and never blocks. */
@@ -91,18 +93,23 @@ function isOpenThroughout(
   return true;
 }
 
-/** `booked` holds no cancelled visit. A site without stated hours is always open. */
+/**
+ * `booked` holds no cancelled visit. A finished one is in nobody's way, and a site without stated
+ * hours is always open.
+ */
 export function clashesOf(
-  visit: Slot & { id?: string; technicianId: string },
+  visit: Omit<Booking, 'id' | 'title'> & { id?: string },
   booked: readonly Booking[],
   hours: readonly OpeningPeriod[] | null,
   calendar: Calendar,
 ): Clash[] {
+  if (isFinished(visit)) return [];
   const clashes = booked
     .filter(
       (other) =>
         other.id !== visit.id &&
         other.technicianId === visit.technicianId &&
+        !isFinished(other) &&
         overlaps(other, visit),
     )
     .map(({ title, startAt, endAt }): Clash => ({ kind: 'overlap', title, startAt, endAt }));

@@ -14,7 +14,14 @@ export const dueOrLast = sql`coalesce(due_at, '3000-01-01 00:00:00+00')`;
 export const isNotClosed = sql`status <> 'closed'`;
 export const needsOfficeLook = sql`(late_work_at is not null or (needs_correction and cancel_reason is null))`;
 
-export const visitTime = sql`tstzrange(start_at, greatest(start_at, end_at))`;
+/** `placeInCalendarOf`, for queries and their indexes. */
+const tookPlace = sql`performed_by is not null and started_at is not null and ended_at is not null`;
+export const calendarMember = sql`coalesce(performed_by, technician_id)`;
+export const calendarStart = sql`(case when ${tookPlace} then started_at else start_at end)`;
+export const calendarEnd = sql`(case when ${tookPlace} then ended_at else end_at end)`;
+// Work may end in the instant it began, and an empty range would overlap no day.
+export const visitTime = sql`tstzrange(${calendarStart}, greatest(${calendarStart}, ${calendarEnd}),
+  case when ${calendarEnd} > ${calendarStart} then '[)' else '[]' end)`;
 
 export const requests = pgTable(
   'requests',
@@ -63,13 +70,16 @@ export const visits = pgTable(
     siteId: uuid('site_id').notNull(),
     status: text('status').$type<VisitStatus>().notNull(),
     needsCorrection: boolean('needs_correction').notNull(),
-    /** When work last arrived after the visit was cancelled, reassigned or closed. */
+    /** When work last arrived after the visit was cancelled, moved, reassigned or closed. */
     lateWorkAt: instant('late_work_at'),
+    /** Who did the work. Set when the first report arrives. */
+    performedBy: uuid('performed_by'),
   },
   (table) => [
     recordKey(table),
     belongsTo(table, table.requestId, requests),
     belongsTo(table, table.technicianId, members),
+    belongsTo(table, table.performedBy, members),
     belongsTo(table, table.templateVersionId, templateVersions),
     belongsTo(table, table.siteId, sites),
     index('visits_by_start').on(table.workspaceId, table.startAt, table.id),
@@ -79,20 +89,22 @@ export const visits = pgTable(
       .on(table.workspaceId, table.startAt, table.id)
       .where(needsOfficeLook),
     index('visits_by_technician').on(table.workspaceId, table.technicianId, table.startAt),
+    index('visits_in_calendar').on(table.workspaceId, calendarMember, calendarStart),
     index('visits_unfinished')
-      .on(table.workspaceId, table.technicianId)
+      .on(table.workspaceId, calendarMember)
       .where(
         sql`${table.status} in ('planned', 'in_progress', 'completed') or ${table.needsCorrection}`,
       ),
-    // With its last two columns, a count never reads the table.
+    // With its last three columns, a count never reads the table.
     index('visits_completed')
       .on(
         table.workspaceId,
         sql`coalesce(${table.startedAt}, ${table.startAt})`,
         table.startedAt,
         table.startAt,
+        table.status,
       )
-      .where(sql`${table.status} in ('completed', 'synced')`),
+      .where(sql`${table.performedBy} is not null`),
     index('visits_by_status').on(table.workspaceId, table.status, table.startAt, table.id),
     index('visits_by_request').on(table.workspaceId, table.requestId),
     index('visits_by_site').on(table.workspaceId, table.siteId),
@@ -103,8 +115,9 @@ export const visits = pgTable(
 /** When a visit's work was done, which is not when it was uploaded. */
 export const visitPerformedAt = sql<string>`coalesce(${visits.startedAt}, ${visits.startAt})`;
 
-/** It has a report and was not cancelled. */
-export const visitIsCompleted = sql`${visits.status} in ('completed', 'synced')`;
+/** It has a report. */
+export const visitIsFinished = sql`${visits.performedBy} is not null`;
+export const visitIsCompleted = sql`${visitIsFinished} and ${visits.status} <> 'cancelled'`;
 
 export const parts = pgTable(
   'parts',

@@ -14,6 +14,7 @@ import { keepWorkAtArrival } from './reports/workAtArrival';
 import { partRule, requestRule } from './requests/rules';
 import { refreshRequests } from './requests/status';
 import { followNamedFiles } from './visits/files';
+import { creditFinishedVisits } from './visits/finishing';
 import { noteLateWork } from './visits/lateWork';
 import { entryRule, visitRule } from './visits/rules';
 import { refreshVisits } from './visits/status';
@@ -49,6 +50,7 @@ export const TOPICS: Topics = {
     followNamedFiles,
     (context, writes) => keepWorkAtArrival(context, writesOf(writes, 'report')),
     noteLateWork,
+    (context, writes) => creditFinishedVisits(context, writesOf(writes, 'report')),
     (context, _writes, opened) => notifyOfConflicts(context, opened),
     (context, writes) => notifyOfPlanning(context, writesOf(writes, 'visit')),
     (context, writes) => notifyOfReceivedParts(context, writesOf(writes, 'part')),

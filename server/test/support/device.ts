@@ -115,10 +115,11 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
       await device.write(scope, 'photo', { ownerType: 'visit', ownerId: visitId, fileKey });
       return fileKey;
     },
-    async issueReport(visitId: string, correctionReason?: string) {
+    async issueReport(visitId: string, correctionReason?: string, performerId?: string) {
       const content = contentOf(device.engine.view, visitId, {
         id: randomUUID(),
         correctionReason,
+        performerId,
       });
       const frozen = await freezeContent(content, sha256);
       await device.engine.edit(...issueEdits(frozen, { outcome: 'absent' }));

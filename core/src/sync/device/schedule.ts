@@ -1,3 +1,5 @@
+import { pick } from 'es-toolkit/object';
+import { placeInCalendarOf } from '../../rules/finishedVisits';
 import type { DayVisit } from '../../rules/myDay';
 import type { DeviceEngine } from './types';
 import { answerCountOf, deviceVisitStatusOf, heldVisitOf, type AnswerCount } from './visits';
@@ -29,8 +31,7 @@ export function scheduleOf(engine: DeviceEngine, memberId: string): ScheduledVis
           customerName: held.customer.name,
           siteName: held.site.name,
           addressText: held.site.addressText,
-          startAt: held.visit.startAt,
-          endAt: held.visit.endAt,
+          ...pick(placeInCalendarOf(held.visit), ['startAt', 'endAt']),
           cancelReason: held.visit.cancelReason,
           unitCount: held.units.filter(({ equipment, takenOff }) => equipment && !takenOff).length,
         }

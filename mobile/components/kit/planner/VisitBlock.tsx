@@ -1,8 +1,8 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { PlannerVisit } from '@emw/core/business/dispatch';
+import { isFinished } from '@emw/core/rules/finishedVisits';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
-import { isStillToDo } from '@/components/kit/planning/CancelVisitSheet';
 import { clashReasonOf } from '@/components/kit/planning/clashes';
 import { Text } from '@/components/ui/Text';
 import { formatTime, formatTimeRange } from '@/lib/format';
@@ -36,11 +36,11 @@ export const VisitBlock = memo(function VisitBlock({
   return (
     <DragCard
       item={item}
-      drag={isStillToDo(visit) ? drag : null}
+      drag={isFinished(visit) ? null : drag}
       label={[title, times, place, state, reasons && `Conflict: ${reasons}`]
         .filter(Boolean)
         .join(', ')}
-      tone={reasons ? 'danger' : isStillToDo(visit) ? 'info' : 'success'}
+      tone={reasons ? 'danger' : isFinished(visit) ? 'success' : 'info'}
       onPress={() => onOpen(id)}
       style={style}
     >

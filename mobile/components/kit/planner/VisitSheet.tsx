@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import type { PlannerVisit } from '@emw/core/business/dispatch';
+import { isFinished } from '@emw/core/rules/finishedVisits';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
-import { CancelVisitSheet, isStillToDo } from '@/components/kit/planning/CancelVisitSheet';
+import { CancelVisitSheet } from '@/components/kit/planning/CancelVisitSheet';
 import { ClashBanner } from '@/components/kit/planning/ClashBanner';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { Badge } from '@/components/ui/Badge';
@@ -20,6 +21,7 @@ interface VisitSheetProps {
 
 export function VisitSheet({ visit, technicianName, onClose }: VisitSheetProps): ReactElement {
   const [cancelling, setCancelling] = useState(false);
+  const finished = isFinished(visit);
   const leaveFor = (href: string) => (): void => {
     onClose();
     router.push(href);
@@ -33,7 +35,9 @@ export function VisitSheet({ visit, technicianName, onClose }: VisitSheetProps):
       onClose={onClose}
       footer={
         <>
-          <WriteButton label="Move or reassign" onPress={leaveFor(`/visits/${visit.id}/edit`)} />
+          {!finished && (
+            <WriteButton label="Move or reassign" onPress={leaveFor(`/visits/${visit.id}/edit`)} />
+          )}
           <Row>
             <Button
               grow
@@ -48,7 +52,7 @@ export function VisitSheet({ visit, technicianName, onClose }: VisitSheetProps):
               onPress={leaveFor(`/visits/${visit.id}`)}
             />
           </Row>
-          {isStillToDo(visit) && (
+          {!finished && (
             <WriteButton
               label="Cancel visit"
               variant="dangerSoft"
@@ -61,8 +65,12 @@ export function VisitSheet({ visit, technicianName, onClose }: VisitSheetProps):
       <ClashBanner clashes={visit.clashes} />
       <Facts
         items={[
-          { label: 'When', value: formatSlot(visit.startAt, visit.endAt), full: true },
-          { label: 'Technician', value: technicianName },
+          {
+            label: finished ? 'Worked' : 'When',
+            value: formatSlot(visit.startAt, visit.endAt),
+            full: true,
+          },
+          { label: finished ? 'Done by' : 'Technician', value: technicianName },
           { label: 'Status', value: <Badge {...VISIT_BADGES[visit.status]} /> },
         ]}
       />

@@ -1,4 +1,5 @@
 import type { PlannerVisit } from '@emw/core/business/dispatch';
+import { isFinished } from '@emw/core/rules/finishedVisits';
 import {
   dayAt,
   instantOn,
@@ -46,6 +47,6 @@ export function slotInCell(
   if ('visit' in item) return movedToDay(item.visit, day, workspaceZone());
   return freeSlotOf(
     day,
-    visits.filter((visit) => visit.technicianId === technicianId),
+    visits.filter((visit) => visit.technicianId === technicianId && !isFinished(visit)),
   );
 }

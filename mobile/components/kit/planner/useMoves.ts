@@ -1,28 +1,13 @@
 import { useMemo, useState } from 'react';
 import type { PlannerVisit } from '@emw/core/business/dispatch';
-import type { Clash } from '@emw/core/rules/scheduling';
-import { CLASHES_PATH, clashReasonOf } from '@/components/kit/planning/clashes';
+import type { Place } from '@emw/core/rules/finishedVisits';
+import { confirmClashes } from '@/components/kit/planning/clashes';
 import { changeRecord, useChange } from '@/components/kit/records/useChange';
-import { confirm } from '@/components/ui/confirm';
 import { toast } from '@/components/ui/toast';
-import { getJson } from '@/lib/api/json';
 import { formatSlot } from '@/lib/format';
 
-type Place = Pick<PlannerVisit, 'technicianId' | 'startAt' | 'endAt'>;
-
 async function save(visit: PlannerVisit, place: Place): Promise<void> {
-  const { id, siteId } = visit;
-  const { items } = await getJson<{ items: Clash[] }>(CLASHES_PATH, { id, siteId, ...place });
-  const isWanted =
-    items.length === 0 ||
-    (await confirm({
-      title: 'Scheduling conflict',
-      message: items.map((clash) => `${clashReasonOf(clash)}.`).join('\n'),
-      confirmLabel: 'Save with conflict',
-      cancelLabel: 'Put it back',
-      destructive: true,
-    }));
-  if (!isWanted) return;
+  if (!(await confirmClashes({ ...visit, ...place }, 'Put it back'))) return;
   await changeRecord('visit', visit, place);
   toast.success('Visit moved', formatSlot(place.startAt, place.endAt));
 }

@@ -8,11 +8,7 @@ import { changeRecord } from '@/components/kit/records/useChange';
 import { toast } from '@/components/ui/toast';
 import { formatSlot } from '@/lib/format';
 
-type Cancellable = Pick<Stored<'visit'>, 'id' | 'revs' | 'status' | 'startAt' | 'endAt'>;
-
-/** A visit that has its report took place, so it is neither moved by dragging nor cancelled. */
-export const isStillToDo = ({ status }: Cancellable): boolean =>
-  status === 'planned' || status === 'in_progress';
+type Cancellable = Pick<Stored<'visit'>, 'id' | 'revs' | 'startAt' | 'endAt'>;
 
 export function CancelVisitSheet({
   visit,

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { isFinished } from '@emw/core/rules/finishedVisits';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import { RemoteCards } from '@/components/kit/records/RemoteCards';
@@ -13,28 +14,39 @@ import { Section } from '@/components/ui/Section';
 import { useIsWide } from '@/components/ui/useIsWide';
 import { CalendarClockIcon } from '@/constants/icons';
 import { useRecords, type Labelled } from '@/lib/api/records';
-import { formatSlot } from '@/lib/format';
-import { CancelVisitSheet, isStillToDo } from './CancelVisitSheet';
+import { CancelVisitSheet } from './CancelVisitSheet';
+import { ReinstateButton } from './ReinstateButton';
+import { visitLinesOf, visitTimeOf } from './visitLines';
 
-function PlannedVisit({ visit }: { visit: Labelled<'visit'> }): ReactElement {
+interface PlannedVisitProps {
+  visit: Labelled<'visit'>;
+  isClosed: boolean;
+}
+
+function PlannedVisit({ visit, isClosed }: PlannedVisitProps): ReactElement {
   const { id, status, labels, cancelReason } = visit;
-  const slot = formatSlot(visit.startAt, visit.endAt);
+  const slot = visitTimeOf(visit);
   const wide = useIsWide();
   const [cancelling, setCancelling] = useState(false);
-  const cancels = useWritableFields('visit', visit).includes('cancelReason') && isStillToDo(visit);
+  const cancels = useWritableFields('visit', visit).includes('cancelReason');
+  const isStillToDo = cancelReason === null && !isFinished(visit);
+  const reinstates = cancels && cancelReason !== null && (isFinished(visit) || !isClosed);
   return (
     <Card gap="md" role="group" aria-label={slot}>
       <RecordSummary
         icon={CalendarClockIcon}
         title={slot}
-        lines={[labels.technicianId, labels.templateVersionId, cancelReason]}
+        lines={[...visitLinesOf(visit), labels.templateVersionId]}
         badges={<Badge {...VISIT_BADGES[status]} />}
       />
       <Row wrap justify="flex-end" align="flex-start">
-        {cancels && (
+        {cancels && isStillToDo && (
           <WriteButton label="Cancel visit" variant="ghost" onPress={() => setCancelling(true)} />
         )}
-        <EditButton type="visit" record={visit} label="Edit visit" variant="ghost" />
+        {reinstates && <ReinstateButton visit={visit} />}
+        {isStillToDo && (
+          <EditButton type="visit" record={visit} label="Edit visit" variant="ghost" />
+        )}
         <Button
           label="Open visit"
           variant="soft"
@@ -59,7 +71,7 @@ export function VisitSection({ request }: { request: Labelled<'request'> }): Rea
       <RemoteCards
         list={visits}
         quiet={visits.offline}
-        card={(visit) => <PlannedVisit visit={visit} />}
+        card={(visit) => <PlannedVisit visit={visit} isClosed={request.status === 'closed'} />}
         empty={
           <EmptyState
             icon={CalendarClockIcon}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { OpenConflict } from '@emw/core/sync/device/types';
 import { conflictPlace } from '@/components/kit/conflicts/conflictWords';
+import { ReinstateButton } from '@/components/kit/planning/ReinstateButton';
+import { visitLinesOf, visitTimeOf } from '@/components/kit/planning/visitLines';
 import { ChangeButton } from '@/components/kit/records/ChangeButton';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import { RemoteCards } from '@/components/kit/records/RemoteCards';
@@ -15,7 +17,7 @@ import { ClipboardCheckIcon, GitMergeIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
 import { useRemoteList } from '@/lib/api/queries';
 import type { Labelled } from '@/lib/api/records';
-import { formatRelative, formatSlot } from '@/lib/format';
+import { formatRelative } from '@/lib/format';
 
 function VisitToCheck({ visit }: { visit: Labelled<'visit'> }): ReactElement {
   const { id, labels, lateWorkAt, needsCorrection } = visit;
@@ -27,9 +29,10 @@ function VisitToCheck({ visit }: { visit: Labelled<'visit'> }): ReactElement {
         title={title}
         lines={[
           placeOf(visit),
-          `${labels.technicianId} · ${formatSlot(visit.startAt, visit.endAt)}`,
+          visitTimeOf(visit),
+          ...visitLinesOf(visit),
           lateWorkAt &&
-            `Work arrived after it was cancelled, reassigned or closed: ${formatRelative(lateWorkAt)}`,
+            `Work arrived after it was cancelled, moved, reassigned or closed: ${formatRelative(lateWorkAt)}`,
         ]}
         badges={
           <>
@@ -46,6 +49,7 @@ function VisitToCheck({ visit }: { visit: Labelled<'visit'> }): ReactElement {
             send={() => postJson(`/visits/${id}/late-work-seen`, { lateWorkAt })}
           />
         )}
+        {visit.cancelReason !== null && <ReinstateButton visit={visit} />}
         <Button label="Open visit" variant="soft" href={`/visits/${id}`} />
       </Row>
     </Card>

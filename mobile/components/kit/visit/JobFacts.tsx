@@ -4,6 +4,7 @@ import { Linking } from 'react-native';
 import { requestReferenceOf } from '@emw/core/records/names';
 import type { OpeningPeriod } from '@emw/core/records/register';
 import { joined } from '@emw/core/utils/text';
+import { placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import { deviceVisitStatusOf } from '@emw/core/sync/device/visits';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { Badge } from '@/components/ui/Badge';
@@ -52,7 +53,8 @@ function CallButton({ name, phone }: { name: string; phone: string }): ReactElem
 /** The job at a glance: where, when, whom to call, and what was reported. */
 export function JobFacts(): ReactElement {
   const { id, visit, request, site, siteId, customer } = useVisitForm().held;
-  const technician = useDevice(({ view }) => view.get('member', visit.technicianId)?.values.name);
+  const { technicianId, startAt, endAt } = placeInCalendarOf(visit);
+  const technician = useDevice(({ view }) => view.get('member', technicianId)?.values.name);
   const status = useDevice((engine) => deviceVisitStatusOf(engine, id));
   const writeLock = useWriteLock();
   const [editingNotes, setEditingNotes] = useState(false);
@@ -71,7 +73,7 @@ export function JobFacts(): ReactElement {
         {joined([customer.name, site.name])}
       </Text>
       {site.addressText && <IconLine icon={MapPinIcon}>{site.addressText}</IconLine>}
-      <IconLine icon={ClockIcon}>{formatSlot(visit.startAt, visit.endAt)}</IconLine>
+      <IconLine icon={ClockIcon}>{formatSlot(startAt, endAt)}</IconLine>
       <IconLine icon={UserIcon}>{joined([technician, reference])}</IconLine>
       {contact && <CallButton {...contact} />}
       <Facts

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { isFinished, placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import { ReportBanner } from '@/components/kit/report/ReportBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -8,10 +9,14 @@ import { useDevice } from '@/stores/device';
 import { useRole, useSession } from '@/stores/session';
 import { useVisitForm } from './visitForm';
 
+const WORK_IS_KEPT = 'Its work and report are kept. The office can reinstate it from its request.';
+
 /** What has happened to the visit that its technician should know before working on it. */
 export function VisitNotices(): ReactElement {
   const { held, scope, locked } = useVisitForm();
-  const { cancelReason, technicianId } = held.visit;
+  const { cancelReason } = held.visit;
+  const { technicianId } = placeInCalendarOf(held.visit);
+  const finished = isFinished(held.visit);
   const role = useRole();
   const isMine = useSession(({ me }) => me?.member.id === technicianId);
   const conflicts = useDevice(({ view }) =>
@@ -40,11 +45,15 @@ export function VisitNotices(): ReactElement {
           tone="warning"
           icon={BanIcon}
           title="This visit was cancelled"
-          message={`${cancelReason}\n${stillOpen}`.trim()}
+          message={`${cancelReason}\n${finished ? WORK_IS_KEPT : stillOpen}`.trim()}
         />
       )}
       {!isMine && !locked && (role === 'technician' || hasWorkedOnIt) && (
-        <Banner icon={UserIcon} title={`Assigned to ${technician}`} message={stillOpen} />
+        <Banner
+          icon={UserIcon}
+          title={`${finished ? 'Done by' : 'Assigned to'} ${technician}`}
+          message={stillOpen}
+        />
       )}
       {conflicts[0] && (
         <Banner

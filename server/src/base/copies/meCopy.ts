@@ -8,6 +8,7 @@ import { selectJson, selectRows } from '../../database/batchedReads';
 import type { Db } from '../../database/db';
 import { toInstant } from '../../models/columns';
 import { conflicts } from '../../models/sync';
+import { calendarEnd, calendarMember, calendarStart } from '../../models/work';
 import { members } from '../../models/workspaces';
 import { workspaceAt, type Actor } from '../actor';
 import type { RowCache } from '../records/rowCache';
@@ -33,19 +34,20 @@ async function scheduleOf(db: Db, actor: Actor, now: Date): Promise<CopyRecord[]
     db,
     sql`select visit.id, visit.site_id as "siteId", request.title, request.priority,
         customer.name as "customerName", site.name as "siteName", site.address_text as "addressText",
-        start_at as "startAt", end_at as "endAt", visit.status, cancel_reason as "cancelReason",
+        starts as "startAt", ends as "endAt", visit.status, cancel_reason as "cancelReason",
         cardinality(visit.equipment_ids) as "unitCount"
       from (
-        select * from visits
-        where workspace_id = ${workspaceId} and technician_id = ${memberId}
-          and start_at < ${daysOn(DAYS_AHEAD)}
-          and (start_at >= ${daysOn(-DAYS_BACK)} or status in ('planned', 'in_progress', 'completed'))
-        order by start_at desc, id limit ${MOST_VISITS}
+        select *, ${calendarStart} as starts, ${calendarEnd} as ends from visits
+        where workspace_id = ${workspaceId} and ${calendarMember} = ${memberId}
+          and ${calendarStart} < ${daysOn(DAYS_AHEAD)}
+          and (${calendarStart} >= ${daysOn(-DAYS_BACK)}
+            or status in ('planned', 'in_progress', 'completed'))
+        order by starts desc, id limit ${MOST_VISITS}
       ) as visit,
       lateral ${one('requests', 'visit.request_id')} as request,
       lateral ${one('sites', 'visit.site_id')} as site,
       lateral ${one('customers', 'site.customer_id')} as customer
-      order by start_at, visit.id`,
+      order by starts, visit.id`,
   );
   return items.map(({ id, startAt, endAt, ...item }) =>
     readOnly('scheduleItem', id, { ...item, startAt: toInstant(startAt), endAt: toInstant(endAt) }),

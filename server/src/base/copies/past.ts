@@ -100,7 +100,7 @@ export async function loadPastVisits(
   const rows = await selectJson<{ scope: string; id: string; values: PastVisit }>(
     db,
     sql`select scope, id, json_build_object(
-        'siteId', site_id, 'equipmentIds', equipment_ids, 'technicianId', technician_id,
+        'siteId', site_id, 'equipmentIds', equipment_ids, 'technicianId', performed_by,
         'performedAt', performed_at,
         'title', (select title from requests where workspace_id = ${workspaceId} and id = request_id),
         'findings', (

@@ -8,6 +8,7 @@ import { toAnswer, type RecordRow, type RowType } from '../records/tables';
 
 /** A record also shows the names of these, when its parent has them. */
 const INHERITED = { siteId: 'site', customerId: 'customer' } as const;
+const SET_BY_SERVER = { performedBy: 'member' } as const;
 
 /** Rows as the office routes answer them, with `labels`: the names of what they point to. */
 export async function answersOf(
@@ -21,7 +22,11 @@ export async function answersOf(
     ids: { ...row } as Record<string, unknown>,
     labels: {} as Record<string, string | null>,
   }));
-  const references = Object.entries({ ...definitionOf(type).references, ...INHERITED });
+  const references = Object.entries({
+    ...definitionOf(type).references,
+    ...INHERITED,
+    ...SET_BY_SERVER,
+  });
   for (const [field, target] of references as [string, RowType][]) {
     const pointing = answers.filter(({ ids }) => typeof ids[field] === 'string');
     const parents = pointing.map(({ ids }) => ({

@@ -14,7 +14,10 @@ import type { Actor } from '../../base/actor';
 import type { CurrentLine } from './lines';
 
 function correctionOf(kept: WorkLine, now: WorkLine, since: string): WorkFlag[] {
-  const [was, is] = [billedFactsOf(kept), billedFactsOf(now)];
+  const isRecredited = kept.type === 'visit' && kept.name !== now.name;
+  const [was, is] = [kept, now].map(
+    (line) => `${billedFactsOf(line)}${isRecredited ? ` by ${line.name}` : ''}`,
+  );
   const message = `Corrected since ${since}: was ${was}; now ${is}.`;
   return was === is ? [] : [{ kind: 'corrected', message }];
 }

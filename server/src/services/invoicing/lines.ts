@@ -54,7 +54,7 @@ async function visitLines(db: Db, actor: Actor, ids: string[]): Promise<Unplaced
     .from(visits)
     .innerJoin(
       members,
-      and(eq(members.workspaceId, visits.workspaceId), eq(members.id, visits.technicianId)),
+      and(eq(members.workspaceId, visits.workspaceId), eq(members.id, visits.performedBy)),
     )
     .where(among(actor, visits, ids))
     .orderBy(visitPerformedAt, id);
@@ -65,7 +65,7 @@ async function visitLines(db: Db, actor: Actor, ids: string[]): Promise<Unplaced
     day: dayOf(startedAt ?? startAt),
     ...(startedAt && endedAt && { hours: hoursBetween(startedAt, endedAt) }),
     cautions: compact([
-      status === 'cancelled' && 'The visit was cancelled.',
+      status === 'cancelled' && 'The visit was cancelled, but its work was done.',
       status === 'completed' && 'The visit has an open conflict or a missing file.',
       needsCorrection && 'The work differs from its latest report.',
       !(startedAt && endedAt) && 'The start or end of work was not recorded.',

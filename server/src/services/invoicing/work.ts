@@ -3,7 +3,7 @@ import { formatLimit, LIMITS } from '@emw/core/limits';
 import { sql } from 'drizzle-orm';
 import { queryRows, type Db } from '../../database/db';
 import { refusedAt } from '../../errors';
-import { visitIsCompleted, visitPerformedAt } from '../../models/work';
+import { visitIsFinished, visitPerformedAt } from '../../models/work';
 import type { Actor } from '../../base/actor';
 import { currentLines, type CurrentLine, type WorkIds } from './lines';
 
@@ -14,7 +14,7 @@ export function idsByType(items: { type: keyof WorkIds; id: string }[]): WorkIds
 }
 
 /**
- * The visits completed in the period, and the parts and accepted proposals of their requests and of
+ * The visits finished in the period, cancelled or not, and the parts and accepted proposals of their requests and of
  * requests closed in it. Earlier visits that are in a package come too if their report was corrected
  * in the period, since nobody would otherwise look at them again.
  */
@@ -24,7 +24,7 @@ export async function workIn(db: Db, actor: Actor, period: Period): Promise<Curr
   const found = await queryRows<{ type: keyof WorkIds; id: string }>(
     db,
     sql`with done as (
-      select id, request_id from visits where workspace_id = ${workspaceId} and ${visitIsCompleted}
+      select id, request_id from visits where workspace_id = ${workspaceId} and ${visitIsFinished}
         and ${visitPerformedAt} >= ${start} and ${visitPerformedAt} < ${end}
     ), served as (
       select request_id from done

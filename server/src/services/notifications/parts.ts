@@ -1,4 +1,5 @@
 import { isBlockingPart } from '@emw/core/rules/closing';
+import { placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import { loadChildren } from '../../base/records/children';
 import type { WriteContext } from '../../base/write/context';
 import type { RecordWrite } from '../../base/write/recordWrite';
@@ -24,7 +25,7 @@ export async function notifyOfReceivedParts(
     received.map(({ requestId, name, createdBy }) => {
       const technicians = visitsOf(requestId)
         .filter(({ cancelReason }) => cancelReason === null)
-        .map(({ technicianId }) => technicianId);
+        .map((visit) => placeInCalendarOf(visit).technicianId);
       return {
         to: [...office, ...technicians, ...(createdBy ? [createdBy] : [])].filter(
           (id) => id !== memberId,

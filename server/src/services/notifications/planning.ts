@@ -1,4 +1,5 @@
 import type { Notice } from '@emw/core/records/notifications';
+import { isFinished, placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import { DateTime } from 'luxon';
 import type { WriteContext } from '../../base/write/context';
 import type { RecordWrite } from '../../base/write/recordWrite';
@@ -18,8 +19,16 @@ function newsOf(
 
   if (after.cancelReason !== null) {
     if (!was) return [];
-    const message = `${job} on ${timeOf(was.startAt)} was cancelled: ${after.cancelReason}`;
-    return [{ memberId: was.technicianId, kind: 'visit_cancelled', message }];
+    const { technicianId, startAt } = placeInCalendarOf(was);
+    const message = `${job} on ${timeOf(startAt)} was cancelled: ${after.cancelReason}`;
+    return [{ memberId: technicianId, kind: 'visit_cancelled', message }];
+  }
+  if (!was && before?.technicianId === after.technicianId) {
+    const { technicianId, startAt } = placeInCalendarOf(after);
+    const rest = isFinished(after) ? ' Your work on it counts.' : '';
+    const message = `${job} on ${timeOf(startAt)} is no longer cancelled.${rest}`;
+    // Of the cancellation's kind, so that it replaces one that is still unread.
+    return [{ memberId: technicianId, kind: 'visit_cancelled', message }];
   }
   const memberId = after.technicianId;
   if (was?.technicianId === memberId) {

@@ -10,7 +10,14 @@ import type { Db } from '../../database/db';
 import { notFound } from '../../errors';
 import { toInstant } from '../../models/columns';
 import { customers, sites } from '../../models/register';
-import { requests, visits, visitTime } from '../../models/work';
+import {
+  calendarEnd,
+  calendarMember,
+  calendarStart,
+  requests,
+  visits,
+  visitTime,
+} from '../../models/work';
 import type { Actor } from '../../base/actor';
 import { RowCache } from '../../base/records/rowCache';
 
@@ -32,7 +39,8 @@ async function bookedDuring(
   const booked = await selectJson<Booked>(
     db,
     sql`select visit.id, request_id as "requestId", visit.site_id as "siteId",
-        technician_id as "technicianId", start_at as "startAt", end_at as "endAt", visit.status,
+        ${calendarMember} as "technicianId", ${calendarStart} as "startAt", ${calendarEnd} as "endAt",
+        performed_by as "performedBy", visit.status,
         visit.revs, title, "siteName", "customerName", hours
       from ${visits} as visit, lateral (
         select title, site.name as "siteName", customer.name as "customerName", opening_hours as hours
@@ -42,8 +50,8 @@ async function bookedDuring(
           and (customer.workspace_id, customer.id) = (visit.workspace_id, site.customer_id)
         offset 0) as job
       where visit.workspace_id = ${workspaceId} and ${visitTime} && tstzrange(${startAt}, ${endAt})
-        and cancel_reason is null ${sql`and technician_id = ${technicianId}`.if(technicianId)}
-      order by start_at, visit.id`,
+        and cancel_reason is null ${sql`and ${calendarMember} = ${technicianId}`.if(technicianId)}
+      order by "startAt", visit.id`,
   );
   return booked.map((visit) => ({
     ...visit,

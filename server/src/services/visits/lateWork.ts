@@ -1,55 +1,81 @@
-import { and, eq } from 'drizzle-orm';
-import { isAnyOf, upsertRows } from '../../database/bulk';
-import { history } from '../../models/sync';
-import { visits } from '../../models/work';
-import { notify, officeMemberIds } from '../notifications/notify';
+import { isFinished } from '@emw/core/rules/finishedVisits';
+import { dayAt } from '@emw/core/utils/calendar';
+import { groupBy } from 'es-toolkit';
 import type { Row } from '../../base/records/tables';
 import type { WriteContext } from '../../base/write/context';
-import type { RecordWrite } from '../../base/write/recordWrite';
+import { editedAtOf } from '../../base/write/history';
+import { writesOf, type RecordWrite } from '../../base/write/recordWrite';
+import { upsertRows } from '../../database/bulk';
+import { visits } from '../../models/work';
+import { notify, officeMemberIds } from '../notifications/notify';
+import { loadFormerPlans, type FormerPlans } from './replanning';
 
-/** Anyone may help on a colleague's visit; it is late work only if the visit was once the writer's. */
-async function visitsTakenFromWriter(
-  { tx, workspaceId, memberId }: WriteContext,
-  worked: Row<'visit'>[],
-): Promise<Set<string>> {
-  const ids = worked.filter(({ technicianId }) => technicianId !== memberId).map(({ id }) => id);
-  if (ids.length === 0) return new Set();
-  const reassignments = await tx
-    .select({ id: history.subjectId })
-    .from(history)
-    .where(
-      and(
-        eq(history.workspaceId, workspaceId),
-        isAnyOf(history.subjectId, ids),
-        eq(history.field, 'technicianId'),
-        eq(history.outcome, 'applied'),
-        eq(history.oldValue, memberId),
-      ),
-    );
-  return new Set(reassignments.map(({ id }) => id));
+type Visit = Row<'visit'>;
+
+/** Whether work done at this instant followed one of the visit's earlier times, and not its present one. */
+function followsFormerTime(
+  at: string,
+  visit: Visit,
+  formerStarts: string[],
+  zone: string,
+): boolean {
+  if (at >= visit.startAt && at <= visit.endAt) return false;
+  const distanceTo = (start: string): number => Math.abs(Date.parse(start) - Date.parse(at));
+  return formerStarts.some(
+    (former) =>
+      distanceTo(former) < distanceTo(visit.startAt) ||
+      dayAt(at, zone) < dayAt(visit.startAt, zone),
+  );
 }
 
-/** Work on a visit since cancelled, reassigned or closed is kept, and the office is told. */
+/** Anyone may help on a colleague's visit, and whoever finished one may correct it. Neither is late. */
+function causeOf(
+  { rows, workspaceId, memberId, now }: WriteContext,
+  visit: Visit,
+  work: RecordWrite[],
+  former: FormerPlans,
+): string | false {
+  if (visit.cancelReason !== null) return 'the visit was cancelled';
+  if (rows.get('request', visit.requestId)?.status === 'closed') return 'the request was closed';
+  const isWriters = (visit.performedBy ?? visit.technicianId) === memberId;
+  if (!isWriters && former.wasWriters(visit.id)) return 'the visit was reassigned';
+
+  const starts = former.startsOf(visit.id);
+  if (starts.length === 0 || isFinished(visit)) return false;
+  const [begun = now] = work
+    .flatMap(({ changes }) => changes.map((change) => editedAtOf(change, now)))
+    .sort();
+  const zone = rows.get('workspace', workspaceId)?.timeZone ?? 'UTC';
+  return followsFormerTime(begun, visit, starts, zone) && 'the visit was moved';
+}
+
+/**
+ * Work on a visit since cancelled, moved, reassigned or closed is kept, and the office is told. So
+ * it is when the cancellation comes second, from a screen that did not show the work yet.
+ */
 export async function noteLateWork(context: WriteContext, writes: RecordWrite[]): Promise<void> {
   const { tx, rows, memberId, now } = context;
-  const work = writes.filter(
-    ({ type, decided }) =>
-      type !== 'visit' && decided.some(({ decision }) => decision !== 'unchanged'),
+  const workOn = groupBy(
+    writes.filter(
+      ({ type, visitId, decided }) =>
+        type !== 'visit' && visitId && decided.some(({ decision }) => decision !== 'unchanged'),
+    ),
+    ({ visitId }) => visitId ?? '',
   );
-  const worked = await rows.loadIds(
-    'visit',
-    work.flatMap(({ visitId }) => visitId ?? []),
-  );
-  await rows.load(worked.map(({ requestId }) => ({ recordType: 'request', recordId: requestId })));
-  const reassigned = await visitsTakenFromWriter(context, worked);
+  const undone = writesOf(writes, 'visit')
+    .filter(({ before, after }) => !before?.cancelReason && after.cancelReason && isFinished(after))
+    .map(({ id }) => id);
+  const touched = await rows.loadIds('visit', [...Object.keys(workOn), ...undone]);
+  if (touched.length === 0) return;
+  await rows.load(touched.map(({ requestId }) => ({ recordType: 'request', recordId: requestId })));
+  const former = await loadFormerPlans(context, touched);
 
-  const late = worked.flatMap((visit) => {
-    const request = rows.get('request', visit.requestId);
-    const cause =
-      (visit.cancelReason !== null && 'the visit was cancelled') ||
-      (request?.status === 'closed' && 'the request was closed') ||
-      (reassigned.has(visit.id) && 'the visit was reassigned');
-    return cause ? [{ visit, title: request?.title, cause }] : [];
+  const late = touched.flatMap((visit) => {
+    const job = `"${rows.get('request', visit.requestId)?.title}"`;
+    const work = workOn[visit.id];
+    if (!work) return { visit, deed: `cancelled ${job} after its work was done` };
+    const cause = causeOf(context, visit, work, former);
+    return cause ? { visit, deed: `sent work for ${job} after ${cause}` } : [];
   });
   if (late.length === 0) return;
 
@@ -62,12 +88,12 @@ export async function noteLateWork(context: WriteContext, writes: RecordWrite[])
   const to = (await officeMemberIds(context)).filter((id) => id !== memberId);
   await notify(
     context,
-    late.map(({ visit, title, cause }) => ({
+    late.map(({ visit, deed }) => ({
       to,
       kind: 'late_work',
       targetType: 'visit',
       targetId: visit.id,
-      message: `${author?.name ?? 'Someone'} sent work for "${title}" after ${cause}.`,
+      message: `${author?.name ?? 'Someone'} ${deed}.`,
     })),
   );
 }

@@ -1,5 +1,6 @@
 import { formatLimit, LIMITS } from '@emw/core/limits';
 import { answerProblem } from '@emw/core/records/templates';
+import { FINISHED_STAYS, isFinished, PLACE_FIELDS } from '@emw/core/rules/finishedVisits';
 import { unitsElsewhere } from '../register/rules';
 import type { RecordRule, WriteContext } from '../../base/write/context';
 import type { RecordWrite } from '../../base/write/recordWrite';
@@ -23,6 +24,8 @@ function checkPlanning(context: WriteContext, write: RecordWrite<'visit'>): void
     write.refuse('invalid', 'Choose units that are at this site.', 'equipmentIds');
   }
   const { before } = write;
+  const moved = PLACE_FIELDS.find((field) => write.changed(field));
+  if (moved && before && isFinished(before)) write.refuse('invalid', FINISHED_STAYS, moved);
   const isPlanner = role !== 'technician' || before?.createdBy === memberId;
   if (!isPlanner && before?.equipmentIds.some((id) => !after.equipmentIds.includes(id))) {
     write.refuse('forbidden', 'Only the office can take a unit off this visit.', 'equipmentIds');

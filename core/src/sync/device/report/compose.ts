@@ -1,7 +1,12 @@
 import { requestReferenceOf } from '../../../records/names';
 import type { DeviceView } from '../types';
 import { earlierReadingsOf, heldVisitOf, type HeldVisit, type VisitUnit } from '../visits';
-import { REPORT_FORMAT, type ReportContent, type ReportUnit } from '../../../report/content';
+import {
+  isOwnFormat,
+  REPORT_FORMAT,
+  type ReportContent,
+  type ReportUnit,
+} from '../../../report/content';
 import { ContentError } from '../../../records/normalForm';
 import { heldWorkOf, itemsOf, versionsOf } from './held';
 import { latestOf } from '../../../report/versions';
@@ -42,6 +47,16 @@ export interface NewVersion {
   id: string;
   /** Needed once the visit has a version, and ignored before. */
   correctionReason?: string | null;
+  /** Who did the work, if not the visit's technician. The first version settles it. */
+  performerId?: string;
+}
+
+function performerNameOf(view: DeviceView, { id, visit }: HeldVisit, version: NewVersion): string {
+  const nameOf = (memberId: string): string => view.get('member', memberId)?.values.name ?? '';
+  if (visit.performedBy) return nameOf(visit.performedBy);
+  const [first] = versionsOf(view, id);
+  if (first && isOwnFormat(first.content)) return first.content.technician;
+  return nameOf(version.performerId ?? visit.technicianId);
 }
 
 /** The next version's content: the visit as it is now, correcting every latest version. */
@@ -50,7 +65,7 @@ export function contentOf(view: DeviceView, visitId: string, version: NewVersion
   const workspace = view.all('workspace')[0]?.values;
   if (!held || !workspace) throw new ContentError('Download this visit before making its report.');
 
-  const { customer, site, request, template, visit } = held;
+  const { customer, site, request, template } = held;
   const { name, addressText, phone, email, registration, timeZone } = workspace;
   const { answers, ...work } = heldWorkOf(view, held);
   const recorded = new Map(answers.map((answer) => [`${answer.unitId}:${answer.itemId}`, answer]));
@@ -67,7 +82,7 @@ export function contentOf(view: DeviceView, visitId: string, version: NewVersion
     customer: { name: customer.name, email: customer.email, phone: customer.phone },
     site: { name: site.name, addressText: site.addressText },
     job: { title: request.title, description: request.description, templateName: template.name },
-    technician: view.get('member', visit.technicianId)?.values.name ?? '',
+    technician: performerNameOf(view, held, version),
     items: itemsOf(held),
     units: held.units.map((unit) => unitOf(view, held, unit, recorded)),
     ...work,

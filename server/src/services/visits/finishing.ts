@@ -1,0 +1,60 @@
+import { completesOwnWork, isFinished } from '@emw/core/rules/finishedVisits';
+import { eq } from 'drizzle-orm';
+import type { Row } from '../../base/records/tables';
+import type { WriteContext } from '../../base/write/context';
+import type { RecordWrite } from '../../base/write/recordWrite';
+import { upsertRows } from '../../database/bulk';
+import { visits } from '../../models/work';
+import { members } from '../../models/workspaces';
+import { notify } from '../notifications/notify';
+import { refreshRequests } from '../requests/status';
+import { loadFormerPlans } from './replanning';
+
+/** The office says in the report whose work it was. The assignment may have changed since. */
+async function performerOf(
+  context: WriteContext,
+  visit: Row<'visit'>,
+  namedInReport: unknown,
+): Promise<string> {
+  const { tx, workspaceId, memberId, role } = context;
+  const issuerId = memberId ?? visit.technicianId;
+  if (completesOwnWork(role)) return issuerId;
+  const team = await tx.select().from(members).where(eq(members.workspaceId, workspaceId));
+  const named = team.filter(({ name }) => name.normalize() === namedInReport).map(({ id }) => id);
+  const wasIssuers = (await loadFormerPlans(context, [visit])).wasWriters(visit.id);
+  const likeliest = wasIssuers ? issuerId : visit.technicianId;
+  return [likeliest, issuerId].find((id) => named.includes(id)) ?? named[0] ?? likeliest;
+}
+
+/** A visit's first report settles who did its work, and frees whoever else was to go. */
+export async function creditFinishedVisits(
+  context: WriteContext,
+  writes: RecordWrite<'report'>[],
+): Promise<void> {
+  const { tx, rows } = context;
+  const finished: Row<'visit'>[] = [];
+  for (const { after: report } of writes.filter(({ after }) => after.version === 1)) {
+    const visit = rows.get('visit', report.visitId);
+    if (!visit || isFinished(visit)) continue;
+    visit.performedBy = await performerOf(context, visit, report.content.technician);
+    finished.push(visit);
+  }
+  await upsertRows(tx, visits, finished);
+  // A cancelled visit's status stays, so nothing else would bring its request up to date.
+  await refreshRequests(
+    context,
+    finished.flatMap(({ cancelReason, requestId }) => (cancelReason === null ? [] : requestId)),
+  );
+
+  const takenOver = finished.filter(
+    (visit) => visit.performedBy !== visit.technicianId && visit.cancelReason === null,
+  );
+  for (const { id, requestId, technicianId, performedBy } of takenOver) {
+    const [request] = await rows.loadIds('request', [requestId]);
+    const [performer] = await rows.loadIds('member', [performedBy ?? '']);
+    const message = `${performer?.name} has done "${request?.title}", so it is off your schedule.`;
+    await notify(context, [
+      { to: [technicianId], kind: 'visit_reassigned', targetType: 'visit', targetId: id, message },
+    ]);
+  }
+}
