@@ -79,8 +79,6 @@ export type ReportContent = z.output<typeof reportContent>;
 export type ReportItem = z.output<typeof item>;
 export type ReportAnswer = z.output<typeof answer>;
 export type ReportUnit = z.output<typeof unit>;
-export type ReportNote = z.output<typeof note>;
-export type ReportPhoto = z.output<typeof photo>;
 
 /** A version's content as it is stored: ours, or any JSON object from another client. */
 export type AnyContent = Record<string, unknown>;

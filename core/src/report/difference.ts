@@ -1,8 +1,10 @@
+import { definitionOf, fieldLabelOf } from '../records/registry';
+import { unitIdOf, WORK_TYPES } from '../records/visitRecords';
 import { isOwnFormat, type AnyContent, type ReportContent, type ReportItem } from './content';
 import { plainValuesOf } from './plainValues';
 import { answerText, clockOf } from './wording';
 import { joined } from '../utils/text';
-import { workInContent, type OwnWork } from './work';
+import { REPORTED, REPORTED_TIMES, workInContent, workOfType, type OwnWork } from './work';
 
 /** One side of a difference. A photo has its file. */
 export interface ShownValue {
@@ -39,9 +41,9 @@ function workFacts(work: OwnWork, names: WorkNames): Facts {
   const on = (unitId: string | null, label: string): string =>
     joined([unitId && units.get(unitId), label]);
 
-  const times = { 'Work started': work.startedAt, 'Work ended': work.endedAt };
-  for (const [label, exact] of Object.entries(times)) {
-    if (exact) facts.set(label, { label, text: clock.moment(exact), exact });
+  for (const field of REPORTED_TIMES) {
+    const [label, exact] = [fieldLabelOf('visit', field), work[field]];
+    if (exact) facts.set(field, { label, text: clock.moment(exact), exact });
   }
   for (const { unitId, itemId, value, note } of work.answers) {
     const item = items.get(itemId) ?? UNKNOWN_ITEM;
@@ -49,15 +51,16 @@ function workFacts(work: OwnWork, names: WorkNames): Facts {
     if (value !== null) facts.set(key, { label, text: answerText(item, value) });
     if (note !== null) facts.set(`${key}:note`, { label: `${label} (note)`, text: note });
   }
-  const lists = { Finding: work.findings, 'Work done': work.workDone };
-  for (const [label, notes] of Object.entries(lists)) {
-    for (const { id, unitId, text } of notes) {
-      facts.set(`${label}:${id}:${unitId}`, { label: on(unitId, label), text });
+  for (const type of WORK_TYPES.filter((each) => each !== 'entry')) {
+    const worded = REPORTED[type].fields.filter((field) => field !== 'fileKey');
+    for (const [id, values] of workOfType(work, type)) {
+      const unitId = unitIdOf(values);
+      facts.set(`${type}:${id}:${unitId}`, {
+        label: on(unitId, definitionOf(type).label),
+        text: joined(worded.map((field) => String(values[field] ?? ''))) || 'No caption',
+        fileKey: values.fileKey as string | undefined,
+      });
     }
-  }
-  for (const { id, unitId, fileKey, caption } of work.photos) {
-    const text = caption ?? 'No caption';
-    facts.set(`photo:${id}:${unitId}`, { label: on(unitId, 'Photo'), text, fileKey });
   }
   return facts;
 }

@@ -1,97 +1,84 @@
-import type { Editable } from '../records/registry';
+import type { Editable, Values } from '../records/registry';
+import { isRecorded, unitIdOf, WORK_TYPES, type WorkType } from '../records/visitRecords';
 import { sameValue } from '../utils/sameValue';
-import {
-  isOwnFormat,
-  type AnyContent,
-  type ReportContent,
-  type ReportNote,
-  type ReportPhoto,
-} from './content';
+import { isOwnFormat, type AnyContent, type ReportContent } from './content';
 import { latestOf, type Chained } from './versions';
 
-export interface WorkAnswer {
+/** The list in which a report holds each kind of work, and the fields that it holds of it. */
+export const REPORTED = {
+  entry: { list: 'answers', fields: ['value', 'note'] },
+  finding: { list: 'findings', fields: ['text'] },
+  workItem: { list: 'workDone', fields: ['text'] },
+  photo: { list: 'photos', fields: ['fileKey', 'caption'] },
+} as const satisfies {
+  [T in WorkType]: { list: keyof ReportContent | 'answers'; fields: (keyof Editable<T>)[] };
+};
+export const REPORTED_TIMES = ['startedAt', 'endedAt'] as const;
+
+export type WorkAnswer = {
   unitId: string;
   itemId: string;
   value: string | null;
   note: string | null;
-}
+};
 
 /** What was recorded on a visit, without any name from the register. */
-export interface OwnWork {
-  startedAt: string | null;
-  endedAt: string | null;
-  answers: WorkAnswer[];
-  findings: ReportNote[];
-  workDone: ReportNote[];
-  photos: ReportPhoto[];
-}
-
-type NoteRecord = { id: string } & Pick<Editable<'finding'>, 'equipmentId' | 'text'>;
-type PhotoRecord = { id: string } & Pick<Editable<'photo'>, 'equipmentId' | 'fileKey' | 'caption'>;
+export type OwnWork = Pick<
+  ReportContent & { answers: WorkAnswer[] },
+  (typeof REPORTED)[WorkType]['list'] | (typeof REPORTED_TIMES)[number]
+>;
 
 /** A visit's plain records, removed ones included, from a device's view or the server's tables. */
-export interface WorkRecords {
+export type WorkRecords = Record<WorkType, readonly Values[]> & {
   visit: Pick<Editable<'visit'>, 'startedAt' | 'endedAt'>;
-  entry: readonly WorkAnswer[];
-  finding: readonly NoteRecord[];
-  workItem: readonly NoteRecord[];
-  photo: readonly PhotoRecord[];
-}
+};
 
-const written = (text: string | null): string | null =>
-  text?.trim() ? text.normalize('NFC') : null;
+const written = (value: unknown): unknown =>
+  typeof value === 'string' ? (value.trim() ? value.normalize('NFC') : null) : (value ?? null);
 
-function notesOf(records: readonly NoteRecord[]): ReportNote[] {
-  return records.flatMap((record) => {
-    const text = written(record.text);
-    return text ? [{ id: record.id, unitId: record.equipmentId ?? null, text }] : [];
-  });
+function reportedOf(type: WorkType, record: Values): Values {
+  const unitId = unitIdOf(record);
+  const item: Values =
+    type === 'entry' ? { unitId, itemId: record.itemId } : { id: record.id, unitId };
+  for (const field of REPORTED[type].fields) item[field] = written(record[field]);
+  return item;
 }
 
 /** Leaves out what is blank or removed, and keeps the records' order. */
-export function ownWorkOf({ visit, entry, finding, workItem, photo }: WorkRecords): OwnWork {
-  return {
-    startedAt: visit.startedAt ?? null,
-    endedAt: visit.endedAt ?? null,
-    answers: entry
-      .map(({ unitId, itemId, value, note }) => ({
-        unitId,
-        itemId,
-        value: written(value),
-        note: written(note),
-      }))
-      .filter(({ value, note }) => value !== null || note !== null),
-    findings: notesOf(finding),
-    workDone: notesOf(workItem),
-    photos: photo.flatMap(({ id, equipmentId, fileKey, caption }) =>
-      fileKey ? [{ id, unitId: equipmentId ?? null, fileKey, caption: written(caption) }] : [],
-    ),
-  };
+export function ownWorkOf({ visit, ...records }: WorkRecords): OwnWork {
+  const lists = WORK_TYPES.map((type) => [
+    REPORTED[type].list,
+    records[type]
+      .map((record) => reportedOf(type, record))
+      .filter((item) => isRecorded(type, item)),
+  ]);
+  const times = REPORTED_TIMES.map((field) => [field, visit[field] ?? null]);
+  return Object.fromEntries([...times, ...lists]) as OwnWork;
 }
 
-export function workInContent(content: ReportContent): OwnWork {
-  const { startedAt, endedAt, findings, workDone, photos } = content;
-  const answers = content.units.flatMap((unit) =>
+export const workInContent = (content: ReportContent): OwnWork => ({
+  ...content,
+  answers: content.units.flatMap((unit) =>
     Object.entries(unit.answers)
       .filter(([, { value, note }]) => value !== null || note !== null)
       .map(([itemId, { value, note }]) => ({ unitId: unit.id, itemId, value, note })),
-  );
-  return { startedAt, endedAt, answers, findings, workDone, photos };
-}
-
-const byId = (records: { id: string }[]): object =>
-  Object.fromEntries(records.map((record) => [record.id, record]));
-
-const unordered = (work: OwnWork): object => ({
-  ...work,
-  answers: Object.fromEntries(work.answers.map((each) => [`${each.unitId}:${each.itemId}`, each])),
-  findings: byId(work.findings),
-  workDone: byId(work.workDone),
-  photos: byId(work.photos),
+  ),
 });
 
-export const sameWork = (left: OwnWork, right: OwnWork): boolean =>
-  sameValue(unordered(left), unordered(right));
+/** One kind of work by its records' ids, an entry's without its visit. Work kept earlier lacks newer lists. */
+export function workOfType(work: OwnWork, type: WorkType): Map<string, Values> {
+  const items: Values[] = work[REPORTED[type].list] ?? [];
+  return new Map(items.map((item) => [String(item.id ?? `${item.unitId}:${item.itemId}`), item]));
+}
+
+const comparable = (work: OwnWork): unknown[] => [
+  ...REPORTED_TIMES.map((field) => work[field]),
+  ...WORK_TYPES.map((type) =>
+    Object.fromEntries(
+      [...workOfType(work, type)].map(([id, item]) => [id, reportedOf(type, item)]),
+    ),
+  ),
+];
 
 interface Reported {
   content: AnyContent;
@@ -113,5 +100,5 @@ export function correctionCauseOf(
   const [latest, rival] = latestOf(versions);
   if (rival) return 'forked';
   const reported = latest && workReportedBy(latest);
-  return reported && !sameWork(reported, work) ? 'differs' : null;
+  return reported && !sameValue(comparable(reported), comparable(work)) ? 'differs' : null;
 }

@@ -11,7 +11,6 @@ import {
   workReportedBy,
   type CorrectionCause,
   type OwnWork,
-  type WorkRecords,
 } from '../../../report/work';
 
 export type HeldSignature = CopiedValues<'signature'> & { id: string };
@@ -44,7 +43,7 @@ export const versionsCorrectedBy = (version: HeldVersion, all: HeldVersion[]): H
 
 export function heldWorkOf(view: DeviceView, { id, visit }: HeldVisit): OwnWork {
   const records = byType(WORK_TYPES, (type) => recordsOfVisit(view, type, id).map(plain));
-  return ownWorkOf({ ...records, visit } as WorkRecords);
+  return ownWorkOf({ ...records, visit });
 }
 
 export const itemsOf = ({ template }: HeldVisit): ReportItem[] =>
