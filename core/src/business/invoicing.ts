@@ -68,7 +68,7 @@ export const NOT_AN_INVOICE =
 export const invoicePackageNameOf = ({ number }: { number: number }): string => `Package ${number}`;
 
 export const hoursBetween = (start: string, end: string): string =>
-  Big(Date.parse(end) - Date.parse(start))
+  Big(Math.max(Date.parse(end) - Date.parse(start), 0))
     .div(3_600_000)
     .toFixed(2);
 

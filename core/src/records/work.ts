@@ -31,6 +31,14 @@ export const request = defineRecord({
   technician: { create: true, editOwn: ['equipmentIds', 'title', 'description', 'priority'] },
 });
 
+export const ENDS_BEFORE_START = 'Work cannot end before it started.';
+
+const minuteOf = (instant: string): number => Math.floor(Date.parse(instant) / 60_000);
+
+/** To the minute: a proposed start has seconds, which nobody sees or can type. */
+export const endsBeforeStart = (startedAt: string, endedAt: string): boolean =>
+  minuteOf(endedAt) < minuteOf(startedAt);
+
 export const visit = defineRecord({
   collection: 'visits',
   label: 'Visit',
@@ -58,7 +66,7 @@ export const visit = defineRecord({
     ...(endAt <= startAt && { endAt: 'The end must be after the start.' }),
     ...(startedAt !== null &&
       endedAt !== null &&
-      endedAt < startedAt && { endedAt: 'Work cannot end before it started.' }),
+      endsBeforeStart(startedAt, endedAt) && { endedAt: ENDS_BEFORE_START }),
   }),
   technician: {
     create: true,

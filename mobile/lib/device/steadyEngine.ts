@@ -19,6 +19,7 @@ export const steadyEngineOf = (holder: EngineHolder): DeviceEngine => ({
   held: (scope) => holder.shown.held(scope),
   heldScopes: () => holder.shown.heldScopes(),
   unsent: () => holder.shown.unsent(),
+  ownChanges: (scope) => holder.shown.ownChanges(scope),
   draft: (...key) => holder.shown.draft(...key),
   drafts: () => holder.shown.drafts(),
   memo: (...key) => holder.shown.memo(...key),

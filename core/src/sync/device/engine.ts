@@ -84,6 +84,11 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
     held: (scope) => tables.scope.get(scope),
     heldScopes: () => [...tables.scope.values()],
     unsent: () => unsentWorkOf(tables, editor.unsaved.values()),
+    ownChanges: (scope) =>
+      [
+        ...[...tables.batch.values()].flatMap(({ changes }) => changes),
+        ...[tables.pending, tables.rejected, editor.unsaved].flatMap((each) => [...each.values()]),
+      ].filter((change) => change.scope === scope),
 
     retryRecord: (recordType, recordId) =>
       store.commit((tx) => requeueRejected(tx, recordKeyOf({ recordType, recordId }))),

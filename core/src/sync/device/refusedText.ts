@@ -12,8 +12,17 @@ export interface RefusedText {
   over?: string | null;
 }
 
+const FORM_PREFIX = 'typed:';
 export const refusedTextForm = (recordType: string, field: string): string =>
-  `typed:${recordType}.${field}`;
+  `${FORM_PREFIX}${recordType}.${field}`;
+
+/** Drops what was refused in a visit's answers and times. */
+export async function discardRefusedText(engine: DeviceEngine, visitId: string): Promise<void> {
+  for (const { formType, recordId } of engine.drafts()) {
+    if (formType.startsWith(FORM_PREFIX) && recordId.startsWith(visitId))
+      await engine.removeDraft(formType, recordId);
+  }
+}
 
 export type UnparsedReading = RefusedText & EntryAddress & { entryId: string };
 

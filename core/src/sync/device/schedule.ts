@@ -1,4 +1,3 @@
-import { pick } from 'es-toolkit/object';
 import { placeInCalendarOf } from '../../rules/finishedVisits';
 import type { DayVisit } from '../../rules/myDay';
 import type { DeviceEngine } from './types';
@@ -31,7 +30,8 @@ export function scheduleOf(engine: DeviceEngine, memberId: string): ScheduledVis
           customerName: held.customer.name,
           siteName: held.site.name,
           addressText: held.site.addressText,
-          ...pick(placeInCalendarOf(held.visit), ['startAt', 'endAt']),
+          startAt: placeInCalendarOf(held.visit).startAt,
+          endAt: placeInCalendarOf(held.visit).endAt,
           cancelReason: held.visit.cancelReason,
           unitCount: held.units.filter(({ equipment, takenOff }) => equipment && !takenOff).length,
         }

@@ -190,6 +190,8 @@ export interface DeviceEngine {
   heldScopes(): HeldScope[];
   /** Computed when asked, in time that grows with the backlog. */
   unsent(): UnsentWork;
+  /** What this device has changed in a scope: all that is unsent, and what it sent in the last seven days. */
+  ownChanges(scope: string): LocalChange[];
 
   /** Queues a record's rejected changes again, with its children's. */
   retryRecord(type: RecordType, id: string): Promise<void>;

@@ -135,7 +135,7 @@ export interface VisitTimes {
   endedAt: string;
 }
 
-/** The confirmed times, else the first edit and now. Nothing is written until a person confirms. */
+/** The times that someone has set, else the first edit and now. */
 export function proposedTimesOf(engine: DeviceEngine, held: HeldVisit, now: number): VisitTimes {
   // Work recorded on another device has no first edit here.
   const planned = Math.min(Date.parse(held.visit.startAt), now);
@@ -159,10 +159,11 @@ export function earlierReadingsOf(
   visitId: string,
   unitId: string,
   item: TemplateItem,
+  startedAt?: string | null,
 ): EarlierReading[] {
   const visit = view.get('visit', visitId)?.values;
   const isIssued = view.where('report', 'visitId', visitId).length > 0;
-  const before = visit?.startedAt ?? (isIssued ? visit?.startAt : undefined);
+  const before = startedAt ?? visit?.startedAt ?? (isIssued ? visit?.startAt : undefined);
   const byVisit = new Map<string, EarlierReading>();
   for (const { values } of view.where('pastReadings', 'unitId', unitId)) {
     const [value, unitOfMeasure] = values.readings[item.id] ?? [];

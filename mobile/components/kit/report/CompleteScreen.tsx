@@ -11,7 +11,7 @@ import type { HeldVisit } from '@emw/core/sync/device/visits';
 import { sha256 } from '@/lib/platform/hash';
 import { newId } from '@/lib/platform/ids';
 import { device } from '@/stores/device';
-import { CompletionCheck } from './CompletionCheck';
+import { CompletionCheck, type Completion } from './CompletionCheck';
 import { SigningScreen } from './SigningScreen';
 import { closeCorrection, draftVersionOf, useVisitLock } from './useVisitLock';
 
@@ -22,14 +22,15 @@ interface Preview {
   onStored?(): void;
 }
 
-async function freezeNextVersion(visitId: string): Promise<Preview> {
+async function freezeNextVersion(visitId: string, completion: Completion): Promise<Preview> {
   const { view } = device();
   const draft = draftVersionOf(device(), visitId);
   const number = (versionsOf(view, visitId).at(-1)?.number ?? 0) + 1;
-  const frozen = await freezeContent(contentOf(view, visitId, draft ?? { id: newId() }), sha256);
+  const version = { id: newId(), ...draft, ...completion };
+  const frozen = await freezeContent(contentOf(view, visitId, version), sha256);
   return {
     layout: layoutOf({ ...frozen, number, provisional: true }),
-    editsOf: (ending) => issueEdits(frozen, ending),
+    editsOf: (ending) => [completion.timesEdit, ...issueEdits(frozen, ending)],
     // Issuing has closed the correction already; a draft that stays only expires.
     onStored: () => void (draft && closeCorrection(visitId).catch(() => undefined)),
   };
@@ -60,6 +61,9 @@ export function CompleteScreen({
   if (preview) return <SigningScreen visitId={held.id} {...preview} />;
   if (locked) return <Redirect href={`/visits/${held.id}/reports`} />;
   return (
-    <CompletionCheck held={held} onConfirmed={() => freezeNextVersion(held.id).then(setPreview)} />
+    <CompletionCheck
+      held={held}
+      onConfirmed={(completion) => freezeNextVersion(held.id, completion).then(setPreview)}
+    />
   );
 }

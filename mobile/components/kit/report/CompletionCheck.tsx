@@ -1,73 +1,108 @@
 import { useState, type ReactElement } from 'react';
 import { instant } from '@emw/core/records/fields';
 import { fieldLabelOf } from '@emw/core/records/registry';
+import { ENDS_BEFORE_START, endsBeforeStart } from '@emw/core/records/work';
+import { REPORTED_TIMES as TIMES } from '@emw/core/report/work';
+import { completesOwnWork } from '@emw/core/rules/finishedVisits';
 import { unparsedReadingsOf, type UnparsedReading } from '@emw/core/sync/device/refusedText';
-import type { DeviceEngine } from '@emw/core/sync/device/types';
-import { proposedTimesOf, type HeldVisit } from '@emw/core/sync/device/visits';
+import type { NewVersion } from '@emw/core/sync/device/report/compose';
+import type { DeviceEngine, Edit } from '@emw/core/sync/device/types';
+import { proposedTimesOf, type HeldVisit, type VisitTimes } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
+import { confirm } from '@/components/ui/confirm';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { problemOf } from '@/lib/api/problem';
-import { workspaceZone } from '@/lib/format';
+import { formatDateTime, workspaceZone } from '@/lib/format';
 import { CalendarInput } from '@/lib/platform/CalendarInput';
+import { useNow } from '@/lib/useNow';
 import { instantOf, wallClockOf } from '@/lib/wallClock';
 import { device, useDevice } from '@/stores/device';
+import { useRole, useSession } from '@/stores/session';
 import { OpenItems } from './OpenItems';
 import { TimeWorked } from './TimeWorked';
+import { isIssued } from './useVisitLock';
+import { WhoWorked } from './WhoWorked';
 
-const TIMES = ['startedAt', 'endedAt'] as const;
+// Someone who signs off at ten to may well write the full hour.
+const ROUNDING_MS = 15 * 60_000;
+
+const confirmEnd = async (endedAt: string): Promise<boolean> =>
+  Date.parse(endedAt) <= Date.now() + ROUNDING_MS ||
+  confirm({
+    title: 'The work ends in the future',
+    message: `It is set to end on ${formatDateTime(endedAt)}. The report and invoicing will say so.`,
+    confirmLabel: 'Keep these times',
+    cancelLabel: 'Change the times',
+    destructive: true,
+  });
 
 /** Text typed for a unit that has since left the visit cannot be reached, so it blocks nothing. */
 const unparsedOf = (engine: DeviceEngine, { id, units }: HeldVisit): UnparsedReading[] =>
   unparsedReadingsOf(engine, id).filter(({ unitId }) => units.some((unit) => unit.id === unitId));
 
+export interface Completion extends Required<Pick<NewVersion, 'performerId' | 'proposedTimes'>> {
+  /** Stores the proposed times. It goes with the report, so that until then the end moves on. */
+  timesEdit: Edit;
+}
+
 interface CompletionCheckProps {
   held: HeldVisit;
-  /** Runs once the times are stored. What it throws is shown. */
-  onConfirmed(): Promise<void>;
+  /** Runs once the typed times are stored. What it throws is shown. */
+  onConfirmed(completion: Completion): Promise<void>;
 }
 
 export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): ReactElement {
   const unparsed = useDevice((engine) => unparsedOf(engine, held));
-  const [began] = useState(() => ({
-    proposed: proposedTimesOf(device(), held, Date.now()),
-    record: device().view.get('visit', held.id),
-  }));
-  const [typed, setTyped] = useState<Partial<Record<(typeof TIMES)[number], string>>>({});
+  const now = useNow();
+  const [began] = useState(() => ({ held, shown: device().view.get('visit', held.id) }));
+  const proposed = useDevice((engine) => proposedTimesOf(engine, began.held, now));
+  const [typed, setTyped] = useState<Partial<VisitTimes>>({});
   const [failure, setFailure] = useState<string>();
   const [busy, setBusy] = useState(false);
   const zone = workspaceZone();
 
+  const { technicianId } = held.visit;
+  const myId = useSession(({ me }) => me?.member.id) ?? technicianId;
+  const isOwnWork = completesOwnWork(useRole()) || myId === technicianId;
+  const asksWho = !useDevice((engine) => isIssued(engine, held.id)) && !isOwnWork;
+  const [saysMine, setSaysMine] = useState(false);
+  const performerId = isOwnWork || saysMine ? myId : technicianId;
+
   const [startedAt, endedAt] = TIMES.map((field) => {
     const text = typed[field];
-    return instant.safeParse(text === undefined ? began.proposed[field] : instantOf(text, zone))
-      .data;
+    return instant.safeParse(text === undefined ? proposed[field] : instantOf(text, zone)).data;
   });
   const times = { startedAt, endedAt };
-  const backwards = startedAt && endedAt && endedAt < startedAt;
-  const errorOf = (field: keyof typeof times): string | null => {
+  const backwards = startedAt && endedAt && endsBeforeStart(startedAt, endedAt);
+  const errorOf = (field: keyof VisitTimes): string | null => {
     if (!times[field]) return 'Enter a real date and time.';
-    return backwards && field === 'endedAt' ? 'Work cannot end before it started.' : null;
+    return backwards && field === 'endedAt' ? ENDS_BEFORE_START : null;
   };
 
-  async function confirm(): Promise<void> {
-    if (TIMES.some(errorOf)) return;
+  async function preview(): Promise<void> {
+    if (!endedAt || TIMES.some(errorOf) || !(await confirmEnd(endedAt))) return;
     setBusy(true);
+    const editOf = (values: Partial<VisitTimes>): Edit => ({
+      scope: visitScope(held.id),
+      recordType: 'visit',
+      recordId: held.id,
+      values,
+      shown: began.shown,
+    });
+    const set = TIMES.filter((field) => typed[field] !== undefined);
+    const unset = TIMES.filter((field) => !set.includes(field) && !began.held.visit[field]);
+    const only = (fields: typeof set): Partial<VisitTimes> =>
+      Object.fromEntries(fields.map((field) => [field, times[field]]));
+    const proposedTimes = only(unset);
     try {
-      const changed = TIMES.filter((field) => times[field] !== began.record?.values[field]);
-      await device().edit({
-        scope: visitScope(held.id),
-        recordType: 'visit',
-        recordId: held.id,
-        values: Object.fromEntries(changed.map((field) => [field, times[field]])),
-        shown: began.record,
-      });
-      await onConfirmed();
+      await device().edit(editOf(only(set)));
+      await onConfirmed({ performerId, proposedTimes, timesEdit: editOf(proposedTimes) });
     } catch (error) {
       setFailure(problemOf(error).message);
       setBusy(false);
@@ -88,7 +123,7 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
           size="large"
           busy={busy}
           disabledReason={blocked}
-          onPress={confirm}
+          onPress={preview}
         />
       }
     >
@@ -96,6 +131,13 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
         <Banner tone="danger" title="The report could not be made" message={failure} />
       ) : null}
       <OpenItems held={held} unparsed={unparsed} />
+      {asksWho && (
+        <WhoWorked
+          candidateIds={[technicianId, myId]}
+          value={performerId}
+          onChange={(id) => setSaysMine(id === myId)}
+        />
+      )}
       <Section title="Confirm the times">
         <Card gap="md">
           {TIMES.map((field) => {
@@ -105,7 +147,7 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
                 <CalendarInput
                   mode="datetime"
                   field={frame}
-                  value={typed[field] ?? wallClockOf(began.proposed[field], zone)}
+                  value={typed[field] ?? wallClockOf(proposed[field], zone)}
                   onChange={(text) => setTyped({ ...typed, [field]: text })}
                 />
               </FieldFrame>

@@ -1,27 +1,20 @@
-import { useMemo, type ReactElement } from 'react';
-import { VISIT_RECORD_TYPES } from '@emw/core/records/visitRecords';
-import { recordsOfVisit } from '@emw/core/sync/device/visits';
-import { standingOf, type ReportStanding } from '@emw/core/sync/device/report/held';
+import { useMemo, useState, type ReactElement } from 'react';
+import { standingOf } from '@emw/core/sync/device/report/held';
 import { versionNameOf } from '@emw/core/report/versions';
-import { attempt } from '@/lib/attempt';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { LockIcon, PencilIcon } from '@/constants/icons';
 import { device, useDevice } from '@/stores/device';
 import { Differences } from './Differences';
-import { closeCorrection, draftVersionOf, isIssued } from './useVisitLock';
-
-/** Compared again only when a record changes, and not on each step of a sync. */
-function useStanding(visitId: string): ReportStanding {
-  const records = useDevice(({ view }) => [
-    view.get('visit', visitId),
-    ...VISIT_RECORD_TYPES.map((type) => recordsOfVisit(view, type, visitId)),
-  ]);
-  return useMemo(() => records && standingOf(device().view, visitId), [records, visitId]);
-}
+import { StopCorrectingSheet } from './StopCorrectingSheet';
+import { correctionOpenedAt, draftVersionOf, isIssued, useVisitRecords } from './useVisitLock';
 
 function IssuedBanner({ visitId }: { visitId: string }): ReactElement {
-  const { latest, cause, differences } = useStanding(visitId);
+  const records = useVisitRecords(visitId);
+  const { latest, cause, differences } = useMemo(
+    () => records && standingOf(device().view, visitId),
+    [records, visitId],
+  );
   const names = latest.map(versionNameOf).join(' and ');
   if (!cause) {
     return (
@@ -50,20 +43,31 @@ function IssuedBanner({ visitId }: { visitId: string }): ReactElement {
   );
 }
 
+function CorrectingBanner({ visitId, reason }: { visitId: string; reason: string }): ReactElement {
+  const [stopping, setStopping] = useState(false);
+  const openedAt = useDevice((engine) => correctionOpenedAt(engine, visitId));
+  return (
+    <>
+      <Banner
+        icon={PencilIcon}
+        title="Correcting the report"
+        message={`Reason: ${reason}\nMake the changes, then choose Complete to issue the new version.`}
+        action={
+          <Button label="Stop correcting" variant="secondary" onPress={() => setStopping(true)} />
+        }
+      />
+      {stopping && (
+        <StopCorrectingSheet {...{ visitId, openedAt }} onClose={() => setStopping(false)} />
+      )}
+    </>
+  );
+}
+
 /** Where a visit stands with its report. Nothing until a version is issued. */
 export function ReportBanner({ visitId }: { visitId: string }): ReactElement | null {
   const issued = useDevice((engine) => isIssued(engine, visitId));
   const draft = useDevice((engine) => draftVersionOf(engine, visitId));
   if (!issued) return null;
   if (!draft) return <IssuedBanner visitId={visitId} />;
-  const stop = (): Promise<boolean> =>
-    attempt('The correction is still open', () => closeCorrection(visitId));
-  return (
-    <Banner
-      icon={PencilIcon}
-      title="Correcting the report"
-      message={`Reason: ${draft.correctionReason}\nMake the changes, then choose Complete to issue the new version.`}
-      action={<Button label="Stop correcting" variant="secondary" onPress={stop} />}
-    />
-  );
+  return <CorrectingBanner visitId={visitId} reason={draft.correctionReason} />;
 }

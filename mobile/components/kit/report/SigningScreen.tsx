@@ -85,7 +85,10 @@ export function SigningScreen({
       onStored?.();
       router.dismissTo(`/visits/${visitId}/reports`);
     } catch (error) {
-      if (edits.some((edit) => device().view.get(edit.recordType, edit.recordId)))
+      if (
+        edits.length > 0 &&
+        edits.every((edit) => device().view.get(edit.recordType, edit.recordId))
+      )
         setAwaitsStorage(true);
       setFailure(problemOf(error).message);
       setBusy(false);

@@ -8,7 +8,7 @@ import { ClockIcon } from '@/constants/icons';
 const LONG_DAY_HOURS = 12;
 
 export function TimeWorked({ startedAt, endedAt }: VisitTimes): ReactElement {
-  const worked = Duration.fromMillis(Date.parse(endedAt) - Date.parse(startedAt));
+  const worked = Duration.fromMillis(Math.max(Date.parse(endedAt) - Date.parse(startedAt), 0));
   const title = `Time worked: ${worked.toFormat("h 'h' m 'min'")}`;
   return worked.as('hours') > LONG_DAY_HOURS ? (
     <Banner

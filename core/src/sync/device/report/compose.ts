@@ -1,6 +1,12 @@
 import { requestReferenceOf } from '../../../records/names';
 import type { DeviceView } from '../types';
-import { earlierReadingsOf, heldVisitOf, type HeldVisit, type VisitUnit } from '../visits';
+import {
+  earlierReadingsOf,
+  heldVisitOf,
+  type HeldVisit,
+  type VisitTimes,
+  type VisitUnit,
+} from '../visits';
 import {
   isOwnFormat,
   REPORT_FORMAT,
@@ -29,7 +35,9 @@ function unitOf(
   for (const item of held.template.items) {
     const { value = null, note = null } = recorded.get(`${id}:${item.id}`) ?? {};
     const [previous = null] =
-      item.kind === 'reading' ? earlierReadingsOf(view, held.id, id, item) : [];
+      item.kind === 'reading'
+        ? earlierReadingsOf(view, held.id, id, item, held.visit.startedAt)
+        : [];
     if (value || note || previous) answers[item.id] = { value, note, previous };
   }
   const {
@@ -49,6 +57,8 @@ export interface NewVersion {
   correctionReason?: string | null;
   /** Who did the work, if not the visit's technician. The first version settles it. */
   performerId?: string;
+  /** Times that are stored only when the version is issued. */
+  proposedTimes?: Partial<VisitTimes>;
 }
 
 function performerNameOf(view: DeviceView, { id, visit }: HeldVisit, version: NewVersion): string {
@@ -61,7 +71,8 @@ function performerNameOf(view: DeviceView, { id, visit }: HeldVisit, version: Ne
 
 /** The next version's content: the visit as it is now, correcting every latest version. */
 export function contentOf(view: DeviceView, visitId: string, version: NewVersion): ReportContent {
-  const held = heldVisitOf(view, visitId);
+  const stored = heldVisitOf(view, visitId);
+  const held = stored && { ...stored, visit: { ...stored.visit, ...version.proposedTimes } };
   const workspace = view.all('workspace')[0]?.values;
   if (!held || !workspace) throw new ContentError('Download this visit before making its report.');
 

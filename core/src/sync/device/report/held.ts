@@ -3,7 +3,7 @@ import { byType, WORK_TYPES } from '../../../records/visitRecords';
 import type { DeviceView, ShownRecord } from '../types';
 import { heldVisitOf, recordsOfVisit, type HeldVisit } from '../visits';
 import { hashesCorrectedBy, type ReportItem } from '../../../report/content';
-import { workDifference, type Difference } from '../../../report/difference';
+import { workDifference, type Difference, type WorkNames } from '../../../report/difference';
 import { latestOf, numbered, type VersionNumber } from '../../../report/versions';
 import {
   correctionCauseOf,
@@ -41,9 +41,18 @@ export function versionsOf(view: DeviceView, visitId: string): HeldVersion[] {
 export const versionsCorrectedBy = (version: HeldVersion, all: HeldVersion[]): HeldVersion[] =>
   all.filter(({ contentHash }) => hashesCorrectedBy(version.content).includes(contentHash));
 
-export function heldWorkOf(view: DeviceView, { id, visit }: HeldVisit): OwnWork {
-  const records = byType(WORK_TYPES, (type) => recordsOfVisit(view, type, id).map(plain));
-  return ownWorkOf({ ...records, visit });
+/** As it is, or as it would be with the values that `editOf` gives a record. */
+export function heldWorkOf(
+  view: DeviceView,
+  { id, visit }: HeldVisit,
+  editOf?: (recordId: string) => object | undefined,
+): OwnWork {
+  const records = byType(WORK_TYPES, (type) =>
+    recordsOfVisit(view, type, id).map((record) =>
+      Object.assign(plain(record), editOf?.(record.id)),
+    ),
+  );
+  return ownWorkOf({ ...records, visit: { ...visit, ...editOf?.(id) } });
 }
 
 export const itemsOf = ({ template }: HeldVisit): ReportItem[] =>
@@ -58,6 +67,12 @@ export const itemsOf = ({ template }: HeldVisit): ReportItem[] =>
 
 export const timeZoneOf = (view: DeviceView): string =>
   view.all('workspace')[0]?.values.timeZone ?? 'UTC';
+
+export const workNamesOf = (view: DeviceView, held: HeldVisit): WorkNames => ({
+  timeZone: timeZoneOf(view),
+  units: held.units,
+  items: itemsOf(held),
+});
 
 export interface ReportStanding {
   latest: HeldVersion[];
@@ -75,10 +90,9 @@ export function standingOf(view: DeviceView, visitId: string): ReportStanding {
 
   const work = heldWorkOf(view, held);
   const reported = workReportedBy(newest);
-  const names = { timeZone: timeZoneOf(view), units: held.units, items: itemsOf(held) };
   return {
     latest,
     cause: correctionCauseOf(latest, work),
-    differences: reported ? workDifference(reported, work, names) : [],
+    differences: reported ? workDifference(reported, work, workNamesOf(view, held)) : [],
   };
 }

@@ -1,0 +1,71 @@
+import type { Values } from '../../../records/registry';
+import { WORK_TYPES, type WorkType } from '../../../records/visitRecords';
+import { workDifference, type Difference } from '../../../report/difference';
+import { latestOf } from '../../../report/versions';
+import {
+  REPORTED,
+  REPORTED_TIMES,
+  workOfType,
+  workReportedBy,
+  type OwnWork,
+} from '../../../report/work';
+import { sameValue } from '../../../utils/sameValue';
+import { visitScope } from '../../scopes';
+import type { DeviceEngine, Edit, LocalChange } from '../types';
+import type { HeldVisit } from '../visits';
+import { heldWorkOf, versionsOf, workNamesOf } from './held';
+
+export interface Undoing {
+  edits: Edit[];
+  /** From the issued values to what the correction made of them. */
+  undone: Difference[];
+  /** How the visit will still differ from its report: work that was no part of the correction. */
+  kept: Difference[];
+}
+
+/** What the report says of a field, or undefined for one that no report holds. */
+function issuedValuesOf(visitId: string, issued: OwnWork): (change: LocalChange) => unknown {
+  const lists = new Map(WORK_TYPES.map((type) => [type, workOfType(issued, type)]));
+  return ({ recordType, recordId, field }) => {
+    if (recordType === 'visit') {
+      const time = REPORTED_TIMES.find((each) => each === field);
+      return time && issued[time];
+    }
+    const list = lists.get(recordType as WorkType);
+    const fields: readonly string[] = list ? REPORTED[recordType as WorkType].fields : [];
+    if (!fields.includes(field)) return undefined;
+    return list?.get(recordId.replace(`${visitId}:`, ''))?.[field] ?? null;
+  };
+}
+
+/**
+ * Puts back the issued value wherever this device's own edit since `openedAt` still stands. A
+ * colleague's work, and late work that the correction was opened for, stay as they are.
+ */
+export function undoingOf(engine: DeviceEngine, held: HeldVisit, openedAt: number): Undoing {
+  const { view } = engine;
+  const newest = latestOf(versionsOf(view, held.id)).at(-1);
+  const issued = newest && workReportedBy(newest);
+  if (!issued) return { edits: [], undone: [], kept: [] };
+
+  const scope = visitScope(held.id);
+  const issuedValueOf = issuedValuesOf(held.id, issued);
+  const restored = new Map<string, Edit>();
+  for (const change of engine.ownChanges(scope)) {
+    const { recordType, recordId, field } = change;
+    const shown = view.get(recordType, recordId);
+    const value = issuedValueOf(change);
+    const stands = shown && sameValue((shown.values as Values)[field], change.value);
+    if (!stands || value === undefined || Date.parse(change.editedAt) < openedAt) continue;
+    const values = { ...restored.get(recordId)?.values, [field]: value };
+    restored.set(recordId, { scope, recordType, recordId, values, shown } as Edit);
+  }
+
+  const names = workNamesOf(view, held);
+  const afterwards = heldWorkOf(view, held, (id) => restored.get(id)?.values);
+  return {
+    edits: [...restored.values()],
+    undone: workDifference(afterwards, heldWorkOf(view, held), names),
+    kept: workDifference(issued, afterwards, names),
+  };
+}
