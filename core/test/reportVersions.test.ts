@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { isOwnFormat } from '../src/report/content';
+import { readContent } from '../src/report/content';
 import { versionDifference } from '../src/report/difference';
 import { issueEdits } from '../src/sync/device/report/edits';
 import { canonicalFormOf, CONTENT_BYTES, freezeContent } from '../src/report/hash';
@@ -142,7 +142,7 @@ describe('the difference between versions', () => {
 
   test("another client's content is compared value by value", () => {
     const foreign = (siteName) => ({ id: siteName, corrects: [], siteName, units: [null, 7] });
-    expect(isOwnFormat(foreign('Quay'))).toBe(false);
+    expect(readContent(foreign('Quay'))).toBeUndefined();
     expect(versionDifference(foreign('Quay'), foreign('Dock'))).toMatchObject([
       { label: 'Site name', before: { text: 'Quay' }, after: { text: 'Dock' } },
     ]);

@@ -1,6 +1,6 @@
 import { definitionOf, fieldLabelOf } from '../records/registry';
 import { unitIdOf, WORK_TYPES } from '../records/visitRecords';
-import { isOwnFormat, type AnyContent, type ReportContent, type ReportItem } from './content';
+import { readContent, type AnyContent, type ReportContent, type ReportItem } from './content';
 import { plainValuesOf } from './plainValues';
 import { answerText, clockOf } from './wording';
 import { joined } from '../utils/text';
@@ -66,10 +66,11 @@ function workFacts(work: OwnWork, names: WorkNames): Facts {
 }
 
 function contentFacts(content: AnyContent): Facts {
-  if (!isOwnFormat(content)) {
+  const own = readContent(content);
+  if (!own) {
     return new Map(plainValuesOf(content).map(({ path, ...fact }) => [path, fact]));
   }
-  return new Map([...workFacts(workInContent(content), content), ...registerFacts(content)]);
+  return new Map([...workFacts(workInContent(own), own), ...registerFacts(own)]);
 }
 
 /** What a version took from the register, which may have changed before the next one. */

@@ -1,7 +1,7 @@
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import canonicalize from 'canonicalize';
 import { LIMITS } from '../limits';
-import { contentEnvelope, isOwnFormat, REPORT_FORMAT, type AnyContent } from './content';
+import { contentEnvelope, FORMATS, readContent, type AnyContent } from './content';
 import { ContentError, normalValue } from '../records/normalForm';
 
 /** SHA-256 as lower-case hex. */
@@ -22,7 +22,7 @@ export function acceptedBytesOf(content: AnyContent): Uint8Array {
   if (envelope.data.corrects.length > 0 && !envelope.data.correctionReason) {
     throw new ContentError('A correction needs a reason of at least 5 characters.');
   }
-  if (content.format === REPORT_FORMAT && !isOwnFormat(content)) {
+  if (FORMATS.has(content.format) && !readContent(content)) {
     throw new ContentError('The content does not follow the format that it names.');
   }
   const bytes = utf8ToBytes(canonicalFormOf(content));

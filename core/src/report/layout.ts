@@ -1,7 +1,7 @@
 import type { SigningOutcome } from '../records/fieldWork';
 import type { Block, ReportLayout } from './blocks';
 import { bodyOf, plainBodyOf } from './body';
-import { hashesCorrectedBy, isOwnFormat, type AnyContent, type ReportContent } from './content';
+import { hashesCorrectedBy, readContent, type AnyContent, type ReportContent } from './content';
 import { shortHashOf, type FrozenContent } from './hash';
 import { versionNameOf, type VersionNumber } from './versions';
 import { ACKNOWLEDGEMENT, clockOf, OUTCOME_NAMES, type ReportClock } from './wording';
@@ -56,7 +56,7 @@ function signingOf({ outcome, outcomeNote, signature }: Signing, clock: ReportCl
  */
 export function layoutOf(version: FrozenContent & VersionNumber, signing?: Signing): ReportLayout {
   const { content } = version;
-  const own = isOwnFormat(content) ? content : null;
+  const own = readContent(content);
   const clock = clockOf(own?.timeZone ?? 'UTC');
   const stamp = [
     own?.reference,

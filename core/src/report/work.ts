@@ -1,7 +1,7 @@
 import type { Editable, Values } from '../records/registry';
 import { isRecorded, unitIdOf, WORK_TYPES, type WorkType } from '../records/visitRecords';
 import { sameValue } from '../utils/sameValue';
-import { isOwnFormat, type AnyContent, type ReportContent } from './content';
+import { readContent, type AnyContent, type ReportContent } from './content';
 import { latestOf, type Chained } from './versions';
 
 /** The list in which a report holds each kind of work, and the fields that it holds of it. */
@@ -87,8 +87,10 @@ interface Reported {
 }
 
 /** The work that a version stands for. */
-export const workReportedBy = ({ content, workAtArrival }: Reported): OwnWork | null =>
-  isOwnFormat(content) ? workInContent(content) : ((workAtArrival ?? null) as OwnWork | null);
+export function workReportedBy({ content, workAtArrival }: Reported): OwnWork | null {
+  const own = readContent(content);
+  return own ? workInContent(own) : ((workAtArrival ?? null) as OwnWork | null);
+}
 
 export type CorrectionCause = 'forked' | 'differs';
 

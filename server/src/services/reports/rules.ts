@@ -1,5 +1,5 @@
 import { prose } from '@emw/core/records/fields';
-import { hashesCorrectedBy, isOwnFormat } from '@emw/core/report/content';
+import { hashesCorrectedBy, readContent } from '@emw/core/report/content';
 import { REFUSAL_NEEDS_REASON } from '@emw/core/sync/device/report/edits';
 import { acceptedBytesOf } from '@emw/core/report/hash';
 import { ContentError } from '@emw/core/records/normalForm';
@@ -38,7 +38,7 @@ function checkAgreement(write: ReportWrite): void {
   const { content, visitId, correctionReason, outcome, outcomeNote } = write.after;
   if (
     comparable(content.id).toLowerCase() !== write.id ||
-    (isOwnFormat(content) && content.visitId !== visitId)
+    (readContent(content)?.visitId ?? visitId) !== visitId
   ) {
     write.refuse('invalid', 'This content belongs to another report.', 'content');
   } else if (comparable(content.correctionReason) !== comparable(correctionReason)) {

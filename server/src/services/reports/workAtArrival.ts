@@ -1,5 +1,5 @@
 import { byType, WORK_TYPES } from '@emw/core/records/visitRecords';
-import { isOwnFormat } from '@emw/core/report/content';
+import { readContent } from '@emw/core/report/content';
 import { ownWorkOf, type WorkRecords } from '@emw/core/report/work';
 import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../database/bulk';
@@ -17,7 +17,7 @@ export async function keepWorkAtArrival(
   { tx, workspaceId, memberId, deviceId, rows }: WriteContext,
   writes: RecordWrite<'report'>[],
 ): Promise<void> {
-  const arrived = writes.filter(({ isNew, after }) => isNew && !isOwnFormat(after.content));
+  const arrived = writes.filter(({ isNew, after }) => isNew && !readContent(after.content));
   if (arrived.length === 0) return;
   const visitIds = arrived.map(({ after }) => after.visitId);
   const workOf = await loadVisitWork(tx, workspaceId, visitIds);

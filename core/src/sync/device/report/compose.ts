@@ -8,7 +8,7 @@ import {
   type VisitUnit,
 } from '../visits';
 import {
-  isOwnFormat,
+  readContent,
   REPORT_FORMAT,
   type ReportContent,
   type ReportUnit,
@@ -65,8 +65,7 @@ function performerNameOf(view: DeviceView, { id, visit }: HeldVisit, version: Ne
   const nameOf = (memberId: string): string => view.get('member', memberId)?.values.name ?? '';
   if (visit.performedBy) return nameOf(visit.performedBy);
   const [first] = versionsOf(view, id);
-  if (first && isOwnFormat(first.content)) return first.content.technician;
-  return nameOf(version.performerId ?? visit.technicianId);
+  return (first && readContent(first.content)?.technician) ?? nameOf(version.performerId ?? visit.technicianId);
 }
 
 /** The next version's content: the visit as it is now, correcting every latest version. */
