@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 /** One folder a format: `database/` is a backup, and `device.json` the store of a device beside it. */
@@ -13,3 +14,7 @@ export const WORK = {
   /** The office's reading is in force, and the technician's is held in a conflict. */
   readings: { office: '-20', technician: '4.50' },
 };
+
+/** One folder a report format: a backup with signed reports, and what their release made of them. */
+export const reportFixtureOf = (format: string) =>
+  join(FIXTURES_DIR, 'reports', format.replace('/', '-'));

@@ -16,7 +16,7 @@ import { runCommand } from '../support/process';
 import { startServer } from '../support/server';
 import { FIXTURES_DIR, WORK } from './fixtures';
 
-const fixtures = readdirSync(FIXTURES_DIR);
+const fixtures = readdirSync(FIXTURES_DIR).filter((name) => name.startsWith('database-'));
 const jsonIn = (...path: string[]) => JSON.parse(readFileSync(join(FIXTURES_DIR, ...path), 'utf8'));
 
 test("today's formats have a fixture, made by `npm run fixtures`", () => {

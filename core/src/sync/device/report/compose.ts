@@ -65,7 +65,10 @@ function performerNameOf(view: DeviceView, { id, visit }: HeldVisit, version: Ne
   const nameOf = (memberId: string): string => view.get('member', memberId)?.values.name ?? '';
   if (visit.performedBy) return nameOf(visit.performedBy);
   const [first] = versionsOf(view, id);
-  return (first && readContent(first.content)?.technician) ?? nameOf(version.performerId ?? visit.technicianId);
+  return (
+    (first && readContent(first.content)?.technician) ??
+    nameOf(version.performerId ?? visit.technicianId)
+  );
 }
 
 /** The next version's content: the visit as it is now, correcting every latest version. */
