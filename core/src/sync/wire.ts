@@ -36,6 +36,22 @@ export const devicePosition = z.object({
 });
 export type DevicePosition = z.output<typeof devicePosition>;
 
+const MOST_ROOM = 4_000_000;
+
+/** The tags that a device holds. With `room` it asks for patches, of about that many characters in all. */
+export const copiesRequest = z.object({
+  held: z
+    .record(caseless, z.string().max(400).nullable())
+    .refine(
+      (held) => Object.keys(held).length <= LIMITS.syncScopes,
+      `A sync names at most ${LIMITS.syncScopes} scopes.`,
+    )
+    .default({}),
+  room: z.int().min(1).max(MOST_ROOM).optional(),
+});
+export type CopiesRequest = z.output<typeof copiesRequest>;
+export type HeldTags = CopiesRequest['held'];
+
 // An engine sends 500 at a time; other clients get room, within what one transaction should hold.
 const MOST_CHANGES = 20_000;
 
@@ -47,13 +63,7 @@ export const syncRequest = devicePosition
       .array(change)
       .max(MOST_CHANGES, `A sync carries at most ${formatLimit(MOST_CHANGES)} changes.`)
       .default([]),
-    held: z
-      .record(caseless, name.nullable())
-      .refine(
-        (held) => Object.keys(held).length <= LIMITS.syncScopes,
-        `A sync names at most ${LIMITS.syncScopes} scopes.`,
-      )
-      .default({}),
+    ...copiesRequest.shape,
   })
   .refine(({ batchId, changes }) => batchId || changes.length === 0, {
     path: ['batchId'],
@@ -72,9 +82,32 @@ export type CopyRecord = z.output<typeof copyRecord>;
 const copy = z.object({ scope: z.string(), tag: z.string(), records: z.array(copyRecord) });
 export type Copy = z.output<typeof copy>;
 
+/** Replaces the records that the device has under that name. With no records, it removes them. */
+const section = z.object({
+  /** Left out when it is the key of its one record. */
+  name: z.string().optional(),
+  order: z.string().optional(),
+  records: z.array(copyRecord),
+});
+export type CopySection = z.output<typeof section>;
+
+const patch = z.object({
+  scope: z.string(),
+  tag: z.string(),
+  /** The first and the last part of a whole copy. A section that none of its parts brought is gone. */
+  beginsWhole: z.boolean().optional(),
+  endsWhole: z.boolean().optional(),
+  sections: z.array(section),
+});
+export type Patch = z.output<typeof patch>;
+
 export const downloadAnswer = z.object({
   serverTime: z.iso.datetime(),
   copies: z.array(copy),
+  patches: z.array(patch).optional(),
+  /** Scopes with more to come. What a `later` one lacks, no held visit needs. */
+  behind: z.array(z.string()).optional(),
+  later: z.array(z.string()).optional(),
   missingFiles: z.array(z.string()),
   gone: z.array(z.string()),
 });
@@ -110,6 +143,16 @@ export const apiRefusal = z.object({ code: z.string(), message: z.string() });
 
 export const recordKeyOf = (record: { recordType: string; recordId: string }): string =>
   `${record.recordType}/${record.recordId}`;
+
+export const sectionNameOf = ({ name, records: [record] }: CopySection): string =>
+  name ?? (record ? recordKeyOf(record) : '');
+
+export const sectionToWire = ({ name, ...section }: CopySection): CopySection =>
+  name === sectionNameOf(section) ? section : { name, ...section };
+
+/** The order of sections, which no locale may change. */
+export const byPlace = (left: string, right: string): number =>
+  left < right ? -1 : Number(left > right);
 
 export const fieldKeyOf = (change: FieldAddress): string =>
   `${recordKeyOf(change)}/${change.field}`;

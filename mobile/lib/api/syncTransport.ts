@@ -82,10 +82,10 @@ export function createSyncTransport(
       });
     },
 
-    download: (visitIds, { deviceId, previousBatchId, previousReceipt }) =>
+    download: (visitIds, { held, ...request }) =>
       exchange({
         url: '/visits/download',
-        params: { ids: visitIds.join(','), deviceId, previousBatchId, previousReceipt },
+        params: { ids: visitIds.join(','), held: JSON.stringify(held), ...request },
       }),
 
     upload: (file) =>

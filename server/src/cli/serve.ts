@@ -1,4 +1,5 @@
 import { createApp } from '../app';
+import { scheduleTrimming } from '../base/sync/bookkeeping';
 import type { Settings } from '../config/settings';
 import { openDatabase } from '../database/open';
 import type { Dependencies } from '../dependencies';
@@ -49,12 +50,13 @@ export async function serve(
     ? undefined
     : await openMailbox(dataDir, (words) => parseAdminCommand(words)(dependencies));
 
+  const stopTrimming = scheduleTrimming(dependencies);
   listener.answerWith(createApp(dependencies));
   if (!smtp) log('Emails are not sent: their codes and links appear in this log.');
   log(`Ready at ${listener.url}`);
   return {
     async stop() {
-      await Promise.all([listener.close(), closeMailbox?.()]);
+      await Promise.all([listener.close(), stopTrimming(), closeMailbox?.()]);
       await close();
     },
   };

@@ -2,6 +2,7 @@
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { OperatorError } from '../errors';
+import { COPY_SCHEMA_VERSION, CREATE_COPY_SCHEMA, DROP_COPY_SCHEMA } from '../models/copySchema';
 import { MIGRATIONS_DIR } from '../paths';
 import { queryRows, type Db } from './db';
 
@@ -25,22 +26,38 @@ export function refuseNewer(what: string, format: number): void {
   );
 }
 
-/** Applies the missing migrations, all or none. */
-export function upgrade(db: Db, target = DATABASE_FORMAT): Promise<void> {
+/** The tables alone, without the triggers of `upgrade`. Needs a transaction. */
+export async function migrate(tx: Db, target = DATABASE_FORMAT): Promise<void> {
+  // Several servers may start at once.
+  await tx.execute(sql`select pg_advisory_xact_lock(hashtext('migrations'))`);
+  const format = await formatOf(tx);
+  refuseNewer('database', format);
+  if (format >= target) return;
+  if (format === 0) {
+    await tx.execute(sql`create extension if not exists pg_trgm`);
+    await tx.execute(sql`create schema meta`);
+    await tx.execute(sql`create table meta.format as select 0 as version`);
+  }
+  await tx.execute(sql.raw(DROP_COPY_SCHEMA));
+  for (const migration of MIGRATIONS.slice(format, target)) {
+    for (const statement of migration.sql) await tx.execute(sql.raw(statement));
+  }
+  await tx.execute(sql`update meta.format set version = ${target}`);
+}
+
+async function hasTodaysCopySchema(db: Db): Promise<boolean> {
+  const found = await queryRows(db, sql`select where to_regclass('copies.schema') is not null`);
+  const today = sql`select from copies.schema where version = ${COPY_SCHEMA_VERSION}`;
+  return found.length > 0 && (await queryRows(db, today)).length > 0;
+}
+
+/** Applies the missing migrations and derives what copies need from the tables, all or none. */
+export function upgrade(db: Db): Promise<void> {
   return db.transaction(async (tx) => {
-    // Several servers may start at once.
-    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('migrations'))`);
-    const format = await formatOf(tx);
-    refuseNewer('database', format);
-    if (format >= target) return;
-    if (format === 0) {
-      await tx.execute(sql`create extension if not exists pg_trgm`);
-      await tx.execute(sql`create schema meta`);
-      await tx.execute(sql`create table meta.format as select 0 as version`);
+    await migrate(tx);
+    if (await hasTodaysCopySchema(tx)) return;
+    for (const statement of [DROP_COPY_SCHEMA, ...CREATE_COPY_SCHEMA]) {
+      await tx.execute(sql.raw(statement));
     }
-    for (const migration of MIGRATIONS.slice(format, target)) {
-      for (const statement of migration.sql) await tx.execute(sql.raw(statement));
-    }
-    await tx.execute(sql`update meta.format set version = ${target}`);
   });
 }

@@ -13,7 +13,7 @@ const jsonText = customType<{ data: unknown; driverData: string }>({
   fromDriver: (stored) => JSON.parse(stored) as unknown,
 });
 
-/** A day's outcome is 80 kB of ids that repeat, and is kept for good. */
+/** A day's outcome is 80 kB of ids that repeat. */
 const packedJson = customType<{ data: unknown; driverData: string }>({
   dataType: () => 'text',
   toDriver: (value) => gzipSync(JSON.stringify(value), { level: 1 }).toString('base64'),
@@ -99,6 +99,21 @@ export const syncBatches = pgTable(
     primaryKey({ columns: [table.memberId, table.deviceId, table.id] }),
     belongsTo(table, table.memberId, members),
     index('sync_batches_in_order').on(table.memberId, table.deviceId, table.ordinal),
+  ],
+);
+
+/** The ids of trimmed batches. They tell a restored phone, which names one, from a restored server. */
+export const oldBatches = pgTable(
+  'old_batches',
+  {
+    workspaceId: uuid('workspace_id').notNull(),
+    memberId: uuid('member_id').notNull(),
+    deviceId: uuid('device_id').notNull(),
+    ids: uuid('ids').array().notNull(),
+  },
+  (table) => [
+    belongsTo(table, table.memberId, members),
+    index('old_batches_by_device').on(table.memberId, table.deviceId),
   ],
 );
 

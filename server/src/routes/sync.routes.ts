@@ -1,6 +1,7 @@
 import { LIMITS } from '@emw/core/limits';
 import { ROLES } from '@emw/core/records/define';
-import { devicePosition, syncRequest } from '@emw/core/sync/wire';
+import { copiesRequest, devicePosition, syncRequest } from '@emw/core/sync/wire';
+import { attempt } from 'es-toolkit';
 import * as z from 'zod';
 import { notFound } from '../errors';
 import { readHistory } from '../services/history/readHistory';
@@ -17,6 +18,15 @@ const downloadQuery = z.object({
       (ids) => ids.length <= LIMITS.syncScopes,
       `A download names at most ${LIMITS.syncScopes} visits.`,
     ),
+  held: z
+    .string()
+    .transform((json, context): unknown => {
+      const [, tags] = attempt(() => JSON.parse(json) as unknown);
+      if (!tags) context.addIssue('Give the held tags as a JSON object.');
+      return tags;
+    })
+    .optional(),
+  room: z.coerce.number().optional(),
 });
 
 export const syncRoutes = [
@@ -38,7 +48,8 @@ export const syncRoutes = [
     access: ROLES,
     handle({ dependencies, actor, request: { query } }) {
       const position = query.deviceId ? devicePosition.parse(query) : undefined;
-      return downloadVisits(dependencies, actor, downloadQuery.parse(query).ids, position);
+      const { ids, ...copies } = downloadQuery.parse(query);
+      return downloadVisits(dependencies, actor, ids, position, copiesRequest.parse(copies));
     },
   }),
   defineRoute({

@@ -40,7 +40,8 @@ function directTransport(dependencies: Dependencies, actor: Actor): Transport {
   const ok = (body: unknown): HttpAnswer => ({ status: 200, body });
   return {
     sync: async (request) => ok(await synchronize(dependencies, actor, syncRequest.parse(request))),
-    download: async (ids, position) => ok(await downloadVisits(dependencies, actor, ids, position)),
+    download: async (ids, request) =>
+      ok(await downloadVisits(dependencies, actor, ids, request, request)),
     async upload({ bytes, mime }) {
       const { key } = await storeBytes(dependencies, workspaceId, bytes, mime);
       await onFileArrived(dependencies, workspaceId, key);

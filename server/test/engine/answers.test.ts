@@ -161,9 +161,10 @@ test('more than 200 scopes are refreshed in pages', { timeout: 240_000 }, async 
   for (const id of ids) await laptop.note(id, 'Ice');
   await laptop.sync();
 
-  phone.calls = [];
   expect(await phone.sync()).toBeNull();
   expect(phone.engine.view.all('finding')).toHaveLength(230);
+  phone.calls = [];
+  expect(await phone.sync()).toBeNull();
   const pages = phone.calls.map(({ body }) => Object.keys(body.held).length);
   expect(pages).toEqual([LIMITS.syncScopes, 34]);
 });

@@ -1,5 +1,7 @@
+import { COPY_MUTATIONS } from './copyMutations.ts';
+
 export interface Mutation {
-  /** The name of the test in `engine/rules.test.ts` that must fail without the rule. */
+  /** The name of the test in `engine/rules.test.ts` or `copyRules.test.ts` that must fail without the rule. */
   rule: string;
   file: string;
   /** Must occur exactly once in the file. */
@@ -17,6 +19,7 @@ export function mutate(source: string, { rule, file, find, put }: Mutation) {
 }
 
 export const MUTATIONS: Mutation[] = [
+  ...COPY_MUTATIONS,
   {
     rule: "a device's own earlier edit never raises a conflict",
     file: 'core/src/sync/decide.ts',
@@ -55,9 +58,9 @@ export const MUTATIONS: Mutation[] = [
   },
   {
     rule: 'a value changed and changed back still reaches the device',
-    file: base('copies/readCopies'),
-    find: 'JSON.stringify(records)',
-    put: 'JSON.stringify(records.map(({ values }) => values))',
+    file: device('copies'),
+    find: 'JSON.stringify(before?.records) === JSON.stringify(records)',
+    put: 'JSON.stringify(before?.records[0].values) === JSON.stringify(records[0]?.values)',
   },
   {
     rule: 'a held value is shown from the copies, never from an old answer',
@@ -82,13 +85,13 @@ export const MUTATIONS: Mutation[] = [
   },
   {
     rule: 'an edit over a sent value that was not shown keeps both',
-    file: service('write/merge'),
+    file: base('write/merge'),
     find: 'change.unseen',
     put: 'false',
   },
   {
     rule: 'an edit over a held value that was not shown leaves it held',
-    file: service('write/conflicts'),
+    file: base('write/conflicts'),
     find: 'isOwn && change.unseen',
     put: 'false',
   },

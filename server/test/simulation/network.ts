@@ -1,5 +1,5 @@
 import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';
-import { syncRequest } from '@emw/core/sync/wire';
+import { syncRequest, type CopiesRequest, type DownloadAnswer } from '@emw/core/sync/wire';
 import { ApiError, invalid, tooLarge } from '../../src/errors';
 import { requireSubscription, type Actor } from '../../src/base/actor';
 import { readStoredFile, storeBytes } from '../../src/base/files/files';
@@ -13,6 +13,8 @@ export const BAD = { fails: 'bad-500', huge: 'bad-413', refused: 'bad-400' };
 export const isBad = (value: unknown) => typeof value === 'string' && value.includes('bad-');
 
 type Deliver = () => Promise<HttpAnswer>;
+
+const NARROW_ROOMS = [1, 900, 2_000, 5_000];
 
 const silence = () => Promise.reject(new Error('No answer.'));
 const FATES = {
@@ -38,6 +40,21 @@ export function transportOf(world: World, handset: Handset): Transport {
       return work(actor);
     });
 
+  /** Copies here are small, so it takes little room to cut them into parts. */
+  const narrowed = <R extends CopiesRequest>(request: R): R =>
+    world.troubles.has('narrow') ? { ...request, room: chance.pick(NARROW_ROOMS) } : request;
+
+  async function withWholeCopies(
+    actor: Actor,
+    { held }: CopiesRequest,
+    answering: Promise<DownloadAnswer>,
+  ) {
+    const answer = await answering;
+    const scopes = [...Object.keys(held), ...(answer.patches ?? []).map(({ scope }) => scope)];
+    await world.wholeCopies.read(dependencies, actor, scopes);
+    return answer;
+  }
+
   async function carry(what: string, send: Deliver): Promise<HttpAnswer> {
     if (handset.disk.hasCrashed) return silence();
     const deliver = async () => {
@@ -59,7 +76,7 @@ export function transportOf(world: World, handset: Handset): Transport {
 
   return {
     sync(request) {
-      const json = JSON.stringify(request);
+      const json = JSON.stringify(narrowed(request));
       const { batchId, previousBatchId, changes } = request;
       const values = changes.map(({ value }) => String(value).slice(0, 12));
       const what = `${batchId?.slice(0, 4) ?? 'read'} after ${previousBatchId?.slice(0, 4)} [${values}]`;
@@ -69,7 +86,8 @@ export function transportOf(world: World, handset: Handset): Transport {
         const answer = await serve((actor) => {
           if (holds(BAD.huge)) throw tooLarge('A request', 2 ** 20);
           if (holds(BAD.fails)) throw INJECTED;
-          return synchronize(dependencies, actor, syncRequest.parse(JSON.parse(json)));
+          const synced = synchronize(dependencies, actor, syncRequest.parse(JSON.parse(json)));
+          return withWholeCopies(actor, request, synced);
         });
         if (batchId && answer.status === 200) {
           const { applied, conflicts, rejected } = answer.body as any;
@@ -79,8 +97,14 @@ export function transportOf(world: World, handset: Handset): Transport {
         return answer;
       });
     },
-    download: (ids, position) =>
-      carry('download', () => serve((actor) => downloadVisits(dependencies, actor, ids, position))),
+    download(ids, request) {
+      const asked = narrowed(request);
+      return carry('download', () =>
+        serve((actor) =>
+          withWholeCopies(actor, asked, downloadVisits(dependencies, actor, ids, asked, asked)),
+        ),
+      );
+    },
     upload: ({ bytes, mime, key }) =>
       carry(`upload ${key.slice(0, 4)}`, () =>
         serve(async (actor) => {

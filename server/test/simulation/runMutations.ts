@@ -3,6 +3,7 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
+import { COPY_MUTATIONS } from './copyMutations';
 import { mutate, MUTATIONS, type Mutation } from './mutations';
 import { inRepository, runVitest } from './vitestProcess';
 
@@ -13,16 +14,18 @@ const chosen = MUTATIONS.filter(({ rule }) => rule.includes(values.only));
 if (chosen.length === 0) throw new Error(`No rule mentions "${values.only}".`);
 for (const one of MUTATIONS) mutate(readFileSync(inRepository(one.file), 'utf8'), one);
 
-const RULES = 'engine/rules.test';
-if (!(await runVitest([RULES], {}, 'inherit'))) throw new Error('The tests fail with no patch.');
+const RULES = ['engine/rules.test', 'engine/copyRules.test'];
+if (!(await runVitest(RULES, {}, 'inherit'))) throw new Error('The tests fail with no patch.');
 
 const folder = mkdtempSync(join(tmpdir(), 'emw-mutations-'));
 const turns = new Semaphore(Number(values.workers));
 
 /** Only a failed assertion counts: a patch that merely crashes proves nothing. */
-async function isCaught({ rule }: Mutation, position: number) {
+async function isCaught(mutation: Mutation, position: number) {
+  const { rule } = mutation;
+  const tests = RULES[Number(COPY_MUTATIONS.includes(mutation))];
   const report = join(folder, `${position}.json`);
-  const words = [RULES, '-t', escapeRegExp(rule), '--reporter=json', `--outputFile=${report}`];
+  const words = [tests, '-t', escapeRegExp(rule), '--reporter=json', `--outputFile=${report}`];
   await turns.acquire();
   await runVitest(words, { MUTATION: rule }, 'ignore').finally(() => turns.release());
   const [{ assertionResults }] = JSON.parse(readFileSync(report, 'utf8')).testResults;

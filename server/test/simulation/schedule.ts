@@ -85,6 +85,7 @@ function stepsOf(world: World): [number, Step][] {
     [given('access', 2), told('signs out or in', (_, one) => (one.isSignedOut = !one.isSignedOut))],
     [given('access', 2), () => world.tell(`lapsed: ${(world.isLapsed = !world.isLapsed)}`)],
     [given('clock', 3), jumpClock],
+    [given('trimming', 3), () => world.trim()],
     [given('server', 3), () => world.backUp()],
     [given('server', 5), () => world.restore()],
     [given('phone', 2), (_, handset) => handset.backUp()],
@@ -112,6 +113,7 @@ async function play(world: World) {
     if (handset.disk.hasCrashed) await told('restarts', () => handset.launch())(world, handset);
     raiseBreach(world);
     checkStillShown(world, handset);
+    world.wholeCopies.check(handset.name, handset.disk);
   }
 }
 
@@ -139,6 +141,7 @@ async function settle(world: World) {
     const { engine } = handset;
     const failure = await sync(world, handset);
     raiseBreach(world);
+    world.wholeCopies.check(handset.name, handset.disk);
     if (failure) continue;
     const { rejected } = engine.unsent();
     if (rejected.length > 0 && retriedAt.get(handset) !== stateOf()) {

@@ -1,15 +1,29 @@
 import type { HttpAnswer } from '@emw/core/sync/device/ports';
+import { trimBookkeeping } from '../../src/base/sync/bookkeeping';
 import type { Dependencies } from '../../src/dependencies';
 import { toApiError } from '../../src/middleware/errors';
 import type { Actor } from '../../src/base/actor';
 import { drawDuePdfs } from '../../src/services/reports/keptPdfs';
+import { DAY } from '../support/server';
 import { Chance } from './chance';
 import { Handset } from './handset';
 import { Oracle, Person } from './oracle';
 import type { Stage } from './stage';
 import { readTruth } from './truth';
+import { WholeCopies } from './wholeCopies';
 
-const TROUBLES = ['network', 'crash', 'disk', 'access', 'clock', 'bad', 'server', 'phone'] as const;
+const TROUBLES = [
+  'network',
+  'crash',
+  'disk',
+  'access',
+  'clock',
+  'bad',
+  'server',
+  'phone',
+  'narrow',
+  'trimming',
+] as const;
 export type Trouble = (typeof TROUBLES)[number];
 
 /** One schedule's server, devices and people. */
@@ -18,6 +32,7 @@ export class World {
   readonly oracle: Oracle;
   readonly handsets: Handset[];
   readonly desk = new Person('desk');
+  readonly wholeCopies = new WholeCopies();
   readonly story: string[] = [];
   /** Requests that the network still holds. */
   readonly delayed: (() => Promise<unknown>)[] = [];
@@ -87,6 +102,15 @@ export class World {
   /** PDFs are drawn in the background, and a real server is stopped before it is restored. */
   idle() {
     return drawDuePdfs(this.dependencies, this.stage.office.workspaceId);
+  }
+
+  /** As if two weeks had passed since every batch and stamp. */
+  trim() {
+    this.tell('the bookkeeping is trimmed');
+    return trimBookkeeping(
+      this.dependencies.db,
+      new Date(Math.max(this.now, Date.now()) + 15 * DAY),
+    );
   }
 
   async backUp() {

@@ -4,7 +4,7 @@ import { freezeContent } from '@emw/core/report/hash';
 import { openDeviceEngine } from '@emw/core/sync/device/engine';
 import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';
 import type { DeviceEngine, Edit } from '@emw/core/sync/device/types';
-import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
+import { FILE_HASH_HEADER, type CopiesRequest } from '@emw/core/sync/wire';
 import { pickBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
@@ -33,6 +33,8 @@ export interface Call {
   kind: keyof Transport;
   /** The sync request, the visit ids or the file's key. */
   body: any;
+  /** A sync's or a download's request. A change to it is delivered. */
+  asked?: CopiesRequest;
   /** Sends it to the server, now or later and any number of times. */
   deliver(): Promise<HttpAnswer>;
 }
@@ -47,18 +49,25 @@ export const hasChanges = ({ kind, body }: Call) => kind === 'sync' && body.chan
 
 /** The real engine over HTTP. A test swaps its `network`, `member` and `disk`, and sets its clock. */
 export async function openTestDevice(member: ApiClient, visitIds: string[] = []) {
-  function call(kind: Call['kind'], body: unknown, ...request: Parameters<ApiClient['send']>) {
-    const made = { kind, body, deliver: () => device.member.send(...request) };
+  function carry(made: Call) {
     device.calls.push(made);
     return device.network(made);
   }
+  const call = (kind: Call['kind'], body: unknown, ...request: Parameters<ApiClient['send']>) =>
+    carry({ kind, body, deliver: () => device.member.send(...request) });
   const transport: Transport = {
-    sync: (request) => call('sync', request, 'POST', '/sync', request),
-    download(ids, position) {
-      const query = new URLSearchParams(
-        pickBy({ ids: ids.join(), ...position }, Boolean) as Record<string, string>,
-      );
-      return call('download', ids, 'GET', `/visits/download?${query}`);
+    sync: (request) =>
+      carry({
+        ...{ kind: 'sync', body: request, asked: request },
+        deliver: () => device.member.send('POST', '/sync', request),
+      }),
+    download(ids, asked) {
+      function deliver() {
+        const fields = { ids: ids.join(), ...asked, held: JSON.stringify(asked.held) };
+        const query = new URLSearchParams(pickBy(fields, Boolean) as Record<string, string>);
+        return device.member.send('GET', `/visits/download?${query}`);
+      }
+      return carry({ kind: 'download', body: ids, asked, deliver });
     },
     upload: ({ key, bytes }) => call('upload', key, 'POST', '/files', fileForm(bytes)),
     async fetchFile(key) {

@@ -1,24 +1,31 @@
-import { LIMITS } from '../../limits';
-import { ME_SCOPE, visitScope } from '../scopes';
+import { idInScope, ME_SCOPE, siteScope, visitScope } from '../scopes';
 import {
   downloadAnswer,
   fieldKeyOf,
   syncAnswer,
   type DevicePosition,
+  type DownloadAnswer,
+  type HeldTags,
   type SyncAnswer,
 } from '../wire';
+import { awaitCopies, noteCurrent } from './awaited';
 import { acknowledge, freezeBatch, realign, splitBatch, toWire } from './batches';
 import { heldTagsOf, takeCopies, withSites } from './copies';
 import type { DevicePorts } from './ports';
+import { groupByRecord } from './queue';
 import { asFailure, failureOf, replyTo, type Reply } from './replies';
-import type { DeviceStore } from './store';
+import { Room } from './room';
+import type { DeviceStore, Transaction } from './store';
 import type { Batch } from './tables';
 import type { DeviceView, Progress, SyncFailure } from './types';
 
-const SERVER_ERRORS_BEFORE_SPLIT = 3;
+const FAILURES_BEFORE_SPLIT = 3;
+// In characters. Halves of a smaller batch would hardly arrive sooner.
+const SMALLEST_SPLIT_FOR_SILENCE = 8_000;
 const MOST_REALIGNMENTS = 10;
-// Each visit may bring a site, and `me` comes too.
-const VISITS_PER_DOWNLOAD = Math.floor((LIMITS.syncScopes - 1) / 2);
+// Their tags, their sites' and that of `me` travel in an address, which a proxy may limit to 8 kB.
+const VISITS_PER_DOWNLOAD = 20;
+const TAGS_PER_DOWNLOAD = 2 * VISITS_PER_DOWNLOAD + 1;
 const SERVER_ERROR = { code: 'server_error', message: 'The server failed on this each time.' };
 
 /** An answer acknowledges a batch only by naming it and accounting for every change. */
@@ -30,9 +37,18 @@ function accountsFor(answer: SyncAnswer, batch: Batch | undefined): boolean {
   return (batch?.changes ?? []).every((change) => decided.has(fieldKeyOf(change)));
 }
 
+const isSilence = (reply: Reply<unknown>): boolean =>
+  reply.kind === 'failed' && reply.failure.kind === 'unreachable';
+
+const isWorthHalving = ({ changes }: Batch): boolean =>
+  groupByRecord(changes).size > 1 && JSON.stringify(changes).length > SMALLEST_SPLIT_FOR_SILENCE;
+
 /** Sends changes and fetches copies. Its caller runs one call at a time. */
 export class Exchange {
-  private readonly serverErrors = new Map<string, number>();
+  private readonly failures = new Map<string, number>();
+  private readonly room = new Room();
+  /** The scopes of which the server has said that more is to come. */
+  private readonly lacking = new Map<string, 'behind' | 'later'>();
 
   constructor(
     private readonly store: DeviceStore,
@@ -41,7 +57,7 @@ export class Exchange {
     private readonly report: (progress: Progress) => void,
   ) {}
 
-  /** Sends the edits up to `lastSequence`, then refreshes every copy. Later edits may wait. */
+  /** Sends the edits up to `lastSequence`, then asks once for every copy. Later edits may wait. */
   async sendAndRefresh(lastSequence: number): Promise<SyncFailure | null> {
     let refreshed = new Set<string>();
     let realignments = 0;
@@ -63,10 +79,13 @@ export class Exchange {
       if (reply.kind === 'answer') {
         await this.store.commit((tx) => {
           if (batch) acknowledge(tx, batch, reply.answer);
-          takeCopies(tx, reply.answer, Object.keys(held), { renew: false });
+          if (batch) awaitCopies(tx, this.view, batch);
+          this.take(tx, reply.answer, held, { renew: false });
         });
         done += batch?.changes.length ?? 0;
         refreshed = new Set([...(batch ? [] : refreshed), ...Object.keys(held)]);
+        // An acknowledgement has little room for copies.
+        for (const scope of (batch && reply.answer.behind) ?? []) refreshed.delete(scope);
       } else if (reply.kind === 'out_of_order') {
         if (++realignments > MOST_REALIGNMENTS) return failureOf('server');
         await this.store.commit((tx) => realign(tx, reply.refusal, this.ports.newId));
@@ -80,7 +99,7 @@ export class Exchange {
         lapsed = reply.failure;
       } else if (probe?.kind === 'answer') {
         const halves = await this.split(batch, SERVER_ERROR);
-        for (const id of halves) this.serverErrors.set(id, SERVER_ERRORS_BEFORE_SPLIT - 1);
+        for (const id of halves) this.failures.set(id, FAILURES_BEFORE_SPLIT - 1);
       } else {
         return reply.failure;
       }
@@ -94,8 +113,14 @@ export class Exchange {
     for (let done = 0; done < visitIds.length; done += VISITS_PER_DOWNLOAD) {
       this.report({ step: 'download', done, total: visitIds.length });
       const ids = visitIds.slice(done, done + VISITS_PER_DOWNLOAD);
-      const fetch = () =>
-        replyTo(() => this.ports.transport.download(ids, this.position), downloadAnswer);
+      let held: HeldTags = {};
+      const fetch = () => {
+        held = this.tagsToDownload(ids);
+        const request = { ...this.position, held, room: this.room.size };
+        return this.timed(
+          replyTo(() => this.ports.transport.download(ids, request), downloadAnswer),
+        );
+      };
 
       // New copies are taken only once the server has everything that it once acknowledged.
       let reply = this.isRepeating ? undefined : await fetch();
@@ -106,10 +131,55 @@ export class Exchange {
       }
       if (reply.kind !== 'answer') return asFailure(reply);
       const { answer } = reply;
-      const asked = [...ids.map(visitScope), ...answer.copies.map(({ scope }) => scope)];
-      await this.store.commit((tx) => takeCopies(tx, answer, asked, { renew: true }));
+      const { copies, patches = [], behind = [], later = [] } = answer;
+      const scopes = [...[...copies, ...patches].map(({ scope }) => scope), ...behind, ...later];
+      const asked = [ME_SCOPE, ...ids.map(visitScope), ...scopes];
+      const tags = Object.fromEntries(asked.map((scope) => [scope, held[scope] ?? null]));
+      await this.store.commit((tx) => this.take(tx, answer, tags, { renew: true }));
+
+      const failure = await this.repeatWhile(() => {
+        const waiting = ids.filter((id) => this.lacking.has(visitScope(id))).length;
+        this.report({
+          step: 'download',
+          done: done + ids.length - waiting,
+          total: visitIds.length,
+        });
+        return this.lackingScopes.some((scope) => this.lacking.get(scope) === 'behind');
+      }, catchUp);
+      if (failure) return failure;
     }
     return null;
+  }
+
+  /** Each `round` brings a part. A lapsed subscription stops only the sending. */
+  async repeatWhile(
+    isWanted: () => boolean,
+    round: () => Promise<SyncFailure | null>,
+  ): Promise<SyncFailure | null> {
+    while (isWanted()) {
+      const failure = await round();
+      if (failure && (failure.kind !== 'subscription' || this.isRepeating)) return failure;
+    }
+    return null;
+  }
+
+  get lackingScopes(): string[] {
+    return this.lacking.size > 0 ? this.heldScopes().filter((one) => this.lacking.has(one)) : [];
+  }
+
+  private take(
+    tx: Transaction,
+    answer: DownloadAnswer,
+    asked: HeldTags,
+    options: { renew: boolean },
+  ): void {
+    takeCopies(tx, answer, asked, options);
+    const scopes = Object.keys(asked);
+    for (const scope of scopes) this.lacking.delete(scope);
+    for (const scope of answer.behind ?? []) this.lacking.set(scope, 'behind');
+    for (const scope of answer.later ?? []) this.lacking.set(scope, 'later');
+    const current = scopes.filter((scope) => !this.lacking.has(scope));
+    noteCurrent(tx, current, this.heldScopes());
   }
 
   get waitingChanges(): number {
@@ -144,31 +214,61 @@ export class Exchange {
     return this.frozen;
   }
 
-  /** A batch's own scopes come first, so its changes never leave the screen before their copies arrive. */
-  private tagsToSend(batch: Batch | undefined, outdated: string[]): Record<string, string | null> {
+  /** A batch's own scopes come first, since its changes wait for those copies. */
+  private tagsToSend(batch: Batch | undefined, outdated: string[]): HeldTags {
     if (this.isRepeating) return {};
-    if (!batch) return heldTagsOf(this.store.tables, outdated);
+    // The held visits tell the server which part of a site comes first.
+    const others = this.lacking.size > 0 ? this.heldScopes() : [];
+    if (!batch) return heldTagsOf(this.store.tables, [...outdated, ...others]);
     const isLast = this.waitingChanges === batch.changes.length;
     const own = batch.changes.map(({ scope }) => scope);
     const scopes = withSites(this.view, own);
     return heldTagsOf(this.store.tables, isLast ? [...scopes, ...this.heldScopes()] : scopes);
   }
 
-  private ask(
-    batch: Batch | undefined,
-    held: Record<string, string | null>,
-  ): Promise<Reply<SyncAnswer>> {
+  /** The site of a visit that is neither held nor on the schedule may be any that is held. */
+  private tagsToDownload(visitIds: string[]): HeldTags {
+    const { view, store } = this;
+    const siteIds = visitIds.map(
+      (id) => (view.get('visit', id) ?? view.get('scheduleItem', id))?.values.siteId,
+    );
+    const anySite = [...store.tables.tag.keys()].filter((scope) => idInScope('site', scope));
+    const scopes = [
+      ...visitIds.map(visitScope),
+      ...siteIds.flatMap((id) => (id ? siteScope(id) : [])),
+      ...(siteIds.includes(undefined) ? anySite : []),
+    ];
+    const held = scopes.filter((scope) => store.tables.tag.has(scope));
+    return heldTagsOf(store.tables, held, TAGS_PER_DOWNLOAD);
+  }
+
+  private ask(batch: Batch | undefined, held: HeldTags): Promise<Reply<SyncAnswer>> {
+    const changes = batch?.changes.map(toWire) ?? [];
     const request = {
       ...this.position,
       batchId: batch?.id,
       sentAt: new Date(this.ports.now()).toISOString(),
-      changes: batch?.changes.map(toWire) ?? [],
+      changes,
       held,
+      room: batch ? this.room.beside(JSON.stringify(changes).length) : this.room.size,
     };
-    return replyTo(
-      () => this.ports.transport.sync(request),
-      syncAnswer.refine((answer) => accountsFor(answer, batch)),
+    return this.timed(
+      replyTo(
+        () => this.ports.transport.sync(request),
+        syncAnswer.refine((answer) => accountsFor(answer, batch)),
+      ),
     );
+  }
+
+  private async timed<T extends DownloadAnswer>(asking: Promise<Reply<T>>): Promise<Reply<T>> {
+    const askedAt = this.ports.now();
+    const reply = await asking;
+    if (isSilence(reply)) this.room.afterSilence();
+    if (reply.kind === 'answer') {
+      const { behind = [], later = [] } = reply.answer;
+      this.room.afterAnswer(this.ports.now() - askedAt, behind.length + later.length > 0);
+    }
+    return reply;
   }
 
   /** A read that works puts the fault on the batch, and shows that it was not committed. */
@@ -176,12 +276,17 @@ export class Exchange {
     batch: Batch,
     reply: Reply<SyncAnswer>,
   ): Promise<Reply<SyncAnswer> | undefined> {
-    if (reply.kind !== 'failed' || reply.status !== 500) return undefined;
-    const errors = (this.serverErrors.get(batch.id) ?? 0) + 1;
-    this.serverErrors.set(batch.id, errors);
-    if (errors < SERVER_ERRORS_BEFORE_SPLIT) return undefined;
+    const isServerError = reply.kind === 'failed' && reply.status === 500;
+    const mayBeTooLong = isSilence(reply) && isWorthHalving(batch);
+    if (!isServerError && !mayBeTooLong) return undefined;
+    const failures = (this.failures.get(batch.id) ?? 0) + 1;
+    this.failures.set(batch.id, failures);
+    if (failures < FAILURES_BEFORE_SPLIT) return undefined;
     const scopes = batch.changes.map(({ scope }) => scope);
-    return this.ask(undefined, heldTagsOf(this.store.tables, scopes));
+    const read = await this.ask(undefined, heldTagsOf(this.store.tables, scopes));
+    // With no network at all, the batch's size is not in question.
+    if (mayBeTooLong && isSilence(read)) this.failures.delete(batch.id);
+    return read;
   }
 
   private split(batch: Batch, reason: { code: string; message: string }): Promise<string[]> {

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { LIMITS } from '../../limits';
 import { filesNamedBy } from '../../records/relations';
 import { idInScope } from '../scopes';
-import { filesNamedByCopy } from './copies';
+import { filesNamedByCopies } from './copies';
 import type { DevicePorts } from './ports';
 import { filesNamedByChange } from './queue';
 import { asFailure, replyTo } from './replies';
@@ -50,10 +50,11 @@ export class DeviceFiles {
 
   /** Fetches the photos and signatures of held visits, so that their reports can be drawn offline. */
   async fetchNamed(shouldYield: () => boolean): Promise<void> {
-    const { copy, file, scope: scopes } = this.store.tables;
+    const { file, scope: scopes } = this.store.tables;
+    const named = filesNamedByCopies(this.store.tables);
     for (const { scope, gone, missingFiles } of [...scopes.values()]) {
       if (gone || !idInScope('visit', scope)) continue;
-      for (const key of new Set(filesNamedByCopy(copy.get(scope)))) {
+      for (const key of named.get(scope) ?? []) {
         if (file.has(key) || missingFiles?.includes(key)) continue;
         const bytes = shouldYield() ? null : await this.fetch(key);
         if (!bytes) return;
@@ -108,12 +109,12 @@ export class DeviceFiles {
   /** Removes the files that nothing on the device names any more. */
   async collect(): Promise<void> {
     const unnamed = await this.store.commit((tx) => {
-      const { file, copy, batch, pending, rejected, draft } = tx.tables;
+      const { file, batch, pending, rejected, draft } = tx.tables;
       if (file.size === 0) return [];
       const batched = [...batch.values()].flatMap(({ changes }) => changes);
       const named = new Set([
         ...this.promised,
-        ...[...copy.values()].flatMap(filesNamedByCopy),
+        ...[...filesNamedByCopies(tx.tables).values()].flatMap((keys) => [...keys]),
         ...[...batched, ...pending.values(), ...rejected.values()].flatMap(filesNamedByChange),
         ...filesNamedBy([...draft.values()]),
       ]);

@@ -1,5 +1,5 @@
 import type { Sha256 } from '../../report/hash';
-import type { DevicePosition, SyncRequest } from '../wire';
+import type { CopiesRequest, DevicePosition, SyncRequest } from '../wire';
 
 /** JSON values by key; `undefined` deletes. */
 export type StorageWrite = ReadonlyMap<string, unknown>;
@@ -36,7 +36,7 @@ export interface FileUpload {
 /** Resolves with any HTTP answer, and rejects only when there is none. */
 export interface Transport {
   sync(request: SyncRequest): Promise<HttpAnswer>;
-  download(visitIds: string[], position: DevicePosition): Promise<HttpAnswer>;
+  download(visitIds: string[], request: DevicePosition & CopiesRequest): Promise<HttpAnswer>;
   upload(file: FileUpload): Promise<HttpAnswer>;
   /** A 200 has the bytes as its body, and may state their hash. */
   fetchFile(key: string): Promise<HttpAnswer & { sha256?: string }>;

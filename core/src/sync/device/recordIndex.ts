@@ -1,4 +1,5 @@
 import type { Values } from '../../records/registry';
+import { byPlace } from '../wire';
 import type { ShownRecord } from './types';
 
 interface Group {
@@ -17,7 +18,7 @@ const looksSame = (left: ShownRecord, right: ShownRecord): boolean =>
 
 /** The shown records of one type. A change costs the same however many there are. */
 export class RecordIndex {
-  private readonly records = new Map<string, { record: ShownRecord; position: number }>();
+  private readonly records = new Map<string, { record: ShownRecord; position: string }>();
   private readonly groupsByField = new Map<string, Map<unknown, Group>>();
   private everything?: readonly ShownRecord[];
 
@@ -26,7 +27,7 @@ export class RecordIndex {
   }
 
   /** `record` undefined removes it. An equal record keeps its identity. */
-  set(id: string, record: ShownRecord | undefined, position: number): void {
+  set(id: string, record: ShownRecord | undefined, position: string): void {
     const before = this.records.get(id);
     const isEqual = before && record && looksSame(before.record, record);
     if (isEqual && before.position === position) return;
@@ -69,7 +70,7 @@ export class RecordIndex {
   private inOrder(ids: Iterable<string>): readonly ShownRecord[] {
     return [...ids]
       .flatMap((id) => this.records.get(id) ?? [])
-      .sort((left, right) => left.position - right.position)
+      .sort((left, right) => byPlace(left.position, right.position))
       .map(({ record }) => record);
   }
 }

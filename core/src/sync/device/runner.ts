@@ -53,8 +53,11 @@ export class SyncRunner {
   download(visitIds: string[]): Promise<SyncFailure | null> {
     return this.inTurn(async () => {
       const failure = await this.exchange.download(visitIds, () => this.sendChanges());
-      if (!failure) await this.fetchFiles();
-      return failure;
+      if (failure) return failure;
+      await this.fetchFiles();
+      // The visits are ready, and nobody need wait for the rest of their sites.
+      if (this.exchange.lackingScopes.length > 0) void this.inTurn(() => this.fetchParts());
+      return null;
     });
   }
 
@@ -62,6 +65,7 @@ export class SyncRunner {
     const { store, editor, files } = this.parts;
     if (editor.unsaved.size > 0) await editor.save().catch(() => undefined);
     const refusal = await this.sendChanges();
+    if (refusal?.kind === 'subscription') await this.fetchParts();
     if (refusal) return refusal;
 
     await store.commit(expireSentBatches);
@@ -71,8 +75,17 @@ export class SyncRunner {
     );
     // A file's arrival changes its visit on the server.
     const lateFailure = uploaded > 0 ? await this.sendChanges() : null;
-    if (!failure && !lateFailure) await this.fetchFiles();
-    return lateFailure ?? failure;
+    const partsFailure = lateFailure ?? (await this.fetchParts());
+    if (!failure && !partsFailure) await this.fetchFiles();
+    return partsFailure ?? failure;
+  }
+
+  /** New edits go between the parts. A job that is waiting takes over, and ends with this too. */
+  private fetchParts(): Promise<SyncFailure | null> {
+    return this.exchange.repeatWhile(
+      () => this.jobs === 1 && this.exchange.lackingScopes.length > 0,
+      () => this.sendChanges(),
+    );
   }
 
   private sendChanges(): Promise<SyncFailure | null> {

@@ -3,6 +3,7 @@ import {
   firstMeta,
   META_KEY,
   storageKeyOf,
+  upgradedMeta,
   type DeviceMeta,
   type RowChange,
   type Rows,
@@ -23,6 +24,17 @@ export class Transaction {
   get<T extends TableName>(table: T, key: string): Rows[T] | undefined {
     const change = this.staged.get(storageKeyOf(table, key));
     return change ? (change.after as Rows[T] | undefined) : this.tables[table].get(key);
+  }
+
+  /** A whole table, with what is staged. */
+  all<T extends TableName>(table: T): Map<string, Rows[T]> {
+    const rows = new Map<string, Rows[T]>(this.tables[table]);
+    for (const change of this.staged.values()) {
+      if (change.table !== table) continue;
+      if (change.after === undefined) rows.delete(change.key);
+      else rows.set(change.key, change.after as Rows[T]);
+    }
+    return rows;
   }
 
   put<T extends TableName>(table: T, key: string, after: Rows[T] | undefined): void {
@@ -63,9 +75,10 @@ export class DeviceStore {
     private readonly ports: DevicePorts,
     private readonly onCommit: (changes: RowChange[]) => void,
   ) {
-    // A new device stores its id with its first write, so that it opens even on a full disk.
-    if (tables.meta.has(META_KEY)) return;
-    tables.meta.set(META_KEY, firstMeta(ports.newId()));
+    // A new id or format is stored with the first write, so that the device opens even on a full disk.
+    const stored = tables.meta.get(META_KEY);
+    tables.meta.set(META_KEY, stored ? upgradedMeta(stored) : firstMeta(ports.newId()));
+    if (this.meta === stored) return;
     this.doubtful.set(storageKeyOf('meta', META_KEY), { table: 'meta', key: META_KEY });
   }
 

@@ -2,7 +2,7 @@ import type { CopyRecord } from '../wire';
 import type { Draft, HeldScope, LocalChange, LocalFile, RejectedChange } from './types';
 
 /** Raise it, with a migration, whenever the shape of a stored value changes. */
-export const DEVICE_FORMAT = 1;
+export const DEVICE_FORMAT = 2;
 
 export interface DeviceMeta {
   format: number;
@@ -13,6 +13,8 @@ export interface DeviceMeta {
   outbox: string[];
   /** Batches given up in a split. A delayed request may still deliver one. */
   abandoned: string[];
+  /** Scopes whose copies do not yet show all that was acknowledged. */
+  awaited: string[];
   /** Counts stored answers, to order copies and sent batches without a clock. */
   answers: number;
   lastSyncAt: number | null;
@@ -20,22 +22,34 @@ export interface DeviceMeta {
   purged: { visits: number; drafts: number } | null;
 }
 
+/** A copy that came in one piece, or one section of a copy that comes in patches. */
 export interface StoredCopy {
-  tag: string;
   records: CopyRecord[];
+  order?: string;
   answer: number;
+}
+
+export interface HeldTag {
+  tag: string;
+  /** While a whole copy arrives in parts: the answer that began it, and whether it replaces none. */
+  wholeSince?: number;
+  isFirst?: boolean;
 }
 
 export interface Batch {
   id: string;
   changes: LocalChange[];
   /** Set once acknowledged. A sent batch is in the outbox again only for a restored server. */
-  sent?: { at: number; answer: number; receipt: string | null };
+  sent?: { at: number; answer: number; receipt: string | null; isAwaited?: true };
 }
 
 export interface Rows {
   meta: DeviceMeta;
   copy: StoredCopy;
+  section: StoredCopy;
+  /** The files that a section names, under its key. */
+  named: string[];
+  tag: HeldTag;
   scope: HeldScope;
   pending: LocalChange;
   rejected: RejectedChange;
@@ -56,10 +70,25 @@ export const META_KEY = 'device';
 
 export const storageKeyOf = (table: TableName, key: string): string => `${table}/${key}`;
 
+export const sectionKeyOf = (scope: string, name: string): string => `${scope} ${name}`;
+
+/** For the key of a copy or a section. */
+export const scopeOfRow = (key: string): string => key.split(' ', 1)[0] ?? key;
+
+/**
+ * Format 1 has only whole copies. They show as they are, and with no row in `tag` each is fetched
+ * anew. So only this row changes, and a full device still opens and saves.
+ */
+export const upgradedMeta = (meta: DeviceMeta): DeviceMeta =>
+  meta.format === 1 ? { ...meta, format: 2, awaited: [] } : meta;
+
 export function readTables(stored: Map<string, unknown>): Tables {
   const tables: Tables = {
     meta: new Map(),
     copy: new Map(),
+    section: new Map(),
+    named: new Map(),
+    tag: new Map(),
     scope: new Map(),
     pending: new Map(),
     rejected: new Map(),
@@ -87,6 +116,7 @@ export const firstMeta = (deviceId: string): DeviceMeta => ({
   lastReceipt: null,
   outbox: [],
   abandoned: [],
+  awaited: [],
   answers: 0,
   lastSyncAt: null,
   removed: false,

@@ -10,12 +10,13 @@ import type { DeviceView, FieldState, LocalChange, OpenConflict, ShownRecord } f
 interface Layers {
   recordType: string;
   recordId: string;
-  copies: Map<string, { record: CopyRecord; answer: number; position: number }>;
+  copies: Map<string, { record: CopyRecord; answer: number; position: string }>;
   changes: Map<LocalChange, FieldState>;
 }
 
 // Records that only this device has come after the copied ones, in the order they were made.
-const AFTER_COPIED = 2 ** 32;
+const AFTER_COPIED = '\uffff';
+const sortable = (number: number): string => String(number).padStart(12, '0');
 
 function shownChangesOf(row: RowChange, side: 'before' | 'after'): [LocalChange, FieldState][] {
   if (row.table === 'pending' || row.table === 'rejected') {
@@ -23,7 +24,8 @@ function shownChangesOf(row: RowChange, side: 'before' | 'after'): [LocalChange,
     return change ? [[change, row.table]] : [];
   }
   const batch = row.table === 'batch' ? row[side] : undefined;
-  return batch && !batch.sent ? batch.changes.map((change) => [change, 'pending']) : [];
+  const isShown = batch && (!batch.sent || batch.sent.isAwaited);
+  return isShown ? batch.changes.map((change) => [change, 'pending']) : [];
 }
 
 /** Lays each record's copy, then this device's held values, then its changes, over each other. */
@@ -82,7 +84,7 @@ export class LayeredView implements DeviceView {
     }
 
     for (const row of rowChanges) {
-      if (row.table === 'copy') {
+      if (row.table === 'copy' || row.table === 'section') {
         this.layCopy(row.key, row.before, false);
         this.layCopy(row.key, row.after, true);
       } else if (row.table === 'meta' && row.before?.deviceId !== row.after?.deviceId) {
@@ -97,11 +99,12 @@ export class LayeredView implements DeviceView {
     this.redraw();
   }
 
-  private layCopy(scope: string, copy: StoredCopy | undefined, isShown: boolean): void {
-    copy?.records.forEach((record, position) => {
+  private layCopy(key: string, copy: StoredCopy | undefined, isShown: boolean): void {
+    copy?.records.forEach((record, index) => {
       const { copies } = this.outdate(record);
-      if (isShown) copies.set(scope, { record, answer: copy.answer, position });
-      else copies.delete(scope);
+      const position = `${copy.order ?? ''}\0${key}\0${sortable(index)}`;
+      if (isShown) copies.set(key, { record, answer: copy.answer, position });
+      else copies.delete(key);
       if (record.recordType === 'conflict') {
         this.outdate(record.values as unknown as Conflict);
         this.openConflicts = undefined;
@@ -146,7 +149,7 @@ export class LayeredView implements DeviceView {
     // An entry exists by its address alone; any other record needs a copy or a change.
     if (!copy && changes.length === 0 && !(recordType === 'entry' && held.length > 0)) {
       this.layers.delete(recordKeyOf(layers));
-      this.indexOf(recordType).set(recordId, undefined, 0);
+      this.indexOf(recordType).set(recordId, undefined, '');
       return;
     }
 
@@ -167,7 +170,7 @@ export class LayeredView implements DeviceView {
     for (const [{ field, value, baseRev }, state] of changes) lay(field, value, baseRev, state);
 
     const record = { recordType, id: recordId, values, bases, states, localOnly: !copy };
-    const position = copy?.position ?? AFTER_COPIED + (changes[0]?.[0].sequence ?? 0);
+    const position = copy?.position ?? AFTER_COPIED + sortable(changes[0]?.[0].sequence ?? 0);
     this.indexOf(recordType).set(recordId, record as unknown as ShownRecord, position);
   }
 

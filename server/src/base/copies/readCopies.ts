@@ -1,62 +1,64 @@
-import { FILE_NAMING_TYPES, filesNamedBy } from '@emw/core/records/relations';
-import { idInScope, ME_SCOPE } from '@emw/core/sync/scopes';
-import type { CopyRecord, DownloadAnswer } from '@emw/core/sync/wire';
-import { createHash } from 'node:crypto';
+import { byPlace, type Copy, type DownloadAnswer, type HeldTags } from '@emw/core/sync/wire';
 import type { Db } from '../../database/db';
 import type { Actor } from '../actor';
 import { RowCache } from '../records/rowCache';
-import { currentTemplateVersions } from '../records/currentTemplates';
-import { filesLacking } from '../files/lacking';
-import { loadMeCopy } from './meCopy';
-import { loadSiteCopies } from './siteCopies';
-import { loadVisitCopies } from './visitCopies';
-
-export type HeldTags = Record<string, string | null>;
-
-// 64 bits: a tag is only ever compared with the same scope's previous one.
-const TAG_CHARACTERS = 16;
-
-/** Revs are hashed too: a value changed and changed back must still reach the device. */
-const tagOf = (records: CopyRecord[]): string =>
-  createHash('sha256').update(JSON.stringify(records)).digest('hex').slice(0, TAG_CHARACTERS);
+import { fill, loadDue, type Due } from './due';
+import { cutParts } from './parts';
+import type { Reading } from './sections';
+import { loadStandings, type Standing } from './standing';
+import { readTag, writeTag } from './tags';
 
 export const inSnapshot = <T>(db: Db, read: (snapshot: Db) => Promise<T>): Promise<T> =>
   db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
 
-/** The copies that differ from the tags held. `snapshot` must show one moment. */
+export interface CopiesAsked {
+  held: HeldTags;
+  /** Asks for patches, of about this many characters in all, in place of whole copies. */
+  room?: number;
+  /** The answer also acknowledges a batch, and so must stay within its room. */
+  acknowledges?: boolean;
+}
+
+function wholeCopyOf({ standing: { name, tag, shape }, live, stamped }: Due): Copy {
+  const inOrder = shape.stamped.flatMap((kind) =>
+    stamped
+      .filter((section) => section.kind === kind)
+      .sort((left, right) => byPlace(left.order ?? '', right.order ?? '')),
+  );
+  const records = [...inOrder, ...live].flatMap((section) => section.records ?? []);
+  return { scope: name, tag: writeTag(tag), records };
+}
+
+async function loadWholeCopies(reading: Reading, changed: Standing[]): Promise<Copy[]> {
+  const due = await loadDue(
+    reading,
+    changed.map((standing) => [standing, null]),
+  );
+  await fill(
+    reading,
+    due.flatMap(({ live, stamped }) => [...live, ...stamped]),
+  );
+  return due.map(wholeCopyOf);
+}
+
+/** What differs from the tags held. `snapshot` must show one moment. */
 export async function readCopies(
   snapshot: Db,
   actor: Actor,
-  held: HeldTags,
+  { held, room, acknowledges = false }: CopiesAsked,
   now: Date,
 ): Promise<DownloadAnswer> {
-  const scopes = Object.keys(held);
-  const rows = new RowCache(snapshot, actor.workspaceId);
-  const idsOf = (kind: 'visit' | 'site'): string[] =>
-    scopes.flatMap((scope) => idInScope(kind, scope) ?? []);
+  const reading = { rows: new RowCache(snapshot, actor.workspaceId), actor, now };
+  const { standings, missingFiles } = await loadStandings(reading, Object.keys(held));
+  const found = new Set(standings.map(({ name }) => name));
+  const gone = Object.keys(held).filter((scope) => !found.has(scope));
+  const changed = standings.filter(({ name, tag }) => writeTag(tag) !== held[name]);
+  const answer = { serverTime: now.toISOString(), copies: [], missingFiles, gone };
+  if (room === undefined) return { ...answer, copies: await loadWholeCopies(reading, changed) };
 
-  const templates =
-    scopes.length > 0 ? await currentTemplateVersions(snapshot, actor.workspaceId) : [];
-  for (const version of templates) rows.put('templateVersion', version);
-  const current = new Set(templates.map(({ id }) => id));
-  const [sites, visits, me] = await Promise.all([
-    loadSiteCopies(rows, idsOf('site')),
-    loadVisitCopies(rows, idsOf('visit'), current),
-    ME_SCOPE in held && loadMeCopy(rows, actor, templates, now),
-  ]);
-  const found = new Map([...sites, ...visits]);
-  if (me) found.set(ME_SCOPE, me);
-
-  const named = [...found.values()]
-    .flat()
-    .filter(({ recordType }) => FILE_NAMING_TYPES.has(recordType))
-    .flatMap(({ values }) => filesNamedBy(values));
-  return {
-    serverTime: now.toISOString(),
-    copies: [...found]
-      .map(([scope, records]) => ({ scope, tag: tagOf(records), records }))
-      .filter(({ scope, tag }) => tag !== held[scope]),
-    missingFiles: await filesLacking(snapshot, actor.workspaceId, named),
-    gone: scopes.filter((scope) => !found.has(scope)),
-  };
+  const due = await loadDue(
+    reading,
+    changed.map((standing) => [standing, readTag(held[standing.name])]),
+  );
+  return { ...answer, ...(await cutParts(reading, due, standings, { room, acknowledges })) };
 }

@@ -1,54 +1,68 @@
-import { siteScope } from '@emw/core/sync/scopes';
+import { sql } from 'drizzle-orm';
+import { selectJson } from '../../database/batchedReads';
+import { isAnyOf } from '../../database/bulk';
 import { loadChildren } from '../records/children';
-import { isWellFormedId, type RowCache } from '../records/rowCache';
-import { loadPastReadings, loadPastVisits } from './past';
-import { copied, type ScopeRecords } from './records';
+import { pastVisits, sitePastReadings, unitsOf } from './past';
+import { copied, type CopyShape, type Reading, type StampedKind } from './sections';
+import { childrenOf, headOf } from './sharedKinds';
 
-export async function loadSiteCopies(rows: RowCache, siteIds: string[]): Promise<ScopeRecords> {
-  const { db, workspaceId } = rows;
-  const wellFormed = siteIds.filter((id) => isWellFormedId('site', id));
-  const [sites, unitsOf] = await Promise.all([
-    rows.loadIds('site', siteIds),
-    loadChildren(db, workspaceId, 'equipment', 'siteId', wellFormed),
-  ]);
-  const ids = sites.map(({ id }) => id);
-  for (const unit of ids.flatMap(unitsOf)) rows.put('equipment', unit);
+const atTheSite = childrenOf('equipment', 'siteId');
+const units: StampedKind = {
+  ...atTheSite,
+  list: async (reading, wanted) =>
+    (await atTheSite.list(reading, wanted)).map((unit) => ({ ...unit, unitIds: [unit.key] })),
+};
 
-  const wanted = ids.map((siteId) => ({
-    scope: siteScope(siteId),
-    siteId,
-    unitIds: [siteId, ...unitsOf(siteId).map(({ id }) => id)],
-  }));
-  const ownerIds = wanted.flatMap(({ unitIds }) => unitIds);
-  const [componentsOf, coverageOf, documentsOf, photosOf, pastReadingsOf, pastVisitsOf] =
-    await Promise.all([
-      loadChildren(db, workspaceId, 'component', 'equipmentId', ownerIds),
-      loadChildren(db, workspaceId, 'coverage', 'equipmentId', ownerIds),
-      loadChildren(db, workspaceId, 'document', 'ownerId', ownerIds),
-      loadChildren(db, workspaceId, 'photo', 'ownerId', ownerIds),
-      loadPastReadings(rows, wanted),
-      loadPastVisits(rows, wanted),
-      rows.loadWithParents(
-        ids.map((recordId) => ({ recordType: 'site', recordId })),
-        1,
-      ),
-    ]);
+const DETAILS = [
+  ['component', 'equipmentId'],
+  ['coverage', 'equipmentId'],
+  ['document', 'ownerId'],
+  ['photo', 'ownerId'],
+] as const;
 
-  return new Map(
-    wanted.map(({ scope, siteId, unitIds }) => {
-      const site = rows.get('site', siteId);
-      const records = [
-        ...copied('site', [site]),
-        ...copied('customer', [rows.get('customer', site?.customerId ?? '')]),
-        ...copied('equipment', unitsOf(siteId)),
-        ...copied('component', unitIds.flatMap(componentsOf)),
-        ...copied('coverage', unitIds.flatMap(coverageOf)),
-        ...copied('document', unitIds.flatMap(documentsOf)),
-        ...copied('photo', unitIds.flatMap(photosOf)),
-        ...pastReadingsOf(scope),
-        ...pastVisitsOf(scope),
-      ];
-      return [scope, records];
-    }),
+/** What hangs on one unit, or on the site itself. */
+const details: StampedKind = {
+  name: 'details',
+  async list({ rows: { db, workspaceId } }, wanted) {
+    const owners = await selectJson<{ siteId: string; id: string }>(
+      db,
+      sql`select site_id as "siteId", id from ${unitsOf(workspaceId, wanted)}`,
+    );
+    const ids = owners.map(({ id }) => id);
+    const loaded = await Promise.all(
+      DETAILS.map(async ([type, field]) => {
+        const rowsOf = await loadChildren(db, workspaceId, type, field as never, ids);
+        return (id: string) => copied(type, rowsOf(id));
+      }),
+    );
+    return owners.flatMap(({ siteId, id }) => {
+      const records = loaded.flatMap((recordsOf) => recordsOf(id));
+      return records.length > 0 ? { ownerId: siteId, key: id, unitIds: [id], records } : [];
+    });
+  },
+};
+
+export const SITE_COPY: CopyShape = {
+  live: [],
+  stamped: [
+    headOf('site'),
+    headOf('site', 'customer', 'customerId'),
+    units,
+    details,
+    sitePastReadings,
+    pastVisits,
+  ],
+};
+
+/** For each of these visits, its site and the units that it needs from that site's copy. */
+export const loadNeeds = (
+  { rows: { db, workspaceId } }: Reading,
+  visitIds: string[],
+): Promise<{ visitId: string; siteId: string; unitIds: string[] }[]> =>
+  selectJson(
+    db,
+    sql`select id as "visitId", site_id as "siteId", array(
+        select unit_id from copies.named_units
+        where workspace_id = ${workspaceId} and visit_id = visits.id) as "unitIds"
+      from visits where workspace_id = ${workspaceId} and ${isAnyOf(sql`id`, visitIds)}`,
   );
-}

@@ -1,81 +1,103 @@
-import { unitIdOf, VISIT_RECORD_TYPES, WORK_TYPES } from '@emw/core/records/visitRecords';
-import { visitScope } from '@emw/core/sync/scopes';
-import { and, eq } from 'drizzle-orm';
+import { VISIT_RECORD_TYPES, visitFieldOf } from '@emw/core/records/visitRecords';
+import { and, eq, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
-import { selectRows } from '../../database/batchedReads';
+import { selectJson, selectRows } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import { conflicts } from '../../models/sync';
 import { loadChildren } from '../records/children';
-import type { RowCache } from '../records/rowCache';
-import type { Row } from '../records/tables';
 import { describeConflicts } from '../records/conflicts';
-import { loadVisitWork, type VisitRows } from '../records/visitWork';
-import { loadPastReadings } from './past';
-import { copied, copiedConflict, copiedTemplate, type ScopeRecords } from './records';
+import { visitPastReadings } from './past';
+import {
+  ownerIdsOf,
+  printed,
+  printOf,
+  sectionOf,
+  type CopyShape,
+  type LiveKind,
+  type StampedKind,
+} from './sections';
+import { childrenOf, copiedConflict, copiedTemplate, headOf } from './sharedKinds';
 
-function unitIdsOf(visit: Row<'visit'>, work: VisitRows): string[] {
-  const worked = WORK_TYPES.flatMap((type) => work[type].flatMap((row) => unitIdOf(row) ?? []));
-  return [...new Set([...visit.equipmentIds, ...worked])].filter((id) => id !== visit.siteId);
-}
-
-export async function loadVisitCopies(
-  rows: RowCache,
-  visitIds: string[],
-  currentTemplateIds: ReadonlySet<string>,
-): Promise<ScopeRecords> {
-  const { db, workspaceId } = rows;
-  const visits = await rows.loadIds('visit', visitIds);
-  if (visits.length === 0) return new Map();
-  const ids = visits.map(({ id }) => id);
-  const requestIds = visits.map(({ requestId }) => requestId);
-  const ofVisits = and(eq(conflicts.workspaceId, workspaceId), isAnyOf(conflicts.visitId, ids));
-  const [workOf, partsOf, open] = await Promise.all([
-    loadVisitWork(db, workspaceId, ids),
-    loadChildren(db, workspaceId, 'part', 'requestId', requestIds),
-    selectRows(db, conflicts, ofVisits, { orderBy: [conflicts.ordinal] }),
-    rows.loadIds('request', requestIds),
-    rows.loadIds(
+/** A new version of a template ends the old one's `current` on every visit that ever used it. */
+const template: LiveKind = {
+  name: 'template',
+  async read({ rows: { db, workspaceId } }, visitIds) {
+    const used = await selectJson<{ ownerId: string; key: string }>(
+      db,
+      sql`select id as "ownerId", template_version_id || '/' || (
+          select version = (select current_version from templates
+            where workspace_id = ${workspaceId} and id = template_id)
+          from template_versions where workspace_id = ${workspaceId} and id = template_version_id
+        ) as key
+        from visits where workspace_id = ${workspaceId} and ${isAnyOf(sql`id`, visitIds)}`,
+    );
+    return used.map((section) => ({ ...section, print: printOf(section.key) }));
+  },
+  async fill({ rows }, sections) {
+    const used = sections.map(({ key }) => key.split('/') as [id: string, isCurrent: string]);
+    await rows.loadIds(
       'templateVersion',
-      visits.map(({ templateVersionId }) => templateVersionId),
-    ),
-  ]);
-  const unitIds = new Map(visits.map((visit) => [visit.id, unitIdsOf(visit, workOf(visit.id))]));
-  await rows.loadIds('equipment', [...unitIds.values()].flat());
-  const conflictsOf = groupBy(await describeConflicts(rows, open), ({ visitId }) => visitId ?? '');
+      used.map(([id]) => id),
+    );
+    return used.map(([id, isCurrent]) => [
+      copiedTemplate(rows.get('templateVersion', id)!, isCurrent === 'true'),
+    ]);
+  },
+};
 
-  // The site's copy holds neither a unit that has moved away nor readings older than its trend.
-  const movedUnitsOf = ({ id, siteId }: Row<'visit'>): Row<'equipment'>[] =>
-    (unitIds.get(id) ?? [])
-      .flatMap((unitId) => rows.get('equipment', unitId) ?? [])
-      .filter((unit) => unit.siteId !== siteId);
-  const pastReadingsOf = await loadPastReadings(
-    rows,
-    visits
-      .filter((visit) => workOf(visit.id).report.length > 0 || movedUnitsOf(visit).length > 0)
-      .map(({ id, siteId, startedAt, startAt }) => ({
-        scope: visitScope(id),
-        siteId,
-        unitIds: [siteId, ...(unitIds.get(id) ?? [])],
-        before: startedAt ?? startAt,
-      })),
-  );
+const openConflicts: LiveKind = {
+  name: 'conflicts',
+  async read({ rows }, visitIds) {
+    const { db, workspaceId } = rows;
+    const where = and(eq(conflicts.workspaceId, workspaceId), isAnyOf(conflicts.visitId, visitIds));
+    const open = await selectRows(db, conflicts, where, { orderBy: [conflicts.ordinal] });
+    const byVisit = groupBy(await describeConflicts(rows, open), ({ visitId }) => visitId ?? '');
+    return Object.entries(byVisit).map(([id, own]) => printed(id, own.map(copiedConflict)));
+  },
+};
 
-  return new Map(
-    visits.map((visit) => {
-      const { id, requestId, templateVersionId } = visit;
-      const work = workOf(id);
-      const template = rows.get('templateVersion', templateVersionId) as Row<'templateVersion'>;
-      const records = [
-        ...copied('visit', [visit]),
-        ...copied('request', [rows.get('request', requestId)]),
-        ...copied('part', partsOf(requestId)),
-        copiedTemplate(template, currentTemplateIds.has(templateVersionId)),
-        ...copied('equipment', movedUnitsOf(visit)),
-        ...VISIT_RECORD_TYPES.flatMap((type) => copied(type, work[type])),
-        ...pastReadingsOf(visitScope(id)),
-        ...(conflictsOf[id] ?? []).map(copiedConflict),
-      ];
-      return [visitScope(id), records];
-    }),
-  );
-}
+const parts: StampedKind = {
+  name: 'part',
+  async list({ rows }, wanted) {
+    const visits = await rows.loadIds('visit', ownerIdsOf(wanted));
+    const requestIds = visits.map(({ requestId }) => requestId);
+    const partsOf = await loadChildren(rows.db, rows.workspaceId, 'part', 'requestId', requestIds);
+    return visits.flatMap(({ id, requestId }) =>
+      partsOf(requestId).map((part) => sectionOf(id, 'part', part)),
+    );
+  },
+};
+
+/** The site's copy does not hold a unit that has moved away. */
+const movedUnits: StampedKind = {
+  name: 'equipment',
+  async list({ rows }, wanted) {
+    const away = await selectJson<{ visitId: string; unitId: string }>(
+      rows.db,
+      sql`select visit_id as "visitId", unit_id as "unitId" from copies.named_units
+        where workspace_id = ${rows.workspaceId} and ${isAnyOf(sql`visit_id`, ownerIdsOf(wanted))}
+          and is_away`,
+    );
+    await rows.loadIds(
+      'equipment',
+      away.map(({ unitId }) => unitId),
+    );
+    return away.flatMap(({ visitId, unitId }) => {
+      const unit = rows.get('equipment', unitId);
+      return unit ? sectionOf(visitId, 'equipment', unit) : [];
+    });
+  },
+};
+
+export const VISIT_COPY: CopyShape = {
+  live: [template, openConflicts],
+  stamped: [
+    headOf('visit', 'request', 'requestId'),
+    parts,
+    movedUnits,
+    ...VISIT_RECORD_TYPES.map((type) => childrenOf(type, visitFieldOf(type))),
+    visitPastReadings,
+    // Last, so that a device never opens a visit that it holds only a part of.
+    headOf('visit'),
+  ],
+};

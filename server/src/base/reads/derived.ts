@@ -1,8 +1,7 @@
-import type { PastReadings } from '@emw/core/records/stored';
 import type { RecordType, Values } from '@emw/core/records/registry';
-import { sortBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 import { createHash } from 'node:crypto';
-import { loadPastReadings } from '../copies/past';
+import { loadEarlierReadings } from '../copies/past';
 import { loadChildren } from '../records/children';
 import type { RowCache } from '../records/rowCache';
 import type { Row } from '../records/tables';
@@ -35,23 +34,25 @@ function revOf({ revs, status }: Row<'visit'>): string {
 
 const withPreviousValue: Derivation<'entry'> = async (rows, entries) => {
   const readings = entries.filter(({ measure }) => measure !== null);
-  const visits = await rows.loadIds(
+  await rows.loadIds(
     'visit',
     readings.map(({ visitId }) => visitId),
   );
-  const pastOf = await loadPastReadings(
+  const unitKeyOf = ({ visitId, unitId }: Row<'entry'>): string => `${visitId}:${unitId}`;
+  const units = uniqBy(readings, unitKeyOf);
+  const found = await loadEarlierReadings(
     rows,
-    visits.map(({ id, siteId, startedAt, startAt }) => ({
-      scope: id,
-      siteId,
-      unitIds: [...new Set(readings.flatMap((one) => (one.visitId === id ? one.unitId : [])))],
-      before: startedAt ?? startAt,
-    })),
+    units.map(({ visitId, unitId }) => {
+      const { startedAt, startAt } = rows.get('visit', visitId)!;
+      return { unitId, before: startedAt ?? startAt, depth: 1 };
+    }),
   );
-  return ({ visitId, unitId, itemId, measure }) => {
-    const earlier = pastOf(visitId)
-      .map(({ values }) => values as unknown as PastReadings)
-      .findLast((past) => past.unitId === unitId && past.readings[itemId]?.[1] === measure);
+  const earlierOn = new Map(units.map((entry, position) => [unitKeyOf(entry), found[position]]));
+  return (entry) => {
+    const { itemId, measure } = entry;
+    const earlier = earlierOn
+      .get(unitKeyOf(entry))
+      ?.findLast((past) => past.readings[itemId]?.[1] === measure);
     return { unit: measure || null, previousValue: earlier?.readings[itemId]?.[0] ?? null };
   };
 };

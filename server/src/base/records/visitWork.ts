@@ -19,7 +19,7 @@ type Entry = Pick<Row<'entry'>, 'id' | 'revs' | 'value' | 'note'> & EntryAddress
 export type VisitRows = { [T in VisitRecordType]: (T extends 'entry' ? Entry : Row<T>)[] };
 
 /** Entries are most of a visit's rows, so their address is read from their id. */
-async function loadEntries(
+export async function loadEntries(
   db: Db,
   workspaceId: string,
   visitIds: string[],

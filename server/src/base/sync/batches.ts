@@ -1,8 +1,8 @@
 import type { DevicePosition, OrderRefusal, Outcome } from '@emw/core/sync/wire';
-import { and, desc, eq } from 'drizzle-orm';
+import { and, arrayContains, desc, eq } from 'drizzle-orm';
 import type { Db } from '../../database/db';
 import { ApiError } from '../../errors';
-import { syncBatches } from '../../models/sync';
+import { oldBatches, syncBatches } from '../../models/sync';
 import type { WriteContext } from '../write/context';
 
 export interface DecidedBatch {
@@ -38,6 +38,16 @@ export async function findBatch(
   return batch as DecidedBatch | undefined;
 }
 
+async function wasTrimmed(
+  db: Db,
+  memberId: string,
+  deviceId: string,
+  id: string,
+): Promise<boolean> {
+  const ofThisDevice = and(eq(oldBatches.memberId, memberId), eq(oldBatches.deviceId, deviceId));
+  return (await db.$count(oldBatches, and(ofThisDevice, arrayContains(oldBatches.ids, [id])))) > 0;
+}
+
 /**
  * Refuses a device whose last acknowledged batch is not the last one that the server has from it.
  * A repeat may have later batches after it, but not a differing one before.
@@ -63,6 +73,9 @@ export async function requireInOrder(
   if (previousBatchId) {
     const [named] = last?.id === previousBatchId ? [last] : await latest(previousBatchId);
     if (!named && isRepeat) return;
+    if (!named && (await wasTrimmed(db, memberId, deviceId, previousBatchId))) {
+      throw outOfOrder('device_behind', last?.id ?? null);
+    }
     if (!named) throw outOfOrder('history_gap', last?.id ?? null);
     // A late duplicate was decided anew after a restore, perhaps otherwise: the device must hear how.
     if (previousReceipt && previousReceipt !== named.receipt) {

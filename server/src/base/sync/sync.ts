@@ -1,5 +1,11 @@
 import { ME_SCOPE, siteScope, visitScope } from '@emw/core/sync/scopes';
-import type { DevicePosition, DownloadAnswer, SyncAnswer, SyncRequest } from '@emw/core/sync/wire';
+import type {
+  CopiesRequest,
+  DevicePosition,
+  DownloadAnswer,
+  SyncAnswer,
+  SyncRequest,
+} from '@emw/core/sync/wire';
 import type { Dependencies } from '../../dependencies';
 import { notFound } from '../../errors';
 import { requireSubscription, type Actor } from '../actor';
@@ -37,7 +43,8 @@ export async function synchronize(
   await dependencies.topics.afterBatch(dependencies, actor.workspaceId, request.changes);
   const copies = await inSnapshot(dependencies.db, async (snapshot) => {
     if (!batch) await requireInOrder(snapshot, actor.memberId, request);
-    return readCopies(snapshot, actor, request.held, dependencies.now());
+    const { held, room } = request;
+    return readCopies(snapshot, actor, { held, room, acknowledges: !!batch }, dependencies.now());
   });
   const outcome = batch?.outcome ?? { applied: [], conflicts: [], rejected: [] };
   return { batchId, receipt: batch?.receipt ?? null, ...outcome, ...copies };
@@ -48,6 +55,7 @@ export function downloadVisits(
   actor: Actor,
   visitIds: string[],
   position?: DevicePosition,
+  { held: tags, room }: CopiesRequest = { held: {} },
 ): Promise<DownloadAnswer> {
   return inSnapshot(db, async (snapshot) => {
     if (position) await requireInOrder(snapshot, actor.memberId, position);
@@ -55,7 +63,7 @@ export function downloadVisits(
     if (visits.length === 0 && visitIds.length > 0) throw notFound('visit');
     const sites = visits.map(({ siteId }) => siteScope(siteId));
     const scopes = [ME_SCOPE, ...visitIds.map(visitScope), ...sites];
-    const held = Object.fromEntries(scopes.map((scope) => [scope, null]));
-    return readCopies(snapshot, actor, held, now());
+    const held = Object.fromEntries(scopes.map((scope) => [scope, tags[scope] ?? null]));
+    return readCopies(snapshot, actor, { held, room }, now());
   });
 }

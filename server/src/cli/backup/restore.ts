@@ -5,7 +5,7 @@ import type { Settings } from '../../config/settings';
 import type { Db } from '../../database/db';
 import { loadLines, setSequences, tablesIn, withoutForeignKeys } from '../../database/dump';
 import { FolderInUse } from '../../database/folderLock';
-import { refuseNewer, upgrade } from '../../database/format';
+import { migrate, refuseNewer, upgrade } from '../../database/format';
 import { openDatabase } from '../../database/open';
 import { OperatorError } from '../../errors';
 import { files } from '../../models/files';
@@ -86,10 +86,11 @@ export async function restoreBackup(place: Place, folder: string): Promise<strin
   const fill = (db: Db): Promise<void> =>
     db.transaction(async (tx) => {
       if ((await tablesIn(tx)).length > 0) throw occupied(place);
-      await upgrade(tx, manifest.format);
+      await migrate(tx, manifest.format);
       await loadTables(tx, folder, manifest);
-      await upgrade(tx);
+      await migrate(tx);
       lost = await loadFiles(tx, folder, await openFileStore(fileFolderIn(place.dataDir)));
+      await upgrade(tx);
     });
   const database = await openDatabase(place, fill).catch((error: unknown) => {
     throw error instanceof FolderInUse ? occupied(place) : error;
