@@ -1,8 +1,16 @@
 import { defineConfig } from 'vitest/config';
 import { findPostgres } from './server/test/support/postgres.ts';
 
-const patience = { testTimeout: 60_000, hookTimeout: 60_000 };
-const server = { ...patience, include: ['server/test/**/*.test.ts'] };
+const shared = {
+  testTimeout: 60_000,
+  hookTimeout: 60_000,
+  // Loading the server and compiling PGlite cost more than most files' tests, so a worker does both
+  // once. Each file still has its own server and database.
+  isolate: false,
+  execArgv: ['--liftoff-only'],
+  setupFiles: 'server/test/support/fileSetup.ts',
+};
+const server = { ...shared, include: ['server/test/**/*.test.ts'] };
 
 const onPostgres = {
   ...server,
@@ -15,7 +23,7 @@ export default defineConfig({
   test: {
     globalSetup: 'server/test/support/buildSetup.ts',
     projects: [
-      { test: { ...patience, name: 'core', include: ['core/test/**/*.test.ts'] } },
+      { test: { ...shared, name: 'core', include: ['core/test/**/*.test.ts'] } },
       { test: { ...server, name: 'server', exclude: ['**/*.postgres.test.ts'] } },
       // In CI a missing PostgreSQL is a failure, not a reason to skip.
       ...(findPostgres() || process.env.CI ? [{ test: onPostgres }] : []),

@@ -50,7 +50,7 @@ test(
     expect(await runCommand(['restore', backup], original)).toEqual(refusal('never replaces'));
 
     appendFileSync(join(backup, 'files', firm.workspace.id, rotten), 'bit rot');
-    const replacement = await newInstallation();
+    const replacement = { ...(await newInstallation()), DATA_DIR: temporaryFolder() };
     expect(await runCommand(['restore', backup], replacement)).toEqual({
       status: 0,
       output: expect.stringContaining('so left out: 1.'),

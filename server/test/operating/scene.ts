@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
 import { createPostgresDatabase, POSTGRES_URL } from '../support/database';
+import { fillDataDir } from '../support/prepared';
 import { startServerProcess } from '../support/process';
 
 export const PATIENCE = 240_000;
@@ -14,10 +15,12 @@ export function temporaryFolder() {
 }
 
 /** The settings of a new, empty installation, on the database that this test project uses. */
-export const newInstallation = async (): Promise<Record<string, string>> => ({
-  DATA_DIR: temporaryFolder(),
-  ...(POSTGRES_URL && { DATABASE_URL: await createPostgresDatabase() }),
-});
+export async function newInstallation(): Promise<Record<string, string>> {
+  const DATA_DIR = temporaryFolder();
+  if (POSTGRES_URL) return { DATA_DIR, DATABASE_URL: await createPostgresDatabase() };
+  await fillDataDir(DATA_DIR);
+  return { DATA_DIR };
+}
 
 /** A server process that ends with the test. */
 export async function started(...parameters: Parameters<typeof startServerProcess>) {

@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
+import { prepareDatabase } from './prepared';
 
 /** Some tests run the built command. */
-export default function setUp() {
+export default async function setUp() {
   execFileSync(process.execPath, ['scripts/ready.js', 'server'], { stdio: 'inherit' });
+  await prepareDatabase();
 }

@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { createServer, type AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import { delimiter, join } from 'node:path';
+import pg from 'pg';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 
@@ -56,4 +58,18 @@ export async function startPostgres({ fsync = false } = {}) {
       rmSync(folder, { recursive: true, force: true });
     },
   };
+}
+
+/** The database that has had every migration, for others to be copied from. */
+export const MIGRATED = 'migrated';
+
+/** Returns the new database's address. */
+export async function createDatabaseOn(
+  serverUrl: string,
+  { name = `test_${randomUUID().replaceAll('-', '')}`, template = 'template1' } = {},
+) {
+  const admin = new pg.Client(serverUrl);
+  await admin.connect();
+  await admin.query(`create database ${name} template ${template}`).finally(() => admin.end());
+  return new URL(`/${name}`, serverUrl).href;
 }

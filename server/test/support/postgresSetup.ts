@@ -1,8 +1,15 @@
 import type { TestProject } from 'vitest/node';
-import { startPostgres } from './postgres';
+import { openPostgres } from '../../src/database/postgres';
+import { createDatabaseOn, MIGRATED, startPostgres } from './postgres';
 
 export default async function setUp(project: TestProject) {
   const postgres = await startPostgres();
+  try {
+    await (await openPostgres(await createDatabaseOn(postgres.url, { name: MIGRATED }))).close();
+  } catch (error) {
+    postgres.remove();
+    throw error;
+  }
   project.provide('postgresUrl', postgres.url);
   return postgres.remove;
 }

@@ -7,9 +7,15 @@ import { createInterface } from 'node:readline';
 import { setTimeout as pause } from 'node:timers/promises';
 import { fileURLToPath } from 'node:url';
 import { apiClient, createFirm } from './client';
+import { fillDataDir } from './prepared';
 
 const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
-export const BUILT_COMMAND = [process.execPath, CLI];
+
+// Benchmarks and other tools start servers here too, and theirs run just as a user's would.
+const IS_TEST = 'VITEST' in process.env || 'TEST_WORKER_INDEX' in process.env;
+/** Optimising PGlite's WebAssembly costs a short-lived process more than it gives back. */
+const NODE_WORDS = IS_TEST ? ['--liftoff-only', CLI] : [CLI];
+export const BUILT_COMMAND = [process.execPath, ...NODE_WORDS];
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 type Variables = Record<string, string>;
@@ -23,8 +29,12 @@ const isolated = (variables: Variables) => ({
 /** Runs the built command to its end. */
 export const runCommand = (words: string[], variables: Variables) =>
   new Promise<{ status: number; output: string }>((resolve) => {
-    execFile(process.execPath, [CLI, ...words], isolated(variables), (error, stdout, stderr) =>
-      resolve({ status: error ? Number(error.code) : 0, output: stdout + stderr }),
+    execFile(
+      process.execPath,
+      [...NODE_WORDS, ...words],
+      isolated(variables),
+      (error, stdout, stderr) =>
+        resolve({ status: error ? Number(error.code) : 0, output: stdout + stderr }),
     );
   });
 
@@ -35,6 +45,8 @@ export async function startServerProcess(
   [program, ...words] = BUILT_COMMAND,
 ) {
   const dataDir = given.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'emw-data-')));
+  const isPrepared = IS_TEST && words.includes(CLI) && !given.DATA_DIR && !given.DATABASE_URL;
+  if (isPrepared && command === 'start') await fillDataDir(dataDir);
   const variables = { ...given, DATA_DIR: dataDir };
   const child = spawn(program, [...words, command], isolated(variables));
   const exited = once(child, 'close');
