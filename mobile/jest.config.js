@@ -1,7 +1,7 @@
 const { transformIgnorePatterns } = require('jest-expo/jest-preset');
 
 // These ship only as ES modules for React Native, so Babel has to translate them too.
-const ES_MODULES = '@noble|@scure|lucide-react-native|diff';
+const ES_MODULES = '@noble|@scure|lucide-react-native|diff|uuid';
 
 function projectFor(platform) {
   const { transform } = require(`jest-expo/${platform}/jest-preset`);

@@ -153,6 +153,8 @@ test('unfinished work is flagged, and an empty or impossible period is explained
   );
 
   const { id } = await office.post('/invoice-packages', { ...MARCH, items });
+  expect((await office.post('/invoice-packages', { ...MARCH, items, id })).id).toBe(id);
+  expect((await office.get('/invoice-packages')).items).toHaveLength(1);
   const stranger = (await server.createFirm()).owner;
   for (const [method, tail] of [
     ['GET', ''],

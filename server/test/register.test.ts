@@ -98,6 +98,10 @@ test('a template saved twice is published once, and never on top of an unseen ve
   const stale = await office.send('POST', path, { ...second, versionId: randomUUID() });
   expect([stale.status, stale.body.code]).toEqual([409, 'template_replaced']);
 
-  const editedRetry = await office.post(path, { ...second, name: 'Gas boiler' });
-  expect(editedRetry.versions.map(({ name }) => name)).toEqual(['Boiler', 'Boiler', 'Gas boiler']);
+  const edited = await office.send('POST', path, { ...second, name: 'Gas boiler' });
+  expect([edited.status, edited.body.code]).toEqual([409, 'template_replaced']);
+
+  const another = await office.post('/templates', { ...first, name: 'Chiller' });
+  expect(another.versions).toMatchObject([{ name: 'Chiller', version: 1 }]);
+  expect((await office.get(`/templates/${one.id}`)).name).toBe('Boiler');
 });

@@ -11,6 +11,8 @@ const WORK_TYPES = ['visit', 'part', 'proposal'] as const;
 export const WORK_NAMES = { visit: 'Visit', part: 'Part', proposal: 'Accepted proposal' };
 
 export const invoicePackageInput = periodInput.safeExtend({
+  /** Of the caller's making, so that sending it again makes no second package. */
+  id: field.id.optional(),
   items: z
     .array(z.object({ type: field.oneOf(WORK_TYPES), id: field.id }), 'Choose the work.')
     .min(1, 'Choose at least one line.')

@@ -1,3 +1,4 @@
+import '@/lib/platform/otherTabs';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRememberedLink } from '@/components/kit/auth/openedLink';

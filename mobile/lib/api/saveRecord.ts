@@ -2,14 +2,14 @@ import { isAxiosError } from 'axios';
 import { definitionOf, type RecordType, type Values } from '@emw/core/records/registry';
 import type { Conflict } from '@emw/core/records/stored';
 import type { Revs } from '@emw/core/sync/wire';
-import { useSession } from '@/stores/session';
 import { getJson, patchJson, postJson } from './json';
+import { problemOf } from './problem';
 import { pathOf, type Labelled } from './records';
 
-/** The record that an edit began from. `revs` is null for one that the server has not got yet. */
+/** The record that an edit began from. */
 export interface RecordBase {
   id: string;
-  revs: Revs | null;
+  revs: Revs;
 }
 
 export interface RecordOrigin {
@@ -48,7 +48,8 @@ export const afterSeeing = (
   },
 });
 
-function update<T extends RecordType>(
+/** Sends the changed fields alone, so that other people's edits to the rest are kept. */
+export function updateRecord<T extends RecordType>(
   type: T,
   values: Values,
   origin: RecordOrigin,
@@ -63,25 +64,22 @@ function update<T extends RecordType>(
   return patchJson(path, { values: Object.fromEntries(changed), baseRevs: origin.base.revs });
 }
 
-/**
- * Creates the record under the id that its form made, so that a retry makes no second one; or sends
- * the changed fields alone, so that other people's edits to the rest are kept.
- */
-export async function saveRecord<T extends RecordType>(
+export const findRecord = <T extends RecordType>(
   type: T,
+  id: string,
+): Promise<Labelled<T> | null> =>
+  getJson<Labelled<T>>(pathOf(type, id)).catch((error: unknown) => {
+    if (problemOf(error).status === 404) return null;
+    throw error;
+  });
+
+/** `id` stands for these very values, so a conflict means that they arrived and were edited since. */
+export const createRecord = <T extends RecordType>(
+  type: T,
+  id: string,
   values: Values,
-  origin: RecordOrigin,
-): Promise<Labelled<T>> {
-  const { id, revs } = origin.base;
-  if (revs) return update(type, values, origin);
-  try {
-    return await postJson(pathOf(type), { ...values, id });
-  } catch (error) {
-    // An earlier try arrived although its answer was lost, and the form has been edited since.
-    const conflicts = conflictsOf(error);
-    const myId = useSession.getState().me?.member.id;
-    if (conflicts.length === 0 || conflicts.some(({ serverBy }) => serverBy !== myId)) throw error;
-    const mine = Object.fromEntries(conflicts.map(({ field }) => [field, values[field]]));
-    return update(type, mine, afterSeeing(origin, conflicts));
-  }
-}
+): Promise<Labelled<T>> =>
+  postJson<Labelled<T>>(pathOf(type), { ...values, id }).catch((error: unknown) => {
+    if (conflictsOf(error).length > 0) return getJson<Labelled<T>>(pathOf(type, id));
+    throw error;
+  });

@@ -3,7 +3,9 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { HistoryIcon } from '@/constants/icons';
+import { attempt } from '@/lib/attempt';
 import { formatDateTime } from '@/lib/format';
+import { alreadySavedTitle } from './newRecord';
 import type { SchemaForm } from './useSchemaForm';
 
 export const confirmDiscard = (): Promise<boolean> =>
@@ -15,7 +17,28 @@ export const confirmDiscard = (): Promise<boolean> =>
     destructive: true,
   });
 
-export function DraftNotice({ form: { draft, reset } }: { form: SchemaForm }): ReactElement | null {
+export function DraftNotice({ form }: { form: SchemaForm }): ReactElement | null {
+  const { draft, alreadySaved, reset } = form;
+  if (alreadySaved) {
+    const keepOnlyThat = async (): Promise<void> => {
+      await alreadySaved.open();
+      draft?.forget();
+    };
+    return (
+      <Banner
+        tone="warning"
+        title={alreadySavedTitle(alreadySaved)}
+        message={`If you change this form and save it, you add another ${alreadySaved.noun}. To correct the first, leave this form and edit it.`}
+        action={
+          <Button
+            label="Keep only the first"
+            variant="secondary"
+            onPress={() => void attempt('Not saved', keepOnlyThat)}
+          />
+        }
+      />
+    );
+  }
   if (draft?.failed) {
     return (
       <Banner

@@ -1,11 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import { problemOf, type Problem } from '@/lib/api/problem';
+import { newId } from '@/lib/platform/ids';
 import { useOnline } from '@/stores/connection';
 import { useWriteLock } from '@/stores/session';
-import { readDraft, useDraft, type DraftKey, type DraftState, type Origin } from './useDraft';
+import { confirmAnother, idFrom, type Creation, type SavedRecord } from './newRecord';
+import {
+  hasChanges,
+  readDraft,
+  useDraft,
+  type DraftKey,
+  type DraftState,
+  type Origin,
+} from './useDraft';
 
 export interface SchemaFormOptions<Schema extends z.ZodObject, Base> {
   schema: Schema;
@@ -13,8 +22,13 @@ export interface SchemaFormOptions<Schema extends z.ZodObject, Base> {
   initial?: Partial<z.output<Schema>>;
   /** What the edit is based on, such as revs. It is fixed with `initial`, and kept with the draft. */
   base?: Base;
-  /** A rejection is shown: at the fields that the server names, or else above the button. */
-  submit: (values: z.output<Schema>, origin: Origin<Base>) => Promise<unknown> | void;
+  /**
+   * `id` is for whatever this save creates. A rejection is shown: at the fields that the server
+   * names, or else above the button.
+   */
+  submit: (values: z.output<Schema>, origin: Origin<Base>, id: string) => Promise<unknown> | void;
+  /** For a form that makes a record: how to find out that an earlier try already has. */
+  creates?: Creation;
   /** Keeps what is typed on this device until it is submitted. Never for a password. */
   draft?: DraftKey;
   /** Why it cannot be submitted offline; null for a form that can. */
@@ -35,6 +49,8 @@ export interface SchemaForm<Schema extends z.ZodObject = z.ZodObject, Base = unk
   /** A failure that belongs to no field on screen. */
   problem: Problem | null;
   draft: DraftState | null;
+  /** What an earlier try made without saying so. */
+  alreadySaved: (SavedRecord & { noun: string }) | null;
   origin: Origin<Base>;
   /** Goes on from a newer origin, keeping what is typed. */
   rebase(origin: Origin<Base>): void;
@@ -45,12 +61,19 @@ export interface SchemaForm<Schema extends z.ZodObject = z.ZodObject, Base = unk
 export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
   options: SchemaFormOptions<Schema, Base>,
 ): SchemaForm<Schema, Base> {
-  const { schema, offlineReason = 'Connection needed to save', ignoresWriteLock } = options;
+  const {
+    schema,
+    creates,
+    offlineReason = 'Connection needed to save',
+    ignoresWriteLock,
+  } = options;
   const fresh: Origin<Base> = { values: options.initial ?? {}, base: options.base as Base };
   const [recovered] = useState(() => readDraft<Base>(options.draft));
   const [origin, setOrigin] = useState(recovered?.origin ?? fresh);
+  const [tries] = useState(() => recovered?.tries ?? { seed: newId() });
   // A submit straight after a rebase must not wait for the next render.
-  const latestOrigin = useRef(origin);
+  const progress = useRef({ origin, tries });
+  const [alreadySaved, setAlreadySaved] = useState<SavedRecord | null>(null);
   const [problem, setProblem] = useState<Problem | null>(null);
   const [shown] = useState(() => new Set<string>());
   const sending = useRef(false);
@@ -59,11 +82,19 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
     resolver: zodResolver(schema as z.ZodObject),
     defaultValues: recovered?.values ?? origin.values,
   });
-  const draft = useDraft(options.draft, fields, origin, recovered?.savedAt ?? null);
+  const draft = useDraft(options.draft, fields, () => progress.current, recovered);
 
   const online = useOnline();
   const lock = useWriteLock();
   const blockedReason = (ignoresWriteLock ? null : lock) ?? (online ? null : offlineReason);
+
+  const lookUpRecoveredTry = useEffectEvent(async () => {
+    const { lastId } = tries;
+    const saved = lastId && (await creates?.find(lastId));
+    if (saved && progress.current.tries === tries) setAlreadySaved(saved);
+  });
+  // Saving looks again, so a failure here loses only the early notice.
+  useEffect(() => void lookUpRecoveredTry().catch(() => undefined), [online]);
 
   function showRefusal(refusal: Problem): void {
     const messages = Object.entries(refusal.fields);
@@ -75,10 +106,32 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
     setProblem({ ...refusal, message: messages[0]?.[1] ?? refusal.message });
   }
 
+  /** False when the person has chosen not to save after all. */
+  async function save(values: FieldValues): Promise<boolean> {
+    const { seed, lastId } = progress.current.tries;
+    const id = idFrom(seed, values);
+    if (creates) {
+      const saved = lastId && (await creates.find(lastId));
+      if (saved && (lastId === id || !hasChanges(values, saved.values))) {
+        await saved.open();
+        return true;
+      }
+      // A recovered draft has said so from the start. In an open form it may be a correction.
+      const isRecoveredTry = progress.current.tries === tries;
+      if (saved && !isRecoveredTry && !(await confirmAnother(saved, creates.noun))) {
+        setAlreadySaved(saved);
+        return false;
+      }
+      progress.current.tries = { seed, lastId: id };
+      draft?.store();
+    }
+    await options.submit(values as z.output<Schema>, progress.current.origin, id);
+    return true;
+  }
+
   async function send(values: FieldValues): Promise<void> {
     try {
-      await options.submit(values as z.output<Schema>, latestOrigin.current);
-      draft?.forget();
+      if (await save(values)) draft?.forget();
     } catch (error) {
       showRefusal(problemOf(error));
     }
@@ -102,12 +155,14 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
   }
 
   function rebase(next: Origin<Base>): void {
-    latestOrigin.current = next;
+    progress.current.origin = next;
     setOrigin(next);
   }
 
   function reset(): void {
     rebase(fresh);
+    progress.current.tries = { seed: newId() };
+    setAlreadySaved(null);
     // A field that is left undefined falls back to what it opened with, which may be the draft.
     const names = Object.keys({ ...fields.getValues(), ...fresh.values });
     fields.reset(Object.fromEntries(names.map((name) => [name, fresh.values[name] ?? null])));
@@ -125,6 +180,7 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
     blockedReason,
     problem,
     draft,
+    alreadySaved: alreadySaved && creates ? { ...alreadySaved, noun: creates.noun } : null,
     origin,
     rebase,
     reset,

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { workTotalsOf, type FlaggedLine, type InvoicePackage } from '@emw/core/business/invoicing';
+import { workTotalsOf, type FlaggedLine } from '@emw/core/business/invoicing';
 import { ExportButton } from '@/components/kit/exports/ExportButton';
 import { PeriodPicker, usePeriod } from '@/components/kit/exports/PeriodPicker';
+import { idFrom } from '@/components/kit/form/newRecord';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -11,6 +12,7 @@ import { ArrowRightIcon, ReceiptIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
 import { useRemote } from '@/lib/api/queries';
 import { formatCount } from '@/lib/format';
+import { newId } from '@/lib/platform/ids';
 import { TotalsCard, WorkLines } from './WorkLines';
 
 export function PackageBuilder(): ReactElement {
@@ -18,6 +20,7 @@ export function PackageBuilder(): ReactElement {
   const { period } = choice;
   const remote = useRemote<{ items: FlaggedLine[] }>(period && '/invoicing/work', { ...period });
   const [decided, setDecided] = useState<Record<string, boolean>>({});
+  const [seed] = useState(newId);
   const isChosen = ({ id, flags }: FlaggedLine): boolean => decided[id] ?? flags.length === 0;
   const onChoose = ({ id }: FlaggedLine, wanted: boolean): void =>
     setDecided({ ...decided, [id]: wanted });
@@ -26,8 +29,9 @@ export function PackageBuilder(): ReactElement {
   const flagged = offered.filter(({ flags }) => flags.length > 0).length;
 
   async function create(): Promise<void> {
-    const items = chosen.map(({ type, id }) => ({ type, id }));
-    const { id } = await postJson<InvoicePackage>('/invoice-packages', { ...period, items });
+    const asked = { ...period, items: chosen.map(({ type, id }) => ({ type, id })) };
+    const id = idFrom(seed, asked);
+    await postJson('/invoice-packages', { ...asked, id });
     router.replace(`/invoicing/${id}`);
   }
 

@@ -1,9 +1,7 @@
-import { useState, type ReactElement } from 'react';
-import { visit } from '@emw/core/records/work';
+import type { ReactElement } from 'react';
 import type { Slot } from '@emw/core/utils/calendar';
 import { FormDateTime } from '@/components/kit/form/FormDate';
 import { FormSheet } from '@/components/kit/form/FormScreen';
-import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
 import { ClashBanner } from '@/components/kit/planning/ClashBanner';
 import {
   saveLabelOf,
@@ -12,11 +10,9 @@ import {
   TemplateField,
   useFormClashes,
 } from '@/components/kit/planning/PlanFields';
+import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import { placeOf } from '@/components/kit/requests/requestListing';
-import { toast } from '@/components/ui/toast';
 import type { Labelled } from '@/lib/api/records';
-import { saveRecord } from '@/lib/api/saveRecord';
-import { newId } from '@/lib/platform/ids';
 
 export interface Placing extends Slot {
   request: Labelled<'request'>;
@@ -31,18 +27,12 @@ export function PlaceSheet({
   placing: Placing;
   onClose: () => void;
 }): ReactElement {
-  const [id] = useState(newId);
-  const form = useSchemaForm({
-    schema: visit.schema,
+  const { form } = useRecordForm('visit', {
     initial: { ...place, requestId: request.id },
-    base: { id, revs: null },
-    async submit(values, origin) {
-      await saveRecord('visit', values, origin);
-      toast.success('Visit saved');
-      onClose();
-    },
+    keepsDraft: false,
+    onSaved: onClose,
   });
-  const clashes = useFormClashes(form, request.siteId, id);
+  const clashes = useFormClashes(form, request.siteId);
   return (
     <FormSheet
       form={form}

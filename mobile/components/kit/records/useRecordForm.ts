@@ -9,6 +9,7 @@ import {
   type Values,
 } from '@emw/core/records/registry';
 import type { Conflict } from '@emw/core/records/stored';
+import type { SavedRecord } from '@/components/kit/form/newRecord';
 import { useSchemaForm, type SchemaForm } from '@/components/kit/form/useSchemaForm';
 import { goBack } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/toast';
@@ -17,11 +18,13 @@ import { pathOf, type Labelled } from '@/lib/api/records';
 import {
   afterSeeing,
   conflictsOf,
+  createRecord,
+  findRecord,
   originOf,
-  saveRecord,
+  updateRecord,
   type RecordBase,
 } from '@/lib/api/saveRecord';
-import { newId } from '@/lib/platform/ids';
+import { newRecordSchemaOf } from './newRecordSchema';
 import { useWritableFields } from './useWritableFields';
 
 interface RecordFormOptions<T extends RecordType> {
@@ -31,6 +34,8 @@ interface RecordFormOptions<T extends RecordType> {
   initial?: Partial<Editable<T>>;
   /** Keeps the drafts of new records apart, such as a new unit at each of two sites. */
   parentId?: string;
+  /** Off for a form that must open on `initial`, such as the place where a job was dropped. */
+  keepsDraft?: boolean;
   /** Unless given, a new record opens and an edit goes back. */
   onSaved?: (record: Labelled<T>) => void;
 }
@@ -52,13 +57,12 @@ export interface RecordEditor<Schema extends z.ZodObject = z.ZodObject> {
 
 export function useRecordForm<T extends RecordType>(
   type: T,
-  { record, initial = {}, parentId = '', onSaved }: RecordFormOptions<T>,
+  { record, initial = {}, parentId = '', keepsDraft = true, onSaved }: RecordFormOptions<T>,
 ): RecordEditor<(typeof RECORDS)[T]['schema']> {
-  const [id] = useState(newId);
   const [conflicts, setConflicts] = useState<Conflict[]>([]);
   const writable = useWritableFields(type, record);
   const { schema, label } = definitionOf(type);
-  const start = record ? originOf(type, record) : { values: initial, base: { id, revs: null } };
+  const start = record ? originOf(type, record) : { values: initial, base: undefined };
 
   function leave(saved: Labelled<T>): void {
     const path = pathOf(type, saved.id);
@@ -69,16 +73,26 @@ export function useRecordForm<T extends RecordType>(
     else router.replace(path);
   }
 
+  async function find(id: string): Promise<SavedRecord | null> {
+    const saved = await findRecord(type, id);
+    return saved && { values: saved, open: () => leave(saved) };
+  }
+
   const form = useSchemaForm<z.ZodObject, RecordBase>({
-    schema,
+    schema: record ? schema : newRecordSchemaOf(type, schema),
     initial: start.values,
     base: start.base,
-    draft: { formType: type, recordId: record?.id ?? `new:${parentId}` },
-    submit: (values, origin) =>
-      saveRecord(type, values, origin).then(leave, (error: unknown) => {
+    draft: keepsDraft ? { formType: type, recordId: record?.id ?? `new:${parentId}` } : undefined,
+    creates: record ? undefined : { noun: label.toLowerCase(), find },
+    async submit(values, origin, id) {
+      if (!record) return leave(await createRecord(type, id, values));
+      try {
+        leave(await updateRecord(type, values, origin));
+      } catch (error) {
         setConflicts(conflictsOf(error));
         throw error;
-      }),
+      }
+    },
   });
 
   function decide(choices: Values): void {

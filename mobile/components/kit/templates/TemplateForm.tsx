@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { LIMITS } from '@emw/core/limits';
 import { templateInput, type TemplateInput } from '@emw/core/records/templates';
 import { FormScreen } from '@/components/kit/form/FormScreen';
 import { FormText } from '@/components/kit/form/FormText';
+import type { SavedRecord } from '@/components/kit/form/newRecord';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
 import { OfficeOnlyScreen } from '@/components/kit/records/RecordFormScreen';
 import { Banner } from '@/components/ui/Banner';
@@ -13,9 +14,8 @@ import { Button } from '@/components/ui/Button';
 import { goBack } from '@/components/ui/Screen';
 import { toast } from '@/components/ui/toast';
 import { PlusIcon } from '@/constants/icons';
-import { postJson } from '@/lib/api/json';
+import { getJson, postJson } from '@/lib/api/json';
 import { queryClient } from '@/lib/api/queryClient';
-import { newId } from '@/lib/platform/ids';
 import { newestOf, templatePathOf, useCanEditTemplates, type Template } from './template';
 import { TemplateItemFields } from './TemplateItemFields';
 
@@ -28,21 +28,28 @@ const BLANK_ITEM: TemplateInput['items'][number] = {
   max: null,
 };
 
+async function findByVersion(versionId: string): Promise<SavedRecord | null> {
+  const { items } = await getJson<{ items: Template[] }>('/templates');
+  const saved = items.find((template) => newestOf(template).id === versionId);
+  return saved ? { values: saved, open: () => router.replace(templatePathOf(saved.id)) } : null;
+}
+
 /** A new template, or the next version of one. Items keep their ids, and with them their previous values. */
 export function TemplateForm({ template }: { template?: Template }): ReactElement {
   const back = template ? templatePathOf(template.id) : '/templates';
   const newest = template && newestOf(template);
-  const [versionId] = useState(newId);
   const form = useSchemaForm({
     schema: templateInput,
     initial: {
       name: template?.name ?? '',
       items: (newest?.items ?? [{}]).map((item) => ({ ...BLANK_ITEM, ...item })),
     },
-    base: { version: newest?.version, versionId },
+    // A draft of version 0.1.0 holds the id that it may have been sent under.
+    base: { version: newest?.version } as { version?: number; versionId?: string },
     draft: { formType: 'template', recordId: template?.id ?? 'new' },
-    async submit(values, { base }) {
-      const save = { ...values, versionId: base.versionId, baseVersion: base.version };
+    creates: template ? undefined : { noun: 'template', find: findByVersion },
+    async submit(values, { base }, id) {
+      const save = { ...values, versionId: base.versionId ?? id, baseVersion: base.version };
       if (template) {
         await postJson(`${templatePathOf(template.id)}/versions`, save).catch((error: unknown) => {
           // Shows the version that came in between, if that is the cause.

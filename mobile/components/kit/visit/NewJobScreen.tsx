@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { request, visit } from '@emw/core/records/work';
@@ -11,6 +11,7 @@ import { FormMultiSelect } from '@/components/kit/form/FormMultiSelect';
 import { FormPicker } from '@/components/kit/form/FormPicker';
 import { FormScreen } from '@/components/kit/form/FormScreen';
 import { FormText } from '@/components/kit/form/FormText';
+import { idFrom, type SavedRecord } from '@/components/kit/form/newRecord';
 import type { Option } from '@/components/kit/form/options';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
 import { PRIORITY_OPTIONS } from '@/components/kit/requests/RequestForm';
@@ -19,7 +20,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { CloudDownloadIcon } from '@/constants/icons';
 import { inWorkspaceZone } from '@/lib/format';
-import { newId } from '@/lib/platform/ids';
 import { device, useDevice } from '@/stores/device';
 import { useSession } from '@/stores/session';
 import { useUnitOptions } from './SiteSheets';
@@ -41,13 +41,22 @@ function firstHour(): { startAt?: string; endAt?: string } {
 const onlyValueOf = (options: Option[]): string | undefined =>
   options.length === 1 ? options[0]?.value : undefined;
 
+const requestIdFor = (visitId: string): string => idFrom(visitId, 'request');
+
+function findJob(visitId: string): SavedRecord | null {
+  const asked = device().view.get('request', requestIdFor(visitId));
+  const open = (): Promise<void> =>
+    device()
+      .retrySave()
+      .then(() => router.replace(`/visits/${visitId}`));
+  return asked ? { values: asked.values, open } : null;
+}
+
 function NewJobForm({ sites, atSite }: { sites: Option[]; atSite?: string }): ReactElement {
   const technicianId = useSession(({ me }) => me?.member.id);
   const templates = useDevice(({ view }) => view.all('templateVersion'))
     .filter(({ values }) => values.current)
     .map(({ id, values }) => ({ value: id, label: values.name }));
-  // Made once, so that a second try after a failed write cannot make a second job.
-  const [{ requestId, visitId }] = useState(() => ({ requestId: newId(), visitId: newId() }));
 
   const form = useSchemaForm({
     schema,
@@ -58,7 +67,11 @@ function NewJobForm({ sites, atSite }: { sites: Option[]; atSite?: string }): Re
     },
     draft: { formType: 'on-site-job', recordId: atSite ?? 'new' },
     offlineReason: null,
-    async submit({ templateVersionId, startAt, endAt, ...asked }) {
+    creates: { noun: 'job', find: findJob },
+    async submit({ templateVersionId, startAt, endAt, ...asked }, _origin, visitId) {
+      const saved = findJob(visitId);
+      if (saved) return saved.open();
+      const requestId = requestIdFor(visitId);
       const scope = visitScope(visitId);
       const { equipmentIds } = asked;
       const values = { requestId, technicianId, templateVersionId, startAt, endAt, equipmentIds };

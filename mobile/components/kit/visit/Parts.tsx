@@ -10,7 +10,6 @@ import { PART_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { toast } from '@/components/ui/toast';
 import { PackageIcon } from '@/constants/icons';
-import { newId } from '@/lib/platform/ids';
 import { useDevice } from '@/stores/device';
 import { useRole, useSession, useWriteLock } from '@/stores/session';
 import { FieldMarks } from './FieldMarks';
@@ -27,12 +26,11 @@ interface PartSheetProps {
 
 export function PartSheet({ unit, partId, onClose }: PartSheetProps): ReactElement {
   const { held, scope } = useVisitForm();
-  const [recordId] = useState(() => partId ?? newId());
   const values = { requestId: held.visit.requestId, equipmentId: equipmentIdOf(unit) };
   const form = useDeviceForm({
     scope,
     recordType: 'part',
-    recordId,
+    recordId: partId,
     fields: ['name', 'qty', 'blocking'],
     create: partId ? undefined : { values, draftId: `${held.id}:${unit?.id ?? ''}` },
     onSaved() {

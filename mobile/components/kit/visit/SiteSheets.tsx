@@ -13,7 +13,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { PlusIcon, SearchIcon } from '@/constants/icons';
-import { newId } from '@/lib/platform/ids';
 import { device, useDevice } from '@/stores/device';
 import { useDeviceForm } from './useDeviceForm';
 import { useVisitForm } from './visitForm';
@@ -54,15 +53,14 @@ interface UnitSheetProps {
 
 export function UnitSheet({ unitId, onSaved, onClose }: UnitSheetProps): ReactElement {
   const { held } = useVisitForm();
-  const [recordId] = useState(() => unitId ?? newId());
   const form = useDeviceForm({
     scope: siteScope(held.siteId),
     recordType: 'equipment',
-    recordId,
+    recordId: unitId,
     fields: ['name', 'location', 'manufacturer', 'model', 'serial', 'tag', 'installedAt'],
     create: unitId ? undefined : { values: { siteId: held.siteId }, draftId: held.id },
-    alongWith: () => (unitId ? [] : [membershipEdit(held, recordId, true)]),
-    onSaved() {
+    alongWith: (recordId) => (unitId ? [] : [membershipEdit(held, recordId, true)]),
+    onSaved(recordId) {
       onClose();
       onSaved?.(recordId);
     },

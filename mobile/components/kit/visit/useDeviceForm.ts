@@ -7,48 +7,66 @@ import {
 } from '@emw/core/records/registry';
 import type { Edit } from '@emw/core/sync/device/types';
 import type { Revs } from '@emw/core/sync/wire';
+import type { SavedRecord } from '@/components/kit/form/newRecord';
 import { isSameValue } from '@/components/kit/form/useDraft';
 import { useSchemaForm, type SchemaForm } from '@/components/kit/form/useSchemaForm';
+import { newRecordSchemaOf } from '@/components/kit/records/newRecordSchema';
 import { device } from '@/stores/device';
 
 interface DeviceFormOptions<T extends RecordType> {
   scope: string;
   recordType: T;
-  /** Of a record that the device holds, or the id that a new one will have. */
-  recordId: string;
+  /** Left out for a new record. */
+  recordId?: string;
   fields: readonly (keyof Editable<T> & string)[];
   /** For a new record: its other values, and the name that its draft is kept under. */
   create?: { values: Partial<Editable<T>>; draftId: string };
   /** Further edits, stored in the same write. */
-  alongWith?: () => Edit[];
-  onSaved: () => void;
+  alongWith?: (recordId: string) => Edit[];
+  onSaved: (recordId: string) => void;
 }
 
 /** A form for some fields of one record that saves to the device, so it works offline. */
 export function useDeviceForm<T extends RecordType>(
   options: DeviceFormOptions<T>,
 ): SchemaForm<z.ZodObject, Revs> {
-  const { scope, recordType, recordId, fields, create } = options;
-  const shown = device().view.get(recordType, recordId);
+  const { scope, recordType, recordId, fields, create, onSaved } = options;
+  const definition = definitionOf(recordType);
+  const shown = recordId ? device().view.get(recordType, recordId) : undefined;
   const perField = <V>(valueOf: (field: string) => V): Record<string, V> =>
     Object.fromEntries(fields.map((field) => [field, valueOf(field)]));
+  const schema = z.object(perField((field) => definition.fields[field]!));
+
+  // The engine keeps an edit whose write failed, so that try has only to be written again.
+  function find(id: string): SavedRecord | null {
+    const saved = device().view.get(recordType, id);
+    const open = (): Promise<void> =>
+      device()
+        .retrySave()
+        .then(() => onSaved(id));
+    return saved ? { values: saved.values, open } : null;
+  }
 
   return useSchemaForm<z.ZodObject, Revs>({
-    schema: z.object(perField((field) => definitionOf(recordType).fields[field]!)),
+    schema: create ? newRecordSchemaOf(recordType, schema) : schema,
     initial: perField((field) => (shown?.values as Values | undefined)?.[field]),
     base: perField((field) => shown?.bases[field] ?? null),
-    draft: { formType: `on-site-${recordType}`, recordId: create?.draftId ?? recordId },
+    draft: { formType: `on-site-${recordType}`, recordId: create?.draftId ?? recordId ?? '' },
     offlineReason: null,
-    async submit(typed, origin) {
+    creates: create && { noun: definition.label.toLowerCase(), find },
+    async submit(typed, origin, newId) {
+      const id = recordId ?? newId;
+      const saved = create && find(id);
+      if (saved) return saved.open();
       // Sending a field that this person left alone could undo, or conflict with, another's edit.
       const changed = Object.entries(typed).filter(
         ([field, value]) => !isSameValue(value, origin.values[field]),
       );
       const values = { ...create?.values, ...Object.fromEntries(changed) };
       const began = create ? undefined : { values: origin.values, bases: origin.base };
-      const edit = { scope, recordType, recordId, values, shown: began } as Edit;
-      await device().edit(edit, ...(options.alongWith?.() ?? []));
-      options.onSaved();
+      const edit = { scope, recordType, recordId: id, values, shown: began } as Edit;
+      await device().edit(edit, ...(options.alongWith?.(id) ?? []));
+      onSaved(id);
     },
   });
 }

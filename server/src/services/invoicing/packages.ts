@@ -55,10 +55,12 @@ export async function readPackage(db: Db, actor: Actor, id: string): Promise<Inv
 export const createPackage = (
   dependencies: Dependencies,
   actor: Actor,
-  { items, ...period }: InvoicePackageInput,
+  { id, items, ...period }: InvoicePackageInput,
 ): Promise<InvoicePackage> =>
   withWriteLock(dependencies, actor, async (context) => {
     const { tx, workspaceId } = context;
+    const [sent] = id ? await tx.select().from(invoicePackages).where(whichIs(actor, id)) : [];
+    if (sent) return sent;
     const offered = (await workIn(tx, actor, period)).map(({ line }) => line);
     if (offered.length === 0) {
       throw new ApiError(409, 'period_empty', 'No work was completed in this period.');
@@ -68,7 +70,10 @@ export const createPackage = (
     if (lines.length < wanted.size) {
       throw invalid({ items: 'One of the chosen lines is not completed work of this period.' });
     }
-    const numbered = await nextNumbered(context, actor, invoicePackages);
+    const numbered = {
+      ...(await nextNumbered(context, actor, invoicePackages)),
+      ...(id && { id }),
+    };
     const totals = workTotalsOf(lines);
     await tx.insert(invoicePackages).values({ ...numbered, ...period, status: 'draft', totals });
     const packageId = numbered.id;

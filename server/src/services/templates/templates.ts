@@ -78,12 +78,9 @@ export function publishTemplate(
     if (sent && contentOf(sent.name, sent.items) === contentOf(input.name, itemsOf(input, []))) {
       return readTemplate(tx, workspaceId, sent.templateId);
     }
-    // An earlier try may have arrived although its answer was lost, and the form been edited since.
-    const knownId = existingId ?? sent?.templateId;
-    const seen = sent?.version ?? baseVersion;
-    const templateId = knownId ?? randomUUID();
-    const earlier = knownId ? (await readTemplate(tx, workspaceId, knownId)).versions : [];
-    if (knownId && seen !== undefined && Math.max(seen, baseVersion ?? 0) !== earlier.length) {
+    const templateId = existingId ?? randomUUID();
+    const earlier = existingId ? (await readTemplate(tx, workspaceId, existingId)).versions : [];
+    if (existingId && baseVersion !== undefined && baseVersion !== earlier.length) {
       const message = `Not published: version ${earlier.length} appeared while you were editing. What you typed is kept.`;
       throw new ApiError(409, 'template_replaced', message);
     }
@@ -97,6 +94,7 @@ export function publishTemplate(
       .returning();
     await tx.insert(templateVersions).values({
       ...{ workspaceId, templateId, createdAt: now.toISOString() },
+      // An id that was used for other content makes this no retry, but a save of its own.
       id: (!sent && versionId) || randomUUID(),
       version: template?.currentVersion ?? 1,
       name: input.name,
