@@ -33,7 +33,7 @@ export const groupedJobsForm = z.object({
 export type GroupedJobsForm = z.output<typeof groupedJobsForm>;
 
 export const cancellationForm = z.object({
-  cancelReason: required('Reason for cancelling', field.text),
+  cancelReason: required('Reason for cancelling', field.lines),
 });
 
 export const DUE_FILTERS = ['overdue', 'today', 'week'] as const;

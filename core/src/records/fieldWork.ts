@@ -10,7 +10,10 @@ const ANY_MEMBER = { create: true, edit: 'all' } as const;
 export const entry = defineRecord({
   collection: 'entries',
   label: 'Answer',
-  fields: { value: removable('Value', field.prose), note: removable('Note', field.prose) },
+  fields: {
+    value: removable('Value', field.ofKind('answer', field.prose), { whenNull: 'Not recorded' }),
+    note: removable('Note', field.prose),
+  },
   belongsTo: { type: 'visit', by: 'visitId', work: ['value', 'note'] },
   technician: ANY_MEMBER,
 });
@@ -36,9 +39,9 @@ const defineVisitNote = (collection: string, label: string) =>
     collection,
     label,
     fields: {
-      visitId: required('Visit', field.id),
+      visitId: required('Visit', field.parentId),
       equipmentId: optional('Unit', field.id),
-      text: removable(label, field.prose),
+      text: removable(label, field.prose, { whenNull: 'Removed' }),
     },
     belongsTo: { type: 'visit', by: 'visitId', work: ['text'] },
     references: { visitId: 'visit', equipmentId: 'equipment' },
@@ -53,9 +56,9 @@ export const ATTACHMENT_OWNERS = ['visit', 'equipment', 'site', 'request'] as co
 
 const attachmentFields = {
   ownerType: required('Belongs to', field.oneOf(ATTACHMENT_OWNERS)),
-  ownerId: required('Belongs to', field.id),
-  fileKey: removable('File', field.sha256),
-  mime: optional('File type', field.text),
+  ownerId: required('Belongs to', field.parentId),
+  fileKey: removable('File', field.fileKey),
+  mime: optional('File type', field.ofKind('internal', field.text)),
   caption: removable('Caption', field.prose),
   takenAt: optional('Taken', field.instant),
 };
@@ -77,10 +80,18 @@ export const document = defineRecord({
   fixed: ['ownerType', 'ownerId'],
 });
 
-export const SIGNING_OUTCOMES = ['signed', 'refused', 'absent', 'not_asked'] as const;
-export type SigningOutcome = (typeof SIGNING_OUTCOMES)[number];
+export const OUTCOME_NAMES = {
+  signed: 'Signed',
+  refused: 'Refused to sign',
+  absent: 'Nobody present',
+  not_asked: 'Not asked to sign',
+};
+export type SigningOutcome = keyof typeof OUTCOME_NAMES;
 
-export const correctionReason = field.text.min(5, 'Give a reason of at least 5 characters.');
+export const correctionReason = field.ofKind(
+  'lines',
+  field.text.min(5, 'Give a reason of at least 5 characters.'),
+);
 
 /** Every key is kept, in the form that is hashed and stored, so that a repeat equals the original. */
 const reportContent = z
@@ -102,11 +113,11 @@ export const report = defineRecord({
   collection: 'reports',
   label: 'Report',
   fields: {
-    visitId: required('Visit', field.id),
-    content: required('Content', reportContent),
+    visitId: required('Visit', field.parentId),
+    content: required('Content', field.ofKind('internal', reportContent)),
     contentHash: required('Content hash', field.sha256),
     correctionReason: optional('Reason for the correction', correctionReason),
-    outcome: required('Outcome', field.oneOf(SIGNING_OUTCOMES)),
+    outcome: required('Outcome', field.choice(OUTCOME_NAMES)),
     outcomeNote: optional('Reason', field.text),
   },
   belongsTo: { type: 'visit', by: 'visitId' },
@@ -119,10 +130,10 @@ export const signature = defineRecord({
   collection: 'signatures',
   label: 'Signature',
   fields: {
-    reportVersionId: required('Report', field.id),
+    reportVersionId: required('Report', field.parentId),
     contentHash: required('Content hash', field.sha256),
-    signerName: required('Printed name', field.text),
-    imageKey: required('Signature', field.sha256),
+    signerName: required('Printed name', field.name),
+    imageKey: required('Signature', field.fileKey),
     signedAt: required('Signed', field.instant),
   },
   belongsTo: { type: 'visit', by: 'visitId' },

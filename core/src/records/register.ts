@@ -7,13 +7,17 @@ export const workspace = defineRecord({
   collection: 'workspaces',
   label: 'Workspace',
   fields: {
-    name: required('Firm name', field.text),
-    currency: required('Currency', field.currency),
-    timeZone: required('Time zone', field.timeZone),
-    addressText: optional('Address', field.text),
-    phone: optional('Phone', field.text),
+    name: required('Firm name', field.name),
+    addressText: optional('Address', field.lines),
+    phone: optional('Phone', field.phone),
     email: optional('Email', field.email),
-    registration: optional('Registration or tax number', field.text),
+    registration: optional('Registration or tax number', field.identifier),
+    currency: required('Currency', field.currency, {
+      hint: 'Three letters, such as EUR, GBP or USD.',
+    }),
+    timeZone: required('Time zone', field.timeZone, {
+      hint: 'It decides what "today" means for visits and due dates.',
+    }),
   },
   writers: ['owner'],
 });
@@ -22,9 +26,9 @@ export const customer = defineRecord({
   collection: 'customers',
   label: 'Customer',
   fields: {
-    name: required('Name', field.text),
+    name: required('Name', field.name),
     email: optional('Email', field.email),
-    phone: optional('Phone', field.text),
+    phone: optional('Phone', field.phone),
   },
 });
 
@@ -37,17 +41,44 @@ const openingPeriod = z
   });
 export type OpeningPeriod = z.output<typeof openingPeriod>;
 
+export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+/** Days with the same hours share a line. */
+export function openingHoursText(periods: OpeningPeriod[]): string {
+  const daysByHours = new Map<string, string[]>();
+  WEEKDAYS.forEach((day, index) => {
+    const hours = periods
+      .filter(({ weekday }) => weekday === index + 1)
+      .map(({ opens, closes }) => `${opens} – ${closes}`)
+      .join(', ');
+    if (hours) daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), day]);
+  });
+  const named = (days: string[]): string =>
+    days.length > 2 && WEEKDAYS.join().includes(days.join())
+      ? `${days[0]} – ${days.at(-1)}`
+      : days.join(', ');
+  return [...daysByHours].map(([hours, days]) => `${named(days)}: ${hours}`).join('\n');
+}
+
+const openingHours = field.ofKind('rows', z.array(openingPeriod).max(28), {
+  textOf: openingHoursText,
+});
+
 export const site = defineRecord({
   collection: 'sites',
   label: 'Site',
   fields: {
     customerId: required('Customer', field.id),
-    name: required('Name', field.text),
-    addressText: optional('Address', field.text),
-    contactName: optional('Contact on site', field.text),
-    contactPhone: optional('Contact phone', field.text),
-    notes: optional('Notes', field.text),
-    openingHours: optional('Opening hours', z.array(openingPeriod).max(28)),
+    name: required('Name', field.text, {
+      hint: 'What your team calls it, such as Harbour Street shop.',
+    }),
+    addressText: optional('Address', field.lines),
+    contactName: optional('Contact on site', field.name),
+    contactPhone: optional('Contact phone', field.phone),
+    notes: optional('Notes', field.notes, {
+      hint: 'Access, parking or keys. Technicians see this on every visit.',
+    }),
+    openingHours: optional('Opening hours', openingHours),
   },
   references: { customerId: 'customer' },
   technician: { edit: ['notes'] },
@@ -58,14 +89,16 @@ export const equipment = defineRecord({
   label: 'Unit',
   fields: {
     siteId: required('Site', field.id),
-    name: optional('Name', field.text),
-    location: optional('Location', field.text),
-    tag: optional('Tag', field.text),
-    manufacturer: optional('Manufacturer', field.text),
-    model: optional('Model', field.text),
-    serial: optional('Serial number', field.text),
+    name: optional('Name', field.text, { hint: 'Such as Walk-in freezer.' }),
+    location: optional('Location', field.text, { hint: 'Where to find it on the site.' }),
+    manufacturer: optional('Manufacturer', field.name),
+    model: optional('Model', field.identifier),
+    serial: optional('Serial number', field.identifier),
+    tag: optional('Tag', field.identifier, { hint: "Your firm's own number for it." }),
     installedAt: optional('Installed', field.date),
-    retired: withDefault('Retired', field.flag, false),
+    retired: withDefault('Retired', field.flag, false, {
+      hint: 'Its history stays, and its plans stop.',
+    }),
   },
   references: { siteId: 'site' },
   technician: {
@@ -80,24 +113,24 @@ export const component = defineRecord({
   fields: {
     equipmentId: required('Unit', field.id),
     name: required('Name', field.text),
-    serial: optional('Serial number', field.text),
+    serial: optional('Serial number', field.identifier),
     removed: withDefault('Removed', field.flag, false),
   },
   references: { equipmentId: 'equipment' },
   fixed: ['equipmentId'],
 });
 
-export const COVERAGE_KINDS = ['warranty', 'contract'] as const;
+export const COVERAGE_NAMES = { warranty: 'Warranty', contract: 'Contract' };
 
 export const coverage = defineRecord({
   collection: 'coverage',
   label: 'Coverage',
   fields: {
     equipmentId: required('Unit', field.id),
-    kind: required('Kind', field.oneOf(COVERAGE_KINDS)),
+    kind: required('Kind', field.choice(COVERAGE_NAMES)),
     startsAt: optional('Start date', field.date),
     endsAt: required('End date', field.date),
-    reference: optional('Reference', field.text),
+    reference: optional('Reference', field.identifier),
     removed: withDefault('Removed', field.flag, false),
   },
   references: { equipmentId: 'equipment' },

@@ -4,15 +4,16 @@ import { LIMITS } from '../limits';
 import * as field from './fields';
 import { optional, required } from './fields';
 
-export const ITEM_KINDS = ['check', 'reading', 'text'] as const;
-export type ItemKind = (typeof ITEM_KINDS)[number];
+export const ITEM_KIND_NAMES = { check: 'Check', reading: 'Reading', text: 'Text' };
+export const ITEM_KINDS = field.valuesOf(ITEM_KIND_NAMES);
+export type ItemKind = keyof typeof ITEM_KIND_NAMES;
 
 const itemInput = z
   .object({
     // Given for an item carried over from the previous version.
     id: optional('Item', field.id),
     label: required('Label', field.text),
-    kind: required('Kind', field.oneOf(ITEM_KINDS)),
+    kind: required('Kind', field.choice(ITEM_KIND_NAMES)),
     unit: optional('Unit of measure', field.text),
     min: optional('Normal from', field.decimal),
     max: optional('Normal to', field.decimal),

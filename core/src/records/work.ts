@@ -2,28 +2,28 @@ import { defineRecord } from './define';
 import * as field from './fields';
 import { optional, required, withDefault } from './fields';
 
-export const PRIORITIES = ['low', 'normal', 'high'] as const;
-export const REQUEST_STATUSES = [
-  'open',
-  'scheduled',
-  'in_progress',
-  'waiting_parts',
-  'ready_to_close',
-  'closed',
-] as const;
-export type RequestStatus = (typeof REQUEST_STATUSES)[number];
+export const PRIORITY_NAMES = { low: 'Low', normal: 'Normal', high: 'High' };
+export const REQUEST_STATUS_NAMES = {
+  open: 'Open',
+  scheduled: 'Scheduled',
+  in_progress: 'In progress',
+  waiting_parts: 'Waiting for parts',
+  ready_to_close: 'Ready to close',
+  closed: 'Closed',
+};
+export type RequestStatus = keyof typeof REQUEST_STATUS_NAMES;
 
 export const request = defineRecord({
   collection: 'requests',
   label: 'Request',
   fields: {
     siteId: required('Site', field.id),
+    title: required('Title', field.text, { hint: 'What needs doing, in a few words.' }),
+    description: optional('Reported fault', field.notes),
     equipmentIds: withDefault('Units', field.ids, []),
-    title: required('Title', field.text),
-    description: optional('Reported fault', field.text),
-    priority: withDefault('Priority', field.oneOf(PRIORITIES), 'normal'),
+    priority: withDefault('Priority', field.choice(PRIORITY_NAMES), 'normal'),
     // People only close and reopen. The server derives the other statuses from visits and parts.
-    status: withDefault('Status', field.oneOf(REQUEST_STATUSES), 'open'),
+    status: withDefault('Status', field.choice(REQUEST_STATUS_NAMES), 'open'),
     dueAt: optional('Due', field.instant),
   },
   references: { siteId: 'site', equipmentIds: 'equipment' },
@@ -43,7 +43,7 @@ export const visit = defineRecord({
   collection: 'visits',
   label: 'Visit',
   fields: {
-    requestId: required('Request', field.id),
+    requestId: required('Request', field.parentId),
     technicianId: required('Technician', field.id),
     startAt: required('Start', field.instant),
     endAt: required('End', field.instant),
@@ -53,7 +53,7 @@ export const visit = defineRecord({
     startedAt: optional('Work started', field.instant),
     endedAt: optional('Work ended', field.instant),
     // A visit is cancelled exactly when it has a reason.
-    cancelReason: optional('Reason for cancelling', field.text),
+    cancelReason: optional('Reason for cancelling', field.lines),
   },
   references: {
     requestId: 'request',
@@ -75,18 +75,22 @@ export const visit = defineRecord({
   },
 });
 
-export const PART_STATUSES = ['to_order', 'ordered', 'received'] as const;
+export const PART_STATUS_NAMES = { to_order: 'To order', ordered: 'Ordered', received: 'Received' };
 
 export const part = defineRecord({
   collection: 'parts',
   label: 'Part',
   fields: {
-    requestId: required('Request', field.id),
-    equipmentId: optional('Unit', field.id),
-    name: required('Part', field.text),
+    requestId: required('Request', field.parentId),
+    name: required('Part', field.text, {
+      hint: "Its name, with the maker's reference if you have it.",
+    }),
     qty: withDefault('Quantity', field.wholeNumber(1_000_000), 1),
-    status: withDefault('Status', field.oneOf(PART_STATUSES), 'to_order'),
-    blocking: withDefault('Blocks closing', field.flag, false),
+    equipmentId: optional('Unit', field.id),
+    status: withDefault('Status', field.choice(PART_STATUS_NAMES), 'to_order'),
+    blocking: withDefault('Blocks closing', field.flag, false, {
+      hint: 'The request stays open until this part is received.',
+    }),
   },
   references: { requestId: 'request', equipmentId: 'equipment' },
   fixed: ['requestId'],

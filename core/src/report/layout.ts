@@ -1,10 +1,11 @@
+import { OUTCOME_NAMES } from '../records/fieldWork';
 import type { SigningOutcome } from '../records/fieldWork';
 import type { Block, ReportLayout } from './blocks';
 import { bodyOf, plainBodyOf } from './body';
 import { hashesCorrectedBy, readContent, type AnyContent, type ReportContent } from './content';
 import { shortHashOf, type FrozenContent } from './hash';
 import { versionNameOf, type VersionNumber } from './versions';
-import { ACKNOWLEDGEMENT, clockOf, OUTCOME_NAMES, type ReportClock } from './wording';
+import { ACKNOWLEDGEMENT, clockOf, type ReportClock } from './wording';
 import { joined } from '../utils/text';
 
 export interface Signing {

@@ -1,17 +1,9 @@
 import { DateTime, IANAZone } from 'luxon';
-import type { SigningOutcome } from '../records/fieldWork';
 import { NOT_MEASURED } from '../records/templates';
 import { joined } from '../utils/text';
 import type { ReportItem } from './content';
 
 export const NOT_RECORDED = 'Not recorded';
-
-export const OUTCOME_NAMES: Record<SigningOutcome, string> = {
-  signed: 'Signed',
-  refused: 'Refused to sign',
-  absent: 'Nobody present',
-  not_asked: 'Not asked to sign',
-};
 
 export const ACKNOWLEDGEMENT = 'The signature acknowledges receipt of this version of the report.';
 

@@ -1,14 +1,15 @@
-import * as fields from '../records/fields';
-import type { ProposalLine } from '../records/proposals';
-import type { OpeningPeriod } from '../records/register';
-import { definitionOf, type RecordType } from '../records/registry';
+import type { FieldKind } from '../records/fields';
+import { definitionOf, fieldTraitsOf, type RecordType } from '../records/registry';
 import type { FieldSubject } from '../records/stored';
 import { answerText } from '../report/wording';
 
-export interface ValuedField {
+interface RecordField {
   recordType: RecordType;
   field: string;
-  subject: Pick<FieldSubject, 'kind' | 'unitOfMeasure'>;
+}
+
+export interface ValuedField extends RecordField {
+  subject?: Pick<FieldSubject, 'kind' | 'unitOfMeasure'>;
 }
 
 export interface ValueWording {
@@ -17,22 +18,17 @@ export interface ValueWording {
   nameOf(recordType: string, id: string): string | null;
 }
 
-export const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
-const PROSE_FIELDS = ['text', 'note', 'notes', 'caption', 'description'];
-const CHOICE_FIELDS = ['priority', 'status', 'kind', 'outcome'];
-const FILE_FIELDS = ['fileKey', 'imageKey'];
-const UNWORDED_FIELDS = ['ownerType', 'ownerId', 'mime', 'content', 'contentHash'];
-const PARENT_FIELDS = ['visitId', 'requestId', 'reportVersionId'];
+const kindOf = ({ recordType, field }: RecordField): FieldKind =>
+  fieldTraitsOf(recordType, field).kind;
 
 /** Free text, which can be compared word by word and combined. */
-export const isProse = ({ field, subject }: ValuedField): boolean =>
-  subject.kind === 'text' || PROSE_FIELDS.includes(field);
+export const isProse = (valued: ValuedField): boolean =>
+  valued.subject?.kind === 'text' || kindOf(valued) === 'prose';
 
-export const isFileField = (field: string): boolean => FILE_FIELDS.includes(field);
+export const isFileField = (field: RecordField): boolean => kindOf(field) === 'file';
 
 /** Fields that tie records together and tell a reader nothing. */
-export const isPlumbing = (field: string): boolean =>
-  UNWORDED_FIELDS.includes(field) || PARENT_FIELDS.includes(field);
+export const isInternal = (field: RecordField): boolean => kindOf(field) === 'internal';
 
 function namesOf(type: string, ids: string[], wording: ValueWording): string {
   const noun = type === 'equipment' ? 'unit' : type.replace('Version', '');
@@ -42,33 +38,17 @@ function namesOf(type: string, ids: string[], wording: ValueWording): string {
 /** A field's value as people read it: never an id, a hash or JSON. */
 export function valueText(valued: ValuedField, value: unknown, wording: ValueWording): string {
   const { recordType, field, subject } = valued;
-  if (value === null || value === undefined) {
-    if (field === 'text' || isFileField(field)) return 'Removed';
-    return recordType === 'entry' && field === 'value' ? 'Not recorded' : 'Empty';
-  }
+  const { kind, whenNull, choices, textOf } = fieldTraitsOf(recordType, field);
+  if (value === null || value === undefined) return whenNull ?? 'Empty';
   if (value === '' || (Array.isArray(value) && value.length === 0)) return 'Empty';
-  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
-  if (isFileField(field)) return recordType === 'document' ? 'A file' : 'A picture';
-  if (field === 'openingHours') {
-    return (value as OpeningPeriod[])
-      .map(({ weekday, opens, closes }) => `${WEEKDAYS[weekday - 1]} ${opens}–${closes}`)
-      .join(', ');
-  }
-  if (field === 'lines') {
-    return (value as ProposalLine[])
-      .map(({ text, qty, unitPrice }) => `${text}: ${qty} × ${unitPrice}`)
-      .join('\n');
-  }
+  if (textOf) return textOf(value);
   const target = definitionOf(recordType).references?.[field];
   if (target) return namesOf(target, [value].flat().map(String), wording);
 
   const text = String(value);
-  if (subject.kind) {
-    return answerText({ kind: subject.kind, unit: subject.unitOfMeasure }, text);
-  }
-  if (CHOICE_FIELDS.includes(field)) {
-    return text.charAt(0).toUpperCase() + text.slice(1).replaceAll('_', ' ');
-  }
-  if (!field.endsWith('At')) return text;
-  return fields.date.safeParse(text).success ? wording.date(text) : wording.instant(text);
+  if (subject?.kind) return answerText({ kind: subject.kind, unit: subject.unitOfMeasure }, text);
+  if (kind === 'flag') return value ? 'Yes' : 'No';
+  if (kind === 'file') return recordType === 'document' ? 'A file' : 'A picture';
+  if (kind === 'date' || kind === 'instant') return wording[kind](text);
+  return choices?.[text] ?? text;
 }

@@ -6,7 +6,7 @@ import { SubmitButton } from '@/components/kit/form/SubmitButton';
 import { Button } from '@/components/ui/Button';
 import { workspaceSetupForm } from '@emw/core/records/accounts';
 import { deviceRegion } from '@/components/kit/auth/regionOptions';
-import { FormRegion } from '@/components/kit/settings/FormRegion';
+import { FormTimeZone } from '@/components/kit/settings/FormTimeZone';
 import { createWorkspace, signOut } from '@/stores/session';
 
 export default function Setup(): ReactElement {
@@ -26,7 +26,8 @@ export default function Setup(): ReactElement {
         autoComplete="organization"
         hint="Customers see it on your reports."
       />
-      <FormRegion form={form} />
+      <FormText form={form} name="currency" />
+      <FormTimeZone form={form} />
       <SubmitButton form={form} label="Create workspace" />
       <Button label="Use another account" variant="ghost" onPress={() => void signOut()} />
     </AuthScreen>

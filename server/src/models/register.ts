@@ -1,4 +1,4 @@
-import type { COVERAGE_KINDS, OpeningPeriod } from '@emw/core/records/register';
+import type { COVERAGE_NAMES, OpeningPeriod } from '@emw/core/records/register';
 import { boolean, date, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { recordColumns } from './columns';
 import { belongsTo, ordinal, recordKey, searchColumns, searchIndex } from './recordTable';
@@ -91,7 +91,7 @@ export const coverage = pgTable(
   'coverage',
   {
     ...unitDetailColumns(),
-    kind: text('kind').$type<(typeof COVERAGE_KINDS)[number]>().notNull(),
+    kind: text('kind').$type<keyof typeof COVERAGE_NAMES>().notNull(),
     startsAt: date('starts_at'),
     endsAt: date('ends_at').notNull(),
     reference: text('reference'),

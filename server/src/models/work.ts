@@ -1,5 +1,5 @@
 import type { VisitStatus } from '@emw/core/records/stored';
-import type { PART_STATUSES, PRIORITIES, RequestStatus } from '@emw/core/records/work';
+import type { PART_STATUS_NAMES, PRIORITY_NAMES, RequestStatus } from '@emw/core/records/work';
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
@@ -33,7 +33,7 @@ export const requests = pgTable(
     equipmentIds: uuid('equipment_ids').array().notNull(),
     title: text('title').notNull(),
     description: text('description'),
-    priority: text('priority').$type<(typeof PRIORITIES)[number]>().notNull(),
+    priority: text('priority').$type<keyof typeof PRIORITY_NAMES>().notNull(),
     status: text('status').$type<RequestStatus>().notNull(),
     dueAt: instant('due_at'),
     closedAt: instant('closed_at'),
@@ -128,7 +128,7 @@ export const parts = pgTable(
     equipmentId: uuid('equipment_id'),
     name: text('name').notNull(),
     qty: integer('qty').notNull(),
-    status: text('status').$type<(typeof PART_STATUSES)[number]>().notNull(),
+    status: text('status').$type<keyof typeof PART_STATUS_NAMES>().notNull(),
     blocking: boolean('blocking').notNull(),
   },
   (table) => [

@@ -20,7 +20,7 @@ export function unsentItemsOf(changes: LocalChange[], files: LocalFile[]): Unsen
   for (const { key, scope } of files) items.set(key, { scope, noun: 'picture' });
   for (const [recordKey, record] of groupByRecord(changes)) {
     const [{ scope, recordType }] = record as [LocalChange];
-    const fileKey = record.find(({ field }) => isFileField(field))?.value;
+    const fileKey = record.find(isFileField)?.value;
     const noun = NOUNS[recordType] ?? definitionOf(recordType).label.toLowerCase();
     items.delete(fileKey);
     items.set(recordKey, { scope, noun });

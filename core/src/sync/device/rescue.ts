@@ -5,7 +5,7 @@ import { versionsOf } from './report/held';
 import { layoutOf } from '../../report/layout';
 import { joined } from '../../utils/text';
 import { idInScope } from '../scopes';
-import { isFileField, isPlumbing, valueText, type ValueWording } from '../valueText';
+import { isFileField, isInternal, valueText, type ValueWording } from '../valueText';
 import { fieldKeyOf } from '../wire';
 import { unparsedReadingsOf } from './refusedText';
 import { scopeNameOf, subjectOfChange } from './subjects';
@@ -17,7 +17,7 @@ const NOT_SENT = 'Not sent';
 const DRAWN_TYPES = ['report', 'signature', 'photo'];
 
 const isListed = ({ recordType, field }: LocalChange): boolean =>
-  !DRAWN_TYPES.includes(recordType) && !isPlumbing(field);
+  !DRAWN_TYPES.includes(recordType) && !isInternal({ recordType, field });
 
 /** A visit's recorded work in the shape of changes, so that sent and unsent work read alike. */
 function recordedWorkOf(view: DeviceView, scope: string): LocalChange[] {
@@ -75,7 +75,7 @@ function blocksOf(
 
   const keys = [
     ...allWorkOf(view, visitId).flatMap(({ values }) => filesNamedBy(values)),
-    ...unsent.filter(({ field }) => isFileField(field)).map(({ value }) => value),
+    ...unsent.filter(isFileField).map(({ value }) => value),
     ...files.filter((file) => file.scope === scope).map(({ key }) => key),
   ].filter((key) => typeof key === 'string');
   const photos = [...new Set(keys)].map((fileKey) => ({

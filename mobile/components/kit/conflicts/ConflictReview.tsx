@@ -22,7 +22,7 @@ import { useReview } from './useReview';
 
 function versionOf(conflict: OpenConflict, value: unknown): ConflictVersion {
   const text = conflictValueText(conflict, value);
-  if (!isFileField(conflict.field) || typeof value !== 'string') return { text };
+  if (!isFileField(conflict) || typeof value !== 'string') return { text };
   const preview = (
     <View style={styles.picture}>
       <StoredPicture photo={{ id: value, fileKey: value, caption: null }} fit="contain" />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { emailLink, phoneLink } from '@/components/kit/records/RecordDetails';
+import { factsOf } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { RecordSection } from '@/components/kit/records/RemoteRecords';
 import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
@@ -24,8 +24,7 @@ export function CustomerDetail({
       actions={<EditButton type="customer" record={customer} />}
       remote={remote}
       facts={[
-        { label: 'Email', value: emailLink(customer.email), full: true },
-        { label: 'Phone', value: phoneLink(customer.phone) },
+        ...factsOf('customer', customer, { name: null }),
         { label: 'Added', value: formatDate(customer.createdAt) },
       ]}
     >

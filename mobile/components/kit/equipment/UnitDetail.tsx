@@ -1,58 +1,78 @@
 import type { ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
+import { printedCodeOf } from '@emw/core/rules/labels';
 import { joined } from '@emw/core/utils/text';
 import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
 import { PlanSection } from '@/components/kit/maintenance/PlanList';
-import { recordLink } from '@/components/kit/records/RecordDetails';
+import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { EditButton } from '@/components/kit/records/WriteButtons';
 import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Section } from '@/components/ui/Section';
 import { ArchiveIcon } from '@/constants/icons';
 import type { Remote } from '@/lib/api/queries';
-import type { Labelled } from '@/lib/api/records';
 import { useRole } from '@/stores/session';
-import { unitFactsOf } from './unitFacts';
+import { RecentVisits } from './RecentVisits';
 import { UnitDocuments, UnitPhotos } from './UnitFiles';
 import { UnitLabel } from './UnitLabel';
+import { retiredBadge } from './unitListing';
 import { UnitParticulars } from './UnitParticulars';
 import { UnitTimeline } from './UnitTimeline';
+import type { Unit } from './useUnitRecords';
 
+/** Without `remote`, it shows the unit as its site's download holds it. */
 export function UnitDetail({
   unit,
   remote,
 }: {
-  unit: Labelled<'equipment'>;
-  remote: Remote<unknown>;
+  unit: Unit;
+  remote?: Remote<unknown>;
 }): ReactElement {
   const isOffice = useRole() !== 'technician';
-  const sitePath = `/sites/${unit.siteId}`;
+  const { id: unitId, siteId, labels, qrCode, createdBy = null } = unit;
+  const source = { unitId, downloaded: !remote };
+  const sitePath = `/sites/${siteId}`;
+  const place = joined([labels.customerId, labels.siteId]);
   return (
     <RecordDetailScreen
       title={unitNameOf(unit)}
       subtitle="Unit"
-      back={sitePath}
-      actions={<EditButton type="equipment" record={unit} />}
+      back={remote ? sitePath : '/'}
+      actions={remote && <EditButton type="equipment" record={{ id: unitId, createdBy }} />}
       remote={remote}
-      side={<UnitParticulars unitId={unit.id} />}
-      facts={unitFactsOf(
-        unit,
-        recordLink(joined([unit.labels.customerId, unit.labels.siteId]), sitePath),
-      )}
+      side={<UnitParticulars {...source} />}
+      facts={[
+        { label: 'Status', value: unit.retired && retiredBadge, full: true },
+        ...factsOf('equipment', unit, {
+          name: null,
+          siteId: remote ? recordLink(place, sitePath) : place,
+        }),
+        { label: 'Label code', value: qrCode && printedCodeOf(qrCode) },
+      ]}
     >
-      <UnitTimeline siteId={unit.siteId} unitId={unit.id} />
-      {!unit.retired && <PlanSection siteId={unit.siteId} unitId={unit.id} />}
-      <UnitDocuments unitId={unit.id} />
-      <UnitPhotos unitId={unit.id} />
-      <UnitLabel id={unit.id} qrCode={unit.qrCode} />
-      {isOffice && (
+      {remote ? (
+        <UnitTimeline siteId={siteId} unitId={unitId} />
+      ) : (
+        <Section title="Recent visits">
+          <Card>
+            <RecentVisits siteId={siteId} unitId={unitId} />
+          </Card>
+        </Section>
+      )}
+      {remote && !unit.retired && <PlanSection siteId={siteId} unitId={unitId} />}
+      <UnitDocuments {...source} />
+      <UnitPhotos {...source} />
+      <UnitLabel unit={unit} downloaded={!remote} />
+      {remote && isOffice && (
         <Button
           label="Build an evidence pack"
           icon={ArchiveIcon}
           variant="secondary"
-          href={`/evidence/${unit.id}`}
+          href={`/evidence/${unitId}`}
         />
       )}
-      <IncidentLinkSection siteId={unit.siteId} unitId={unit.id} />
+      {remote && <IncidentLinkSection siteId={siteId} unitId={unitId} />}
     </RecordDetailScreen>
   );
 }

@@ -15,12 +15,13 @@ import { Text } from '@/components/ui/Text';
 import { CameraIcon, DownloadIcon, PaperclipIcon, TrashIcon } from '@/constants/icons';
 import { api } from '@/lib/api/client';
 import { patchJson, postJson } from '@/lib/api/json';
-import { pathOf, useRecords, type Labelled } from '@/lib/api/records';
+import { pathOf, type Labelled } from '@/lib/api/records';
 import { multipartOf } from '@/lib/api/syncTransport';
 import { downloadAndShare } from '@/lib/platform/download';
 import { newId } from '@/lib/platform/ids';
 import { PHOTO_MIME } from '@/lib/platform/photoFile';
 import { useRole, useWriteLock } from '@/stores/session';
+import { useUnitRecords, type UnitSource } from './useUnitRecords';
 
 type Kind = 'photo' | 'document';
 
@@ -57,20 +58,23 @@ function detach(type: Kind, record?: Labelled<Kind>): void {
   void attempt('It was not removed', () => patchJson(pathOf(type, record.id), edit));
 }
 
-export function UnitPhotos({ unitId }: { unitId: string }): ReactElement {
-  const list = useRecords('photo', { ownerId: unitId, limit: 500 });
+export function UnitPhotos(source: UnitSource): ReactElement {
+  const { unitId, downloaded } = source;
+  const list = useUnitRecords('photo', source);
   const [adding, setAdding] = useState(false);
-  const locked = useWriteLock() !== null;
+  const locked = useWriteLock() !== null || downloaded;
   return (
     <Section
       title="Photos"
       action={
-        <WriteButton
-          label="Add photo"
-          icon={CameraIcon}
-          variant="soft"
-          onPress={() => setAdding(true)}
-        />
+        !downloaded && (
+          <WriteButton
+            label="Add photo"
+            icon={CameraIcon}
+            variant="soft"
+            onPress={() => setAdding(true)}
+          />
+        )
       }
     >
       <RemoteView remote={list} quiet>
@@ -105,6 +109,8 @@ export function UnitPhotos({ unitId }: { unitId: string }): ReactElement {
   );
 }
 
+const nameOf = ({ caption }: Labelled<'document'>): string => caption || 'Document';
+
 function DocumentRow({
   document,
   removable,
@@ -112,7 +118,7 @@ function DocumentRow({
   document: Labelled<'document'>;
   removable: boolean;
 }): ReactElement {
-  const name = document.caption || 'Document';
+  const name = nameOf(document);
   const offer = {
     url: `/files/${document.fileKey}`,
     params: {},
@@ -148,10 +154,11 @@ function DocumentRow({
   );
 }
 
-export function UnitDocuments({ unitId }: { unitId: string }): ReactElement {
-  const list = useRecords('document', { ownerId: unitId, limit: 500 });
+export function UnitDocuments(source: UnitSource): ReactElement {
+  const { unitId, downloaded } = source;
+  const list = useUnitRecords('document', source);
   const [busy, setBusy] = useState(false);
-  const writes = canCreate(useRole(), 'document');
+  const writes = canCreate(useRole(), 'document') && !downloaded;
   const removable = useWriteLock() === null && writes;
   async function add(): Promise<void> {
     const { assets } = await getDocumentAsync({ multiple: true, base64: false });
@@ -180,14 +187,17 @@ export function UnitDocuments({ unitId }: { unitId: string }): ReactElement {
       }
     >
       <RemoteView remote={list} quiet>
-        {(all) => {
-          const documents = all.filter(({ fileKey }) => fileKey);
+        {(documents) => {
           if (documents.length === 0) return <Text color="muted">None added.</Text>;
           return (
             <ListGroup>
-              {documents.map((document) => (
-                <DocumentRow key={document.id} {...{ document, removable }} />
-              ))}
+              {documents.map((document) =>
+                downloaded ? (
+                  <ListRow key={document.id} title={nameOf(document)} />
+                ) : (
+                  <DocumentRow key={document.id} {...{ document, removable }} />
+                ),
+              )}
             </ListGroup>
           );
         }}

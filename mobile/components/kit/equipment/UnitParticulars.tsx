@@ -1,11 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { canCreate } from '@emw/core/records/permissions';
-import { COVERAGE_KINDS } from '@emw/core/records/register';
+import { COVERAGE_NAMES } from '@emw/core/records/register';
 import { definitionOf } from '@emw/core/records/registry';
-import { FormChoice } from '@/components/kit/form/FormChoice';
-import { FormDate } from '@/components/kit/form/FormDate';
+import { FormFields } from '@/components/kit/form/FormFields';
 import { FormSheet } from '@/components/kit/form/FormScreen';
-import { FormText } from '@/components/kit/form/FormText';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
 import { RecordReviewSheet } from '@/components/kit/records/RecordReviewSheet';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
@@ -17,18 +15,17 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { PlusIcon } from '@/constants/icons';
-import { useRecords, type Labelled } from '@/lib/api/records';
+import type { Labelled } from '@/lib/api/records';
 import { useRole, useWriteLock } from '@/stores/session';
-import { COVERAGE_NAMES, coverageBadgeOf, coverageWordsOf } from './unitFacts';
+import { coverageBadgeOf, coverageWordsOf } from './coverageWords';
+import { useUnitRecords, type UnitSource } from './useUnitRecords';
 
 type Kind = 'component' | 'coverage';
 
-interface ParticularsProps<T extends Kind> {
+interface ParticularsProps<T extends Kind> extends UnitSource {
   type: T;
-  unitId: string;
   title: string;
   rowOf: (record: Labelled<T>) => { title: string; subtitle: string | null; trailing?: ReactNode };
-  fields: (form: SchemaForm) => ReactNode;
 }
 
 const nounOf = (type: Kind): string => definitionOf(type).label.toLowerCase();
@@ -36,10 +33,9 @@ const nounOf = (type: Kind): string => definitionOf(type).label.toLowerCase();
 function ParticularSheet({
   type,
   unitId,
-  fields,
   record,
   onClose,
-}: Pick<ParticularsProps<Kind>, 'type' | 'unitId' | 'fields'> & {
+}: Pick<ParticularsProps<Kind>, 'type' | 'unitId'> & {
   record?: Labelled<Kind>;
   onClose: () => void;
 }): ReactElement {
@@ -71,7 +67,7 @@ function ParticularSheet({
       submitLabel={`Save ${noun}`}
       onClose={onClose}
     >
-      {fields(form)}
+      <FormFields form={form} inputs={{ removed: null }} />
       {record && <Button label={`Remove ${noun}`} variant="ghost" onPress={() => void remove()} />}
       {editor.review && (
         <RecordReviewSheet review={editor.review} blockedReason={form.blockedReason} />
@@ -83,12 +79,12 @@ function ParticularSheet({
 function Particulars<T extends Kind>({
   title,
   rowOf,
-  ...sheet
+  type,
+  ...source
 }: ParticularsProps<T>): ReactElement {
-  const { type, unitId } = sheet;
-  const list = useRecords(type, { equipmentId: unitId, removed: false, limit: 500 });
+  const list = useUnitRecords(type, source);
   const [open, setOpen] = useState<{ record?: Labelled<Kind> } | null>(null);
-  const writes = canCreate(useRole(), type);
+  const writes = canCreate(useRole(), type) && !source.downloaded;
   const edits = useWriteLock() === null && writes;
   return (
     <Section
@@ -121,45 +117,36 @@ function Particulars<T extends Kind>({
           )
         }
       </RemoteView>
-      {open && <ParticularSheet {...sheet} {...open} onClose={() => setOpen(null)} />}
+      {open && (
+        <ParticularSheet
+          type={type}
+          unitId={source.unitId}
+          {...open}
+          onClose={() => setOpen(null)}
+        />
+      )}
     </Section>
   );
 }
 
-const KIND_OPTIONS = COVERAGE_KINDS.map((value) => ({ value, label: COVERAGE_NAMES[value] }));
-
-export function UnitParticulars({ unitId }: { unitId: string }): ReactElement {
+export function UnitParticulars(source: UnitSource): ReactElement {
   return (
     <>
       <Particulars
+        {...source}
         type="coverage"
         title="Coverage"
-        unitId={unitId}
         rowOf={(term) => ({
           title: COVERAGE_NAMES[term.kind],
           subtitle: coverageWordsOf(term),
           trailing: coverageBadgeOf(term),
         })}
-        fields={(form) => (
-          <>
-            <FormChoice form={form} name="kind" options={KIND_OPTIONS} />
-            <FormDate form={form} name="startsAt" />
-            <FormDate form={form} name="endsAt" />
-            <FormText form={form} name="reference" kind="identifier" />
-          </>
-        )}
       />
       <Particulars
+        {...source}
         type="component"
         title="Components"
-        unitId={unitId}
         rowOf={({ name, serial }) => ({ title: name, subtitle: serial })}
-        fields={(form) => (
-          <>
-            <FormText form={form} name="name" />
-            <FormText form={form} name="serial" kind="identifier" />
-          </>
-        )}
       />
     </>
   );

@@ -3,22 +3,24 @@ import type * as z from 'zod';
 import { ChipChoice, type ChoiceOption } from '@/components/ui/Choice';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Toggle } from '@/components/ui/Toggle';
+import { optionsOf } from './options';
 import { useField, type FieldProps } from './useField';
 
 /** One of a few options, all in view. For more than about six, use `FormPicker`. */
 export function FormChoice<Schema extends z.ZodObject>(
   props: FieldProps<Schema> & {
-    options: readonly ChoiceOption<unknown>[];
+    /** Unless they are the field's own choices. */
+    options?: readonly ChoiceOption<unknown>[];
     /** Runs after the person has chosen. */
     onChanged?: (value: unknown) => void;
   },
 ): ReactElement {
-  const { value, onChange, frame } = useField(props);
+  const { value, onChange, frame, traits } = useField(props);
   return (
     <FieldFrame {...frame}>
       <ChipChoice
         label={frame.label}
-        options={props.options}
+        options={props.options ?? optionsOf(traits?.choices ?? {})}
         value={value}
         onChange={(chosen) => {
           onChange(chosen);

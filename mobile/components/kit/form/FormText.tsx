@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { Platform, type TextInputProps } from 'react-native';
 import type * as z from 'zod';
+import type { FieldKind } from '@emw/core/records/fields';
 import { TextField } from '@/components/ui/TextField';
 import { useField, type FieldProps } from './useField';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 
-const KINDS = {
-  text: {},
-  long: { multiline: true },
-  /** Serial numbers and tags, which no dictionary should touch. */
+type InputKind = FieldKind | 'url' | 'password' | 'newPassword' | 'code';
+
+const KINDS: Partial<Record<InputKind, Omit<TextInputProps, 'style'>>> = {
+  name: { autoCapitalize: 'words' },
+  lines: { multiline: true },
+  prose: { multiline: true },
   identifier: { autoCapitalize: 'characters', autoCorrect: false },
   email: { ...VERBATIM, inputMode: 'email' },
   phone: { inputMode: 'tel' },
@@ -25,13 +28,14 @@ const KINDS = {
     android: { keyboardType: 'numeric' },
     default: {},
   }),
-} satisfies Record<string, TextInputProps>;
+};
 
 interface FormTextProps<Schema extends z.ZodObject>
   extends
     FieldProps<Schema>,
     Pick<TextInputProps, 'placeholder' | 'autoFocus' | 'autoComplete' | 'autoCapitalize'> {
-  kind?: keyof typeof KINDS;
+  /** Unless it is the field's own. */
+  kind?: InputKind;
 }
 
 // Anything else stays as typed, for the schema to refuse.
@@ -39,8 +43,9 @@ export const asWholeNumber = (typed: string): number | string =>
   /^\s*\d{1,15}\s*$/.test(typed) ? Number(typed) : typed;
 
 export function FormText<Schema extends z.ZodObject>(props: FormTextProps<Schema>): ReactElement {
-  const { form, name: _name, label: _label, kind = 'text', ...input } = props;
-  const { value, onChange, attach, frame } = useField(props);
+  const { form, name: _name, label: _label, kind: given, ...input } = props;
+  const { value, onChange, attach, frame, traits } = useField(props);
+  const kind = given ?? traits?.kind ?? 'text';
   return (
     <TextField
       {...KINDS[kind]}
@@ -49,7 +54,7 @@ export function FormText<Schema extends z.ZodObject>(props: FormTextProps<Schema
       ref={attach}
       value={String(value ?? '')}
       onChangeText={(typed) => onChange(kind === 'wholeNumber' ? asWholeNumber(typed) : typed)}
-      onSubmitEditing={kind === 'long' ? undefined : form.submit}
+      onSubmitEditing={KINDS[kind]?.multiline ? undefined : form.submit}
     />
   );
 }

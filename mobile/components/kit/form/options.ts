@@ -1,3 +1,4 @@
+import { valuesOf } from '@emw/core/records/fields';
 import { fold, wordsOf } from '@emw/core/utils/text';
 
 export interface Option {
@@ -5,6 +6,11 @@ export interface Option {
   label: string;
   detail?: string | null;
 }
+
+export const optionsOf = <T extends string>(
+  choices: Readonly<Record<T, string>>,
+): { value: T; label: string }[] =>
+  valuesOf(choices).map((value) => ({ value, label: choices[value] }));
 
 /** The options that hold every word of `search`, whatever the case and accents. */
 export function matchingOptions(options: readonly Option[], search: string): Option[] {

@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useController, type ControllerRenderProps } from 'react-hook-form';
 import * as z from 'zod';
+import { traitsOf, type FieldTraits } from '@emw/core/records/fields';
 import type { FieldFrameProps } from '@/components/ui/FieldFrame';
 import type { SchemaForm } from './useSchemaForm';
 
@@ -23,6 +24,7 @@ interface Field extends Pick<ControllerRenderProps, 'onChange'> {
   /** Takes the control that is focused when this field is the first with an error. */
   attach: ControllerRenderProps['ref'];
   frame: FieldFrameProps;
+  traits: FieldTraits | undefined;
 }
 
 function schemaAt(root: z.ZodType, path: string): z.ZodType | undefined {
@@ -32,7 +34,7 @@ function schemaAt(root: z.ZodType, path: string): z.ZodType | undefined {
   }, root);
 }
 
-/** Binds a control to one field. Its label, and whether it is optional, come from the schema. */
+/** Binds a control to one field. Its label, hint and kind, and whether it is optional, come from the schema. */
 export function useField<Schema extends z.ZodObject>(props: FieldProps<Schema>): Field {
   const { form, label, hint, style } = props;
   const name: string = props.name;
@@ -44,16 +46,18 @@ export function useField<Schema extends z.ZodObject>(props: FieldProps<Schema>):
   }, [shown, name]);
 
   const schema = schemaAt(form.schema, name);
+  const traits = traitsOf(schema);
   const whenBlank = schema?.safeParse(undefined);
   return {
     value: field.value ?? whenBlank?.data,
     onChange: field.onChange,
     attach: field.ref,
+    traits,
     frame: {
       label: label ?? schema?.description ?? name,
       optional: whenBlank?.data === null,
       error: fieldState.error?.message,
-      hint,
+      hint: hint ?? traits?.hint,
       style,
     },
   };

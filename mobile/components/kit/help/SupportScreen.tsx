@@ -36,7 +36,7 @@ function MessageForm({ to }: { to: string }): ReactElement {
       <FormText
         form={form}
         name="message"
-        kind="long"
+        kind="prose"
         hint="Say what you did, what you expected and what happened."
       />
     </FormScreen>

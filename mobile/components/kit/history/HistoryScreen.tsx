@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { HistoryLine } from '@emw/core/records/stored';
-import { isPlumbing } from '@emw/core/sync/valueText';
+import { isInternal } from '@emw/core/sync/valueText';
 import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
@@ -24,7 +24,7 @@ const SHOWN_BESIDE: Partial<Record<string, string[]>> = {
 };
 
 const isNews = ({ recordType, field, outcome, oldValue }: HistoryLine): boolean =>
-  !isPlumbing(field) &&
+  !isInternal({ recordType, field }) &&
   !(outcome === 'applied' && oldValue === null && SHOWN_BESIDE[recordType]?.includes(field));
 
 /** Runs of lines from one day. The order stays the server's, whatever a device's clock said. */

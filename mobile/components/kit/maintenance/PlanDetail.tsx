@@ -16,7 +16,7 @@ import {
   TechnicianField,
   useFormClashes,
 } from '@/components/kit/planning/PlanFields';
-import { recordLink } from '@/components/kit/records/RecordDetails';
+import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { EditButton, WriteButton } from '@/components/kit/records/WriteButtons';
 import { templatePathOf, type Template } from '@/components/kit/templates/template';
@@ -57,7 +57,7 @@ function GenerateSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): 
       onClose={onClose}
     >
       <TechnicianField form={form} />
-      <StartField form={form} name="startAt" />
+      <StartField form={form} />
       <FormDateTime form={form} name="endAt" />
       <ClashBanner clashes={clashes} />
       {companions.length > 0 && (
@@ -94,14 +94,16 @@ export function PlanDetail({
       actions={<EditButton type="maintenancePlan" record={plan} />}
       remote={remote}
       facts={[
-        { label: 'Next due', value: dueBadgeOf(plan), full: true },
-        {
-          label: 'Unit',
-          value: recordLink(plan.labels.equipmentId, `/equipment/${plan.equipmentId}`),
-        },
+        ...factsOf('maintenancePlan', plan, {
+          nextDue: dueBadgeOf(plan),
+          equipmentId: recordLink(plan.labels.equipmentId, `/equipment/${plan.equipmentId}`),
+          templateId: recordLink(template?.name, templatePath),
+          nextAction: null,
+          intervalDays: null,
+          intervalMonths: null,
+        }),
         { label: 'Site', value: plan.labels.siteId },
         { label: 'Interval', value: intervalWordsOf(plan) },
-        { label: 'Template', value: recordLink(template?.name, templatePath) },
       ]}
     >
       <Section title="Next visit">

@@ -1,15 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { maintenancePlan, plansForUnitsForm } from '@emw/core/records/maintenance';
 import { canCreate } from '@emw/core/records/permissions';
 import { request } from '@emw/core/records/work';
 import { FormUnits } from '@/components/kit/equipment/FormUnits';
-import { FormToggle } from '@/components/kit/form/FormChoice';
-import { FormDate } from '@/components/kit/form/FormDate';
+import { FormFields } from '@/components/kit/form/FormFields';
 import { FormPicker } from '@/components/kit/form/FormPicker';
 import { FormScreen } from '@/components/kit/form/FormScreen';
-import { FormText } from '@/components/kit/form/FormText';
 import { useSchemaForm, type SchemaForm } from '@/components/kit/form/useSchemaForm';
 import { OfficeOnlyScreen, RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
@@ -34,28 +32,25 @@ const newPlans = plansForUnitsForm
     }
   });
 
-function RhythmFields({ form }: { form: SchemaForm }): ReactElement {
+function TemplateChoice({ form }: { form: SchemaForm }): ReactElement {
   return (
-    <>
-      <FormText
-        form={form}
-        name="nextAction"
-        hint="Such as Yearly service. It titles each request."
-      />
-      <IntervalField form={form} />
-      <FormDate form={form} name="nextDue" />
-      <RemoteView remote={useRemoteList<Template>('/templates')} quiet>
-        {(all) => (
-          <FormPicker
-            form={form}
-            name="templateId"
-            options={all.map(({ id, name }) => ({ value: id, label: name }))}
-          />
-        )}
-      </RemoteView>
-    </>
+    <RemoteView remote={useRemoteList<Template>('/templates')} quiet>
+      {(all) => (
+        <FormPicker
+          form={form}
+          name="templateId"
+          options={all.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+    </RemoteView>
   );
 }
+
+const planInputs = (form: SchemaForm): Record<string, ReactNode> => ({
+  intervalDays: <IntervalField form={form} />,
+  intervalMonths: null,
+  templateId: <TemplateChoice form={form} />,
+});
 
 export function NewPlanForm(): ReactElement {
   const { siteId, unitId } = useLocalSearchParams<{ siteId?: string; unitId?: string }>();
@@ -88,7 +83,7 @@ export function NewPlanForm(): ReactElement {
           hint="Each unit gets its own copy of the plan."
         />
       ) : null}
-      <RhythmFields form={form} />
+      <FormFields form={form} inputs={{ ...planInputs(form), active: null }} />
     </FormScreen>
   );
 }
@@ -102,9 +97,7 @@ export function EditPlanForm({ plan }: { plan: Plan }): ReactElement {
       subtitle={plan.labels.equipmentId}
       back={`/maintenance-plans/${plan.id}`}
       submitLabel="Save plan"
-    >
-      <RhythmFields form={editor.form} />
-      <FormToggle form={editor.form} name="active" hint="A stopped plan is never due." />
-    </RecordFormScreen>
+      inputs={planInputs(editor.form)}
+    />
   );
 }

@@ -1,5 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { PART_STATUS_NAMES } from '@emw/core/records/work';
+import { optionsOf } from '@/components/kit/form/options';
 import { RemoteCards } from '@/components/kit/records/RemoteCards';
 import { AddButton } from '@/components/kit/records/WriteButtons';
 import { ChipChoice } from '@/components/ui/Choice';
@@ -8,9 +10,9 @@ import { Screen } from '@/components/ui/Screen';
 import { PackageIcon } from '@/constants/icons';
 import { useRecords } from '@/lib/api/records';
 import { PartCard } from './PartCard';
-import { AWAITED_STATUSES, PART_STATUS_OPTIONS } from './partStatuses';
+import { AWAITED_STATUSES } from './partStatuses';
 
-const VIEWS = [{ value: AWAITED_STATUSES, label: 'Not received' }, ...PART_STATUS_OPTIONS];
+const VIEWS = [{ value: AWAITED_STATUSES, label: 'Not received' }, ...optionsOf(PART_STATUS_NAMES)];
 
 export function PartList(): ReactElement {
   const { status: asked } = useLocalSearchParams();

@@ -1,10 +1,7 @@
-import { PART_STATUSES } from '@emw/core/records/work';
-import { PART_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
-
-export const PART_STATUS_OPTIONS = PART_STATUSES.map((value) => ({
-  value,
-  label: PART_STATUS_BADGES[value].label,
-}));
+import { valuesOf } from '@emw/core/records/fields';
+import { PART_STATUS_NAMES } from '@emw/core/records/work';
 
 /** A list filter for the parts that have not come yet. */
-export const AWAITED_STATUSES = PART_STATUSES.filter((status) => status !== 'received').join();
+export const AWAITED_STATUSES = valuesOf(PART_STATUS_NAMES)
+  .filter((status) => status !== 'received')
+  .join();

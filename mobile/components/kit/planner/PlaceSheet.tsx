@@ -44,7 +44,7 @@ export function PlaceSheet({
       <ClashBanner clashes={clashes} />
       <TemplateField form={form} />
       <TechnicianField form={form} />
-      <StartField form={form} name="startAt" />
+      <StartField form={form} />
       <FormDateTime form={form} name="endAt" />
     </FormSheet>
   );

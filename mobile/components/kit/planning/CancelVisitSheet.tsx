@@ -36,7 +36,6 @@ export function CancelVisitSheet({
       <FormText
         form={form}
         name="cancelReason"
-        kind="long"
         hint="The technician is told why. Any work already recorded is kept."
       />
     </FormSheet>

@@ -76,7 +76,7 @@ function GroupForm({ site, jobs }: { site: Site; jobs: Job[] }): ReactElement {
       />
       <TechnicianField form={form} />
       <FormDateTime form={form} name="startAt" />
-      <FormText form={form} name="minutesEach" kind="wholeNumber" />
+      <FormText form={form} name="minutesEach" />
       <ClashBanner clashes={clashes} />
       <TemplateField form={form} />
       {times && chosen.length > 0 && (

@@ -56,7 +56,7 @@ export function TemplateField({ form }: PlanFieldProps): ReactElement {
 }
 
 /** Moving the start moves the end with it. The length is remembered while a start is half typed. */
-export function StartField({ form }: PlanFieldProps & { name: 'startAt' }): ReactElement {
+export function StartField({ form }: PlanFieldProps): ReactElement {
   const [lastLength, setLastLength] = useState(USUAL_VISIT_MINUTES);
   function keepLength(start: string, previousStart: string): void {
     const length = minutesOf({ startAt: previousStart, endAt: form.fields.getValues('endAt') });

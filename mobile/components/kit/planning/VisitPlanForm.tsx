@@ -51,14 +51,22 @@ export function VisitPlanForm({ request, visit }: VisitPlanFormProps): ReactElem
       title={visit ? 'Edit visit' : 'Plan visit'}
       subtitle={visit ? visit.labels.requestId : request.title}
       back={requestPath}
-      submitLabel={saveLabelOf(clashes)}
-    >
-      {assignsOthers && <TechnicianField form={form} />}
-      <StartField form={form} name="startAt" />
-      <FormDateTime form={form} name="endAt" />
-      <ClashBanner clashes={clashes} />
-      {!visit && <TemplateField form={form} />}
-      <FormUnits form={form} name="equipmentIds" siteId={siteId} />
-    </RecordFormScreen>
+      submitLabel={saveLabelOf(editor.writable.includes('endAt') ? clashes : [])}
+      inputs={{
+        technicianId: assignsOthers && <TechnicianField form={form} />,
+        startAt: <StartField form={form} />,
+        endAt: (
+          <>
+            <FormDateTime form={form} name="endAt" />
+            <ClashBanner clashes={clashes} />
+          </>
+        ),
+        templateVersionId: <TemplateField form={form} />,
+        equipmentIds: <FormUnits form={form} name="equipmentIds" siteId={siteId} />,
+        startedAt: null,
+        endedAt: null,
+        cancelReason: null,
+      }}
+    />
   );
 }

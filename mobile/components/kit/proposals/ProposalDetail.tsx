@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { proposalReferenceOf } from '@emw/core/records/proposals';
 import { ChangeButton } from '@/components/kit/records/ChangeButton';
-import { emailLink, recordLink } from '@/components/kit/records/RecordDetails';
+import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { EditButton } from '@/components/kit/records/WriteButtons';
 import { placeOf } from '@/components/kit/requests/requestListing';
@@ -77,7 +77,7 @@ export function ProposalDetail({
         { label: 'Status', value: <Badge {...PROPOSAL_BADGES[status]} /> },
         { label: 'Request', value: recordLink(proposal.labels.requestId, requestPath), full: true },
         { label: 'Customer and site', value: placeOf(proposal), full: true },
-        { label: "Customer's email", value: emailLink(proposal.customerEmail), full: true },
+        ...factsOf('proposal', proposal, { currency: null, lines: null }),
         { label: 'Sent on', value: sentAt && formatDateTime(sentAt) },
         { label: 'Email confirmed', value: verifiedAt && formatDateTime(verifiedAt) },
         { label: 'Answered on', value: answeredAt && formatDateTime(answeredAt) },

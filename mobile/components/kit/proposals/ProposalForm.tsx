@@ -1,7 +1,6 @@
 import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Editable } from '@emw/core/records/registry';
-import { FormText } from '@/components/kit/form/FormText';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
 import { RemoteGate } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
@@ -23,23 +22,14 @@ export function ProposalForm({ proposal, initial, ...frame }: ProposalFormProps)
     initial,
     parentId: initial?.requestId,
   });
-  const { form } = editor;
   return (
     <RecordFormScreen
       {...frame}
       editor={editor}
       title={proposal ? 'Edit proposal' : 'New proposal'}
       submitLabel="Save draft"
-    >
-      <FormText
-        form={form}
-        name="customerEmail"
-        kind="email"
-        hint="The link, and the code that opens it, go to this address."
-      />
-      <FormText form={form} name="currency" kind="identifier" />
-      <ProposalLineFields form={form} />
-    </RecordFormScreen>
+      inputs={{ lines: <ProposalLineFields form={editor.form} /> }}
+    />
   );
 }
 

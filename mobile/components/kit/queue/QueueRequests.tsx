@@ -1,8 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { PRIORITY_NAMES } from '@emw/core/records/work';
+import { optionsOf } from '@/components/kit/form/options';
 import { RemoteRecords } from '@/components/kit/records/RemoteRecords';
 import { ACTIVE_STATUSES, REQUEST_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
-import { PRIORITY_OPTIONS } from '@/components/kit/requests/RequestForm';
 import { requestListingOf } from '@/components/kit/requests/requestListing';
 import { Chip } from '@/components/ui/Chip';
 import { ChipChoice } from '@/components/ui/Choice';
@@ -26,7 +27,7 @@ const FILTERS: Filter[] = [
     label: 'Status',
     options: ACTIVE_STATUSES.map((value) => ({ value, label: REQUEST_STATUS_BADGES[value].label })),
   },
-  { name: 'priority', label: 'Priority', options: PRIORITY_OPTIONS },
+  { name: 'priority', label: 'Priority', options: optionsOf(PRIORITY_NAMES) },
   {
     name: 'due',
     label: 'Due',

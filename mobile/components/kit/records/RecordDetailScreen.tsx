@@ -1,8 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StaleNotice } from '@/components/kit/remote/RemoteView';
+import { Banner } from '@/components/ui/Banner';
 import type { Fact } from '@/components/ui/Facts';
 import { TwoPane } from '@/components/ui/Layout';
 import { Screen, type ScreenProps } from '@/components/ui/Screen';
+import { WifiOffIcon } from '@/constants/icons';
 import type { Remote } from '@/lib/api/queries';
 import { queryClient } from '@/lib/api/queryClient';
 import { RecordDetails } from './RecordDetails';
@@ -11,7 +13,8 @@ interface RecordDetailScreenProps extends Pick<
   ScreenProps,
   'title' | 'subtitle' | 'back' | 'actions' | 'footer'
 > {
-  remote: Remote<unknown>;
+  /** Left out for a record that is read from a download. */
+  remote?: Remote<unknown>;
   facts: readonly Fact[];
   /** Sections that stay with the facts. */
   side?: ReactNode;
@@ -29,7 +32,15 @@ export function RecordDetailScreen({
 }: RecordDetailScreenProps): ReactElement {
   return (
     <Screen {...header} onRefresh={() => void queryClient.invalidateQueries()}>
-      <StaleNotice remote={remote} />
+      {remote ? (
+        <StaleNotice remote={remote} />
+      ) : (
+        <Banner
+          tone="neutral"
+          icon={WifiOffIcon}
+          message="This is the downloaded copy. Documents and the full history need a connection."
+        />
+      )}
       <TwoPane
         sideFirst
         side={

@@ -1,11 +1,22 @@
 import type { Href } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import type { FieldKind } from '@emw/core/records/fields';
+import {
+  definitionOf,
+  fieldLabelOf,
+  fieldTraitsOf,
+  type Editable,
+  type RecordType,
+  type Values,
+} from '@emw/core/records/registry';
+import { valueText } from '@emw/core/sync/valueText';
 import { Card } from '@/components/ui/Card';
 import { Facts, type Fact } from '@/components/ui/Facts';
 import { Section } from '@/components/ui/Section';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
+import { DEVICE_WORDING } from '@/lib/device/valueWording';
 import { Linking, StyleSheet } from 'react-native';
 
 /** A record's own fields, on its detail screen. */
@@ -44,11 +55,34 @@ const outsideLink = (text: string, url: string): ReactElement => (
   <FactLink text={text} onPress={() => void Linking.openURL(url).catch(() => undefined)} />
 );
 
-export const phoneLink = (phone: string | null): ReactElement | null =>
-  phone ? outsideLink(phone, `tel:${phone.replace(/[^\d+]/g, '')}`) : null;
+const FULL_LINE: FieldKind[] = ['text', 'lines', 'prose', 'email', 'reference', 'rows'];
+/** These need a link or a badge, which only their screen can give. */
+const NOT_PLAIN: FieldKind[] = ['reference', 'flag', 'file', 'internal'];
 
-export const emailLink = (email: string | null): ReactElement | null =>
-  email ? outsideLink(email, `mailto:${email}`) : null;
+function plainFact(recordType: RecordType, field: string, value: unknown): ReactNode {
+  const { kind } = fieldTraitsOf(recordType, field);
+  if (value === null || value === undefined || NOT_PLAIN.includes(kind)) return null;
+  const text = valueText({ recordType, field }, value, DEVICE_WORDING);
+  if (kind === 'phone') return outsideLink(text, `tel:${text.replace(/[^\d+]/g, '')}`);
+  return kind === 'email' ? outsideLink(text, `mailto:${text}`) : text;
+}
+
+/** A record's fields as facts. Those in `given` come first, as given, and null leaves one out. */
+export function factsOf<T extends RecordType>(
+  type: T,
+  record: Editable<T>,
+  given: Partial<Record<keyof Editable<T>, ReactNode>>,
+): Fact[] {
+  const fields = new Set([...Object.keys(given), ...Object.keys(definitionOf(type).fields)]);
+  return [...fields].map((field) => ({
+    label: fieldLabelOf(type, field),
+    value:
+      field in given
+        ? given[field as keyof Editable<T>]
+        : plainFact(type, field, (record as Values)[field]),
+    full: FULL_LINE.includes(fieldTraitsOf(type, field).kind),
+  }));
+}
 
 // The target is a thumb high, but takes no more room than a line of text.
 const styles = StyleSheet.create({

@@ -1,5 +1,7 @@
 import type { Href } from 'expo-router';
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import type * as z from 'zod';
+import { FormFields, type FormFieldsProps } from '@/components/kit/form/FormFields';
 import { FormScreen, type FormFrameProps } from '@/components/kit/form/FormScreen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -20,25 +22,22 @@ export function OfficeOnlyScreen({ title, back }: { title: string; back: Href })
   );
 }
 
-interface RecordFormScreenProps extends Omit<FormFrameProps, 'form'> {
-  editor: RecordEditor;
+interface RecordFormScreenProps<Schema extends z.ZodObject>
+  extends Omit<FormFrameProps, 'form' | 'children'>, Pick<FormFieldsProps<Schema>, 'inputs'> {
+  editor: RecordEditor<Schema>;
   back: Href;
 }
 
-/** A record's form. A child whose `name` is a field that this member may not set is left out. */
-export function RecordFormScreen({
+/** A record's form, with an input for each field that this member may set. */
+export function RecordFormScreen<Schema extends z.ZodObject>({
   editor: { form, writable, review },
-  children,
+  inputs,
   ...frame
-}: RecordFormScreenProps): ReactElement {
+}: RecordFormScreenProps<Schema>): ReactElement {
   if (writable.length === 0) return <OfficeOnlyScreen title={frame.title} back={frame.back} />;
-  const isShown = (child: ReactNode): boolean => {
-    const name = isValidElement<{ name?: string }>(child) ? child.props.name : undefined;
-    return name === undefined || writable.includes(name);
-  };
   return (
     <FormScreen {...frame} form={form}>
-      {Children.toArray(children).filter(isShown)}
+      <FormFields form={form} names={writable} inputs={inputs} />
       {review && <RecordReviewSheet review={review} blockedReason={form.blockedReason} />}
     </FormScreen>
   );

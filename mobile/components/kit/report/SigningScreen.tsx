@@ -2,12 +2,13 @@ import { base64 } from '@scure/base';
 import { router } from 'expo-router';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { SIGNING_OUTCOMES, type SigningOutcome } from '@emw/core/records/fieldWork';
+import { OUTCOME_NAMES, type SigningOutcome } from '@emw/core/records/fieldWork';
 import type { ReportLayout } from '@emw/core/report/blocks';
 import { REFUSAL_NEEDS_REASON, type Ending } from '@emw/core/sync/device/report/edits';
-import { ACKNOWLEDGEMENT, OUTCOME_NAMES } from '@emw/core/report/wording';
+import { ACKNOWLEDGEMENT } from '@emw/core/report/wording';
 import type { Edit } from '@emw/core/sync/device/types';
 import { visitScope } from '@emw/core/sync/scopes';
+import { optionsOf } from '@/components/kit/form/options';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Choice';
@@ -23,7 +24,7 @@ import { device } from '@/stores/device';
 import { ReportPreview } from './ReportPreview';
 import { useLeaveQuestion } from './useLeaveQuestion';
 
-const OUTCOMES = SIGNING_OUTCOMES.map((value) => ({ value, label: OUTCOME_NAMES[value] }));
+const OUTCOMES = optionsOf(OUTCOME_NAMES);
 
 interface SigningScreenProps {
   visitId: string;

@@ -8,7 +8,7 @@ import {
 } from '@emw/core/sync/device/report/held';
 import { layoutOf } from '@emw/core/report/layout';
 import { latestOf, versionNameOf } from '@emw/core/report/versions';
-import { OUTCOME_NAMES } from '@emw/core/report/wording';
+import { OUTCOME_NAMES } from '@emw/core/records/fieldWork';
 import { joined } from '@emw/core/utils/text';
 import { attempt } from '@/lib/attempt';
 import { Badge } from '@/components/ui/Badge';

@@ -1,9 +1,10 @@
 import { Fragment, type ReactElement } from 'react';
 import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
+import { PRIORITY_NAMES } from '@emw/core/records/work';
 import { PartSection } from '@/components/kit/parts/PartSection';
 import { VisitSection } from '@/components/kit/planning/VisitSection';
 import { ProposalSection } from '@/components/kit/proposals/ProposalSection';
-import { recordLink } from '@/components/kit/records/RecordDetails';
+import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { EditButton } from '@/components/kit/records/WriteButtons';
 import { Badge } from '@/components/ui/Badge';
@@ -13,7 +14,7 @@ import type { Remote } from '@/lib/api/queries';
 import { useRecords, type Labelled } from '@/lib/api/records';
 import { formatDateTime } from '@/lib/format';
 import { ClosingButton } from './ClosingButton';
-import { PRIORITY_NAMES, REQUEST_STATUS_BADGES } from './requestBadges';
+import { REQUEST_STATUS_BADGES } from './requestBadges';
 import { placeOf } from './requestListing';
 import { RequestPhotos } from './RequestPhotos';
 
@@ -51,16 +52,13 @@ export function RequestDetail({
       }
       remote={remote}
       facts={[
-        { label: 'Status', value: <Badge {...REQUEST_STATUS_BADGES[request.status]} /> },
-        { label: 'Priority', value: PRIORITY_NAMES[request.priority] },
-        {
-          label: 'Site',
-          value: recordLink(placeOf(request), `/sites/${request.siteId}`),
-          full: true,
-        },
-        { label: 'Units', value: unitLinks, full: true },
-        { label: 'Reported fault', value: request.description, full: true },
-        { label: 'Due', value: request.dueAt && formatDateTime(request.dueAt) },
+        ...factsOf('request', request, {
+          title: null,
+          status: <Badge {...REQUEST_STATUS_BADGES[request.status]} />,
+          priority: PRIORITY_NAMES[request.priority],
+          siteId: recordLink(placeOf(request), `/sites/${request.siteId}`),
+          equipmentIds: unitLinks,
+        }),
         { label: 'Opened', value: formatDateTime(request.createdAt) },
         { label: 'Closed', value: request.closedAt && formatDateTime(request.closedAt) },
       ]}

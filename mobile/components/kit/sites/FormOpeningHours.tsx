@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormState } from 'react-hook-form';
-import type { OpeningPeriod } from '@emw/core/records/register';
-import { WEEKDAYS } from '@emw/core/sync/valueText';
+import { WEEKDAYS, type OpeningPeriod } from '@emw/core/records/register';
 import { FormChoice } from '@/components/kit/form/FormChoice';
 import { FormText } from '@/components/kit/form/FormText';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';

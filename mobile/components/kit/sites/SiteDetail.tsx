@@ -3,12 +3,11 @@ import { LabelButton } from '@/components/kit/equipment/LabelButton';
 import { unitListing } from '@/components/kit/equipment/unitListing';
 import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
 import { GroupJobsButton } from '@/components/kit/planning/GroupJobs';
-import { phoneLink, recordLink } from '@/components/kit/records/RecordDetails';
+import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
 import { RecordSection } from '@/components/kit/records/RemoteRecords';
 import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
 import { RequestSection } from '@/components/kit/requests/RequestSection';
-import { openingHoursText } from '@/components/kit/visit/JobFacts';
 import type { Remote } from '@/lib/api/queries';
 import { useRecords, type Labelled } from '@/lib/api/records';
 
@@ -34,18 +33,10 @@ export function SiteDetail({
         </>
       }
       remote={remote}
-      facts={[
-        { label: 'Customer', value: recordLink(site.labels.customerId, customerPath), full: true },
-        { label: 'Address', value: site.addressText, full: true },
-        { label: 'Contact on site', value: site.contactName },
-        { label: 'Contact phone', value: phoneLink(site.contactPhone) },
-        {
-          label: 'Opening hours',
-          value: site.openingHours && openingHoursText(site.openingHours),
-          full: true,
-        },
-        { label: 'Notes', value: site.notes, full: true },
-      ]}
+      facts={factsOf('site', site, {
+        name: null,
+        customerId: recordLink(site.labels.customerId, customerPath),
+      })}
     >
       <RecordSection
         title="Units"

@@ -4,7 +4,7 @@ import { joined } from '@emw/core/utils/text';
 import { groupByRecord } from '@emw/core/sync/device/queue';
 import { scopeNameOf, subjectOfChange } from '@emw/core/sync/device/subjects';
 import type { LocalFile, RejectedChange } from '@emw/core/sync/device/types';
-import { isPlumbing, valueText } from '@emw/core/sync/valueText';
+import { isInternal, valueText } from '@emw/core/sync/valueText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/confirm';
@@ -75,7 +75,7 @@ function RejectedRecord({ changes }: { changes: RejectedChange[] }): ReactElemen
   const [{ scope, recordType, recordId, message }] = changes as [RejectedChange];
   const lines = useDevice(({ view }) =>
     changes
-      .filter(({ field }) => !isPlumbing(field))
+      .filter((change) => !isInternal(change))
       .map((change) => {
         const subject = subjectOfChange(view, change);
         const value = valueText({ ...change, subject }, change.value, DEVICE_WORDING);

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import type { ItemKind, TemplateItem } from '@emw/core/records/templates';
+import { ITEM_KIND_NAMES, type ItemKind, type TemplateItem } from '@emw/core/records/templates';
 import { joined } from '@emw/core/utils/text';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { Banner } from '@/components/ui/Banner';
@@ -15,13 +15,7 @@ import {
   PenLineIcon,
   type IconType,
 } from '@/constants/icons';
-import {
-  KIND_NAMES,
-  newestOf,
-  templatePathOf,
-  useCanEditTemplates,
-  type Template,
-} from './template';
+import { newestOf, templatePathOf, useCanEditTemplates, type Template } from './template';
 
 const KIND_ICONS: Record<ItemKind, IconType> = {
   check: CircleCheckIcon,
@@ -82,7 +76,7 @@ export function TemplateDetail({ template }: { template: Template }): ReactEleme
               key={item.id}
               icon={KIND_ICONS[item.kind]}
               title={item.label}
-              subtitle={joined([KIND_NAMES[item.kind], item.unit, normalRangeOf(item)])}
+              subtitle={joined([ITEM_KIND_NAMES[item.kind], item.unit, normalRangeOf(item)])}
             />
           ))}
         </ListGroup>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { ITEM_KINDS, type templateInput } from '@emw/core/records/templates';
+import type { templateInput } from '@emw/core/records/templates';
 import { FormChoice } from '@/components/kit/form/FormChoice';
 import { FormText } from '@/components/kit/form/FormText';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
@@ -11,9 +11,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { ChevronDownIcon, ChevronUpIcon, TrashIcon } from '@/constants/icons';
 import { useWriteLock } from '@/stores/session';
-import { KIND_NAMES } from './template';
 
-const KIND_OPTIONS = ITEM_KINDS.map((value) => ({ value, label: KIND_NAMES[value] }));
 const READING_FIELDS = ['unit', 'min', 'max'];
 
 interface TemplateItemFieldsProps {
@@ -68,17 +66,12 @@ export function TemplateItemFields({
         />
       </Row>
       <FormText form={form} name={`${path}.label`} />
-      <FormChoice
-        form={form}
-        name={`${path}.kind`}
-        options={KIND_OPTIONS}
-        onChanged={clearUnlessReading}
-      />
+      <FormChoice form={form} name={`${path}.kind`} onChanged={clearUnlessReading} />
       {kind === 'reading' && (
         <Row wrap gap="md" align="flex-start">
           <FormText form={form} name={`${path}.unit`} autoCapitalize="none" style={styles.third} />
-          <FormText form={form} name={`${path}.min`} kind="decimal" style={styles.third} />
-          <FormText form={form} name={`${path}.max`} kind="decimal" style={styles.third} />
+          <FormText form={form} name={`${path}.min`} style={styles.third} />
+          <FormText form={form} name={`${path}.max`} style={styles.third} />
         </Row>
       )}
     </Card>

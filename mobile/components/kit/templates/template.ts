@@ -1,5 +1,5 @@
 import { OFFICE_ROLES } from '@emw/core/records/define';
-import type { ItemKind, TemplateVersion } from '@emw/core/records/templates';
+import type { TemplateVersion } from '@emw/core/records/templates';
 import { useRole } from '@/stores/session';
 
 export type PublishedVersion = TemplateVersion & { id: string };
@@ -12,12 +12,6 @@ export interface Template {
 }
 
 export const newestOf = ({ versions }: Template): PublishedVersion => versions.at(-1)!;
-
-export const KIND_NAMES: Record<ItemKind, string> = {
-  check: 'Check',
-  reading: 'Reading',
-  text: 'Text',
-};
 
 export const templatePathOf = (id: string): string => `/templates/${encodeURIComponent(id)}`;
 

@@ -1,8 +1,7 @@
-import { Info } from 'luxon';
 import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { requestReferenceOf } from '@emw/core/records/names';
-import type { OpeningPeriod } from '@emw/core/records/register';
+import { openingHoursText } from '@emw/core/records/register';
 import { joined } from '@emw/core/utils/text';
 import { placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import { deviceVisitStatusOf } from '@emw/core/sync/device/visits';
@@ -15,30 +14,12 @@ import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { ClockIcon, MapPinIcon, PencilIcon, PhoneIcon, UserIcon } from '@/constants/icons';
-import { DEVICE_LOCALE, formatSlot } from '@/lib/format';
+import { formatSlot } from '@/lib/format';
 import { useDevice } from '@/stores/device';
 import { useWriteLock } from '@/stores/session';
 import { FieldMarks } from './FieldMarks';
 import { SiteNotesSheet } from './SiteSheets';
 import { useVisitForm } from './visitForm';
-
-/** Days with the same hours share a line. */
-export function openingHoursText(periods: OpeningPeriod[]): string {
-  const daysByHours = new Map<string, string[]>();
-  const week = Info.weekdays('short', { locale: DEVICE_LOCALE });
-  week.forEach((day, index) => {
-    const hours = periods
-      .filter(({ weekday }) => weekday === index + 1)
-      .map(({ opens, closes }) => `${opens} – ${closes}`)
-      .join(', ');
-    if (hours) daysByHours.set(hours, [...(daysByHours.get(hours) ?? []), day]);
-  });
-  const named = (days: string[]): string =>
-    days.length > 2 && week.join().includes(days.join())
-      ? `${days[0]} – ${days.at(-1)}`
-      : days.join(', ');
-  return [...daysByHours].map(([hours, days]) => `${named(days)}: ${hours}`).join('\n');
-}
 
 function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
   // "+44 (0)117 …" is dialled without its bracketed zero, and nobody dials "ext. 12".

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { RecentVisits } from '@/components/kit/equipment/RecentVisits';
 import { useVisitLock } from '@/components/kit/report/useVisitLock';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
@@ -10,7 +11,6 @@ import { JobFacts } from './JobFacts';
 import { OtherUnitsSheet, UnitSheet, useUnitOptions } from './SiteSheets';
 import { StepCards } from './StepCards';
 import type { Step } from './steps';
-import { RecentVisits } from './UnitFacts';
 import { useVisitForm } from './visitForm';
 
 interface JobStepProps {
@@ -68,7 +68,7 @@ export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
       </Section>
       <Section title="Recent visits">
         <Card>
-          <RecentVisits />
+          <RecentVisits siteId={held.siteId} before={held.id} />
         </Card>
       </Section>
       <ListGroup>

@@ -5,16 +5,13 @@ import * as z from 'zod';
 import { request, visit } from '@emw/core/records/work';
 import { joined } from '@emw/core/utils/text';
 import { visitScope } from '@emw/core/sync/scopes';
-import { FormChoice } from '@/components/kit/form/FormChoice';
-import { FormDateTime } from '@/components/kit/form/FormDate';
+import { FormFields } from '@/components/kit/form/FormFields';
 import { FormMultiSelect } from '@/components/kit/form/FormMultiSelect';
 import { FormPicker } from '@/components/kit/form/FormPicker';
 import { FormScreen } from '@/components/kit/form/FormScreen';
-import { FormText } from '@/components/kit/form/FormText';
 import { idFrom, type SavedRecord } from '@/components/kit/form/newRecord';
 import type { Option } from '@/components/kit/form/options';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
-import { PRIORITY_OPTIONS } from '@/components/kit/requests/RequestForm';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -27,7 +24,7 @@ import { useUnitOptions } from './SiteSheets';
 const { siteId, equipmentIds, title, description, priority } = request.fields;
 const { templateVersionId, startAt, endAt } = visit.fields;
 const schema = z
-  .object({ siteId, equipmentIds, title, description, priority, templateVersionId, startAt, endAt })
+  .object({ siteId, title, description, priority, equipmentIds, templateVersionId, startAt, endAt })
   .refine((job) => job.startAt < job.endAt, {
     path: ['endAt'],
     error: 'The end must be after the start.',
@@ -92,20 +89,26 @@ function NewJobForm({ sites, atSite }: { sites: Option[]; atSite?: string }): Re
       back="/day"
       submitLabel="Create job"
     >
-      <FormPicker
+      <FormFields
         form={form}
-        name="siteId"
-        hint="Any site downloaded to this device."
-        options={sites}
-        onChanged={() => form.fields.setValue('equipmentIds', [])}
+        inputs={{
+          siteId: (
+            <FormPicker
+              form={form}
+              name="siteId"
+              hint="Any site downloaded to this device."
+              options={sites}
+              onChanged={() => form.fields.setValue('equipmentIds', [])}
+            />
+          ),
+          equipmentIds: units.length > 0 && (
+            <FormMultiSelect form={form} name="equipmentIds" options={units} />
+          ),
+          templateVersionId: (
+            <FormPicker form={form} name="templateVersionId" options={templates} />
+          ),
+        }}
       />
-      <FormText form={form} name="title" />
-      <FormText form={form} name="description" kind="long" />
-      <FormChoice form={form} name="priority" options={PRIORITY_OPTIONS} />
-      {units.length > 0 && <FormMultiSelect form={form} name="equipmentIds" options={units} />}
-      <FormPicker form={form} name="templateVersionId" options={templates} />
-      <FormDateTime form={form} name="startAt" />
-      <FormDateTime form={form} name="endAt" />
     </FormScreen>
   );
 }

@@ -3,9 +3,8 @@ import { canEdit } from '@emw/core/records/permissions';
 import { joined } from '@emw/core/utils/text';
 import type { ShownRecord } from '@emw/core/sync/device/types';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
-import { FormToggle } from '@/components/kit/form/FormChoice';
+import { FormFields } from '@/components/kit/form/FormFields';
 import { FormSheet } from '@/components/kit/form/FormScreen';
-import { FormText } from '@/components/kit/form/FormText';
 import { PART_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { toast } from '@/components/ui/toast';
@@ -31,7 +30,6 @@ export function PartSheet({ unit, partId, onClose }: PartSheetProps): ReactEleme
     scope,
     recordType: 'part',
     recordId: partId,
-    fields: ['name', 'qty', 'blocking'],
     create: partId ? undefined : { values, draftId: `${held.id}:${unit?.id ?? ''}` },
     onSaved() {
       toast.success('Part saved');
@@ -46,9 +44,7 @@ export function PartSheet({ unit, partId, onClose }: PartSheetProps): ReactEleme
       submitLabel="Save part"
       onClose={onClose}
     >
-      <FormText form={form} name="name" autoFocus={!partId} />
-      <FormText form={form} name="qty" kind="wholeNumber" />
-      <FormToggle form={form} name="blocking" hint="The job stays open until it has arrived." />
+      <FormFields form={form} autoFocus={!partId} />
     </FormSheet>
   );
 }

@@ -4,9 +4,8 @@ import { joined } from '@emw/core/utils/text';
 import type { Edit } from '@emw/core/sync/device/types';
 import type { HeldVisit } from '@emw/core/sync/device/visits';
 import { siteScope, visitScope } from '@emw/core/sync/scopes';
-import { FormDate } from '@/components/kit/form/FormDate';
+import { FormFields } from '@/components/kit/form/FormFields';
 import { FormSheet } from '@/components/kit/form/FormScreen';
-import { FormText } from '@/components/kit/form/FormText';
 import { matchingOptions, type Option } from '@/components/kit/form/options';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -57,7 +56,6 @@ export function UnitSheet({ unitId, onSaved, onClose }: UnitSheetProps): ReactEl
     scope: siteScope(held.siteId),
     recordType: 'equipment',
     recordId: unitId,
-    fields: ['name', 'location', 'manufacturer', 'model', 'serial', 'tag', 'installedAt'],
     create: unitId ? undefined : { values: { siteId: held.siteId }, draftId: held.id },
     alongWith: (recordId) => (unitId ? [] : [membershipEdit(held, recordId, true)]),
     onSaved(recordId) {
@@ -73,13 +71,7 @@ export function UnitSheet({ unitId, onSaved, onClose }: UnitSheetProps): ReactEl
       submitLabel="Save unit"
       onClose={onClose}
     >
-      <FormText form={form} name="name" autoFocus={!unitId} />
-      <FormText form={form} name="location" />
-      <FormText form={form} name="manufacturer" />
-      <FormText form={form} name="model" kind="identifier" />
-      <FormText form={form} name="serial" kind="identifier" />
-      <FormText form={form} name="tag" kind="identifier" />
-      <FormDate form={form} name="installedAt" />
+      <FormFields form={form} autoFocus={!unitId} />
     </FormSheet>
   );
 }
@@ -132,7 +124,6 @@ export function SiteNotesSheet({ onClose }: { onClose: () => void }): ReactEleme
     scope: siteScope(siteId),
     recordType: 'site',
     recordId: siteId,
-    fields: ['notes'],
     onSaved: onClose,
   });
   return (
@@ -143,7 +134,7 @@ export function SiteNotesSheet({ onClose }: { onClose: () => void }): ReactEleme
       submitLabel="Save notes"
       onClose={onClose}
     >
-      <FormText form={form} name="notes" kind="long" autoFocus hint="Access, parking, hazards." />
+      <FormFields form={form} autoFocus />
     </FormSheet>
   );
 }

@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { COVERAGE_NAMES } from '@emw/core/records/register';
 import { joined } from '@emw/core/utils/text';
 import { coverageInForce, lastEndedCoverage } from '@emw/core/rules/coverage';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
+import { RecentVisits } from '@/components/kit/equipment/RecentVisits';
+import { factsOf } from '@/components/kit/records/RecordDetails';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -20,9 +23,6 @@ import { FieldMarks } from './FieldMarks';
 import { setUnitOnVisit, UnitSheet } from './SiteSheets';
 import { useVisitForm } from './visitForm';
 
-const KINDS = { warranty: 'Warranty', contract: 'Contract' };
-const RECENT_VISITS = 3;
-
 /** What covers the unit on the day of the visit. */
 export function CoverageBadges({ unitId }: { unitId: string }): ReactElement {
   const { visit } = useVisitForm().held;
@@ -39,48 +39,19 @@ export function CoverageBadges({ unitId }: { unitId: string }): ReactElement {
           key={id}
           tone="success"
           icon={ShieldCheckIcon}
-          label={`${KINDS[kind]} until ${formatDate(endsAt)}`}
+          label={`${COVERAGE_NAMES[kind]} until ${formatDate(endsAt)}`}
         />
       ))}
       {inForce.length === 0 && (
         <Badge
-          label={ended ? `${KINDS[ended.kind]} ended ${formatDate(ended.endsAt)}` : 'No coverage'}
+          label={
+            ended
+              ? `${COVERAGE_NAMES[ended.kind]} ended ${formatDate(ended.endsAt)}`
+              : 'No coverage'
+          }
         />
       )}
     </Row>
-  );
-}
-
-/** The latest finished visits to one unit, or without a unit to the site, with what they found. */
-export function RecentVisits({ unitId }: { unitId?: string }): ReactElement {
-  const { held } = useVisitForm();
-  const members = useDevice(({ view }) => view.all('member'));
-  const visits = useDevice(({ view }) => view.where('pastVisit', 'siteId', held.siteId))
-    .filter(({ id, values }) => id !== held.id && (!unitId || values.equipmentIds.includes(unitId)))
-    .sort((left, right) => right.values.performedAt.localeCompare(left.values.performedAt))
-    .slice(0, RECENT_VISITS);
-  if (visits.length === 0) return <Text color="muted">No earlier visits.</Text>;
-  return (
-    <Stack>
-      {visits.map(({ id, values: { title, performedAt, technicianId, findings } }) => (
-        <Stack key={id} gap="none">
-          <Text variant="label">{title}</Text>
-          <Text variant="small" color="muted">
-            {joined([
-              formatDate(performedAt),
-              members.find((member) => member.id === technicianId)?.values.name,
-            ])}
-          </Text>
-          {findings
-            .filter(({ equipmentId }) => !unitId || (equipmentId ?? unitId) === unitId)
-            .map(({ text }, index) => (
-              <Text key={index} variant="small">
-                {text}
-              </Text>
-            ))}
-        </Stack>
-      ))}
-    </Stack>
   );
 }
 
@@ -117,16 +88,13 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
               <Divider />
               <Facts
                 items={[
-                  { label: 'Manufacturer', value: equipment.manufacturer },
-                  { label: 'Model', value: equipment.model },
-                  { label: 'Serial number', value: equipment.serial },
-                  { label: 'Tag', value: equipment.tag },
-                  {
-                    label: 'Installed',
-                    value: equipment.installedAt && formatDate(equipment.installedAt),
-                  },
+                  ...factsOf('equipment', equipment, { name: null, location: null }),
                   { label: 'Components', value: components.join('\n'), full: true },
-                  { label: 'Recent visits', value: <RecentVisits unitId={unit.id} />, full: true },
+                  {
+                    label: 'Recent visits',
+                    value: <RecentVisits siteId={held.siteId} unitId={unit.id} before={held.id} />,
+                    full: true,
+                  },
                 ]}
               />
               <Row wrap>

@@ -5,6 +5,7 @@ import {
   type RecordType,
   type Values,
 } from '@emw/core/records/registry';
+import { canEdit } from '@emw/core/records/permissions';
 import type { Edit } from '@emw/core/sync/device/types';
 import type { Revs } from '@emw/core/sync/wire';
 import type { SavedRecord } from '@/components/kit/form/newRecord';
@@ -18,7 +19,6 @@ interface DeviceFormOptions<T extends RecordType> {
   recordType: T;
   /** Left out for a new record. */
   recordId?: string;
-  fields: readonly (keyof Editable<T> & string)[];
   /** For a new record: its other values, and the name that its draft is kept under. */
   create?: { values: Partial<Editable<T>>; draftId: string };
   /** Further edits, stored in the same write. */
@@ -26,12 +26,15 @@ interface DeviceFormOptions<T extends RecordType> {
   onSaved: (recordId: string) => void;
 }
 
-/** A form for some fields of one record that saves to the device, so it works offline. */
+/** A form for the details of a record that are edited on site. It saves to the device, so it works offline. */
 export function useDeviceForm<T extends RecordType>(
   options: DeviceFormOptions<T>,
 ): SchemaForm<z.ZodObject, Revs> {
-  const { scope, recordType, recordId, fields, create, onSaved } = options;
+  const { scope, recordType, recordId, create, onSaved } = options;
   const definition = definitionOf(recordType);
+  const fields = Object.keys(definition.fields).filter(
+    (field) => canEdit('technician', recordType, field, true) && !definition.references?.[field],
+  );
   const shown = recordId ? device().view.get(recordType, recordId) : undefined;
   const perField = <V>(valueOf: (field: string) => V): Record<string, V> =>
     Object.fromEntries(fields.map((field) => [field, valueOf(field)]));

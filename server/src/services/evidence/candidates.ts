@@ -1,6 +1,7 @@
 import type { EvidenceItem } from '@emw/core/business/evidence';
 import { requestReferenceOf } from '@emw/core/records/names';
-import { clockOf, OUTCOME_NAMES, type ReportClock } from '@emw/core/report/wording';
+import { OUTCOME_NAMES } from '@emw/core/records/fieldWork';
+import { clockOf, type ReportClock } from '@emw/core/report/wording';
 import { joined } from '@emw/core/utils/text';
 import { and, arrayContains, desc, eq, isNotNull, isNull, or } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';

@@ -1,3 +1,4 @@
+import { COVERAGE_NAMES } from '@emw/core/records/register';
 import {
   evidencePackNameOf,
   type EvidenceItem,
@@ -34,7 +35,7 @@ const STATES: Record<CoverageState, string> = {
 };
 
 function coverageLineOf(term: Row<'coverage'>, day: string): string {
-  const kind = term.kind === 'warranty' ? 'Warranty' : 'Contract';
+  const kind = COVERAGE_NAMES[term.kind];
   const start = term.startsAt ? `${dateText(term.startsAt)} to` : 'until';
   const state = STATES[coverageStateOn(term, day)];
   return `${joined([kind, term.reference], ' ')}: ${start} ${dateText(term.endsAt)} (${state})`;

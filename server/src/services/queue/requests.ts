@@ -1,6 +1,6 @@
 import { DUE_FILTERS, type DueFilter } from '@emw/core/business/dispatch';
 import * as field from '@emw/core/records/fields';
-import { PRIORITIES, REQUEST_STATUSES } from '@emw/core/records/work';
+import { PRIORITY_NAMES, REQUEST_STATUS_NAMES } from '@emw/core/records/work';
 import { dayAt, spanOfDays } from '@emw/core/utils/calendar';
 import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import * as z from 'zod';
@@ -13,8 +13,8 @@ import { RowCache } from '../../base/records/rowCache';
 import type { RecordRow } from '../../base/records/tables';
 
 const queueQuery = pageQuery.extend({
-  status: field.oneOf(REQUEST_STATUSES).optional(),
-  priority: field.oneOf(PRIORITIES).optional(),
+  status: field.choice(REQUEST_STATUS_NAMES).optional(),
+  priority: field.choice(PRIORITY_NAMES).optional(),
   due: field.oneOf(DUE_FILTERS).optional(),
   siteId: field.id.optional(),
   unplanned: z.stringbool('Enter true or false.').optional(),

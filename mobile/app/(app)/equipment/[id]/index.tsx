@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { HeldUnit } from '@/components/kit/equipment/HeldUnit';
 import { UnitDetail } from '@/components/kit/equipment/UnitDetail';
 import { RemoteAbsence } from '@/components/kit/remote/RemoteView';
 import { Screen } from '@/components/ui/Screen';
@@ -11,9 +10,16 @@ import { useDevice } from '@/stores/device';
 export default function UnitScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const remote = useRecord('equipment', id);
-  const held = useDevice(({ view }) => view.get('equipment', id));
+  const { unit, site, customer } = useDevice(({ view }) => {
+    const unit = view.get('equipment', id)?.values;
+    const site = unit && view.get('site', unit.siteId)?.values;
+    return { unit, site, customer: site && view.get('customer', site.customerId)?.values };
+  });
   const online = useOnline();
-  if (held && (!online || (remote.problem && !remote.data))) return <HeldUnit unit={held} />;
+  if (unit && (!online || (remote.problem && !remote.data))) {
+    const labels = { siteId: site?.name, customerId: customer?.name };
+    return <UnitDetail key="downloaded" unit={{ ...unit, id, labels }} />;
+  }
   if (remote.data) return <UnitDetail key={id} unit={remote.data} remote={remote} />;
   return (
     <Screen title="Unit" back="/equipment">
