@@ -100,7 +100,7 @@ test('a refused photo shows its cause, is in a saved copy, and can be tried agai
   firm,
 }) => {
   const json = { code: 'unsupported', message: 'This picture is damaged.' };
-  await page.route('**/api/files', (route) => route.fulfill({ status: 415, json }));
+  await page.route('**/api/files/pieces?*', (route) => route.fulfill({ status: 415, json }));
   await addPhoto(page);
   await expect(page.getByRole('dialog')).toBeHidden();
   await pill(page).click();
@@ -112,7 +112,7 @@ test('a refused photo shows its cause, is in a saved copy, and can be tried agai
   expect(await readFile(await download.path(), 'utf8')).toContain('data:image/jpeg;base64,/9j/');
   await press(page, 'Cancel');
 
-  await page.unroute('**/api/files');
+  await page.unroute('**/api/files/pieces?*');
   await press(page, 'Try again');
   await expect(pill(page)).toHaveText('All synced');
   const [photo] = (await firm.office.get(`/photos?ownerId=${job.visit.id}`)).items;
@@ -124,7 +124,7 @@ test('a refused photo goes only when confirmed, and then holds nothing back', as
   firm,
 }) => {
   const json = { code: 'unsupported', message: 'This picture is damaged.' };
-  await page.route('**/api/files', (route) => route.fulfill({ status: 415, json }));
+  await page.route('**/api/files/pieces?*', (route) => route.fulfill({ status: 415, json }));
   await addPhoto(page);
   await expect(pill(page)).toHaveText('1 to review');
   await pill(page).click();

@@ -89,8 +89,8 @@ test('field case 8: the second of five photos always fails, and holds back nothi
     .locator('img')
     .evaluate(async ({ src }) => [...new Uint8Array(await (await fetch(src)).arrayBuffer())]);
   const secondKey = createHash('sha256').update(Buffer.from(second)).digest('hex');
-  await context.route('**/api/files', (route) =>
-    route.request().postDataBuffer()?.includes(secondKey)
+  await context.route('**/api/files/pieces?*', (route) =>
+    route.request().url().includes(secondKey)
       ? route.fulfill({ status: 422, json: { code: 'bad_file', message: 'It cannot be read.' } })
       : route.fallback(),
   );

@@ -76,5 +76,15 @@ export function formatRelative(moment: Moment, now: Moment = Date.now()): string
 }
 
 /** "1 visit", "3 visits" */
+const sizeNumber = (value: number): string =>
+  value.toLocaleString(DEVICE_LOCALE, { maximumFractionDigits: 1 });
+
+/** "0.4 of 1.2 MB". The part is rounded down, so that it never claims too much. */
+export function formatBytesOf(part: number, whole: number): string {
+  const [unit, step, size] = whole < 1e6 ? ['kB', 1e3, 1e3] : ['MB', 1e5, 1e6];
+  const done = sizeNumber((Math.floor(part / step) * step) / size);
+  return `${done} of ${sizeNumber((Math.ceil(whole / step) * step) / size)} ${unit}`;
+}
+
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
   `${count.toLocaleString(DEVICE_LOCALE)} ${count === 1 ? one : many}`;

@@ -1,10 +1,21 @@
-import type { FileUpload, HttpAnswer, Transport } from '@emw/core/sync/device/ports';
+import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';
 import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { gzipSync, strToU8 } from 'fflate';
 
 const STALL_MS = 15_000;
+const SLOWEST_BYTES_PER_MS = 2;
+const LONGEST_SENDING_MS = 120_000;
+
+/**
+ * A socket reports a body as sent once it is in the system's buffer, so silence proves nothing until
+ * a slow link could have carried it.
+ */
+function sendingMsOf(body: unknown): number {
+  const bytes = typeof body === 'string' ? body.length : ((body as ArrayBuffer)?.byteLength ?? 0);
+  return Math.min(bytes / SLOWEST_BYTES_PER_MS, LONGEST_SENDING_MS);
+}
 
 export interface TransportOptions {
   /**
@@ -16,7 +27,7 @@ export interface TransportOptions {
 
 /** Built by hand because React Native's FormData cannot carry bytes. No file contains its own hash. */
 export function multipartOf(
-  { key, mime, bytes }: Omit<FileUpload, 'onProgress'>,
+  { key, mime, bytes }: { key: string; mime: string; bytes: Uint8Array },
   extension = '',
 ): AxiosRequestConfig {
   const head = [
@@ -38,28 +49,25 @@ export function createSyncTransport(
   /** Gives up only when nothing moves, so that a slow link still finishes. */
   async function exchange(
     request: AxiosRequestConfig,
-    onSent?: (bytes: number) => void,
-  ): Promise<HttpAnswer & { sha256?: string }> {
+  ): Promise<HttpAnswer & { headers?: Record<string, unknown> }> {
     const stalled = new AbortController();
     let timer: ReturnType<typeof setTimeout> | undefined;
     let finished = false;
-    const noteProgress = (): void => {
+    const allow = (extraMs: number): void => {
       clearTimeout(timer);
-      if (!finished) timer = setTimeout(() => stalled.abort(), STALL_MS);
+      if (!finished) timer = setTimeout(() => stalled.abort(), STALL_MS + extraMs);
     };
-    noteProgress();
+    const sendingMs = sendingMsOf(request.data);
+    allow(sendingMs);
     try {
       const { status, data, headers } = await client.request<unknown>({
         ...request,
         timeout: 0,
         signal: stalled.signal,
-        onDownloadProgress: noteProgress,
-        onUploadProgress: ({ loaded }) => {
-          noteProgress();
-          if (!finished) onSent?.(loaded);
-        },
+        onDownloadProgress: () => allow(0),
+        onUploadProgress: () => allow(sendingMs),
       });
-      return { status, body: data, sha256: headers[FILE_HASH_HEADER] as string | undefined };
+      return { status, body: data, headers };
     } catch (error) {
       // Refusals arrive as errors so that the client's interceptors hear them too.
       if (!isAxiosError(error) || !error.response) throw error;
@@ -88,17 +96,28 @@ export function createSyncTransport(
         params: { ids: visitIds.join(','), held: JSON.stringify(held), ...request },
       }),
 
-    upload: (file) =>
-      exchange({ method: 'POST', url: '/files', ...multipartOf(file) }, (sent) =>
-        file.onProgress(Math.min(sent, file.bytes.length)),
-      ),
+    upload: (place, bytes) =>
+      exchange({
+        method: 'POST',
+        url: '/files/pieces',
+        params: place,
+        data: bytes.length > 0 ? new Uint8Array(bytes).buffer : undefined,
+        headers: { 'Content-Type': 'application/octet-stream' },
+      }),
 
-    async fetchFile(key) {
-      const { status, body, sha256 } = await exchange({
+    async fetchFile(key, offset, length) {
+      const { status, body, headers } = await exchange({
         url: `/files/${key}`,
+        headers: { Range: `bytes=${offset}-${offset + length - 1}` },
         responseType: 'arraybuffer',
       });
-      return { status, sha256, body: status === 200 ? new Uint8Array(body as ArrayBuffer) : null };
+      if (status !== 200 && status !== 206) return { bytes: null };
+      const size = /\/(\d+)$/.exec(String(headers?.['content-range']))?.[1];
+      return {
+        bytes: new Uint8Array(body as ArrayBuffer),
+        size: size === undefined ? undefined : Number(size),
+        sha256: headers?.[FILE_HASH_HEADER] as string | undefined,
+      };
     },
   };
 }

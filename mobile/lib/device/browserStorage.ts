@@ -1,28 +1,184 @@
-import type { DeviceStorage } from '@emw/core/sync/device/ports';
-import { openDB, type IDBPTransaction } from 'idb';
+import type { DeviceStorage, StorageWrite } from '@emw/core/sync/device/ports';
+import { isOutOfRoom } from '@emw/core/sync/device/store';
+import type { IDBPDatabase, IDBPTransaction } from 'idb';
 import { newId } from '../platform/ids';
+import {
+  anotherTabOwns,
+  lookAtDatabase,
+  openBrowserDatabase,
+  readersOver,
+  STORES,
+  type Connection,
+} from './browserDatabase';
+import { fileRowKeyOf, isUnsentFile } from './fileRows';
 
-const STORES = ['values', 'files', 'owner'];
 const TOKEN = 'token';
 
 type Writing = IDBPTransaction<unknown, string[], 'readwrite'>;
+type Change = (writing: Writing) => Iterable<Promise<unknown>>;
 
 export interface BrowserStorage extends DeviceStorage {
+  /** No tab had claimed the database before: it is new, or the browser has cleared it. */
+  isNew: boolean;
+  /** Reconnects if need be, and writes everything back if the browser has cleared the database. */
+  mend(): Promise<void>;
+  /** From then on it can only be read. */
   close(): void;
+}
+
+export interface DatabaseEvents {
+  ousted(): void;
+  written(): void;
+  /** After each reconnection, with what made it fail, or null. */
+  mended(failure: unknown): void;
+}
+
+async function transact(database: IDBPDatabase, change: Change): Promise<void> {
+  const writing = database.transaction(STORES, 'readwrite', { durability: 'strict' });
+  // A request that fails aborts the transaction, which `done` reports.
+  const send = (request: Promise<unknown>): void => void request.catch(() => undefined);
+  try {
+    for (const request of change(writing)) send(request);
+    writing.commit();
+  } catch (error) {
+    send(writing.done);
+    writing.abort();
+    throw error;
+  }
+  await writing.done;
+}
+
+function* putAll(writing: Writing, name: string, entries: StorageWrite): ReturnType<Change> {
+  const store = writing.objectStore(name);
+  for (const [key, value] of entries) {
+    yield value === undefined ? store.delete(key) : store.put(value, key);
+  }
 }
 
 /**
  * Opens the database as its only writer. A claim stores the ousted owner's token as a key, and
  * every write begins by adding its own token as one. So the database itself refuses a tab that has
  * lost it, however late that tab wakes, and a write commits without waiting for a busy page.
+ *
+ * A browser may drop the connection without a word, or clear the database under an open page. So the
+ * values (the engine's own objects) and the unsent files stay in memory, to be written back.
  */
-export async function claimDatabase(name: string, onLost: () => void): Promise<BrowserStorage> {
+export async function claimDatabase(name: string, events: DatabaseEvents): Promise<BrowserStorage> {
   const token = newId();
-  const database = await openDB(name, 1, {
-    upgrade: (created) => STORES.forEach((store) => created.createObjectStore(store)),
-    blocking: () => database.close(),
-    terminated: onLost,
-  });
+  let values = new Map<string, unknown>();
+  const unsentFiles = new Map<string, Uint8Array>();
+  let isClosed = false;
+  let deletion: Promise<void> | undefined;
+  let mending: Promise<void> | undefined;
+
+  const ownerOf = (database: IDBPDatabase): Promise<unknown> => database.get('owner', TOKEN);
+  const mendUnasked = (): void => void mend().catch(() => undefined);
+
+  async function connect(): Promise<IDBPDatabase> {
+    const opened: IDBPDatabase = await openBrowserDatabase(name, {
+      terminated: mendUnasked,
+      // A tab that signs out claims the database before it deletes it, and that must stay deleted.
+      blocking() {
+        deletion = ownerOf(opened).then(
+          (owner) => (owner === token ? undefined : oust()),
+          () => undefined,
+        );
+        opened.close();
+        mendUnasked();
+      },
+    });
+    return opened;
+  }
+
+  function close(): void {
+    isClosed = true;
+    database.close();
+  }
+
+  function oust(): void {
+    close();
+    events.ousted();
+  }
+
+  async function reconnect(): Promise<void> {
+    database.close();
+    await deletion;
+    if (isClosed) return;
+    const opened = await connect();
+    try {
+      const owner = await ownerOf(opened);
+      if (owner !== undefined && owner !== token) oust();
+      if (owner === undefined && !isClosed) {
+        await transact(opened, function* (writing) {
+          yield writing.objectStore('owner').add(token, TOKEN);
+          yield* putAll(writing, 'values', values);
+          yield* putAll(writing, 'files', unsentFiles);
+        });
+      }
+    } catch (error) {
+      opened.close();
+      throw error;
+    }
+    database = opened;
+    if (isClosed) opened.close();
+  }
+
+  function reconnectOnce(): Promise<void> {
+    return (mending ??= reconnect()
+      .finally(() => (mending = undefined))
+      .then(
+        () => events.mended(null),
+        (failure: unknown) => {
+          events.mended(failure);
+          throw failure;
+        },
+      ));
+  }
+
+  async function mend(): Promise<void> {
+    if (mending || (await ownerOf(database).catch(() => null)) !== token) await reconnectOnce();
+  }
+
+  const connected: Connection = async (work) => {
+    try {
+      return await work(database);
+    } catch (error) {
+      if (isOutOfRoom(error)) throw error;
+      await reconnectOnce();
+      if (isClosed) throw anotherTabOwns(error);
+      return work(database);
+    }
+  };
+
+  async function asOwner(change: Change): Promise<void> {
+    await connected((current) =>
+      transact(current, function* (writing) {
+        yield writing.objectStore('owner').add(true, token);
+        yield writing.objectStore('owner').delete(token);
+        yield* change(writing);
+      }),
+    );
+    events.written();
+  }
+
+  async function remember(entries: StorageWrite): Promise<void> {
+    for (const [rowKey, row] of entries) {
+      if (row === undefined) values.delete(rowKey);
+      else values.set(rowKey, row);
+    }
+    for (const [rowKey, row] of entries) {
+      const key = rowKey.slice(fileRowKeyOf('').length);
+      if (rowKey !== fileRowKeyOf(key)) continue;
+      const bytes =
+        isUnsentFile(row) &&
+        (unsentFiles.get(key) ?? (await readers.readFile(key).catch(() => null)));
+      if (bytes) unsentFiles.set(key, bytes);
+      else unsentFiles.delete(key);
+    }
+  }
+
+  const readers = readersOver(connected);
+  let database = await connect();
   const claiming = database.transaction('owner', 'readwrite');
   const ousted = (await claiming.store.get(TOKEN)) as string | undefined;
   await Promise.all([
@@ -31,49 +187,39 @@ export async function claimDatabase(name: string, onLost: () => void): Promise<B
     claiming.done,
   ]);
 
-  async function asOwner(change: (writing: Writing) => Iterable<Promise<unknown>>): Promise<void> {
-    const writing = database.transaction(STORES, 'readwrite', { durability: 'strict' });
-    const owners = writing.objectStore('owner');
-    // A request that fails aborts the transaction, which `done` reports.
-    const send = (request: Promise<unknown>): void => void request.catch(() => undefined);
-    try {
-      send(owners.add(true, token));
-      send(owners.delete(token));
-      for (const request of change(writing)) send(request);
-      writing.commit();
-    } catch (error) {
-      send(writing.done);
-      writing.abort();
-      throw error;
-    }
-    try {
-      await writing.done;
-    } catch (error) {
-      if ((await database.get('owner', TOKEN)) === token) throw error;
-      onLost();
-      throw new Error('Another tab is using the stored data.', { cause: error });
-    }
-  }
-
   return {
+    isNew: ousted === undefined,
+    mend,
+    close,
     async load() {
-      const { store } = database.transaction('values');
-      const [keys, values] = await Promise.all([store.getAllKeys(), store.getAll()]);
-      return new Map(keys.map((key, index) => [key as string, values[index]]));
+      const stored = await readers.load();
+      values = new Map();
+      await remember(stored);
+      return stored;
     },
-    write: (entries) =>
-      asOwner(function* (writing) {
-        const store = writing.objectStore('values');
-        for (const [key, value] of entries) {
-          yield value === undefined ? store.delete(key) : store.put(value, key);
-        }
-      }),
-    writeFile: (key, bytes) => asOwner((writing) => [writing.objectStore('files').put(bytes, key)]),
-    readFile: async (key) => ((await database.get('files', key)) as Uint8Array | undefined) ?? null,
-    removeFile: (key) => asOwner((writing) => [writing.objectStore('files').delete(key)]),
-    listFiles: async () => (await database.getAllKeys('files')) as string[],
-    wipe: () =>
-      asOwner((writing) => ['values', 'files'].map((store) => writing.objectStore(store).clear())),
-    close: () => database.close(),
+    async write(entries) {
+      await asOwner((writing) => putAll(writing, 'values', entries));
+      await remember(entries);
+    },
+    async writeFile(key, bytes) {
+      await asOwner((writing) => [writing.objectStore('files').put(bytes, key)]);
+      unsentFiles.set(key, bytes);
+    },
+    readFile: (key) => (isClosed ? lookAtDatabase(name) : readers).readFile(key),
+    async removeFile(key) {
+      await asOwner((writing) => [writing.objectStore('files').delete(key)]);
+      unsentFiles.delete(key);
+    },
+    listFiles: readers.listFiles,
+    async freeBytes() {
+      // Without HTTPS a browser has no estimate to give.
+      const { quota = Infinity, usage = 0 } = (await navigator.storage?.estimate()) ?? {};
+      return quota - usage;
+    },
+    async wipe() {
+      await asOwner((writing) => ['values', 'files'].map((of) => writing.objectStore(of).clear()));
+      values.clear();
+      unsentFiles.clear();
+    },
   };
 }

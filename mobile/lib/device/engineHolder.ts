@@ -1,4 +1,5 @@
 import type { DeviceStorage } from '@emw/core/sync/device/ports';
+import { StorageFailure } from '@emw/core/sync/device/store';
 import type { DeviceEngine, DeviceStatus, Edit } from '@emw/core/sync/device/types';
 import type { SharedStore, StoreEvents } from './ownership';
 
@@ -11,7 +12,7 @@ export interface HolderPorts {
 
 /**
  * Keeps an engine on show while the store passes between browser tabs. A tab that has given the
- * store away goes on showing its last engine, and opens a new one as soon as it is used again.
+ * store away shows a read-only engine that follows it, and takes it back as soon as it is used again.
  */
 export class EngineHolder {
   readonly listeners = new Set<() => void>();
@@ -22,7 +23,9 @@ export class EngineHolder {
   private claiming?: Promise<DeviceEngine>;
   private releasing: Promise<void> = Promise.resolve();
   private claimFailure: string | null = null;
-  private idleStatus?: DeviceStatus;
+  /** Why work that the engine has saved is no longer in the store. */
+  private damage: string | null = null;
+  private adjustedStatus?: DeviceStatus;
   /** Edits that no engine has stored yet. They pass to the next one. */
   private readonly unstored = new Set<Edit[]>();
   /** How to answer the callers of edits that wait for a claim. */
@@ -35,16 +38,23 @@ export class EngineHolder {
       inUse: () => {
         if (this.shown) this.own().catch(() => undefined);
       },
+      changedElsewhere: (storage) => this.follow(storage),
+      damaged: (cause) => {
+        this.damage = cause ? new StorageFailure(cause).message : null;
+        this.notify();
+      },
     });
   }
 
   status(): DeviceStatus {
-    if (this.stopOwning) return this.shown.status();
     const last = this.shown.status();
+    if (this.stopOwning) {
+      return this.damage ? (this.adjustedStatus ??= { ...last, saveFailure: this.damage }) : last;
+    }
     const isWaiting = this.unstored.size > 0;
     const saveFailure = isWaiting ? (this.claimFailure ?? last.saveFailure) : null;
     const idle = { busy: false, progress: null, failure: null };
-    return (this.idleStatus ??= {
+    return (this.adjustedStatus ??= {
       ...last,
       ...idle,
       saving: isWaiting && !saveFailure,
@@ -67,6 +77,15 @@ export class EngineHolder {
     await Promise.all([this.own(), saved]);
   }
 
+  retrySave(): Promise<void> {
+    return this.asOwner(async (engine) => {
+      await this.store.mend().catch((cause: unknown) => {
+        throw new StorageFailure(cause);
+      });
+      await engine.retrySave();
+    });
+  }
+
   own(): Promise<DeviceEngine> {
     if (this.stopOwning) return Promise.resolve(this.shown);
     return (this.claiming ??= this.claim().finally(() => (this.claiming = undefined)));
@@ -75,7 +94,7 @@ export class EngineHolder {
   async close(): Promise<void> {
     this.isClosed = true;
     await this.release();
-    this.store.leave();
+    await this.store.leave();
   }
 
   async wipe(): Promise<void> {
@@ -89,7 +108,7 @@ export class EngineHolder {
       this.isClosed = false;
       throw error;
     }
-    this.store.leave();
+    await this.store.leave();
   }
 
   private async record(edits: Edit[]): Promise<void> {
@@ -104,6 +123,18 @@ export class EngineHolder {
     } finally {
       if (!this.stopOwning) this.notify();
     }
+  }
+
+  private async follow(storage: DeviceStorage): Promise<void> {
+    const { shown } = this;
+    // Edits that wait for the store are on show only in the engine that took them.
+    const isIdle = (): boolean =>
+      !this.stopOwning && !this.claiming && !this.isClosed && this.unstored.size === 0;
+    if (!shown || !isIdle()) return;
+    const engine = await this.ports.open(storage);
+    if (!isIdle() || this.shown !== shown) return;
+    this.shown = engine;
+    this.notify();
   }
 
   private async claim(): Promise<DeviceEngine> {
@@ -125,6 +156,7 @@ export class EngineHolder {
   private adopt(engine: DeviceEngine): void {
     this.shown = engine;
     this.claimFailure = null;
+    this.damage = null;
     const unsubscribe = engine.subscribe(() => {
       const { saving, saveFailure } = engine.status();
       if (!saving && !saveFailure) this.unstored.clear();
@@ -161,7 +193,7 @@ export class EngineHolder {
   }
 
   private notify(): void {
-    this.idleStatus = undefined;
+    this.adjustedStatus = undefined;
     for (const listener of this.listeners) listener();
   }
 }

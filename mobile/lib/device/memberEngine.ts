@@ -11,8 +11,9 @@ import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { EngineHolder } from './engineHolder';
 import { followWorkspace } from './followWorkspace';
+import { keepUnsentNote } from './lostWork';
 
-function keepInSync(engine: DeviceEngine): () => void {
+function keepInSync(memberId: string, engine: DeviceEngine): () => void {
   const autoSync = startAutoSync(engine, {
     isOnline,
     random: Math.random,
@@ -27,6 +28,7 @@ function keepInSync(engine: DeviceEngine): () => void {
   const stops = [
     autoSync.stop,
     followWorkspace(engine),
+    keepUnsentNote(memberId, engine),
     () => foreground.remove(),
     useConnection.subscribe((now, before) => {
       const isBack = now.serverAnswers && !before.serverAnswers && engine.status().failure;
@@ -51,6 +53,6 @@ export function holderFor(memberId: string): EngineHolder {
     join: (events) => joinStore(memberId, events),
     open: (storage) =>
       openDeviceEngine({ storage, transport, now: () => Date.now(), newId, sha256 }),
-    whileOwning: keepInSync,
+    whileOwning: (engine) => keepInSync(memberId, engine),
   });
 }

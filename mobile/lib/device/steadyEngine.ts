@@ -1,7 +1,6 @@
-import type { DeviceEngine, SyncFailure } from '@emw/core/sync/device/types';
+import { storageFailureOf } from '@emw/core/sync/device/replies';
+import type { DeviceEngine } from '@emw/core/sync/device/types';
 import type { EngineHolder } from './engineHolder';
-
-const asFailure = (error: Error): SyncFailure => ({ kind: 'storage', message: error.message });
 
 /** One engine for the screens, however often the real one is reopened behind it. */
 export const steadyEngineOf = (holder: EngineHolder): DeviceEngine => ({
@@ -25,11 +24,11 @@ export const steadyEngineOf = (holder: EngineHolder): DeviceEngine => ({
   memo: (...key) => holder.shown.memo(...key),
 
   edit: (...edits) => holder.edit(edits),
-  retrySave: () => holder.asOwner((engine) => engine.retrySave()),
+  retrySave: () => holder.retrySave(),
   resolve: (...choice) => holder.asOwner((engine) => engine.resolve(...choice)),
   addFile: (...file) => holder.asOwner((engine) => engine.addFile(...file)),
-  sync: () => holder.asOwner((engine) => engine.sync()).catch(asFailure),
-  download: (ids) => holder.asOwner((engine) => engine.download(ids)).catch(asFailure),
+  sync: () => holder.asOwner((engine) => engine.sync()).catch(storageFailureOf),
+  download: (ids) => holder.asOwner((engine) => engine.download(ids)).catch(storageFailureOf),
   retryRecord: (...record) => holder.asOwner((engine) => engine.retryRecord(...record)),
   discardRecord: (...record) => holder.asOwner((engine) => engine.discardRecord(...record)),
   retryFile: (key) => holder.asOwner((engine) => engine.retryFile(key)),

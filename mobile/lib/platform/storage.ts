@@ -1,49 +1,27 @@
-import type { DeviceStorage } from '@emw/core/sync/device/ports';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import type { SharedStore, StoreEvents } from '../device/ownership';
-import { createValueLog } from '../device/valueLog';
-import { namesIn, removeFromDisk, writeToDisk } from './disk';
-
-const UNFINISHED = '.part';
-
-function storageIn(folder: () => Directory): DeviceStorage {
-  const files = (): Directory => new Directory(folder(), 'files');
-  const fileOf = (key: string): File => new File(files(), key);
-  let log = createValueLog(folder);
-
-  return {
-    async load() {
-      for (const name of namesIn(files())) if (name.endsWith(UNFINISHED)) fileOf(name).delete();
-      return log.load();
-    },
-    write: (entries) => log.write(entries),
-    async writeFile(key, bytes) {
-      // A key is the hash of its bytes, so a file that exists is already right.
-      if (fileOf(key).exists) return;
-      const unfinished = fileOf(key + UNFINISHED);
-      writeToDisk(unfinished, bytes);
-      unfinished.rename(key);
-    },
-    readFile: async (key) => (fileOf(key).exists ? fileOf(key).bytes() : null),
-    removeFile: async (key) => removeFromDisk(fileOf(key)),
-    listFiles: async () => namesIn(files()).filter((name) => !name.endsWith(UNFINISHED)),
-    async wipe() {
-      removeFromDisk(folder());
-      log = createValueLog(folder);
-    },
-  };
-}
+import { openPhoneStorage, type PhoneStorage } from '../device/phoneStorage';
+import { removeFromDisk } from './disk';
 
 export function joinStore(name: string, _events: StoreEvents): SharedStore {
   // Worked out on each use and never stored: iOS moves the document folder when the app updates.
   const folder = (): Directory => new Directory(Paths.document, 'members', name);
+  let storage: PhoneStorage | undefined;
+  async function leave(): Promise<void> {
+    const open = storage;
+    storage = undefined;
+    await open?.close();
+  }
+
   return {
     async claim() {
       // Display and share copies are made on demand, and must not outlive the seven days.
       for (const copies of ['shown', 'shared']) removeFromDisk(new Directory(Paths.cache, copies));
-      return storageIn(folder);
+      return (storage ??= await openPhoneStorage(folder()));
     },
+    mend: async () => undefined,
     async destroy() {
+      await leave();
       removeFromDisk(folder());
       // Shared files and the pickers' and camera's leftovers. The system may empty this at any time.
       for (const leftover of Paths.cache.list()) {
@@ -54,7 +32,7 @@ export function joinStore(name: string, _events: StoreEvents): SharedStore {
         }
       }
     },
-    leave: () => undefined,
+    leave,
   };
 }
 

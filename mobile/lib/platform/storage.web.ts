@@ -1,13 +1,16 @@
 import { deleteDB } from 'idb';
+import { lookAtDatabase } from '../device/browserDatabase';
 import { claimDatabase, type BrowserStorage } from '../device/browserStorage';
 import type { SharedStore, StoreEvents } from '../device/ownership';
 import { newId } from './ids';
+import { dismissLostNote, noteAsLost, writeUnsentNote } from './unsentNote.web';
 
 /** A tab that stays silent this long is frozen or has crashed, and the owner's token shuts it out. */
 const HANDOVER_MS = 2000;
+const FOLLOW_MS = 500;
 const SIGNS_OF_USE = ['focus', 'pointerdown', 'keydown', 'visibilitychange'];
 
-type TabMessage = 'wanted' | 'released' | 'closed';
+type TabMessage = 'wanted' | 'released' | 'closed' | 'written';
 
 /** Tabs agree over a channel, because browsers offer locks only over HTTPS. */
 export function joinStore(name: string, events: StoreEvents): SharedStore {
@@ -19,6 +22,8 @@ export function joinStore(name: string, events: StoreEvents): SharedStore {
   let storage: BrowserStorage | undefined;
   let isOwner = false;
   let onReleased: (() => void) | undefined;
+  let following: Promise<void> = Promise.resolve();
+  let isBehind = false;
 
   const tell = (message: TabMessage): void => {
     if (!leaving.signal.aborted) channel.postMessage(message);
@@ -34,16 +39,39 @@ export function joinStore(name: string, events: StoreEvents): SharedStore {
   async function handOver(): Promise<void> {
     if (!isOwner) return;
     isOwner = false;
+    const given = storage;
     await events.release();
+    await given?.mend().catch(() => undefined);
+    given?.close();
     dropMark();
     tell('released');
   }
+
+  /** A hidden tab need not follow: it takes the store as soon as it is shown. */
+  function follow(): void {
+    if (isBehind || document.hidden) return;
+    isBehind = true;
+    following = following.then(async () => {
+      await new Promise((resolve) => setTimeout(resolve, FOLLOW_MS));
+      isBehind = false;
+      await events.changedElsewhere(lookAtDatabase(database)).catch(() => undefined);
+    });
+  }
+
+  const mend = async (): Promise<void> => storage?.mend();
 
   channel.onmessage = ({ data }: MessageEvent<TabMessage>) => {
     if (data === 'wanted') void handOver();
     if (data === 'released' || data === 'closed') onReleased?.();
     if (data === 'closed') noticeUse();
+    if (data === 'written') follow();
   };
+  // The connection is most often lost, or the data cleared, while the page is in the background.
+  document.addEventListener(
+    'visibilitychange',
+    () => void mend().catch(() => undefined),
+    listening,
+  );
   for (const sign of SIGNS_OF_USE) window.addEventListener(sign, noticeUse, listening);
   window.addEventListener(
     'pagehide',
@@ -71,20 +99,30 @@ export function joinStore(name: string, events: StoreEvents): SharedStore {
         });
       }
       storage?.close();
-      storage = await claimDatabase(database, () => void handOver());
+      storage = await claimDatabase(database, {
+        ousted: () => void handOver(),
+        written: () => tell('written'),
+        mended: events.damaged,
+      });
+      if (storage.isNew) noteAsLost(name);
       isOwner = true;
       localStorage.setItem(database, tab);
       return storage;
     },
+    mend,
     async destroy() {
       storage?.close();
+      writeUnsentNote(name, null);
+      dismissLostNote(name);
       localStorage.removeItem(database);
       // A frozen tab can hold the deletion up, and the browser finishes it when that tab lets go.
       await new Promise((resolve, reject) => {
         deleteDB(database, { blocked: resolve }).then(resolve, reject);
       });
     },
-    leave() {
+    async leave() {
+      // Clearing a site's data can end the session before the work has been written back.
+      await mend().catch(() => undefined);
       storage?.close();
       dropMark();
       tell('released');

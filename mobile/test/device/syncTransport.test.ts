@@ -25,18 +25,37 @@ it('gzips a sync, except where the phone’s network layer does it', async () =>
   expect(phone.sent().headers['Content-Encoding']).toBe('gzip');
 });
 
-it('lets a slow upload run on, and gives up after 15 s without progress', async () => {
+const PLACE = { key: 'ab'.repeat(32), size: 400_000, offset: 0 };
+
+it('waits for a piece that the socket’s buffer has swallowed, but not for ever', async () => {
   const { transport, sent } = openRequest();
-  const [onProgress, failed] = [jest.fn(), jest.fn()];
-  const file = { key: 'ab'.repeat(32), mime: 'image/jpeg', bytes: new Uint8Array(9), onProgress };
-  transport.upload(file).catch(failed);
+  const failed = jest.fn();
+  transport.upload(PLACE, new Uint8Array(PLACE.size)).catch(failed);
+  await jest.advanceTimersByTimeAsync(0);
+  sent().onUploadProgress({ loaded: PLACE.size });
+  // 64 s at 50 kbit/s.
+  await jest.advanceTimersByTimeAsync(100_000);
+  expect([sent().timeout, failed.mock.calls]).toEqual([0, []]);
+  await jest.advanceTimersByTimeAsync(40_000);
+  expect(failed).toHaveBeenCalled();
+});
+
+it('lets a slow download run on, and gives up after 15 s without progress', async () => {
+  const { transport, sent } = openRequest();
+  const failed = jest.fn();
+  transport.fetchFile(PLACE.key, 100, 50).catch(failed);
   for (const loaded of [1, 2, 3]) {
     await jest.advanceTimersByTimeAsync(14_000);
-    sent().onUploadProgress({ loaded });
+    sent().onDownloadProgress({ loaded });
   }
-  expect(sent().timeout).toBe(0);
-  expect(onProgress).toHaveBeenLastCalledWith(3);
-  expect(failed).not.toHaveBeenCalled();
+  expect([sent().headers.Range, failed.mock.calls]).toEqual(['bytes=100-149', []]);
   await jest.advanceTimersByTimeAsync(15_000);
   expect(failed).toHaveBeenCalled();
+});
+
+it('sends only a piece’s own bytes, not the file around it', async () => {
+  const { transport, sent } = openRequest();
+  void transport.upload(PLACE, Uint8Array.of(1, 2, 3, 4).subarray(1, 3));
+  await jest.advanceTimersByTimeAsync(0);
+  expect([...new Uint8Array(sent().data)]).toEqual([2, 3]);
 });

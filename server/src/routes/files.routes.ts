@@ -1,12 +1,34 @@
 import { ROLES } from '@emw/core/records/define';
+import { piecePlace } from '@emw/core/sync/filePieces';
 import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
+import type { Request } from 'express';
 import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { withUpload } from '../middleware/uploads';
 import { locateFile, storedHashOf, storeUpload } from '../base/files/files';
 import { IMAGE_TYPES } from '../base/files/inspect';
+import { receivePiece } from '../base/files/pieces';
+import { ApiError } from '../errors';
 import { onFileArrived } from '../services/visits/files';
 import { defineRoute } from './define';
+
+/** One range of bytes is served. Anything else in the header gets the whole file, as HTTP allows. */
+function rangeOf(request: Request, size: number): { start: number; end: number } | undefined {
+  const ranges = request.range(size);
+  if (ranges === -1) throw new ApiError(416, 'past_end', 'The range is past the end of the file.');
+  return Array.isArray(ranges) && ranges.type === 'bytes' && ranges.length === 1
+    ? ranges[0]
+    : undefined;
+}
+
+/** What arrives of a body. A cut only ends it, and a refusal leaves the request open to be answered. */
+async function* chunksOf(request: Request): AsyncGenerator<Uint8Array> {
+  try {
+    yield* request.iterator({ destroyOnReturn: false });
+  } catch (error) {
+    if (!request.destroyed) throw error;
+  }
+}
 
 export const fileRoutes = [
   defineRoute({
@@ -23,22 +45,47 @@ export const fileRoutes = [
     },
   }),
   defineRoute({
+    method: 'post',
+    path: '/files/pieces',
+    access: ROLES,
+    async handle({ dependencies, actor: { workspaceId, memberId }, request }) {
+      const place = piecePlace.parse(request.query);
+      const name = String(request.query.name ?? '');
+      const { received, file } = await receivePiece(
+        dependencies,
+        { ...place, workspaceId, sender: memberId, chunks: chunksOf(request) },
+        (path) => storeUpload(dependencies, workspaceId, { path, name }),
+      ).finally(() => request.resume());
+      if (!file) return { received };
+      await onFileArrived(dependencies, workspaceId, file.key);
+      return { received, fileKey: file.key, mime: file.mime, size: file.size };
+    },
+  }),
+  defineRoute({
     method: 'get',
     path: '/files/:key',
     access: ROLES,
     async handle({ dependencies, actor, request, response }) {
       const file = await locateFile(dependencies, actor.workspaceId, String(request.params.key));
-      const hash = await storedHashOf(dependencies.files, file);
+      const range = rangeOf(request, file.size);
+      const { start = 0, end = file.size - 1 } = range ?? {};
+      const hash = end === file.size - 1 && (await storedHashOf(dependencies.files, file));
       const handle = await open(file.path);
       response.set({
         'Content-Type': file.mime,
-        [FILE_HASH_HEADER]: hash,
-        'Access-Control-Expose-Headers': FILE_HASH_HEADER,
-        'Content-Length': String(file.size),
+        ...(hash && { [FILE_HASH_HEADER]: hash }),
+        'Access-Control-Expose-Headers': `${FILE_HASH_HEADER}, content-range`,
+        'Accept-Ranges': 'bytes',
+        'Content-Length': String(end - start + 1),
         'Content-Disposition': IMAGE_TYPES.includes(file.mime) ? 'inline' : 'attachment',
         'Content-Security-Policy': "default-src 'none'; sandbox",
       });
-      await pipeline(handle.createReadStream(), response);
+      if (range) {
+        // A range counts the stored bytes, so it must not be compressed.
+        response.status(206).append('Cache-Control', 'no-transform');
+        response.set('Content-Range', `bytes ${start}-${end}/${file.size}`);
+      }
+      await pipeline(handle.createReadStream(range), response);
     },
   }),
 ];

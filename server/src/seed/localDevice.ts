@@ -1,11 +1,15 @@
 import { openDeviceEngine } from '@emw/core/sync/device/engine';
 import type { DeviceStorage, HttpAnswer, Transport } from '@emw/core/sync/device/ports';
 import type { DeviceEngine } from '@emw/core/sync/device/types';
+import type { PieceAnswer, PiecePlace } from '@emw/core/sync/filePieces';
 import { syncRequest } from '@emw/core/sync/wire';
+import { fileTypeFromBuffer } from 'file-type';
 import { createHash, randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import type { Dependencies } from '../dependencies';
 import type { Actor } from '../base/actor';
 import { readStoredFile, storeBytes } from '../base/files/files';
+import { receivePiece } from '../base/files/pieces';
 import { downloadVisits, synchronize } from '../base/sync/sync';
 import { onFileArrived } from '../services/visits/files';
 
@@ -35,6 +39,25 @@ export function memoryStorage(): DeviceStorage {
   };
 }
 
+/** What the upload route does, for pictures of our own making, which need no inspection. */
+export async function takePiece(
+  dependencies: Dependencies,
+  { workspaceId, memberId: sender }: Pick<Actor, 'workspaceId' | 'memberId'>,
+  place: PiecePlace,
+  bytes: Uint8Array,
+  inspect: (whole: Buffer) => void = () => undefined,
+): Promise<PieceAnswer> {
+  const piece = { ...place, workspaceId, sender, chunks: bytes.length > 0 ? [bytes] : [] };
+  const { received, file } = await receivePiece(dependencies, piece, async (path) => {
+    const whole = await readFile(path);
+    inspect(whole);
+    const mime = (await fileTypeFromBuffer(whole))?.mime ?? 'application/octet-stream';
+    return storeBytes(dependencies, workspaceId, whole, mime);
+  });
+  if (file) await onFileArrived(dependencies, workspaceId, file.key);
+  return { received, fileKey: file?.key };
+}
+
 function directTransport(dependencies: Dependencies, actor: Actor): Transport {
   const { workspaceId } = actor;
   const ok = (body: unknown): HttpAnswer => ({ status: 200, body });
@@ -42,12 +65,9 @@ function directTransport(dependencies: Dependencies, actor: Actor): Transport {
     sync: async (request) => ok(await synchronize(dependencies, actor, syncRequest.parse(request))),
     download: async (ids, request) =>
       ok(await downloadVisits(dependencies, actor, ids, request, request)),
-    async upload({ bytes, mime }) {
-      const { key } = await storeBytes(dependencies, workspaceId, bytes, mime);
-      await onFileArrived(dependencies, workspaceId, key);
-      return ok({ fileKey: key });
-    },
-    fetchFile: async (key) => ok((await readStoredFile(dependencies, workspaceId, key)).bytes),
+    upload: async (place, bytes) => ok(await takePiece(dependencies, actor, place, bytes)),
+    fetchFile: (key) =>
+      readStoredFile(dependencies, workspaceId, key).then(({ bytes }) => ({ bytes })),
   };
 }
 

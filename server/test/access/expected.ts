@@ -29,7 +29,7 @@ const isForEveryMember = named(
   `GET /(${REGISTER}|${FIELD_WORK}|${WRITTEN_ONCE}|maintenance-plans|conflicts)(/:id)?`,
   'GET /(members|history|search|notifications|support|files/:key|visits/download|planner/clashes)',
   'GET /(labels/:code|equipment/:id/timeline|(equipment|sites)/:id/labels?.pdf)',
-  `POST /(equipment|${FIELD_WORK}|${WRITTEN_ONCE}|files|sync|support|notifications/read)`,
+  `POST /(equipment|${FIELD_WORK}|${WRITTEN_ONCE}|files|files/pieces|sync|support|notifications/read)`,
   `PATCH /(equipment|sites|${FIELD_WORK})/:id`,
 );
 

@@ -23,6 +23,7 @@ describe('an answer that acknowledges nothing', () => {
     ['a time-out', losingAnswers, 'unreachable'],
     ['a 429', answering(429), 'server'],
     ['a 502', answering(502), 'server'],
+    ['a 507', answering(507, { code: 'storage_full', message: 'Full.' }), 'server_full'],
     ['a login page', answering(200, '<html></html>'), 'not_our_server'],
     ["a login page's 401", answering(401, '<html></html>'), 'not_our_server'],
     ["a proxy's 400", answering(400, '<html></html>'), 'not_our_server'],

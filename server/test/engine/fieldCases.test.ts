@@ -43,9 +43,9 @@ test('field case 4: a full disk keeps earlier work, warns and never says saved',
   const { phone, reading, check, stored } = await sceneOn(server);
   await phone.type(reading, '5');
   phone.disk.trouble = 'full';
-  await expect(phone.type(check, 'pass')).rejects.toThrow('could not save');
+  await expect(phone.type(check, 'pass')).rejects.toThrow('storage is full');
   await phone.sync();
-  expect(phone.engine.status().saveFailure).toMatch('storage may be full');
+  expect(phone.engine.status().saveFailure).toMatch('storage is full');
   expect(phone.engine.view.get('entry', check)?.states.value).toBe('unsaved');
   expect(phone.shown(reading)).toBe('5');
 

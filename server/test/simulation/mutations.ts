@@ -1,8 +1,11 @@
 import { COPY_MUTATIONS } from './copyMutations.ts';
+import { FILE_MUTATIONS } from './fileMutations.ts';
 
 export interface Mutation {
-  /** The name of the test in `engine/rules.test.ts` or `copyRules.test.ts` that must fail without the rule. */
+  /** The name of the test that must fail without the rule. */
   rule: string;
+  /** That test's file, if not `engine/rules.test`. */
+  tests?: string;
   file: string;
   /** Must occur exactly once in the file. */
   find: string;
@@ -19,7 +22,8 @@ export function mutate(source: string, { rule, file, find, put }: Mutation) {
 }
 
 export const MUTATIONS: Mutation[] = [
-  ...COPY_MUTATIONS,
+  ...COPY_MUTATIONS.map((mutation) => ({ ...mutation, tests: 'engine/copyRules.test' })),
+  ...FILE_MUTATIONS,
   {
     rule: "a device's own earlier edit never raises a conflict",
     file: 'core/src/sync/decide.ts',

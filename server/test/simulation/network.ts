@@ -2,9 +2,9 @@ import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';
 import { syncRequest, type CopiesRequest, type DownloadAnswer } from '@emw/core/sync/wire';
 import { ApiError, invalid, tooLarge } from '../../src/errors';
 import { requireSubscription, type Actor } from '../../src/base/actor';
-import { readStoredFile, storeBytes } from '../../src/base/files/files';
+import { readStoredFile } from '../../src/base/files/files';
 import { downloadVisits, synchronize } from '../../src/base/sync/sync';
-import { onFileArrived } from '../../src/services/visits/files';
+import { takePiece } from '../../src/seed/localDevice';
 import type { Handset } from './handset';
 import { INJECTED, type World } from './world';
 
@@ -54,6 +54,12 @@ export function transportOf(world: World, handset: Handset): Transport {
     await world.wholeCopies.read(dependencies, actor, scopes);
     return answer;
   }
+
+  /** How much of a transfer gets through before the link is cut. */
+  const partOf = (length: number) =>
+    length > 0 && world.troubles.has('network') && chance.percent(35)
+      ? chance.pick([0, 1, Math.floor(length / 2), length - 1])
+      : length;
 
   async function carry(what: string, send: Deliver): Promise<HttpAnswer> {
     if (handset.disk.hasCrashed) return silence();
@@ -105,20 +111,29 @@ export function transportOf(world: World, handset: Handset): Transport {
         ),
       );
     },
-    upload: ({ bytes, mime, key }) =>
-      carry(`upload ${key.slice(0, 4)}`, () =>
+    async upload(place, bytes) {
+      const arriving = partOf(bytes.length);
+      const sender = { workspaceId, memberId: `${world.uploadsFolder}-${handset.actor.memberId}` };
+      const what = `upload ${place.key.slice(0, 4)} ${place.offset}+${arriving} of ${bytes.length}`;
+      const answer = await carry(what, () =>
         serve(async (actor) => {
           requireSubscription(actor);
-          if (Buffer.from(bytes).includes(BAD.refused)) throw invalid({ file: 'It is damaged.' });
-          const stored = await storeBytes(dependencies, workspaceId, bytes, mime);
-          await onFileArrived(dependencies, workspaceId, stored.key);
-          world.uploads += 1;
-          return { fileKey: stored.key };
+          const piece = bytes.subarray(0, arriving);
+          const taken = await takePiece(dependencies, sender, place, piece, (whole) => {
+            if (whole.includes(BAD.refused)) throw invalid({ file: 'It is damaged.' });
+          });
+          if (taken.fileKey) world.uploads += 1;
+          return taken;
         }),
-      ),
-    async fetchFile(key) {
-      const file = await readStoredFile(dependencies, workspaceId, key);
-      return { status: 200, body: file.bytes };
+      );
+      return arriving < bytes.length ? silence() : answer;
+    },
+    async fetchFile(key, offset, length) {
+      const { bytes, size } = await readStoredFile(dependencies, workspaceId, key);
+      const piece = bytes.subarray(offset, offset + length);
+      const arriving = partOf(piece.length);
+      // A few bytes stand for a piece, so that these small files take several.
+      return arriving < piece.length / 3 ? silence() : { bytes: piece.subarray(0, arriving), size };
     },
   };
 }

@@ -3,7 +3,6 @@ import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { COPY_MUTATIONS } from './copyMutations';
 import { mutate, MUTATIONS, type Mutation } from './mutations';
 import { inRepository, runVitest } from './vitestProcess';
 
@@ -14,16 +13,15 @@ const chosen = MUTATIONS.filter(({ rule }) => rule.includes(values.only));
 if (chosen.length === 0) throw new Error(`No rule mentions "${values.only}".`);
 for (const one of MUTATIONS) mutate(readFileSync(inRepository(one.file), 'utf8'), one);
 
-const RULES = ['engine/rules.test', 'engine/copyRules.test'];
-if (!(await runVitest(RULES, {}, 'inherit'))) throw new Error('The tests fail with no patch.');
+const RULES = 'engine/rules.test';
+const files = [...new Set(chosen.map(({ tests = RULES }) => tests))];
+if (!(await runVitest(files, {}, 'inherit'))) throw new Error('The tests fail with no patch.');
 
 const folder = mkdtempSync(join(tmpdir(), 'emw-mutations-'));
 const turns = new Semaphore(Number(values.workers));
 
 /** Only a failed assertion counts: a patch that merely crashes proves nothing. */
-async function isCaught(mutation: Mutation, position: number) {
-  const { rule } = mutation;
-  const tests = RULES[Number(COPY_MUTATIONS.includes(mutation))];
+async function isCaught({ rule, tests = RULES }: Mutation, position: number) {
   const report = join(folder, `${position}.json`);
   const words = [tests, '-t', escapeRegExp(rule), '--reporter=json', `--outputFile=${report}`];
   await turns.acquire();

@@ -3,6 +3,7 @@ import { referencesOf, visitIdOf } from '@emw/core/records/relations';
 import { canonicalFormOf } from '@emw/core/report/hash';
 import { fieldKeyOf, recordKeyOf } from '@emw/core/sync/wire';
 import { groupBy } from 'es-toolkit';
+import { createHash } from 'node:crypto';
 import type { Handset } from './handset';
 import { isBad } from './network';
 import { promise } from './oracle';
@@ -22,7 +23,17 @@ export function checkStillShown({ oracle }: World, { name, person, engine }: Han
   }
 }
 
-export function checkKept({ oracle }: World, { name, person, engine, pictures }: Handset) {
+/** However often a transfer was cut, what a device holds under a key is that file. */
+function checkFilesWhole({ name, disk }: Handset) {
+  for (const [key, bytes] of disk.files) {
+    const isWhole = createHash('sha256').update(bytes).digest('hex') === key;
+    promise('Kept', isWhole, () => `${name} holds other bytes as ${key}.`);
+  }
+}
+
+export function checkKept({ oracle }: World, handset: Handset) {
+  const { name, person, engine, pictures } = handset;
+  checkFilesWhole(handset);
   const { rejected } = engine.unsent();
   for (const words of [...person.lastWords(), ...person.overlookedWords()]) {
     const isKept = words.some(

@@ -1,4 +1,5 @@
 import type { HttpAnswer } from '@emw/core/sync/device/ports';
+import { randomUUID } from 'node:crypto';
 import { trimBookkeeping } from '../../src/base/sync/bookkeeping';
 import type { Dependencies } from '../../src/dependencies';
 import { toApiError } from '../../src/middleware/errors';
@@ -43,6 +44,8 @@ export class World {
   now: number;
   isLapsed = false;
   uploads = 0;
+  /** Keeps unfinished uploads apart from another schedule's. No backup holds them. */
+  uploadsFolder = randomUUID();
   /** Something that happens while a request is on its way. */
   meanwhile: (handset: Handset) => Promise<void> = async () => {};
   private serial = 0;
@@ -123,6 +126,7 @@ export class World {
     this.tell('the server is restored');
     const { stage, oracle, backedUp } = this;
     await this.idle();
+    this.uploadsFolder = randomUUID();
     await (backedUp ? stage.nightly : stage.origin).restore();
     oracle.truth = backedUp?.truth ?? stage.truth;
     oracle.timeline = structuredClone(backedUp?.timeline ?? new Oracle(stage.truth).timeline);

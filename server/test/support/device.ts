@@ -9,7 +9,7 @@ import { pickBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { sha256 } from '../../src/seed/localDevice';
-import { fileForm, type ApiClient } from './client';
+import type { ApiClient } from './client';
 import { Disk } from './disk';
 
 const PIXEL = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
@@ -29,14 +29,29 @@ export const LOCATED_PHOTO = await sharp({
   .jpeg()
   .toBuffer();
 
+/** Issues the visit's report with this picture as its signature, and returns the picture's key. */
+export async function signVisit(engine: DeviceEngine, visitId: string, picture: Uint8Array) {
+  const imageKey = await engine.addFile(`visit:${visitId}`, picture, 'image/png');
+  const frozen = await freezeContent(contentOf(engine.view, visitId, { id: randomUUID() }), sha256);
+  const signedAt = new Date().toISOString();
+  const signature = { id: randomUUID(), signerName: 'Ada Byrne', imageKey, signedAt };
+  await engine.edit(...issueEdits(frozen, { outcome: 'signed', signature }));
+  return imageKey;
+}
+
+const BINARY = { 'content-type': 'application/octet-stream' };
+
 export interface Call {
   kind: keyof Transport;
   /** The sync request, the visit ids or the file's key. */
   body: any;
   /** A sync's or a download's request. A change to it is delivered. */
   asked?: CopiesRequest;
-  /** Sends it to the server, now or later and any number of times. */
-  deliver(): Promise<HttpAnswer>;
+  /** Of a file's piece. */
+  offset?: number;
+  length?: number;
+  /** Sends it to the server, now or later and any number of times; or only so much of a piece. */
+  deliver(length?: number): Promise<HttpAnswer>;
 }
 
 export type Network = (call: Call) => Promise<HttpAnswer>;
@@ -53,8 +68,6 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
     device.calls.push(made);
     return device.network(made);
   }
-  const call = (kind: Call['kind'], body: unknown, ...request: Parameters<ApiClient['send']>) =>
-    carry({ kind, body, deliver: () => device.member.send(...request) });
   const transport: Transport = {
     sync: (request) =>
       carry({
@@ -69,10 +82,23 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
       }
       return carry({ kind: 'download', body: ids, asked, deliver });
     },
-    upload: ({ key, bytes }) => call('upload', key, 'POST', '/files', fileForm(bytes)),
-    async fetchFile(key) {
-      const answer: any = await call('fetchFile', key, 'GET', `/files/${key}`);
-      return { ...answer, sha256: answer.headers?.get(FILE_HASH_HEADER) };
+    upload(place, bytes) {
+      const path = `/files/pieces?${new URLSearchParams(place as never)}`;
+      const deliver = (length = bytes.length) =>
+        device.member.send('POST', path, bytes.subarray(0, length), BINARY);
+      return carry({ kind: 'upload', body: place.key, ...place, length: bytes.length, deliver });
+    },
+    async fetchFile(key, offset, length) {
+      const range = `bytes=${offset}-${offset + length - 1}`;
+      const deliver = () => device.member.send('GET', `/files/${key}`, undefined, { range });
+      const answer: any = await carry({ kind: 'fetchFile', body: key, offset, length, deliver });
+      if (answer.status !== 206) return { bytes: null };
+      const size = Number(answer.headers.get('content-range').split('/')[1]);
+      return {
+        bytes: answer.body,
+        size,
+        sha256: answer.headers.get(FILE_HASH_HEADER) ?? undefined,
+      };
     },
   };
 
@@ -124,6 +150,7 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
       await device.write(scope, 'photo', { ownerType: 'visit', ownerId: visitId, fileKey });
       return fileKey;
     },
+    sign: (visitId: string) => signVisit(device.engine, visitId, pictureOf(randomUUID())),
     async issueReport(visitId: string, correctionReason?: string, performerId?: string) {
       const content = contentOf(device.engine.view, visitId, {
         id: randomUUID(),

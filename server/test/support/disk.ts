@@ -8,6 +8,7 @@ export class Disk {
   trouble: 'full' | 'doubtful' | null = null;
   /** The app dies once this many more writes are stored. */
   writesLeft = Infinity;
+  freeBytes = Infinity;
 
   get hasCrashed() {
     return this.writesLeft <= 0;
@@ -24,6 +25,7 @@ export class Disk {
     if (this.hasCrashed) throw new Error('The app has died.');
     if (this.trouble !== 'full') store();
     this.writesLeft -= 1;
+    if (this.trouble === 'full') throw new Error('database or disk is full');
     if (this.trouble || this.hasCrashed) throw new Error('The write failed.');
   }
 
@@ -40,6 +42,7 @@ export class Disk {
     readFile: async (key) => this.files.get(key) ?? null,
     removeFile: (key) => this.change(() => this.files.delete(key)),
     listFiles: async () => [...this.files.keys()],
+    freeBytes: async () => this.freeBytes,
     wipe: () =>
       this.change(() => {
         this.values.clear();

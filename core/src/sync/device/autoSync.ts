@@ -1,4 +1,4 @@
-import type { DeviceEngine } from './types';
+import type { DeviceEngine, Progress } from './types';
 
 const AFTER_EDIT_MS = 2_000;
 const WHILE_OPEN_MS = 60_000;
@@ -19,12 +19,21 @@ export interface AutoSync {
   stop(): void;
 }
 
+function hasAdvanced(before: Progress | null, now: Progress | null): boolean {
+  if (!before || now?.step !== before.step) return false;
+  const [was, is] = [before.file, now.file];
+  return (
+    now.done > before.done || Boolean(is && is.key === was?.key && is.sentBytes > was.sentBytes)
+  );
+}
+
 /** Syncs at launch, shortly after an edit, on a timer, and with back-off after a failure. */
 export function startAutoSync(engine: DeviceEngine, ports: AutoSyncPorts): AutoSync {
   let cancel = (): void => undefined;
   let isStopped = false;
   let isDueSoon = false;
   let failures = 0;
+  let hasMoved = false;
   let last = engine.status();
 
   const plan = (delayMs: number): void => {
@@ -42,8 +51,12 @@ export function startAutoSync(engine: DeviceEngine, ports: AutoSyncPorts): AutoS
   const unsubscribe = engine.subscribe(() => {
     const [before, now] = [last, engine.status()];
     last = now;
+    hasMoved ||= hasAdvanced(before.progress, now.progress);
     if (now.busy) return;
     if (before.busy) {
+      // A link that carries something between its cuts is worth trying again at once.
+      if (hasMoved && now.failure?.kind === 'unreachable') failures = 0;
+      hasMoved = false;
       failures = now.failure ? failures + 1 : 0;
       const backOff = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
       if (now.failure) plan(backOff * (1 + ports.random() / 2));

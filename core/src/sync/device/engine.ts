@@ -32,7 +32,7 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
   // Tidying may fail on a full disk; the work on it must still open.
   await store.commit((tx) => purgeExpired(tx, view)).catch(ignore);
   await files.collect().catch(ignore);
-  await files.removeOrphans().catch(ignore);
+  await files.matchStorage().catch(ignore);
 
   const readStatus = (): DeviceStatus => ({
     saving: editor.unsaved.size > 0 && editor.failure === null,
@@ -83,7 +83,7 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
     download: (visitIds) => runner.download(visitIds),
     held: (scope) => tables.scope.get(scope),
     heldScopes: () => [...tables.scope.values()],
-    unsent: () => unsentWorkOf(tables, editor.unsaved.values()),
+    unsent: () => unsentWorkOf(tables, [...editor.unsaved.values()]),
     ownChanges: (scope) =>
       [
         ...[...tables.batch.values()].flatMap(({ changes }) => changes),

@@ -129,6 +129,8 @@ export class Exchange {
         if (this.isRepeating) return failure ?? failureOf('server');
         reply = await fetch();
       }
+      // That no such visit exists is an answer, and no trouble with syncing.
+      if (reply.kind === 'refused' && reply.code === 'not_found') continue;
       if (reply.kind !== 'answer') return asFailure(reply);
       const { answer } = reply;
       const { copies, patches = [], behind = [], later = [] } = answer;

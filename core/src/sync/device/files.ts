@@ -1,31 +1,32 @@
-import * as z from 'zod';
 import { LIMITS } from '../../limits';
 import { filesNamedBy } from '../../records/relations';
 import { idInScope } from '../scopes';
 import { filesNamedByCopies } from './copies';
+import { Fetches } from './fetches';
 import type { DevicePorts } from './ports';
 import { filesNamedByChange } from './queue';
-import { asFailure, replyTo } from './replies';
 import type { DeviceStore } from './store';
-import type { LocalFile, Progress, SyncFailure } from './types';
+import type { LocalFile, Progress } from './types';
+import { BYTES_LOST, updateFile } from './uploads';
 
-const uploadAnswer = z.object({ fileKey: z.string() });
-// So many silent uploads in a row mean the network, not the files.
-const UNANSWERED_BEFORE_PAUSE = 3;
 // The server finds a file's type from its bytes.
 const UNKNOWN_TYPE = 'application/octet-stream';
+/** Pictures that the server has never take the room that a day's own work needs. */
+const RESERVED_BYTES = 30 * 1024 * 1024;
 
 /** The device's photos and signatures: stored before a change names them, uploaded after it. */
 export class DeviceFiles {
   /** Added in this run of the app, for an edit that may still come. */
   private readonly promised = new Set<string>();
-  private readonly attempts = new Map<string, number>();
+  private readonly fetches: Fetches;
 
   constructor(
     private readonly store: DeviceStore,
     private readonly ports: DevicePorts,
     private readonly report: (progress: Progress) => void,
-  ) {}
+  ) {
+    this.fetches = new Fetches(ports);
+  }
 
   async add(scope: string, bytes: Uint8Array, mime: string): Promise<string> {
     if (bytes.length === 0) throw new Error('This file is empty.');
@@ -45,60 +46,33 @@ export class DeviceFiles {
 
   async read(key: string): Promise<Uint8Array | null> {
     const isHere = this.store.tables.file.has(key);
-    return (isHere ? await this.ports.storage.readFile(key) : null) ?? this.fetch(key);
+    return (isHere ? await this.ports.storage.readFile(key) : null) ?? this.fetches.fetch(key);
   }
 
   /** Fetches the photos and signatures of held visits, so that their reports can be drawn offline. */
-  async fetchNamed(shouldYield: () => boolean): Promise<void> {
+  async fetchNamed(shouldYield: () => boolean): Promise<'ended' | 'no_room'> {
     const { file, scope: scopes } = this.store.tables;
     const named = filesNamedByCopies(this.store.tables);
-    for (const { scope, gone, missingFiles } of [...scopes.values()]) {
+    const wanted = new Map<string, string>();
+    for (const { scope, gone, missingFiles } of scopes.values()) {
       if (gone || !idInScope('visit', scope)) continue;
       for (const key of named.get(scope) ?? []) {
-        if (file.has(key) || missingFiles?.includes(key)) continue;
-        const bytes = shouldYield() ? null : await this.fetch(key);
-        if (!bytes) return;
-        await this.keep({ key, mime: UNKNOWN_TYPE, scope }, bytes);
+        if (!file.has(key) && !missingFiles?.includes(key)) wanted.set(key, scope);
       }
     }
-  }
-
-  /** `between` runs after each file, so that new readings need not wait for a backlog of photos. */
-  async uploadWaiting(
-    between: () => Promise<SyncFailure | null>,
-  ): Promise<{ uploaded: number; failure: SyncFailure | null }> {
-    const attemptsOf = ({ key }: LocalFile): number => this.attempts.get(key) ?? 0;
-    const files = [...this.store.tables.file.values()]
-      .filter(({ waiting, problem }) => waiting && !problem?.refused)
-      .sort((left, right) => attemptsOf(left) - attemptsOf(right));
-    let uploaded = 0;
-    let unanswered = 0;
-    let failure: SyncFailure | null = null;
-
-    for (const [done, file] of files.entries()) {
-      if (!this.store.tables.file.get(file.key)?.waiting) continue;
-      const progress = (sentBytes: number): void => {
-        const { key, size } = file;
-        this.report({ step: 'files', done, total: files.length, file: { key, size, sentBytes } });
-      };
-      progress(0);
-      const problem = await this.upload(file, progress);
-      if (problem && !['unreachable', 'server'].includes(problem.kind)) {
-        return { uploaded, failure: problem };
-      }
-      if (problem) this.attempts.set(file.key, attemptsOf(file) + 1);
-      else uploaded += 1;
-      failure = problem ?? failure;
-      unanswered = problem?.kind === 'unreachable' ? unanswered + 1 : 0;
-      if (unanswered >= UNANSWERED_BEFORE_PAUSE) break;
-      const interruption = await between();
-      if (interruption) return { uploaded, failure: interruption };
+    for (const [done, [key, scope]] of [...wanted].entries()) {
+      const free = await this.ports.storage.freeBytes?.().catch(() => undefined);
+      if (free !== undefined && free < RESERVED_BYTES) return 'no_room';
+      this.report({ step: 'pictures', done, total: wanted.size });
+      const bytes = await this.fetches.fetch(key, shouldYield);
+      if (!bytes) break;
+      await this.keep({ key, mime: UNKNOWN_TYPE, scope }, bytes);
     }
-    return { uploaded, failure };
+    return 'ended';
   }
 
   retry(key: string): Promise<void> {
-    return this.update(key, { problem: undefined });
+    return updateFile(this.store, key, { problem: undefined });
   }
 
   async discard(key: string): Promise<void> {
@@ -125,9 +99,17 @@ export class DeviceFiles {
     await this.removeBytes(unnamed);
   }
 
-  /** A crash can come between a file's bytes and its row. */
-  async removeOrphans(): Promise<void> {
-    await this.removeBytes(await this.ports.storage.listFiles());
+  /** A crash can come between a file's bytes and its row, and storage can lose the bytes. */
+  async matchStorage(): Promise<void> {
+    const stored = new Set(await this.ports.storage.listFiles());
+    await this.store.commit((tx) => {
+      for (const file of tx.tables.file.values()) {
+        if (stored.has(file.key) || file.problem?.refused) continue;
+        const problem = { message: BYTES_LOST, refused: true };
+        tx.put('file', file.key, file.waiting ? { ...file, problem } : undefined);
+      }
+    });
+    await this.removeBytes([...stored]);
   }
 
   private removeBytes(keys: string[]): Promise<void> {
@@ -143,48 +125,10 @@ export class DeviceFiles {
     bytes: Uint8Array,
   ): Promise<void> {
     return this.store.commit(async (tx) => {
-      if (tx.get('file', file.key)) return;
       await this.ports.storage.writeFile(file.key, bytes);
-      tx.put('file', file.key, { ...file, size: bytes.length, addedAt: tx.now, waiting: false });
-    });
-  }
-
-  private async fetch(key: string): Promise<Uint8Array | null> {
-    const answer = await this.ports.transport.fetchFile(key).catch(() => null);
-    if (answer?.status !== 200 || !ArrayBuffer.isView(answer.body)) return null;
-    const bytes = answer.body as Uint8Array;
-    return (await this.ports.sha256(bytes)) === (answer.sha256 ?? key) ? bytes : null;
-  }
-
-  /** A file that can never be accepted is marked so, and is no failure of the sync. */
-  private async upload(
-    { key, mime }: LocalFile,
-    onProgress: (sentBytes: number) => void,
-  ): Promise<SyncFailure | null> {
-    const refuse = async (message: string): Promise<null> => {
-      await this.update(key, { problem: { message, refused: true } });
-      return null;
-    };
-    const bytes = await this.store.inTurn(() => this.ports.storage.readFile(key));
-    if (!bytes) return refuse('This file is no longer on this device.');
-
-    const send = () => this.ports.transport.upload({ key, mime, bytes, onProgress });
-    const reply = await replyTo(send, uploadAnswer);
-    if (reply.kind === 'refused') return refuse(reply.message);
-    if (reply.kind !== 'answer') {
-      const failure = asFailure(reply);
-      await this.update(key, { problem: { message: failure.message, refused: false } });
-      return failure;
-    }
-    if (reply.answer.fileKey !== key) return refuse('This file was damaged on this device.');
-    await this.update(key, { waiting: false, problem: undefined });
-    return null;
-  }
-
-  private update(key: string, update: Partial<LocalFile>): Promise<void> {
-    return this.store.commit((tx) => {
-      const file = tx.get('file', key);
-      if (file) tx.put('file', key, { ...file, ...update });
+      const known = tx.get('file', file.key);
+      const added = { ...file, size: bytes.length, addedAt: tx.now, waiting: false };
+      tx.put('file', file.key, known ? { ...known, problem: undefined } : added);
     });
   }
 }

@@ -1,4 +1,5 @@
 import type { Sha256 } from '../../report/hash';
+import type { PiecePlace } from '../filePieces';
 import type { CopiesRequest, DevicePosition, SyncRequest } from '../wire';
 
 /** JSON values by key; `undefined` deletes. */
@@ -19,6 +20,8 @@ export interface DeviceStorage {
   listFiles(): Promise<string[]>;
   /** Removes every value and file. */
   wipe(): Promise<void>;
+  /** Where the platform can tell. */
+  freeBytes?(): Promise<number>;
 }
 
 export interface HttpAnswer {
@@ -26,20 +29,22 @@ export interface HttpAnswer {
   body: unknown;
 }
 
-export interface FileUpload {
-  key: string;
-  mime: string;
-  bytes: Uint8Array;
-  onProgress(sentBytes: number): void;
+export interface FilePiece {
+  /** Null when the server did not give the file. */
+  bytes: Uint8Array | null;
+  /** Of the whole file. Left out, `bytes` is the whole file. */
+  size?: number;
+  /** Of the whole file as it is served, if that is not its key. It comes with the last piece. */
+  sha256?: string;
 }
 
 /** Resolves with any HTTP answer, and rejects only when there is none. */
 export interface Transport {
   sync(request: SyncRequest): Promise<HttpAnswer>;
   download(visitIds: string[], request: DevicePosition & CopiesRequest): Promise<HttpAnswer>;
-  upload(file: FileUpload): Promise<HttpAnswer>;
-  /** A 200 has the bytes as its body, and may state their hash. */
-  fetchFile(key: string): Promise<HttpAnswer & { sha256?: string }>;
+  /** An empty piece only asks how much the server has. */
+  upload(place: PiecePlace, bytes: Uint8Array): Promise<HttpAnswer>;
+  fetchFile(key: string, offset: number, length: number): Promise<FilePiece>;
 }
 
 export interface DevicePorts {

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 import { apiRefusal, orderRefusal, type OrderRefusal } from '../wire';
 import type { HttpAnswer } from './ports';
+import { StorageFailure } from './store';
 import type { FailureKind, SyncFailure } from './types';
 
 export type Reply<T> =
@@ -10,9 +11,11 @@ export type Reply<T> =
   | { kind: 'refused'; code: string; message: string }
   | { kind: 'failed'; failure: SyncFailure; status?: number };
 
-const MESSAGES: Record<Exclude<FailureKind, 'storage'>, string> = {
+const MESSAGES: Record<Exclude<FailureKind, 'storage' | 'device_full'>, string> = {
   unreachable: 'The server could not be reached. Your work is kept on this device.',
   server: 'The server has a problem. Your work is kept on this device and will be sent again.',
+  server_full:
+    'The server’s disk is full. Tell whoever runs it. Your work is kept on this device and will be sent again.',
   not_our_server:
     'Something other than your server answered, such as a Wi-Fi login page. Your work is kept on this device.',
   signed_out: 'Your sign-in has expired. Sign in again to send your work.',
@@ -26,10 +29,16 @@ export const failureOf = (kind: keyof typeof MESSAGES): SyncFailure => ({
   message: MESSAGES[kind],
 });
 
+export function storageFailureOf(error: unknown): SyncFailure {
+  const { isFull, message } = new StorageFailure(error);
+  return { kind: isFull ? 'device_full' : 'storage', message };
+}
+
 const TOO_LARGE = { code: 'too_large', message: 'This is larger than the server accepts.' };
 const REFUSING_STATUSES = [400, 404, 415, 422];
 
 function failureKindOf(status: number, code: string | undefined): keyof typeof MESSAGES {
+  if (status === 507) return 'server_full';
   if (status === 429 || (status >= 500 && status !== 511)) return 'server';
   if (code === undefined) return 'not_our_server';
   if (code === 'member_removed') return 'removed';

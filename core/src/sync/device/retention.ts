@@ -7,14 +7,14 @@ import type { Transaction } from './store';
 import { META_KEY, type Tables } from './tables';
 import type { DeviceView, LocalChange, UnsentWork } from './types';
 
-export function unsentWorkOf(tables: Tables, unsaved: Iterable<LocalChange> = []): UnsentWork {
+export function unsentWorkOf(tables: Tables, unsaved: LocalChange[] = []): UnsentWork {
   const outbox = tables.meta.get(META_KEY)?.outbox ?? [];
   const batched = outbox.flatMap((id) => tables.batch.get(id)?.changes ?? []);
   const changes = [...batched, ...tables.pending.values(), ...unsaved];
   const rejected = [...tables.rejected.values()];
   const files = [...tables.file.values()].filter(({ waiting }) => waiting);
   const scopes = new Set([...changes, ...rejected, ...files].map(({ scope }) => scope));
-  return { changes, rejected, files, scopes };
+  return { changes, unsaved, rejected, files, scopes };
 }
 
 /** Scopes that hold the only copy of somebody's work. */
@@ -70,7 +70,12 @@ export function discardScope(tx: Transaction, scope: string): void {
   }
   for (const file of tx.tables.file.values()) {
     if (file.scope === scope && file.waiting) {
-      tx.put('file', file.key, { ...file, waiting: false, problem: undefined });
+      tx.put('file', file.key, {
+        ...file,
+        waiting: false,
+        problem: undefined,
+        sentBytes: undefined,
+      });
     }
   }
   dropScope(tx, scope);

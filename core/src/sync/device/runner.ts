@@ -2,9 +2,11 @@ import type { Editor } from './editor';
 import { Exchange } from './exchange';
 import type { DeviceFiles } from './files';
 import type { DevicePorts } from './ports';
+import { storageFailureOf } from './replies';
 import { expireSentBatches, keepOnlyUnsentWork } from './retention';
 import { StorageFailure, type DeviceStore } from './store';
 import type { DeviceView, Progress, SyncFailure } from './types';
+import { Uploads } from './uploads';
 
 interface Parts {
   store: DeviceStore;
@@ -17,20 +19,30 @@ interface Parts {
 
 type Job = () => Promise<SyncFailure | null>;
 
+const NO_ROOM: SyncFailure = {
+  kind: 'device_full',
+  message:
+    'This device is too full for the visits’ pictures. Your own work is kept. Free some space, then download again.',
+};
+
 /** Runs one exchange with the server at a time, and remembers how the last one ended. */
 export class SyncRunner {
   progress: Progress | null = null;
   failure: SyncFailure | null = null;
   readonly exchange: Exchange;
+  private readonly uploads: Uploads;
+  /** Downloads that someone waits for. They need not wait for a backlog of photos. */
+  private overtaking: (() => Promise<void>)[] = [];
+  private isRefreshDue = false;
   private jobs = 0;
   private queue: Promise<unknown> = Promise.resolve();
   private queuedSync?: Promise<SyncFailure | null>;
   private sentUpTo = 0;
 
   constructor(private readonly parts: Parts) {
-    this.exchange = new Exchange(parts.store, parts.view, parts.ports, (progress) =>
-      this.report(progress),
-    );
+    const { store, view, ports } = parts;
+    this.exchange = new Exchange(store, view, ports, (progress) => this.report(progress));
+    this.uploads = new Uploads(store, view, ports, (progress) => this.report(progress));
   }
 
   get isBusy(): boolean {
@@ -44,20 +56,30 @@ export class SyncRunner {
 
   /** Callers share a sync that has not begun; one under way might miss their edits. */
   sync(): Promise<SyncFailure | null> {
+    this.isRefreshDue = true;
     return (this.queuedSync ??= this.inTurn(() => {
       this.queuedSync = undefined;
       return this.syncAll();
     }));
   }
 
+  /** One that overtakes an upload resolves as soon as its copies are here, and its pictures follow. */
   download(visitIds: string[]): Promise<SyncFailure | null> {
-    return this.inTurn(async () => {
-      const failure = await this.exchange.download(visitIds, () => this.sendChanges());
-      if (failure) return failure;
-      await this.fetchFiles();
-      // The visits are ready, and nobody need wait for the rest of their sites.
-      if (this.exchange.lackingScopes.length > 0) void this.inTurn(() => this.fetchParts());
-      return null;
+    let copies: Promise<SyncFailure | null> | undefined;
+    const fetchCopies: Job = () =>
+      (copies ??= this.attempt(() => this.exchange.download(visitIds, () => this.sendChanges())));
+    return new Promise((resolve) => {
+      const overtake = (): Promise<void> => fetchCopies().then(resolve);
+      this.overtaking.push(overtake);
+      void this.inTurn(async () => {
+        this.overtaking = this.overtaking.filter((other) => other !== overtake);
+        const failure = await fetchCopies();
+        if (failure) return failure;
+        if ((await this.fetchFiles()) === 'no_room') return NO_ROOM;
+        // The visits are ready, and nobody need wait for the rest of their sites.
+        if (this.exchange.lackingScopes.length > 0) void this.inTurn(() => this.fetchParts());
+        return null;
+      }).then(resolve);
     });
   }
 
@@ -65,14 +87,12 @@ export class SyncRunner {
     const { store, editor, files } = this.parts;
     if (editor.unsaved.size > 0) await editor.save().catch(() => undefined);
     const refusal = await this.sendChanges();
+    await store.commit(expireSentBatches);
+    await files.collect();
     if (refusal?.kind === 'subscription') await this.fetchParts();
     if (refusal) return refusal;
 
-    await store.commit(expireSentBatches);
-    await files.collect();
-    const { uploaded, failure } = await files.uploadWaiting(async () =>
-      editor.lastSequence > this.sentUpTo ? this.sendChanges() : null,
-    );
+    const { uploaded, failure } = await this.uploads.sendWaiting(() => this.betweenPieces());
     // A file's arrival changes its visit on the server.
     const lateFailure = uploaded > 0 ? await this.sendChanges() : null;
     const partsFailure = lateFailure ?? (await this.fetchParts());
@@ -88,13 +108,23 @@ export class SyncRunner {
     );
   }
 
+  private async betweenPieces(): Promise<SyncFailure | null> {
+    const hasNews = this.isRefreshDue || this.parts.editor.lastSequence > this.sentUpTo;
+    const failure = hasNews ? await this.sendChanges() : null;
+    for (const download of this.overtaking.splice(0)) await download();
+    return failure;
+  }
+
   private sendChanges(): Promise<SyncFailure | null> {
+    this.isRefreshDue = false;
     this.sentUpTo = this.parts.editor.lastSequence;
     return this.exchange.sendAndRefresh(this.sentUpTo);
   }
 
-  private fetchFiles(): Promise<void> {
-    return this.parts.files.fetchNamed(() => this.jobs > 1);
+  private fetchFiles(): Promise<'ended' | 'no_room'> {
+    const { files, editor } = this.parts;
+    const { lastSequence } = editor;
+    return files.fetchNamed(() => this.jobs > 1 || editor.lastSequence > lastSequence);
   }
 
   private inTurn(job: Job): Promise<SyncFailure | null> {
@@ -124,7 +154,7 @@ export class SyncRunner {
       return failure;
     } catch (error) {
       // Replies are values, so only storage throws.
-      return { kind: 'storage', message: new StorageFailure(error).message };
+      return storageFailureOf(error);
     }
   }
 }

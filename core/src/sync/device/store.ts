@@ -55,11 +55,22 @@ export class Transaction {
   }
 }
 
+// The words of browsers, SQLite, Android and iOS. Native code passes on no error numbers.
+const OUT_OF_ROOM = /quota|disk is full|ENOSPC|no space|enough space|out of space/i;
+
+export const isOutOfRoom = (error: unknown): boolean =>
+  error instanceof StorageFailure ? error.isFull : OUT_OF_ROOM.test(String(error));
+
 export class StorageFailure extends Error {
+  readonly isFull: boolean;
+
   constructor(cause: unknown) {
-    super('This device could not save. Its storage may be full: free some space and try again.', {
-      cause,
-    });
+    const isFull = isOutOfRoom(cause);
+    const message = isFull
+      ? 'This device’s storage is full. Free some space, then try again.'
+      : 'This device’s storage is not answering. Try again.';
+    super(message, { cause });
+    this.isFull = isFull;
   }
 }
 

@@ -81,6 +81,8 @@ export interface LocalFile {
   staged?: true;
   /** An edit names it and the server lacks it. */
   waiting: boolean;
+  /** How much of a waiting file the server has confirmed. */
+  sentBytes?: number;
   /** Why the last upload failed. `refused` means that the same bytes would fail again. */
   problem?: { message: string; refused: boolean };
 }
@@ -109,10 +111,12 @@ export interface Draft {
 export type FailureKind =
   | 'unreachable'
   | 'server'
+  | 'server_full'
   | 'not_our_server'
   | 'signed_out'
   | 'removed'
   | 'subscription'
+  | 'device_full'
   | 'storage';
 
 export interface SyncFailure {
@@ -122,10 +126,10 @@ export interface SyncFailure {
 }
 
 export interface Progress {
-  step: 'changes' | 'files' | 'download';
+  step: 'changes' | 'files' | 'download' | 'pictures';
   done: number;
   total: number;
-  /** The file on its way, while `step` is `files`. */
+  /** The file on its way while `step` is `files`, and how much of it the server has confirmed. */
   file?: { key: string; sentBytes: number; size: number };
 }
 
@@ -154,6 +158,8 @@ export interface DeviceStatus {
 /** Work that the server has not acknowledged. */
 export interface UnsentWork {
   changes: LocalChange[];
+  /** Those of `changes` that are not in storage yet. */
+  unsaved: LocalChange[];
   rejected: RejectedChange[];
   files: LocalFile[];
   /** The scopes that hold any of it. */

@@ -5,7 +5,7 @@ import { NeedsAttention } from '@/components/kit/sync/NeedsAttention';
 import { StoredHere } from '@/components/kit/sync/StoredHere';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
 import { SyncSummary } from '@/components/kit/sync/SyncSummary';
-import { WaitingWork } from '@/components/kit/sync/WaitingWork';
+import { UnsavedWork, WaitingWork } from '@/components/kit/sync/WaitingWork';
 import { TwoPane } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
@@ -21,6 +21,7 @@ export default function SyncCenter(): ReactElement {
         main={
           <>
             <SyncSummary />
+            {isFocused && <UnsavedWork />}
             {isFocused && <NeedsAttention />}
             {conflicts.length > 0 && (
               <Section

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { downloadAll } from '@emw/core/sync/device/downloadAll';
 import type { ScheduledVisit } from '@emw/core/sync/device/schedule';
 import { SyncProgress } from '@/components/kit/sync/SyncSummary';
 import { Button } from '@/components/ui/Button';
@@ -9,22 +10,23 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { CloudCheckIcon, CloudDownloadIcon } from '@/constants/icons';
+import { workspaceZone } from '@/lib/format';
 import { useOnline } from '@/stores/connection';
 import { device } from '@/stores/device';
+import { useSession } from '@/stores/session';
 
 export function OfflineReadiness({ visits }: { visits: ScheduledVisit[] }): ReactElement | null {
   const online = useOnline();
+  const memberId = useSession(({ me }) => me?.member.id ?? '');
   const [busy, setBusy] = useState(false);
   if (visits.length === 0) return null;
   const ready = visits.filter(({ answers }) => answers).length;
   const isReady = ready === visits.length;
 
-  // Those already here are fetched too, which renews their seven days.
-  async function downloadAll(): Promise<void> {
-    const { view } = device();
-    const known = visits.map(({ id }) => id).filter((id) => !view.get('visit', id)?.localOnly);
+  async function download(): Promise<void> {
     setBusy(true);
-    const failure = await device().download(known);
+    const day = { memberId, now: Date.now(), zone: workspaceZone() };
+    const failure = await downloadAll(device(), day);
     setBusy(false);
     if (failure) toast.error('The download did not finish', failure.message);
   }
@@ -50,7 +52,7 @@ export function OfflineReadiness({ visits }: { visits: ScheduledVisit[] }): Reac
         variant={isReady ? 'soft' : 'primary'}
         busy={busy}
         disabledReason={online ? null : 'Connection needed to download'}
-        onPress={downloadAll}
+        onPress={download}
       />
     </Card>
   );

@@ -7,7 +7,10 @@ import { ReadOnlyNotice } from '@/components/kit/subscription/ReadOnlyNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { colors, space } from '@/constants/theme';
+import { dismissLostWork, useLostWork } from '@/lib/device/lostWork';
+import type { UnsentNote } from '@/lib/device/ownership';
 import { formatCount } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
 import { device, useDevice } from '@/stores/device';
@@ -50,15 +53,35 @@ function PurgeNotice({ visits, drafts }: { visits: number; drafts: number }): Re
   );
 }
 
+const MOST_LOST_LINES = 4;
+
+function LostWork({ items, lines }: UnsentNote): ReactElement {
+  const memberId = useSession(({ me }) => me?.member.id ?? '');
+  const more = lines.length - MOST_LOST_LINES;
+  return (
+    <Banner
+      tone="danger"
+      title={`This browser cleared its storage, with ${formatCount(items, 'unsent item')}`}
+      message="That work had not reached the server. Download your visits and record it again."
+      onDismiss={() => dismissLostWork(memberId)}
+    >
+      <Text variant="small">
+        {joined([...lines.slice(0, MOST_LOST_LINES), more > 0 ? `and ${more} more` : null], '\n')}
+      </Text>
+    </Banner>
+  );
+}
+
 /** What must be seen whichever screen is open, in a strip above it. */
 export function DeviceNotices({ children }: { children: ReactNode }): ReactElement {
   const saveFailure = useDevice((engine) => engine.status().saveFailure);
   const purged = useDevice((engine) => engine.status().purged);
+  const lost = useLostWork((state) => state.lost);
   const [warned, setWarned] = useState(false);
   const isOld = isLongUnsent(useBacklog().oldestAt, useNow()) && !warned;
   const expired = useSession((session) => session.expired);
   const locked = useWriteLock() !== null;
-  const isShown = Boolean(locked || expired || saveFailure || purged || isOld);
+  const isShown = Boolean(locked || expired || saveFailure || lost || purged || isOld);
   const insets = useSafeAreaInsets();
   const below = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [insets, isShown]);
 
@@ -72,6 +95,7 @@ export function DeviceNotices({ children }: { children: ReactNode }): ReactEleme
           style={[styles.strip, { paddingTop: insets.top + space.sm }]}
         >
           {saveFailure && <SaveFailure message={saveFailure} />}
+          {lost && <LostWork {...lost} />}
           {locked && <ReadOnlyNotice />}
           {expired && (
             <Banner

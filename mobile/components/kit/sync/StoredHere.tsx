@@ -37,7 +37,10 @@ export function StoredHere(): ReactElement {
   useEffect(() => void askToKeepStorage().then(setKept), []);
 
   return (
-    <Section title="On this device" hint="Downloads and drafts are kept for seven days.">
+    <Section
+      title="On this device"
+      hint="Downloads and drafts are kept for seven days. Work already sent leaves at the first sync after that."
+    >
       <ListGroup>
         {visits.length === 0 && (
           <ListRow

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { leavingAdviceOf, type LeavingAdvice } from '@emw/core/sync/device/backlog';
 import type { FailureKind, Progress } from '@emw/core/sync/device/types';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -18,14 +19,26 @@ import { useSyncState } from './useSyncState';
 const FAILURE_TITLES: Record<Exclude<FailureKind, 'signed_out'>, string> = {
   unreachable: 'No answer from the server',
   server: 'The server could not finish',
+  server_full: 'The server is out of room',
   not_our_server: 'This network is in the way',
   removed: 'Your access has ended',
   subscription: 'A subscription is needed',
-  storage: 'This device is out of room',
+  device_full: 'This device is out of room',
+  storage: 'This device could not save',
+};
+
+const ADVICE: Record<LeavingAdvice, string | null> = {
+  nothing_waits: null,
+  only_photos:
+    'Your answers and signatures are on the server. You can leave or close the app: photos carry on from where they stopped whenever it is open.',
+  work_waits:
+    'You can leave or close the app. The office sees this work once the app is open with a signal.',
+  not_saved: 'Keep the app open until it is.',
 };
 
 function stepOf({ step, done, total }: Progress): string {
   if (step === 'download') return `Downloading ${formatCount(total, 'visit')}`;
+  if (step === 'pictures') return `Downloading picture ${done + 1} of ${total}`;
   return step === 'files' ? `Sending picture ${done + 1} of ${total}` : 'Sending changes';
 }
 
@@ -64,10 +77,17 @@ export function SyncFailureBanner(): ReactElement | null {
   );
 }
 
+function headingOf(unsent: number, isSaved: boolean): string {
+  if (!isSaved) return 'Some work is not saved';
+  if (unsent === 0) return 'Nothing is waiting to be sent';
+  return `${formatCount(unsent, 'item')} on this device only`;
+}
+
 export function SyncSummary(): ReactElement {
   const { icon, tone } = useSyncState();
   const { unsent } = useBacklog();
   const lastSyncAt = useDevice((engine) => engine.status().lastSyncAt);
+  const advice = useDevice(leavingAdviceOf);
   const now = useNow();
   return (
     <Card accent gap="md">
@@ -75,9 +95,7 @@ export function SyncSummary(): ReactElement {
         <IconTile icon={icon} tone={tone} />
         <Stack gap="none" grow>
           <Text variant="heading" level={2}>
-            {unsent > 0
-              ? `${formatCount(unsent, 'item')} on this device only`
-              : 'Nothing is waiting to be sent'}
+            {headingOf(unsent, advice !== 'not_saved')}
           </Text>
           <Text variant="small" color="muted">
             {lastSyncAt === null
@@ -86,6 +104,7 @@ export function SyncSummary(): ReactElement {
           </Text>
         </Stack>
       </Row>
+      {ADVICE[advice] && <Text variant="small">{ADVICE[advice]}</Text>}
       <SyncProgress />
       <SyncFailureBanner />
       <SyncNowButton size="large" />

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
-import { waitingScopesOf } from '@emw/core/sync/device/backlog';
+import { talliesOf, unsentItemsOf, waitingScopesOf } from '@emw/core/sync/device/backlog';
 import { scopeNameOf } from '@emw/core/sync/device/subjects';
 import type { DeviceView, LocalFile } from '@emw/core/sync/device/types';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
-import { CloudUploadIcon } from '@/constants/icons';
-import { formatTime } from '@/lib/format';
+import { CircleAlertIcon, CloudUploadIcon } from '@/constants/icons';
+import { formatBytesOf, formatTime } from '@/lib/format';
 import { useDevice } from '@/stores/device';
 import { scopePathOf } from './scopePath';
 
@@ -16,8 +16,53 @@ export function fileNameOf(view: DeviceView, { key, addedAt }: LocalFile): strin
   return caption ? `Photo “${caption}”` : `Picture added at ${formatTime(addedAt)}`;
 }
 
+export function UnsavedWork(): ReactElement | null {
+  const groups = useDevice((engine) => {
+    const unsaved = engine.status().saveFailure ? engine.unsent().unsaved : [];
+    return talliesOf(unsentItemsOf(unsaved, [])).map((group) => ({
+      ...group,
+      ...scopeNameOf(engine.view, group.scope),
+    }));
+  });
+  if (groups.length === 0) return null;
+  return (
+    <Section title="Not saved" tone="danger" hint="Closing the app now would lose this.">
+      <ListGroup>
+        {groups.map(({ scope, title, place, tally }) => (
+          <ListRow
+            key={scope}
+            href={scopePathOf(scope)}
+            icon={CircleAlertIcon}
+            tone="danger"
+            title={title}
+            subtitle={place}
+          >
+            <Text variant="small">{tally} not saved</Text>
+          </ListRow>
+        ))}
+      </ListGroup>
+    </Section>
+  );
+}
+
+/** Counts what the server has confirmed, so it holds offline and after a restart too. */
+function PicturesReceived({ files }: { files: LocalFile[] }): ReactElement | null {
+  const received = files.reduce((sum, { sentBytes = 0 }) => sum + sentBytes, 0);
+  const size = files.reduce((sum, file) => sum + file.size, 0);
+  if (received === 0) return null;
+  return (
+    <>
+      <ProgressBar label="Pictures received by the server" value={received} max={size} />
+      <Text variant="caption" color="muted">
+        The server has {formatBytesOf(received, size)} of these pictures
+      </Text>
+    </>
+  );
+}
+
 export function WaitingWork(): ReactElement | null {
-  const sending = useDevice((engine) => engine.status().progress?.file);
+  // While storage fails, nobody can vouch for what it took earlier either.
+  const isSaved = useDevice((engine) => engine.status().saveFailure === null);
   const groups = useDevice((engine) =>
     waitingScopesOf(engine.unsent()).map((group) => ({
       ...group,
@@ -29,7 +74,11 @@ export function WaitingWork(): ReactElement | null {
   );
   if (groups.length === 0) return null;
   return (
-    <Section title="Waiting to send" tone="info" hint="Saved on this device. It goes by itself.">
+    <Section
+      title="Waiting to send"
+      tone="info"
+      hint={isSaved ? 'Saved on this device. It goes by itself.' : undefined}
+    >
       <ListGroup>
         {groups.map(({ scope, title, place, summary, files, problems }) => (
           <ListRow
@@ -41,9 +90,7 @@ export function WaitingWork(): ReactElement | null {
             subtitle={place}
           >
             <Text variant="small">{summary}</Text>
-            {sending && files.some(({ key }) => key === sending.key) && (
-              <ProgressBar label="Picture sent" value={sending.sentBytes} max={sending.size} />
-            )}
+            <PicturesReceived files={files} />
             {[...new Set(problems)].map((problem) => (
               <Text key={problem} variant="small" tone="warning">
                 {problem}

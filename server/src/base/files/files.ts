@@ -8,8 +8,10 @@ import { acceptedTypeOf, IMAGE_TYPES } from './inspect';
 import { sha256Of, type FileStore } from './store';
 
 /** Inside a transaction, pass `{ ...dependencies, db: tx }`. */
-type FileAccess = Pick<Dependencies, 'db' | 'files'>;
+export type FileAccess = Pick<Dependencies, 'db' | 'files'>;
 export type StoredFile = typeof files.$inferSelect;
+
+type LocatedFile = StoredFile & { path: string };
 
 export interface Upload {
   /** A scratch file of the store. */
@@ -72,17 +74,26 @@ export const storedHashOf = async (
   { workspaceId, key, mime }: StoredFile,
 ): Promise<string> => (IMAGE_TYPES.includes(mime) ? sha256Of(store.pathOf(workspaceId, key)) : key);
 
-export async function locateFile(
+export async function findFile(
   access: FileAccess,
   workspaceId: string,
   key: string,
-): Promise<StoredFile & { path: string }> {
+): Promise<LocatedFile | undefined> {
   const [file] = await access.db
     .select()
     .from(files)
     .where(and(eq(files.workspaceId, workspaceId), eq(files.key, key)));
+  return file && { ...file, path: access.files.pathOf(workspaceId, file.key) };
+}
+
+export async function locateFile(
+  access: FileAccess,
+  workspaceId: string,
+  key: string,
+): Promise<LocatedFile> {
+  const file = await findFile(access, workspaceId, key);
   if (!file) throw notFound('file');
-  return { ...file, path: access.files.pathOf(workspaceId, file.key) };
+  return file;
 }
 
 export async function readStoredFile(

@@ -4,6 +4,7 @@ import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join, resolve } from 'node:path';
 import { diskFull, isShortOfRoom } from '../../diskRoom';
 import { flushFile, flushFolder } from '../../flush';
+import { pieceStoreIn, type PieceStore } from './pieceStore';
 
 /** Bytes on disk, named by workspace and key. */
 export interface FileStore {
@@ -12,9 +13,11 @@ export interface FileStore {
   /** Moves a scratch file into place. Once this returns, it survives a power cut. */
   keep(scratchPath: string, workspaceId: string, key: string): Promise<void>;
   pathOf(workspaceId: string, key: string): string;
+  pieces: PieceStore;
 }
 
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
+const SWEEP_MS = 60 * 60 * 1000;
 
 /** A crash leaves half-received uploads. Recent ones may belong to another running server. */
 async function removeAbandoned(scratch: string): Promise<void> {
@@ -30,10 +33,14 @@ export async function openFileStore(folder: string): Promise<FileStore> {
   const scratch = join(root, 'incoming');
   await mkdir(scratch, { recursive: true, mode: 0o700 });
   await removeAbandoned(scratch);
+  const pieces = pieceStoreIn(join(root, 'unfinished'));
+  await pieces.removeAbandoned();
+  setInterval(() => void pieces.removeAbandoned().catch(() => undefined), SWEEP_MS).unref();
   const pathOf = (workspaceId: string, key: string): string => join(root, workspaceId, key);
 
   return {
     pathOf,
+    pieces,
     scratchPath: () => join(scratch, randomUUID()),
     async keep(scratchPath, workspaceId, key) {
       if (isShortOfRoom(root)) throw diskFull(root);
