@@ -8,6 +8,15 @@ const BARE_PAD = `body,html{width:100%;height:100%}.m-signature-pad--footer{disp
 .m-signature-pad{position:absolute;top:0;left:0;width:100%;height:100%;margin:0;border:0;box-shadow:none}
 .m-signature-pad--body{top:0;right:0;bottom:0;left:0;border:0}`;
 
+// The library's page ignores a cancelled touch, which has no position. End it where it last was.
+const END_CANCELLED_STROKES = `(() => {
+  let last;
+  for (const type of ['pointerdown', 'pointermove'])
+    document.addEventListener(type, ({ clientX, clientY }) => (last = { clientX, clientY }), true);
+  document.addEventListener('pointercancel', () =>
+    document.dispatchEvent(new PointerEvent('pointerup', last)));
+})(); true;`;
+
 function Canvas({ ink, onInk, onDrawing }: SignaturePadProps): ReactElement {
   const canvas = useRef<SignatureViewRef>(null);
   return (
@@ -16,6 +25,11 @@ function Canvas({ ink, onInk, onDrawing }: SignaturePadProps): ReactElement {
       // Painted only onto an empty pad, as after the system has stopped its web view.
       dataURL={ink ?? undefined}
       webStyle={BARE_PAD}
+      webviewProps={{ injectedJavaScript: END_CANCELLED_STROKES }}
+      // Despite its name, this is what keeps Android's scroll view from taking over a stroke.
+      nestedScrollEnabled
+      // A page that is loaded anew in mid-stroke never reports that stroke's end.
+      onLoadEnd={() => onDrawing(false)}
       penColor={colors.ink}
       minWidth={1.2}
       maxWidth={3}

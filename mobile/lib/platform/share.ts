@@ -8,9 +8,13 @@ import { writeToDisk } from './disk';
 
 export const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
+/** The name is escaped here, since `File` leaves characters such as `[` that Android then refuses. */
+export const fileToShare = (name: string): File =>
+  new File(Paths.join(sharedFolder(), '/') + encodeURIComponent(safeFileName(name)));
+
 /** Opens the share sheet. The file outlives it, because the receiving app may read it later. */
 export async function shareFile({ name, mime, bytes }: NamedFile): Promise<void> {
-  const file = new File(sharedFolder(), safeFileName(name));
+  const file = fileToShare(name);
   writeToDisk(file, bytes);
   await shareAsync(file.uri, { mimeType: mime, dialogTitle: name });
 }

@@ -20,8 +20,6 @@ jest.mock('expo-router', () => ({
   useNavigation: () => ({}),
 }));
 jest.mock('expo-router/react-navigation', () => ({ usePreventRemove: () => undefined }));
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 // The pad's own component runs; only the page inside its web view is played by the test.
 const mockInjected = jest.fn();
@@ -152,10 +150,6 @@ test.each([
 test('field case 17: offline, the PDF is printed with the photo and the signature, and shared', async () => {
   await sign();
   await press('Generate PDF');
-  const printed = new File(Paths.cache, 'printed.pdf');
-  printed.write('%PDF-1.4');
-  printToFileAsync.mockResolvedValue({ uri: printed.uri });
-
   render(<VersionsScreen held={held()} />);
   await press('Share PDF');
   const [{ html }] = printToFileAsync.mock.lastCall;
@@ -167,5 +161,5 @@ test('field case 17: offline, the PDF is printed with the photo and the signatur
     'application/pdf',
   ]);
   expect(new File(uri).textSync()).toBe('%PDF-1.4');
-  expect(printed.exists).toBe(false);
+  expect(new File(Paths.cache, 'printed.pdf').exists).toBe(false);
 });
