@@ -45,6 +45,7 @@ describe('deciding a field', () => {
     expect(
       lines.map(({ outcome, newValue, memberName }) => [outcome, newValue, memberName]),
     ).toEqual([
+      ['applied', '1', 'Olive Owens'],
       ['not_chosen', '2', 'Tess Turner'],
       ['held', '2', 'Tess Turner'],
       ['applied', '1', 'Oscar Field'],

@@ -32,6 +32,8 @@ interface Declaration<S extends Shape> {
   belongsTo?: Belonging<FieldOf<S>>;
   /** Fields that hold another record's id (or a list of ids), with that record's type. */
   references?: Partial<Record<FieldOf<S>, string>>;
+  /** The field whose `null` removes the record, where its other fields are edited too. */
+  removedBy?: FieldOf<S>;
   /** Fields that cannot change once the record exists. */
   fixed?: 'all' | readonly FieldOf<S>[];
   /** Rules across fields, for a record whose fields are each valid. */

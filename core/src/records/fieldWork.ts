@@ -69,6 +69,7 @@ export const photo = defineRecord({
   fields: { ...attachmentFields, equipmentId: optional('Unit', field.id) },
   belongsTo: { type: 'visit', by: 'ownerId', work: ['fileKey'] },
   references: { equipmentId: 'equipment' },
+  removedBy: 'fileKey',
   fixed: ['ownerType', 'ownerId'],
   technician: ANY_MEMBER,
 });
@@ -77,6 +78,7 @@ export const document = defineRecord({
   collection: 'documents',
   label: 'Document',
   fields: attachmentFields,
+  removedBy: 'fileKey',
   fixed: ['ownerType', 'ownerId'],
 });
 

@@ -26,6 +26,8 @@ interface ServerFields {
     status: VisitStatus;
     needsCorrection: boolean;
     lateWorkAt: string | null;
+    /** For each unit that a technician put on it, who did. */
+    addedBy: Record<string, string> | null;
     performedBy: string | null;
   };
   proposal: {
@@ -121,6 +123,7 @@ export interface Conflict {
   serverValue: unknown;
   serverRev: Rev;
   serverBy: string | null;
+  serverDeviceId: string | null;
   serverAt: string | null;
 }
 
@@ -133,6 +136,8 @@ export interface HistoryLine {
   subject: FieldSubject;
   /** `held` was kept in a conflict; `not_chosen` is a held value that lost its review. */
   outcome: 'applied' | 'held' | 'not_chosen';
+  /** Its member chose this value in a review. */
+  isChoice: boolean;
   oldValue: unknown;
   newValue: unknown;
   memberId: string | null;

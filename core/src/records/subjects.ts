@@ -19,10 +19,14 @@ export function recordNameOf(find: RecordLookup, type: string, id: string): stri
   return isRecordType(type) ? definitionOf(type).label : null;
 }
 
+export function templateItemsOf(find: RecordLookup, visitId: string): TemplateItem[] | undefined {
+  const version = find('templateVersion', String(find('visit', visitId)?.templateVersionId));
+  return version?.items as TemplateItem[] | undefined;
+}
+
 function itemOf(find: RecordLookup, entryId: string): TemplateItem | undefined {
   const { visitId, itemId } = entryAddressOf(entryId);
-  const version = find('templateVersion', String(find('visit', visitId)?.templateVersionId));
-  return (version?.items as TemplateItem[] | undefined)?.find(({ id }) => id === itemId);
+  return templateItemsOf(find, visitId)?.find(({ id }) => id === itemId);
 }
 
 function labelOf(type: RecordType, field: string, item: TemplateItem | undefined): string {

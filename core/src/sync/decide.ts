@@ -8,6 +8,8 @@ export interface FieldMeeting {
   serverRev: Rev;
   /** The last value that this device sent for the field, applied or held. */
   lastSent?: { value: unknown };
+  /** It is a choice in a conflict that someone else has settled meanwhile. */
+  isOverruled?: boolean;
 }
 
 export type Decision = 'unchanged' | 'replace' | 'conflict';
@@ -16,6 +18,7 @@ export type Decision = 'unchanged' | 'replace' | 'conflict';
 export function decide(meeting: FieldMeeting): Decision {
   const { sentValue, baseRev, serverValue, serverRev, lastSent } = meeting;
   if (sameValue(sentValue, serverValue)) return 'unchanged';
+  if (meeting.isOverruled) return 'conflict';
   if (baseRev === serverRev) return 'replace';
   if (lastSent && sameValue(lastSent.value, serverValue)) return 'replace';
   return 'conflict';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { formatLimit, LIMITS } from '../limits';
-import { id } from '../records/fields';
+import { id, ids } from '../records/fields';
 import type { Rev, Revs } from '../records/stored';
 
 export type { Rev, Revs };
@@ -24,6 +24,8 @@ const change = z.object({
   resolves: z.object({ id, rev: token }).nullish(),
   /** Its author was not shown this device's earlier edit of the field, as in a second tab. */
   unseen: z.boolean().optional(),
+  /** For a list of ids. Without it, the server compares `value` with the list at `baseRev`. */
+  listEdit: z.object({ added: ids, removed: ids }).optional(),
 });
 export type Change = z.output<typeof change>;
 export type FieldAddress = Pick<Change, 'recordType' | 'recordId' | 'field'>;

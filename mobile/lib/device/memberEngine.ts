@@ -52,7 +52,7 @@ export function holderFor(memberId: string): EngineHolder {
   return new EngineHolder({
     join: (events) => joinStore(memberId, events),
     open: (storage) =>
-      openDeviceEngine({ storage, transport, now: () => Date.now(), newId, sha256 }),
+      openDeviceEngine({ memberId, storage, transport, now: () => Date.now(), newId, sha256 }),
     whileOwning: (engine) => keepInSync(memberId, engine),
   });
 }

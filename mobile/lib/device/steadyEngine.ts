@@ -19,6 +19,7 @@ export const steadyEngineOf = (holder: EngineHolder): DeviceEngine => ({
   heldScopes: () => holder.shown.heldScopes(),
   unsent: () => holder.shown.unsent(),
   ownChanges: (scope) => holder.shown.ownChanges(scope),
+  canRetryRecord: (...record) => holder.shown.canRetryRecord(...record),
   draft: (...key) => holder.shown.draft(...key),
   drafts: () => holder.shown.drafts(),
   memo: (...key) => holder.shown.memo(...key),

@@ -67,7 +67,14 @@ export function newPhone() {
         member: { id: ids.member, name: 'Tam', email: 'tam@example.com', role: 'technician' },
         workspace: { timeZone: 'UTC', subscriptionStatus: 'trial' },
       };
-      const engine = await openDeviceEngine({ storage, transport, now: Date.now, newId, sha256 });
+      const engine = await openDeviceEngine({
+        memberId: ids.member,
+        storage,
+        transport,
+        now: Date.now,
+        newId,
+        sha256,
+      });
       act(() => {
         useSession.setState({ stage: 'member', me });
         showEngine(ids.member, engine);

@@ -28,7 +28,7 @@ const fieldAddress = () => ({
   field: text('field').notNull(),
 });
 
-/** Append-only. An `unchanged` line is never shown: it records what a device last sent. */
+/** Append-only. An `unchanged` line records what a device last sent, and is shown only as a choice. */
 export const history = pgTable(
   'history',
   {
@@ -40,6 +40,8 @@ export const history = pgTable(
     oldValue: jsonText('old_value'),
     newValue: jsonText('new_value'),
     rev: text('rev'),
+    /** The conflict in whose review this value was chosen. */
+    conflictId: uuid('conflict_id'),
     memberId: uuid('member_id'),
     deviceId: uuid('device_id'),
     editedAt: instant('edited_at').notNull(),

@@ -1,7 +1,7 @@
 import type { VisitStatus } from '@emw/core/records/stored';
 import type { PART_STATUS_NAMES, PRIORITY_NAMES, RequestStatus } from '@emw/core/records/work';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 import { belongsTo, ordinal, recordKey, searchColumns, searchIndex } from './recordTable';
 import { equipment, sites } from './register';
@@ -72,6 +72,8 @@ export const visits = pgTable(
     needsCorrection: boolean('needs_correction').notNull(),
     /** When work last arrived after the visit was cancelled, moved, reassigned or closed. */
     lateWorkAt: instant('late_work_at'),
+    /** For each unit that a technician put on it, who did. */
+    addedBy: jsonb('added_by').$type<Record<string, string>>(),
     /** Who did the work. Set when the first report arrives. */
     performedBy: uuid('performed_by'),
   },

@@ -74,6 +74,7 @@ function directTransport(dependencies: Dependencies, actor: Actor): Transport {
 /** The real engine, calling the server's services without HTTP. */
 export const openLocalDevice = (dependencies: Dependencies, actor: Actor): Promise<DeviceEngine> =>
   openDeviceEngine({
+    memberId: actor.memberId,
     storage: memoryStorage(),
     transport: directTransport(dependencies, actor),
     now: () => dependencies.now().getTime(),

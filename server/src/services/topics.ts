@@ -7,11 +7,11 @@ import { notifyOfConflicts } from './notifications/conflicts';
 import { notifyOfReceivedParts } from './notifications/parts';
 import { notifyOfPlanning } from './notifications/planning';
 import { proposalRule } from './proposals/rules';
-import { equipmentRule, photoRule } from './register/rules';
+import { equipmentRule } from './register/rules';
 import { drawDuePdfs } from './reports/keptPdfs';
 import { reportRule, signatureRule } from './reports/rules';
 import { keepWorkAtArrival } from './reports/workAtArrival';
-import { partRule, requestRule } from './requests/rules';
+import { requestRule } from './requests/rules';
 import { refreshRequests } from './requests/status';
 import { followNamedFiles } from './visits/files';
 import { creditFinishedVisits } from './visits/finishing';
@@ -39,10 +39,8 @@ export const TOPICS: Topics = {
     maintenancePlan: planRule,
     request: requestRule,
     visit: visitRule,
-    part: partRule,
     proposal: proposalRule,
     entry: entryRule,
-    photo: photoRule,
     report: reportRule,
     signature: signatureRule,
   },

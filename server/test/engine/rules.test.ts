@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { hasChanges, losingAnswers, offline, type Call } from '../support/device';
+import { hasChanges, losingAnswers, offline, REFUSED, type Call } from '../support/device';
 import { changesOf, wireDevice } from '../support/job';
 import { DAY, serverForFile } from '../support/server';
 import { sceneOn } from './scene';
@@ -181,7 +181,7 @@ describe('editing', () => {
 
   test("a new edit removes the field's rejected change", async () => {
     const { phone, reading, stored } = await sceneOn(server);
-    await phone.type(reading, 'warm');
+    await phone.type(reading, `1${REFUSED}`);
     await phone.sync();
     expect(phone.engine.status().rejectedChanges).toBe(1);
     await phone.type(reading, '5');
@@ -248,7 +248,7 @@ describe('a restored server', () => {
   test('a rejected change is left out of a repeat', async () => {
     const { phone, reading, visitId, backUp, findings } = await sceneOn(server);
     const backup = await backUp();
-    await phone.type(reading, 'warm');
+    await phone.type(reading, `1${REFUSED}`);
     await phone.note(visitId, 'Ice');
     await phone.sync();
     await phone.engine.discardRecord('entry', reading);

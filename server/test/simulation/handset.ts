@@ -41,6 +41,7 @@ export class Handset {
     this.unsaved = [];
     this.unfinished = undefined;
     this.engine = await openDeviceEngine({
+      memberId: this.actor.memberId,
       storage: this.disk.storage,
       transport: transportOf(world, this),
       now: () => world.now + this.clockOffset,

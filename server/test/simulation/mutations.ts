@@ -38,13 +38,13 @@ export const MUTATIONS: Mutation[] = [
   },
   {
     rule: "choosing the server's value is a change that closes the conflict",
-    file: device('editor'),
+    file: device('changes'),
     find: ', resolves: { id, rev }',
     put: '',
   },
   {
     rule: "a resolution is based on the server's value that was shown",
-    file: device('editor'),
+    file: device('changes'),
     find: 'baseRev: serverRev',
     put: 'baseRev: conflict.baseRev',
   },
@@ -57,8 +57,8 @@ export const MUTATIONS: Mutation[] = [
   {
     rule: "a resolver gets a new conflict when the server's value has moved again",
     file: base('write/merge'),
-    find: "write.isNew && type !== 'entry' ?",
-    put: "change.resolves || (write.isNew && type !== 'entry') ?",
+    find: 'replacesNothing ?',
+    put: 'change.resolves || replacesNothing ?',
   },
   {
     rule: 'a value changed and changed back still reaches the device',
@@ -77,7 +77,7 @@ export const MUTATIONS: Mutation[] = [
   },
   {
     rule: 'an edit is based on the value seen when it began',
-    file: device('editor'),
+    file: device('changes'),
     find: 'shown?.bases[field] ?? null',
     put: 'current?.bases[field] ?? null',
   },
@@ -183,9 +183,9 @@ export const MUTATIONS: Mutation[] = [
   },
   {
     rule: "typing goes on in a colleague's record that a restore has lost",
-    file: device('editor'),
-    find: 'const parsed = isKnownInPart',
-    put: 'const parsed = false',
+    file: device('changes'),
+    find: 'const whole = isKnownInPart',
+    put: 'const whole = false',
   },
   {
     rule: 'a restored server never issues a rev twice',

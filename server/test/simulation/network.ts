@@ -5,12 +5,14 @@ import { requireSubscription, type Actor } from '../../src/base/actor';
 import { readStoredFile } from '../../src/base/files/files';
 import { downloadVisits, synchronize } from '../../src/base/sync/sync';
 import { takePiece } from '../../src/seed/localDevice';
+import { REFUSED, spoiled } from '../support/device';
 import type { Handset } from './handset';
 import { INJECTED, type World } from './world';
 
 /** Marks in a value or a file: the server always fails on it, finds it too large, or refuses it. */
-export const BAD = { fails: 'bad-500', huge: 'bad-413', refused: 'bad-400' };
-export const isBad = (value: unknown) => typeof value === 'string' && value.includes('bad-');
+export const BAD = { fails: 'bad-500', huge: 'bad-413', refused: REFUSED };
+export const isBad = (value: unknown) =>
+  typeof value === 'string' && Object.values(BAD).some((mark) => value.includes(mark));
 
 type Deliver = () => Promise<HttpAnswer>;
 
@@ -92,7 +94,7 @@ export function transportOf(world: World, handset: Handset): Transport {
         const answer = await serve((actor) => {
           if (holds(BAD.huge)) throw tooLarge('A request', 2 ** 20);
           if (holds(BAD.fails)) throw INJECTED;
-          const synced = synchronize(dependencies, actor, syncRequest.parse(JSON.parse(json)));
+          const synced = synchronize(dependencies, actor, syncRequest.parse(spoiled(json)));
           return withWholeCopies(actor, request, synced);
         });
         if (batchId && answer.status === 200) {

@@ -1,4 +1,4 @@
-import { valueAt, type Truth } from './truth';
+import { valueAt, writtenFieldsOf, type Truth } from './truth';
 
 /** One thing that a person typed or chose. `key` is `type/id/field`. */
 export interface Typed {
@@ -14,6 +14,8 @@ export interface Typed {
   looked?: unknown;
   /** Made on a stale screen, as in a second tab: it knows nothing of what came meanwhile. */
   isStale?: boolean;
+  /** Chosen in a review. */
+  isChoice?: boolean;
   /** The screen said "Saved". */
   saved: boolean;
   /** Discarded with a confirmation, or gone with the phone that held it. */
@@ -89,12 +91,14 @@ const markOf = (key: string, value: unknown) => `${key}=${JSON.stringify(value)}
 interface Timeline {
   arrived: Set<string>;
   writes: { key: string; value: unknown; by: string }[];
+  /** Who closed a conflict on which field. */
+  decisions: { key: string; by: string }[];
   outcomes: Map<string, string>;
 }
 
 /** Watches the database after every write, and judges each change by what its author knew. */
 export class Oracle {
-  timeline: Timeline = { arrived: new Set(), writes: [], outcomes: new Map() };
+  timeline: Timeline = { arrived: new Set(), writes: [], decisions: [], outcomes: new Map() };
   /** After a restore, revs from before it mean nothing, and a conflict is the safe answer. */
   expectsQuiet = true;
   /** The text that each customer was shown, by report id. */
@@ -112,7 +116,9 @@ export class Oracle {
     this.truth = after;
     if (batch) this.checkOnce(batch, before.print === after.print);
     this.checkSeen(author, before, after);
+    this.checkRemovedPhotos(author, before, after);
     this.checkHeldValues(author, before, after);
+    this.checkWorkStaysTrue(author, before, after);
     this.checkSigned(before, after);
 
     const present = author.typed.map(({ key }) => ({ key, value: valueAt(after, key) }));
@@ -132,7 +138,7 @@ export class Oracle {
   private checkSeen(author: Person, before: Truth, after: Truth) {
     for (const [record, row] of after.records) {
       const earlier = before.records.get(record);
-      for (const field of Object.keys(row.revs)) {
+      for (const field of writtenFieldsOf(row, earlier)) {
         const key = `${record}/${field}`;
         const [old, value] = [valueAt(before, key), valueAt(after, key)];
         if (JSON.stringify(old) === JSON.stringify(value)) continue;
@@ -153,6 +159,7 @@ export class Oracle {
         valueAt(after, key) === value ||
         author.typedIn(key).some(({ answeredFor }) => answeredFor.has(value));
       promise('Kept', isSettled, () => `${author.name} dropped the held ${value} in ${key}.`);
+      this.timeline.decisions.push({ key, by: author.name });
     }
     for (const { key, value } of after.held) {
       promise('Quiet', valueAt(after, key) !== value, () => `${value} conflicts with itself.`);
@@ -162,13 +169,60 @@ export class Oracle {
       const writes = this.timeline.writes.filter((write) => write.key === key);
       const last = writes.at(-1);
       const isUnambiguous = writes.filter((write) => write.value === last?.value).length === 1;
-      const sawLast = author
-        .typedIn(key)
-        .filter((typed) => typed.value === value)
-        .every(({ over }) => over && over.value !== null && over.value === last?.value);
+      const words = author.typedIn(key).filter((typed) => typed.value === value);
+      const isOverruled =
+        author.typedIn(key).some(({ isChoice }) => isChoice) &&
+        this.timeline.decisions.some((one) => one.key === key && one.by !== author.name);
+      if (isOverruled) continue;
+      const sawLast =
+        words.length > 0 &&
+        words.every(({ over }) => over && over.value !== null && over.value === last?.value);
       const wasStale = author.typedIn(key).some(({ isStale }) => isStale);
       const isEarned = last && (last.by !== author.name || wasStale) && !(isUnambiguous && sawLast);
       promise('Quiet', isEarned, () => `${author.name}'s ${value} in ${key} met nobody's edit.`);
+    }
+  }
+
+  /** A caption is an edit of its photo: neither it nor a removal may undo the other unseen. */
+  private checkRemovedPhotos(author: Person, before: Truth, after: Truth) {
+    for (const [record, { fileKey, caption }] of after.records) {
+      const earlier = record.startsWith('photo/') && before.records.get(record);
+      if (!earlier) continue;
+      const [fileField, captionField] = [`${record}/fileKey`, `${record}/caption`];
+      const captions = author.typedIn(captionField);
+      if (caption !== earlier.caption) {
+        if (fileKey) this.timeline.writes.push({ key: fileField, value: fileKey, by: author.name });
+        const isAnswered =
+          fileKey ||
+          after.held.some(({ key }) => key === fileField) ||
+          [...captions, ...author.typedIn(fileField)].some(
+            (one) => one.isChoice || one.value === null,
+          );
+        promise('Kept', isAnswered, () => `${author.name}'s ${caption} is on a removed photo.`);
+      } else if (earlier.fileKey && !fileKey && caption !== null) {
+        const hadSeen = captions.length > 0 || author.knowledgeOf(captionField).saw.has(caption);
+        promise('Seen', hadSeen, () => `${author.name} removed ${record} and its ${caption}.`);
+      }
+    }
+  }
+
+  /** A finished visit keeps its person and its time, and work on a cancelled one is reported. */
+  private checkWorkStaysTrue(author: Person, before: Truth, after: Truth) {
+    for (const [record, row] of after.records) {
+      const earlier = before.records.get(record);
+      if (record.startsWith('visit/') && earlier?.performedBy) {
+        const isInPlace =
+          row.technicianId === earlier.technicianId && row.startAt === earlier.startAt;
+        promise('Kept', isInPlace, () => `${author.name} moved the finished ${record}.`);
+      }
+      if (earlier || !/^(entry|finding|report)\//.test(record)) continue;
+      const [was, visit] = [before, after].map(({ records }) =>
+        records.get(`visit/${row.visitId}`),
+      );
+      const isTold = !was?.cancelReason || visit.lateWorkAt;
+      promise('Kept', isTold, () => `the office was not told of ${record} on a cancelled visit.`);
+      const isCredited = !record.startsWith('report/') || visit.performedBy;
+      promise('Kept', isCredited, () => `nobody is credited with ${record}.`);
     }
   }
 

@@ -2,6 +2,7 @@ import { fieldKeyOf } from '@emw/core/sync/wire';
 import { DAY, MINUTE } from '../support/server';
 import { unlessStorage, type Handset } from './handset';
 import { promise } from './oracle';
+import { beginReplanning, changeUnits } from './planning';
 import type { Stage } from './stage';
 import { checkConverged, checkKept, checkStillShown, checkUnblocked } from './verdict';
 import * as work from './work';
@@ -60,6 +61,7 @@ function stepsOf(world: World): [number, Step][] {
   const { chance } = world;
   const given = (trouble: Trouble, weight: number) => (world.troubles.has(trouble) ? weight : 0);
   let saveAtDesk = work.beginAtDesk(world);
+  let replan = beginReplanning(world);
   return [
     [30, type],
     [28, sync],
@@ -73,6 +75,9 @@ function stepsOf(world: World): [number, Step][] {
     [1, work.planAtDesk],
     [2, () => (saveAtDesk = work.beginAtDesk(world))],
     [2, () => saveAtDesk()],
+    [3, () => (replan = beginReplanning(world))],
+    [5, () => replan()],
+    [4, work.onVisit(changeUnits)],
     [given('network', 6), deliverLate],
     [given('crash', 6), told('will crash', (_, { disk }) => (disk.writesLeft = chance.below(5)))],
     [

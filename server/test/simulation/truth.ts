@@ -59,7 +59,27 @@ export async function readTruth(db: Db): Promise<Truth> {
   return { records, held, files, print: JSON.stringify([lines, conflicts, revs]) };
 }
 
+const UNIT = 'equipmentIds:';
+
+/** Each of a visit's units counts as a field of its own: true while it is on the visit. */
+export const unitKeyOf = (visitId: string, unitId: string) => `visit/${visitId}/${UNIT}${unitId}`;
+
+/** The fields that have been written, with one for each unit that either row lists. */
+export const writtenFieldsOf = (row: any, earlier: any): string[] =>
+  Object.keys(row.revs).flatMap((field) =>
+    field === 'equipmentIds' && 'technicianId' in row
+      ? [...new Set([...row[field], ...(earlier?.[field] ?? [])])].map((id) => UNIT + id)
+      : field,
+  );
+
+export function fieldIn(values: any, field: string): unknown {
+  if (field.startsWith(UNIT))
+    return values?.equipmentIds?.includes(field.slice(UNIT.length)) || null;
+  const value = values?.[field] ?? null;
+  return value && field.endsWith('At') ? new Date(value).toISOString() : value;
+}
+
 export function valueAt({ records }: Truth, key: string): unknown {
   const [type, id, field] = key.split('/');
-  return records.get(`${type}/${id}`)?.[field] ?? null;
+  return fieldIn(records.get(`${type}/${id}`), field);
 }

@@ -2,22 +2,26 @@ import { definitionOf } from '@emw/core/records/registry';
 import { referencesOf, visitIdOf } from '@emw/core/records/relations';
 import { canonicalFormOf } from '@emw/core/report/hash';
 import { fieldKeyOf, recordKeyOf } from '@emw/core/sync/wire';
+import { sameValue } from '@emw/core/utils/sameValue';
 import { groupBy } from 'es-toolkit';
 import { createHash } from 'node:crypto';
 import type { Handset } from './handset';
 import { isBad } from './network';
 import { promise } from './oracle';
-import { WATCHED } from './truth';
+import { fieldIn, WATCHED } from './truth';
 import type { World } from './world';
 
-const COMPARED = ['value', 'note', 'notes', 'text', 'caption', 'fileKey', 'name', 'contentHash'];
+const COMPARED = [
+  ...['value', 'note', 'notes', 'text', 'caption', 'fileKey', 'name', 'contentHash'],
+  ...['equipmentIds', 'technicianId', 'startAt', 'cancelReason'],
+];
 
 /** Until the server has it, what a person saved stays on their screen. */
 export function checkStillShown({ oracle }: World, { name, person, engine }: Handset) {
   for (const words of person.lastWords()) {
     if (words.some((typed) => oracle.hasArrived(typed, oracle.everArrived))) continue;
     const [type, id, field] = words[0].key.split('/');
-    const shown = engine.view.get(type as 'entry', id)?.values[field] ?? null;
+    const shown = fieldIn(engine.view.get(type as 'entry', id)?.values, field);
     const isShown = words.some(({ value }) => value === shown);
     promise('Kept', isShown, () => `${name} sees ${shown} in ${words[0].key}.`);
   }
@@ -39,7 +43,11 @@ export function checkKept({ oracle }: World, handset: Handset) {
     const isKept = words.some(
       (typed) =>
         oracle.hasArrived(typed) ||
-        rejected.some((change) => fieldKeyOf(change) === typed.key && change.value === typed.value),
+        rejected.some((change) => {
+          const field = typed.key.split('/')[2];
+          const value = fieldIn({ [change.field]: change.value }, field);
+          return typed.key.startsWith(fieldKeyOf(change)) && value === typed.value;
+        }),
     );
     promise('Kept', isKept, () => `${name}'s ${words[0].value} in ${words[0].key} is nowhere.`);
   }
@@ -85,7 +93,8 @@ export function checkConverged({ oracle }: World, { name, engine }: Handset) {
       const [value, state] = [shown.values[field], shown.states[field]];
       const isHeld = held.some((one) => one.key === `${key}/${field}` && one.value === value);
       const isEqual =
-        value === row[field] && (shown.bases[field] ?? null) === (row.revs[field] ?? null);
+        sameValue(value, fieldIn(row, field)) &&
+        (shown.bases[field] ?? null) === (row.revs[field] ?? null);
       const isRight = state === 'rejected' || (state === 'held' ? isHeld : !state && isEqual);
       promise('Converged', isRight, () => `${name} shows ${value} (${state}) in ${key}/${field}.`);
     }

@@ -41,6 +41,10 @@ export async function signVisit(engine: DeviceEngine, visitId: string, picture: 
 
 const BINARY = { 'content-type': 'application/octet-stream' };
 
+/** A device takes nothing that today's rules refuse. A value with this in it meets a stricter server. */
+export const REFUSED = '.400400';
+export const spoiled = (json: string) => JSON.parse(json.replaceAll(REFUSED, '\\u0000'));
+
 export interface Call {
   kind: keyof Transport;
   /** The sync request, the visit ids or the file's key. */
@@ -72,7 +76,7 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
     sync: (request) =>
       carry({
         ...{ kind: 'sync', body: request, asked: request },
-        deliver: () => device.member.send('POST', '/sync', request),
+        deliver: () => device.member.send('POST', '/sync', spoiled(JSON.stringify(request))),
       }),
     download(ids, asked) {
       function deliver() {
@@ -116,6 +120,7 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
       const now = () => Date.now() + device.clockOffset;
       const { storage } = device.disk;
       device.engine = await openDeviceEngine({
+        memberId: device.member.id,
         storage,
         transport,
         now,

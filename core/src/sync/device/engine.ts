@@ -2,6 +2,8 @@ import { filesNamedBy } from '../../records/relations';
 import { expiryOf } from '../../rules/retention';
 import { visitScope } from '../scopes';
 import { recordKeyOf } from '../wire';
+import { refusalOf } from './changes';
+import { dropEndedCombinedTexts } from './combinedText';
 import { Editor } from './editor';
 import { DeviceFiles } from './files';
 import type { DevicePorts } from './ports';
@@ -10,7 +12,7 @@ import { discardScope, purgeExpired, unsentWorkOf } from './retention';
 import { SyncRunner } from './runner';
 import { DeviceStore, type Transaction } from './store';
 import { readTables } from './tables';
-import type { DeviceEngine, DeviceStatus } from './types';
+import type { DeviceEngine, DeviceStatus, Shown, ShownRecord } from './types';
 import { LayeredView } from './view';
 
 const ignore = (): void => undefined;
@@ -24,7 +26,7 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
     view.follow(changes);
     notify();
   });
-  const view = new LayeredView(tables);
+  const view = new LayeredView(tables, ports.memberId);
   const editor = new Editor(store, view, ports, notify);
   const files: DeviceFiles = new DeviceFiles(store, ports, (progress) => runner.report(progress));
   const runner = new SyncRunner({ store, view, editor, files, ports, notify });
@@ -52,6 +54,13 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
     const next = readStatus();
     const keys = Object.keys(next) as (keyof DeviceStatus)[];
     if (keys.some((key) => next[key] !== status[key])) status = next;
+  });
+
+  let knownConflicts: unknown;
+  listeners.add(() => {
+    if (knownConflicts === view.all('conflict')) return;
+    knownConflicts = view.all('conflict');
+    store.commit((tx) => dropEndedCombinedTexts(tx, view)).catch(ignore);
   });
 
   const discard = async (build: (tx: Transaction) => void): Promise<void> => {
@@ -90,6 +99,13 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
         ...[tables.pending, tables.rejected, editor.unsaved].flatMap((each) => [...each.values()]),
       ].filter((change) => change.scope === scope),
 
+    canRetryRecord(recordType, recordId) {
+      const address = { recordType, recordId };
+      const { values = {}, states = {} }: Partial<Shown & Pick<ShownRecord, 'states'>> =
+        view.get(recordType, recordId) ?? {};
+      const refused = Object.entries(values).filter(([field]) => states[field] === 'rejected');
+      return !refusalOf(view, address, view.copiedValuesOf(address), Object.fromEntries(refused));
+    },
     retryRecord: (recordType, recordId) =>
       store.commit((tx) => requeueRejected(tx, recordKeyOf({ recordType, recordId }))),
     discardRecord: (recordType, recordId) =>

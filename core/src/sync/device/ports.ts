@@ -48,6 +48,8 @@ export interface Transport {
 }
 
 export interface DevicePorts {
+  /** The member whose data this is. */
+  memberId: string;
   storage: DeviceStorage;
   transport: Transport;
   /** The device's clock in milliseconds. It may be wrong. */

@@ -1,3 +1,4 @@
+import { joinListEdits } from '../../records/lists';
 import { filesNamedBy, referencesOf, type Reference } from '../../records/relations';
 import { fieldKeyOf, recordKeyOf, type Change } from '../wire';
 import type { Transaction } from './store';
@@ -28,11 +29,16 @@ export function referencesOfChanges(changes: LocalChange[]): Reference[] {
   return first ? referencesOf(first.recordType, first.recordId, values) : [];
 }
 
-/** `later`, where `earlier` will never be sent. */
-const inPlaceOf = (earlier: LocalChange | undefined, later: LocalChange): LocalChange => ({
-  ...later,
-  ...(earlier?.unseen && { unseen: true }),
-});
+/** `later`, made to stand also for `earlier`, which will never be sent. */
+function inPlaceOf(earlier: LocalChange | undefined, later: LocalChange): LocalChange {
+  const { listEdit, ...change } = later;
+  if (!earlier) return { ...later };
+  return {
+    ...change,
+    ...(earlier.unseen && { unseen: true }),
+    ...(earlier.listEdit && listEdit && { listEdit: joinListEdits(earlier.listEdit, listEdit) }),
+  };
+}
 
 /**
  * Two unsent edits of one field become the newest value on the first base. A resolution brings its

@@ -44,7 +44,7 @@ export function scheduleOf(engine: DeviceEngine, memberId: string): ScheduledVis
       answers: held && answerCountOf(view, held),
       isOwn: !item || held?.visit.createdBy === memberId,
       hasUnsent: unsent.scopes.has(`visit:${id}`),
-      conflicts: view.conflicts().filter(({ visitId }) => visitId === id).length,
+      conflicts: view.conflictsToReview().filter(({ visitId }) => visitId === id).length,
     };
   });
 }

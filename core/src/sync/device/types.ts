@@ -1,5 +1,6 @@
 import type { Editable, RecordType, Values } from '../../records/registry';
 import type { Conflict, CopiedType, CopiedValues } from '../../records/stored';
+import type { Author } from '../../rules/writeRules';
 import type { Change, Revs } from '../wire';
 
 /** A change that this device made. */
@@ -69,6 +70,11 @@ export interface DeviceView {
   ): readonly ShownRecord<T>[];
   /** Open conflicts, less those already resolved on this device. */
   conflicts(): readonly OpenConflict[];
+  /** Those of them that this member may decide. */
+  conflictsToReview(): readonly OpenConflict[];
+  readonly deviceId: string;
+  /** This member as the write rules know them, once the workspace has been downloaded. */
+  readonly author: Author | undefined;
 }
 
 export interface LocalFile {
@@ -174,7 +180,7 @@ export interface DeviceEngine {
 
   /**
    * Shows the edits at once and resolves when all are in storage, in one write. It rejects an
-   * invalid value without showing it. After a failed write it rejects too, but the edits stay shown
+   * edit that the server would refuse without showing it. After a failed write it rejects too, but the edits stay shown
    * as `unsaved` and go with the next write. An edit of a value other than the one `shown` keeps
    * both, and they meet in a conflict.
    */
@@ -199,6 +205,8 @@ export interface DeviceEngine {
   /** What this device has changed in a scope: all that is unsent, and what it sent in the last seven days. */
   ownChanges(scope: string): LocalChange[];
 
+  /** False while this device's own rules refuse a record's rejected changes too. */
+  canRetryRecord(type: RecordType, id: string): boolean;
   /** Queues a record's rejected changes again, with its children's. */
   retryRecord(type: RecordType, id: string): Promise<void>;
   /** Drops a record's rejected changes and its children's. Ask first. */

@@ -1,6 +1,8 @@
 import { entryAddressOf } from '../../records/fieldWork';
+import { listAfter } from '../../records/lists';
 import { blankValuesOf, isRecordType, type Values } from '../../records/registry';
 import type { Conflict, CopiedType } from '../../records/stored';
+import { canResolve, type Author } from '../../rules/writeRules';
 import { recordKeyOf, type CopyRecord, type FieldAddress, type Rev, type Revs } from '../wire';
 import { RecordIndex } from './recordIndex';
 import { META_KEY, type RowChange, type StoredCopy, type Tables } from './tables';
@@ -28,6 +30,9 @@ function shownChangesOf(row: RowChange, side: 'before' | 'after'): [LocalChange,
   return isShown ? batch.changes.map((change) => [change, 'pending']) : [];
 }
 
+const newestCopyOf = ({ copies }: Layers) =>
+  [...copies.values()].sort((left, right) => right.answer - left.answer)[0];
+
 /** Lays each record's copy, then this device's held values, then its changes, over each other. */
 export class LayeredView implements DeviceView {
   private readonly layers = new Map<string, Layers>();
@@ -36,12 +41,24 @@ export class LayeredView implements DeviceView {
   private readonly resolutions = new Set<LocalChange>();
   private openConflicts?: readonly OpenConflict[];
 
-  constructor(private readonly tables: Tables) {
+  constructor(
+    private readonly tables: Tables,
+    private readonly memberId: string,
+  ) {
     this.follow(
       Object.entries(tables).flatMap(([table, rows]) =>
         [...rows].map(([key, after]) => ({ table, key, after }) as RowChange),
       ),
     );
+  }
+
+  get deviceId(): string {
+    return this.tables.meta.get(META_KEY)?.deviceId ?? '';
+  }
+
+  get author(): Author | undefined {
+    const role = this.get('member', this.memberId)?.values.role;
+    return role && { memberId: this.memberId, role };
   }
 
   get<T extends CopiedType>(type: T, id: string): ShownRecord<T> | undefined {
@@ -72,6 +89,17 @@ export class LayeredView implements DeviceView {
         .filter(({ rev }) => !resolved.has(rev));
     }
     return this.openConflicts;
+  }
+
+  conflictsToReview(): readonly OpenConflict[] {
+    const author = this.author ?? { memberId: this.memberId, role: 'technician' };
+    return this.conflicts().filter((conflict) => canResolve(author, conflict));
+  }
+
+  /** A record as the server has it, without this device's changes. */
+  copiedValuesOf(address: { recordType: string; recordId: string }): Values | undefined {
+    const layers = this.layers.get(recordKeyOf(address));
+    return layers && newestCopyOf(layers)?.record.values;
   }
 
   follow(rowChanges: RowChange[]): void {
@@ -143,7 +171,7 @@ export class LayeredView implements DeviceView {
 
   private draw(layers: Layers): void {
     const { recordType, recordId } = layers;
-    const [copy] = [...layers.copies.values()].sort((left, right) => right.answer - left.answer);
+    const copy = newestCopyOf(layers);
     const changes = [...layers.changes].sort(([left], [right]) => left.sequence - right.sequence);
     const held = recordType === 'conflict' ? [] : this.heldValuesOf(layers);
     // An entry exists by its address alone; any other record needs a copy or a change.
@@ -157,7 +185,7 @@ export class LayeredView implements DeviceView {
       {},
       isRecordType(recordType) ? blankValuesOf(recordType) : undefined,
       recordType === 'entry' ? entryAddressOf(recordId) : undefined,
-      copy?.record.values,
+      copy?.record.values ?? { createdBy: this.memberId },
     );
     const bases: Revs = { ...copy?.record.revs };
     const states: ShownRecord['states'] = {};
@@ -167,7 +195,18 @@ export class LayeredView implements DeviceView {
       states[field] = state;
     };
     for (const { field, localValue, baseRev } of held) lay(field, localValue, baseRev, 'held');
-    for (const [{ field, value, baseRev }, state] of changes) lay(field, value, baseRev, state);
+    for (const [{ field, value, baseRev, listEdit }, state] of changes) {
+      const list = values[field];
+      if (!listEdit || !Array.isArray(list)) {
+        lay(field, value, baseRev, state);
+        continue;
+      }
+      const own = listEdit.added
+        .filter((id) => !list.includes(id))
+        .map((id) => [id, this.memberId]);
+      values.addedBy = { ...(values.addedBy as object), ...Object.fromEntries(own) };
+      lay(field, listAfter(list, listEdit), baseRev, state);
+    }
 
     const record = { recordType, id: recordId, values, bases, states, localOnly: !copy };
     const position = copy?.position ?? AFTER_COPIED + sortable(changes[0]?.[0].sequence ?? 0);
@@ -175,7 +214,7 @@ export class LayeredView implements DeviceView {
   }
 
   private heldValuesOf({ recordType, recordId }: Layers): Conflict[] {
-    const deviceId = this.tables.meta.get(META_KEY)?.deviceId;
+    const { deviceId } = this;
     return this.where('conflict', 'recordId', recordId)
       .map(({ values }) => values)
       .filter((conflict) => conflict.recordType === recordType && conflict.deviceId === deviceId);

@@ -12,7 +12,7 @@ import { Section } from '@/components/ui/Section';
 import { useDevice } from '@/stores/device';
 
 export default function SyncCenter(): ReactElement {
-  const conflicts = useDevice(({ view }) => view.conflicts());
+  const conflicts = useDevice(({ view }) => view.conflictsToReview());
   // These read the whole backlog, which must not slow the typing in a visit opened from here.
   const isFocused = useIsFocused();
   return (

@@ -15,9 +15,15 @@ import { toast } from '@/components/ui/toast';
 import { CheckIcon, ClipboardListIcon, HistoryIcon } from '@/constants/icons';
 import { radius } from '@/constants/theme';
 import { device, useDevice } from '@/stores/device';
-import { useRole, useWriteLock } from '@/stores/session';
+import { useWriteLock } from '@/stores/session';
 import { ConflictChoice, type ConflictVersion } from './ConflictChoice';
-import { bylineOf, conflictPlace, conflictValueText, memberNameOf } from './conflictWords';
+import {
+  bylineOf,
+  conflictPlace,
+  conflictValueText,
+  memberNameOf,
+  sideNamesOf,
+} from './conflictWords';
 import { useReview } from './useReview';
 
 function versionOf(conflict: OpenConflict, value: unknown): ConflictVersion {
@@ -33,26 +39,31 @@ function versionOf(conflict: OpenConflict, value: unknown): ConflictVersion {
 
 export function ConflictReview({ conflict }: { conflict: OpenConflict }): ReactElement {
   const { subject, localBy, serverBy, serverValue, visitId } = conflict;
-  const { isMine, heldValue, pick, hasMoved, error, choose, confirm } = useReview(conflict);
+  const { heldValue, pick, hasMoved, outdatedText, error, choose, confirm } = useReview(conflict);
   const heldBy = useDevice((engine) => memberNameOf(engine, localBy));
   const savedBy = useDevice((engine) => memberNameOf(engine, serverBy));
-  const count = useDevice(({ view }) => view.conflicts().length);
-  const decidesForAll = useRole() !== 'technician';
+  const names = useDevice((engine) => sideNamesOf(engine, conflict));
+  const toReview = useDevice(({ view }) => view.conflictsToReview().map(({ id }) => id));
+  const others = toReview.filter((id) => id !== conflict.id).length;
+  const caption = useDevice(
+    ({ view }) =>
+      conflict.field === 'fileKey' && view.get('photo', conflict.recordId)?.values.caption,
+  );
   const lock = useWriteLock();
-  const barred = isMine || decidesForAll ? lock : `Only ${heldBy} or the office can decide this`;
+  const barred = toReview.includes(conflict.id)
+    ? lock
+    : `Only ${heldBy} or the office can decide this`;
   const areTexts = [heldValue, serverValue].every((value) => value && typeof value === 'string');
   const labels = {
-    mine: isMine ? 'Keep mine' : `Keep ${heldBy}’s`,
-    server: 'Keep the server’s',
+    mine: names.mine.keep,
+    server: names.server.keep,
     combined: 'Keep the combined text',
   };
 
   async function keep(): Promise<void> {
     if (!(await confirm())) return;
     toast.success('Choice saved', 'The other value stays in the history.');
-    const next = device()
-      .view.conflicts()
-      .find((other) => decidesForAll || other.localBy === localBy);
+    const [next] = device().view.conflictsToReview();
     if (next) router.replace(`/conflicts/${next.id}`);
     else goBack('/sync');
   }
@@ -60,7 +71,7 @@ export function ConflictReview({ conflict }: { conflict: OpenConflict }): ReactE
   return (
     <Screen
       title="Review a conflict"
-      subtitle={count > 1 ? `${count - 1} more after this` : undefined}
+      subtitle={others > 0 ? `${others} more after this` : undefined}
       back="/conflicts"
       status={<SyncPill />}
       width="form"
@@ -87,21 +98,23 @@ export function ConflictReview({ conflict }: { conflict: OpenConflict }): ReactE
           {subject.label}
         </Text>
         <Text variant="small" color="muted">
-          This was changed in two places. Both values are kept, and the server’s counts until you
-          choose.
+          This was changed in two places. Both values are kept, and the server’s counts until
+          someone chooses.
         </Text>
       </Stack>
+      {caption ? <Text>Its caption is now “{caption}”.</Text> : null}
       {hasMoved && <Banner tone="warning" message="A value has just changed. Please look again." />}
       <ConflictChoice
         label={subject.label}
         before={conflictValueText(conflict, conflict.baseValue)}
         mine={{
           ...versionOf(conflict, heldValue),
-          title: isMine ? undefined : `${heldBy}’s`,
+          title: names.mine.title,
           byline: bylineOf(heldBy, conflict.localAt),
         }}
         server={{
           ...versionOf(conflict, serverValue),
+          title: names.server.title,
           byline: bylineOf(savedBy, conflict.serverAt),
         }}
         prose={isProse(conflict) && areTexts}
@@ -109,6 +122,14 @@ export function ConflictReview({ conflict }: { conflict: OpenConflict }): ReactE
         onPick={choose}
         error={error}
       />
+      {outdatedText && pick?.side === 'combined' ? (
+        <Stack gap="none">
+          <Text variant="caption" color="muted">
+            What you had combined before the texts changed
+          </Text>
+          <Text selectable>{outdatedText}</Text>
+        </Stack>
+      ) : null}
       {error && pick?.side !== 'combined' ? <Banner tone="danger" message={error} /> : null}
       <Row wrap>
         {visitId ? (

@@ -1,70 +1,86 @@
-import { useState } from 'react';
-import type { Values } from '@emw/core/records/registry';
-import type { DeviceEngine, OpenConflict } from '@emw/core/sync/device/types';
+import { useRef, useState } from 'react';
+import { isIdList } from '@emw/core/records/lists';
+import type { RecordType, Values } from '@emw/core/records/registry';
+import {
+  COMBINED_TEXT_FORM,
+  combinedTextOf,
+  type CombinedText,
+} from '@emw/core/sync/device/combinedText';
+import type { OpenConflict, ShownRecord } from '@emw/core/sync/device/types';
+import { sameValue } from '@emw/core/utils/sameValue';
 import { problemOf } from '@/lib/api/problem';
 import { device, useDevice } from '@/stores/device';
-import { useSession } from '@/stores/session';
 import type { ConflictPick } from './ConflictChoice';
 
-const DRAFT = 'combined-text';
-
 export interface Review {
-  isMine: boolean;
   /** The held value, or this device's newer edit of it. */
   heldValue: unknown;
   pick: ConflictPick | null;
   /** A value has changed since the person chose. */
   hasMoved: boolean;
+  /** What they had combined from texts that have changed since. */
+  outdatedText?: string;
   error?: string;
   choose(pick: ConflictPick): void;
-  /** Resolves with whether the choice was stored. */
+  /** Resolves with whether this call stored the choice. */
   confirm(): Promise<boolean>;
 }
 
-function ownValueOf({ view }: DeviceEngine, conflict: OpenConflict): unknown {
-  const record = view.get(conflict.recordType, conflict.recordId);
-  const values: Values = { ...record?.values };
-  const state = record?.states[conflict.field];
-  return state && state !== 'held' ? values[conflict.field] : conflict.localValue;
+function heldValueOf(conflict: OpenConflict, edited?: ShownRecord<RecordType>): unknown {
+  const { recordType, field, localValue, serverValue } = conflict;
+  const values: Values = { ...edited?.values };
+  const state = edited?.states[field];
+  const held = state && state !== 'held' ? values[field] : localValue;
+  // Nobody has to give up the other side's units to keep their own.
+  return isIdList(recordType, field, held) && isIdList(recordType, field, serverValue)
+    ? [...new Set([...serverValue, ...held])]
+    : held;
 }
 
 // The text stays on screen whether or not its draft could be stored.
 const ignore = (): void => undefined;
 
 export function useReview(conflict: OpenConflict): Review {
-  const isMine = useSession(({ me }) => me?.member.id === conflict.localBy);
-  const heldValue = useDevice((engine) =>
-    isMine ? ownValueOf(engine, conflict) : conflict.localValue,
-  );
   const shown = useDevice(({ view }) => view.get(conflict.recordType, conflict.recordId));
-  const shownRevs = `${conflict.rev} ${conflict.serverRev}`;
-  const [chosen, setChosen] = useState<{ pick: ConflictPick; revs: string }>();
+  const isHeldHere = useDevice(({ view }) => view.deviceId === conflict.deviceId);
+  const heldValue = heldValueOf(conflict, isHeldHere ? shown : undefined);
+  const from = [heldValue, conflict.serverValue];
+  const [chosen, setChosen] = useState<{ pick: ConflictPick; from: unknown[] }>();
+  const [outdatedText, setOutdatedText] = useState<string>();
   const [error, setError] = useState<string>();
-  const hasMoved = chosen !== undefined && chosen.revs !== shownRevs;
+  const isConfirming = useRef(false);
+  const hasMoved = chosen !== undefined && !sameValue(chosen.from, from);
   const pick = chosen && !hasMoved ? chosen.pick : null;
 
   function choose(next: ConflictPick): void {
-    const typed = device().draft(DRAFT, conflict.id)?.payload;
-    const isTyping = next.side === 'combined' && pick?.side === 'combined';
-    const resumes = next.side === 'combined' && !isTyping && typeof typed === 'string';
-    setChosen({ pick: resumes ? { ...next, text: typed } : next, revs: shownRevs });
+    setChosen({ pick: next, from });
     setError(undefined);
-    if (isTyping) device().saveDraft(DRAFT, conflict.id, next.text).catch(ignore);
+    if (next.side !== 'combined') return;
+    if (pick?.side === 'combined') {
+      const typed: CombinedText = { text: next.text, from };
+      device().saveDraft(COMBINED_TEXT_FORM, conflict.id, typed).catch(ignore);
+      return;
+    }
+    const earlier = combinedTextOf(device(), conflict.id);
+    if (!earlier) return;
+    if (sameValue(earlier.from, from)) setChosen({ pick: { ...next, text: earlier.text }, from });
+    else setOutdatedText(earlier.text);
   }
 
   async function confirm(): Promise<boolean> {
-    if (!pick) return false;
+    if (!pick || isConfirming.current) return false;
+    isConfirming.current = true;
     const sides = { mine: heldValue, server: conflict.serverValue };
     try {
       const value = pick.side === 'combined' ? pick.text : sides[pick.side];
       await device().resolve(conflict, value, shown);
+      return true;
     } catch (failure) {
+      isConfirming.current = false;
       setError(problemOf(failure).message);
       return false;
     }
-    device().removeDraft(DRAFT, conflict.id).catch(ignore);
-    return true;
   }
 
-  return { isMine, heldValue, pick, hasMoved, error, choose, confirm };
+  return { heldValue, pick, hasMoved, outdatedText, error, choose, confirm };
 }

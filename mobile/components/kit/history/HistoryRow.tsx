@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import type { HistoryLine } from '@emw/core/records/stored';
 import { joined } from '@emw/core/utils/text';
 import { valueText } from '@emw/core/sync/valueText';
+import { sameValue } from '@emw/core/utils/sameValue';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -24,18 +25,18 @@ function whenOf({ editedAt, receivedAt }: HistoryLine): string {
 }
 
 export function HistoryRow({ line }: { line: HistoryLine }): ReactElement {
-  const { subject, outcome, oldValue, newValue, memberName } = line;
+  const { subject, outcome, oldValue, newValue, memberName, isChoice } = line;
   const badge = OUTCOMES[outcome];
   return (
     <ListRow title={subject.label} subtitle={subject.unitName}>
       <Text selectable>{valueText(line, newValue, DEVICE_WORDING)}</Text>
-      {outcome === 'applied' && oldValue !== null && (
+      {outcome === 'applied' && oldValue !== null && !sameValue(oldValue, newValue) && (
         <Text selectable variant="small" color="muted">
           Was: {valueText(line, oldValue, DEVICE_WORDING)}
         </Text>
       )}
       <Text variant="caption" color="muted">
-        {joined([memberName, whenOf(line)])}
+        {joined([isChoice ? `Chosen by ${memberName}` : memberName, whenOf(line)])}
       </Text>
       {badge && <Badge {...badge} />}
     </ListRow>

@@ -5,6 +5,8 @@ import { groupByRecord } from '@emw/core/sync/device/queue';
 import { scopeNameOf, subjectOfChange } from '@emw/core/sync/device/subjects';
 import type { LocalFile, RejectedChange } from '@emw/core/sync/device/types';
 import { isInternal, valueText } from '@emw/core/sync/valueText';
+import { idInScope } from '@emw/core/sync/scopes';
+import { useVisitLock } from '@/components/kit/report/useVisitLock';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/confirm';
@@ -14,6 +16,7 @@ import { Text } from '@/components/ui/Text';
 import { DEVICE_WORDING } from '@/lib/device/valueWording';
 import { device, useDevice } from '@/stores/device';
 import { attempt } from '@/lib/attempt';
+import { useWriteLock } from '@/stores/session';
 import { SaveCopyButton } from './SaveCopyButton';
 import { scopePathOf } from './scopePath';
 import { useBacklog } from './useBacklog';
@@ -66,13 +69,24 @@ function Retry({ requeue }: { requeue: () => Promise<void> }): ReactElement {
   return <Button label="Try again" variant="secondary" onPress={retry} />;
 }
 
+/** Offered only where the form that it opens can be changed. */
 function Fix({ scope }: { scope: string }): ReactElement | null {
+  const visitId = idInScope('visit', scope);
+  const isReported = useVisitLock(visitId ?? '');
   const href = scopePathOf(scope);
-  return href ? <Button label="Open and fix" href={href} /> : null;
+  if (useWriteLock() || !href) return null;
+  return isReported ? (
+    <Button label="Correct the report" href={`${href}/reports`} />
+  ) : (
+    <Button label="Open and fix" href={href} />
+  );
 }
 
 function RejectedRecord({ changes }: { changes: RejectedChange[] }): ReactElement {
-  const [{ scope, recordType, recordId, message }] = changes as [RejectedChange];
+  const [{ scope, recordType, recordId }] = changes as [RejectedChange];
+  const cause = [...new Set(changes.map(({ message }) => message))].join(' ');
+  const isFixable = changes.some(({ code }) => code !== 'forbidden');
+  const canRetry = useDevice((engine) => engine.canRetryRecord(recordType, recordId));
   const lines = useDevice(({ view }) =>
     changes
       .filter((change) => !isInternal(change))
@@ -83,9 +97,10 @@ function RejectedRecord({ changes }: { changes: RejectedChange[] }): ReactElemen
       }),
   );
   return (
-    <Trouble scope={scope} lines={lines} cause={message}>
-      <Fix scope={scope} />
-      <Retry requeue={() => device().retryRecord(recordType, recordId)} />
+    <Trouble scope={scope} lines={lines} cause={cause}>
+      {isFixable && <Fix scope={scope} />}
+      {canRetry && <Retry requeue={() => device().retryRecord(recordType, recordId)} />}
+      <SaveCopyButton scope={scope} />
       <Discard
         what="This change, with anything that depends on it,"
         discard={() => device().discardRecord(recordType, recordId)}

@@ -40,7 +40,8 @@ function backlogOf(engine: DeviceEngine): Backlog {
 
 export const useBacklog = (): Backlog => useDevice(backlogOf);
 
-export const useConflictCount = (): number => useDevice(({ view }) => view.conflicts().length);
+export const useConflictCount = (): number =>
+  useDevice(({ view }) => view.conflictsToReview().length);
 
 /** What the navigation marks: the things that wait for a person. */
 export const useAttentionCount = (): number => useBacklog().stuck + useConflictCount();

@@ -1,3 +1,4 @@
+import { joined } from '@emw/core/utils/text';
 import * as icons from '@/constants/icons';
 import type { Tone } from '@/constants/theme';
 import { useOnline } from '@/stores/connection';
@@ -29,8 +30,12 @@ export function useSyncState(): SyncState {
 
   if (unsaved) return { label: 'Not saved', tone: 'danger', icon: icons.CircleAlertIcon };
   if (!online) {
-    const detail = saving ? ' · saving' : waiting > 0 ? ` · ${waiting} waiting` : '';
-    return { label: `Offline${detail}`, tone: 'neutral', icon: icons.CloudOffIcon };
+    const detail =
+      (saving && 'saving') ||
+      (toReview > 0 && `${toReview} to review`) ||
+      (waiting > 0 && `${waiting} waiting`);
+    const tone = toReview > 0 ? 'warning' : 'neutral';
+    return { label: joined(['Offline', detail || null]), tone, icon: icons.CloudOffIcon };
   }
   if (saving) return { label: 'Saving', tone: 'info', icon: icons.HardDriveIcon };
   // The check for news each minute passes without a flicker.

@@ -55,13 +55,15 @@ export const FieldMarks = memo(function FieldMarks({
   field,
   onLeave,
 }: FieldMarksProps): ReactElement {
-  const { conflictId, rejection } = useDevice((engine) => {
+  const { conflictId, canDecide, rejection } = useDevice((engine) => {
     const isHere = (other: FieldAddress): boolean =>
       other.recordId === recordId && (field ?? other.field) === other.field;
     const states = engine.view.get(recordType, recordId)?.states ?? {};
     const isRejected = Object.values(states).includes('rejected');
+    const toReview = engine.view.conflictsToReview().find(isHere);
     return {
-      conflictId: engine.view.conflicts().find(isHere)?.id,
+      conflictId: (toReview ?? engine.view.conflicts().find(isHere))?.id,
+      canDecide: toReview !== undefined,
       rejection: isRejected ? engine.unsent().rejected.find(isHere)?.message : undefined,
     };
   });
@@ -70,7 +72,7 @@ export const FieldMarks = memo(function FieldMarks({
       {conflictId && (
         <Mark
           tone="warning"
-          text="Changed in two places. Review"
+          text={`Changed in two places. ${canDecide ? 'Review' : 'See both values'}`}
           href={`/conflicts/${conflictId}`}
           onLeave={onLeave}
         />

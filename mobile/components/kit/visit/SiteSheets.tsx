@@ -12,6 +12,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { PlusIcon, SearchIcon } from '@/constants/icons';
+import { attempt } from '@/lib/attempt';
 import { device, useDevice } from '@/stores/device';
 import { useDeviceForm } from './useDeviceForm';
 import { useVisitForm } from './visitForm';
@@ -19,17 +20,16 @@ import { useVisitForm } from './visitForm';
 const MOST_SHOWN = 30;
 
 function membershipEdit({ id, visit, request }: HeldVisit, unitId: string, isOn: boolean): Edit {
-  const others = (visit.equipmentIds ?? request.equipmentIds).filter((each) => each !== unitId);
+  const equipmentIds = visit.equipmentIds ?? request.equipmentIds;
+  const others = equipmentIds.filter((each) => each !== unitId);
   const values = { equipmentIds: isOn ? [...others, unitId] : others };
-  const shown = device().view.get('visit', id);
+  const shown = { values: { equipmentIds }, bases: device().view.get('visit', id)?.bases ?? {} };
   return { scope: visitScope(id), recordType: 'visit', recordId: id, values, shown };
 }
 
-/** A failed write stays shown in the app's own warning. */
 export function setUnitOnVisit(held: HeldVisit, unitId: string, isOn: boolean): void {
-  device()
-    .edit(membershipEdit(held, unitId, isOn))
-    .catch(() => undefined);
+  const failure = isOn ? 'The unit was not added' : 'The unit was not taken off';
+  void attempt(failure, () => device().edit(membershipEdit(held, unitId, isOn)));
 }
 
 /** The units in service at a site that this device holds. */

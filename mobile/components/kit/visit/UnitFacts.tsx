@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { COVERAGE_NAMES } from '@emw/core/records/register';
 import { joined } from '@emw/core/utils/text';
 import { coverageInForce, lastEndedCoverage } from '@emw/core/rules/coverage';
+import { canTakeUnitOff } from '@emw/core/rules/writeRules';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { RecentVisits } from '@/components/kit/equipment/RecentVisits';
 import { factsOf } from '@/components/kit/records/RecordDetails';
@@ -64,6 +65,9 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
   const components = useDevice(({ view }) => view.where('component', 'equipmentId', unit.id))
     .filter(({ values }) => !values.removed)
     .map(({ values }) => joined([values.name, values.serial]));
+  const mayTakeOff = useDevice(
+    ({ view: { author } }) => author !== undefined && canTakeUnitOff(author, held.visit, unit.id),
+  );
   const { equipment } = unit;
   const Chevron = open ? ChevronUpIcon : ChevronDownIcon;
   return (
@@ -105,7 +109,7 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
                   onPress={() => setEditing(true)}
                   disabledReason={writeLock}
                 />
-                {!locked && (
+                {!locked && (unit.takenOff || mayTakeOff) && (
                   <Button
                     label={unit.takenOff ? 'Put back on visit' : 'Take off visit'}
                     variant="ghost"

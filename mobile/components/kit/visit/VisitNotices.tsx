@@ -20,7 +20,10 @@ export function VisitNotices(): ReactElement {
   const role = useRole();
   const isMine = useSession(({ me }) => me?.member.id === technicianId);
   const conflicts = useDevice(({ view }) =>
-    view.conflicts().filter(({ visitId }) => visitId === held.id),
+    view.conflictsToReview().filter(({ visitId }) => visitId === held.id),
+  );
+  const undecided = useDevice(
+    ({ view }) => view.conflicts().filter(({ visitId }) => visitId === held.id).length,
   );
   const { technician, hasWorkedOnIt, gone } = useDevice((engine) => ({
     technician: engine.view.get('member', technicianId)?.values.name ?? 'someone else',
@@ -53,6 +56,13 @@ export function VisitNotices(): ReactElement {
           icon={UserIcon}
           title={`${finished ? 'Done by' : 'Assigned to'} ${technician}`}
           message={stillOpen}
+        />
+      )}
+      {undecided > conflicts.length && (
+        <Banner
+          icon={GitMergeIcon}
+          title={`${formatCount(undecided - conflicts.length, 'change')} from a colleague in review`}
+          message="They or the office will decide. There is nothing for you to do."
         />
       )}
       {conflicts[0] && (

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import type { RecordType, Values } from '@emw/core/records/registry';
-import { InvalidEdit } from '@emw/core/sync/device/editor';
+import { InvalidEdit } from '@emw/core/sync/device/changes';
 import { refusedTextForm, type RefusedText } from '@emw/core/sync/device/refusedText';
 import type { Edit, Shown } from '@emw/core/sync/device/types';
 import type { Rev } from '@emw/core/sync/wire';

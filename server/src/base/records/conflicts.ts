@@ -1,7 +1,7 @@
 import type { Conflict } from '@emw/core/records/stored';
 import { ME_SCOPE, siteScope, visitScope } from '@emw/core/sync/scopes';
 import { fieldKeyOf } from '@emw/core/sync/wire';
-import { and, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray } from 'drizzle-orm';
 import { isAnyOf } from '../../database/bulk';
 import { history, type ConflictRow } from '../../models/sync';
 import type { RowCache } from './rowCache';
@@ -31,9 +31,11 @@ export async function describeConflicts(
         eq(history.workspaceId, rows.workspaceId),
         isAnyOf(history.subjectId, new Set(open.map(({ subjectId }) => subjectId))),
         isAnyOf(history.recordId, new Set(open.map(({ recordId }) => recordId))),
-        eq(history.outcome, 'applied'),
+        inArray(history.outcome, ['applied', 'unchanged']),
       ),
-    );
+    )
+    // The first line with a rev is the one that issued it.
+    .orderBy(desc(history.ordinal));
   const byRev = new Map(lines.map((line) => [`${fieldKeyOf(line)} ${line.rev}`, line]));
 
   const sides = open.map((conflict) => {
@@ -50,6 +52,7 @@ export async function describeConflicts(
       localAt: conflict.localAt,
       serverValue: record?.[field] ?? null,
       serverBy: written?.memberId ?? null,
+      serverDeviceId: written?.deviceId ?? null,
       serverAt: written?.editedAt ?? null,
     };
   });

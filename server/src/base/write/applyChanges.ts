@@ -7,14 +7,12 @@ import { isWellFormedId } from '../records/rowCache';
 import { searchColumnsOf } from '../records/searchText';
 import { tableOf } from '../records/tables';
 import { ConflictLedger } from './conflicts';
-import type { RecordRule, WriteContext } from './context';
-import { historyOf, loadLastSent } from './history';
-import { mergeRecord } from './merge';
+import type { WriteContext } from './context';
+import { decideRecords, standing } from './decideRecords';
+import { historyOf } from './history';
 import { RecordWrite } from './recordWrite';
-import { checkReferences } from './references';
 
 const addressOf = ({ recordType, recordId, field }: Change) => ({ recordType, recordId, field });
-const standing = (writes: RecordWrite[]): RecordWrite[] => writes.filter(({ refusal }) => !refusal);
 
 export function groupIntoWrites(changes: Change[]): RecordWrite[] {
   const writes = new Map<string, RecordWrite>();
@@ -42,12 +40,8 @@ async function writeType(
   ledger: ConflictLedger,
   refusedRecords: Set<string>,
 ): Promise<void> {
-  const { tx, rows, topics } = context;
-  for (const write of writes) write.before = rows.get(type, write.id);
-  const lastSent = await loadLastSent(context, writes);
-  for (const write of writes) mergeRecord(context, write, lastSent, ledger);
-  await checkReferences(context, standing(writes), refusedRecords);
-  await (topics.rules[type] as RecordRule<RecordType> | undefined)?.(context, standing(writes));
+  const { tx, rows } = context;
+  await decideRecords(context, type, writes, ledger, refusedRecords);
 
   const changed = standing(writes).filter(({ changesAnything }) => changesAnything);
   for (const { after } of changed)
@@ -109,7 +103,8 @@ export async function applyWrites(
       const { change, value: localValue, serverValue, rev } = decided;
       const conflict = ledger.follow(write, decided);
       if (!conflict) {
-        outcome.applied.push(Object.assign(addressOf(change), { rev }));
+        const isWhole = !decided.isImplied && !write.refusedChanges.has(change);
+        if (isWhole) outcome.applied.push(Object.assign(addressOf(change), { rev }));
         continue;
       }
       held.push(conflict);

@@ -48,6 +48,7 @@ export class ConflictLedger {
   follow(write: RecordWrite, decided: DecidedChange): ConflictRow | undefined {
     const { change, value, decision } = decided;
     const { memberId, deviceId } = this.context;
+    if (decided.isImplied && decision !== 'conflict') return undefined;
     let own: ConflictRow | undefined;
 
     for (const conflict of this.onField(change)) {

@@ -10,9 +10,18 @@ export interface Refusal {
   message: string;
   /** Messages by field, for a form. */
   fields?: Record<string, string>;
+  /** The ids at fault, where the field is a list. The change's other ids still count. */
+  ids?: string[];
   /** Further keys for an office route's answer, such as `blockers`. */
   extra?: Values;
 }
+
+export const refusalFrom = (
+  refused: Pick<Refusal, 'code' | 'message' | 'ids'> & { field?: string },
+): Refusal => {
+  const { code, message, field, ids } = refused;
+  return { code, message, ...(field && { fields: { [field]: message } }), ...(ids && { ids }) };
+};
 
 export interface DecidedChange {
   change: Change;
@@ -23,12 +32,14 @@ export interface DecidedChange {
   serverValue: unknown;
   /** The field's rev after the decision. */
   rev: Rev;
+  /** Nobody sent it: it follows from a change to another field. */
+  isImplied?: boolean;
 }
 
 /** One record's changes on their way through the write path. */
 export class RecordWrite<T extends RecordType = RecordType> {
   readonly changes: Change[] = [];
-  readonly decided: DecidedChange[] = [];
+  decided: DecidedChange[] = [];
   /** Changes refused on their own, while the rest of the record goes on. */
   readonly refusedChanges = new Map<Change, Refusal>();
   /** Of an entry. */
@@ -72,8 +83,15 @@ export class RecordWrite<T extends RecordType = RecordType> {
     );
   }
 
-  refuse(code: string, message: string, field?: string): void {
-    this.refusal ??= { code, message, ...(field && { fields: { [field]: message } }) };
+  refuse(code: string, message: string, field?: string, ids?: string[]): void {
+    this.refusal ??= refusalFrom({ code, message, field, ids });
+  }
+
+  /** Forgets how its changes were decided, but not which were refused on their own. */
+  restart(): void {
+    this.decided = [];
+    this.refusal = undefined;
+    this.after = {} as Row<T>;
   }
 }
 

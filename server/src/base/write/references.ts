@@ -23,13 +23,15 @@ export async function checkReferences(
     const exists = ({ field, recordType, recordId }: Reference): boolean =>
       rows.find(recordType, recordId) !== undefined ||
       (field === 'unitId' && rows.get('visit', write.visitId ?? '')?.siteId === recordId);
-    const missing = references[position]?.find((reference) => !exists(reference));
+    const allMissing = references[position]?.filter((reference) => !exists(reference)) ?? [];
+    const [missing] = allMissing;
     if (!missing) return;
     const noun = nounOf(missing.recordType);
+    const ids = allMissing.filter(({ field }) => field === missing.field).map((r) => r.recordId);
     if (refusedRecords.has(recordKeyOf(missing))) {
-      write.refuse('parent_rejected', `Its ${noun} was not accepted.`, missing.field);
+      write.refuse('parent_rejected', `Its ${noun} was not accepted.`, missing.field, ids);
     } else {
-      write.refuse('not_found', `Its ${noun} is not on the server.`, missing.field);
+      write.refuse('not_found', `Its ${noun} is not on the server.`, missing.field, ids);
     }
   });
 }

@@ -3,7 +3,7 @@ import { canRead } from '@emw/core/records/permissions';
 import { RECORD_TYPES } from '@emw/core/records/registry';
 import { visitIdOf } from '@emw/core/records/relations';
 import type { HistoryLine } from '@emw/core/records/stored';
-import { eq, inArray, ne } from 'drizzle-orm';
+import { eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
 import type { Db } from '../../database/db';
 import { pageQuery, readPage, type Page } from '../../database/paging';
 import { forbidden, invalid, notFound } from '../../errors';
@@ -41,7 +41,7 @@ export async function readHistory(
   const conditions = [
     eq(history.workspaceId, actor.workspaceId),
     eq(history.subjectId, subject.id),
-    ne(history.outcome, 'unchanged'),
+    or(ne(history.outcome, 'unchanged'), isNotNull(history.conflictId)),
     inArray(history.recordType, readable),
     recordId ? eq(history.recordId, recordId) : undefined,
     field ? eq(history.field, field) : undefined,
@@ -54,9 +54,11 @@ export async function readHistory(
     lines.flatMap(({ memberId }) => memberId ?? []),
   );
   const items = lines.map((line, position) => {
-    const { recordType, recordId, field, outcome, oldValue, newValue, memberId } = line;
+    const { recordType, recordId, field, oldValue, newValue, memberId } = line;
     return {
-      ...{ recordType, recordId, field, outcome, oldValue, newValue, memberId },
+      ...{ recordType, recordId, field, oldValue, newValue, memberId },
+      outcome: line.outcome === 'unchanged' ? 'applied' : line.outcome,
+      isChoice: line.conflictId !== null,
       id: String(line.ordinal),
       subject: subjects[position],
       memberName: rows.get('member', memberId ?? '')?.name ?? null,

@@ -12,9 +12,6 @@ async function followClosing(context: WriteContext, write: RecordWrite<'request'
     return;
   }
   if (before?.status === 'closed') return;
-  if (context.role === 'technician') {
-    return write.refuse('forbidden', 'Only the office can close a request.', 'status');
-  }
   const blockers = write.isNew ? [] : await blockersOf(context.rows, write.id);
   if (blockers.length > 0) {
     const message = `This request cannot close yet. ${blockers.map(({ label }) => `${label}.`).join(' ')}`;
@@ -33,12 +30,4 @@ export const requestRule: RecordRule<'request'> = async (context, writes) => {
   }
 
   await numberNewRecords(context, requests, writes);
-};
-
-export const partRule: RecordRule<'part'> = ({ role }, writes) => {
-  for (const write of writes) {
-    if (role === 'technician' && write.isNew && write.after.status !== 'to_order') {
-      write.refuse('forbidden', 'Only the office orders and receives parts.', 'status');
-    }
-  }
 };

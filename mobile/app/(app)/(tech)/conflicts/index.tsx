@@ -7,7 +7,7 @@ import { CircleCheckIcon } from '@/constants/icons';
 import { useDevice } from '@/stores/device';
 
 export default function Conflicts(): ReactElement {
-  const conflicts = useDevice(({ view }) => view.conflicts());
+  const conflicts = useDevice(({ view }) => view.conflictsToReview());
   return (
     <Screen title="Conflicts to review" back="/sync" status={<SyncPill />} width="form">
       {conflicts.length > 0 ? (
