@@ -1,10 +1,17 @@
 import { definitionOf, fieldLabelOf } from '../records/registry';
-import { unitIdOf, WORK_TYPES } from '../records/visitRecords';
+import { unitIdOf } from '../records/visitRecords';
 import { readContent, type AnyContent, type ReportContent, type ReportItem } from './content';
 import { plainValuesOf } from './plainValues';
 import { answerText, clockOf } from './wording';
 import { joined } from '../utils/text';
-import { REPORTED, REPORTED_TIMES, workInContent, workOfType, type OwnWork } from './work';
+import {
+  REPORTED,
+  REPORTED_TIMES,
+  REPORTED_TYPES,
+  workInContent,
+  workOfType,
+  type OwnWork,
+} from './work';
 
 /** One side of a difference. A photo has its file. */
 export interface ShownValue {
@@ -51,7 +58,7 @@ function workFacts(work: OwnWork, names: WorkNames): Facts {
     if (value !== null) facts.set(key, { label, text: answerText(item, value) });
     if (note !== null) facts.set(`${key}:note`, { label: `${label} (note)`, text: note });
   }
-  for (const type of WORK_TYPES.filter((each) => each !== 'entry')) {
+  for (const type of REPORTED_TYPES.filter((each) => each !== 'entry')) {
     const worded = REPORTED[type].fields.filter((field) => field !== 'fileKey');
     for (const [id, values] of workOfType(work, type)) {
       const unitId = unitIdOf(values);

@@ -4,15 +4,19 @@ import { sameValue } from '../utils/sameValue';
 import { readContent, type AnyContent, type ReportContent } from './content';
 import { latestOf, type Chained } from './versions';
 
-/** The list in which a report holds each kind of work, and the fields that it holds of it. */
+/** The list in which a report holds each kind of work, and its fields there. Null leaves it out. */
 export const REPORTED = {
   entry: { list: 'answers', fields: ['value', 'note'] },
   finding: { list: 'findings', fields: ['text'] },
   workItem: { list: 'workDone', fields: ['text'] },
   photo: { list: 'photos', fields: ['fileKey', 'caption'] },
 } as const satisfies {
-  [T in WorkType]: { list: keyof ReportContent | 'answers'; fields: (keyof Editable<T>)[] };
+  [T in WorkType]: { list: keyof ReportContent | 'answers'; fields: (keyof Editable<T>)[] } | null;
 };
+export type ReportedType = {
+  [T in WorkType]: (typeof REPORTED)[T] extends null ? never : T;
+}[WorkType];
+export const REPORTED_TYPES = WORK_TYPES.filter((type) => REPORTED[type]) as ReportedType[];
 export const REPORTED_TIMES = ['startedAt', 'endedAt'] as const;
 
 export type WorkAnswer = {
@@ -25,18 +29,18 @@ export type WorkAnswer = {
 /** What was recorded on a visit, without any name from the register. */
 export type OwnWork = Pick<
   ReportContent & { answers: WorkAnswer[] },
-  (typeof REPORTED)[WorkType]['list'] | (typeof REPORTED_TIMES)[number]
+  (typeof REPORTED)[ReportedType]['list'] | (typeof REPORTED_TIMES)[number]
 >;
 
 /** A visit's plain records, removed ones included, from a device's view or the server's tables. */
-export type WorkRecords = Record<WorkType, readonly Values[]> & {
+export type WorkRecords = Record<ReportedType, readonly Values[]> & {
   visit: Pick<Editable<'visit'>, 'startedAt' | 'endedAt'>;
 };
 
 const written = (value: unknown): unknown =>
   typeof value === 'string' ? (value.trim() ? value.normalize('NFC') : null) : (value ?? null);
 
-function reportedOf(type: WorkType, record: Values): Values {
+function reportedOf(type: ReportedType, record: Values): Values {
   const unitId = unitIdOf(record);
   const item: Values =
     type === 'entry' ? { unitId, itemId: record.itemId } : { id: record.id, unitId };
@@ -46,7 +50,7 @@ function reportedOf(type: WorkType, record: Values): Values {
 
 /** Leaves out what is blank or removed, and keeps the records' order. */
 export function ownWorkOf({ visit, ...records }: WorkRecords): OwnWork {
-  const lists = WORK_TYPES.map((type) => [
+  const lists = REPORTED_TYPES.map((type) => [
     REPORTED[type].list,
     records[type]
       .map((record) => reportedOf(type, record))
@@ -66,14 +70,14 @@ export const workInContent = (content: ReportContent): OwnWork => ({
 });
 
 /** One kind of work by its records' ids, an entry's without its visit. Work kept earlier lacks newer lists. */
-export function workOfType(work: OwnWork, type: WorkType): Map<string, Values> {
+export function workOfType(work: OwnWork, type: ReportedType): Map<string, Values> {
   const items: Values[] = work[REPORTED[type].list] ?? [];
   return new Map(items.map((item) => [String(item.id ?? `${item.unitId}:${item.itemId}`), item]));
 }
 
 const comparable = (work: OwnWork): unknown[] => [
   ...REPORTED_TIMES.map((field) => work[field]),
-  ...WORK_TYPES.map((type) =>
+  ...REPORTED_TYPES.map((type) =>
     Object.fromEntries(
       [...workOfType(work, type)].map(([id, item]) => [id, reportedOf(type, item)]),
     ),

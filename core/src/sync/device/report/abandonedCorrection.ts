@@ -1,11 +1,12 @@
 import type { Values } from '../../../records/registry';
-import { WORK_TYPES, type WorkType } from '../../../records/visitRecords';
 import { workDifference, type Difference } from '../../../report/difference';
 import { latestOf } from '../../../report/versions';
 import {
   REPORTED,
   REPORTED_TIMES,
+  REPORTED_TYPES,
   workOfType,
+  type ReportedType,
   workReportedBy,
   type OwnWork,
 } from '../../../report/work';
@@ -25,14 +26,14 @@ export interface Undoing {
 
 /** What the report says of a field, or undefined for one that no report holds. */
 function issuedValuesOf(visitId: string, issued: OwnWork): (change: LocalChange) => unknown {
-  const lists = new Map(WORK_TYPES.map((type) => [type, workOfType(issued, type)]));
+  const lists = new Map(REPORTED_TYPES.map((type) => [type, workOfType(issued, type)]));
   return ({ recordType, recordId, field }) => {
     if (recordType === 'visit') {
       const time = REPORTED_TIMES.find((each) => each === field);
       return time && issued[time];
     }
-    const list = lists.get(recordType as WorkType);
-    const fields: readonly string[] = list ? REPORTED[recordType as WorkType].fields : [];
+    const list = lists.get(recordType as ReportedType);
+    const fields: readonly string[] = list ? REPORTED[recordType as ReportedType].fields : [];
     if (!fields.includes(field)) return undefined;
     return list?.get(recordId.replace(`${visitId}:`, ''))?.[field] ?? null;
   };
