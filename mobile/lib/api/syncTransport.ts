@@ -1,10 +1,13 @@
 import type { HttpAnswer, Transport } from '@emw/core/sync/device/ports';
+import { packChanges, unpackAnswer } from '@emw/core/sync/packing';
 import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
 import { concatBytes } from '@noble/hashes/utils.js';
 import { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { gzipSync, strToU8 } from 'fflate';
 
 const STALL_MS = 15_000;
+// Below this, gzip alone does as well.
+const FEWEST_PACKED = 10;
 const SLOWEST_BYTES_PER_MS = 2;
 const LONGEST_SENDING_MS = 120_000;
 
@@ -78,16 +81,25 @@ export function createSyncTransport(
     }
   }
 
+  function postSync(request: object): Promise<HttpAnswer> {
+    const json = JSON.stringify(request);
+    return exchange({
+      method: 'POST',
+      url: '/sync',
+      // axios sends a view's whole buffer, so the bytes get one of their own.
+      data: networkCompresses ? json : gzipSync(strToU8(json), { mtime: 0 }).slice().buffer,
+      headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
+    });
+  }
+
   return {
-    sync(request) {
-      const json = JSON.stringify(request);
-      return exchange({
-        method: 'POST',
-        url: '/sync',
-        // axios sends a view's whole buffer, so the bytes get one of their own.
-        data: networkCompresses ? json : gzipSync(strToU8(json), { mtime: 0 }).slice().buffer,
-        headers: { 'Content-Type': 'application/json', 'Content-Encoding': 'gzip' },
-      });
+    async sync(request) {
+      const { changes } = request;
+      if (changes.length < FEWEST_PACKED) return postSync(request);
+      const answer = await postSync({ ...request, changes: packChanges(changes) });
+      // A refusal sets work aside, so it must be of the work and not of its spelling.
+      if (answer.status === 400) return postSync(request);
+      return { ...answer, body: unpackAnswer(answer.body, changes) };
     },
 
     download: (visitIds, { held, ...request }) =>

@@ -1,7 +1,8 @@
 import { LIMITS } from '@emw/core/limits';
 import { ROLES } from '@emw/core/records/define';
+import { packAnswer, unpackChanges } from '@emw/core/sync/packing';
 import { copiesRequest, devicePosition, syncRequest } from '@emw/core/sync/wire';
-import { attempt } from 'es-toolkit';
+import { attempt, isPlainObject } from 'es-toolkit';
 import * as z from 'zod';
 import { notFound } from '../errors';
 import { readHistory } from '../services/history/readHistory';
@@ -36,10 +37,15 @@ export const syncRoutes = [
     access: ROLES,
     // Reading and repeating stay possible; a new batch is checked where it is decided.
     worksAfterTrial: true,
-    handle({ dependencies, actor, body, response }) {
+    async handle({ dependencies, actor, body, response }) {
       // Every sync asks once it is answered, which takes up what a crash left undrawn.
       response.once('finish', () => void drawDuePdfs(dependencies, actor.workspaceId));
-      return synchronize(dependencies, actor, syncRequest.parse(body));
+      const sent = body as { changes?: unknown };
+      if (!isPlainObject(sent.changes))
+        return synchronize(dependencies, actor, syncRequest.parse(sent));
+      const changes = unpackChanges(sent.changes);
+      const request = syncRequest.parse({ ...sent, changes });
+      return packAnswer(await synchronize(dependencies, actor, request), changes);
     },
   }),
   defineRoute({
