@@ -1,5 +1,4 @@
 import { expect, test } from 'vitest';
-import { traitsOf } from '../src/records/fields';
 import { canEdit } from '../src/records/permissions';
 import { definitionOf, RECORD_TYPES } from '../src/records/registry';
 import { isProse, valueText } from '../src/sync/valueText';
@@ -13,9 +12,8 @@ const wording = {
 test.each(RECORD_TYPES)('each field of a %s says how it is typed and read', (type) => {
   const { fields, references = {} } = definitionOf(type);
   const unclear = Object.keys(fields).filter((field) => {
-    const traits = traitsOf(fields[field]);
-    if (traits?.kind === 'reference') return !references[field];
-    return !traits || (traits.kind === 'rows' && !traits.textOf);
+    const { kind, textOf } = fields[field].meta();
+    return !kind || (kind === 'reference' && !references[field]) || (kind === 'rows' && !textOf);
   });
   expect(unclear).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { ROLES, type Role } from './define';
+import type { Role } from './define';
 import * as field from './fields';
 import { required } from './fields';
 import { workspace } from './register';
@@ -45,7 +45,12 @@ export const workspaceSetupForm = z.object({
   currency: workspace.fields.currency,
   timeZone: workspace.fields.timeZone,
 });
-export const roleForm = z.object({ role: required('Role', field.oneOf(ROLES)) });
+export const ROLE_NAMES: Record<Role, string> = {
+  technician: 'Technician',
+  office: 'Office',
+  owner: 'Owner',
+};
+export const roleForm = z.object({ role: required('Role', field.choice(ROLE_NAMES)) });
 export const invitationForm = z.object({ email, ...roleForm.shape });
 
 export const subscriptionForm = z.object({

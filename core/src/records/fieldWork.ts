@@ -11,7 +11,7 @@ export const entry = defineRecord({
   collection: 'entries',
   label: 'Answer',
   fields: {
-    value: removable('Value', field.ofKind('answer', field.prose), { whenNull: 'Not recorded' }),
+    value: removable('Value', field.prose.meta({ kind: 'answer', whenNull: 'Not recorded' })),
     note: removable('Note', field.prose),
   },
   belongsTo: { type: 'visit', by: 'visitId', work: ['value', 'note'] },
@@ -41,7 +41,7 @@ const defineVisitNote = (collection: string, label: string) =>
     fields: {
       visitId: required('Visit', field.parentId),
       equipmentId: optional('Unit', field.id),
-      text: removable(label, field.prose, { whenNull: 'Removed' }),
+      text: removable(label, field.prose.meta({ whenNull: 'Removed' })),
     },
     belongsTo: { type: 'visit', by: 'visitId', work: ['text'] },
     references: { visitId: 'visit', equipmentId: 'equipment' },
@@ -58,7 +58,7 @@ const attachmentFields = {
   ownerType: required('Belongs to', field.oneOf(ATTACHMENT_OWNERS)),
   ownerId: required('Belongs to', field.parentId),
   fileKey: removable('File', field.fileKey),
-  mime: optional('File type', field.ofKind('internal', field.text)),
+  mime: optional('File type', field.text.meta({ kind: 'internal' })),
   caption: removable('Caption', field.prose),
   takenAt: optional('Taken', field.instant),
 };
@@ -90,10 +90,7 @@ export const OUTCOME_NAMES = {
 };
 export type SigningOutcome = keyof typeof OUTCOME_NAMES;
 
-export const correctionReason = field.ofKind(
-  'lines',
-  field.text.min(5, 'Give a reason of at least 5 characters.'),
-);
+export const correctionReason = field.lines.min(5, 'Give a reason of at least 5 characters.');
 
 /** Every key is kept, in the form that is hashed and stored, so that a repeat equals the original. */
 const reportContent = z
@@ -116,7 +113,7 @@ export const report = defineRecord({
   label: 'Report',
   fields: {
     visitId: required('Visit', field.parentId),
-    content: required('Content', field.ofKind('internal', reportContent)),
+    content: required('Content', reportContent.meta({ kind: 'internal' })),
     contentHash: required('Content hash', field.sha256),
     correctionReason: optional('Reason for the correction', correctionReason),
     outcome: required('Outcome', field.choice(OUTCOME_NAMES)),

@@ -9,14 +9,15 @@ export const maintenancePlan = defineRecord({
   label: 'Maintenance plan',
   fields: {
     equipmentId: required('Unit', field.id),
-    nextAction: required('Next action', field.text, {
-      hint: 'Such as Yearly service. It titles each request.',
-    }),
+    nextAction: required(
+      'Next action',
+      field.text.meta({ hint: 'Such as Yearly service. It titles each request.' }),
+    ),
     intervalDays: optional('Interval in days', field.wholeNumber(3650)),
     intervalMonths: optional('Interval in months', field.wholeNumber(120)),
     nextDue: required('Next due', field.date),
     templateId: required('Template', field.id),
-    active: withDefault('Active', field.flag, true, { hint: 'A stopped plan is never due.' }),
+    active: withDefault('Active', field.flag.meta({ hint: 'A stopped plan is never due.' }), true),
   },
   references: { equipmentId: 'equipment', templateId: 'template' },
   fixed: ['equipmentId'],

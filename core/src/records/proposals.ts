@@ -40,26 +40,24 @@ export const proposalLine = z.object(
 );
 export type ProposalLine = z.output<typeof proposalLine>;
 
-const proposalLines = field.ofKind(
-  'rows',
-  z
-    .array(proposalLine, 'Add at least one line.')
-    .min(1, 'Add at least one line.')
-    .max(MOST_PROPOSAL_LINES, `Use at most ${MOST_PROPOSAL_LINES} lines.`),
-  {
-    textOf: (lines: ProposalLine[]) =>
-      lines.map(({ text, qty, unitPrice }) => `${text}: ${qty} × ${unitPrice}`).join('\n'),
-  },
-);
+const linesText = (lines: ProposalLine[]): string =>
+  lines.map(({ text, qty, unitPrice }) => `${text}: ${qty} × ${unitPrice}`).join('\n');
+
+const proposalLines = z
+  .array(proposalLine, 'Add at least one line.')
+  .min(1, 'Add at least one line.')
+  .max(MOST_PROPOSAL_LINES, `Use at most ${MOST_PROPOSAL_LINES} lines.`)
+  .meta({ kind: 'rows', textOf: linesText });
 
 export const proposal = defineRecord({
   collection: 'proposals',
   label: 'Proposal',
   fields: {
     requestId: required('Request', field.parentId),
-    customerEmail: required("Customer's email", field.email, {
-      hint: 'The link, and the code that opens it, go to this address.',
-    }),
+    customerEmail: required(
+      "Customer's email",
+      field.email.meta({ hint: 'The link, and the code that opens it, go to this address.' }),
+    ),
     currency: required('Currency', field.currency),
     lines: required('Lines', proposalLines),
   },

@@ -12,12 +12,14 @@ export const workspace = defineRecord({
     phone: optional('Phone', field.phone),
     email: optional('Email', field.email),
     registration: optional('Registration or tax number', field.identifier),
-    currency: required('Currency', field.currency, {
-      hint: 'Three letters, such as EUR, GBP or USD.',
-    }),
-    timeZone: required('Time zone', field.timeZone, {
-      hint: 'It decides what "today" means for visits and due dates.',
-    }),
+    currency: required(
+      'Currency',
+      field.currency.meta({ hint: 'Three letters, such as EUR, GBP or USD.' }),
+    ),
+    timeZone: required(
+      'Time zone',
+      field.timeZone.meta({ hint: 'It decides what "today" means for visits and due dates.' }),
+    ),
   },
   writers: ['owner'],
 });
@@ -60,24 +62,27 @@ export function openingHoursText(periods: OpeningPeriod[]): string {
   return [...daysByHours].map(([hours, days]) => `${named(days)}: ${hours}`).join('\n');
 }
 
-const openingHours = field.ofKind('rows', z.array(openingPeriod).max(28), {
-  textOf: openingHoursText,
-});
+const openingHours = z
+  .array(openingPeriod)
+  .max(28)
+  .meta({ kind: 'rows', textOf: openingHoursText });
 
 export const site = defineRecord({
   collection: 'sites',
   label: 'Site',
   fields: {
     customerId: required('Customer', field.id),
-    name: required('Name', field.text, {
-      hint: 'What your team calls it, such as Harbour Street shop.',
-    }),
+    name: required(
+      'Name',
+      field.text.meta({ hint: 'What your team calls it, such as Harbour Street shop.' }),
+    ),
     addressText: optional('Address', field.lines),
     contactName: optional('Contact on site', field.name),
     contactPhone: optional('Contact phone', field.phone),
-    notes: optional('Notes', field.notes, {
-      hint: 'Access, parking or keys. Technicians see this on every visit.',
-    }),
+    notes: optional(
+      'Notes',
+      field.notes.meta({ hint: 'Access, parking or keys. Technicians see this on every visit.' }),
+    ),
     openingHours: optional('Opening hours', openingHours),
   },
   references: { customerId: 'customer' },
@@ -89,16 +94,18 @@ export const equipment = defineRecord({
   label: 'Unit',
   fields: {
     siteId: required('Site', field.id),
-    name: optional('Name', field.text, { hint: 'Such as Walk-in freezer.' }),
-    location: optional('Location', field.text, { hint: 'Where to find it on the site.' }),
+    name: optional('Name', field.text.meta({ hint: 'Such as Walk-in freezer.' })),
+    location: optional('Location', field.text.meta({ hint: 'Where to find it on the site.' })),
     manufacturer: optional('Manufacturer', field.name),
     model: optional('Model', field.identifier),
     serial: optional('Serial number', field.identifier),
-    tag: optional('Tag', field.identifier, { hint: "Your firm's own number for it." }),
+    tag: optional('Tag', field.identifier.meta({ hint: "Your firm's own number for it." })),
     installedAt: optional('Installed', field.date),
-    retired: withDefault('Retired', field.flag, false, {
-      hint: 'Its history stays, and its plans stop.',
-    }),
+    retired: withDefault(
+      'Retired',
+      field.flag.meta({ hint: 'Its history stays, and its plans stop.' }),
+      false,
+    ),
   },
   references: { siteId: 'site' },
   technician: {

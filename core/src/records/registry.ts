@@ -1,6 +1,5 @@
 import type * as z from 'zod';
 import type { RecordDefinition } from './define';
-import { traitsOf, type FieldTraits } from './fields';
 import * as fieldWork from './fieldWork';
 import { maintenancePlan } from './maintenance';
 import { proposal } from './proposals';
@@ -48,9 +47,9 @@ export function fieldSchemaOf(type: RecordType, field: string): z.ZodType | unde
 export const fieldLabelOf = (type: RecordType, field: string): string =>
   fieldSchemaOf(type, field)?.description ?? field;
 
-/** A field that this version does not know, as a newer server may send, reads as text. */
-export const fieldTraitsOf = (type: RecordType, field: string): FieldTraits =>
-  traitsOf(fieldSchemaOf(type, field)) ?? { kind: 'text' };
+/** Empty for a field that this version does not know, which then reads as text. */
+export const fieldMetaOf = (type: RecordType, field: string): z.GlobalMeta =>
+  fieldSchemaOf(type, field)?.meta() ?? {};
 
 const blanks = new Map<RecordType, Values>();
 

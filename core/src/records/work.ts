@@ -18,7 +18,7 @@ export const request = defineRecord({
   label: 'Request',
   fields: {
     siteId: required('Site', field.id),
-    title: required('Title', field.text, { hint: 'What needs doing, in a few words.' }),
+    title: required('Title', field.text.meta({ hint: 'What needs doing, in a few words.' })),
     description: optional('Reported fault', field.notes),
     equipmentIds: withDefault('Units', field.ids, []),
     priority: withDefault('Priority', field.choice(PRIORITY_NAMES), 'normal'),
@@ -82,15 +82,18 @@ export const part = defineRecord({
   label: 'Part',
   fields: {
     requestId: required('Request', field.parentId),
-    name: required('Part', field.text, {
-      hint: "Its name, with the maker's reference if you have it.",
-    }),
+    name: required(
+      'Part',
+      field.text.meta({ hint: "Its name, with the maker's reference if you have it." }),
+    ),
     qty: withDefault('Quantity', field.wholeNumber(1_000_000), 1),
     equipmentId: optional('Unit', field.id),
     status: withDefault('Status', field.choice(PART_STATUS_NAMES), 'to_order'),
-    blocking: withDefault('Blocks closing', field.flag, false, {
-      hint: 'The request stays open until this part is received.',
-    }),
+    blocking: withDefault(
+      'Blocks closing',
+      field.flag.meta({ hint: 'The request stays open until this part is received.' }),
+      false,
+    ),
   },
   references: { requestId: 'request', equipmentId: 'equipment' },
   fixed: ['requestId'],

@@ -1,5 +1,5 @@
 import type { FieldKind } from '../records/fields';
-import { definitionOf, fieldTraitsOf, type RecordType } from '../records/registry';
+import { definitionOf, fieldMetaOf, type RecordType } from '../records/registry';
 import type { FieldSubject } from '../records/stored';
 import { answerText } from '../report/wording';
 
@@ -18,17 +18,17 @@ export interface ValueWording {
   nameOf(recordType: string, id: string): string | null;
 }
 
-const kindOf = ({ recordType, field }: RecordField): FieldKind =>
-  fieldTraitsOf(recordType, field).kind;
+const hasKind = ({ recordType, field }: RecordField, kind: FieldKind): boolean =>
+  fieldMetaOf(recordType, field).kind === kind;
 
 /** Free text, which can be compared word by word and combined. */
 export const isProse = (valued: ValuedField): boolean =>
-  valued.subject?.kind === 'text' || kindOf(valued) === 'prose';
+  valued.subject?.kind === 'text' || hasKind(valued, 'prose');
 
-export const isFileField = (field: RecordField): boolean => kindOf(field) === 'file';
+export const isFileField = (field: RecordField): boolean => hasKind(field, 'file');
 
 /** Fields that tie records together and tell a reader nothing. */
-export const isInternal = (field: RecordField): boolean => kindOf(field) === 'internal';
+export const isInternal = (field: RecordField): boolean => hasKind(field, 'internal');
 
 function namesOf(type: string, ids: string[], wording: ValueWording): string {
   const noun = type === 'equipment' ? 'unit' : type.replace('Version', '');
@@ -38,10 +38,10 @@ function namesOf(type: string, ids: string[], wording: ValueWording): string {
 /** A field's value as people read it: never an id, a hash or JSON. */
 export function valueText(valued: ValuedField, value: unknown, wording: ValueWording): string {
   const { recordType, field, subject } = valued;
-  const { kind, whenNull, choices, textOf } = fieldTraitsOf(recordType, field);
+  const { kind, whenNull, choices, textOf } = fieldMetaOf(recordType, field);
   if (value === null || value === undefined) return whenNull ?? 'Empty';
   if (value === '' || (Array.isArray(value) && value.length === 0)) return 'Empty';
-  if (textOf) return textOf(value);
+  if (textOf) return textOf(value as never);
   const target = definitionOf(recordType).references?.[field];
   if (target) return namesOf(target, [value].flat().map(String), wording);
 

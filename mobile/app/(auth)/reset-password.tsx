@@ -36,13 +36,7 @@ function AskForCode({ onSent }: { onSent: (email: string) => void }): ReactEleme
   });
   return (
     <>
-      <FormText
-        form={form}
-        name="email"
-        kind="email"
-        autoComplete="email"
-        disabled={Boolean(returning)}
-      />
+      <FormText form={form} name="email" autoComplete="email" disabled={Boolean(returning)} />
       <SubmitButton form={form} label="Send code" />
     </>
   );

@@ -26,13 +26,7 @@ export default function SignIn(): ReactElement {
           : 'Use the email address that you work with.'
       }
     >
-      <FormText
-        form={form}
-        name="email"
-        kind="email"
-        autoComplete="email"
-        disabled={Boolean(returning)}
-      />
+      <FormText form={form} name="email" autoComplete="email" disabled={Boolean(returning)} />
       <FormText form={form} name="password" kind="password" />
       <SubmitButton form={form} label="Sign in" />
       <Button label="Forgot your password?" variant="ghost" href="/reset-password" />

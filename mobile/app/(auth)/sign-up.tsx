@@ -17,7 +17,7 @@ export default function SignUp(): ReactElement {
       intro="The trial lasts 21 days and needs no payment card. If you were invited, use the address that the invitation came to."
     >
       <FormText form={form} name="name" autoComplete="name" autoCapitalize="words" />
-      <FormText form={form} name="email" kind="email" autoComplete="email" />
+      <FormText form={form} name="email" autoComplete="email" />
       <FormText
         form={form}
         name="password"

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { ROLE_NAMES } from '@emw/core/records/accounts';
 import { destinationsFor, inGroups } from '@/components/kit/navigation/destinations';
-import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
 import { useShortcuts } from '@/components/kit/navigation/useShortcuts';
 import { WaitingCount } from '@/components/kit/navigation/WaitingCount';
 import { LeaveDevice } from '@/components/kit/sync/LeaveDevice';

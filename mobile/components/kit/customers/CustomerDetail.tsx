@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react';
 import { factsOf } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { RecordSection } from '@/components/kit/records/RemoteRecords';
 import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
 import { siteListing } from '@/components/kit/sites/siteListing';
-import type { Remote } from '@/lib/api/queries';
-import { useRecords, type Labelled } from '@/lib/api/records';
+import { useRecords } from '@/lib/api/records';
 import { formatDate } from '@/lib/format';
 
 export function CustomerDetail({
-  customer,
+  record: customer,
   remote,
-}: {
-  customer: Labelled<'customer'>;
-  remote: Remote<unknown>;
-}): ReactElement {
+}: RecordProps<'customer'>): ReactElement {
   const under = { customerId: customer.id };
   return (
     <RecordDetailScreen

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
-import type { Labelled } from '@/lib/api/records';
 
-export function CustomerForm({ customer }: { customer?: Labelled<'customer'> }): ReactElement {
+export function CustomerForm({ record: customer }: Partial<RecordProps<'customer'>>): ReactElement {
   const editor = useRecordForm('customer', { record: customer });
   return (
     <RecordFormScreen

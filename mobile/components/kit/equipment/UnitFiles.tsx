@@ -3,6 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { canCreate } from '@emw/core/records/permissions';
 import { AddPhotoSheet } from '@/components/kit/photos/AddPhotoSheet';
 import { PhotoGallery } from '@/components/kit/photos/PhotoGallery';
+import type { GalleryPhoto } from '@/components/kit/photos/StoredPicture';
+import { changeRecord } from '@/components/kit/records/useChange';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { attempt } from '@/lib/attempt';
@@ -14,7 +16,7 @@ import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { CameraIcon, DownloadIcon, PaperclipIcon, TrashIcon } from '@/constants/icons';
 import { api } from '@/lib/api/client';
-import { patchJson, postJson } from '@/lib/api/json';
+import { postJson } from '@/lib/api/json';
 import { pathOf, type Labelled } from '@/lib/api/records';
 import { multipartOf } from '@/lib/api/syncTransport';
 import { downloadAndShare } from '@/lib/platform/download';
@@ -52,17 +54,19 @@ async function attach(
   });
 }
 
-function detach(type: Kind, record?: Labelled<Kind>): void {
-  if (!record) return;
-  const edit = { values: { fileKey: null }, baseRevs: record.revs };
-  void attempt('It was not removed', () => patchJson(pathOf(type, record.id), edit));
-}
+const detach = (type: Kind, record: Labelled<Kind>): void =>
+  void attempt('It was not removed', () => changeRecord(type, record, { fileKey: null }));
 
 export function UnitPhotos(source: UnitSource): ReactElement {
   const { unitId, downloaded } = source;
   const list = useUnitRecords('photo', source);
   const [adding, setAdding] = useState(false);
   const locked = useWriteLock() !== null || downloaded;
+  const remove = ({ id }: GalleryPhoto): void =>
+    detach(
+      'photo',
+      list.data!.find((photo) => photo.id === id)!,
+    );
   return (
     <Section
       title="Photos"
@@ -78,26 +82,13 @@ export function UnitPhotos(source: UnitSource): ReactElement {
       }
     >
       <RemoteView remote={list} quiet>
-        {(all) => {
-          const photos = all.flatMap(({ id, fileKey, caption }) =>
-            fileKey ? [{ id, fileKey, caption }] : [],
-          );
-          if (photos.length === 0) return <Text color="muted">None added.</Text>;
-          return (
-            <PhotoGallery
-              photos={photos}
-              onRemove={
-                locked
-                  ? undefined
-                  : ({ id }) =>
-                      detach(
-                        'photo',
-                        all.find((photo) => photo.id === id),
-                      )
-              }
-            />
-          );
-        }}
+        {(photos) =>
+          photos.length === 0 ? (
+            <Text color="muted">None added.</Text>
+          ) : (
+            <PhotoGallery photos={photos} onRemove={locked ? undefined : remove} />
+          )
+        }
       </RemoteView>
       {adding && (
         <AddPhotoSheet

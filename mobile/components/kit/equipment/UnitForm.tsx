@@ -1,17 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import { FormSitePicker } from '@/components/kit/sites/FormSitePicker';
-import type { Labelled } from '@/lib/api/records';
 
-export function UnitForm({
-  unit,
-  siteId,
-}: {
-  unit?: Labelled<'equipment'>;
-  siteId?: string;
-}): ReactElement {
+export function UnitForm({ record: unit }: Partial<RecordProps<'equipment'>>): ReactElement {
+  const { siteId } = useLocalSearchParams<{ siteId?: string }>();
   const editor = useRecordForm('equipment', {
     record: unit,
     initial: { siteId },

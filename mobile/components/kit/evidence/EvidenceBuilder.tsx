@@ -56,7 +56,7 @@ function EarlierPacks({ equipmentId }: { equipmentId: string }): ReactElement | 
   );
 }
 
-export function EvidenceBuilder({ unit }: { unit: Labelled<'equipment'> }): ReactElement {
+export function EvidenceBuilder({ record: unit }: { record: Labelled<'equipment'> }): ReactElement {
   const remote = useRemote<{ items: EvidenceItem[] }>(`/equipment/${unit.id}/evidence`);
   const [wanted, setWanted] = useState<Record<string, boolean>>({});
   const [note, setNote] = useState('');

@@ -15,12 +15,12 @@ export function FormChoice<Schema extends z.ZodObject>(
     onChanged?: (value: unknown) => void;
   },
 ): ReactElement {
-  const { value, onChange, frame, traits } = useField(props);
+  const { value, onChange, frame, meta } = useField(props);
   return (
     <FieldFrame {...frame}>
       <ChipChoice
         label={frame.label}
-        options={props.options ?? optionsOf(traits?.choices ?? {})}
+        options={props.options ?? optionsOf(meta.choices ?? {})}
         value={value}
         onChange={(chosen) => {
           onChange(chosen);

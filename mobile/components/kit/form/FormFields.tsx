@@ -1,6 +1,6 @@
 import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import type * as z from 'zod';
-import { traitsOf, type FieldKind } from '@emw/core/records/fields';
+import type { FieldKind } from '@emw/core/records/fields';
 import { FormChoice, FormToggle } from './FormChoice';
 import { FormDate, FormDateTime } from './FormDate';
 import { FormText } from './FormText';
@@ -37,7 +37,8 @@ export function FormFields<Schema extends z.ZodObject>(
   const form: SchemaForm = props.form;
   const { names = Object.keys(form.schema.shape), inputs, autoFocus } = props;
   return names.map((name, index) => {
-    const { [traitsOf(form.schema.shape[name])?.kind ?? 'text']: Input = FormText } = INPUTS;
+    const kind: FieldKind = form.schema.shape[name].meta()?.kind;
+    const Input = kind in INPUTS ? INPUTS[kind] : FormText;
     const usual = Input && <Input form={form} name={name} autoFocus={autoFocus && index === 0} />;
     return <Fragment key={name}>{inputs && name in inputs ? inputs[name] : usual}</Fragment>;
   });

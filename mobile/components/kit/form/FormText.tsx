@@ -44,8 +44,8 @@ export const asWholeNumber = (typed: string): number | string =>
 
 export function FormText<Schema extends z.ZodObject>(props: FormTextProps<Schema>): ReactElement {
   const { form, name: _name, label: _label, kind: given, ...input } = props;
-  const { value, onChange, attach, frame, traits } = useField(props);
-  const kind = given ?? traits?.kind ?? 'text';
+  const { value, onChange, attach, frame, meta } = useField(props);
+  const kind = given ?? meta.kind ?? 'text';
   return (
     <TextField
       {...KINDS[kind]}

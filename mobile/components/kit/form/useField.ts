@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 import { useController, type ControllerRenderProps } from 'react-hook-form';
 import * as z from 'zod';
-import { traitsOf, type FieldTraits } from '@emw/core/records/fields';
 import type { FieldFrameProps } from '@/components/ui/FieldFrame';
 import type { SchemaForm } from './useSchemaForm';
 
@@ -24,7 +23,7 @@ interface Field extends Pick<ControllerRenderProps, 'onChange'> {
   /** Takes the control that is focused when this field is the first with an error. */
   attach: ControllerRenderProps['ref'];
   frame: FieldFrameProps;
-  traits: FieldTraits | undefined;
+  meta: z.GlobalMeta;
 }
 
 function schemaAt(root: z.ZodType, path: string): z.ZodType | undefined {
@@ -46,18 +45,18 @@ export function useField<Schema extends z.ZodObject>(props: FieldProps<Schema>):
   }, [shown, name]);
 
   const schema = schemaAt(form.schema, name);
-  const traits = traitsOf(schema);
+  const meta = schema?.meta() ?? {};
   const whenBlank = schema?.safeParse(undefined);
   return {
     value: field.value ?? whenBlank?.data,
     onChange: field.onChange,
     attach: field.ref,
-    traits,
+    meta,
     frame: {
-      label: label ?? schema?.description ?? name,
+      label: label ?? meta.description ?? name,
       optional: whenBlank?.data === null,
       error: fieldState.error?.message,
-      hint: hint ?? traits?.hint,
+      hint: hint ?? meta.hint,
       style,
     },
   };

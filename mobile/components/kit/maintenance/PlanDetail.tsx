@@ -18,6 +18,7 @@ import {
 } from '@/components/kit/planning/PlanFields';
 import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { EditButton, WriteButton } from '@/components/kit/records/WriteButtons';
 import { templatePathOf, type Template } from '@/components/kit/templates/template';
 import { Button } from '@/components/ui/Button';
@@ -75,13 +76,7 @@ function GenerateSheet({ plan, onClose }: { plan: Plan; onClose: () => void }): 
   );
 }
 
-export function PlanDetail({
-  plan,
-  remote,
-}: {
-  plan: Plan;
-  remote: Remote<unknown>;
-}): ReactElement {
+export function PlanDetail({ record: plan, remote }: RecordProps<'maintenancePlan'>): ReactElement {
   const [generating, setGenerating] = useState(false);
   const generates = canCreate(useRole(), 'maintenancePlan') && plan.active;
   const templatePath = templatePathOf(plan.templateId);

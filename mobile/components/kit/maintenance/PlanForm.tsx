@@ -10,6 +10,7 @@ import { FormPicker } from '@/components/kit/form/FormPicker';
 import { FormScreen } from '@/components/kit/form/FormScreen';
 import { useSchemaForm, type SchemaForm } from '@/components/kit/form/useSchemaForm';
 import { OfficeOnlyScreen, RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { FormSitePicker } from '@/components/kit/sites/FormSitePicker';
@@ -21,7 +22,6 @@ import { useRemoteList } from '@/lib/api/queries';
 import { formatCount } from '@/lib/format';
 import { useRole } from '@/stores/session';
 import { IntervalField } from './IntervalField';
-import type { Plan } from './planListing';
 
 const newPlans = plansForUnitsForm
   .extend({ siteId: request.fields.siteId })
@@ -88,7 +88,7 @@ export function NewPlanForm(): ReactElement {
   );
 }
 
-export function EditPlanForm({ plan }: { plan: Plan }): ReactElement {
+export function EditPlanForm({ record: plan }: RecordProps<'maintenancePlan'>): ReactElement {
   const editor = useRecordForm('maintenancePlan', { record: plan });
   return (
     <RecordFormScreen

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
@@ -5,19 +6,16 @@ import { canEdit } from '@emw/core/records/permissions';
 import { joined } from '@emw/core/utils/text';
 import { FormRecordPicker } from '@/components/kit/form/FormPicker';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import { ACTIVE_STATUSES } from '@/components/kit/requests/requestBadges';
 import { placeOf } from '@/components/kit/requests/requestListing';
 import { goBack } from '@/components/ui/Screen';
-import { useRecord, type Labelled } from '@/lib/api/records';
+import { useRecord } from '@/lib/api/records';
 import { useRole } from '@/stores/session';
 
-interface PartFormProps {
-  part?: Labelled<'part'>;
-  requestId?: string;
-}
-
-export function PartForm({ part, requestId = part?.requestId }: PartFormProps): ReactElement {
+export function PartForm({ record: part }: Partial<RecordProps<'part'>>): ReactElement {
+  const { requestId = part?.requestId } = useLocalSearchParams<{ requestId?: string }>();
   const back = requestId ? `/requests/${requestId}` : '/parts';
   const editor = useRecordForm('part', {
     record: part,

@@ -98,7 +98,7 @@ function GroupForm({ site, jobs }: { site: Site; jobs: Job[] }): ReactElement {
 }
 
 /** Offers consecutive visits for the requests that wait at one site. */
-export function GroupJobs({ site }: { site: Site }): ReactElement {
+export function GroupJobs({ record: site }: { record: Site }): ReactElement {
   const waiting = useRemote<{ items: Job[] }>('/queue', {
     siteId: site.id,
     unplanned: true,

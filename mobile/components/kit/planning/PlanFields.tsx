@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { Member } from '@emw/core/records/accounts';
+import { ROLE_NAMES, type Member } from '@emw/core/records/accounts';
 import { minutesOf, slotFrom } from '@emw/core/utils/calendar';
 import { USUAL_VISIT_MINUTES, type Clash } from '@emw/core/rules/scheduling';
 import { FormDateTime } from '@/components/kit/form/FormDate';
 import { FormPicker } from '@/components/kit/form/FormPicker';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
-import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { newestOf, type Template } from '@/components/kit/templates/template';
 import { useRemoteList } from '@/lib/api/queries';

@@ -3,6 +3,7 @@ import { proposalReferenceOf } from '@emw/core/records/proposals';
 import { ChangeButton } from '@/components/kit/records/ChangeButton';
 import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { EditButton } from '@/components/kit/records/WriteButtons';
 import { placeOf } from '@/components/kit/requests/requestListing';
 import { Badge } from '@/components/ui/Badge';
@@ -12,7 +13,6 @@ import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { BanIcon, SendIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
-import type { Remote } from '@/lib/api/queries';
 import { pathOf } from '@/lib/api/records';
 import { formatDateTime } from '@/lib/format';
 import { ProposalLines } from './ProposalLines';
@@ -48,12 +48,9 @@ async function withdraw({ id, status }: Proposal): Promise<void> {
 }
 
 export function ProposalDetail({
-  proposal,
+  record: proposal,
   remote,
-}: {
-  proposal: Proposal;
-  remote: Remote<unknown>;
-}): ReactElement {
+}: RecordProps<'proposal'>): ReactElement {
   const { status, sentAt, verifiedAt, answeredAt } = proposal;
   const requestPath = pathOf('request', proposal.requestId);
   return (

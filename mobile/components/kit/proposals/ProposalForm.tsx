@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { Editable } from '@emw/core/records/registry';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
-import { RemoteGate } from '@/components/kit/records/RecordGate';
+import { RemoteGate, type RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import { pathOf, type Labelled } from '@/lib/api/records';
 import { useSession } from '@/stores/session';
@@ -34,7 +34,7 @@ export function ProposalForm({ proposal, initial, ...frame }: ProposalFormProps)
 }
 
 /** Starts from the email of the request's customer, in the workspace's currency. */
-export function NewProposal({ request }: { request: Labelled<'request'> }): ReactElement {
+export function NewProposal({ record: request }: RecordProps<'request'>): ReactElement {
   const currency = useSession(({ me }) => me?.workspace.currency);
   const back = pathOf('request', request.id);
   const gate = { title: 'New proposal', back };

@@ -4,7 +4,7 @@ import type { FieldKind } from '@emw/core/records/fields';
 import {
   definitionOf,
   fieldLabelOf,
-  fieldTraitsOf,
+  fieldMetaOf,
   type Editable,
   type RecordType,
   type Values,
@@ -55,12 +55,19 @@ const outsideLink = (text: string, url: string): ReactElement => (
   <FactLink text={text} onPress={() => void Linking.openURL(url).catch(() => undefined)} />
 );
 
-const FULL_LINE: FieldKind[] = ['text', 'lines', 'prose', 'email', 'reference', 'rows'];
+const FULL_LINE: (FieldKind | undefined)[] = [
+  'text',
+  'lines',
+  'prose',
+  'email',
+  'reference',
+  'rows',
+];
 /** These need a link or a badge, which only their screen can give. */
-const NOT_PLAIN: FieldKind[] = ['reference', 'flag', 'file', 'internal'];
+const NOT_PLAIN: (FieldKind | undefined)[] = ['reference', 'flag', 'file', 'internal'];
 
 function plainFact(recordType: RecordType, field: string, value: unknown): ReactNode {
-  const { kind } = fieldTraitsOf(recordType, field);
+  const { kind } = fieldMetaOf(recordType, field);
   if (value === null || value === undefined || NOT_PLAIN.includes(kind)) return null;
   const text = valueText({ recordType, field }, value, DEVICE_WORDING);
   if (kind === 'phone') return outsideLink(text, `tel:${text.replace(/[^\d+]/g, '')}`);
@@ -80,7 +87,7 @@ export function factsOf<T extends RecordType>(
       field in given
         ? given[field as keyof Editable<T>]
         : plainFact(type, field, (record as Values)[field]),
-    full: FULL_LINE.includes(fieldTraitsOf(type, field).kind),
+    full: FULL_LINE.includes(fieldMetaOf(type, field).kind),
   }));
 }
 

@@ -1,5 +1,5 @@
 import { useLocalSearchParams, type Href } from 'expo-router';
-import { Fragment, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { definitionOf, type RecordType } from '@emw/core/records/registry';
 import { RemoteAbsence } from '@/components/kit/remote/RemoteView';
 import { Screen } from '@/components/ui/Screen';
@@ -26,21 +26,24 @@ export function RemoteGate<T>({ path, title, back, children }: RemoteGateProps<T
   );
 }
 
-interface RecordGateProps<T extends RecordType> extends Pick<
-  RemoteGateProps<Labelled<T>>,
-  'back' | 'children'
-> {
-  type: T;
-  /** The parameter of the address that holds its id. */
-  param?: string;
+export interface RecordProps<T extends RecordType> {
+  record: Labelled<T>;
+  remote: Remote<unknown>;
 }
 
-/** Waits for the record that the address names. */
-export function RecordGate<T extends RecordType>({
-  type,
+/** A route that waits for the record whose id the address holds as `param`, then draws `View`. */
+export function recordRoute<T extends RecordType>(
+  type: T,
+  back: Href,
+  View: ComponentType<RecordProps<T>>,
   param = 'id',
-  ...gate
-}: RecordGateProps<T>): ReactElement {
-  const id = String(useLocalSearchParams()[param]);
-  return <RemoteGate {...gate} path={pathOf(type, id)} title={definitionOf(type).label} />;
+): () => ReactElement {
+  return function RecordRoute() {
+    const path = pathOf(type, String(useLocalSearchParams()[param]));
+    return (
+      <RemoteGate<Labelled<T>> path={path} title={definitionOf(type).label} back={back}>
+        {(record, remote) => <View record={record} remote={remote} />}
+      </RemoteGate>
+    );
+  };
 }

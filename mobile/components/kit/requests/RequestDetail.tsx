@@ -6,12 +6,12 @@ import { VisitSection } from '@/components/kit/planning/VisitSection';
 import { ProposalSection } from '@/components/kit/proposals/ProposalSection';
 import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { EditButton } from '@/components/kit/records/WriteButtons';
 import { Badge } from '@/components/ui/Badge';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { Remote } from '@/lib/api/queries';
-import { useRecords, type Labelled } from '@/lib/api/records';
+import { useRecords } from '@/lib/api/records';
 import { formatDateTime } from '@/lib/format';
 import { ClosingButton } from './ClosingButton';
 import { REQUEST_STATUS_BADGES } from './requestBadges';
@@ -20,13 +20,7 @@ import { RequestPhotos } from './RequestPhotos';
 
 const UNITS_NAMED = 8;
 
-export function RequestDetail({
-  request,
-  remote,
-}: {
-  request: Labelled<'request'>;
-  remote: Remote<unknown>;
-}): ReactElement {
+export function RequestDetail({ record: request, remote }: RecordProps<'request'>): ReactElement {
   const { equipmentIds } = request;
   const named = equipmentIds.slice(0, UNITS_NAMED);
   const units = useRecords('equipment', named.length > 0 ? { id: named.join() } : null).data;

@@ -1,19 +1,15 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { FormUnits } from '@/components/kit/equipment/FormUnits';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import { FormSitePicker } from '@/components/kit/sites/FormSitePicker';
-import type { Labelled } from '@/lib/api/records';
 import { placeOf } from './requestListing';
 
-interface RequestFormProps {
-  request?: Labelled<'request'>;
-  siteId?: string;
-  unitId?: string;
-}
-
-export function RequestForm({ request, siteId, unitId }: RequestFormProps): ReactElement {
+export function RequestForm({ record: request }: Partial<RecordProps<'request'>>): ReactElement {
+  const { siteId, unitId } = useLocalSearchParams<{ siteId?: string; unitId?: string }>();
   const editor = useRecordForm('request', {
     record: request,
     initial: { siteId, equipmentIds: unitId ? [unitId] : [] },

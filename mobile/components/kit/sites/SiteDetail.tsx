@@ -5,19 +5,13 @@ import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSect
 import { GroupJobsButton } from '@/components/kit/planning/GroupJobs';
 import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
 import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { RecordSection } from '@/components/kit/records/RemoteRecords';
 import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
 import { RequestSection } from '@/components/kit/requests/RequestSection';
-import type { Remote } from '@/lib/api/queries';
-import { useRecords, type Labelled } from '@/lib/api/records';
+import { useRecords } from '@/lib/api/records';
 
-export function SiteDetail({
-  site,
-  remote,
-}: {
-  site: Labelled<'site'>;
-  remote: Remote<unknown>;
-}): ReactElement {
+export function SiteDetail({ record: site, remote }: RecordProps<'site'>): ReactElement {
   const under = { siteId: site.id };
   const customerPath = `/customers/${site.customerId}`;
   const units = useRecords('equipment', under);

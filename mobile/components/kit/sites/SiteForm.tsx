@@ -1,17 +1,13 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormRecordPicker } from '@/components/kit/form/FormPicker';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
+import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
-import type { Labelled } from '@/lib/api/records';
 import { FormOpeningHours } from './FormOpeningHours';
 
-export function SiteForm({
-  site,
-  customerId,
-}: {
-  site?: Labelled<'site'>;
-  customerId?: string;
-}): ReactElement {
+export function SiteForm({ record: site }: Partial<RecordProps<'site'>>): ReactElement {
+  const { customerId } = useLocalSearchParams<{ customerId?: string }>();
   const editor = useRecordForm('site', {
     record: site,
     initial: { customerId },

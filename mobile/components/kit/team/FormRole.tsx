@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { ROLES, type Role } from '@emw/core/records/define';
+import type { Role } from '@emw/core/records/define';
 import { FormChoice } from '@/components/kit/form/FormChoice';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
-import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
-
-const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: ROLE_NAMES[value] })).reverse();
 
 const ROLE_HINTS: Record<Role, string> = {
   technician: 'Reads the register, records visits and issues reports.',
@@ -15,5 +12,5 @@ const ROLE_HINTS: Record<Role, string> = {
 
 export function FormRole({ form }: { form: SchemaForm }): ReactElement {
   const role: Role = useWatch({ control: form.fields.control, name: 'role' });
-  return <FormChoice form={form} name="role" options={ROLE_OPTIONS} hint={ROLE_HINTS[role]} />;
+  return <FormChoice form={form} name="role" hint={ROLE_HINTS[role]} />;
 }

@@ -23,7 +23,6 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
       <FormText
         form={form}
         name="email"
-        kind="email"
         hint="They join once they have signed up with this address and verified it."
       />
       <FormRole form={form} />

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Invitation } from '@emw/core/records/accounts';
+import { ROLE_NAMES, type Invitation } from '@emw/core/records/accounts';
 import { joined } from '@emw/core/utils/text';
-import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
 import { IconButton } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import type { Member } from '@emw/core/records/accounts';
-import { ROLE_NAMES } from '@/components/kit/navigation/roleNames';
+import { ROLE_NAMES, type Member } from '@emw/core/records/accounts';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import { RecordSection, type Listing } from '@/components/kit/records/RemoteRecords';
 import { WriteButton } from '@/components/kit/records/WriteButtons';

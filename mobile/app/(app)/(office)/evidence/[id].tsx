@@ -1,11 +1,4 @@
-import type { ReactElement } from 'react';
 import { EvidenceBuilder } from '@/components/kit/evidence/EvidenceBuilder';
-import { RecordGate } from '@/components/kit/records/RecordGate';
+import { recordRoute } from '@/components/kit/records/RecordGate';
 
-export default function EvidenceRoute(): ReactElement {
-  return (
-    <RecordGate type="equipment" back="/evidence">
-      {(unit) => <EvidenceBuilder unit={unit} />}
-    </RecordGate>
-  );
-}
+export default recordRoute('equipment', '/evidence', EvidenceBuilder);

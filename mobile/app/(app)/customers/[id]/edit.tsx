@@ -1,11 +1,4 @@
-import type { ReactElement } from 'react';
 import { CustomerForm } from '@/components/kit/customers/CustomerForm';
-import { RecordGate } from '@/components/kit/records/RecordGate';
+import { recordRoute } from '@/components/kit/records/RecordGate';
 
-export default function EditCustomerScreen(): ReactElement {
-  return (
-    <RecordGate type="customer" back="/customers">
-      {(customer) => <CustomerForm customer={customer} />}
-    </RecordGate>
-  );
-}
+export default recordRoute('customer', '/customers', CustomerForm);

@@ -1,11 +1,4 @@
-import type { ReactElement } from 'react';
-import { RecordGate } from '@/components/kit/records/RecordGate';
+import { recordRoute } from '@/components/kit/records/RecordGate';
 import { RequestForm } from '@/components/kit/requests/RequestForm';
 
-export default function EditRequestScreen(): ReactElement {
-  return (
-    <RecordGate type="request" back="/requests">
-      {(request) => <RequestForm request={request} />}
-    </RecordGate>
-  );
-}
+export default recordRoute('request', '/requests', RequestForm);

@@ -1,11 +1,4 @@
-import type { ReactElement } from 'react';
-import { RecordGate } from '@/components/kit/records/RecordGate';
+import { recordRoute } from '@/components/kit/records/RecordGate';
 import { RequestDetail } from '@/components/kit/requests/RequestDetail';
 
-export default function RequestScreen(): ReactElement {
-  return (
-    <RecordGate type="request" back="/requests">
-      {(request, remote) => <RequestDetail request={request} remote={remote} />}
-    </RecordGate>
-  );
-}
+export default recordRoute('request', '/requests', RequestDetail);

@@ -1,11 +1,4 @@
-import type { ReactElement } from 'react';
-import { RecordGate } from '@/components/kit/records/RecordGate';
+import { recordRoute } from '@/components/kit/records/RecordGate';
 import { SiteForm } from '@/components/kit/sites/SiteForm';
 
-export default function EditSiteScreen(): ReactElement {
-  return (
-    <RecordGate type="site" back="/customers">
-      {(site) => <SiteForm site={site} />}
-    </RecordGate>
-  );
-}
+export default recordRoute('site', '/customers', SiteForm);

@@ -1,11 +1,4 @@
-import type { ReactElement } from 'react';
 import { ProposalDetail } from '@/components/kit/proposals/ProposalDetail';
-import { RecordGate } from '@/components/kit/records/RecordGate';
+import { recordRoute } from '@/components/kit/records/RecordGate';
 
-export default function ProposalScreen(): ReactElement {
-  return (
-    <RecordGate type="proposal" back="/proposals">
-      {(proposal, remote) => <ProposalDetail proposal={proposal} remote={remote} />}
-    </RecordGate>
-  );
-}
+export default recordRoute('proposal', '/proposals', ProposalDetail);
