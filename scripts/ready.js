@@ -9,7 +9,7 @@ import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));
 
-const NOT_SOURCE = /^(\..*|node_modules|dist|test|ios|android|expo-env\.d\.ts)$/;
+const NOT_SOURCE = /^(\..*|.*\.tsbuildinfo|node_modules|dist|test|ios|android|expo-env\.d\.ts)$/;
 
 /** Output goes to stderr, since stdout belongs to the command that follows. */
 function run(doing, command) {
@@ -42,6 +42,8 @@ function install() {
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
   const how = existsSync('node_modules') ? 'install --no-save' : 'ci';
   run('Installing packages', `npm ${how} --include=dev --no-audit --no-fund`);
+  // ESLint's cache does not notice a plugin's new version.
+  rmSync('node_modules/.cache/eslint', { recursive: true, force: true });
   // A new file, in case node_modules is a hard-linked copy of another checkout's.
   rmSync(stamp, { force: true });
   writeFileSync(stamp, wanted);
