@@ -12,7 +12,8 @@ const PRIVATELY = ['--map-root-user', '--mount'];
 const canMount = spawnSync('unshare', [...PRIVATELY, 'true']).status === 0;
 const ON_SMALL_DISK = 'mount -t tmpfs -o size=160m tmpfs "$DATA_DIR" && exec "$@"';
 
-test.runIf(canMount)(
+// In CI a system that cannot is a failure, not a reason to skip.
+test.runIf(canMount || process.env.CI)(
   'a full disk refuses writes plainly, loses nothing, and service resumes without a restart',
   async () => {
     const command = ['unshare', ...PRIVATELY, 'sh', '-c', ON_SMALL_DISK, 'sh', ...BUILT_COMMAND];
