@@ -1,5 +1,6 @@
 import { expect, signIn, test } from './support/fixtures';
 import { control, openUnderMore } from './support/office';
+import { openScreen } from './support/openScreen';
 import { screensOfDemo } from './support/tour';
 
 test.use({ demo: true, serviceWorkers: 'block' });
@@ -39,7 +40,7 @@ test('after the trial every screen says so, and offers no way to create or edit'
     await signIn(page, account);
     for (const [name, address] of Object.entries(screens)) {
       if (process.env.SCREENS && !name.match(process.env.SCREENS)) continue;
-      await page.goto(address, { waitUntil: 'networkidle' });
+      await openScreen(page, address);
       await expect(page.getByText('The trial or subscription has ended.'), name).toBeVisible();
       const enabled = { name: WRITES, disabled: false };
       const labels = await page

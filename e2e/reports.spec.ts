@@ -88,6 +88,13 @@ test('acceptance checks 4 and 5, field cases 14 and 17: a report signed offline 
   await expect
     .poll(async () => (await firm.office.get(`/visits/${visit.id}`)).status, { timeout: 40_000 })
     .toBe('synced');
+  // A PDF that is slow to draw comes with a later sync, which a returning connection starts at once.
+  const keptPdf = async () =>
+    (await firm.office.get(`/reports?visitId=${visit.id}`)).items[0].pdfKey;
+  await expect.poll(keptPdf).toBeTruthy();
+  await context.setOffline(true);
+  await expect(page.getByRole('link', { name: /^Sync status/ })).toContainText('Offline');
+  await context.setOffline(false);
   await expect(shown(page, 'Its PDF is kept on the server.')).toBeVisible({ timeout: 40_000 });
   const download = page.waitForEvent('download');
   await button(page, 'Share PDF').click();

@@ -1,6 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { violationsOn } from './support/accessibility';
 import { DESKTOP, expect, PHONE, signIn, test } from './support/fixtures';
+import { openScreen } from './support/openScreen';
 import { screensOfDemo } from './support/tour';
 
 const SIGNED_OUT = { 'sign-in': '/sign-in', 'sign-up': '/sign-up', reset: '/reset-password' };
@@ -14,13 +15,10 @@ test.describe.configure({ mode: 'parallel', timeout: 600_000 });
 async function inspect(page: Page, screens: Record<string, string>, width: number) {
   for (const [name, address] of Object.entries(screens)) {
     if (process.env.SCREENS && !name.match(process.env.SCREENS)) continue;
-    await page.goto(address, { waitUntil: 'networkidle' });
-    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-    await expect(page.getByText('Loading…')).toHaveCount(0);
+    await openScreen(page, address);
     await page.screenshot({ path: `test-results/screens/${width}-${name}.png` });
 
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    const serious = violations
+    const serious = (await violationsOn(page))
       .filter(({ impact }) => impact === 'serious' || impact === 'critical')
       .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
     expect.soft(serious, `${name}: accessibility`).toEqual([]);
