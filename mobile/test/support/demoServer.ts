@@ -11,7 +11,8 @@ import { gzipSync } from 'node:zlib';
 export async function startDemoServer() {
   const cli = join(process.cwd(), '../server/dist/cli.js');
   const env = { PATH: process.env.PATH, TZ: 'UTC', PORT: '0' };
-  const child = spawn(process.execPath, [cli, 'demo'], {
+  // Optimising PGlite's WebAssembly costs a short-lived process more than it gives back.
+  const child = spawn(process.execPath, ['--liftoff-only', cli, 'demo'], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
