@@ -1,39 +1,68 @@
-import { escapeRegExp, Semaphore } from 'es-toolkit';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { escapeRegExp, range } from 'es-toolkit';
+import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
+import { createVitest } from 'vitest/node';
+import { prepareDatabase } from '../support/prepared';
 import { mutate, MUTATIONS, type Mutation } from './mutations';
-import { inRepository, runVitest } from './vitestProcess';
+import { CONFIG, inRepository, runVitest } from './vitestProcess';
 
 const { values } = parseArgs({
-  options: { only: { type: 'string', default: '' }, workers: { type: 'string', default: '2' } },
+  options: {
+    only: { type: 'string', default: '' },
+    workers: { type: 'string', default: String(availableParallelism()) },
+  },
 });
 const chosen = MUTATIONS.filter(({ rule }) => rule.includes(values.only));
 if (chosen.length === 0) throw new Error(`No rule mentions "${values.only}".`);
+if (!/^[1-9]\d*$/.test(values.workers)) throw new Error('--workers takes a whole number.');
 for (const one of MUTATIONS) mutate(readFileSync(inRepository(one.file), 'utf8'), one);
 
-const RULES = 'engine/rules.test';
-const files = [...new Set(chosen.map(({ tests = RULES }) => tests))];
-if (!(await runVitest(files, {}, 'inherit'))) throw new Error('The tests fail with no patch.');
+const testsOf = ({ tests = 'engine/rules.test' }: Mutation) => tests;
+const patternOf = (some: Mutation[]) => some.map(({ rule }) => escapeRegExp(rule)).join('|');
 
-const folder = mkdtempSync(join(tmpdir(), 'emw-mutations-'));
-const turns = new Semaphore(Number(values.workers));
+await prepareDatabase();
+const unpatched = [...new Set(chosen.map(testsOf)), '-t', patternOf(chosen)];
+if (!(await runVitest(unpatched))) throw new Error('The tests fail with no patch.');
 
-/** Only a failed assertion counts: a patch that merely crashes proves nothing. */
-async function isCaught({ rule, tests = RULES }: Mutation, position: number) {
-  const report = join(folder, `${position}.json`);
-  const words = [tests, '-t', escapeRegExp(rule), '--reporter=json', `--outputFile=${report}`];
-  await turns.acquire();
-  await runVitest(words, { MUTATION: rule }, 'ignore').finally(() => turns.release());
-  const [{ assertionResults }] = JSON.parse(readFileSync(report, 'utf8')).testResults;
-  const failure = assertionResults.find(({ title }) => title === rule)?.failureMessages[0];
-  const caught = Boolean(failure?.startsWith('AssertionError'));
-  console.log(`${caught ? 'caught  ' : 'SURVIVED'} ${rule}`);
-  return caught;
+const waiting = [...chosen];
+let caught = 0;
+
+/** One Vitest tries many patches, each in a new process, and translates only the patched file anew. */
+async function tryPatches() {
+  let patch: Mutation | undefined;
+  const patching = {
+    name: 'mutation',
+    enforce: 'pre' as const,
+    transform: (source: string, path: string) =>
+      patch && path.endsWith(patch.file) ? mutate(source, patch) : null,
+  };
+  const options = { config: CONFIG, watch: false, reporters: [{}], execArgv: ['--liftoff-only'] };
+  const vitest = await createVitest(
+    'test',
+    { ...options, disableConsoleIntercept: false },
+    { plugins: [patching] },
+  );
+  await vitest.standalone();
+
+  while ((patch = waiting.shift())) {
+    const { rule, file } = patch;
+    vitest.invalidateFile(inRepository(file));
+    vitest.setGlobalTestNamePattern(patternOf([patch]));
+    const files = await vitest.globTestSpecifications([testsOf(patch)]);
+    await vitest.runTestSpecifications(files);
+    vitest.invalidateFile(inRepository(file));
+
+    const tests = files.flatMap(({ testModule }) => [...testModule!.children.allTests('failed')]);
+    // Only a failed assertion counts: a patch that merely crashes proves nothing.
+    const failure = tests.find(({ name }) => name === rule)?.result().errors?.[0];
+    const isCaught = failure?.name === 'AssertionError';
+    if (isCaught) caught += 1;
+    console.log(`${isCaught ? 'caught  ' : 'SURVIVED'} ${rule}`);
+  }
+  await vitest.close();
 }
 
-const caught = (await Promise.all(chosen.map(isCaught))).filter(Boolean).length;
-rmSync(folder, { recursive: true });
+await Promise.all(range(Math.min(Number(values.workers), chosen.length)).map(tryPatches));
 console.log(`${caught} of ${chosen.length} disabled rules made their test fail.`);
 process.exitCode = caught === chosen.length ? 0 : 1;

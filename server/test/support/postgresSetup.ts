@@ -2,7 +2,8 @@ import type { TestProject } from 'vitest/node';
 import { openPostgres } from '../../src/database/postgres';
 import { createDatabaseOn, MIGRATED, startPostgres } from './postgres';
 
-export default async function setUp(project: TestProject) {
+/** A throwaway server that holds the database which the tests' own are copied from. */
+export async function startPreparedPostgres() {
   const postgres = await startPostgres();
   try {
     await (await openPostgres(await createDatabaseOn(postgres.url, { name: MIGRATED }))).close();
@@ -10,6 +11,11 @@ export default async function setUp(project: TestProject) {
     postgres.remove();
     throw error;
   }
+  return postgres;
+}
+
+export default async function setUp(project: TestProject) {
+  const postgres = await startPreparedPostgres();
   project.provide('postgresUrl', postgres.url);
   return postgres.remove;
 }
