@@ -110,6 +110,7 @@ export const downloadAnswer = z.object({
   /** Scopes with more to come. What a `later` one lacks, no held visit needs. */
   behind: z.array(z.string()).optional(),
   later: z.array(z.string()).optional(),
+  sectionsLeft: z.object({ behind: z.number(), later: z.number() }).optional(),
   missingFiles: z.array(z.string()),
   gone: z.array(z.string()),
 });

@@ -182,6 +182,47 @@ describe('parts', () => {
   });
 });
 
+describe('a cut download', () => {
+  /** Two visits at one site, for other units. The tablet holds the first. */
+  async function secondVisit() {
+    const firm = await server.createFirm();
+    const job = await planJob(firm, { unitCount: 12 });
+    const ids = job.units.map(({ id }) => id);
+    const plan = async (equipmentIds) => (await job.planVisit({ equipmentIds })).visit.id as string;
+    const [first, second] = [await plan(ids.slice(0, 1)), await plan(ids.slice(1, 9))];
+    const tablet = await openTestDevice(firm.technician);
+    const { view } = tablet.engine;
+    const line = narrow(1);
+    tablet.network = (call) => (heldVisitOf(view, first) ? offline(call) : line(call));
+    await tablet.engine.download([first]);
+    await tablet.sync(offline);
+    return { tablet, first, second, isReady: () => heldVisitOf(view, second) !== null };
+  }
+
+  test('a download that is tried again goes on where it was cut', async () => {
+    const { tablet, second, isReady } = await secondVisit();
+    for (let tries = 0; tries < 15 && !isReady(); tries++) {
+      tablet.network = narrow(1, 2);
+      await tablet.engine.download([second]);
+    }
+    expect(isReady()).toBe(true);
+  });
+
+  test('a visit that is still arriving does not wait for the photos', async () => {
+    const { tablet, first, second, isReady } = await secondVisit();
+    tablet.network = narrow(1, 1);
+    await tablet.engine.download([second]);
+    for (const _ of range(6)) await tablet.photograph(first);
+    const line = narrow(3_000);
+    const readyAtUpload: boolean[] = [];
+    await tablet.sync((call) => {
+      if (call.kind === 'upload') readyAtUpload.push(isReady());
+      return line(call);
+    });
+    expect([readyAtUpload.at(0), readyAtUpload.at(-1)]).toEqual([false, true]);
+  });
+});
+
 describe('acknowledgements', () => {
   test('an acknowledgement does not wait behind a large copy', async () => {
     const { phone, laptop, visitId, reading } = await sceneOn(server);

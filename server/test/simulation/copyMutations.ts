@@ -72,6 +72,18 @@ export const COPY_MUTATIONS: Mutation[] = [
     put: 'pass.ahead ?',
   },
   {
+    rule: 'a download that is tried again goes on where it was cut',
+    file: device('exchange'),
+    find: 'if (isUnderWay) return',
+    put: 'if (false) return',
+  },
+  {
+    rule: 'a visit that is still arriving does not wait for the photos',
+    file: device('runner'),
+    find: " || this.exchange.lacks('behind')",
+    put: '',
+  },
+  {
     rule: 'an acknowledgement does not wait behind a large copy',
     file: device('room'),
     find: 'Math.min(this.size, BESIDE_A_BATCH + 2 * batchCharacters)',

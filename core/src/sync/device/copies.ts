@@ -148,6 +148,13 @@ export function takeCopies(
   for (const key of missing) sendFileAgain(tx, key);
 }
 
+export function renewScopes(tx: Transaction, scopes: string[]): void {
+  for (const scope of scopes) {
+    const held = tx.get('scope', scope);
+    if (held) tx.put('scope', scope, { ...held, keptAt: tx.now });
+  }
+}
+
 export function dropScope(tx: Transaction, scope: string): void {
   dropRecords(tx, scope);
   tx.remove('tag', scope);

@@ -10,7 +10,7 @@ import {
 } from '../wire';
 import { awaitCopies, noteCurrent } from './awaited';
 import { acknowledge, freezeBatch, realign, splitBatch, toWire } from './batches';
-import { heldTagsOf, takeCopies, withSites } from './copies';
+import { heldTagsOf, renewScopes, takeCopies, withSites } from './copies';
 import type { DevicePorts } from './ports';
 import { groupByRecord } from './queue';
 import { asFailure, failureOf, replyTo, type Reply } from './replies';
@@ -37,6 +37,9 @@ function accountsFor(answer: SyncAnswer, batch: Batch | undefined): boolean {
   return (batch?.changes ?? []).every((change) => decided.has(fieldKeyOf(change)));
 }
 
+type Round = () => Promise<SyncFailure | null>;
+type Lack = 'behind' | 'later';
+
 const isSilence = (reply: Reply<unknown>): boolean =>
   reply.kind === 'failed' && reply.failure.kind === 'unreachable';
 
@@ -48,7 +51,8 @@ export class Exchange {
   private readonly failures = new Map<string, number>();
   private readonly room = new Room();
   /** The scopes of which the server has said that more is to come. */
-  private readonly lacking = new Map<string, 'behind' | 'later'>();
+  private readonly lacking = new Map<string, Lack>();
+  private sectionsLeft = { behind: 0, later: 0 };
 
   constructor(
     private readonly store: DeviceStore,
@@ -106,67 +110,82 @@ export class Exchange {
     }
   }
 
-  async download(
-    visitIds: string[],
-    catchUp: () => Promise<SyncFailure | null>,
-  ): Promise<SyncFailure | null> {
-    for (let done = 0; done < visitIds.length; done += VISITS_PER_DOWNLOAD) {
-      this.report({ step: 'download', done, total: visitIds.length });
+  async download(visitIds: string[], catchUp: Round): Promise<SyncFailure | null> {
+    const total = visitIds.length;
+    for (let done = 0; done < total; done += VISITS_PER_DOWNLOAD) {
+      this.report({ step: 'download', done, total });
       const ids = visitIds.slice(done, done + VISITS_PER_DOWNLOAD);
-      let held: HeldTags = {};
-      const fetch = () => {
-        held = this.tagsToDownload(ids);
-        const request = { ...this.position, held, room: this.room.size };
-        return this.timed(
-          replyTo(() => this.ports.transport.download(ids, request), downloadAnswer),
-        );
-      };
-
-      // New copies are taken only once the server has everything that it once acknowledged.
-      let reply = this.isRepeating ? undefined : await fetch();
-      if (!reply || reply.kind === 'out_of_order') {
-        const failure = await catchUp();
-        if (this.isRepeating) return failure ?? failureOf('server');
-        reply = await fetch();
-      }
-      // That no such visit exists is an answer, and no trouble with syncing.
-      if (reply.kind === 'refused' && reply.code === 'not_found') continue;
-      if (reply.kind !== 'answer') return asFailure(reply);
-      const { answer } = reply;
-      const { copies, patches = [], behind = [], later = [] } = answer;
-      const scopes = [...[...copies, ...patches].map(({ scope }) => scope), ...behind, ...later];
-      const asked = [ME_SCOPE, ...ids.map(visitScope), ...scopes];
-      const tags = Object.fromEntries(asked.map((scope) => [scope, held[scope] ?? null]));
-      await this.store.commit((tx) => this.take(tx, answer, tags, { renew: true }));
-
-      const failure = await this.repeatWhile(() => {
-        const waiting = ids.filter((id) => this.lacking.has(visitScope(id))).length;
-        this.report({
-          step: 'download',
-          done: done + ids.length - waiting,
-          total: visitIds.length,
-        });
-        return this.lackingScopes.some((scope) => this.lacking.get(scope) === 'behind');
-      }, catchUp);
+      const failure =
+        (await this.beginDownload(ids, catchUp)) ??
+        (await this.fetchParts('behind', catchUp, (share) =>
+          this.report({ step: 'download', done: done + share * ids.length, total }),
+        ));
       if (failure) return failure;
     }
     return null;
   }
 
+  /** Until nothing is lacking, or `isWanted` says no. */
+  fetchRest(round: Round, isWanted: () => boolean): Promise<SyncFailure | null> {
+    const report = (done: number): void => this.report({ step: 'copies', done, total: 1 });
+    return this.fetchParts('later', round, report, isWanted);
+  }
+
+  /** With `behind`, only what holds up work counts. */
+  lacks(what: Lack): boolean {
+    const counts = (scope: string): boolean =>
+      what === 'later' ? this.lacking.has(scope) : this.lacking.get(scope) === 'behind';
+    return this.lacking.size > 0 && this.heldScopes().some(counts);
+  }
+
+  private async beginDownload(ids: string[], catchUp: Round): Promise<SyncFailure | null> {
+    const visits = ids.map(visitScope);
+    // A sync goes on with it. Naming fewer visits would change what comes first, and lose parts.
+    const isUnderWay =
+      visits.some((scope) => this.lacking.has(scope)) &&
+      visits.every((scope) => this.store.tables.scope.has(scope));
+    if (isUnderWay) return this.store.commit((tx) => renewScopes(tx, visits)).then(() => null);
+
+    let held: HeldTags = {};
+    const fetch = () => {
+      held = this.tagsToDownload(ids);
+      const request = { ...this.position, held, room: this.room.size };
+      return this.timed(replyTo(() => this.ports.transport.download(ids, request), downloadAnswer));
+    };
+    // New copies are taken only once the server has everything that it once acknowledged.
+    let reply = this.isRepeating ? undefined : await fetch();
+    if (!reply || reply.kind === 'out_of_order') {
+      const failure = await catchUp();
+      if (this.isRepeating) return failure ?? failureOf('server');
+      reply = await fetch();
+    }
+    // That no such visit exists is an answer, and no trouble with syncing.
+    if (reply.kind === 'refused' && reply.code === 'not_found') return null;
+    if (reply.kind !== 'answer') return asFailure(reply);
+    const { answer } = reply;
+    const { copies, patches = [], behind = [], later = [] } = answer;
+    const scopes = [...[...copies, ...patches].map(({ scope }) => scope), ...behind, ...later];
+    const asked = [ME_SCOPE, ...visits, ...scopes];
+    const tags = Object.fromEntries(asked.map((scope) => [scope, held[scope] ?? null]));
+    await this.store.commit((tx) => this.take(tx, answer, tags, { renew: true }));
+    return null;
+  }
+
   /** Each `round` brings a part. A lapsed subscription stops only the sending. */
-  async repeatWhile(
-    isWanted: () => boolean,
-    round: () => Promise<SyncFailure | null>,
+  private async fetchParts(
+    what: Lack,
+    round: Round,
+    report: (share: number) => void,
+    isWanted = (): boolean => true,
   ): Promise<SyncFailure | null> {
-    while (isWanted()) {
+    for (let most = 1; isWanted() && this.lacks(what);) {
+      const left = this.sectionsLeft.behind + (what === 'later' ? this.sectionsLeft.later : 0);
+      most = Math.max(most, left);
+      report(1 - Math.max(left, 1) / most);
       const failure = await round();
       if (failure && (failure.kind !== 'subscription' || this.isRepeating)) return failure;
     }
     return null;
-  }
-
-  get lackingScopes(): string[] {
-    return this.lacking.size > 0 ? this.heldScopes().filter((one) => this.lacking.has(one)) : [];
   }
 
   private take(
@@ -180,6 +199,7 @@ export class Exchange {
     for (const scope of scopes) this.lacking.delete(scope);
     for (const scope of answer.behind ?? []) this.lacking.set(scope, 'behind');
     for (const scope of answer.later ?? []) this.lacking.set(scope, 'later');
+    this.sectionsLeft = answer.sectionsLeft ?? { behind: 0, later: 0 };
     const current = scopes.filter((scope) => !this.lacking.has(scope));
     noteCurrent(tx, current, this.heldScopes());
   }
@@ -225,7 +245,7 @@ export class Exchange {
     const isLast = this.waitingChanges === batch.changes.length;
     const own = batch.changes.map(({ scope }) => scope);
     const scopes = withSites(this.view, own);
-    return heldTagsOf(this.store.tables, isLast ? [...scopes, ...this.heldScopes()] : scopes);
+    return heldTagsOf(this.store.tables, [...scopes, ...(isLast ? this.heldScopes() : others)]);
   }
 
   /** The site of a visit that is neither held nor on the schedule may be any that is held. */

@@ -77,7 +77,7 @@ export class SyncRunner {
         if (failure) return failure;
         if ((await this.fetchFiles()) === 'no_room') return NO_ROOM;
         // The visits are ready, and nobody need wait for the rest of their sites.
-        if (this.exchange.lackingScopes.length > 0) void this.inTurn(() => this.fetchParts());
+        if (this.exchange.lacks('later')) void this.inTurn(() => this.fetchParts());
         return null;
       }).then(resolve);
     });
@@ -102,15 +102,16 @@ export class SyncRunner {
 
   /** New edits go between the parts. A job that is waiting takes over, and ends with this too. */
   private fetchParts(): Promise<SyncFailure | null> {
-    return this.exchange.repeatWhile(
-      () => this.jobs === 1 && this.exchange.lackingScopes.length > 0,
+    return this.exchange.fetchRest(
       () => this.sendChanges(),
+      () => this.jobs === 1,
     );
   }
 
   private async betweenPieces(): Promise<SyncFailure | null> {
     const hasNews = this.isRefreshDue || this.parts.editor.lastSequence > this.sentUpTo;
-    const failure = hasNews ? await this.sendChanges() : null;
+    // A copy that holds up work takes turns with the files.
+    const failure = hasNews || this.exchange.lacks('behind') ? await this.sendChanges() : null;
     for (const download of this.overtaking.splice(0)) await download();
     return failure;
   }

@@ -132,7 +132,7 @@ export interface SyncFailure {
 }
 
 export interface Progress {
-  step: 'changes' | 'files' | 'download' | 'pictures';
+  step: 'changes' | 'files' | 'download' | 'copies' | 'pictures';
   done: number;
   total: number;
   /** The file on its way while `step` is `files`, and how much of it the server has confirmed. */

@@ -3,6 +3,7 @@ import { expiryOf } from '@emw/core/rules/retention';
 import { strandedScopesOf } from '@emw/core/sync/device/rescue';
 import { scopeNameOf } from '@emw/core/sync/device/subjects';
 import type { DeviceEngine } from '@emw/core/sync/device/types';
+import { heldVisitOf } from '@emw/core/sync/device/visits';
 import { idInScope } from '@emw/core/sync/scopes';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -25,6 +26,7 @@ function storedVisitsOf(engine: DeviceEngine) {
     .map(({ scope, keptAt }) => ({
       scope,
       ...scopeNameOf(engine.view, scope),
+      isReady: heldVisitOf(engine.view, idInScope('visit', scope) ?? '') !== null,
       until: stranded.has(scope) ? 'its work is sent' : formatDate(expiryOf(keptAt)),
     }));
 }
@@ -50,10 +52,10 @@ export function StoredHere(): ReactElement {
             subtitle="Download them from My day before you travel."
           />
         )}
-        {visits.map(({ scope, title, place, until }) => (
+        {visits.map(({ scope, title, place, isReady, until }) => (
           <ListRow key={scope} href={scopePathOf(scope)} title={title} subtitle={place}>
             <Text variant="caption" color="muted">
-              Kept until {until}
+              {isReady ? `Kept until ${until}` : 'Not all downloaded yet'}
             </Text>
           </ListRow>
         ))}

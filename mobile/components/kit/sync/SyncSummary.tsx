@@ -38,6 +38,7 @@ const ADVICE: Record<LeavingAdvice, string | null> = {
 
 function stepOf({ step, done, total }: Progress): string {
   if (step === 'download') return `Downloading ${formatCount(total, 'visit')}`;
+  if (step === 'copies') return 'Updating your visits and sites';
   if (step === 'pictures') return `Downloading picture ${done + 1} of ${total}`;
   return step === 'files' ? `Sending picture ${done + 1} of ${total}` : 'Sending changes';
 }

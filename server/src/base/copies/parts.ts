@@ -1,6 +1,6 @@
 // Cuts what a device lacks to the room that it has, most urgent first.
-import { sectionToWire, type Patch } from '@emw/core/sync/wire';
-import { partition, sortBy } from 'es-toolkit';
+import { sectionToWire, type DownloadAnswer, type Patch } from '@emw/core/sync/wire';
+import { partition, sortBy, sumBy } from 'es-toolkit';
 import { fill, type Due, type DueSection } from './due';
 import { ME_COPY } from './meCopy';
 import { printOf, type Reading } from './sections';
@@ -132,11 +132,7 @@ class Room {
   }
 }
 
-export interface Parts {
-  patches: Patch[];
-  behind: string[];
-  later: string[];
-}
+type Parts = Pick<DownloadAnswer, 'patches' | 'behind' | 'later' | 'sectionsLeft'>;
 
 export async function cutParts(
   reading: Reading,
@@ -189,5 +185,8 @@ export async function cutParts(
   const lacking = (what: Transfer['lacks']): string[] =>
     inOrder.filter(({ lacks }) => lacks === what).map(({ due: one }) => one.standing.name);
   const patches = inOrder.flatMap(({ patch }) => patch ?? []);
-  return { patches, behind: lacking('urgent'), later: lacking('rest') };
+  const [behind, later] = [lacking('urgent'), lacking('rest')];
+  if (behind.length + later.length === 0) return { patches };
+  const left = (list: 'urgent' | 'rest'): number => sumBy(inOrder, (one) => one[list].length);
+  return { patches, behind, later, sectionsLeft: { behind: left('urgent'), later: left('rest') } };
 }

@@ -64,6 +64,7 @@ function bodyOf(operation: Operation, all: Watch[]): string {
   const rows = operation === 'delete' ? 'old_rows' : 'new_rows';
   if (stamps.length === 0) return keeping.join('\n');
   // The write path holds this lock already. It makes any other writer's stamps commit in order too.
+  // One that updates rows which the write path also updates must take it first, or they can deadlock.
   return `perform from workspaces
       where id = any(array(select distinct workspace_id from ${rows})) order by id for no key update;
     if not found then return null; end if;
