@@ -18,6 +18,7 @@ export const OFFICE_MANUAL: Article[] = [
         paragraphs: [
           'It shows a day or a week for each member. Drag a job from “Unplanned work” to place it, and drag a visit to move it. You can also press either, and use a form.',
           'A visit that overlaps another of the same person, or falls outside the site’s opening hours, shows in red with the reason. You can still choose “Save with conflict”. On a site, “Group jobs” plans its requests one after another.',
+          'A visit with a report is finished. It shows under the person who did the work, at the time when they did it, and cannot be moved. If it was cancelled while they were offline, its work is kept, and “Reinstate visit” on the request takes the cancellation back.',
         ],
       },
       {

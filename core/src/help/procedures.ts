@@ -72,6 +72,12 @@ export const PROCEDURES: Article[] = [
           'Ask the customer to sign again if they can. The earlier signature confirms only the earlier version.',
         ],
       },
+      {
+        title: 'If you change your mind',
+        paragraphs: [
+          'Choose “Stop correcting”. The app lists your changes, and “Put back the issued values” undoes them. A colleague’s work stays.',
+        ],
+      },
     ],
   },
   {
