@@ -51,7 +51,7 @@ test.describe('on a phone', () => {
     firm,
   }) => {
     const { visit, units } = await planJob(firm);
-    const began = Math.floor(Date.now() / HOUR) * HOUR - 3 * HOUR + 40_000;
+    const began = Math.floor(Date.now() / HOUR) * HOUR + 2 * HOUR + 40_000;
     const clockAt = (time) => new Date(time).toISOString().slice(0, 16);
     const end = page.getByLabel('Work ended').filter({ visible: true });
     await page.clock.setFixedTime(began);

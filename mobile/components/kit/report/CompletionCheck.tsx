@@ -32,8 +32,8 @@ import { WhoWorked } from './WhoWorked';
 // Someone who signs off at ten to may well write the full hour.
 const ROUNDING_MS = 15 * 60_000;
 
-const confirmEnd = async (endedAt: string): Promise<boolean> =>
-  Date.parse(endedAt) <= Date.now() + ROUNDING_MS ||
+const confirmEnd = async (endedAt: string, now: number): Promise<boolean> =>
+  Date.parse(endedAt) <= now + ROUNDING_MS ||
   confirm({
     title: 'The work ends in the future',
     message: `It is set to end on ${formatDateTime(endedAt)}. The report and invoicing will say so.`,
@@ -59,7 +59,9 @@ interface CompletionCheckProps {
 
 export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): ReactElement {
   const unparsed = useDevice((engine) => unparsedOf(engine, held));
-  const now = useNow();
+  // The first edit is dated no earlier than the last sync, so a slow clock must be corrected alike.
+  const lastSyncAt = useDevice((engine) => engine.status().lastSyncAt);
+  const now = Math.max(useNow(), lastSyncAt ?? 0);
   const [began] = useState(() => ({ held, shown: device().view.get('visit', held.id) }));
   const proposed = useDevice((engine) => proposedTimesOf(engine, began.held, now));
   const [typed, setTyped] = useState<Partial<VisitTimes>>({});
@@ -86,7 +88,7 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
   };
 
   async function preview(): Promise<void> {
-    if (!endedAt || TIMES.some(errorOf) || !(await confirmEnd(endedAt))) return;
+    if (!endedAt || TIMES.some(errorOf) || !(await confirmEnd(endedAt, now))) return;
     setBusy(true);
     const editOf = (values: Partial<VisitTimes>): Edit => ({
       scope: visitScope(held.id),
