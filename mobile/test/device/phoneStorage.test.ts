@@ -38,8 +38,9 @@ async function storeWork() {
   await storage.writeFile('sent', bytesOf(sent));
   await storage.writeFile('unsent', bytesOf(unsent));
   const files = { 'file/sent': { waiting: false }, 'file/unsent': { waiting: true } };
-  await storage.write(entries({ 'copy/visit': copy, 'draft/form': draft, ...files }));
-  return { storage, copy, draft, sent, unsent };
+  await storage.write(entries({ 'section/visit a': copy, 'draft/form': draft, ...files }));
+  await storage.write(entries({ 'section/visit b': 'b', 'tag/visit': 't' }));
+  return { storage: (await launch()).storage, copy, draft, sent, unsent };
 }
 
 beforeEach(() => (name = newId()));
@@ -50,11 +51,27 @@ it('leaves copies, drafts and sent photos to their files once those have settled
   passADay();
   await launch();
   const { storage, values, textOf } = await launch();
-  expect([values['copy/visit'], values['draft/form']]).toEqual([copy, draft]);
+  expect([values['section/visit a'], values['draft/form']]).toEqual([copy, draft]);
   expect(await textOf('sent')).toBe(sent);
   await storage.close();
   const inDatabase = [copy, draft, sent, unsent].map((mark) => sqlite.bytesOnDisk().includes(mark));
   expect(inDatabase).toEqual([false, false, false, true]);
+});
+
+it('lays a patch over a copy that is in its file, whenever the power is cut', async () => {
+  const { copy } = await storeWork();
+  passADay();
+  const patch = { 'section/visit b': undefined, 'section/visit c': 'c' };
+  await (await launch()).storage.write(entries(patch));
+  await launch();
+  cutPower(name);
+  const { values } = await launch();
+  expect(['a', 'b', 'c'].map((key) => values[`section/visit ${key}`])).toEqual([
+    copy,
+    undefined,
+    'c',
+  ]);
+  expect(values['tag/visit']).toBe('t');
 });
 
 it('writes again the files that a power cut spoiled, before it trusts them', async () => {
@@ -63,7 +80,7 @@ it('writes again the files that a power cut spoiled, before it trusts them', asy
   for (const _day of [1, 2, 3]) {
     passADay();
     const { values, textOf } = await launch();
-    expect([values['copy/visit'], await textOf('sent')]).toEqual([copy, sent]);
+    expect([values['section/visit a'], await textOf('sent')]).toEqual([copy, sent]);
   }
 });
 
@@ -82,14 +99,20 @@ it('opens on a full disk', async () => {
   passADay();
   const makeRoom = fillPhone();
   const { values } = await launch().finally(makeRoom);
-  expect(values['copy/visit']).toBe(copy);
+  expect(values['section/visit a']).toBe(copy);
 });
 
 it('leaves no trace on the disk of what has been purged', async () => {
   const { storage, copy, sent } = await storeWork();
   const text = newId();
   await storage.write(entries({ 'batch/sent': text }));
-  await storage.write(entries({ 'batch/sent': undefined, 'copy/visit': undefined }));
+  await storage.write(
+    entries({
+      'batch/sent': undefined,
+      'section/visit a': undefined,
+      'section/visit b': undefined,
+    }),
+  );
   expect([text, copy].filter((mark) => textOnDisk(name).includes(mark))).toEqual([]);
   await storage.removeFile('sent');
   expect(textOnDisk(name)).not.toContain(sent);
@@ -97,7 +120,7 @@ it('leaves no trace on the disk of what has been purged', async () => {
 
 it('leaves nothing behind after signing out, and starts afresh', async () => {
   const store = joinStore(name, {});
-  await (await store.claim()).write(entries({ 'copy/visit': 1 }));
+  await (await store.claim()).write(entries({ 'section/visit a': 1 }));
   await store.destroy();
   expect(folderOf(name).exists).toBe(false);
   expect((await launch()).values).toEqual({});
@@ -116,7 +139,7 @@ it('field case 11: pending work and photos are found after the document folder m
   jest.spyOn(Paths, 'document', 'get').mockReturnValue(moved);
 
   const { values, textOf } = await launch();
-  expect(values['copy/visit']).toBe(copy);
+  expect(values['section/visit a']).toBe(copy);
   expect([await textOf('sent'), await textOf('unsent')]).toEqual([sent, unsent]);
 });
 
