@@ -13,6 +13,8 @@ import {
 import { fileRowKeyOf, isUnsentFile } from './fileRows';
 
 const TOKEN = 'token';
+/** A browser refuses to open a database while it is still clearing it. */
+const REOPEN_PAUSES_MS = [100, 300, 1000, 3000];
 
 type Writing = IDBPTransaction<unknown, string[], 'readwrite'>;
 type Change = (writing: Writing) => Iterable<Promise<unknown>>;
@@ -123,8 +125,20 @@ export async function claimDatabase(name: string, events: DatabaseEvents): Promi
     if (isClosed) opened.close();
   }
 
+  async function reconnectPatiently(): Promise<void> {
+    for (const pauseMs of REOPEN_PAUSES_MS) {
+      try {
+        return await reconnect();
+      } catch (error) {
+        if (isOutOfRoom(error)) throw error;
+        await new Promise((resolve) => setTimeout(resolve, pauseMs));
+      }
+    }
+    return reconnect();
+  }
+
   function reconnectOnce(): Promise<void> {
-    return (mending ??= reconnect()
+    return (mending ??= reconnectPatiently()
       .finally(() => (mending = undefined))
       .then(
         () => events.mended(null),

@@ -3,7 +3,14 @@ import { scopeNameOf } from '@emw/core/sync/device/subjects';
 import type { DeviceEngine } from '@emw/core/sync/device/types';
 import { joined } from '@emw/core/utils/text';
 import { create } from 'zustand';
-import { dismissLostNote, readLostNote, writeUnsentNote } from '@/lib/platform/unsentNote';
+import { saveSession } from '@/lib/api/savedSession';
+import {
+  dismissLostNote,
+  onSiteCleared,
+  readLostNote,
+  writeUnsentNote,
+} from '@/lib/platform/unsentNote';
+import { useSession } from '@/stores/session';
 import type { UnsentNote } from './ownership';
 
 // Reading the backlog takes longer as it grows, so it waits for a pause in the typing.
@@ -48,7 +55,14 @@ export function keepUnsentNote(memberId: string, engine: DeviceEngine): () => vo
     if (count() === 0 || noted === 0) write();
     else timer ??= setTimeout(write, NOTE_AFTER_MS);
   });
+  // Signed out with no signal, the person could neither see their unsent work nor go on with it.
+  const stopWatching = onSiteCleared(() => {
+    if (count() === 0) return;
+    saveSession(useSession.getState());
+    write();
+  });
   return () => {
+    stopWatching();
     unsubscribe();
     if (timer) write();
   };

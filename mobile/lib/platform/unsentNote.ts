@@ -6,3 +6,5 @@ export function writeUnsentNote(_memberId: string, _note: UnsentNote | null): vo
 export const readLostNote = (_memberId: string): UnsentNote | null => null;
 
 export function dismissLostNote(_memberId: string): void {}
+
+export const onSiteCleared = (_restore: () => void) => (): void => undefined;

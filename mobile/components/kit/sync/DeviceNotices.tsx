@@ -25,7 +25,7 @@ function SaveFailure({ message }: { message: string }): ReactElement {
     <Banner
       tone="danger"
       title="Your latest changes are not saved"
-      message={`${message} Keep the app open until they are.`}
+      message={`${message} Keep the app open until they are saved.`}
       action={
         <>
           <Button label="Try again" variant="danger" onPress={retry} />
@@ -61,7 +61,7 @@ function LostWork({ items, lines }: UnsentNote): ReactElement {
   return (
     <Banner
       tone="danger"
-      title={`This browser cleared its storage, with ${formatCount(items, 'unsent item')}`}
+      title={`This browser cleared its storage and lost ${formatCount(items, 'unsent item')}`}
       message="That work had not reached the server. Download your visits and record it again."
       onDismiss={() => dismissLostWork(memberId)}
     >
