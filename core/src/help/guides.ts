@@ -17,13 +17,15 @@ export const GUIDES: Article[] = [
         title: 'What the device keeps',
         paragraphs: [
           'Downloads and drafts are kept for seven days, and the app tells you when it removes them. Work that waits to be sent is never removed by time; after six days you get a warning.',
-          'Signing out, or choosing “Clear local data”, removes everything of yours from the device. The app first counts what is unsent, so that you can sync it or choose “Save a copy”. Clearing a browser’s site data removes it with no warning.',
+          'Signing out, or choosing “Clear local data”, removes everything of yours from the device. The app first counts what is unsent, so that you can sync it or choose “Save a copy”. Clearing a browser’s site data while the app is closed removes it too, without asking.',
+          'An iPhone’s backup includes your work and downloads. An Android phone’s does not, so sync before you reset or replace one.',
         ],
       },
       {
         title: 'When something is not sent',
         paragraphs: [
           'The “Sync center” gives the reason, and most failures are tried again by themselves. A change that the server refused waits under “Needs attention” until you fix it, try it again or discard it.',
+          'On a weak signal, answers go first, then signatures, then photos. A photo carries on from where it stopped, whenever the app is open.',
         ],
       },
     ],
