@@ -1,5 +1,6 @@
 import { COPY_MUTATIONS } from './copyMutations.ts';
 import { FILE_MUTATIONS } from './fileMutations.ts';
+import { MERGE_MUTATIONS } from './mergeMutations.ts';
 
 export interface Mutation {
   /** The name of the test that must fail without the rule. */
@@ -24,6 +25,7 @@ export function mutate(source: string, { rule, file, find, put }: Mutation) {
 export const MUTATIONS: Mutation[] = [
   ...COPY_MUTATIONS.map((mutation) => ({ ...mutation, tests: 'engine/copyRules.test' })),
   ...FILE_MUTATIONS,
+  ...MERGE_MUTATIONS,
   {
     rule: "a device's own earlier edit never raises a conflict",
     file: 'core/src/sync/decide.ts',

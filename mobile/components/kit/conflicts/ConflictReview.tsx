@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { OpenConflict } from '@emw/core/sync/device/types';
 import { isFileField, isProse } from '@emw/core/sync/valueText';
+import { joined } from '@emw/core/utils/text';
 import { historyPathOf } from '@/components/kit/history/historyPath';
 import { StoredPicture } from '@/components/kit/photos/StoredPicture';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
@@ -98,8 +99,7 @@ export function ConflictReview({ conflict }: { conflict: OpenConflict }): ReactE
           {subject.label}
         </Text>
         <Text variant="small" color="muted">
-          This was changed in two places. Both values are kept, and the server’s counts until
-          someone chooses.
+          This was changed in two places. Both values are kept until someone chooses.
         </Text>
       </Stack>
       {caption ? <Text>Its caption is now “{caption}”.</Text> : null}
@@ -115,7 +115,7 @@ export function ConflictReview({ conflict }: { conflict: OpenConflict }): ReactE
         server={{
           ...versionOf(conflict, serverValue),
           title: names.server.title,
-          byline: bylineOf(savedBy, conflict.serverAt),
+          byline: joined([bylineOf(savedBy, conflict.serverAt), 'Counts for now']),
         }}
         prose={isProse(conflict) && areTexts}
         pick={pick}

@@ -218,9 +218,9 @@ describe('a photo that is removed and captioned', () => {
 
 describe('reviews', () => {
   test.each([
-    ['1', '2'],
-    ['2', '1'],
-  ])('a choice does not override the one made before it (%s, then %s)', async (first, second) => {
+    ['the value in force', '1', '2'],
+    ['the held value', '2', '1'],
+  ])('a later choice does not override %s', async (_, first, second) => {
     const { firm, phone, laptop, reading, disagree, stored, heldValues } = await sceneOn(server);
     await disagree();
     await phone.engine.resolve(phone.engine.view.conflicts()[0], second);
