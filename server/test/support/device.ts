@@ -43,7 +43,13 @@ const BINARY = { 'content-type': 'application/octet-stream' };
 
 /** A device takes nothing that today's rules refuse. A value with this in it meets a stricter server. */
 export const REFUSED = '.400400';
-export const spoiled = (json: string) => JSON.parse(json.replaceAll(REFUSED, '\\u0000'));
+export function spoiled(json: string) {
+  const request = JSON.parse(json);
+  for (const change of request.changes) {
+    if (typeof change.value === 'string') change.value = change.value.replace(REFUSED, '\0');
+  }
+  return request;
+}
 
 export interface Call {
   kind: keyof Transport;
