@@ -72,6 +72,12 @@ export const COPY_MUTATIONS: Mutation[] = [
     put: 'pass.ahead ?',
   },
   {
+    rule: 'a visit never lists a unit that has not come',
+    file: copies('parts'),
+    find: 'if (section.kind === upTo) break;',
+    put: '',
+  },
+  {
     rule: 'a download that is tried again goes on where it was cut',
     file: device('exchange'),
     find: 'if (isUnderWay) return',

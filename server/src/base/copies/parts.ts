@@ -3,11 +3,11 @@ import { sectionToWire, type DownloadAnswer, type Patch } from '@emw/core/sync/w
 import { partition, sortBy, sumBy } from 'es-toolkit';
 import { fill, type Due, type DueSection } from './due';
 import { ME_COPY } from './meCopy';
-import { printOf, type Reading } from './sections';
+import { printOf, type Reading, type StampedKind } from './sections';
 import { loadNeeds, SITE_COPY } from './siteCopies';
 import { ownersWith, type Standing } from './standing';
 import { writeTag, type Pass } from './tags';
-import { VISIT_COPY } from './visitCopies';
+import { VISIT_COPY, VISIT_ITSELF } from './visitCopies';
 
 /** Up to this many sections of a site go together, whether a visit needs them or not. */
 const FEW_SECTIONS = 100;
@@ -104,9 +104,10 @@ class Room {
     private readonly expected: DueSection[],
   ) {}
 
-  async take(transfer: Transfer, list: 'urgent' | 'rest'): Promise<void> {
+  async take(transfer: Transfer, list: 'urgent' | 'rest', upTo?: StampedKind): Promise<void> {
     let taken = 0;
     for (const section of transfer[list]) {
+      if (section.kind === upTo) break;
       const isForced = this.isEmpty && this.mustProgress;
       if (this.left < SECTION_CHARACTERS && !isForced) break;
       if (!section.records) await this.fillFrom(section);
@@ -145,7 +146,7 @@ export async function cutParts(
     standing.shape === SITE_COPY && stamped.length > few;
   const isNewVisit = ({ standing, pass }: Due): boolean =>
     standing.shape === VISIT_COPY && pass.from === null;
-  const needs = due.some((one) => isLargeSite(one) || isNewVisit(one))
+  const needs = due.some(({ standing }) => standing.shape === SITE_COPY)
     ? await loadNeeds(reading, ownersWith(VISIT_COPY, standings))
     : [];
   const unitsNeededAt = (id: string): Set<string> =>
@@ -157,16 +158,15 @@ export async function cutParts(
   const byOwner = new Map(transfers.map((transfer) => [transfer.due.standing.ownerId, transfer]));
   const siteIdOf = new Map(needs.map(({ visitId, siteId }) => [visitId, siteId]));
   const siteOf = ({ due: one }: Transfer): Transfer | undefined =>
-    isNewVisit(one) ? byOwner.get(siteIdOf.get(one.standing.ownerId) ?? '') : undefined;
+    byOwner.get(siteIdOf.get(one.standing.ownerId) ?? '');
   // Patches by size, then one new visit after another, each behind what it needs of its site.
   const rankOf = ({ due: one, isWhole, urgent }: Transfer): number => {
     if (one.standing.shape === ME_COPY && isWhole) return 2 ** 30;
     if (!isWhole) return urgent.length;
     return 2 ** 30 + (isNewVisit(one) ? 1 : 2);
   };
-  const inOrder = [
-    ...new Set(sortBy(transfers, [rankOf]).flatMap((one) => [siteOf(one) ?? one, one])),
-  ];
+  const withSite = (one: Transfer): Transfer[] => [(one.isWhole && siteOf(one)) || one, one];
+  const inOrder = [...new Set(sortBy(transfers, [rankOf]).flatMap(withSite))];
   // The rest of a site waits for an answer that has nothing urgent to carry there.
   const resting = acknowledges ? [] : inOrder.filter(({ urgent }) => urgent.length === 0);
 
@@ -175,9 +175,14 @@ export async function cutParts(
     ...resting.flatMap(({ rest }) => rest),
   ];
   const room = new Room(reading, size, !acknowledges, expected);
+  // A visit must never list a unit that the device lacks.
+  const isAheadOfSite = (transfer: Transfer): boolean => Boolean(siteOf(transfer)?.urgent.length);
+  const waiting: Transfer[] = [];
   for (const transfer of inOrder) {
-    if (!siteOf(transfer)?.urgent.length) await room.take(transfer, 'urgent');
+    if (isAheadOfSite(transfer)) waiting.push(transfer);
+    await room.take(transfer, 'urgent', isAheadOfSite(transfer) ? VISIT_ITSELF : undefined);
   }
+  for (const transfer of waiting) if (!isAheadOfSite(transfer)) await room.take(transfer, 'urgent');
   if (!inOrder.some(({ isWhole, sections }) => isWhole && sections.length > 0)) {
     for (const transfer of resting) await room.take(transfer, 'rest');
   }

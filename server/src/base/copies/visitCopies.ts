@@ -89,6 +89,8 @@ const movedUnits: StampedKind = {
   },
 };
 
+export const VISIT_ITSELF = headOf('visit');
+
 export const VISIT_COPY: CopyShape = {
   live: [template, openConflicts],
   stamped: [
@@ -98,6 +100,6 @@ export const VISIT_COPY: CopyShape = {
     ...VISIT_RECORD_TYPES.map((type) => childrenOf(type, visitFieldOf(type))),
     visitPastReadings,
     // Last, so that a device never opens a visit that it holds only a part of.
-    headOf('visit'),
+    VISIT_ITSELF,
   ],
 };
