@@ -1,25 +1,14 @@
 import { range } from 'es-toolkit';
-import { availableParallelism } from 'node:os';
 import { parseArgs } from 'node:util';
 import { startPreparedPostgres } from '../support/postgresSetup';
 import { prepareDatabase } from '../support/prepared';
+import { seedsOf, soakOptions } from './soakOptions';
 import { runVitest } from './vitestProcess';
 
 const { values } = parseArgs({
-  options: {
-    seed: { type: 'string' },
-    from: { type: 'string', default: '0' },
-    count: { type: 'string', default: '10000' },
-    workers: { type: 'string', default: String(availableParallelism()) },
-    postgres: { type: 'boolean' },
-  },
+  options: { ...soakOptions(10_000), postgres: { type: 'boolean' } },
 });
-const first = Number(values.seed ?? values.from);
-const count = values.seed ? 1 : Number(values.count);
-const workers = Math.min(Number(values.workers), count);
-if (![first, count, workers].every(Number.isInteger) || workers < 1) {
-  throw new Error('--seed, --from, --count and --workers take whole numbers.');
-}
+const { first, count, workers } = seedsOf(values);
 
 const postgres = values.postgres ? await startPreparedPostgres() : undefined;
 if (!postgres) await prepareDatabase();
