@@ -1,7 +1,10 @@
+import { definitionOf } from '@emw/core/records/registry';
+import { WORK_TYPES } from '@emw/core/records/visitRecords';
 import { sql } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
 import { seedDemo } from '../../src/seed/demo';
 import { newEmail, PASSWORD, verifiedAccount } from '../support/client';
+import { sampleOf } from '../support/samples';
 import { DAY, serverForFile } from '../support/server';
 import * as expected from './expected';
 import { PERIOD, ROUTES, targetsOf, walk } from './walk';
@@ -38,6 +41,11 @@ const items = [{ type: 'report', id: report.id }];
 await owner.post('/evidence-packs', { equipmentId: equipmentIds[0], items });
 const [{ fileKey }] = await listed('/photos');
 await owner.post('/documents', { ownerType: 'equipment', ownerId: equipmentIds[0], fileKey });
+for (const type of WORK_TYPES) {
+  const path = `/${definitionOf(type).collection}`;
+  const known = { visitId: report.visitId, equipmentId: equipmentIds[0], fileKey };
+  if ((await listed(path)).length === 0) await owner.post(path, sampleOf(type, known));
+}
 await owner.post('/maintenance-plans', {
   ...{ equipmentId: equipmentIds[0], nextAction: 'Service', intervalDays: 90 },
   ...{ nextDue: '2020-01-01', templateId: (await listed('/templates'))[0].id },
