@@ -1,10 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { useState, type ReactElement } from 'react';
 import { canCreate } from '@emw/core/records/permissions';
+import { canChangePhoto } from '@emw/core/rules/writeRules';
 import { AddPhotoSheet } from '@/components/kit/photos/AddPhotoSheet';
 import { PhotoGallery } from '@/components/kit/photos/PhotoGallery';
 import type { GalleryPhoto } from '@/components/kit/photos/StoredPicture';
 import { changeRecord } from '@/components/kit/records/useChange';
+import { useAuthor } from '@/components/kit/records/useWritableFields';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { attempt } from '@/lib/attempt';
@@ -62,11 +64,9 @@ export function UnitPhotos(source: UnitSource): ReactElement {
   const list = useUnitRecords('photo', source);
   const [adding, setAdding] = useState(false);
   const locked = useWriteLock() !== null || downloaded;
-  const remove = ({ id }: GalleryPhoto): void =>
-    detach(
-      'photo',
-      list.data!.find((photo) => photo.id === id)!,
-    );
+  const author = useAuthor();
+  const recordOf = ({ id }: GalleryPhoto): Labelled<'photo'> =>
+    list.data!.find((photo) => photo.id === id)!;
   return (
     <Section
       title="Photos"
@@ -86,7 +86,11 @@ export function UnitPhotos(source: UnitSource): ReactElement {
           photos.length === 0 ? (
             <Text color="muted">None added.</Text>
           ) : (
-            <PhotoGallery photos={photos} onRemove={locked ? undefined : remove} />
+            <PhotoGallery
+              photos={photos}
+              canRemove={(photo) => !locked && canChangePhoto(author, recordOf(photo))}
+              onRemove={(photo) => detach('photo', recordOf(photo))}
+            />
           )
         }
       </RemoteView>

@@ -7,7 +7,7 @@ import { colors, radius } from '@/constants/theme';
 import { PhotoViewer, type PhotoViewerProps } from './PhotoViewer';
 import { StoredPicture, type GalleryPhoto } from './StoredPicture';
 
-interface PhotoGalleryProps extends Pick<PhotoViewerProps, 'photos' | 'details' | 'onRemove'> {
+interface PhotoGalleryProps extends Omit<PhotoViewerProps, 'shown' | 'onShow'> {
   /** Goes under a thumbnail, such as why its upload failed. */
   note?: (photo: GalleryPhoto) => ReactNode;
 }

@@ -16,6 +16,8 @@ export interface PhotoViewerProps {
   /** Goes under the picture in place of its plain caption, such as a field to edit it. */
   details?: (photo: GalleryPhoto, close: () => void) => ReactNode;
   onRemove?: (photo: GalleryPhoto) => void;
+  /** Unless any of them may be removed. */
+  canRemove?: (photo: GalleryPhoto) => boolean;
 }
 
 export function PhotoViewer({
@@ -24,6 +26,7 @@ export function PhotoViewer({
   onShow,
   details,
   onRemove,
+  canRemove = () => true,
 }: PhotoViewerProps): ReactElement {
   const [removing, setRemoving] = useState<string | null>(null);
   const index = photos.indexOf(shown);
@@ -59,7 +62,8 @@ export function PhotoViewer({
       title={`Photo ${index + 1} of ${photos.length}`}
       onClose={close}
       tools={
-        onRemove && (
+        onRemove &&
+        canRemove(shown) && (
           <IconButton
             icon={TrashIcon}
             label="Remove photo"
