@@ -3,7 +3,7 @@ import { versionDifference } from '@emw/core/report/difference';
 import { freezeContent } from '@emw/core/report/hash';
 import { layoutOf } from '@emw/core/report/layout';
 import { standingOf, versionsOf } from '@emw/core/sync/device/report/held';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { expect, test } from 'vitest';
 import { pdfOf } from '../../src/base/pdf/layout';
@@ -22,6 +22,14 @@ const formats = readdirSync(dirname(reportFixtureOf(REPORT_FORMAT))).map((name) 
 test('each report format is read, and has a fixture made by `npm run fixtures:report`', () => {
   expect(formats).toContain(REPORT_FORMAT);
   expect(new Set(FORMATS.keys())).toEqual(new Set(formats));
+});
+
+test('a frozen format depends on nothing of ours but earlier formats', () => {
+  const folder = new URL('../../../core/src/report/formats/', import.meta.url);
+  const imported = readdirSync(folder).flatMap((name) =>
+    readFileSync(new URL(name, folder), 'utf8').match(/(?<=from ')[^']+/g),
+  );
+  expect(new Set(imported.filter((path) => !path.startsWith('./')))).toEqual(new Set(['zod']));
 });
 
 async function expectAsRecorded(technician, { visitId, layouts, difference }) {
