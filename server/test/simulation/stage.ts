@@ -1,17 +1,18 @@
 import { sql } from 'drizzle-orm';
-import { renameSync } from 'node:fs';
+import { existsSync, readdirSync, renameSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { createBackup } from '../support/backup';
 import { openTestDevice } from '../support/device';
 import { planJob } from '../support/job';
 import { startServer } from '../support/server';
+import { openSimulatedDatabase } from './database';
 import { readTruth } from './truth';
 
 export type Stage = Awaited<ReturnType<typeof buildStage>>;
 
 /** What every schedule starts from: a firm, one visit, and four devices that have downloaded it. */
 export async function buildStage() {
-  const server = await startServer();
+  const server = await startServer({ database: await openSimulatedDatabase() });
   const firm = await server.createFirm();
   const job = await planJob(firm);
   const colleague = await firm.addMember('technician', 'Cora Lane');
@@ -32,11 +33,22 @@ export async function buildStage() {
   const pathOf = (_workspaceId: string, key: string) => join(server.folder, key);
   const keep = async (path: string, workspaceId: string, key: string) =>
     renameSync(path, pathOf(workspaceId, key));
+  /** Between schedules, so that a night of them fills neither the tables nor the disk. */
+  async function tidy() {
+    await server.db.execute(sql`vacuum`);
+    const unfinished = join(server.folder, 'files/unfinished');
+    for (const folder of [server.folder, unfinished].filter(existsSync)) {
+      for (const name of readdirSync(folder).filter((one) => one !== 'files')) {
+        rmSync(join(folder, name), { recursive: true });
+      }
+    }
+  }
   const { workspaceId } = firm.office;
   return {
     server,
     job,
     cast,
+    tidy,
     dependencies: { ...server.dependencies, files: { ...server.dependencies.files, pathOf, keep } },
     office: await server.actorOf(firm.owner),
     startedAt: Date.now(),

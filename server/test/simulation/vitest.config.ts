@@ -7,6 +7,7 @@ export default defineConfig({
   test: {
     include: ['server/test/**/*.test.ts'],
     setupFiles: 'server/test/support/fileSetup.ts',
+    execArgv: ['--max-semi-space-size=64'],
     testTimeout: 60_000,
     disableConsoleIntercept: true,
     provide: { postgresUrl: process.env.SIMULATION_POSTGRES },
