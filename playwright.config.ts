@@ -1,6 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { findLightChromium } from './scripts/chromium.js';
 
+/** It reads what all the other tests saw. */
+const LAST = 'quotedLabels.spec.ts';
+
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/build.ts',
@@ -9,6 +12,10 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  projects: [
+    { name: 'app', testIgnore: LAST },
+    { name: 'help', testMatch: LAST, dependencies: ['app'] },
+  ],
   use: {
     launchOptions: { executablePath: findLightChromium() },
     viewport: { width: 1280, height: 800 },

@@ -7,6 +7,7 @@ import {
 } from '@playwright/test';
 import type { Firm } from '../../server/test/support/client';
 import { startServerProcess, type ServerProcess } from '../../server/test/support/process';
+import { noteLabelsShownIn } from './quotedLabels';
 
 export { expect };
 export { newEmail, PASSWORD } from '../../server/test/support/client';
@@ -63,6 +64,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
 
   context: async ({ context, watchHosts }, provide) => {
     watchHosts(context);
+    await noteLabelsShownIn(context);
     await provide(context);
   },
 
@@ -72,6 +74,7 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
       const context = await browser.newContext(options);
       contexts.push(context);
       watchHosts(context);
+      await noteLabelsShownIn(context);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

@@ -7,6 +7,7 @@ export default defineConfig({
   testDir: '.',
   testMatch: 'record.ts',
   globalSetup: '../support/build.ts',
+  projects: undefined,
   workers: 1,
   timeout: 300_000,
 });
