@@ -49,7 +49,7 @@ async function run(command, { isBeside = false } = {}) {
   return { command, hasPassed, seconds, counts };
 }
 
-const turns = new Semaphore(Math.ceil(workers / 2));
+const turns = new Semaphore(Math.max(workers - 1, 1));
 async function runBeside(command) {
   await turns.acquire();
   return run(command, { isBeside: true }).finally(() => turns.release());
