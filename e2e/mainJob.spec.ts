@@ -87,9 +87,9 @@ test('the main job: planned, done offline, synced, seen by the office, and a con
     await office.context().setOffline(false);
 
     await office.getByRole('link', { name: 'Changed in two places. Review' }).click();
-    await expect(office.getByRole('radio', { name: /^Mine/ })).toContainText('229');
-    await office.getByRole('radio', { name: /^The server’s.*233/ }).click();
-    await button(office, 'Keep the server’s').click();
+    await expect(office.getByRole('radio', { name: /^From this device/ })).toContainText('229');
+    await office.getByRole('radio', { name: /^From your other device.*233/ }).click();
+    await button(office, 'Keep the other device’s').click();
     await expect(textbox(office, READING)).toHaveValue('233');
     await expectSyncStatus(office, 'All synced');
     await expect(office.getByText(/changed in two places/i)).toHaveCount(0);
