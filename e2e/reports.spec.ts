@@ -79,7 +79,7 @@ test('acceptance checks 4 and 5, field cases 14 and 17: a report signed offline 
   await expect(page.getByRole('link', { name: /^Sync status/ })).toContainText(/\d/);
 
   await button(page, 'Share PDF').click();
-  const printed = page.frameLocator('iframe').locator('img');
+  const printed = page.locator('#printed-page img');
   await expect
     .poll(() => printed.evaluateAll((all) => all.filter((img) => img.naturalWidth > 0).length))
     .toBe(2);

@@ -69,7 +69,7 @@ test('offline, a scan opens a downloaded unit, and inside a visit jumps to it', 
   await expect(page.getByText('This is the downloaded copy')).toBeVisible();
 
   await control(page, 'Print QR label').click();
-  const label = page.frameLocator('iframe').locator('main');
+  const label = page.locator('#printed-page main');
   await expect(label).toContainText(`Harbour Foods · Dock Street${printedCodeOf(units[1].qrCode)}`);
   await expect(label.locator('svg')).toBeAttached();
 });

@@ -32,7 +32,7 @@ export function pageHeaders(publicUrl: string): RequestHandler {
         fontSrc: ["'self'", 'data:'],
         imgSrc: madeInThePage,
         connectSrc: madeInThePage,
-        // Reports and labels are printed from a frame.
+        // A browser's PDF viewer inherits this policy when it opens a file made in the page.
         frameSrc: ["'self'", 'blob:'],
         objectSrc: ['blob:'],
         upgradeInsecureRequests: null,
