@@ -138,6 +138,8 @@ test('on a phone a job is placed by touch, and a visit is cancelled with a reaso
   await expect(card(lane(page, TESS), 'Door sticks')).toHaveAccessibleName(/12:00 – 13:00/);
 
   // A tap beside a sheet closes it, and presses nothing behind it.
+  // It first waits for the toast to leave that place, since a toast lies over a sheet.
+  await control(page, 'Show week').click({ trial: true });
   const behind = await middleOf(control(page, 'Show week'));
   await card(page, WARM).tap();
   await expect(page.getByRole('dialog')).toBeVisible();
