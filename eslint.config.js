@@ -12,6 +12,7 @@ const NO_IO = { regex: '^(node:|react|expo|@emw/)', message: 'core does no I/O.'
 const BROKEN_ON_PHONES = [
   ['react-native', 'Modal', 'On iOS it can stay behind and swallow touches. Use Sheet or Layer.'],
   ['react-native', 'KeyboardAvoidingView', 'LayerHost avoids the keyboard for the whole app.'],
+  ['luxon', 'Info', 'On an iPhone outside US English, its names of days and months are null.'],
 ].map(([name, imported, message]) => ({ name, importNames: [imported], message }));
 
 /** By the import's text alone, which costs nothing. oxlint looks for cycles. */
