@@ -13,6 +13,8 @@ export async function removeSecret(name: string): Promise<void> {
 /** Reports a write by another tab. */
 export function watchSecret(name: string, onChange: () => void): void {
   window.addEventListener('storage', ({ key }) => {
-    if (key === name || key === null) onChange();
+    if (key === name) onChange();
+    // The browser has cleared the site. A tab with unsent work puts the session back first.
+    if (key === null) setTimeout(onChange);
   });
 }

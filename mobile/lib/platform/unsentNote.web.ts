@@ -40,11 +40,10 @@ export const readLostNote = (memberId: string): UnsentNote | null => stored(lost
 
 export const dismissLostNote = (memberId: string): void => store(lostKeyOf(memberId), null);
 
-/** `restore` runs before the rest of the app hears that `localStorage` is empty. */
 export function onSiteCleared(restore: () => void): () => void {
   const listener = ({ key }: StorageEvent): void => {
     if (key === null) restore();
   };
-  window.addEventListener('storage', listener, true);
-  return () => window.removeEventListener('storage', listener, true);
+  window.addEventListener('storage', listener);
+  return () => window.removeEventListener('storage', listener);
 }
