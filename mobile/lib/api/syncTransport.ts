@@ -73,7 +73,8 @@ export function createSyncTransport(
       return { status, body: data, headers };
     } catch (error) {
       // Refusals arrive as errors so that the client's interceptors hear them too.
-      if (!isAxiosError(error) || !error.response) throw error;
+      // An error beside a good status is an answer that was cut short.
+      if (!isAxiosError(error) || !error.response || error.response.status < 300) throw error;
       return { status: error.response.status, body: error.response.data };
     } finally {
       finished = true;

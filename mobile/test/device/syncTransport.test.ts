@@ -1,4 +1,4 @@
-import { create } from 'axios';
+import { AxiosError, create } from 'axios';
 import { gunzipSync, strFromU8 } from 'fflate';
 import { createSyncTransport } from '@/lib/api/syncTransport';
 
@@ -64,6 +64,12 @@ it('lets a slow download run on, and gives up after 15 s without progress', asyn
   expect([sent().headers.Range, failed.mock.calls]).toEqual(['bytes=100-149', []]);
   await jest.advanceTimersByTimeAsync(15_000);
   expect(failed).toHaveBeenCalled();
+});
+
+it('takes an answer that is cut short for no answer', async () => {
+  const cut = new AxiosError('aborted', undefined, undefined, undefined, { status: 206 });
+  const transport = createSyncTransport(create({ adapter: () => Promise.reject(cut) }));
+  await expect(transport.fetchFile(PLACE.key, 0, 50)).rejects.toBe(cut);
 });
 
 it('sends only a piece’s own bytes, not the file around it', async () => {

@@ -94,9 +94,15 @@ describe('uploads', () => {
     await atRate(1000);
     const fast = sizes();
     await phone.relaunch();
-    await phone.photograph(visitId, pictureOf(randomUUID(), 50_000));
-    await atRate(1).finally(() => frozen.mockRestore());
-    expect([fast.length, sizes().slice(0, 3)]).toEqual([2, [PIECE, 6000, 6000]]);
+    await phone.photograph(visitId, pictureOf(randomUUID(), 100_000));
+    await atRate(4).finally(() => frozen.mockRestore());
+    expect([fast.length, sizes().slice(0, 3)]).toEqual([2, [PIECE, 24_000, 24_000]]);
+  });
+
+  test('a server that is slow to answer does not shrink the pieces to nothing', async () => {
+    const { phone } = await withPhoto(40_000 + PIECE);
+    await phone.sync((call) => ((phone.clockOffset += 12_000), call.deliver()));
+    expect(phone.calls.filter(isPiece)).toHaveLength(4);
   });
 
   test('a signature goes before photos, even one that is half sent', async () => {

@@ -37,6 +37,12 @@ export const FILE_MUTATIONS: Mutation[] = [
     put: 'if (false)',
   },
   {
+    rule: 'a server that is slow to answer does not shrink the pieces to nothing',
+    ...inDevice('pieceSize'),
+    find: ', FEWEST_UNCUT_BYTES)',
+    put: ')',
+  },
+  {
     rule: 'a signature goes before photos, even one that is half sent',
     ...inDevice('uploads'),
     find: 'signs(right) - signs(left) ||',

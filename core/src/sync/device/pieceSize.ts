@@ -1,4 +1,6 @@
 const FIRST_BYTES = 32 * 1024;
+/** Only cuts make a piece smaller than this: a slow answer may be the server's doing, not the link's. */
+const FEWEST_UNCUT_BYTES = 16 * 1024;
 const FEWEST_BYTES = 1024;
 /** Within the 1 MB that proxies allow a request by default. */
 const MOST_BYTES = 512 * 1024;
@@ -13,7 +15,7 @@ export class PieceSize {
   arrived(bytes: number, elapsedMs: number): void {
     // The short end of a file measures the round trip, not the link.
     if (bytes < this.bytes && elapsedMs < TARGET_MS) return;
-    const fitting = (bytes * TARGET_MS) / Math.max(elapsedMs, 1);
+    const fitting = Math.max((bytes * TARGET_MS) / Math.max(elapsedMs, 1), FEWEST_UNCUT_BYTES);
     this.set(this.hasBeenCut ? Math.min(fitting, 2 * this.bytes) : fitting);
   }
 
