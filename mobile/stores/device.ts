@@ -4,7 +4,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 import type { EngineHolder } from '@/lib/device/engineHolder';
 import { holderFor } from '@/lib/device/memberEngine';
-import { steadyEngineOf } from '@/lib/device/steadyEngine';
+import { engineProxyOf } from '@/lib/device/engineProxy';
 import { useSession } from './session';
 
 interface DeviceState {
@@ -36,7 +36,7 @@ export async function openDevice(memberId: string): Promise<void> {
     await closing;
     await holder.own();
     if (current?.holder === holder && useDeviceState.getState().openFor !== memberId) {
-      showEngine(memberId, steadyEngineOf(holder));
+      showEngine(memberId, engineProxyOf(holder));
     }
   } catch (error) {
     const openFailure = (error as Error).message;

@@ -1,5 +1,5 @@
 import { undoingOf } from '@emw/core/sync/device/report/abandonedCorrection';
-import { standingOf } from '@emw/core/sync/device/report/held';
+import { reportStatusOf } from '@emw/core/sync/device/report/held';
 import { heldVisitOf } from '@emw/core/sync/device/visits';
 import { expect, test } from 'vitest';
 import { openTestDevice } from '../support/device';
@@ -36,7 +36,7 @@ async function scene() {
     async stop() {
       await device.engine.edit(...undoing().edits);
       expect(await device.sync()).toBeNull();
-      return sidesOf(standingOf(device.engine.view, visit.id).differences);
+      return sidesOf(reportStatusOf(device.engine.view, visit.id).differences);
     },
   };
 }

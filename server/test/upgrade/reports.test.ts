@@ -2,7 +2,7 @@ import { FORMATS, REPORT_FORMAT } from '@emw/core/report/content';
 import { versionDifference } from '@emw/core/report/difference';
 import { freezeContent } from '@emw/core/report/hash';
 import { layoutOf } from '@emw/core/report/layout';
-import { standingOf, versionsOf } from '@emw/core/sync/device/report/held';
+import { reportStatusOf, versionsOf } from '@emw/core/sync/device/report/held';
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { expect, test } from 'vitest';
@@ -54,7 +54,10 @@ async function expectLaterWorkNoticed(technician, readingId, issued) {
   const [visitId] = readingId.split(':');
   const device = await openTestDevice(technician, [visitId]);
   const standing = async () => [
-    standingOf(device.engine.view, visitId).differences.map((d) => [d.before.text, d.after.text]),
+    reportStatusOf(device.engine.view, visitId).differences.map((d) => [
+      d.before.text,
+      d.after.text,
+    ]),
     (await technician.get(`/visits/${visitId}`)).needsCorrection,
   ];
   expect(await standing()).toEqual([[], false]);

@@ -23,14 +23,14 @@ const SHOWN_BESIDE: Partial<Record<string, string[]>> = {
   signature: ['signedAt', 'imageKey'],
 };
 
-const isNews = ({ recordType, field, outcome, oldValue }: HistoryLine): boolean =>
+const needsOwnRow = ({ recordType, field, outcome, oldValue }: HistoryLine): boolean =>
   !isInternal({ recordType, field }) &&
   !(outcome === 'applied' && oldValue === null && SHOWN_BESIDE[recordType]?.includes(field));
 
 /** Runs of lines from one day. The order stays the server's, whatever a device's clock said. */
 function byDay(lines: HistoryLine[]): { day: string; lines: HistoryLine[] }[] {
   const days: ReturnType<typeof byDay> = [];
-  for (const line of lines.filter(isNews)) {
+  for (const line of lines.filter(needsOwnRow)) {
     const day = formatDay(line.receivedAt);
     const last = days.at(-1);
     if (last?.day === day) last.lines.push(line);

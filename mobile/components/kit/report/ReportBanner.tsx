@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { standingOf } from '@emw/core/sync/device/report/held';
+import { reportStatusOf } from '@emw/core/sync/device/report/held';
 import { versionNameOf } from '@emw/core/report/versions';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -12,7 +12,7 @@ import { correctionOpenedAt, draftVersionOf, isIssued, useVisitRecords } from '.
 function IssuedBanner({ visitId }: { visitId: string }): ReactElement {
   const records = useVisitRecords(visitId);
   const { latest, cause, differences } = useMemo(
-    () => records && standingOf(device().view, visitId),
+    () => records && reportStatusOf(device().view, visitId),
     [records, visitId],
   );
   const names = latest.map(versionNameOf).join(' and ');

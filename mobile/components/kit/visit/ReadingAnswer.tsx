@@ -17,7 +17,7 @@ import { colors, radius, sizes } from '@/constants/theme';
 import { DEVICE_MARKS } from './numberMarks';
 import { EarlierReadings, RangeLine } from './ReadingContext';
 import { TypedInput } from './TypedInput';
-import { useSteady } from './useSteady';
+import { useStableCallback } from './useStableCallback';
 import type { TypedField, TypingRules } from './useTypedField';
 import { useVisitForm } from './visitForm';
 
@@ -118,7 +118,7 @@ export function ReadingAnswer({
   const isOnItsWay = parsed.kind === 'unfinished' && answer.focused;
   const notMeasured = answer.value === NOT_MEASURED && answer.text === '';
 
-  const onKey = useSteady((rewrite: Rewrite) => {
+  const onKey = useStableCallback((rewrite: Rewrite) => {
     input.current?.focus();
     answer.onChangeText(rewrite(answer.text));
   });

@@ -5,7 +5,7 @@ import { refusedTextForm, type RefusedText } from '@emw/core/sync/device/refused
 import type { Edit, Shown } from '@emw/core/sync/device/types';
 import type { Rev } from '@emw/core/sync/wire';
 import { device, putKeystrokeFirst, useDevice } from '@/stores/device';
-import { useSteady } from './useSteady';
+import { useStableCallback } from './useStableCallback';
 import { useVisitForm } from './visitForm';
 
 export interface FieldAddress {
@@ -130,7 +130,9 @@ export function useTypedField(address: FieldAddress, rules: TypingRules): TypedF
     if (!hasFocus.current) void endWhenKept();
   }
 
-  const choose = useSteady((next: string | null) => enter(rules.textOf(next), { value: next }));
+  const choose = useStableCallback((next: string | null) =>
+    enter(rules.textOf(next), { value: next }),
+  );
   const shown = (!locked && typed) || stored;
   return {
     value,

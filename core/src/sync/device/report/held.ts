@@ -74,7 +74,7 @@ export const workNamesOf = (view: DeviceView, held: HeldVisit): WorkNames => ({
   items: itemsOf(held),
 });
 
-export interface ReportStanding {
+export interface ReportStatus {
   latest: HeldVersion[];
   cause: CorrectionCause | null;
   /** From the newest version to the visit as it is now. */
@@ -82,7 +82,7 @@ export interface ReportStanding {
 }
 
 /** How a visit stands with its report. */
-export function standingOf(view: DeviceView, visitId: string): ReportStanding {
+export function reportStatusOf(view: DeviceView, visitId: string): ReportStatus {
   const latest = latestOf(versionsOf(view, visitId));
   const newest = latest.at(-1);
   const held = newest && heldVisitOf(view, visitId);

@@ -3,7 +3,7 @@ import type { DeviceEngine } from '@emw/core/sync/device/types';
 import type { EngineHolder } from './engineHolder';
 
 /** One engine for the screens, however often the real one is reopened behind it. */
-export const steadyEngineOf = (holder: EngineHolder): DeviceEngine => ({
+export const engineProxyOf = (holder: EngineHolder): DeviceEngine => ({
   get view() {
     return holder.shown.view;
   },

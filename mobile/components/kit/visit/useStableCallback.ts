@@ -1,7 +1,7 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** The latest handler under one identity, so that a keystroke redraws none of the buttons using it. */
-export function useSteady<Args extends unknown[]>(
+export function useStableCallback<Args extends unknown[]>(
   handler: (...args: Args) => void,
 ): (...args: Args) => void {
   const latest = useRef(handler);
