@@ -144,7 +144,7 @@ test('work found on site: a unit, a part, corrections and a new job, all offline
   ]);
 });
 
-test('a visit that is not held says so offline, and opens once back online', async ({
+test('a visit that is not downloaded says so offline, and opens once back online', async ({
   page,
   context,
   firm,

@@ -6,7 +6,7 @@ import { queryClient } from '@/lib/api/queryClient';
 import { newId } from '@/lib/platform/ids';
 import { device } from '@/stores/device';
 import { useSession } from '@/stores/session';
-import { ids, newPhone, showVisit } from './visit/heldVisit';
+import { ids, newPhone, showVisit } from './visit/downloadedVisit';
 
 jest.mock('@/lib/api/json');
 jest.mock('expo-router', () => ({

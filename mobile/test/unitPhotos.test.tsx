@@ -3,7 +3,7 @@ import { UnitPhotos } from '@/components/kit/equipment/UnitFiles';
 import { getJson } from '@/lib/api/json';
 import { queryClient } from '@/lib/api/queryClient';
 import { renderInApp } from './support/renderInApp';
-import { ids, newPhone } from './visit/heldVisit';
+import { ids, newPhone } from './visit/downloadedVisit';
 
 jest.mock('@/lib/api/json');
 jest.mock('@/lib/device/useFileUri', () => ({ useFileUri: () => ({ uri: 'file:///photo.jpg' }) }));

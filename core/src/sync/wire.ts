@@ -52,7 +52,7 @@ export const copiesRequest = z.object({
   room: z.int().min(1).max(MOST_ROOM).optional(),
 });
 export type CopiesRequest = z.output<typeof copiesRequest>;
-export type HeldTags = CopiesRequest['held'];
+export type DownloadedTags = CopiesRequest['held'];
 
 // An engine sends 500 at a time; other clients get room, within what one transaction should hold.
 const MOST_CHANGES = 20_000;
@@ -107,7 +107,7 @@ export const downloadAnswer = z.object({
   serverTime: z.iso.datetime(),
   copies: z.array(copy),
   patches: z.array(patch).optional(),
-  /** Scopes with more to come. What a `later` one lacks, no held visit needs. */
+  /** Scopes with more to come. What a `later` one lacks, no downloaded visit needs. */
   behind: z.array(z.string()).optional(),
   later: z.array(z.string()).optional(),
   sectionsLeft: z.object({ behind: z.number(), later: z.number() }).optional(),

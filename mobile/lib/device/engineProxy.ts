@@ -15,8 +15,8 @@ export const engineProxyOf = (holder: EngineHolder): DeviceEngine => ({
 
   file: (key) => holder.shown.file(key),
   readFile: (key) => holder.shown.readFile(key),
-  held: (scope) => holder.shown.held(scope),
-  heldScopes: () => holder.shown.heldScopes(),
+  downloaded: (scope) => holder.shown.downloaded(scope),
+  downloadedScopes: () => holder.shown.downloadedScopes(),
   unsent: () => holder.shown.unsent(),
   ownChanges: (scope) => holder.shown.ownChanges(scope),
   canRetryRecord: (...record) => holder.shown.canRetryRecord(...record),

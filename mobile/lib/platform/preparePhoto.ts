@@ -16,21 +16,21 @@ export async function preparePhoto(source: PhotoSource): Promise<Uint8Array> {
   checkPhotoSize(source, new File(source.uri).size);
   const context = ImageManipulator.manipulate(source.uri);
   // Full-size bitmaps are large enough to get the app killed, so none waits for the collector.
-  const held: { release(): void }[] = [context];
+  const resources: { release(): void }[] = [context];
   try {
     const upright = await context.renderAsync().catch(() => {
       throw unreadablePhoto(source);
     });
-    held.push(upright);
+    resources.push(upright);
     const scaled = await context.resize(scaledSize(upright)).renderAsync();
-    held.push(scaled);
+    resources.push(scaled);
     const { uri } = await scaled.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_QUALITY });
     const saved = new File(uri);
     const bytes = await saved.bytes();
     saved.delete();
     return bytes;
   } finally {
-    for (const resource of held) resource.release();
+    for (const resource of resources) resource.release();
   }
 }
 

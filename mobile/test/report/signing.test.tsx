@@ -4,14 +4,14 @@ import { File, Paths } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { router } from 'expo-router';
 import { shareAsync } from 'expo-sharing';
-import { versionsOf } from '@emw/core/sync/device/report/held';
-import { heldVisitOf } from '@emw/core/sync/device/visits';
+import { versionsOf } from '@emw/core/sync/device/report/downloaded';
+import { downloadedVisitOf } from '@emw/core/sync/device/visits';
 import { CompleteScreen } from '@/components/kit/report/CompleteScreen';
 import { VersionsScreen } from '@/components/kit/report/VersionsScreen';
 import { newId } from '@/lib/platform/ids';
 import { useConnection } from '@/stores/connection';
 import { device } from '@/stores/device';
-import { entryOf, ids, newPhone, record } from '../visit/heldVisit';
+import { entryOf, ids, newPhone, record } from '../visit/downloadedVisit';
 
 jest.mock('expo-router', () => ({
   router: { push: jest.fn(), dismissTo: jest.fn() },
@@ -40,7 +40,7 @@ const INK = `data:image/png;base64,${base64.encode(PNG)}`;
 const scope = `visit:${ids.visit}`;
 
 let phone;
-const held = () => heldVisitOf(device().view, ids.visit);
+const downloaded = () => downloadedVisitOf(device().view, ids.visit);
 const versions = () => versionsOf(device().view, ids.visit);
 const fire = (element, ...event) => act(async () => fireEvent(element, ...event));
 const press = (name) => fire(screen.getByLabelText(name), 'press');
@@ -77,7 +77,7 @@ beforeEach(async () => {
     const values = { ownerType: 'visit', ownerId: ids.visit, fileKey };
     await device().edit({ scope, recordType: 'photo', recordId: newId(), values });
   });
-  render(<CompleteScreen held={held()} />);
+  render(<CompleteScreen downloaded={downloaded()} />);
   await press('Preview report');
   await sizePad(358);
   await fire(screen.getByLabelText('Printed name'), 'changeText', 'Ada Byrne');
@@ -124,7 +124,7 @@ test('what arrives while the customer reads is not what they sign', async () => 
   await sign();
   await press('Generate PDF');
   expect(versions()[0].content.units[0].answers[ids.temperature].value).toBe('-19.50');
-  render(<VersionsScreen held={held()} />);
+  render(<VersionsScreen downloaded={downloaded()} />);
   expect(await screen.findByText(/differs from its report/)).toBeOnTheScreen();
 });
 
@@ -150,7 +150,7 @@ test.each([
 test('field case 17: offline, the PDF is printed with the photo and the signature, and shared', async () => {
   await sign();
   await press('Generate PDF');
-  render(<VersionsScreen held={held()} />);
+  render(<VersionsScreen downloaded={downloaded()} />);
   await press('Share PDF');
   const [{ html }] = printToFileAsync.mock.lastCall;
   expect(html).toContain(`src="${INK}"`);

@@ -2,7 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { unparsedReadingsOf } from '@emw/core/sync/device/refusedText';
 import { device } from '@/stores/device';
 import { useSession } from '@/stores/session';
-import { answerTo, entryOf, ids, newPhone, record, showVisit, visitRecord } from './heldVisit';
+import {
+  answerTo,
+  entryOf,
+  ids,
+  newPhone,
+  record,
+  showVisit,
+  visitRecord,
+} from './downloadedVisit';
 
 jest.mock('expo-router', () => ({
   router: { push: jest.fn(), setParams: jest.fn() },

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { ids, newPhone, record, showVisit } from './heldVisit';
+import { ids, newPhone, record, showVisit } from './downloadedVisit';
 
 jest.mock('expo-router', () => ({
   router: { setParams: jest.fn() },

@@ -5,7 +5,7 @@ import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picke
 import { router } from 'expo-router';
 import { ResumeInterruptedPhoto } from '@/components/kit/photos/devicePhotos';
 import { device } from '@/stores/device';
-import { answerTo, ids, newPhone, showVisit } from './heldVisit';
+import { answerTo, ids, newPhone, showVisit } from './downloadedVisit';
 
 let mockPath;
 jest.mock('expo-router', () => ({

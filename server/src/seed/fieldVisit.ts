@@ -4,7 +4,7 @@ import { contentOf } from '@emw/core/sync/device/report/compose';
 import { issueEdits, type Ending } from '@emw/core/sync/device/report/edits';
 import { freezeContent } from '@emw/core/report/hash';
 import type { DeviceEngine, Edit, SyncFailure } from '@emw/core/sync/device/types';
-import { heldVisitOf, type HeldVisit } from '@emw/core/sync/device/visits';
+import { downloadedVisitOf, type DownloadedVisit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../dependencies';
@@ -22,38 +22,42 @@ export class FieldVisit {
   private constructor(
     private readonly dependencies: Dependencies,
     private readonly device: DeviceEngine,
-    readonly held: HeldVisit,
+    readonly downloaded: DownloadedVisit,
   ) {}
 
   static async download(dependencies: Dependencies, actor: Actor, id: string): Promise<FieldVisit> {
     const device = await openLocalDevice(dependencies, actor);
     requireSuccess(await device.download([id]), device);
-    return new FieldVisit(dependencies, device, heldVisitOf(device.view, id) as HeldVisit);
+    return new FieldVisit(
+      dependencies,
+      device,
+      downloadedVisitOf(device.view, id) as DownloadedVisit,
+    );
   }
 
   /** `answers` follow the template's order; a gap leaves that item alone. */
   async answer(unitId: string, answers: (string | undefined)[]): Promise<void> {
-    for (const [position, { id: itemId }] of this.held.template.items.entries()) {
+    for (const [position, { id: itemId }] of this.downloaded.template.items.entries()) {
       const value = answers[position];
-      const id = entryIdOf({ visitId: this.held.id, unitId, itemId });
+      const id = entryIdOf({ visitId: this.downloaded.id, unitId, itemId });
       if (value !== undefined) await this.write('entry', { value }, id);
     }
   }
 
   note(type: 'finding' | 'workItem', text: string, equipmentId?: string): Promise<void> {
-    return this.write(type, { visitId: this.held.id, equipmentId, text });
+    return this.write(type, { visitId: this.downloaded.id, equipmentId, text });
   }
 
   async photograph(caption: string, needleDegrees: number, equipmentId?: string): Promise<void> {
     const mime = 'image/jpeg';
     const fileKey = await this.device.addFile(this.scope, await gaugePhoto(needleDegrees), mime);
     const photo = { fileKey, mime, caption, equipmentId, takenAt: this.now };
-    await this.write('photo', { ownerType: 'visit', ownerId: this.held.id, ...photo });
+    await this.write('photo', { ownerType: 'visit', ownerId: this.downloaded.id, ...photo });
   }
 
   /** Issues the next version. Without a signer it is an office correction. */
   async issue(signerName: string | null, correctionReason?: string): Promise<void> {
-    const { id: visitId, visit } = this.held;
+    const { id: visitId, visit } = this.downloaded;
     await this.write('visit', { startedAt: visit.startAt, endedAt: visit.endAt }, visitId);
     const content = contentOf(this.device.view, visitId, { id: randomUUID(), correctionReason });
     let ending: Ending = { outcome: 'not_asked' };
@@ -71,7 +75,7 @@ export class FieldVisit {
   }
 
   private get scope(): string {
-    return visitScope(this.held.id);
+    return visitScope(this.downloaded.id);
   }
 
   private get now(): string {

@@ -1,6 +1,6 @@
 import { undoingOf } from '@emw/core/sync/device/report/abandonedCorrection';
-import { reportStatusOf } from '@emw/core/sync/device/report/held';
-import { heldVisitOf } from '@emw/core/sync/device/visits';
+import { reportStatusOf } from '@emw/core/sync/device/report/downloaded';
+import { downloadedVisitOf } from '@emw/core/sync/device/visits';
 import { expect, test } from 'vitest';
 import { openTestDevice } from '../support/device';
 import { planJob } from '../support/job';
@@ -26,7 +26,7 @@ async function scene() {
 
   let openedAt;
   const undoing = () =>
-    undoingOf(device.engine, heldVisitOf(device.engine.view, visit.id), openedAt);
+    undoingOf(device.engine, downloadedVisitOf(device.engine.view, visit.id), openedAt);
   return {
     ...{ visit, scope, reading, remarks, findingId, device, colleague, undoing },
     open() {

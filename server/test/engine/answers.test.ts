@@ -126,7 +126,7 @@ describe('losing access', () => {
     expect((await phone.sync())?.kind).toBe('removed');
     await phone.relaunch();
     expect(phone.engine.status()).toMatchObject({ removed: true, waitingChanges: 1 });
-    const scopes = phone.engine.heldScopes().map(({ scope }) => scope);
+    const scopes = phone.engine.downloadedScopes().map(({ scope }) => scope);
     expect(scopes.sort()).toEqual([`site:${job.site.id}`, job.scope]);
   });
 

@@ -1,4 +1,4 @@
-import { heldVisitOf, earlierReadingsOf } from '@emw/core/sync/device/visits';
+import { downloadedVisitOf, earlierReadingsOf } from '@emw/core/sync/device/visits';
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { trimBookkeeping } from '../../src/base/sync/bookkeeping';
@@ -124,7 +124,7 @@ describe('parts', () => {
     tablet.network = narrow(1, 1);
     await tablet.engine.download([scene.visitId]);
     let cuts = 0;
-    while (cuts++ < 30 && !heldVisitOf(tablet.engine.view, scene.visitId)) {
+    while (cuts++ < 30 && !downloadedVisitOf(tablet.engine.view, scene.visitId)) {
       await tablet.relaunch();
       await tablet.sync(narrow(1, 1));
     }
@@ -164,7 +164,7 @@ describe('parts', () => {
       added.push((await firm.office.post('/equipment', { siteId: job.site.id, name: `${n}` })).id);
     }
     await change(firm.office, `/visits/${visitId}`, { equipmentIds: added });
-    const units = () => heldVisitOf(phone.engine.view, visitId)?.units ?? [];
+    const units = () => downloadedVisitOf(phone.engine.view, visitId)?.units ?? [];
     while (await phone.sync(narrow(1, 1))) {
       expect(units().filter(({ equipment }) => !equipment)).toEqual([]);
     }
@@ -185,10 +185,10 @@ describe('parts', () => {
       const { visit } = await job.planVisit({ equipmentIds: [unit.id] });
       const { view } = tablet.engine;
       const line = narrow(1_500);
-      tablet.network = (call) => (heldVisitOf(view, visit.id) ? offline(call) : line(call));
+      tablet.network = (call) => (downloadedVisitOf(view, visit.id) ? offline(call) : line(call));
       await tablet.engine.download([visit.id]);
       await tablet.sync(offline);
-      expect(heldVisitOf(view, visit.id)?.units).toMatchObject([{ name: unit.name }]);
+      expect(downloadedVisitOf(view, visit.id)?.units).toMatchObject([{ name: unit.name }]);
       expect(earlierReadingsOf(view, visit.id, unit.id, job.items.reading)).toHaveLength(1);
       expect(view.all('equipment').length).toBeLessThan(10);
     }
@@ -208,10 +208,10 @@ describe('a cut download', () => {
     const tablet = await openTestDevice(firm.technician);
     const { view } = tablet.engine;
     const line = narrow(1);
-    tablet.network = (call) => (heldVisitOf(view, first) ? offline(call) : line(call));
+    tablet.network = (call) => (downloadedVisitOf(view, first) ? offline(call) : line(call));
     await tablet.engine.download([first]);
     await tablet.sync(offline);
-    return { tablet, first, second, isReady: () => heldVisitOf(view, second) !== null };
+    return { tablet, first, second, isReady: () => downloadedVisitOf(view, second) !== null };
   }
 
   test('a download that is tried again goes on where it was cut', async () => {

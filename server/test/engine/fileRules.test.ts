@@ -144,7 +144,10 @@ describe('uploads', () => {
     const { phone, job, key } = await withPhoto();
     const { visit, scope } = await job.planVisit();
     let atItsEnd;
-    const noteState = () => [Boolean(phone.engine.held(scope)), phone.engine.file(key)?.waiting];
+    const noteState = () => [
+      Boolean(phone.engine.downloaded(scope)),
+      phone.engine.file(key)?.waiting,
+    ];
     await phone.sync(
       duringFirstPiece(() => void (atItsEnd = phone.engine.download([visit.id]).then(noteState))),
     );

@@ -15,7 +15,7 @@ describe('retention', () => {
     expect([phone.engine.drafts().length, phone.engine.status().purged]).toEqual([1, null]);
     phone.clockOffset = 8 * DAY;
     await phone.relaunch();
-    expect([phone.engine.drafts(), phone.engine.held(job.scope)]).toEqual([[], undefined]);
+    expect([phone.engine.drafts(), phone.engine.downloaded(job.scope)]).toEqual([[], undefined]);
     expect(phone.engine.status().purged).toEqual({ visits: 1, drafts: 1 });
   });
 
@@ -29,8 +29,10 @@ describe('retention', () => {
     await phone.sync();
     phone.clockOffset = 8 * DAY;
     await phone.relaunch();
-    const isHeld = [job, renewed, idle].map(({ scope }) => Boolean(phone.engine.held(scope)));
-    expect(isHeld).toEqual([true, true, false]);
+    const isDownloaded = [job, renewed, idle].map(({ scope }) =>
+      Boolean(phone.engine.downloaded(scope)),
+    );
+    expect(isDownloaded).toEqual([true, true, false]);
   });
 
   test('a restored server gets back the photo of a visit that a wrong clock purged', async () => {
@@ -40,7 +42,7 @@ describe('retention', () => {
     await phone.sync();
     phone.clockOffset = 30 * DAY;
     await phone.relaunch();
-    expect(phone.engine.held(job.scope)).toBeUndefined();
+    expect(phone.engine.downloaded(job.scope)).toBeUndefined();
     await backup.restore();
     await phone.sync();
     expect((await firm.office.send('GET', `/files/${key}`)).status).toBe(200);

@@ -272,7 +272,7 @@ describe('a restored server', () => {
     const { phone, scope } = await workOnLostVisit();
     await phone.sync();
     expect(phone.engine.unsent().rejected).toMatchObject([{ value: '5', code: 'not_found' }]);
-    expect(phone.engine.held(scope)?.gone).toBe(true);
+    expect(phone.engine.downloaded(scope)?.gone).toBe(true);
   });
 
   test('a late duplicate that a restored server rejects is told to its device', async () => {

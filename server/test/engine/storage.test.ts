@@ -57,7 +57,7 @@ describe('storage that fails', () => {
     phone.disk.trouble = 'full';
     expect(await phone.engine.download([other.visit.id])).toMatchObject({ kind: 'device_full' });
     await phone.relaunch();
-    expect([phone.engine.held(other.scope), phone.shown(reading)]).toEqual([undefined, '5']);
+    expect([phone.engine.downloaded(other.scope), phone.shown(reading)]).toEqual([undefined, '5']);
     await phone.sync();
     expect(await stored()).toBe('5');
   });
@@ -75,7 +75,7 @@ describe('downloading', () => {
     const planned = await job.planVisit();
     const day = { memberId: firm.technician.id, now: Date.now(), zone: 'UTC' };
     expect(await downloadAll(phone.engine, day)).toBeNull();
-    expect(phone.engine.held(planned.scope)).toBeDefined();
+    expect(phone.engine.downloaded(planned.scope)).toBeDefined();
   });
 });
 
@@ -101,7 +101,7 @@ test.for(['active', 'expired'] as const)(
 
     // Until the server says so, a wrong clock cannot be told from a week gone by.
     await phone.sync(offline);
-    expect([phone.engine.held(job.scope), ...traces()]).toEqual([undefined, true, 1]);
+    expect([phone.engine.downloaded(job.scope), ...traces()]).toEqual([undefined, true, 1]);
     await phone.sync();
     expect(traces()).toEqual([false, 0]);
   },

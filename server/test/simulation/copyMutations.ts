@@ -32,7 +32,7 @@ export const COPY_MUTATIONS: Mutation[] = [
   {
     rule: 'a patch for a copy discarded meanwhile is dropped',
     file: device('copies'),
-    find: 'if (!beginsWhole && held?.tag !== askedWith) return;',
+    find: 'if (!beginsWhole && downloaded?.tag !== askedWith) return;',
     put: '',
   },
   {

@@ -1,5 +1,5 @@
 import { canTakeUnitOff } from '@emw/core/rules/writeRules';
-import type { HeldVisit } from '@emw/core/sync/device/visits';
+import type { DownloadedVisit } from '@emw/core/sync/device/visits';
 import { createRecord, editRecord } from '../../src/base/write/edit';
 import type { Handset } from './handset';
 import { unitKeyOf, valueAt } from './truth';
@@ -57,7 +57,7 @@ export function beginReplanning(world: World) {
 }
 
 /** Adds a unit found on site, or takes off one that the screen offers to. */
-export async function changeUnits(world: World, handset: Handset, { id, siteId }: HeldVisit) {
+export async function changeUnits(world: World, handset: Handset, { id, siteId }: DownloadedVisit) {
   const { chance } = world;
   const { engine, person } = handset;
   const shown = engine.view.get('visit', id)!;

@@ -80,7 +80,7 @@ export function checkUnblocked({ oracle }: World, { name, engine }: Handset) {
 
 export function checkConverged({ oracle }: World, { name, engine }: Handset) {
   const { records, held } = oracle.truth;
-  const isLive = (scope: string) => engine.held(scope) && !engine.held(scope)?.gone;
+  const isLive = (scope: string) => engine.downloaded(scope) && !engine.downloaded(scope)?.gone;
   for (const [key, row] of records) {
     const [type, id] = key.split('/') as ['entry', string];
     const visitId = visitIdOf(type, id, row);
@@ -112,7 +112,7 @@ export function checkConverged({ oracle }: World, { name, engine }: Handset) {
     }
   }
   for (const { id, scope } of engine.view.conflicts()) {
-    const isOpen = held.some((one) => one.id === id) || engine.held(scope)?.gone;
+    const isOpen = held.some((one) => one.id === id) || engine.downloaded(scope)?.gone;
     promise('Converged', isOpen, () => `${name} lists a closed conflict.`);
   }
 }

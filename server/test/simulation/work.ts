@@ -2,9 +2,9 @@ import { entryIdOf } from '@emw/core/records/fieldWork';
 import { contentOf } from '@emw/core/sync/device/report/compose';
 import { issueEdits, signatureEdit } from '@emw/core/sync/device/report/edits';
 import { canonicalFormOf, freezeContent } from '@emw/core/report/hash';
-import { versionsOf } from '@emw/core/sync/device/report/held';
+import { versionsOf } from '@emw/core/sync/device/report/downloaded';
 import type { Edit } from '@emw/core/sync/device/types';
-import { heldVisitOf, type HeldVisit } from '@emw/core/sync/device/visits';
+import { downloadedVisitOf, type DownloadedVisit } from '@emw/core/sync/device/visits';
 import { fieldKeyOf } from '@emw/core/sync/wire';
 import { sha256 } from '../../src/seed/localDevice';
 import { createRecord, editRecord } from '../../src/base/write/edit';
@@ -14,7 +14,7 @@ import { BAD } from './network';
 import type { Person } from './oracle';
 import type { World } from './world';
 
-type Work = (world: World, handset: Handset, visit: HeldVisit) => Promise<void>;
+type Work = (world: World, handset: Handset, visit: DownloadedVisit) => Promise<void>;
 
 const editOf = (visitId: string, recordType: string, recordId: string, values: object) =>
   ({ scope: `visit:${visitId}`, recordType, recordId, values }) as Edit;
@@ -28,12 +28,12 @@ function textOf({ chance, troubles }: World, fresh: string) {
 export const onVisit = (work: Work) => async (world: World, handset: Handset) => {
   const { chance, visitIds } = world;
   const id = chance.percent(60) ? visitIds[0] : chance.pick(visitIds)!;
-  const visit = heldVisitOf(handset.engine.view, id);
+  const visit = downloadedVisitOf(handset.engine.view, id);
   if (visit) await work(world, handset, visit);
 };
 
 /** Few fields, so that people meet in them. */
-function chooseField(world: World, { engine }: Handset, visit: HeldVisit) {
+function chooseField(world: World, { engine }: Handset, visit: DownloadedVisit) {
   const { chance } = world;
   const { check, reading, text } = world.stage.job.items;
   const fresh = world.fresh();

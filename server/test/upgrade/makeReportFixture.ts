@@ -5,7 +5,7 @@ import { freezeContent } from '@emw/core/report/hash';
 import { layoutOf } from '@emw/core/report/layout';
 import { contentOf } from '@emw/core/sync/device/report/compose';
 import { issueEdits, signatureEdit } from '@emw/core/sync/device/report/edits';
-import { versionsOf } from '@emw/core/sync/device/report/held';
+import { versionsOf } from '@emw/core/sync/device/report/downloaded';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { existsSync, writeFileSync } from 'node:fs';

@@ -2,7 +2,7 @@ import { FORMATS, REPORT_FORMAT } from '@emw/core/report/content';
 import { versionDifference } from '@emw/core/report/difference';
 import { freezeContent } from '@emw/core/report/hash';
 import { layoutOf } from '@emw/core/report/layout';
-import { reportStatusOf, versionsOf } from '@emw/core/sync/device/report/held';
+import { reportStatusOf, versionsOf } from '@emw/core/sync/device/report/downloaded';
 import { readdirSync, readFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { expect, test } from 'vitest';

@@ -26,9 +26,11 @@ export function awaitCopies(tx: Transaction, view: DeviceView, batch: Batch): vo
 }
 
 /** All batches leave the screen together, so that an older one never shows over a newer one's copy. */
-export function noteCurrent(tx: Transaction, current: string[], held: string[]): void {
+export function noteCurrent(tx: Transaction, current: string[], downloaded: string[]): void {
   if (tx.meta.awaited.length === 0) return;
-  const awaited = tx.meta.awaited.filter((one) => held.includes(one) && !current.includes(one));
+  const awaited = tx.meta.awaited.filter(
+    (one) => downloaded.includes(one) && !current.includes(one),
+  );
   tx.updateMeta({ awaited });
   if (awaited.length > 0) return;
   for (const [id, batch] of tx.all('batch')) {

@@ -142,7 +142,7 @@ export function realign(tx: Transaction, refusal: OrderRefusal, newId: () => str
     const repeats = sent.slice(known + 1).map(({ id }) => id);
     const lastReceipt = sent[known]?.sent?.receipt ?? null;
     tx.updateMeta({ lastBatchId, lastReceipt, outbox: [...repeats, ...outbox] });
-    // The server reports missing files only for held scopes, and these may have been purged.
+    // The server reports missing files only for downloaded scopes, and these may have been purged.
     const changes = sent.slice(known + 1).flatMap((batch) => batch.changes);
     for (const key of changes.flatMap(filesNamedByChange)) sendFileAgain(tx, key);
     return;

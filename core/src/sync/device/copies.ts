@@ -6,7 +6,7 @@ import {
   type Copy,
   type CopyRecord,
   type DownloadAnswer,
-  type HeldTags,
+  type DownloadedTags,
   type Patch,
 } from '../wire';
 import { sendFileAgain } from './queue';
@@ -21,7 +21,7 @@ const filesNamedIn = (records: CopyRecord[]): string[] =>
     return FILE_NAMING_TYPES.has(recordType) ? filesNamedBy(values) : [];
   });
 
-/** The files that each held copy names, by scope. */
+/** The files that each downloaded copy names, by scope. */
 export function filesNamedByCopies({
   copy,
   named,
@@ -48,11 +48,11 @@ export function withSites(view: DeviceView, scopes: Iterable<string>): Set<strin
 }
 
 /** The tags of as many of these scopes as one request may name, always with `me`. */
-export function heldTagsOf(
+export function downloadedTagsOf(
   tables: Tables,
   scopes: Iterable<string>,
   most: number = LIMITS.syncScopes,
-): HeldTags {
+): DownloadedTags {
   const page = [...new Set([ME_SCOPE, ...scopes])].slice(0, most);
   return Object.fromEntries(page.map((scope) => [scope, tables.tag.get(scope)?.tag ?? null]));
 }
@@ -88,11 +88,11 @@ const hasCopy = (tx: Transaction, scope: string): boolean =>
 function takePatch(tx: Transaction, patch: Patch, askedWith: string | null | undefined): void {
   const { scope, tag, beginsWhole, endsWhole } = patch;
   const { answers: answer } = tx.meta;
-  const held = tx.get('tag', scope);
+  const downloaded = tx.get('tag', scope);
   // The copy was discarded while the answer was on its way.
-  if (!beginsWhole && held?.tag !== askedWith) return;
+  if (!beginsWhole && downloaded?.tag !== askedWith) return;
 
-  const wholeSince = beginsWhole ? answer : held?.wholeSince;
+  const wholeSince = beginsWhole ? answer : downloaded?.wholeSince;
   for (const section of patch.sections) {
     const { order, records } = section;
     const key = sectionKeyOf(scope, sectionNameOf(section));
@@ -113,7 +113,7 @@ function takePatch(tx: Transaction, patch: Patch, askedWith: string | null | und
 export function takeCopies(
   tx: Transaction,
   answer: DownloadAnswer,
-  asked: HeldTags,
+  asked: DownloadedTags,
   { renew }: { renew: boolean },
 ): void {
   const answers = tx.meta.answers + 1;
@@ -150,8 +150,8 @@ export function takeCopies(
 
 export function renewScopes(tx: Transaction, scopes: string[]): void {
   for (const scope of scopes) {
-    const held = tx.get('scope', scope);
-    if (held) tx.put('scope', scope, { ...held, keptAt: tx.now });
+    const downloaded = tx.get('scope', scope);
+    if (downloaded) tx.put('scope', scope, { ...downloaded, keptAt: tx.now });
   }
 }
 

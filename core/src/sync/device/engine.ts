@@ -90,8 +90,8 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
 
     sync: () => runner.sync(),
     download: (visitIds) => runner.download(visitIds),
-    held: (scope) => tables.scope.get(scope),
-    heldScopes: () => [...tables.scope.values()],
+    downloaded: (scope) => tables.scope.get(scope),
+    downloadedScopes: () => [...tables.scope.values()],
     unsent: () => unsentWorkOf(tables, [...editor.unsaved.values()]),
     ownChanges: (scope) =>
       [

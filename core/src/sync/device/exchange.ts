@@ -5,12 +5,12 @@ import {
   syncAnswer,
   type DevicePosition,
   type DownloadAnswer,
-  type HeldTags,
+  type DownloadedTags,
   type SyncAnswer,
 } from '../wire';
 import { awaitCopies, noteCurrent } from './awaited';
 import { acknowledge, freezeBatch, realign, splitBatch, toWire } from './batches';
-import { heldTagsOf, renewScopes, takeCopies, withSites } from './copies';
+import { downloadedTagsOf, renewScopes, takeCopies, withSites } from './copies';
 import type { DevicePorts } from './ports';
 import { groupByRecord } from './queue';
 import { asFailure, failureOf, replyTo, type Reply } from './replies';
@@ -71,7 +71,7 @@ export class Exchange {
 
     for (;;) {
       const batch: Batch | undefined = lapsed ? undefined : await this.nextBatch(lastSequence);
-      const outdated = this.heldScopes().filter((scope) => !refreshed.has(scope));
+      const outdated = this.downloadedScopes().filter((scope) => !refreshed.has(scope));
       if (!batch && (outdated.length === 0 || this.isRepeating)) return lapsed;
       if (batch) this.report({ step: 'changes', done, total: done + this.waitingChanges });
 
@@ -135,7 +135,7 @@ export class Exchange {
   lacks(what: Lack): boolean {
     const counts = (scope: string): boolean =>
       what === 'later' ? this.lacking.has(scope) : this.lacking.get(scope) === 'behind';
-    return this.lacking.size > 0 && this.heldScopes().some(counts);
+    return this.lacking.size > 0 && this.downloadedScopes().some(counts);
   }
 
   private async beginDownload(ids: string[], catchUp: Round): Promise<SyncFailure | null> {
@@ -146,7 +146,7 @@ export class Exchange {
       visits.every((scope) => this.store.tables.scope.has(scope));
     if (isUnderWay) return this.store.commit((tx) => renewScopes(tx, visits)).then(() => null);
 
-    let held: HeldTags = {};
+    let held: DownloadedTags = {};
     const fetch = () => {
       held = this.tagsToDownload(ids);
       const request = { ...this.position, held, room: this.room.size };
@@ -191,7 +191,7 @@ export class Exchange {
   private take(
     tx: Transaction,
     answer: DownloadAnswer,
-    asked: HeldTags,
+    asked: DownloadedTags,
     options: { renew: boolean },
   ): void {
     takeCopies(tx, answer, asked, options);
@@ -201,7 +201,7 @@ export class Exchange {
     for (const scope of answer.later ?? []) this.lacking.set(scope, 'later');
     this.sectionsLeft = answer.sectionsLeft ?? { behind: 0, later: 0 };
     const current = scopes.filter((scope) => !this.lacking.has(scope));
-    noteCurrent(tx, current, this.heldScopes());
+    noteCurrent(tx, current, this.downloadedScopes());
   }
 
   get waitingChanges(): number {
@@ -224,7 +224,7 @@ export class Exchange {
     return { deviceId, previousBatchId: lastBatchId, previousReceipt: lastReceipt };
   }
 
-  private heldScopes(): string[] {
+  private downloadedScopes(): string[] {
     return [...withSites(this.view, [ME_SCOPE, ...this.store.tables.scope.keys()])];
   }
 
@@ -237,19 +237,22 @@ export class Exchange {
   }
 
   /** A batch's own scopes come first, since its changes wait for those copies. */
-  private tagsToSend(batch: Batch | undefined, outdated: string[]): HeldTags {
+  private tagsToSend(batch: Batch | undefined, outdated: string[]): DownloadedTags {
     if (this.isRepeating) return {};
-    // The held visits tell the server which part of a site comes first.
-    const others = this.lacking.size > 0 ? this.heldScopes() : [];
-    if (!batch) return heldTagsOf(this.store.tables, [...outdated, ...others]);
+    // The downloaded visits tell the server which part of a site comes first.
+    const others = this.lacking.size > 0 ? this.downloadedScopes() : [];
+    if (!batch) return downloadedTagsOf(this.store.tables, [...outdated, ...others]);
     const isLast = this.waitingChanges === batch.changes.length;
     const own = batch.changes.map(({ scope }) => scope);
     const scopes = withSites(this.view, own);
-    return heldTagsOf(this.store.tables, [...scopes, ...(isLast ? this.heldScopes() : others)]);
+    return downloadedTagsOf(this.store.tables, [
+      ...scopes,
+      ...(isLast ? this.downloadedScopes() : others),
+    ]);
   }
 
-  /** The site of a visit that is neither held nor on the schedule may be any that is held. */
-  private tagsToDownload(visitIds: string[]): HeldTags {
+  /** The site of a visit that is neither downloaded nor on the schedule may be any downloaded one. */
+  private tagsToDownload(visitIds: string[]): DownloadedTags {
     const { view, store } = this;
     const siteIds = visitIds.map(
       (id) => (view.get('visit', id) ?? view.get('scheduleItem', id))?.values.siteId,
@@ -261,10 +264,10 @@ export class Exchange {
       ...(siteIds.includes(undefined) ? anySite : []),
     ];
     const held = scopes.filter((scope) => store.tables.tag.has(scope));
-    return heldTagsOf(store.tables, held, TAGS_PER_DOWNLOAD);
+    return downloadedTagsOf(store.tables, held, TAGS_PER_DOWNLOAD);
   }
 
-  private ask(batch: Batch | undefined, held: HeldTags): Promise<Reply<SyncAnswer>> {
+  private ask(batch: Batch | undefined, held: DownloadedTags): Promise<Reply<SyncAnswer>> {
     const changes = batch?.changes.map(toWire) ?? [];
     const request = {
       ...this.position,
@@ -305,7 +308,7 @@ export class Exchange {
     this.failures.set(batch.id, failures);
     if (failures < FAILURES_BEFORE_SPLIT) return undefined;
     const scopes = batch.changes.map(({ scope }) => scope);
-    const read = await this.ask(undefined, heldTagsOf(this.store.tables, scopes));
+    const read = await this.ask(undefined, downloadedTagsOf(this.store.tables, scopes));
     // With no network at all, the batch's size is not in question.
     if (mayBeTooLong && isSilence(read)) this.failures.delete(batch.id);
     return read;

@@ -49,7 +49,7 @@ export class DeviceFiles {
     return (isHere ? await this.ports.storage.readFile(key) : null) ?? this.fetches.fetch(key);
   }
 
-  /** Fetches the photos and signatures of held visits, so that their reports can be drawn offline. */
+  /** Fetches the photos and signatures of downloaded visits, so that their reports can be drawn offline. */
   async fetchNamed(shouldYield: () => boolean): Promise<'ended' | 'no_room'> {
     const { file, scope: scopes } = this.store.tables;
     const named = filesNamedByCopies(this.store.tables);

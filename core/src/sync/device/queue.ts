@@ -117,9 +117,14 @@ export function enqueue(tx: Transaction, change: LocalChange): void {
   tx.remove('rejected', key);
   tx.put('pending', key, collapse(tx.get('pending', key), newest));
 
-  const held = tx.get('scope', change.scope);
-  const firstEditAt = held?.firstEditAt ?? tx.now;
-  tx.put('scope', change.scope, { ...held, scope: change.scope, keptAt: tx.now, firstEditAt });
+  const downloaded = tx.get('scope', change.scope);
+  const firstEditAt = downloaded?.firstEditAt ?? tx.now;
+  tx.put('scope', change.scope, {
+    ...downloaded,
+    scope: change.scope,
+    keptAt: tx.now,
+    firstEditAt,
+  });
 
   for (const fileKey of filesNamedByChange(change)) {
     const file = tx.get('file', fileKey);

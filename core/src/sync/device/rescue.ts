@@ -1,7 +1,7 @@
 import { definitionOf, type Values } from '../../records/registry';
 import { filesNamedBy } from '../../records/relations';
 import type { AnswerRow, Block, ReportLayout } from '../../report/blocks';
-import { versionsOf } from './report/held';
+import { versionsOf } from './report/downloaded';
 import { layoutOf } from '../../report/layout';
 import { joined } from '../../utils/text';
 import { idInScope } from '../scopes';
@@ -100,7 +100,7 @@ function blocksOf(
 export const strandedScopesOf = (engine: DeviceEngine): string[] => [
   ...new Set([
     ...engine.unsent().scopes,
-    ...engine.heldScopes().flatMap(({ scope, gone }) => (gone ? [scope] : [])),
+    ...engine.downloadedScopes().flatMap(({ scope, gone }) => (gone ? [scope] : [])),
   ]),
 ];
 

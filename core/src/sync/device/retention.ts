@@ -25,12 +25,14 @@ function irreplaceableScopes(tables: Tables): string[] {
 
 /** The launch purge. It never touches a change or a file, so a wrong clock cannot lose work. */
 export function purgeExpired(tx: Transaction, view: DeviceView): void {
-  const held = [...tx.tables.scope.values()];
-  const fresh = held.filter(({ keptAt }) => !hasExpired(keptAt, tx.now)).map(({ scope }) => scope);
+  const downloaded = [...tx.tables.scope.values()];
+  const fresh = downloaded
+    .filter(({ keptAt }) => !hasExpired(keptAt, tx.now))
+    .map(({ scope }) => scope);
   const kept = withSites(view, [...fresh, ...irreplaceableScopes(tx.tables)]);
   if (kept.size > 0) kept.add(ME_SCOPE);
 
-  const scopes = held.map(({ scope }) => scope).filter((scope) => !kept.has(scope));
+  const scopes = downloaded.map(({ scope }) => scope).filter((scope) => !kept.has(scope));
   const drafts = [...tx.tables.draft].filter(([, { savedAt }]) => hasExpired(savedAt, tx.now));
   for (const scope of scopes) dropScope(tx, scope);
   for (const [key] of drafts) tx.remove('draft', key);

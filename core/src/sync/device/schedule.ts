@@ -1,7 +1,7 @@
 import { placeInCalendarOf } from '../../rules/finishedVisits';
 import type { DayVisit } from '../../rules/myDay';
 import type { DeviceEngine } from './types';
-import { answerCountOf, deviceVisitStatusOf, heldVisitOf, type AnswerCount } from './visits';
+import { answerCountOf, deviceVisitStatusOf, downloadedVisitOf, type AnswerCount } from './visits';
 
 export interface ScheduledVisit extends DayVisit {
   /** Null until it is downloaded. */
@@ -20,20 +20,21 @@ export function scheduleOf(engine: DeviceEngine, memberId: string): ScheduledVis
   const ids = new Set([...view.all('scheduleItem'), ...made].map(({ id }) => id));
 
   return [...ids].flatMap((id) => {
-    const held = heldVisitOf(view, id);
+    const downloaded = downloadedVisitOf(view, id);
     const item = view.get('scheduleItem', id)?.values;
-    const details = held
+    const details = downloaded
       ? {
-          siteId: held.siteId,
-          title: held.request.title,
-          priority: held.request.priority,
-          customerName: held.customer.name,
-          siteName: held.site.name,
-          addressText: held.site.addressText,
-          startAt: placeInCalendarOf(held.visit).startAt,
-          endAt: placeInCalendarOf(held.visit).endAt,
-          cancelReason: held.visit.cancelReason,
-          unitCount: held.units.filter(({ equipment, takenOff }) => equipment && !takenOff).length,
+          siteId: downloaded.siteId,
+          title: downloaded.request.title,
+          priority: downloaded.request.priority,
+          customerName: downloaded.customer.name,
+          siteName: downloaded.site.name,
+          addressText: downloaded.site.addressText,
+          startAt: placeInCalendarOf(downloaded.visit).startAt,
+          endAt: placeInCalendarOf(downloaded.visit).endAt,
+          cancelReason: downloaded.visit.cancelReason,
+          unitCount: downloaded.units.filter(({ equipment, takenOff }) => equipment && !takenOff)
+            .length,
         }
       : item;
     if (!details) return [];
@@ -41,8 +42,8 @@ export function scheduleOf(engine: DeviceEngine, memberId: string): ScheduledVis
       ...details,
       id,
       status: deviceVisitStatusOf(engine, id, unsent),
-      answers: held && answerCountOf(view, held),
-      isOwn: !item || held?.visit.createdBy === memberId,
+      answers: downloaded && answerCountOf(view, downloaded),
+      isOwn: !item || downloaded?.visit.createdBy === memberId,
       hasUnsent: unsent.scopes.has(`visit:${id}`),
       conflicts: view.conflictsToReview().filter(({ visitId }) => visitId === id).length,
     };

@@ -4,7 +4,7 @@ import { definitionOf, fieldLabelOf, type RecordType, type Values } from '../../
 import type { FieldSubject } from '../../records/stored';
 import { idInScope } from '../scopes';
 import type { DeviceView, LocalChange } from './types';
-import { heldVisitOf } from './visits';
+import { downloadedVisitOf } from './visits';
 
 export interface ScopeName {
   title: string;
@@ -15,9 +15,12 @@ export interface ScopeName {
 export function scopeNameOf(view: DeviceView, scope: string): ScopeName {
   const visitId = idInScope('visit', scope);
   if (visitId) {
-    const held = heldVisitOf(view, visitId);
-    if (held) {
-      return { title: held.request.title, place: `${held.customer.name} · ${held.site.name}` };
+    const downloaded = downloadedVisitOf(view, visitId);
+    if (downloaded) {
+      return {
+        title: downloaded.request.title,
+        place: `${downloaded.customer.name} · ${downloaded.site.name}`,
+      };
     }
     const item = view.get('scheduleItem', visitId)?.values;
     if (!item) return { title: 'A visit', place: null };

@@ -1,5 +1,5 @@
 import type { CopyRecord } from '../wire';
-import type { Draft, HeldScope, LocalChange, LocalFile, RejectedChange } from './types';
+import type { Draft, DownloadedScope, LocalChange, LocalFile, RejectedChange } from './types';
 
 /** Raise it, with a migration, whenever the shape of a stored value changes. */
 export const DEVICE_FORMAT = 2;
@@ -29,7 +29,7 @@ export interface StoredCopy {
   answer: number;
 }
 
-export interface HeldTag {
+export interface DownloadedTag {
   tag: string;
   /** While a whole copy arrives in parts: the answer that began it, and whether it replaces none. */
   wholeSince?: number;
@@ -49,8 +49,8 @@ export interface Rows {
   section: StoredCopy;
   /** The files that a section names, under its key. */
   named: string[];
-  tag: HeldTag;
-  scope: HeldScope;
+  tag: DownloadedTag;
+  scope: DownloadedScope;
   pending: LocalChange;
   rejected: RejectedChange;
   batch: Batch;

@@ -94,7 +94,7 @@ export interface LocalFile {
 }
 
 /** What the device knows of a scope that it holds. */
-export interface HeldScope {
+export interface DownloadedScope {
   scope: string;
   /** The last download or local edit. */
   keptAt: number;
@@ -198,8 +198,8 @@ export interface DeviceEngine {
   sync(): Promise<SyncFailure | null>;
   /** Fetches these visits, their sites and `me`, and keeps them for seven days. */
   download(visitIds: string[]): Promise<SyncFailure | null>;
-  held(scope: string): HeldScope | undefined;
-  heldScopes(): HeldScope[];
+  downloaded(scope: string): DownloadedScope | undefined;
+  downloadedScopes(): DownloadedScope[];
   /** Computed when asked, in time that grows with the backlog. */
   unsent(): UnsentWork;
   /** What this device has changed in a scope: all that is unsent, and what it sent in the last seven days. */

@@ -25,7 +25,7 @@ export interface VisitUnit {
   takenOff: boolean;
 }
 
-export interface HeldVisit {
+export interface DownloadedVisit {
   id: string;
   visit: CopiedValues<'visit'>;
   request: CopiedValues<'request'>;
@@ -56,7 +56,7 @@ export const allWorkOf = (view: DeviceView, visitId: string): ShownRecord<WorkTy
   Object.values(visitWorkOf(view, visitId)).flat();
 
 /** Everything that a visit's form needs, or null until it is downloaded. A new object on each call. */
-export function heldVisitOf(view: DeviceView, id: string): HeldVisit | null {
+export function downloadedVisitOf(view: DeviceView, id: string): DownloadedVisit | null {
   const visit = view.get('visit', id)?.values;
   const request = visit && view.get('request', visit.requestId)?.values;
   const site = request && view.get('site', request.siteId)?.values;
@@ -84,14 +84,14 @@ export interface AnswerCount {
 /** Answered items among `units`, by default those that are on the visit. */
 export function answerCountOf(
   view: DeviceView,
-  held: HeldVisit,
-  units = held.units.filter(({ takenOff }) => !takenOff),
+  downloaded: DownloadedVisit,
+  units = downloaded.units.filter(({ takenOff }) => !takenOff),
 ): AnswerCount {
   const unitIds = new Set(units.map(({ id }) => id));
   const answered = view
-    .where('entry', 'visitId', held.id)
+    .where('entry', 'visitId', downloaded.id)
     .filter(({ values }) => unitIds.has(values.unitId) && values.value?.trim());
-  return { done: answered.length, total: units.length * held.template.items.length };
+  return { done: answered.length, total: units.length * downloaded.template.items.length };
 }
 
 /** A signature is a record of its own, and may travel in a later batch than its version. */
@@ -112,18 +112,18 @@ export function deviceVisitStatusOf(
   unsent: UnsentWork = engine.unsent(),
 ): VisitStatus {
   const { view } = engine;
-  const held = heldVisitOf(view, visitId);
-  if (!held) return view.get('scheduleItem', visitId)?.values.status ?? 'planned';
-  const scope = engine.held(visitScope(visitId));
+  const downloaded = downloadedVisitOf(view, visitId);
+  if (!downloaded) return view.get('scheduleItem', visitId)?.values.status ?? 'planned';
+  const scope = engine.downloaded(visitScope(visitId));
   return visitStatusOf({
-    cancelled: held.visit.cancelReason !== null,
+    cancelled: downloaded.visit.cancelReason !== null,
     hasReport: view.where('report', 'visitId', visitId).length > 0,
     hasWork: allWorkOf(view, visitId).length > 0,
     unsettled:
       unsent.scopes.has(visitScope(visitId)) ||
       Boolean(scope?.gone) ||
       // The server stops waiting for a file that only a corrected version names.
-      (Boolean(scope?.missingFiles) && held.visit.status !== 'synced') ||
+      (Boolean(scope?.missingFiles) && downloaded.visit.status !== 'synced') ||
       lacksSignature(view, visitId) ||
       view.conflicts().some((conflict) => conflict.visitId === visitId),
     downloaded: true,
@@ -136,13 +136,17 @@ export interface VisitTimes {
 }
 
 /** The times that someone has set, else the first edit and now. */
-export function proposedTimesOf(engine: DeviceEngine, held: HeldVisit, now: number): VisitTimes {
+export function proposedTimesOf(
+  engine: DeviceEngine,
+  downloaded: DownloadedVisit,
+  now: number,
+): VisitTimes {
   // Work recorded on another device has no first edit here.
-  const planned = Math.min(Date.parse(held.visit.startAt), now);
-  const firstEditAt = engine.held(visitScope(held.id))?.firstEditAt ?? planned;
-  const startedAt = held.visit.startedAt ?? new Date(firstEditAt).toISOString();
+  const planned = Math.min(Date.parse(downloaded.visit.startAt), now);
+  const firstEditAt = engine.downloaded(visitScope(downloaded.id))?.firstEditAt ?? planned;
+  const startedAt = downloaded.visit.startedAt ?? new Date(firstEditAt).toISOString();
   const endedAt = new Date(Math.max(now, Date.parse(startedAt))).toISOString();
-  return { startedAt, endedAt: held.visit.endedAt ?? endedAt };
+  return { startedAt, endedAt: downloaded.visit.endedAt ?? endedAt };
 }
 
 export interface EarlierReading {

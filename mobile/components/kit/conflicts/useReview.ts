@@ -42,8 +42,8 @@ const ignore = (): void => undefined;
 
 export function useReview(conflict: OpenConflict): Review {
   const shown = useDevice(({ view }) => view.get(conflict.recordType, conflict.recordId));
-  const isHeldHere = useDevice(({ view }) => view.deviceId === conflict.deviceId);
-  const heldValue = heldValueOf(conflict, isHeldHere ? shown : undefined);
+  const isDownloadedHere = useDevice(({ view }) => view.deviceId === conflict.deviceId);
+  const heldValue = heldValueOf(conflict, isDownloadedHere ? shown : undefined);
   const from = [heldValue, conflict.serverValue];
   const [chosen, setChosen] = useState<{ pick: ConflictPick; from: unknown[] }>();
   const [outdatedText, setOutdatedText] = useState<string>();

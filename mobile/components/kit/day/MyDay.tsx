@@ -45,7 +45,7 @@ function useSchedule(): ScheduledVisit[] | null {
 }
 
 function NoVisitsToday({ hasOthers }: { hasOthers: boolean }): ReactElement {
-  const isLoaded = useDevice((engine) => engine.held(ME_SCOPE) !== undefined);
+  const isLoaded = useDevice((engine) => engine.downloaded(ME_SCOPE) !== undefined);
   const busy = useDevice((engine) => engine.status().busy);
   if (!isLoaded && busy) return <LoadingState label="Fetching your schedule…" />;
   if (!isLoaded) {

@@ -35,7 +35,7 @@ export function useScheduleNews(visits: ScheduledVisit[], now: number): Schedule
   const withdrawn = seen ? withdrawnOf(visits, seen, now) : [];
 
   // With no news to acknowledge, the schedule on screen counts as seen.
-  const isLoaded = useDevice((engine) => engine.held(ME_SCOPE) !== undefined);
+  const isLoaded = useDevice((engine) => engine.downloaded(ME_SCOPE) !== undefined);
   const unseen = JSON.stringify(seenScheduleOf(visits));
   const isQuiet = useIsFocused() && isLoaded && byVisit.size + withdrawn.length === 0;
   const isBehind = isQuiet && unseen !== JSON.stringify(seen);

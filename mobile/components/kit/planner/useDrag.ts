@@ -43,12 +43,12 @@ export function useDrag(options: DragOptions): {
   useEffect(() => {
     latest.current = options;
   });
-  const held = useRef<{ item: Dragged; measured: Promise<void> } | null>(null);
+  const lifted = useRef<{ item: Dragged; measured: Promise<void> } | null>(null);
 
   const { controls, landingNow } = useMemo(() => {
     async function landingNow(): Promise<Landing | null> {
-      if (!held.current) return null;
-      const { item, measured } = held.current;
+      if (!lifted.current) return null;
+      const { item, measured } = lifted.current;
       await measured;
       const belowCardTop = 'visit' in item ? grip.get() : 0;
       const under = zones.at(pointer.get());
@@ -58,15 +58,15 @@ export function useDrag(options: DragOptions): {
       zones,
       pointer,
       grip,
-      isUnderWay: () => held.current !== null,
+      isUnderWay: () => lifted.current !== null,
       start(item) {
-        held.current = { item, measured: zones.measure() };
+        lifted.current = { item, measured: zones.measure() };
         setDragged(item);
       },
       finish(isDropped) {
-        const item = held.current?.item;
+        const item = lifted.current?.item;
         void landingNow().then((place) => {
-          setTimeout(() => (held.current = null));
+          setTimeout(() => (lifted.current = null));
           setDragged(null);
           setLanding(null);
           if (isDropped && item && place) latest.current.onDrop(item, place);

@@ -36,7 +36,8 @@ export function useMoves(stored: PlannerVisit[] | undefined): Moves {
     if (pending[visit.id] || (technicianId === visit.technicianId && startAt === visit.startAt))
       return;
     const place = { technicianId, startAt, endAt };
-    const hold = (held?: Place): void => setPending((others) => ({ ...others, [visit.id]: held }));
+    const hold = (target?: Place): void =>
+      setPending((others) => ({ ...others, [visit.id]: target }));
     hold(place);
     void run(() => save(visit, place)).then(() => hold(undefined));
   }

@@ -4,10 +4,10 @@ import type { ReportLayout } from '@emw/core/report/blocks';
 import { contentOf } from '@emw/core/sync/device/report/compose';
 import { issueEdits, signatureEdit, type Ending } from '@emw/core/sync/device/report/edits';
 import { freezeContent } from '@emw/core/report/hash';
-import { versionsOf } from '@emw/core/sync/device/report/held';
+import { versionsOf } from '@emw/core/sync/device/report/downloaded';
 import { layoutOf } from '@emw/core/report/layout';
 import type { Edit } from '@emw/core/sync/device/types';
-import type { HeldVisit } from '@emw/core/sync/device/visits';
+import type { DownloadedVisit } from '@emw/core/sync/device/visits';
 import { sha256 } from '@/lib/platform/hash';
 import { newId } from '@/lib/platform/ids';
 import { device } from '@/stores/device';
@@ -50,20 +50,20 @@ function issuedVersion(visitId: string, versionId?: string): Preview | undefined
 
 /** Issues the next version, or with `signing` adds a signature to that issued one. */
 export function CompleteScreen({
-  held,
+  downloaded,
   signing,
 }: {
-  held: HeldVisit;
+  downloaded: DownloadedVisit;
   signing?: string;
 }): ReactElement {
-  const [preview, setPreview] = useState(() => issuedVersion(held.id, signing));
-  const locked = useVisitLock(held.id);
-  if (preview) return <SigningScreen visitId={held.id} {...preview} />;
-  if (locked) return <Redirect href={`/visits/${held.id}/reports`} />;
+  const [preview, setPreview] = useState(() => issuedVersion(downloaded.id, signing));
+  const locked = useVisitLock(downloaded.id);
+  if (preview) return <SigningScreen visitId={downloaded.id} {...preview} />;
+  if (locked) return <Redirect href={`/visits/${downloaded.id}/reports`} />;
   return (
     <CompletionCheck
-      held={held}
-      onConfirmed={(completion) => freezeNextVersion(held.id, completion).then(setPreview)}
+      downloaded={downloaded}
+      onConfirmed={(completion) => freezeNextVersion(downloaded.id, completion).then(setPreview)}
     />
   );
 }

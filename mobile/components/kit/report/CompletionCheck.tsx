@@ -7,7 +7,11 @@ import { completesOwnWork } from '@emw/core/rules/finishedVisits';
 import { unparsedReadingsOf, type UnparsedReading } from '@emw/core/sync/device/refusedText';
 import type { NewVersion } from '@emw/core/sync/device/report/compose';
 import type { DeviceEngine, Edit } from '@emw/core/sync/device/types';
-import { proposedTimesOf, type HeldVisit, type VisitTimes } from '@emw/core/sync/device/visits';
+import {
+  proposedTimesOf,
+  type DownloadedVisit,
+  type VisitTimes,
+} from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
@@ -43,7 +47,7 @@ const confirmEnd = async (endedAt: string, now: number): Promise<boolean> =>
   });
 
 /** Text typed for a unit that has since left the visit cannot be reached, so it blocks nothing. */
-const unparsedOf = (engine: DeviceEngine, { id, units }: HeldVisit): UnparsedReading[] =>
+const unparsedOf = (engine: DeviceEngine, { id, units }: DownloadedVisit): UnparsedReading[] =>
   unparsedReadingsOf(engine, id).filter(({ unitId }) => units.some((unit) => unit.id === unitId));
 
 export interface Completion extends Required<Pick<NewVersion, 'performerId' | 'proposedTimes'>> {
@@ -52,27 +56,30 @@ export interface Completion extends Required<Pick<NewVersion, 'performerId' | 'p
 }
 
 interface CompletionCheckProps {
-  held: HeldVisit;
+  downloaded: DownloadedVisit;
   /** Runs once the typed times are stored. What it throws is shown. */
   onConfirmed(completion: Completion): Promise<void>;
 }
 
-export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): ReactElement {
-  const unparsed = useDevice((engine) => unparsedOf(engine, held));
+export function CompletionCheck({ downloaded, onConfirmed }: CompletionCheckProps): ReactElement {
+  const unparsed = useDevice((engine) => unparsedOf(engine, downloaded));
   // The first edit is dated no earlier than the last sync, so a slow clock must be corrected alike.
   const lastSyncAt = useDevice((engine) => engine.status().lastSyncAt);
   const now = Math.max(useNow(), lastSyncAt ?? 0);
-  const [began] = useState(() => ({ held, shown: device().view.get('visit', held.id) }));
-  const proposed = useDevice((engine) => proposedTimesOf(engine, began.held, now));
+  const [began] = useState(() => ({
+    downloaded,
+    shown: device().view.get('visit', downloaded.id),
+  }));
+  const proposed = useDevice((engine) => proposedTimesOf(engine, began.downloaded, now));
   const [typed, setTyped] = useState<Partial<VisitTimes>>({});
   const [failure, setFailure] = useState<string>();
   const [busy, setBusy] = useState(false);
   const zone = workspaceZone();
 
-  const { technicianId } = held.visit;
+  const { technicianId } = downloaded.visit;
   const myId = useSession(({ me }) => me?.member.id) ?? technicianId;
   const isOwnWork = completesOwnWork(useRole()) || myId === technicianId;
-  const asksWho = !useDevice((engine) => isIssued(engine, held.id)) && !isOwnWork;
+  const asksWho = !useDevice((engine) => isIssued(engine, downloaded.id)) && !isOwnWork;
   const [saysMine, setSaysMine] = useState(false);
   const performerId = isOwnWork || saysMine ? myId : technicianId;
 
@@ -91,14 +98,14 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
     if (!endedAt || TIMES.some(errorOf) || !(await confirmEnd(endedAt, now))) return;
     setBusy(true);
     const editOf = (values: Partial<VisitTimes>): Edit => ({
-      scope: visitScope(held.id),
+      scope: visitScope(downloaded.id),
       recordType: 'visit',
-      recordId: held.id,
+      recordId: downloaded.id,
       values,
       shown: began.shown,
     });
     const set = TIMES.filter((field) => typed[field] !== undefined);
-    const unset = TIMES.filter((field) => !set.includes(field) && !began.held.visit[field]);
+    const unset = TIMES.filter((field) => !set.includes(field) && !began.downloaded.visit[field]);
     const only = (fields: typeof set): Partial<VisitTimes> =>
       Object.fromEntries(fields.map((field) => [field, times[field]]));
     const proposedTimes = only(unset);
@@ -115,8 +122,8 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
   return (
     <Screen
       title="Complete the visit"
-      subtitle={held.request.title}
-      back={`/visits/${held.id}`}
+      subtitle={downloaded.request.title}
+      back={`/visits/${downloaded.id}`}
       status={<SyncPill />}
       width="form"
       footer={
@@ -132,7 +139,7 @@ export function CompletionCheck({ held, onConfirmed }: CompletionCheckProps): Re
       {failure ? (
         <Banner tone="danger" title="The report could not be made" message={failure} />
       ) : null}
-      <OpenItems held={held} unparsed={unparsed} />
+      <OpenItems downloaded={downloaded} unparsed={unparsed} />
       {asksWho && (
         <WhoWorked
           candidateIds={[technicianId, myId]}

@@ -4,7 +4,7 @@ import { entryIdOf } from '@emw/core/records/fieldWork';
 import { NOT_RECORDED } from '@emw/core/report/wording';
 import { joined } from '@emw/core/utils/text';
 import type { UnparsedReading } from '@emw/core/sync/device/refusedText';
-import type { HeldVisit } from '@emw/core/sync/device/visits';
+import type { DownloadedVisit } from '@emw/core/sync/device/visits';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
@@ -18,13 +18,13 @@ const openItem = (visitId: string, unitId: string, itemId: string): void =>
   router.dismissTo(`/visits/${visitId}?unit=${unitId}&item=${itemId}`);
 
 interface OpenItemsProps {
-  held: HeldVisit;
+  downloaded: DownloadedVisit;
   unparsed: UnparsedReading[];
 }
 
 /** What stands between a visit and a full report. Each row leads to its item. */
-export function OpenItems({ held, unparsed }: OpenItemsProps): ReactElement {
-  const { id: visitId, units, template } = held;
+export function OpenItems({ downloaded, unparsed }: OpenItemsProps): ReactElement {
+  const { id: visitId, units, template } = downloaded;
   const entries = useDevice(({ view }) => view.where('entry', 'visitId', visitId));
   const covered = new Set([
     ...entries.filter(({ values }) => values.value?.trim()).map(({ id }) => id),

@@ -1,5 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { reportStatusOf } from '@emw/core/sync/device/report/held';
+import { reportStatusOf } from '@emw/core/sync/device/report/downloaded';
 import { versionNameOf } from '@emw/core/report/versions';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { discardRefusedText } from '@emw/core/sync/device/refusedText';
 import { undoingOf } from '@emw/core/sync/device/report/abandonedCorrection';
-import { heldVisitOf } from '@emw/core/sync/device/visits';
+import { downloadedVisitOf } from '@emw/core/sync/device/visits';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
@@ -25,8 +25,8 @@ export function StopCorrectingSheet({
 }: StopCorrectingSheetProps): ReactElement | null {
   const records = useVisitRecords(visitId);
   const undoing = useMemo(() => {
-    const held = records && heldVisitOf(device().view, visitId);
-    return held && undoingOf(device(), held, openedAt);
+    const downloaded = records && downloadedVisitOf(device().view, visitId);
+    return downloaded && undoingOf(device(), downloaded, openedAt);
   }, [records, visitId, openedAt]);
   const [busy, setBusy] = useState(false);
   if (!undoing) return null;

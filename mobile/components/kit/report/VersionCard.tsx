@@ -3,9 +3,9 @@ import { versionDifference } from '@emw/core/report/difference';
 import { shortHashOf } from '@emw/core/report/hash';
 import {
   versionsCorrectedBy,
-  type HeldSignature,
-  type HeldVersion,
-} from '@emw/core/sync/device/report/held';
+  type DownloadedSignature,
+  type DownloadedVersion,
+} from '@emw/core/sync/device/report/downloaded';
 import { layoutOf } from '@emw/core/report/layout';
 import { latestOf, versionNameOf } from '@emw/core/report/versions';
 import { OUTCOME_NAMES } from '@emw/core/records/fieldWork';
@@ -25,8 +25,8 @@ import { ReportPreview } from './ReportPreview';
 import { sharePdf } from './sharePdf';
 
 interface PrintingProps {
-  version: HeldVersion;
-  signature: HeldSignature | null;
+  version: DownloadedVersion;
+  signature: DownloadedSignature | null;
   current: boolean;
 }
 
@@ -87,8 +87,8 @@ export function VersionCard({
   version,
   all,
 }: {
-  version: HeldVersion;
-  all: HeldVersion[];
+  version: DownloadedVersion;
+  all: DownloadedVersion[];
 }): ReactElement {
   const { id, visitId, signatures, outcome, pdfKey, correctionReason, createdAt } = version;
   const current = latestOf(all).includes(version);

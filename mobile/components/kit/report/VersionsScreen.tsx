@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { versionsOf } from '@emw/core/sync/device/report/held';
-import type { HeldVisit } from '@emw/core/sync/device/visits';
+import { versionsOf } from '@emw/core/sync/device/report/downloaded';
+import type { DownloadedVisit } from '@emw/core/sync/device/visits';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -10,7 +10,11 @@ import { ReportActions } from './ReportActions';
 import { ReportBanner } from './ReportBanner';
 import { VersionCard } from './VersionCard';
 
-export function VersionsScreen({ held: { id, request } }: { held: HeldVisit }): ReactElement {
+export function VersionsScreen({
+  downloaded: { id, request },
+}: {
+  downloaded: DownloadedVisit;
+}): ReactElement {
   const records = useDevice(({ view }) =>
     view
       .where('report', 'visitId', id)

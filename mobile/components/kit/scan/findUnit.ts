@@ -25,8 +25,8 @@ const NOT_DOWNLOADED: Miss = {
 export async function findUnit(text: string, online: boolean): Promise<string | Miss> {
   const code = labelCodeIn(text);
   if (!code) return NOT_A_LABEL;
-  const [held] = device().view.where('equipment', 'qrCode', code);
-  if (held) return held.id;
+  const [downloaded] = device().view.where('equipment', 'qrCode', code);
+  if (downloaded) return downloaded.id;
   if (!online) return NOT_DOWNLOADED;
   try {
     return (await getJson<{ id: string }>(`/labels/${code}`)).id;

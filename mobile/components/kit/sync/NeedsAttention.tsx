@@ -142,7 +142,7 @@ export function NeedsAttention(): ReactElement | null {
   const { stuck } = useBacklog();
   const { rejected, files } = useDevice((engine) => engine.unsent());
   const gone = useDevice((engine) =>
-    engine.heldScopes().flatMap((held) => (held.gone ? held.scope : [])),
+    engine.downloadedScopes().flatMap((downloaded) => (downloaded.gone ? downloaded.scope : [])),
   );
   if (stuck === 0) return null;
   const records = groupByRecord(rejected.filter(({ scope }) => !gone.includes(scope)));

@@ -3,7 +3,7 @@ import { expiryOf } from '@emw/core/rules/retention';
 import { strandedScopesOf } from '@emw/core/sync/device/rescue';
 import { scopeNameOf } from '@emw/core/sync/device/subjects';
 import type { DeviceEngine } from '@emw/core/sync/device/types';
-import { heldVisitOf } from '@emw/core/sync/device/visits';
+import { downloadedVisitOf } from '@emw/core/sync/device/visits';
 import { idInScope } from '@emw/core/sync/scopes';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -21,12 +21,12 @@ import { useBacklog } from './useBacklog';
 function storedVisitsOf(engine: DeviceEngine) {
   const stranded = new Set(strandedScopesOf(engine));
   return engine
-    .heldScopes()
+    .downloadedScopes()
     .filter(({ scope }) => idInScope('visit', scope))
     .map(({ scope, keptAt }) => ({
       scope,
       ...scopeNameOf(engine.view, scope),
-      isReady: heldVisitOf(engine.view, idInScope('visit', scope) ?? '') !== null,
+      isReady: downloadedVisitOf(engine.view, idInScope('visit', scope) ?? '') !== null,
       until: stranded.has(scope) ? 'its work is sent' : formatDate(expiryOf(keptAt)),
     }));
 }

@@ -29,7 +29,7 @@ const measured = new WeakMap<object, { stamp: string; backlog: Backlog }>();
 // Reading the backlog takes longer as it grows, so it is read again only when a count has moved.
 function backlogOf(engine: DeviceEngine): Backlog {
   const { waitingChanges, waitingFiles, rejectedChanges, busy, saveFailure } = engine.status();
-  const gone = engine.heldScopes().filter((held) => held.gone).length;
+  const gone = engine.downloadedScopes().filter((downloaded) => downloaded.gone).length;
   const stamp = [waitingChanges, waitingFiles, rejectedChanges, busy, saveFailure, gone].join();
   let last = measured.get(engine.view);
   if (last?.stamp !== stamp) {

@@ -69,8 +69,8 @@ export const ItemCard = memo(function ItemCard({
   inputs,
   onNext,
 }: ItemCardProps): ReactElement {
-  const { held, locked } = useVisitForm();
-  const recordId = entryIdOf({ visitId: held.id, unitId: unit.id, itemId: item.id });
+  const { downloaded, locked } = useVisitForm();
+  const recordId = entryIdOf({ visitId: downloaded.id, unitId: unit.id, itemId: item.id });
   const address = { recordType: 'entry', recordId, field: 'value' } as const;
   const answer = useTypedField(address, item.kind === 'reading' ? READING : PLAIN_TEXT);
   const note = useTypedField({ ...address, field: 'note' }, PLAIN_TEXT);
@@ -106,13 +106,13 @@ export const ItemCard = memo(function ItemCard({
           <Chip
             label="History"
             icon={HistoryIcon}
-            onPress={() => router.push(historyPath(held.id, address))}
+            onPress={() => router.push(historyPath(downloaded.id, address))}
           />
           {note.value !== null && (
             <Chip
               label="Note history"
               icon={HistoryIcon}
-              onPress={() => router.push(historyPath(held.id, { ...address, field: 'note' }))}
+              onPress={() => router.push(historyPath(downloaded.id, { ...address, field: 'note' }))}
             />
           )}
         </Row>

@@ -33,7 +33,7 @@ function CallButton({ name, phone }: { name: string; phone: string }): ReactElem
 
 /** The job at a glance: where, when, whom to call, and what was reported. */
 export function JobFacts(): ReactElement {
-  const { id, visit, request, site, siteId, customer } = useVisitForm().held;
+  const { id, visit, request, site, siteId, customer } = useVisitForm().downloaded;
   const { technicianId, startAt, endAt } = placeInCalendarOf(visit);
   const technician = useDevice(({ view }) => view.get('member', technicianId)?.values.name);
   const status = useDevice((engine) => deviceVisitStatusOf(engine, id));

@@ -20,12 +20,12 @@ interface JobStepProps {
 }
 
 export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
-  const { held } = useVisitForm();
-  const isReported = useVisitLock(held.id);
+  const { downloaded } = useVisitForm();
+  const isReported = useVisitLock(downloaded.id);
   const writeLock = useWriteLock();
   const [adding, setAdding] = useState<'new' | 'known' | null>(null);
-  const others = useUnitOptions(held.siteId).filter(
-    ({ value }) => !held.units.some(({ id, takenOff }) => id === value && !takenOff),
+  const others = useUnitOptions(downloaded.siteId).filter(
+    ({ value }) => !downloaded.units.some(({ id, takenOff }) => id === value && !takenOff),
   );
   const close = (): void => setAdding(null);
 
@@ -62,26 +62,26 @@ export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
             icon={WrenchIcon}
             title="Start another job here"
             subtitle="A new request, with a visit for you"
-            href={`/jobs/new?siteId=${held.siteId}`}
+            href={`/jobs/new?siteId=${downloaded.siteId}`}
           />
         </ListGroup>
       </Section>
       <Section title="Recent visits">
         <Card>
-          <RecentVisits siteId={held.siteId} before={held.id} />
+          <RecentVisits siteId={downloaded.siteId} before={downloaded.id} />
         </Card>
       </Section>
       <ListGroup>
         <ListRow
           icon={HistoryIcon}
           title="Changes to this visit"
-          href={`/visits/${held.id}/history`}
+          href={`/visits/${downloaded.id}/history`}
         />
-        {held.request.number !== undefined && (
+        {downloaded.request.number !== undefined && (
           <ListRow
             icon={InboxIcon}
             title="Open the request"
-            href={`/requests/${held.visit.requestId}`}
+            href={`/requests/${downloaded.visit.requestId}`}
           />
         )}
       </ListGroup>

@@ -24,13 +24,13 @@ const WORDS = {
 
 /** The first keystroke creates the record, so a note that was only opened leaves nothing behind. */
 function useNote(type: NoteType, id: string, unit?: VisitUnit, opening = ''): TypedField {
-  const { held } = useVisitForm();
+  const { downloaded } = useVisitForm();
   return useTypedField(
     { recordType: type, recordId: id, field: 'text' },
     {
       textOf: (value) => value ?? opening,
       parse: (value) => ({ value }),
-      createWith: { visitId: held.id, equipmentId: equipmentIdOf(unit) },
+      createWith: { visitId: downloaded.id, equipmentId: equipmentIdOf(unit) },
     },
   );
 }
@@ -45,7 +45,7 @@ interface NoteEditorProps {
 }
 
 function NoteEditor({ type, id, number, unit, onOpen, onRemoved }: NoteEditorProps): ReactElement {
-  const { held, locked } = useVisitForm();
+  const { downloaded, locked } = useVisitForm();
   const note = useNote(type, id, unit);
   const address = { recordType: type, recordId: id, field: 'text' };
   const unitName = useUnitName(useDevice(({ view }) => view.get(type, id)?.values.equipmentId));
@@ -71,7 +71,7 @@ function NoteEditor({ type, id, number, unit, onOpen, onRemoved }: NoteEditorPro
             icon={HistoryIcon}
             label={`History of ${label.toLowerCase()}`}
             variant="ghost"
-            href={historyPath(held.id, address)}
+            href={historyPath(downloaded.id, address)}
           />
         )}
         {!locked && (
@@ -99,12 +99,12 @@ function NoteEditor({ type, id, number, unit, onOpen, onRemoved }: NoteEditorPro
 
 /** One unit's findings or work done, or without a unit the whole visit's. */
 export function NotesSection({ type, unit }: { type: NoteType; unit?: VisitUnit }): ReactElement {
-  const { held } = useVisitForm();
+  const { downloaded } = useVisitForm();
   // The note being written stays in the list, even if someone else removes it meanwhile.
   const [openId, setOpenId] = useState<string | null>(null);
   const stored = useDevice(({ view }) =>
     view
-      .where(type, 'visitId', held.id)
+      .where(type, 'visitId', downloaded.id)
       .filter(
         ({ id, values }) => belongsTo(unit, values) && (values.text !== null || id === openId),
       )

@@ -24,13 +24,13 @@ interface PartSheetProps {
 }
 
 export function PartSheet({ unit, partId, onClose }: PartSheetProps): ReactElement {
-  const { held, scope } = useVisitForm();
-  const values = { requestId: held.visit.requestId, equipmentId: equipmentIdOf(unit) };
+  const { downloaded, scope } = useVisitForm();
+  const values = { requestId: downloaded.visit.requestId, equipmentId: equipmentIdOf(unit) };
   const form = useDeviceForm({
     scope,
     recordType: 'part',
     recordId: partId,
-    create: partId ? undefined : { values, draftId: `${held.id}:${unit?.id ?? ''}` },
+    create: partId ? undefined : { values, draftId: `${downloaded.id}:${unit?.id ?? ''}` },
     onSaved() {
       toast.success('Part saved');
       onClose();
@@ -77,13 +77,15 @@ function PartRow({
 
 /** Parts belong to the request and not to a report, so a signed visit can still ask for one. */
 export function PartsSection({ unit }: { unit?: VisitUnit }): ReactElement {
-  const { held } = useVisitForm();
+  const { downloaded } = useVisitForm();
   const locked = useWriteLock() !== null;
   const role = useRole();
   const memberId = useSession(({ me }) => me?.member.id);
   const [open, setOpen] = useState<{ partId?: string } | null>(null);
   const parts = useDevice(({ view }) =>
-    view.where('part', 'requestId', held.visit.requestId).filter((p) => belongsTo(unit, p.values)),
+    view
+      .where('part', 'requestId', downloaded.visit.requestId)
+      .filter((p) => belongsTo(unit, p.values)),
   );
   const isEditable = ({ localOnly, values }: ShownRecord<'part'>): boolean =>
     !locked && canEdit(role, 'part', 'name', localOnly || values.createdBy === memberId);

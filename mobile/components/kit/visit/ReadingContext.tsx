@@ -84,9 +84,10 @@ export const EarlierReadings = memo(function EarlierReadings({
   item: TemplateItem;
   unitId: string;
 }) {
-  const { held } = useVisitForm();
+  const { downloaded } = useVisitForm();
   const past = useDevice(({ view }) => view.where('pastReadings', 'unitId', unitId));
-  const earlier = past.length > 0 ? earlierReadingsOf(device().view, held.id, unitId, item) : [];
+  const earlier =
+    past.length > 0 ? earlierReadingsOf(device().view, downloaded.id, unitId, item) : [];
   const [previous] = earlier;
   if (!previous) return null;
   const trend = earlier.map(({ value }) => value).filter((value) => DECIMAL.test(value));

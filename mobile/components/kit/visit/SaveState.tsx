@@ -13,17 +13,17 @@ import { useVisitForm, type VisitForm } from './visitForm';
 
 const SAVING = 'Saving…';
 
-function stateOf(engine: DeviceEngine, { held, scope, locked }: VisitForm): [string, Tone] {
+function stateOf(engine: DeviceEngine, { downloaded, scope, locked }: VisitForm): [string, Tone] {
   const { saving, saveFailure } = engine.status();
   if (saveFailure) return ['Not saved', 'danger'];
   if (saving) return [SAVING, 'neutral'];
   if (locked) return ['Read only', 'neutral'];
-  const unparsed = unparsedReadingsOf(engine, held.id);
+  const unparsed = unparsedReadingsOf(engine, downloaded.id);
   if (unparsed.some(({ text }) => parseReading(text, DEVICE_MARKS).kind !== 'unfinished')) {
     return [`${formatCount(unparsed.length, 'answer')} to fix`, 'danger'];
   }
   if (unparsed.length > 0) return [`${unparsed.length} unfinished`, 'neutral'];
-  return [engine.held(scope)?.firstEditAt === undefined ? '' : 'Saved', 'success'];
+  return [engine.downloaded(scope)?.firstEditAt === undefined ? '' : 'Saved', 'success'];
 }
 
 export function SaveState(): ReactElement {

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/utils/text';
 import type { Edit } from '@emw/core/sync/device/types';
-import type { HeldVisit } from '@emw/core/sync/device/visits';
+import type { DownloadedVisit } from '@emw/core/sync/device/visits';
 import { siteScope, visitScope } from '@emw/core/sync/scopes';
 import { FormFields } from '@/components/kit/form/FormFields';
 import { FormSheet } from '@/components/kit/form/FormScreen';
@@ -19,7 +19,11 @@ import { useVisitForm } from './visitForm';
 
 const MOST_SHOWN = 30;
 
-function membershipEdit({ id, visit, request }: HeldVisit, unitId: string, isOn: boolean): Edit {
+function membershipEdit(
+  { id, visit, request }: DownloadedVisit,
+  unitId: string,
+  isOn: boolean,
+): Edit {
   const equipmentIds = visit.equipmentIds ?? request.equipmentIds;
   const others = equipmentIds.filter((each) => each !== unitId);
   const values = { equipmentIds: isOn ? [...others, unitId] : others };
@@ -27,9 +31,9 @@ function membershipEdit({ id, visit, request }: HeldVisit, unitId: string, isOn:
   return { scope: visitScope(id), recordType: 'visit', recordId: id, values, shown };
 }
 
-export function setUnitOnVisit(held: HeldVisit, unitId: string, isOn: boolean): void {
+export function setUnitOnVisit(downloaded: DownloadedVisit, unitId: string, isOn: boolean): void {
   const failure = isOn ? 'The unit was not added' : 'The unit was not taken off';
-  void attempt(failure, () => device().edit(membershipEdit(held, unitId, isOn)));
+  void attempt(failure, () => device().edit(membershipEdit(downloaded, unitId, isOn)));
 }
 
 /** The units in service at a site that this device holds. */
@@ -51,13 +55,13 @@ interface UnitSheetProps {
 }
 
 export function UnitSheet({ unitId, onSaved, onClose }: UnitSheetProps): ReactElement {
-  const { held } = useVisitForm();
+  const { downloaded } = useVisitForm();
   const form = useDeviceForm({
-    scope: siteScope(held.siteId),
+    scope: siteScope(downloaded.siteId),
     recordType: 'equipment',
     recordId: unitId,
-    create: unitId ? undefined : { values: { siteId: held.siteId }, draftId: held.id },
-    alongWith: (recordId) => (unitId ? [] : [membershipEdit(held, recordId, true)]),
+    create: unitId ? undefined : { values: { siteId: downloaded.siteId }, draftId: downloaded.id },
+    alongWith: (recordId) => (unitId ? [] : [membershipEdit(downloaded, recordId, true)]),
     onSaved(recordId) {
       onClose();
       onSaved?.(recordId);
@@ -67,7 +71,9 @@ export function UnitSheet({ unitId, onSaved, onClose }: UnitSheetProps): ReactEl
     <FormSheet
       form={form}
       title={unitId ? 'Edit unit' : 'New unit'}
-      subtitle={unitId ? held.site.name : `It is added to ${held.site.name} and to this visit.`}
+      subtitle={
+        unitId ? downloaded.site.name : `It is added to ${downloaded.site.name} and to this visit.`
+      }
       submitLabel="Save unit"
       onClose={onClose}
     >
@@ -83,18 +89,18 @@ interface OtherUnitsSheetProps {
 }
 
 export function OtherUnitsSheet({ options, onAdded, onClose }: OtherUnitsSheetProps): ReactElement {
-  const { held } = useVisitForm();
+  const { downloaded } = useVisitForm();
   const [search, setSearch] = useState('');
   const found = matchingOptions(options, search);
 
   function add(unitId: string): void {
-    setUnitOnVisit(held, unitId, true);
+    setUnitOnVisit(downloaded, unitId, true);
     onClose();
     onAdded(unitId);
   }
 
   return (
-    <Sheet visible title="Add to this visit" subtitle={held.site.name} onClose={onClose}>
+    <Sheet visible title="Add to this visit" subtitle={downloaded.site.name} onClose={onClose}>
       {options.length > 6 && (
         <TextField label="Search units" icon={SearchIcon} value={search} onChangeText={setSearch} />
       )}
@@ -119,7 +125,7 @@ export function OtherUnitsSheet({ options, onAdded, onClose }: OtherUnitsSheetPr
 }
 
 export function SiteNotesSheet({ onClose }: { onClose: () => void }): ReactElement {
-  const { siteId, site } = useVisitForm().held;
+  const { siteId, site } = useVisitForm().downloaded;
   const form = useDeviceForm({
     scope: siteScope(siteId),
     recordType: 'site',

@@ -18,8 +18,8 @@ import { useVisitForm } from './visitForm';
 
 /** Of the step's unit, or of the whole visit for a step that has none. */
 export function useAnswerCount({ unit }: Step): AnswerCount {
-  const { held } = useVisitForm();
-  return useDevice(({ view }) => answerCountOf(view, held, unit && [unit]));
+  const { downloaded } = useVisitForm();
+  return useDevice(({ view }) => answerCountOf(view, downloaded, unit && [unit]));
 }
 
 export const doneText = ({ done, total }: AnswerCount): string => `${done} of ${total} done`;
@@ -42,19 +42,19 @@ function StepTitle({ step, lead }: { step: Step; lead: ReactElement }): ReactEle
 }
 
 function UnitSummary({ step }: { step: Step }): ReactElement {
-  const { held, locked } = useVisitForm();
+  const { downloaded, locked } = useVisitForm();
   const { failed, toFix } = useDevice((engine) => ({
-    failed: held.template.items.filter(
+    failed: downloaded.template.items.filter(
       ({ id: itemId, kind }) =>
         kind === 'check' &&
-        engine.view.get('entry', entryIdOf({ visitId: held.id, unitId: step.id, itemId }))?.values
-          .value === 'fail',
+        engine.view.get('entry', entryIdOf({ visitId: downloaded.id, unitId: step.id, itemId }))
+          ?.values.value === 'fail',
     ).length,
     toFix: locked
       ? 0
-      : unparsedReadingsOf(engine, held.id).filter(({ unitId }) => unitId === step.id).length,
+      : unparsedReadingsOf(engine, downloaded.id).filter(({ unitId }) => unitId === step.id).length,
   }));
-  const number = held.units.findIndex(({ id }) => id === step.id) + 1;
+  const number = downloaded.units.findIndex(({ id }) => id === step.id) + 1;
   const count = useAnswerCount(step);
   return (
     <>

@@ -26,7 +26,7 @@ import { useVisitForm } from './visitForm';
 
 /** What covers the unit on the day of the visit. */
 export function CoverageBadges({ unitId }: { unitId: string }): ReactElement {
-  const { visit } = useVisitForm().held;
+  const { visit } = useVisitForm().downloaded;
   const terms = useDevice(({ view }) => view.where('coverage', 'equipmentId', unitId)).map(
     ({ id, values }) => ({ id, ...values }),
   );
@@ -58,7 +58,7 @@ export function CoverageBadges({ unitId }: { unitId: string }): ReactElement {
 
 /** Opens to the unit's plate, components and history, so that its first item stays in view. */
 export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
-  const { held, locked } = useVisitForm();
+  const { downloaded, locked } = useVisitForm();
   const writeLock = useWriteLock();
   const [open, setOpen] = useState(false);
   const [editing, setEditing] = useState(false);
@@ -66,7 +66,8 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
     .filter(({ values }) => !values.removed)
     .map(({ values }) => joined([values.name, values.serial]));
   const mayTakeOff = useDevice(
-    ({ view: { author } }) => author !== undefined && canTakeUnitOff(author, held.visit, unit.id),
+    ({ view: { author } }) =>
+      author !== undefined && canTakeUnitOff(author, downloaded.visit, unit.id),
   );
   const { equipment } = unit;
   const Chevron = open ? ChevronUpIcon : ChevronDownIcon;
@@ -96,7 +97,13 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
                   { label: 'Components', value: components.join('\n'), full: true },
                   {
                     label: 'Recent visits',
-                    value: <RecentVisits siteId={held.siteId} unitId={unit.id} before={held.id} />,
+                    value: (
+                      <RecentVisits
+                        siteId={downloaded.siteId}
+                        unitId={unit.id}
+                        before={downloaded.id}
+                      />
+                    ),
                     full: true,
                   },
                 ]}
@@ -113,7 +120,7 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
                   <Button
                     label={unit.takenOff ? 'Put back on visit' : 'Take off visit'}
                     variant="ghost"
-                    onPress={() => setUnitOnVisit(held, unit.id, unit.takenOff)}
+                    onPress={() => setUnitOnVisit(downloaded, unit.id, unit.takenOff)}
                   />
                 )}
               </Row>

@@ -33,8 +33,8 @@ interface UnitStepProps {
 
 /** One unit's items. Row 0 holds its facts and row n its item n; only the rows near are drawn. */
 export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps): ReactElement {
-  const { held } = useVisitForm();
-  const { items } = held.template;
+  const { downloaded } = useVisitForm();
+  const { items } = downloaded.template;
   const rows = useMemo(() => ['facts', ...items.map(({ id }) => id), 'end'], [items]);
   const first = Math.min(startAt, rows.length - 1);
   const list = useRef<FlatList<string>>(null);
@@ -78,7 +78,7 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
   function keepPlace(offset: number): void {
     clearTimeout(placeTimer.current);
     const place = { step: unit.id, item: heights.rowAt(offset) };
-    placeTimer.current = setTimeout(() => rememberPlace(held.id, place), PLACE_DELAY_MS);
+    placeTimer.current = setTimeout(() => rememberPlace(downloaded.id, place), PLACE_DELAY_MS);
   }
 
   function contentOf(row: number): ReactNode {

@@ -13,28 +13,28 @@ const WORK_IS_KEPT = 'Its work and report are kept. The office can reinstate it 
 
 /** What has happened to the visit that its technician should know before working on it. */
 export function VisitNotices(): ReactElement {
-  const { held, scope, locked } = useVisitForm();
-  const { cancelReason } = held.visit;
-  const { technicianId } = placeInCalendarOf(held.visit);
-  const finished = isFinished(held.visit);
+  const { downloaded, scope, locked } = useVisitForm();
+  const { cancelReason } = downloaded.visit;
+  const { technicianId } = placeInCalendarOf(downloaded.visit);
+  const finished = isFinished(downloaded.visit);
   const role = useRole();
   const isMine = useSession(({ me }) => me?.member.id === technicianId);
   const conflicts = useDevice(({ view }) =>
-    view.conflictsToReview().filter(({ visitId }) => visitId === held.id),
+    view.conflictsToReview().filter(({ visitId }) => visitId === downloaded.id),
   );
   const undecided = useDevice(
-    ({ view }) => view.conflicts().filter(({ visitId }) => visitId === held.id).length,
+    ({ view }) => view.conflicts().filter(({ visitId }) => visitId === downloaded.id).length,
   );
   const { technician, hasWorkedOnIt, gone } = useDevice((engine) => ({
     technician: engine.view.get('member', technicianId)?.values.name ?? 'someone else',
-    hasWorkedOnIt: engine.held(scope)?.firstEditAt !== undefined,
-    gone: engine.held(scope)?.gone,
+    hasWorkedOnIt: engine.downloaded(scope)?.firstEditAt !== undefined,
+    gone: engine.downloaded(scope)?.gone,
   }));
   const stillOpen = locked ? '' : 'You can still record work, and the office will see it.';
 
   return (
     <>
-      <ReportBanner visitId={held.id} />
+      <ReportBanner visitId={downloaded.id} />
       {gone && (
         <Banner
           tone="danger"

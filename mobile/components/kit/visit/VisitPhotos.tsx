@@ -25,11 +25,11 @@ interface AdderProps {
 }
 
 function useKeepOnVisit({ unit, caption }: AdderProps): KeepPhoto {
-  const { held, scope } = useVisitForm();
+  const { downloaded, scope } = useVisitForm();
   return useDevicePhotos({
     scope,
     ownerType: 'visit',
-    ownerId: held.id,
+    ownerId: downloaded.id,
     equipmentId: equipmentIdOf(unit),
     caption: caption ?? null,
   });
@@ -45,11 +45,11 @@ function VisitPhotoSheet(props: AdderProps): ReactElement {
 }
 
 function Caption({ photo, onLeave }: { photo: GalleryPhoto; onLeave: () => void }): ReactElement {
-  const { held } = useVisitForm();
+  const { downloaded } = useVisitForm();
   const address = { recordType: 'photo', recordId: photo.id, field: 'caption' } as const;
   const openHistory = (): void => {
     onLeave();
-    router.push(historyPath(held.id, address));
+    router.push(historyPath(downloaded.id, address));
   };
   return (
     <>
@@ -85,9 +85,9 @@ function UploadState({ photo }: { photo: GalleryPhoto }): ReactElement {
 
 /** One unit's photos, or without a unit the whole visit's. */
 export function PhotosSection({ unit }: { unit?: VisitUnit }): ReactElement {
-  const { held, scope, locked } = useVisitForm();
+  const { downloaded, scope, locked } = useVisitForm();
   const [adding, setAdding] = useState(false);
-  const records = useDevice(({ view }) => view.where('photo', 'ownerId', held.id));
+  const records = useDevice(({ view }) => view.where('photo', 'ownerId', downloaded.id));
   const photos = records
     .filter(({ values }) => belongsTo(unit, values))
     .flatMap(({ id, values: { fileKey, caption } }) => (fileKey ? [{ id, fileKey, caption }] : []));

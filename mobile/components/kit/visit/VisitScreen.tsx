@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { HeldVisit } from '@emw/core/sync/device/visits';
+import type { DownloadedVisit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
 import { ReportActions } from '@/components/kit/report/ReportActions';
 import { useVisitLock } from '@/components/kit/report/useVisitLock';
@@ -16,8 +16,8 @@ import { StepBar } from './StepBar';
 import { StepBody } from './StepBody';
 import { StepCards } from './StepCards';
 import { stepsOf, usePlace } from './steps';
-import { useHeldVisit, VisitFormContext } from './visitForm';
-import { VisitNotHeld } from './VisitNotHeld';
+import { useDownloadedVisit, VisitFormContext } from './visitForm';
+import { VisitNotDownloaded } from './VisitNotDownloaded';
 
 const PANES_FROM = 1040;
 
@@ -35,30 +35,33 @@ function useKeyboardShown(): boolean {
 }
 
 /** Scanning is here because beside a long pill it would wrap the header, and move the form. */
-function Actions({ held }: { held: HeldVisit }): ReactElement {
+function Actions({ downloaded }: { downloaded: DownloadedVisit }): ReactElement {
   return (
     <Row align="flex-start">
-      {held.units.length > 1 && (
+      {downloaded.units.length > 1 && (
         <IconButton
           icon={ScanLineIcon}
           label="Scan a unit"
-          href={`/scan?visit=${held.id}`}
+          href={`/scan?visit=${downloaded.id}`}
           style={styles.scan}
         />
       )}
       <Stack grow>
-        <ReportActions visitId={held.id} />
+        <ReportActions visitId={downloaded.id} />
       </Stack>
     </Row>
   );
 }
 
-function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
-  const isReported = useVisitLock(held.id);
+function DownloadedVisitScreen({ downloaded }: { downloaded: DownloadedVisit }): ReactElement {
+  const isReported = useVisitLock(downloaded.id);
   const locked = useWriteLock() !== null || isReported;
-  const form = useMemo(() => ({ held, scope: visitScope(held.id), locked }), [held, locked]);
-  const steps = useMemo(() => stepsOf(held), [held]);
-  const [place, open] = usePlace(held);
+  const form = useMemo(
+    () => ({ downloaded, scope: visitScope(downloaded.id), locked }),
+    [downloaded, locked],
+  );
+  const steps = useMemo(() => stepsOf(downloaded), [downloaded]);
+  const [place, open] = usePlace(downloaded);
   const current = steps.find(({ id }) => id === place.step) ?? steps[0]!;
   const hasPanes = useWindowDimensions().width >= PANES_FROM;
   const typing = useKeyboardShown();
@@ -68,14 +71,14 @@ function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
   return (
     <VisitFormContext value={form}>
       <Screen
-        title={held.request.title}
+        title={downloaded.request.title}
         // On a phone a third line would come and go as the pill changes width, and move the form.
-        subtitle={hasPanes ? held.site.name : undefined}
+        subtitle={hasPanes ? downloaded.site.name : undefined}
         back="/"
         status={<SyncPill />}
         width="full"
         scroll={false}
-        footer={typing ? null : <Actions held={held} />}
+        footer={typing ? null : <Actions downloaded={downloaded} />}
       >
         <View style={styles.panes}>
           {hasPanes && (
@@ -106,8 +109,12 @@ function HeldVisitScreen({ held }: { held: HeldVisit }): ReactElement {
 }
 
 export function VisitScreen({ visitId }: { visitId: string }): ReactElement {
-  const held = useHeldVisit(visitId);
-  return held ? <HeldVisitScreen key={visitId} held={held} /> : <VisitNotHeld visitId={visitId} />;
+  const downloaded = useDownloadedVisit(visitId);
+  return downloaded ? (
+    <DownloadedVisitScreen key={visitId} downloaded={downloaded} />
+  ) : (
+    <VisitNotDownloaded visitId={visitId} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -19,7 +19,7 @@ export const belongsTo = (
 ): boolean => !unit || equipmentId === equipmentIdOf(unit);
 
 export const useUnitName = (unitId: string | null | undefined): string | undefined =>
-  useVisitForm().held.units.find(({ id }) => id === unitId)?.name;
+  useVisitForm().downloaded.units.find(({ id }) => id === unitId)?.name;
 
 interface WorkSectionProps {
   title: string;
@@ -35,7 +35,7 @@ interface WorkSectionProps {
 /** A list of things recorded, with a button for one more. */
 export function WorkSection(props: WorkSectionProps): ReactElement {
   const { title, count, addLabel, icon = PlusIcon, outsideReport, onAdd } = props;
-  const isReported = useVisitLock(useVisitForm().held.id) && !outsideReport;
+  const isReported = useVisitLock(useVisitForm().downloaded.id) && !outsideReport;
   const writeLock = useWriteLock();
   return (
     <Section title={title} count={count || undefined}>

@@ -21,10 +21,10 @@ const WALL_CLOCK: TypingRules = {
 };
 
 function WorkTime({ field }: { field: 'startedAt' | 'endedAt' }): ReactElement {
-  const { held, scope, locked } = useVisitForm();
-  const address = { recordType: 'visit', recordId: held.id, field } as const;
+  const { downloaded, scope, locked } = useVisitForm();
+  const address = { recordType: 'visit', recordId: downloaded.id, field } as const;
   const time = useTypedField(address, WALL_CLOCK);
-  const firstEditAt = useDevice((engine) => engine.held(scope)?.firstEditAt);
+  const firstEditAt = useDevice((engine) => engine.downloaded(scope)?.firstEditAt);
   const frame = { label: fieldLabelOf('visit', field), error: time.refusal, optional: true };
   const start = firstEditAt ? `Use first entry, ${formatTime(firstEditAt)}` : 'Started now';
 
@@ -46,7 +46,7 @@ function WorkTime({ field }: { field: 'startedAt' | 'endedAt' }): ReactElement {
               icon={HistoryIcon}
               label={`History of ${field === 'startedAt' ? 'the start' : 'the end'}`}
               variant="ghost"
-              href={historyPath(held.id, address)}
+              href={historyPath(downloaded.id, address)}
             />
           )}
         </Row>
@@ -56,7 +56,7 @@ function WorkTime({ field }: { field: 'startedAt' | 'endedAt' }): ReactElement {
           label={field === 'startedAt' ? start : 'Ended now'}
           icon={ClockIcon}
           variant="soft"
-          onPress={() => time.choose(proposedTimesOf(device(), held, Date.now())[field])}
+          onPress={() => time.choose(proposedTimesOf(device(), downloaded, Date.now())[field])}
         />
       )}
       <FieldMarks {...address} />

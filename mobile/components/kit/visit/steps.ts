@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { router, useLocalSearchParams } from 'expo-router';
 import * as z from 'zod';
 import { joined } from '@emw/core/utils/text';
-import type { HeldVisit, VisitUnit } from '@emw/core/sync/device/visits';
+import type { DownloadedVisit, VisitUnit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
 import { device } from '@/stores/device';
 
@@ -17,7 +17,7 @@ export interface Step {
   unit?: VisitUnit;
 }
 
-export const stepsOf = ({ units, template }: HeldVisit): Step[] => [
+export const stepsOf = ({ units, template }: DownloadedVisit): Step[] => [
   { id: JOB_STEP, title: 'The job', detail: 'Site, contact and history' },
   ...units.map((unit) => ({
     id: unit.id,
@@ -55,9 +55,9 @@ export function rememberPlace(visitId: string, place: Place): void {
 type Opening = Place & { opening: number };
 
 /** Where the form opens: where it was left, or at `?unit=&item=` when the address names an item. */
-export function usePlace(held: HeldVisit): [Opening, (step: string) => void] {
+export function usePlace(downloaded: DownloadedVisit): [Opening, (step: string) => void] {
   const { unit, item } = useLocalSearchParams<{ unit?: string; item?: string }>();
-  const [place, setPlace] = useState(() => ({ ...savedPlace(held.id), opening: 0 }));
+  const [place, setPlace] = useState(() => ({ ...savedPlace(downloaded.id), opening: 0 }));
   const jump = useCallback(
     (step: string, number = 0) =>
       setPlace(({ opening }) => ({ step, item: number, opening: opening + 1 })),
@@ -68,7 +68,7 @@ export function usePlace(held: HeldVisit): [Opening, (step: string) => void] {
   const [followed, setFollowed] = useState<string>();
   if (named !== followed) {
     setFollowed(named);
-    if (unit) jump(unit, held.template.items.findIndex(({ id }) => id === item) + 1);
+    if (unit) jump(unit, downloaded.template.items.findIndex(({ id }) => id === item) + 1);
   }
   useEffect(() => {
     if (!unit) return;
@@ -77,6 +77,9 @@ export function usePlace(held: HeldVisit): [Opening, (step: string) => void] {
     return () => clearTimeout(later);
   }, [unit]);
 
-  useEffect(() => rememberPlace(held.id, { step: place.step, item: place.item }), [held.id, place]);
+  useEffect(
+    () => rememberPlace(downloaded.id, { step: place.step, item: place.item }),
+    [downloaded.id, place],
+  );
   return [place, jump];
 }

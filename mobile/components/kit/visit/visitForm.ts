@@ -1,10 +1,10 @@
 import { createContext, use, useCallback, useMemo } from 'react';
 import type { DeviceEngine } from '@emw/core/sync/device/types';
-import { heldVisitOf, type HeldVisit } from '@emw/core/sync/device/visits';
+import { downloadedVisitOf, type DownloadedVisit } from '@emw/core/sync/device/visits';
 import { device, useDevice } from '@/stores/device';
 
 export interface VisitForm {
-  held: HeldVisit;
+  downloaded: DownloadedVisit;
   scope: string;
   /** The visit's own work cannot be changed. */
   locked: boolean;
@@ -15,17 +15,17 @@ export const VisitFormContext = createContext<VisitForm | null>(null);
 export const useVisitForm = (): VisitForm => use(VisitFormContext)!;
 
 /** The same object until the job itself changes, so that an answer redraws only its own item. */
-export function useHeldVisit(visitId: string): HeldVisit | null {
+export function useDownloadedVisit(visitId: string): DownloadedVisit | null {
   const parts = useDevice(
     useCallback(
       ({ view }: DeviceEngine) => {
-        const held = heldVisitOf(view, visitId);
-        if (!held) return null;
-        const { units, ...records } = held;
+        const downloaded = downloadedVisitOf(view, visitId);
+        if (!downloaded) return null;
+        const { units, ...records } = downloaded;
         return [records, ...units].flatMap((part): unknown[] => Object.values(part));
       },
       [visitId],
     ),
   );
-  return useMemo(() => parts && heldVisitOf(device().view, visitId), [parts, visitId]);
+  return useMemo(() => parts && downloadedVisitOf(device().view, visitId), [parts, visitId]);
 }

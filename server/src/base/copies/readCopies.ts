@@ -1,4 +1,4 @@
-import { byPlace, type Copy, type DownloadAnswer, type HeldTags } from '@emw/core/sync/wire';
+import { byPlace, type Copy, type DownloadAnswer, type DownloadedTags } from '@emw/core/sync/wire';
 import type { Db } from '../../database/db';
 import type { Actor } from '../actor';
 import { RowCache } from '../records/rowCache';
@@ -12,7 +12,7 @@ export const inSnapshot = <T>(db: Db, read: (snapshot: Db) => Promise<T>): Promi
   db.transaction(read, { isolationLevel: 'repeatable read', accessMode: 'read only' });
 
 export interface CopiesAsked {
-  held: HeldTags;
+  held: DownloadedTags;
   /** Asks for patches, of about this many characters in all, in place of whole copies. */
   room?: number;
   /** The answer also acknowledges a batch, and so must stay within its room. */

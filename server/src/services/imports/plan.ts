@@ -79,11 +79,14 @@ function planUpdate(row: UnitRow, { siteId }: Placement, unit: Unit): RowPlan {
     details.push(`Moves here from ${site.customer.name} · ${site.name}`);
   }
   for (const field of UNIT_FIELDS) {
-    const held = unit[field];
-    if (row[field] === undefined || row[field] === (typeof held === 'string' ? tidy(held) : held))
+    const current = unit[field];
+    if (
+      row[field] === undefined ||
+      row[field] === (typeof current === 'string' ? tidy(current) : current)
+    )
       continue;
     values[field] = row[field];
-    details.push(change(field, held, row[field]));
+    details.push(change(field, current, row[field]));
   }
   const saves: RecordSave[] =
     details.length > 0 ? [{ type: 'equipment', id, baseRevs, values }] : [];

@@ -13,8 +13,8 @@ import {
 import { sameValue } from '../../../utils/sameValue';
 import { visitScope } from '../../scopes';
 import type { DeviceEngine, Edit, LocalChange } from '../types';
-import type { HeldVisit } from '../visits';
-import { heldWorkOf, versionsOf, workNamesOf } from './held';
+import type { DownloadedVisit } from '../visits';
+import { downloadedWorkOf, versionsOf, workNamesOf } from './downloaded';
 
 export interface Undoing {
   edits: Edit[];
@@ -43,14 +43,18 @@ function issuedValuesOf(visitId: string, issued: OwnWork): (change: LocalChange)
  * Puts back the issued value wherever this device's own edit since `openedAt` still stands. A
  * colleague's work, and late work that the correction was opened for, stay as they are.
  */
-export function undoingOf(engine: DeviceEngine, held: HeldVisit, openedAt: number): Undoing {
+export function undoingOf(
+  engine: DeviceEngine,
+  downloaded: DownloadedVisit,
+  openedAt: number,
+): Undoing {
   const { view } = engine;
-  const newest = latestOf(versionsOf(view, held.id)).at(-1);
+  const newest = latestOf(versionsOf(view, downloaded.id)).at(-1);
   const issued = newest && workReportedBy(newest);
   if (!issued) return { edits: [], undone: [], kept: [] };
 
-  const scope = visitScope(held.id);
-  const issuedValueOf = issuedValuesOf(held.id, issued);
+  const scope = visitScope(downloaded.id);
+  const issuedValueOf = issuedValuesOf(downloaded.id, issued);
   const restored = new Map<string, Edit>();
   for (const change of engine.ownChanges(scope)) {
     const { recordType, recordId, field } = change;
@@ -62,11 +66,11 @@ export function undoingOf(engine: DeviceEngine, held: HeldVisit, openedAt: numbe
     restored.set(recordId, { scope, recordType, recordId, values, shown } as Edit);
   }
 
-  const names = workNamesOf(view, held);
-  const afterwards = heldWorkOf(view, held, (id) => restored.get(id)?.values);
+  const names = workNamesOf(view, downloaded);
+  const afterwards = downloadedWorkOf(view, downloaded, (id) => restored.get(id)?.values);
   return {
     edits: [...restored.values()],
-    undone: workDifference(afterwards, heldWorkOf(view, held), names),
+    undone: workDifference(afterwards, downloadedWorkOf(view, downloaded), names),
     kept: workDifference(issued, afterwards, names),
   };
 }

@@ -2,8 +2,8 @@ import { requestReferenceOf } from '../../../records/names';
 import type { DeviceView } from '../types';
 import {
   earlierReadingsOf,
-  heldVisitOf,
-  type HeldVisit,
+  downloadedVisitOf,
+  type DownloadedVisit,
   type VisitTimes,
   type VisitUnit,
 } from '../visits';
@@ -14,12 +14,12 @@ import {
   type ReportUnit,
 } from '../../../report/content';
 import { ContentError } from '../../../records/normalForm';
-import { heldWorkOf, itemsOf, versionsOf } from './held';
+import { downloadedWorkOf, itemsOf, versionsOf } from './downloaded';
 import { latestOf } from '../../../report/versions';
 import type { WorkAnswer } from '../../../report/work';
 
 /** The request's reference, which search finds, with four characters to tell its visits apart. */
-function referenceOf({ id, request }: HeldVisit): string {
+function referenceOf({ id, request }: DownloadedVisit): string {
   const code = id.toUpperCase();
   if (request.number === undefined) return `V-${code.slice(0, 8)}`;
   return `${requestReferenceOf(request.number)}/${code.slice(0, 4)}`;
@@ -27,16 +27,16 @@ function referenceOf({ id, request }: HeldVisit): string {
 
 function unitOf(
   view: DeviceView,
-  held: HeldVisit,
+  downloaded: DownloadedVisit,
   { id, name, equipment }: VisitUnit,
   recorded: ReadonlyMap<string, WorkAnswer>,
 ): ReportUnit {
   const answers: ReportUnit['answers'] = {};
-  for (const item of held.template.items) {
+  for (const item of downloaded.template.items) {
     const { value = null, note = null } = recorded.get(`${id}:${item.id}`) ?? {};
     const [previous = null] =
       item.kind === 'reading'
-        ? earlierReadingsOf(view, held.id, id, item, held.visit.startedAt)
+        ? earlierReadingsOf(view, downloaded.id, id, item, downloaded.visit.startedAt)
         : [];
     if (value || note || previous) answers[item.id] = { value, note, previous };
   }
@@ -61,7 +61,11 @@ export interface NewVersion {
   proposedTimes?: Partial<VisitTimes>;
 }
 
-function performerNameOf(view: DeviceView, { id, visit }: HeldVisit, version: NewVersion): string {
+function performerNameOf(
+  view: DeviceView,
+  { id, visit }: DownloadedVisit,
+  version: NewVersion,
+): string {
   const nameOf = (memberId: string): string => view.get('member', memberId)?.values.name ?? '';
   if (visit.performedBy) return nameOf(visit.performedBy);
   const [first] = versionsOf(view, id);
@@ -73,14 +77,15 @@ function performerNameOf(view: DeviceView, { id, visit }: HeldVisit, version: Ne
 
 /** The next version's content: the visit as it is now, correcting every latest version. */
 export function contentOf(view: DeviceView, visitId: string, version: NewVersion): ReportContent {
-  const stored = heldVisitOf(view, visitId);
-  const held = stored && { ...stored, visit: { ...stored.visit, ...version.proposedTimes } };
+  const stored = downloadedVisitOf(view, visitId);
+  const downloaded = stored && { ...stored, visit: { ...stored.visit, ...version.proposedTimes } };
   const workspace = view.all('workspace')[0]?.values;
-  if (!held || !workspace) throw new ContentError('Download this visit before making its report.');
+  if (!downloaded || !workspace)
+    throw new ContentError('Download this visit before making its report.');
 
-  const { customer, site, request, template } = held;
+  const { customer, site, request, template } = downloaded;
   const { name, addressText, phone, email, registration, timeZone } = workspace;
-  const { answers, ...work } = heldWorkOf(view, held);
+  const { answers, ...work } = downloadedWorkOf(view, downloaded);
   const recorded = new Map(answers.map((answer) => [`${answer.unitId}:${answer.itemId}`, answer]));
   const corrects = latestOf(versionsOf(view, visitId)).map(({ contentHash }) => contentHash);
   return {
@@ -89,15 +94,15 @@ export function contentOf(view: DeviceView, visitId: string, version: NewVersion
     corrects,
     ...(corrects.length > 0 && { correctionReason: version.correctionReason?.trim() ?? null }),
     visitId,
-    reference: referenceOf(held),
+    reference: referenceOf(downloaded),
     timeZone,
     firm: { name, addressText, phone, email, registration },
     customer: { name: customer.name, email: customer.email, phone: customer.phone },
     site: { name: site.name, addressText: site.addressText },
     job: { title: request.title, description: request.description, templateName: template.name },
-    technician: performerNameOf(view, held, version),
-    items: itemsOf(held),
-    units: held.units.map((unit) => unitOf(view, held, unit, recorded)),
+    technician: performerNameOf(view, downloaded, version),
+    items: itemsOf(downloaded),
+    units: downloaded.units.map((unit) => unitOf(view, downloaded, unit, recorded)),
     ...work,
   };
 }

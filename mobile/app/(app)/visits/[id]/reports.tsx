@@ -1,11 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { VersionsScreen } from '@/components/kit/report/VersionsScreen';
-import { useHeldVisit } from '@/components/kit/visit/visitForm';
-import { VisitNotHeld } from '@/components/kit/visit/VisitNotHeld';
+import { useDownloadedVisit } from '@/components/kit/visit/visitForm';
+import { VisitNotDownloaded } from '@/components/kit/visit/VisitNotDownloaded';
 
 export default function ReportsRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const held = useHeldVisit(id);
-  return held ? <VersionsScreen held={held} /> : <VisitNotHeld visitId={id} />;
+  const downloaded = useDownloadedVisit(id);
+  return downloaded ? (
+    <VersionsScreen downloaded={downloaded} />
+  ) : (
+    <VisitNotDownloaded visitId={id} />
+  );
 }

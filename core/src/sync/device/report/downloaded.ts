@@ -1,7 +1,7 @@
 import type { CopiedValues } from '../../../records/stored';
 import { byType, WORK_TYPES } from '../../../records/visitRecords';
 import type { DeviceView, ShownRecord } from '../types';
-import { heldVisitOf, recordsOfVisit, type HeldVisit } from '../visits';
+import { downloadedVisitOf, recordsOfVisit, type DownloadedVisit } from '../visits';
 import { hashesCorrectedBy, type ReportItem } from '../../../report/content';
 import { workDifference, type Difference, type WorkNames } from '../../../report/difference';
 import { latestOf, numbered, type VersionNumber } from '../../../report/versions';
@@ -13,13 +13,13 @@ import {
   type OwnWork,
 } from '../../../report/work';
 
-export type HeldSignature = CopiedValues<'signature'> & { id: string };
+export type DownloadedSignature = CopiedValues<'signature'> & { id: string };
 
-export type HeldVersion = CopiedValues<'report'> &
+export type DownloadedVersion = CopiedValues<'report'> &
   VersionNumber & {
     id: string;
     /** Only those whose hash is this version's. */
-    signatures: HeldSignature[];
+    signatures: DownloadedSignature[];
   };
 
 const plain = <T extends ShownRecord>({ id, values }: T): T['values'] & { id: string } => ({
@@ -28,7 +28,7 @@ const plain = <T extends ShownRecord>({ id, values }: T): T['values'] & { id: st
 });
 
 /** A visit's versions as this device has them, oldest first. */
-export function versionsOf(view: DeviceView, visitId: string): HeldVersion[] {
+export function versionsOf(view: DeviceView, visitId: string): DownloadedVersion[] {
   return numbered(view.where('report', 'visitId', visitId).map(plain)).map((version) => ({
     ...version,
     signatures: view
@@ -38,13 +38,16 @@ export function versionsOf(view: DeviceView, visitId: string): HeldVersion[] {
   }));
 }
 
-export const versionsCorrectedBy = (version: HeldVersion, all: HeldVersion[]): HeldVersion[] =>
+export const versionsCorrectedBy = (
+  version: DownloadedVersion,
+  all: DownloadedVersion[],
+): DownloadedVersion[] =>
   all.filter(({ contentHash }) => hashesCorrectedBy(version.content).includes(contentHash));
 
 /** As it is, or as it would be with the values that `editOf` gives a record. */
-export function heldWorkOf(
+export function downloadedWorkOf(
   view: DeviceView,
-  { id, visit }: HeldVisit,
+  { id, visit }: DownloadedVisit,
   editOf?: (recordId: string) => object | undefined,
 ): OwnWork {
   const records = byType(WORK_TYPES, (type) =>
@@ -55,7 +58,7 @@ export function heldWorkOf(
   return ownWorkOf({ ...records, visit: { ...visit, ...editOf?.(id) } });
 }
 
-export const itemsOf = ({ template }: HeldVisit): ReportItem[] =>
+export const itemsOf = ({ template }: DownloadedVisit): ReportItem[] =>
   template.items.map(({ id, label, kind, unit, min, max }) => ({
     id,
     label,
@@ -68,14 +71,14 @@ export const itemsOf = ({ template }: HeldVisit): ReportItem[] =>
 export const timeZoneOf = (view: DeviceView): string =>
   view.all('workspace')[0]?.values.timeZone ?? 'UTC';
 
-export const workNamesOf = (view: DeviceView, held: HeldVisit): WorkNames => ({
+export const workNamesOf = (view: DeviceView, downloaded: DownloadedVisit): WorkNames => ({
   timeZone: timeZoneOf(view),
-  units: held.units,
-  items: itemsOf(held),
+  units: downloaded.units,
+  items: itemsOf(downloaded),
 });
 
 export interface ReportStatus {
-  latest: HeldVersion[];
+  latest: DownloadedVersion[];
   cause: CorrectionCause | null;
   /** From the newest version to the visit as it is now. */
   differences: Difference[];
@@ -85,14 +88,14 @@ export interface ReportStatus {
 export function reportStatusOf(view: DeviceView, visitId: string): ReportStatus {
   const latest = latestOf(versionsOf(view, visitId));
   const newest = latest.at(-1);
-  const held = newest && heldVisitOf(view, visitId);
-  if (!held) return { latest, cause: null, differences: [] };
+  const downloaded = newest && downloadedVisitOf(view, visitId);
+  if (!downloaded) return { latest, cause: null, differences: [] };
 
-  const work = heldWorkOf(view, held);
+  const work = downloadedWorkOf(view, downloaded);
   const reported = workReportedBy(newest);
   return {
     latest,
     cause: correctionCauseOf(latest, work),
-    differences: reported ? workDifference(reported, work, workNamesOf(view, held)) : [],
+    differences: reported ? workDifference(reported, work, workNamesOf(view, downloaded)) : [],
   };
 }

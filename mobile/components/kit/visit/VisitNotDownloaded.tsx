@@ -40,7 +40,7 @@ function Download({ visitId }: { visitId: string }): ReactElement {
   );
 }
 
-export function VisitNotHeld({ visitId }: { visitId: string }): ReactElement {
+export function VisitNotDownloaded({ visitId }: { visitId: string }): ReactElement {
   const online = useOnline();
   const planned = useDevice(({ view }) => view.get('scheduleItem', visitId)?.values);
   const body = online ? (
