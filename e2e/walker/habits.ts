@@ -24,7 +24,7 @@ export type Trouble = keyof typeof TROUBLES;
 
 function urgeFor({ role, name, href, isInvalid }: Control, { title }: Screen): Urge {
   if (role === 'textbox' || role === 'img' || isInvalid) return 'type';
-  if (SAYS.leave.test(name)) return 'leave';
+  if (SAYS.leave.test(name) || name === 'Clear signature') return 'leave';
   if (SAYS.review.test(role === 'radio' ? title : `${name} ${href}`)) return 'review';
   if (SAYS.save.test(name)) return 'save';
   if (SAYS.add.test(name)) return 'add';
@@ -41,6 +41,7 @@ const weightsOf = <K extends string>(weights: Record<K, number>, keys = Object.k
 export class Habits {
   private readonly urges: typeof URGES;
   private readonly troubles: typeof TROUBLES;
+  private readonly signed = new Set<string>();
   private readonly everUsed = new Set<string>();
   /** The names of the controls used in this turn, and of those that it may copy from the last. */
   private turn: string[] = [];
@@ -72,11 +73,18 @@ export class Habits {
     // Nobody goes on using what has just changed nothing, or follows a link to where they are.
     const isFutile = ({ id, href }: Control) =>
       href === path || (id === this.last?.id && text === this.last.text);
-    const usable = controls.filter((each) => isInBounds(each) && !isFutile(each));
+    const padOf = ({ id }: Control) => `${tab.name} ${id}`;
+    const usable = controls.filter(
+      (each) =>
+        isInBounds(each) &&
+        !isFutile(each) &&
+        !(each.role === 'img' && this.signed.has(padOf(each))),
+    );
     if (usable.length === 0) return undefined;
 
     const control = this.copied(usable) ?? this.chosen(tab, usable);
     this.last = { id: control.id, text };
+    if (control.role === 'img') this.signed.add(padOf(control));
     this.turn.push(control.name);
     this.everUsed.add(control.name);
     return control;
