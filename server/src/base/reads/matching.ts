@@ -30,6 +30,8 @@ function textOf(type: RecordType): SQLWrapper | undefined {
   return searchText ?? (name && sql`lower(${name})`);
 }
 
+const keyOf = (type: RecordType, words: string[]): string => [type, ...words].join(' ');
+
 interface Match {
   condition: SQL;
   /** Every matching row, when they are few. */
@@ -52,7 +54,8 @@ export class WordMatcher {
   async conditionFor(type: RecordType, query: string): Promise<SQL | undefined> {
     const words = wordsOf(query);
     if (words.length === 0) return;
-    if (!LISTED_FIRST.has(type)) return this.holdsAll(type, words);
+    const isMatched = this.matches.has(keyOf(type, words));
+    if (!LISTED_FIRST.has(type) && !isMatched) return this.holdsAll(type, words);
     const { condition, ids } = await this.match(type, words);
     return ids ? isAnyOf(tableOf(type).id, ids) : condition;
   }
@@ -70,7 +73,7 @@ export class WordMatcher {
   }
 
   private async match(type: RecordType, words: string[]): Promise<Match> {
-    const key = [type, ...words].join(' ');
+    const key = keyOf(type, words);
     const known = this.matches.get(key);
     if (known) return known;
     const condition = await this.holdsAll(type, words);
