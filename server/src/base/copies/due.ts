@@ -135,7 +135,9 @@ async function dueAfter(reading: Reading, starts: Start[]): Promise<Due[]> {
       // A section that was stamped and is not there has left the copy.
       const sections = wanted?.map((key) => byKey?.get(key) ?? { ownerId, key, records: [] });
       const placed = (section: Section): DueSection => ({
-        ...{ ...section, kind, name: `${kind.name}/${section.key}` },
+        ...section,
+        kind,
+        name: `${kind.name}/${section.key}`,
         place: `${rank.toString(36).padStart(2, '0')}${section.key}`,
       });
       return (sections ?? found).map(placed);

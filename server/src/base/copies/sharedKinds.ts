@@ -4,7 +4,7 @@ import { partition } from 'es-toolkit';
 import { loadChildren } from '../records/children';
 import type { DescribedConflict } from '../records/conflicts';
 import type { Row } from '../records/tables';
-import { loadEntries } from '../records/visitWork';
+import { loadEntries, selectEntries } from '../records/visitWork';
 import { ownerIdsOf, readOnly, sectionOf, type StampedKind } from './sections';
 
 /** The visit or site itself, or with `field` the record that it points to. */
@@ -25,14 +25,12 @@ export const childrenOf = (type: RecordType, field: string): StampedKind => ({
     const { db, workspaceId } = rows;
     const [whole, some] = partition(wanted, ({ keys }) => keys === null);
     const ownerIds = ownerIdsOf(whole);
+    const ids = some.flatMap(({ keys }) => keys ?? []);
     const [allOf, named] = await Promise.all([
-      type === 'entry' && whole.length > 0
+      type === 'entry'
         ? loadEntries(db, workspaceId, ownerIds)
         : loadChildren(db, workspaceId, type, field as never, ownerIds),
-      rows.loadIds(
-        type,
-        some.flatMap(({ keys }) => keys ?? []),
-      ),
+      type === 'entry' ? selectEntries(db, workspaceId, 'id', ids) : rows.loadIds(type, ids),
     ]);
     const patched = new Set(ownerIdsOf(some));
     const ownerOf = (row: Values): string => String(row[field]);

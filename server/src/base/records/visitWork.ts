@@ -19,21 +19,29 @@ type Entry = Pick<Row<'entry'>, 'id' | 'revs' | 'value' | 'note'> & EntryAddress
 export type VisitRows = { [T in VisitRecordType]: (T extends 'entry' ? Entry : Row<T>)[] };
 
 /** Entries are most of a visit's rows, so their address is read from their id. */
+export async function selectEntries(
+  db: Db,
+  workspaceId: string,
+  by: 'id' | 'visitId',
+  ids: string[],
+): Promise<Entry[]> {
+  if (ids.length === 0) return [];
+  const rows = await selectRows(
+    db,
+    entries,
+    and(eq(entries.workspaceId, workspaceId), isAnyOf(entries[by], ids)),
+    { only: ['id', 'revs', 'value', 'note'], orderBy: [entries.unitId, entries.itemId] },
+  );
+  return rows.map((row) => Object.assign(row, entryAddressOf(row.id)));
+}
+
 export async function loadEntries(
   db: Db,
   workspaceId: string,
   visitIds: string[],
 ): Promise<(visitId: string) => Entry[]> {
-  const rows = await selectRows(
-    db,
-    entries,
-    and(eq(entries.workspaceId, workspaceId), isAnyOf(entries.visitId, visitIds)),
-    { only: ['id', 'revs', 'value', 'note'], orderBy: [entries.unitId, entries.itemId] },
-  );
-  const byVisit = groupBy(
-    rows.map((row) => Object.assign(row, entryAddressOf(row.id))),
-    ({ visitId }) => visitId,
-  );
+  const found = await selectEntries(db, workspaceId, 'visitId', visitIds);
+  const byVisit = groupBy(found, ({ visitId }) => visitId);
   return (visitId) => byVisit[visitId] ?? [];
 }
 
