@@ -143,7 +143,8 @@ export class Oracle {
         const [old, value] = [valueAt(before, key), valueAt(after, key)];
         if (JSON.stringify(old) === JSON.stringify(value)) continue;
         this.timeline.writes.push({ key, value, by: author.name });
-        if (!earlier) continue;
+        // A record can land without a refused field. Setting that later replaces nobody's value.
+        if (!earlier || (old === null && field in row.revs && !earlier.revs[field])) continue;
         const hadSeen = author.typedIn(key).some((one) => one.value === value && one.saw.has(old));
         promise('Seen', hadSeen, () => `${author.name} put ${value} over ${old} in ${key}.`);
       }
