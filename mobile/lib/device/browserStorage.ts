@@ -12,9 +12,12 @@ import {
 } from './browserDatabase';
 import { fileRowKeyOf, isUnsentFile } from './fileRows';
 
+const ignore = (): void => undefined;
 const TOKEN = 'token';
 /** A browser refuses to open a database while it is still clearing it. */
 const REOPEN_PAUSES_MS = [100, 300, 1000, 3000];
+/** A request that a dying connection has taken is never answered, not even with an error. */
+const ANSWER_MS = 5000;
 
 type Writing = IDBPTransaction<unknown, string[], 'readwrite'>;
 type Change = (writing: Writing) => Iterable<Promise<unknown>>;
@@ -35,10 +38,17 @@ export interface DatabaseEvents {
   mended(failure: unknown): void;
 }
 
+function unlessSilent<T>(request: Promise<T>): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('The database did not answer.')), ANSWER_MS);
+    request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 async function transact(database: IDBPDatabase, change: Change): Promise<void> {
   const writing = database.transaction(STORES, 'readwrite', { durability: 'strict' });
   // A request that fails aborts the transaction, which `done` reports.
-  const send = (request: Promise<unknown>): void => void request.catch(() => undefined);
+  const send = (request: Promise<unknown>): void => void request.catch(ignore);
   try {
     for (const request of change(writing)) send(request);
     writing.commit();
@@ -73,8 +83,9 @@ export async function claimDatabase(name: string, events: DatabaseEvents): Promi
   let deletion: Promise<void> | undefined;
   let mending: Promise<void> | undefined;
 
-  const ownerOf = (database: IDBPDatabase): Promise<unknown> => database.get('owner', TOKEN);
-  const mendUnasked = (): void => void mend().catch(() => undefined);
+  const ownerOf = (database: IDBPDatabase): Promise<unknown> =>
+    unlessSilent(database.get('owner', TOKEN));
+  const mendUnasked = (): void => void mend().catch(ignore);
 
   async function connect(): Promise<IDBPDatabase> {
     const opened: IDBPDatabase = await openBrowserDatabase(name, {
@@ -106,7 +117,11 @@ export async function claimDatabase(name: string, events: DatabaseEvents): Promi
     database.close();
     await deletion;
     if (isClosed) return;
-    const opened = await connect();
+    const opening = connect();
+    const opened = await unlessSilent(opening).catch((error: unknown) => {
+      opening.then((late) => late.close(), ignore);
+      throw error;
+    });
     try {
       const owner = await ownerOf(opened);
       if (owner !== undefined && owner !== token) oust();
@@ -155,7 +170,7 @@ export async function claimDatabase(name: string, events: DatabaseEvents): Promi
 
   const connected: Connection = async (work) => {
     try {
-      return await work(database);
+      return await unlessSilent(work(database));
     } catch (error) {
       if (isOutOfRoom(error)) throw error;
       await reconnectOnce();

@@ -56,6 +56,19 @@ it('reopens a connection that was closed without an event, to write or to read',
   expect([...(await reader.storage.readFile('sent'))]).toEqual([...PHOTO]);
 });
 
+it('repeats a write that its connection never answers', async () => {
+  const { storage } = await openTab();
+  const { transaction } = IDBDatabase.prototype;
+  jest.spyOn(IDBDatabase.prototype, 'transaction').mockImplementationOnce(function (...args) {
+    const swallowed = transaction.apply(this, args);
+    swallowed.addEventListener = jest.fn();
+    swallowed.commit = () => swallowed.abort();
+    return swallowed;
+  });
+  await storage.write(entries({ next: 1 }));
+  expect(await stored()).toEqual({ ...WORK, next: 1 });
+});
+
 it('writes a cleared database back, with the unsent files of earlier launches', async () => {
   const { storage, dropConnection } = await openTab();
   dropConnection();
