@@ -1,3 +1,4 @@
+import { DAY_MS } from '@emw/core/utils/calendar';
 import { constants } from 'node:fs';
 import { mkdir, open, readdir, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -5,7 +6,7 @@ import { diskFull, isShortOfRoom } from '../../diskRoom';
 
 /** A device sends one file at a time, so this leaves room for several devices and failing files. */
 export const UNFINISHED_PER_SENDER = 10;
-export const UNFINISHED_KEPT_MS = 7 * 24 * 60 * 60 * 1000;
+export const UNFINISHED_KEPT_MS = 7 * DAY_MS;
 
 /** The beginnings of files whose upload is not finished, kept apart by sender. */
 export interface PieceStore {
