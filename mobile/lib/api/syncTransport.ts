@@ -98,8 +98,6 @@ export function createSyncTransport(
       const { changes } = request;
       if (changes.length < FEWEST_PACKED) return postSync(request);
       const answer = await postSync({ ...request, changes: packChanges(changes) });
-      // A refusal sets work aside, so it must be of the work and not of its spelling.
-      if (answer.status === 400) return postSync(request);
       return { ...answer, body: unpackAnswer(answer.body, changes) };
     },
 
