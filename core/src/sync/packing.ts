@@ -75,7 +75,10 @@ function mapItems(answer: SyncAnswer, mapped: (item: Item) => Item): SyncAnswer 
     ...answer,
     applied: answer.applied.map(mapped) as SyncAnswer['applied'],
     copies: answer.copies.map(inRecords),
-    patches: answer.patches?.map((patch) => ({ ...patch, sections: patch.sections.map(inRecords) })),
+    patches: answer.patches?.map((patch) => ({
+      ...patch,
+      sections: patch.sections.map(inRecords),
+    })),
   };
 }
 
