@@ -9,7 +9,7 @@ import { Walk } from './walk';
 import { ERRANDS, furnish } from './workplace';
 
 const STEPS = 60;
-const [first, end] = (process.env.WALKER_SEEDS ?? '0,0').split(',').map(Number);
+const [first, end] = (process.env.WALKER_SEEDS ?? '0,4').split(',').map(Number);
 
 test.describe.configure({ mode: 'parallel', timeout: 300_000 });
 test.use({ screenshot: 'off' });
