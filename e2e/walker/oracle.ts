@@ -2,7 +2,7 @@ import { difference } from 'es-toolkit';
 import { SAYS } from './labels';
 import type { Ledger } from './ledger';
 import { markNumbered, marksIn } from './marks';
-import type { Control, Gesture, Screen } from './sight';
+import type { Control, Gesture } from './sight';
 import type { Tab } from './tab';
 
 interface Mark {
