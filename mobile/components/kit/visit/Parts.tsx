@@ -3,16 +3,14 @@ import { canEdit } from '@emw/core/records/permissions';
 import { joined } from '@emw/core/utils/text';
 import type { ShownRecord } from '@emw/core/sync/device/types';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
-import { FormFields } from '@/components/kit/form/FormFields';
-import { FormSheet } from '@/components/kit/form/FormScreen';
 import { PART_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { toast } from '@/components/ui/toast';
 import { PackageIcon } from '@/constants/icons';
 import { useDevice } from '@/stores/device';
 import { useRole, useSession, useWriteLock } from '@/stores/session';
+import { DeviceFormSheet } from './DeviceFormSheet';
 import { FieldMarks } from './FieldMarks';
-import { useDeviceForm } from './useDeviceForm';
 import { useVisitForm } from './visitForm';
 import { belongsTo, equipmentIdOf, useUnitName, WorkSection } from './WorkSection';
 
@@ -26,26 +24,18 @@ interface PartSheetProps {
 export function PartSheet({ unit, partId, onClose }: PartSheetProps): ReactElement {
   const { downloaded, scope } = useVisitForm();
   const values = { requestId: downloaded.visit.requestId, equipmentId: equipmentIdOf(unit) };
-  const form = useDeviceForm({
-    scope,
-    recordType: 'part',
-    recordId: partId,
-    create: partId ? undefined : { values, draftId: `${downloaded.id}:${unit?.id ?? ''}` },
-    onSaved() {
-      toast.success('Part saved');
-      onClose();
-    },
-  });
   return (
-    <FormSheet
-      form={form}
+    <DeviceFormSheet
+      scope={scope}
+      recordType="part"
+      recordId={partId}
+      create={partId ? undefined : { values, draftId: `${downloaded.id}:${unit?.id ?? ''}` }}
       title={partId ? 'Edit needed part' : 'Add needed part'}
       subtitle={unit?.name}
       submitLabel="Save part"
+      onSaved={() => toast.success('Part saved')}
       onClose={onClose}
-    >
-      <FormFields form={form} autoFocus={!partId} />
-    </FormSheet>
+    />
   );
 }
 

@@ -4,8 +4,6 @@ import { joined } from '@emw/core/utils/text';
 import type { Edit } from '@emw/core/sync/device/types';
 import type { DownloadedVisit } from '@emw/core/sync/device/visits';
 import { siteScope, visitScope } from '@emw/core/sync/scopes';
-import { FormFields } from '@/components/kit/form/FormFields';
-import { FormSheet } from '@/components/kit/form/FormScreen';
 import { matchingOptions, type Option } from '@/components/kit/form/options';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -14,7 +12,7 @@ import { TextField } from '@/components/ui/TextField';
 import { PlusIcon, SearchIcon } from '@/constants/icons';
 import { attempt } from '@/lib/attempt';
 import { device, useDevice } from '@/stores/device';
-import { useDeviceForm } from './useDeviceForm';
+import { DeviceFormSheet } from './DeviceFormSheet';
 import { useVisitForm } from './visitForm';
 
 const MOST_SHOWN = 30;
@@ -54,31 +52,21 @@ interface UnitSheetProps {
   onClose: () => void;
 }
 
-export function UnitSheet({ unitId, onSaved, onClose }: UnitSheetProps): ReactElement {
+export function UnitSheet({ unitId, ...sheet }: UnitSheetProps): ReactElement {
   const { downloaded } = useVisitForm();
-  const form = useDeviceForm({
-    scope: siteScope(downloaded.siteId),
-    recordType: 'equipment',
-    recordId: unitId,
-    create: unitId ? undefined : { values: { siteId: downloaded.siteId }, draftId: downloaded.id },
-    alongWith: (recordId) => (unitId ? [] : [membershipEdit(downloaded, recordId, true)]),
-    onSaved(recordId) {
-      onClose();
-      onSaved?.(recordId);
-    },
-  });
+  const { id, siteId, site } = downloaded;
   return (
-    <FormSheet
-      form={form}
+    <DeviceFormSheet
+      {...sheet}
+      scope={siteScope(siteId)}
+      recordType="equipment"
+      recordId={unitId}
+      create={unitId ? undefined : { values: { siteId }, draftId: id }}
+      alongWith={(recordId) => (unitId ? [] : [membershipEdit(downloaded, recordId, true)])}
       title={unitId ? 'Edit unit' : 'New unit'}
-      subtitle={
-        unitId ? downloaded.site.name : `It is added to ${downloaded.site.name} and to this visit.`
-      }
+      subtitle={unitId ? site.name : `It is added to ${site.name} and to this visit.`}
       submitLabel="Save unit"
-      onClose={onClose}
-    >
-      <FormFields form={form} autoFocus={!unitId} />
-    </FormSheet>
+    />
   );
 }
 
@@ -126,21 +114,15 @@ export function OtherUnitsSheet({ options, onAdded, onClose }: OtherUnitsSheetPr
 
 export function SiteNotesSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { siteId, site } = useVisitForm().downloaded;
-  const form = useDeviceForm({
-    scope: siteScope(siteId),
-    recordType: 'site',
-    recordId: siteId,
-    onSaved: onClose,
-  });
   return (
-    <FormSheet
-      form={form}
+    <DeviceFormSheet
+      scope={siteScope(siteId)}
+      recordType="site"
+      recordId={siteId}
       title="Site notes"
       subtitle={site.name}
       submitLabel="Save notes"
       onClose={onClose}
-    >
-      <FormFields form={form} autoFocus />
-    </FormSheet>
+    />
   );
 }

@@ -1,3 +1,4 @@
+import type { ReactElement } from 'react';
 import * as z from 'zod';
 import {
   definitionOf,
@@ -8,13 +9,15 @@ import {
 import { canEdit } from '@emw/core/records/permissions';
 import type { Edit } from '@emw/core/sync/device/types';
 import type { Revs } from '@emw/core/sync/wire';
+import { FormFields } from '@/components/kit/form/FormFields';
+import { FormSheet, type FormFrameProps } from '@/components/kit/form/FormScreen';
 import type { SavedRecord } from '@/components/kit/form/newRecord';
 import { isSameValue } from '@/components/kit/form/useDraft';
-import { useSchemaForm, type SchemaForm } from '@/components/kit/form/useSchemaForm';
+import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
 import { newRecordSchemaOf } from '@/components/kit/records/newRecordSchema';
 import { device } from '@/stores/device';
 
-interface DeviceFormOptions<T extends RecordType> {
+interface DeviceFormProps<T extends RecordType> extends Omit<FormFrameProps, 'form' | 'children'> {
   scope: string;
   recordType: T;
   /** Left out for a new record. */
@@ -23,22 +26,26 @@ interface DeviceFormOptions<T extends RecordType> {
   create?: { values: Partial<Editable<T>>; draftId: string };
   /** Further edits, stored in the same write. */
   alongWith?: (recordId: string) => Edit[];
-  onSaved: (recordId: string) => void;
+  onSaved?: (recordId: string) => void;
+  onClose: () => void;
 }
 
-/** A form for the details of a record that are edited on site. It saves to the device, so it works offline. */
-export function useDeviceForm<T extends RecordType>(
-  options: DeviceFormOptions<T>,
-): SchemaForm<z.ZodObject, Revs> {
-  const { scope, recordType, recordId, create, onSaved } = options;
+/** The details of a record that are edited on site. It saves to the device, so it works offline. */
+export function DeviceFormSheet<T extends RecordType>(props: DeviceFormProps<T>): ReactElement {
+  const { scope, recordType, recordId, create, alongWith, onSaved, ...sheet } = props;
   const definition = definitionOf(recordType);
   const fields = Object.keys(definition.fields).filter(
     (field) => canEdit('technician', recordType, field, true) && !definition.references?.[field],
   );
   const shown = recordId ? device().view.get(recordType, recordId) : undefined;
-  const perField = <V>(valueOf: (field: string) => V): Record<string, V> =>
+  const perField = <V,>(valueOf: (field: string) => V): Record<string, V> =>
     Object.fromEntries(fields.map((field) => [field, valueOf(field)]));
   const schema = z.object(perField((field) => definition.fields[field]!));
+
+  function leave(id: string): void {
+    sheet.onClose();
+    onSaved?.(id);
+  }
 
   // The engine keeps an edit whose write failed, so that try has only to be written again.
   function find(id: string): SavedRecord | null {
@@ -46,11 +53,11 @@ export function useDeviceForm<T extends RecordType>(
     const open = (): Promise<void> =>
       device()
         .retrySave()
-        .then(() => onSaved(id));
+        .then(() => leave(id));
     return saved ? { values: saved.values, open } : null;
   }
 
-  return useSchemaForm<z.ZodObject, Revs>({
+  const form = useSchemaForm<z.ZodObject, Revs>({
     schema: create ? newRecordSchemaOf(recordType, schema) : schema,
     initial: perField((field) => (shown?.values as Values | undefined)?.[field]),
     base: perField((field) => shown?.bases[field] ?? null),
@@ -68,8 +75,13 @@ export function useDeviceForm<T extends RecordType>(
       const values = { ...create?.values, ...Object.fromEntries(changed) };
       const began = create ? undefined : { values: origin.values, bases: origin.base };
       const edit = { scope, recordType, recordId: id, values, shown: began } as Edit;
-      await device().edit(edit, ...(options.alongWith?.(id) ?? []));
-      onSaved(id);
+      await device().edit(edit, ...(alongWith?.(id) ?? []));
+      leave(id);
     },
   });
+  return (
+    <FormSheet {...sheet} form={form}>
+      <FormFields form={form} autoFocus={!recordId || fields.length === 1} />
+    </FormSheet>
+  );
 }
