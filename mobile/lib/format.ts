@@ -88,3 +88,9 @@ export function formatBytesOf(part: number, whole: number): string {
 
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
   `${count.toLocaleString(DEVICE_LOCALE)} ${count === 1 ? one : many}`;
+
+/** "+44 (0)117 …" is dialled without its bracketed zero, and nobody dials "ext. 12". */
+export function dialUrlOf(phone: string): string {
+  const number = /\+?\d[\d\s()./-]*/.exec(phone.replace(/(\+\d+\s*)\(0\)/, '$1'))?.[0] ?? '';
+  return `tel:${number.replace(/[^\d+]/g, '')}`;
+}

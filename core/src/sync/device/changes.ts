@@ -2,8 +2,7 @@ import * as z from 'zod';
 import { fieldErrorsOf, type FieldErrors } from '../../records/fields';
 import { isIdList, listAfter, listEditBetween } from '../../records/lists';
 import { blankValuesOf, definitionOf, type RecordType, type Values } from '../../records/registry';
-import type { CopiedType, CopiedValues } from '../../records/stored';
-import type { RecordLookup } from '../../records/subjects';
+import type { CopiedValues } from '../../records/stored';
 import {
   canResolve,
   fieldRefusalOf,
@@ -34,12 +33,10 @@ export function refusalOf(
   record: Values | undefined,
   sent: Values,
 ): WriteRefusal | undefined {
-  const { author } = view;
+  const { author, find } = view;
   if (!author) return undefined;
   const before = record as CopiedValues<RecordType> | undefined;
   const after = { ...blankValuesOf(recordType), ...record, ...sent } as CopiedValues<RecordType>;
-  const find: RecordLookup = (type, recordId) =>
-    view.get(type as CopiedType, recordId)?.values as Values | undefined;
   return (
     Object.keys(sent)
       .map((field) => fieldRefusalOf(author, recordType, before, field))

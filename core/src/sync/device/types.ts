@@ -1,5 +1,6 @@
 import type { Editable, RecordType, Values } from '../../records/registry';
 import type { Conflict, CopiedType, CopiedValues } from '../../records/stored';
+import type { RecordLookup } from '../../records/subjects';
 import type { Author } from '../../rules/writeRules';
 import type { Change, Revs } from '../wire';
 
@@ -62,6 +63,7 @@ export type OpenConflict = Conflict & { id: string };
  */
 export interface DeviceView {
   get<T extends CopiedType>(type: T, id: string): ShownRecord<T> | undefined;
+  readonly find: RecordLookup;
   all<T extends CopiedType>(type: T): readonly ShownRecord<T>[];
   where<T extends CopiedType>(
     type: T,

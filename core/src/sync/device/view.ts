@@ -2,6 +2,7 @@ import { entryAddressOf } from '../../records/fieldWork';
 import { listAfter } from '../../records/lists';
 import { blankValuesOf, isRecordType, type Values } from '../../records/registry';
 import type { Conflict, CopiedType } from '../../records/stored';
+import type { RecordLookup } from '../../records/subjects';
 import { canResolve, type Author } from '../../rules/writeRules';
 import { recordKeyOf, type CopyRecord, type FieldAddress, type Rev, type Revs } from '../wire';
 import { RecordIndex } from './recordIndex';
@@ -64,6 +65,8 @@ export class LayeredView implements DeviceView {
   get<T extends CopiedType>(type: T, id: string): ShownRecord<T> | undefined {
     return this.indexOf(type).get(id) as ShownRecord<T> | undefined;
   }
+
+  readonly find: RecordLookup = (type, id) => this.indexOf(type).get(id)?.values as Values;
 
   all<T extends CopiedType>(type: T): readonly ShownRecord<T>[] {
     return this.indexOf(type).all() as readonly ShownRecord<T>[];

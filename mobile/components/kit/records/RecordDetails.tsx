@@ -17,6 +17,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { sizes } from '@/constants/theme';
 import { DEVICE_WORDING } from '@/lib/device/valueWording';
+import { dialUrlOf } from '@/lib/format';
 import { Linking, StyleSheet } from 'react-native';
 
 /** A record's own fields, on its detail screen. */
@@ -70,7 +71,7 @@ function plainFact(recordType: RecordType, field: string, value: unknown): React
   const { kind } = fieldMetaOf(recordType, field);
   if (value === null || value === undefined || NOT_PLAIN.includes(kind)) return null;
   const text = valueText({ recordType, field }, value, DEVICE_WORDING);
-  if (kind === 'phone') return outsideLink(text, `tel:${text.replace(/[^\d+]/g, '')}`);
+  if (kind === 'phone') return outsideLink(text, dialUrlOf(text));
   return kind === 'email' ? outsideLink(text, `mailto:${text}`) : text;
 }
 

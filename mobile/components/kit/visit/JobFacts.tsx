@@ -14,7 +14,7 @@ import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { ClockIcon, MapPinIcon, PencilIcon, PhoneIcon, UserIcon } from '@/constants/icons';
-import { formatSlot } from '@/lib/format';
+import { dialUrlOf, formatSlot } from '@/lib/format';
 import { useDevice } from '@/stores/device';
 import { useWriteLock } from '@/stores/session';
 import { FieldMarks } from './FieldMarks';
@@ -22,10 +22,8 @@ import { SiteNotesSheet } from './SiteSheets';
 import { useVisitForm } from './visitForm';
 
 function CallButton({ name, phone }: { name: string; phone: string }): ReactElement {
-  // "+44 (0)117 …" is dialled without its bracketed zero, and nobody dials "ext. 12".
-  const number = /\+?\d[\d\s()./-]*/.exec(phone.replace(/(\+\d+\s*)\(0\)/, '$1'))?.[0] ?? '';
   const call = (): void =>
-    void Linking.openURL(`tel:${number.replace(/[^\d+]/g, '')}`).catch(() =>
+    void Linking.openURL(dialUrlOf(phone)).catch(() =>
       toast.error('This device cannot make calls'),
     );
   return <Button label={`Call ${name}\n${phone}`} icon={PhoneIcon} variant="soft" onPress={call} />;

@@ -1,14 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { canEdit } from '@emw/core/records/permissions';
+import { fieldRefusalOf } from '@emw/core/rules/writeRules';
 import { joined } from '@emw/core/utils/text';
 import type { ShownRecord } from '@emw/core/sync/device/types';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
+import { useAuthor } from '@/components/kit/records/useWritableFields';
 import { PART_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { toast } from '@/components/ui/toast';
 import { PackageIcon } from '@/constants/icons';
 import { useDevice } from '@/stores/device';
-import { useRole, useSession, useWriteLock } from '@/stores/session';
+import { useWriteLock } from '@/stores/session';
 import { DeviceFormSheet } from './DeviceFormSheet';
 import { FieldMarks } from './FieldMarks';
 import { useVisitForm } from './visitForm';
@@ -69,16 +70,15 @@ function PartRow({
 export function PartsSection({ unit }: { unit?: VisitUnit }): ReactElement {
   const { downloaded } = useVisitForm();
   const locked = useWriteLock() !== null;
-  const role = useRole();
-  const memberId = useSession(({ me }) => me?.member.id);
+  const author = useAuthor();
   const [open, setOpen] = useState<{ partId?: string } | null>(null);
   const parts = useDevice(({ view }) =>
     view
       .where('part', 'requestId', downloaded.visit.requestId)
       .filter((p) => belongsTo(unit, p.values)),
   );
-  const isEditable = ({ localOnly, values }: ShownRecord<'part'>): boolean =>
-    !locked && canEdit(role, 'part', 'name', localOnly || values.createdBy === memberId);
+  const isEditable = ({ values }: ShownRecord<'part'>): boolean =>
+    !locked && !fieldRefusalOf(author, 'part', values, 'name');
 
   return (
     <WorkSection

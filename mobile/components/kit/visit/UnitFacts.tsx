@@ -7,6 +7,7 @@ import { canTakeUnitOff } from '@emw/core/rules/writeRules';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { RecentVisits } from '@/components/kit/equipment/RecentVisits';
 import { factsOf } from '@/components/kit/records/RecordDetails';
+import { useAuthor } from '@/components/kit/records/useWritableFields';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -33,6 +34,7 @@ export function CoverageBadges({ unitId }: { unitId: string }): ReactElement {
   const day = dayOf(visit.startedAt ?? visit.startAt);
   const inForce = coverageInForce(terms, day);
   const ended = lastEndedCoverage(terms, day);
+  const endedText = ended && `${COVERAGE_NAMES[ended.kind]} ended ${formatDate(ended.endsAt)}`;
   return (
     <Row wrap gap="xs">
       {inForce.map(({ id, kind, endsAt }) => (
@@ -43,15 +45,7 @@ export function CoverageBadges({ unitId }: { unitId: string }): ReactElement {
           label={`${COVERAGE_NAMES[kind]} until ${formatDate(endsAt)}`}
         />
       ))}
-      {inForce.length === 0 && (
-        <Badge
-          label={
-            ended
-              ? `${COVERAGE_NAMES[ended.kind]} ended ${formatDate(ended.endsAt)}`
-              : 'No coverage'
-          }
-        />
-      )}
+      {inForce.length === 0 && <Badge label={endedText ?? 'No coverage'} />}
     </Row>
   );
 }
@@ -65,10 +59,7 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
   const components = useDevice(({ view }) => view.where('component', 'equipmentId', unit.id))
     .filter(({ values }) => !values.removed)
     .map(({ values }) => joined([values.name, values.serial]));
-  const mayTakeOff = useDevice(
-    ({ view: { author } }) =>
-      author !== undefined && canTakeUnitOff(author, downloaded.visit, unit.id),
-  );
+  const mayTakeOff = canTakeUnitOff(useAuthor(), downloaded.visit, unit.id);
   const { equipment } = unit;
   const Chevron = open ? ChevronUpIcon : ChevronDownIcon;
   return (
