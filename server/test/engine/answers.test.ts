@@ -87,9 +87,14 @@ describe('a batch that the server cannot take', () => {
 });
 
 describe('a rejected record', () => {
+  /** The device still believes that its member is in the office. */
   async function planForSomeoneElse() {
     const scene = await sceneOn(server);
     const { phone, job, firm } = scene;
+    const giveRole = (role) => firm.owner.patch(`/members/${firm.technician.id}`, { role });
+    await giveRole('office');
+    await phone.sync();
+    await giveRole('technician');
     const { requestId, templateVersionId, startAt, endAt } = job.visit;
     const visit = { requestId, templateVersionId, startAt, endAt, technicianId: firm.office.id };
     const id = crypto.randomUUID();

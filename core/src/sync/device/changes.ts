@@ -12,7 +12,7 @@ import {
 } from '../../rules/writeRules';
 import { sameValue } from '../../utils/sameValue';
 import { ME_SCOPE } from '../scopes';
-import type { DeviceView, Edit, LocalChange, OpenConflict, Shown } from './types';
+import type { DeviceView, Edit, LocalChange, OpenConflict, Shown, ShownRecord } from './types';
 import type { LayeredView } from './view';
 
 export class InvalidEdit extends Error {
@@ -26,6 +26,10 @@ type Address = Pick<NewChange, 'recordType' | 'recordId'>;
 
 const ALREADY_SAVED = 'This has already been saved. Open it to change it.';
 
+/** The server has never taken it, so it is still a new record there. */
+export const isRefusedNewRecord = (shown: ShownRecord | undefined): boolean =>
+  Boolean(shown?.localOnly && Object.values(shown.states).includes('rejected'));
+
 /** Why the server would refuse these values, as far as this device can tell. */
 export function refusalOf(
   view: DeviceView,
@@ -35,7 +39,8 @@ export function refusalOf(
 ): WriteRefusal | undefined {
   const { author, find } = view;
   if (!author) return undefined;
-  const before = record as CopiedValues<RecordType> | undefined;
+  const isNew = isRefusedNewRecord(view.get(recordType, id));
+  const before = (isNew ? undefined : record) as CopiedValues<RecordType> | undefined;
   const after = { ...blankValuesOf(recordType), ...record, ...sent } as CopiedValues<RecordType>;
   return (
     Object.keys(sent)

@@ -1,5 +1,5 @@
 import { recordKeyOf } from '../wire';
-import { changesOf, choiceOf, type NewChange } from './changes';
+import { changesOf, choiceOf, isRefusedNewRecord, type NewChange } from './changes';
 import type { DevicePorts } from './ports';
 import { collapse, enqueue, queueKeyOf, requeueRejected } from './queue';
 import type { DeviceStore } from './store';
@@ -73,10 +73,9 @@ export class Editor {
 
   /** Mending one field of a refused new record must send the rest of it, and its children, again. */
   private rejectedNewRecordsAmong(changes: LocalChange[]): Set<string> {
-    const mended = changes.filter(({ recordType, recordId }) => {
-      const shown = this.view.get(recordType, recordId);
-      return shown?.localOnly && Object.values(shown.states).includes('rejected');
-    });
+    const mended = changes.filter(({ recordType, recordId }) =>
+      isRefusedNewRecord(this.view.get(recordType, recordId)),
+    );
     return new Set(mended.map(recordKeyOf));
   }
 }
