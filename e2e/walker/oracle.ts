@@ -66,13 +66,21 @@ export class Oracle {
     }
   }
 
-  /** For when every device has sent everything. */
   judge({ standing, history }: Ledger) {
+    // After an earlier fault, what is missing may only be unsent.
+    if (this.faults.length === 0) this.findLosses(standing);
+    this.findTakeovers(history);
+  }
+
+  private findLosses(standing: Ledger['standing']) {
     for (const [mark, { origin, isCalledSaved, isGivenUp }] of this.marks) {
       if (isCalledSaved && !isGivenUp && !standing.has(mark)) {
         this.broke(`Lost: ${mark}, which ${origin}, was called saved. Nobody replaced it.`);
       }
     }
+  }
+
+  private findTakeovers(history: Ledger['history']) {
     const written = new Set<string>();
     for (const { recordType, field, oldValue, newValue } of history) {
       const [before, after] = [oldValue, newValue].map((value) => marksIn(String(value)));

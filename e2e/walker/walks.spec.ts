@@ -35,7 +35,7 @@ for (const seed of range(first, end)) {
       await walk.begin();
       await walk.wander(STEPS);
       if (oracle.faults.length === 0) await walk.finish();
-      if (oracle.faults.length === 0) oracle.judge(await readLedger(firm.owner));
+      oracle.judge(await readLedger(firm.owner));
     } catch (error) {
       oracle.broke(`The walk could not go on: ${(error as Error).stack}`);
     }
