@@ -151,6 +151,28 @@ describe('refusals', () => {
     expect(await visit()).toMatchObject({ startedAt: TIMES.endedAt, endedAt: TIMES.endedAt });
   });
 
+  test("a choice is checked against the server's side of the record's other conflicts", async () => {
+    const { phone, laptop, job, visitId, visit } = await unitScene();
+    const later = { startedAt: '2027-01-05T14:00:00.000Z', endedAt: '2027-01-05T15:00:00.000Z' };
+    await phone.write(job.scope, 'visit', later, visitId);
+    await laptop.write(job.scope, 'visit', TIMES, visitId);
+    await laptop.sync();
+    await phone.sync();
+    function keepMine(field: keyof typeof later) {
+      const conflict = phone.engine.view.conflicts().find((each) => each.field === field);
+      return phone.engine.resolve(conflict, later[field], phone.engine.view.get('visit', visitId));
+    }
+    await expect(keepMine('startedAt')).rejects.toThrow(
+      'Work cannot end before it started. Choose a value for “Work ended” first.',
+    );
+
+    await keepMine('endedAt');
+    await keepMine('startedAt');
+    await phone.sync();
+    expect(await visit()).toMatchObject(later);
+    expect([phone.engine.unsent().rejected, phone.engine.view.conflicts()]).toEqual([[], []]);
+  });
+
   test('trying again is not offered for what the role no longer allows', async () => {
     const { firm, laptop, job } = await sceneOn(server);
     const scope = `site:${job.site.id}`;
@@ -234,6 +256,16 @@ describe('reviews', () => {
       { memberId: firm.technician.id, newValue: second, outcome: 'held' },
       { memberId: firm.office.id, newValue: first, outcome: 'applied' },
     ]);
+  });
+
+  test('settling one conflict leaves the others of its sync to be reviewed', async () => {
+    const { phone, laptop, check, disagree } = await sceneOn(server);
+    await phone.type(check, 'pass');
+    await laptop.type(check, 'fail');
+    await disagree();
+    const [first, second] = phone.engine.view.conflicts();
+    await phone.engine.resolve(first, first.serverValue);
+    expect(phone.engine.view.conflictsToReview()).toEqual([second]);
   });
 
   test("a colleague's conflict is shown, but is not a technician's to review", async () => {

@@ -111,6 +111,20 @@ export function changesOf(view: DeviceView, edit: Edit): NewChange[] {
   return changes;
 }
 
+/** Beside a choice, the server's value still stands in each field where this device's is held. */
+function requireFitsServer(view: LayeredView, conflict: OpenConflict, chosen: Values): void {
+  const { recordType, recordId } = conflict;
+  const others = view
+    .conflicts()
+    .filter((other) => other.recordId === recordId && other.field !== conflict.field);
+  const standing = Object.fromEntries(others.map(({ field, serverValue }) => [field, serverValue]));
+  const { error } = definitionOf(recordType).schema.safeParse({ ...chosen, ...standing });
+  if (!error) return;
+  const advice = others.map(({ subject }) => `Choose a value for “${subject.label}” first.`);
+  const problems = [...Object.values(fieldErrorsOf(error)), ...new Set(advice)];
+  throw new InvalidEdit({ [conflict.field]: problems.join(' ') });
+}
+
 /** The change that settles a conflict with `chosen`. */
 export function choiceOf(
   view: LayeredView,
@@ -126,8 +140,11 @@ export function choiceOf(
   const record: Values | undefined = current?.values;
   const isNew = !sameValue(chosen, serverValue);
   const whole = isNew && current && !current.localOnly ? record : undefined;
-  const value = parse(recordType, whole, { [field]: chosen })[field] ?? null;
-  if (whole) requireAllowed(view, conflict, { ...whole, [field]: serverValue }, { [field]: value });
+  const value = parse(recordType, undefined, { [field]: chosen })[field] ?? null;
+  if (whole) {
+    requireFitsServer(view, conflict, { ...whole, [field]: value });
+    requireAllowed(view, conflict, { ...whole, [field]: serverValue }, { [field]: value });
+  }
   const scope = isScopeHere ? conflict.scope : ME_SCOPE;
   const address = { scope, recordType, recordId, field };
   const seen = shown ? shown.values[field] : conflict.localValue;

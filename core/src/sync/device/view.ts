@@ -86,10 +86,13 @@ export class LayeredView implements DeviceView {
 
   conflicts(): readonly OpenConflict[] {
     if (!this.openConflicts) {
-      const resolved = new Set([...this.resolutions].map(({ resolves }) => resolves?.rev));
+      // The conflicts of one write share a rev.
+      const resolved = new Set(
+        [...this.resolutions].map(({ resolves }) => `${resolves?.id} ${resolves?.rev}`),
+      );
       this.openConflicts = this.all('conflict')
         .map(({ id, values }) => ({ id, ...values }))
-        .filter(({ rev }) => !resolved.has(rev));
+        .filter(({ id, rev }) => !resolved.has(`${id} ${rev}`));
     }
     return this.openConflicts;
   }
