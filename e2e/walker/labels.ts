@@ -9,6 +9,7 @@ export const SAYS = {
   finish: /^(Complete|Preview report|Correct|Start correction|Sign\b)/,
   review: /to review|two places|Choose what stands|conflict|Changed while/,
   step: /^(Next step|Previous step|Go on to)|All steps$| of \d+ done$|^(The job|Wrap up) /,
+  workTime: /Work (started|ended)/,
   history: /^(Note )?history/i,
   newRecord: /^(New|Add|Plan)\b/,
 };

@@ -1,3 +1,4 @@
+import { ENDS_BEFORE_START } from '@emw/core/records/work';
 import { difference } from 'es-toolkit';
 import { SAYS } from './labels';
 import type { Ledger } from './ledger';
@@ -22,6 +23,7 @@ const marksOf = (controls: Control[]) =>
 /** Knows what each person was shown and did, and from that alone what the server must end up with. */
 export class Oracle {
   readonly faults: string[] = [];
+  private readonly reviewedTimes = new Set<string>();
   private readonly marks = new Map<string, Mark>();
 
   broke(fault: string) {
@@ -42,7 +44,7 @@ export class Oracle {
   /** Takes in what a person has just done, and the screen that followed. */
   watch(tab: Tab, gestures: Gesture[]) {
     for (const gesture of gestures) {
-      if (gesture.kind === 'tap') this.tapped(gesture);
+      if (gesture.kind === 'tap') this.tapped(tab, gesture);
       else this.giveUp(difference(marksIn(gesture.before), marksIn(gesture.after)));
     }
     const { screen } = tab;
@@ -62,6 +64,8 @@ export class Oracle {
     const refused = (what: string) => this.broke(`Offered to ${person}, then refused: ${what}`);
     if (status === 403 || status >= 500) refused(`${request}, ${status} ${body.message}`);
     for (const { recordType, field, message } of body.rejected ?? []) {
+      // Each of two people can set one of the times unseen by the other. A review shows both.
+      if (message.includes(ENDS_BEFORE_START) && !this.reviewedTimes.has(person)) continue;
       refused(`${recordType}.${field}, "${message}"`);
     }
   }
@@ -100,7 +104,7 @@ export class Oracle {
     return { typed: marks.length, owed: owed.length };
   }
 
-  private tapped({ control, around, screen }: Tap) {
+  private tapped(tab: Tab, { control, around, screen }: Tap) {
     if (!control || SAYS.leave.test(control.name)) return;
     const answersQuestion = screen.isDialog && screen.title.endsWith('?');
     const isForm = screen.controls.some(({ role }) => role === 'textbox');
@@ -110,6 +114,7 @@ export class Oracle {
       const sides = screen.controls.filter(({ role }) => role === 'radio');
       const kept = screen.controls.filter(({ role, isChecked }) => isChecked || role === 'textbox');
       this.giveUp(difference(marksOf(sides), marksOf(kept)));
+      if (sides.length > 0 && SAYS.workTime.test(screen.text)) this.reviewedTimes.add(tab.owner);
     }
   }
 

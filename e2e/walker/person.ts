@@ -90,7 +90,7 @@ export class Person {
       page.on(event, listener);
       this.stopListening.push(() => page.off(event, listener));
     }
-    const tab = new Tab(name, page);
+    const tab = new Tab(this.name, name, page);
     this.tabs.push(tab);
     return tab;
   }

@@ -13,6 +13,7 @@ export class Tab {
   activity = 0;
 
   constructor(
+    readonly owner: string,
     readonly name: string,
     readonly page: Page,
   ) {}

@@ -51,6 +51,7 @@ export class Walk {
       await person.setOffline(false);
       for (const tab of person.tabs) {
         await this.openSyncCenter(person, tab);
+        await this.discardRefused(person, tab);
         const isDone = ({ syncStatus, text }: Screen) =>
           /^All synced$|to review$/.test(syncStatus) &&
           !/Waiting to send|Needs attention/.test(text);
@@ -202,6 +203,18 @@ export class Walk {
     const [deed, happen] = troubles[trouble];
     this.note(tab, deed);
     await happen();
+  }
+
+  /** The way out of a refusal that no device could foresee. The oracle has heard any other. */
+  private async discardRefused(person: Person, tab: Tab) {
+    await this.until(person, tab, ({ text }) => !text.includes('Waiting to send'));
+    for (const label of ['Discard', 'Discard for good']) {
+      const control = tab.screen.controls.find(({ name }) => name === label);
+      if (!control) return;
+      this.note(tab, `taps "${label}"`);
+      await tab.tap(control);
+      await this.rest(person, tab);
+    }
   }
 
   /** By its link where there is one, since a reload could shake loose what is stuck. */
