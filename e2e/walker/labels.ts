@@ -1,6 +1,6 @@
 /** What people understand from the words on a control or a screen. */
 export const SAYS = {
-  save: /^(Save\b|Add another|Create job|Generate PDF|Try again|Cancel visit$|Keep (?!editing|correcting|signing))/,
+  save: /^(Save\b|Add another|Create job|Generate PDF|Try again|Cancel visit$|Keep (?!editing|correcting|signing|only))/,
   keep: /^(Keep|Save)\b/,
   erase: /^(Not measured|Clear answer|Reinstate visit)$/,
   leave:
