@@ -34,9 +34,6 @@ async function correct(page, reason) {
   await button(page, 'Start correction').click();
 }
 
-const expectSyncedTimes = (firm, { visit }) =>
-  expect.poll(async () => (await firm.office.get(`/visits/${visit.id}`)).endedAt).toBeTruthy();
-
 async function expectAccessible(page, name) {
   await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
   const { violations } = await new AxeBuilder({ page }).analyze();
@@ -108,10 +105,13 @@ test('two devices each issue a report offline, and one correction replaces both'
 }) => {
   const job = await planJob(firm);
   const desk = await newDevice(DESKTOP);
+  // With times already set, the two reports are all that the devices disagree on.
+  const values = { startedAt: job.visit.startAt, endedAt: job.visit.startAt };
+  await firm.technician.patch(`/visits/${job.visit.id}`, { values, baseRevs: job.visit.revs });
   await openUnit(page, firm.technician, job);
   await textbox(page, READING).fill('-18');
   await preview(page);
-  await expectSyncedTimes(firm, job);
+  await expect.poll(async () => (await firm.office.get('/entries')).items).toHaveLength(1);
   await openUnit(desk, firm.office, job);
   await preview(desk);
   await expectAccessible(desk, 'preview');

@@ -161,7 +161,7 @@ test('a visit that is not downloaded says so offline, and opens once back online
   await expect(page.getByText('0 of 3 done').first()).toBeVisible();
 
   await page.goto(`/visits/${crypto.randomUUID()}`);
-  await expect(page.getByText('This visit was not found.')).toBeVisible();
+  await expect(page.getByText('Visit not found')).toBeVisible();
 });
 
 test('every step passes axe on a phone and on a desktop', async ({ page, firm }) => {

@@ -27,7 +27,7 @@ import { Section } from '@/components/ui/Section';
 import { toast } from '@/components/ui/toast';
 import { CalendarClockIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
-import { useRemote, useRemoteList, type Remote } from '@/lib/api/queries';
+import { useRemote, useRemoteList } from '@/lib/api/queries';
 import { useRecord } from '@/lib/api/records';
 import { dayOf, formatDate, workspaceZone } from '@/lib/format';
 import { useRole } from '@/stores/session';
