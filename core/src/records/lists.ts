@@ -28,11 +28,8 @@ export const listEditWithout = ({ added, removed }: ListEdit, ids: string[]): Li
   removed: without(removed, ids),
 });
 
-/** One edit in place of two. An id that was added and taken off again was never there. */
+/** One edit in place of two. A removal is kept even after its addition, which may have been sent. */
 export const joinListEdits = (first: ListEdit, second: ListEdit): ListEdit => ({
   added: listAfter(first.added, second),
-  removed: listAfter(first.removed, {
-    added: without(second.removed, first.added),
-    removed: second.added,
-  }),
+  removed: listAfter(first.removed, { added: second.removed, removed: second.added }),
 });

@@ -87,6 +87,18 @@ describe("a visit's units", () => {
     await expect(setUnits([planned], colleague)).rejects.toThrow('Only the office');
   });
 
+  test('a restored phone takes off a unit whose addition it does not know was sent', async () => {
+    const { phone, planned, newUnit, setUnits, visit } = await unitScene();
+    await setUnits([planned, await newUnit()]);
+    const backup = phone.disk.copy();
+    await phone.sync();
+    phone.disk = backup;
+    await phone.relaunch();
+    await setUnits([planned]);
+    await phone.sync();
+    expect((await visit()).equipmentIds).toEqual([planned]);
+  });
+
   test('a refused removal holds back neither the added unit nor the times', async () => {
     const { firm, visitId, planned, newUnit, visit } = await unitScene();
     const added = await newUnit();
