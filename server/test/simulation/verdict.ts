@@ -64,12 +64,16 @@ export function checkUnblocked({ oracle }: World, { name, engine }: Handset) {
   const isStuck = changes.length > 0 || files.some(({ problem }) => !problem?.refused);
   promise('Unblocked', !isStuck, () => `${name} still has work waiting.`);
 
+  const issuedHashes = [...oracle.truth.records]
+    .filter(([key]) => key.startsWith('report/'))
+    .map(([, { contentHash }]) => contentHash);
   const lacks = (record) => !oracle.truth.records.has(recordKeyOf(record));
   for (const [key, record] of Object.entries(groupBy(rejected, recordKeyOf))) {
     const { recordType, recordId, message } = record[0];
     const values = Object.fromEntries(record.map(({ field, value }) => [field, value]));
     const hasCause =
       record.some(({ value }) => isBad(value)) ||
+      values['content']?.corrects.some((hash) => !issuedHashes.includes(hash)) ||
       referencesOf(recordType, recordId, values)
         .filter((parent) => WATCHED.includes(parent.recordType as 'site'))
         .some(lacks) ||
