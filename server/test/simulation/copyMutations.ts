@@ -109,7 +109,7 @@ export const COPY_MUTATIONS: Mutation[] = [
   },
   {
     rule: 'after a silence the device asks for smaller parts',
-    file: device('exchange'),
+    file: device('requests'),
     find: 'this.room.afterSilence();',
     put: ';',
   },

@@ -1,20 +1,12 @@
 import { idInScope, ME_SCOPE, siteScope, visitScope } from '../scopes';
-import {
-  downloadAnswer,
-  fieldKeyOf,
-  syncAnswer,
-  type DevicePosition,
-  type DownloadAnswer,
-  type DownloadedTags,
-  type SyncAnswer,
-} from '../wire';
+import type { DownloadAnswer, DownloadedTags, SyncAnswer } from '../wire';
 import { awaitCopies, noteCurrent } from './awaited';
-import { acknowledge, freezeBatch, realign, splitBatch, toWire } from './batches';
+import { acknowledge, freezeBatch, realign, splitBatch } from './batches';
 import { downloadedTagsOf, renewScopes, takeCopies, withSites } from './copies';
 import type { DevicePorts } from './ports';
 import { groupByRecord } from './queue';
-import { asFailure, failureOf, replyTo, type Reply } from './replies';
-import { Room } from './room';
+import { asFailure, failureOf, type Reply } from './replies';
+import { isSilence, Requests } from './requests';
 import type { DeviceStore, Transaction } from './store';
 import type { Batch } from './tables';
 import type { DeviceView, Progress, SyncFailure } from './types';
@@ -28,20 +20,8 @@ const VISITS_PER_DOWNLOAD = 20;
 const TAGS_PER_DOWNLOAD = 2 * VISITS_PER_DOWNLOAD + 1;
 const SERVER_ERROR = { code: 'server_error', message: 'The server failed on this each time.' };
 
-/** An answer acknowledges a batch only by naming it and accounting for every change. */
-function accountsFor(answer: SyncAnswer, batch: Batch | undefined): boolean {
-  if (answer.batchId !== (batch?.id ?? null)) return false;
-  const decided = new Set(
-    [...answer.applied, ...answer.conflicts, ...answer.rejected].map(fieldKeyOf),
-  );
-  return (batch?.changes ?? []).every((change) => decided.has(fieldKeyOf(change)));
-}
-
 type Round = () => Promise<SyncFailure | null>;
 type Lack = 'behind' | 'later';
-
-const isSilence = (reply: Reply<unknown>): boolean =>
-  reply.kind === 'failed' && reply.failure.kind === 'unreachable';
 
 const isWorthHalving = ({ changes }: Batch): boolean =>
   groupByRecord(changes).size > 1 && JSON.stringify(changes).length > SMALLEST_SPLIT_FOR_SILENCE;
@@ -49,7 +29,7 @@ const isWorthHalving = ({ changes }: Batch): boolean =>
 /** Sends changes and fetches copies. Its caller runs one call at a time. */
 export class Exchange {
   private readonly failures = new Map<string, number>();
-  private readonly room = new Room();
+  private readonly requests: Requests;
   /** The scopes of which the server has said that more is to come. */
   private readonly lacking = new Map<string, Lack>();
   private sectionsLeft = { behind: 0, later: 0 };
@@ -59,7 +39,9 @@ export class Exchange {
     private readonly view: DeviceView,
     private readonly ports: DevicePorts,
     private readonly report: (progress: Progress) => void,
-  ) {}
+  ) {
+    this.requests = new Requests(store, ports);
+  }
 
   /** Sends the edits up to `lastSequence`, then asks once for every copy. Later edits may wait. */
   async sendAndRefresh(lastSequence: number): Promise<SyncFailure | null> {
@@ -76,7 +58,7 @@ export class Exchange {
       if (batch) this.report({ step: 'changes', done, total: done + this.waitingChanges });
 
       const held = this.tagsToSend(batch, outdated);
-      const sent = await this.ask(batch, held);
+      const sent = await this.requests.sync(batch, held);
       const probe: Reply<SyncAnswer> | undefined =
         batch && (await this.readAfterRepeatedErrors(batch, sent));
       const reply: Reply<SyncAnswer> = probe?.kind === 'out_of_order' ? probe : sent;
@@ -147,11 +129,7 @@ export class Exchange {
     if (isUnderWay) return this.store.commit((tx) => renewScopes(tx, visits)).then(() => null);
 
     let held: DownloadedTags = {};
-    const fetch = () => {
-      held = this.tagsToDownload(ids);
-      const request = { ...this.position, held, room: this.room.size };
-      return this.timed(replyTo(() => this.ports.transport.download(ids, request), downloadAnswer));
-    };
+    const fetch = () => this.requests.download(ids, (held = this.tagsToDownload(ids)));
     // New copies are taken only once the server has everything that it once acknowledged.
     let reply = this.isRepeating ? undefined : await fetch();
     if (!reply || reply.kind === 'out_of_order') {
@@ -219,11 +197,6 @@ export class Exchange {
     return this.frozen?.sent !== undefined;
   }
 
-  private get position(): DevicePosition {
-    const { deviceId, lastBatchId, lastReceipt } = this.store.meta;
-    return { deviceId, previousBatchId: lastBatchId, previousReceipt: lastReceipt };
-  }
-
   private downloadedScopes(): string[] {
     return [...withSites(this.view, [ME_SCOPE, ...this.store.tables.scope.keys()])];
   }
@@ -267,35 +240,6 @@ export class Exchange {
     return downloadedTagsOf(store.tables, held, TAGS_PER_DOWNLOAD);
   }
 
-  private ask(batch: Batch | undefined, held: DownloadedTags): Promise<Reply<SyncAnswer>> {
-    const changes = batch?.changes.map(toWire) ?? [];
-    const request = {
-      ...this.position,
-      batchId: batch?.id,
-      sentAt: new Date(this.ports.now()).toISOString(),
-      changes,
-      held,
-      room: batch ? this.room.beside(JSON.stringify(changes).length) : this.room.size,
-    };
-    return this.timed(
-      replyTo(
-        () => this.ports.transport.sync(request),
-        syncAnswer.refine((answer) => accountsFor(answer, batch)),
-      ),
-    );
-  }
-
-  private async timed<T extends DownloadAnswer>(asking: Promise<Reply<T>>): Promise<Reply<T>> {
-    const askedAt = this.ports.now();
-    const reply = await asking;
-    if (isSilence(reply)) this.room.afterSilence();
-    if (reply.kind === 'answer') {
-      const { behind = [], later = [] } = reply.answer;
-      this.room.afterAnswer(this.ports.now() - askedAt, behind.length + later.length > 0);
-    }
-    return reply;
-  }
-
   /** A read that works puts the fault on the batch, and shows that it was not committed. */
   private async readAfterRepeatedErrors(
     batch: Batch,
@@ -308,7 +252,7 @@ export class Exchange {
     this.failures.set(batch.id, failures);
     if (failures < FAILURES_BEFORE_SPLIT) return undefined;
     const scopes = batch.changes.map(({ scope }) => scope);
-    const read = await this.ask(undefined, downloadedTagsOf(this.store.tables, scopes));
+    const read = await this.requests.sync(undefined, downloadedTagsOf(this.store.tables, scopes));
     // With no network at all, the batch's size is not in question.
     if (mayBeTooLong && isSilence(read)) this.failures.delete(batch.id);
     return read;
