@@ -2,6 +2,7 @@ import { DAY_MS } from '@emw/core/utils/calendar';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
+import { repeat } from '../../repeat';
 
 /** Twice the week for which a device keeps its copies and its sent batches. */
 const KEPT_DAYS = 14;
@@ -32,18 +33,9 @@ export async function trimBookkeeping(db: Db, now: Date): Promise<void> {
     where (stamp.workspace_id, stamp.scope, stamp.count) = (old.workspace_id, old.scope, old.count)`);
 }
 
-/** Trims now and every hour. Returns the way to stop, which waits for a round in progress. */
-export function scheduleTrimming({ db, now, log }: Dependencies): () => Promise<void> {
-  let round = Promise.resolve();
-  const trim = (): void => {
-    round = round
-      .then(() => trimBookkeeping(db, now()))
-      .catch((error) => log(`Old sync bookkeeping could not be trimmed: ${String(error)}`));
-  };
-  const timer = setInterval(trim, EVERY_MS).unref();
-  trim();
-  return () => {
-    clearInterval(timer);
-    return round;
-  };
-}
+export const scheduleTrimming = ({ db, now, log }: Dependencies): (() => Promise<unknown>) =>
+  repeat(
+    EVERY_MS,
+    () => trimBookkeeping(db, now()),
+    (error) => log(`Old sync bookkeeping could not be trimmed: ${String(error)}`),
+  );
