@@ -15,7 +15,10 @@ function versionOfDatabase() {
   const migrations = readdirSync(inRepository('server/migrations'))
     .filter((name) => name.endsWith('.sql'))
     .map((name) => `migrations/${name}`);
-  for (const path of [...migrations, ...MAKERS]) {
+  const triggers = readdirSync(inRepository('server/src/models/copySchema')).map(
+    (name) => `src/models/copySchema/${name}`,
+  );
+  for (const path of [...migrations, ...triggers, ...MAKERS]) {
     hash.update(readFileSync(inRepository(`server/${path}`)));
   }
   return hash.digest('hex').slice(0, 16);
