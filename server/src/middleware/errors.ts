@@ -8,8 +8,8 @@ import { ApiError, invalid, tooLarge } from '../errors';
 /** What Node, Express's parsers and the database drivers put on their errors. */
 type Failure = Error & { code?: string; status?: number; type?: string };
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57P (shutdown), and Node's network errors.
-const DATABASE_DOWN = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, time-out), and Node's network errors.
+const DATABASE_DOWN = /^(08|53|57|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // The pg driver gives these no code.
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
