@@ -18,7 +18,7 @@ const HELP = [
     { usage: 'restore <backup folder>', summary: 'Fill a new DATA_DIR or an empty database.' },
   ].map(({ usage, summary }) => `  ${usage}\n      ${summary}`),
   'Settings, from the environment or a .env file:',
-  '  PORT HOST PUBLIC_URL DATA_DIR DATABASE_URL SMTP_URL MAIL_FROM SUPPORT_EMAIL TRUST_PROXY',
+  '  PORT HOST PUBLIC_URL DATA_DIR BACKUP_DIR DATABASE_URL SMTP_URL MAIL_FROM SUPPORT_EMAIL TRUST_PROXY',
 ].join('\n');
 
 // Heard every time, since Ctrl-C under npm arrives twice and must not cut the shutdown short.

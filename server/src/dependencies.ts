@@ -1,3 +1,4 @@
+import type { BackupStatus } from '@emw/core/business/backups';
 import type { Change } from '@emw/core/sync/wire';
 import type { WriteSteps } from './base/write/context';
 import type { Db } from './database/db';
@@ -28,5 +29,6 @@ export interface Dependencies {
   email: EmailSender;
   files: FileStore;
   topics: Topics;
+  backups?: { status(): Promise<BackupStatus> };
   log(line: string): void;
 }

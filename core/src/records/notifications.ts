@@ -5,10 +5,11 @@ export type NotificationKind =
   | 'visit_cancelled'
   | 'part_received'
   | 'incident'
+  | 'backup_failed'
   | 'proposal_answered'
   | 'conflict'
   | 'late_work';
-export type NotificationTarget = 'visit' | 'request' | 'conflict';
+export type NotificationTarget = 'workspace' | 'visit' | 'request' | 'conflict';
 
 export interface Notice {
   kind: NotificationKind;

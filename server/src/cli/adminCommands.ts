@@ -33,7 +33,8 @@ export const ADMIN_COMMANDS: Record<string, AdminCommand> = {
     summary: 'Copy the database and its files. The server may keep running.',
     parse([folder, ...rest]) {
       if (!folder || rest.length > 0) return undefined;
-      return ({ db, files }) => takeBackup(db, files, folder);
+      return async ({ db, files }) =>
+        `Backed up to ${folder}. ${await takeBackup(db, files, folder)}`;
     },
   },
 };

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import * as z from 'zod';
 import { OperatorError } from '../errors';
 
@@ -20,6 +20,7 @@ const environment = z
       .transform((url) => new URL(url).origin)
       .optional(),
     DATA_DIR: z.string().default('data'),
+    BACKUP_DIR: z.string().optional(),
     DATABASE_URL: z
       .string()
       .regex(/^postgres(ql)?:\/\//, 'must be an address such as postgres://user:password@host/name')
@@ -39,6 +40,8 @@ export interface Settings {
   host: string;
   publicUrl?: string;
   dataDir: string;
+  /** Left out, no daily backup is taken. */
+  backupDir?: string;
   databaseUrl?: string;
   smtp?: { url: string; from: string };
   supportEmail?: string;
@@ -58,6 +61,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     host: data.HOST,
     publicUrl: data.PUBLIC_URL,
     dataDir: resolve(data.DATA_DIR),
+    backupDir: resolve(data.BACKUP_DIR ?? join(data.DATA_DIR, 'backups')),
     databaseUrl: data.DATABASE_URL,
     smtp: data.SMTP_URL ? { url: data.SMTP_URL, from: data.MAIL_FROM! } : undefined,
     supportEmail: data.SUPPORT_EMAIL,

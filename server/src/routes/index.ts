@@ -1,4 +1,5 @@
 import { authRoutes } from './auth.routes';
+import { backupRoutes } from './backups.routes';
 import { businessRoutes } from './business.routes';
 import { customerLinkRoutes } from './customerLinks.routes';
 import type { ApiRoute } from './define';
@@ -25,6 +26,7 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...authRoutes,
   ...workspaceRoutes,
   ...teamRoutes,
+  ...backupRoutes,
   ...businessRoutes,
   ...subscriptionRoutes,
   ...supportRoutes,

@@ -1,6 +1,6 @@
 import { appendFileSync, cpSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { expect, test } from 'vitest';
+import { dirname, join } from 'node:path';
+import { expect, test, vi } from 'vitest';
 import { runningDemos } from '../../src/cli/demo';
 import { readSettings } from '../../src/config/settings';
 import { POSTGRES_URL } from '../support/database';
@@ -120,6 +120,23 @@ test.runIf(POSTGRES_URL)(
     expect(
       await restoreSpoiled((backup) => writeFileSync(join(backup, 'backup.json'), newer)),
     ).toEqual(refusal('written by a newer version'));
+  },
+  PATIENCE,
+);
+
+test(
+  'with no setting, a server backs itself up, and that backup restores',
+  async () => {
+    const original = await newInstallation();
+    const first = await started('start', original);
+    await first.createFirm();
+    await first.stop();
+    const again = await started('start', original);
+    const summary = () => again.lines.find((line) => line.startsWith('Backed up to '));
+    const [, backup] = /to (.*)\. Files/.exec(await vi.waitUntil(summary, 60_000));
+    expect(dirname(backup)).toBe(join(original.DATA_DIR, 'backups'));
+    const restored = await runCommand(['restore', backup], await newInstallation());
+    expect(restored).toMatchObject({ status: 0 });
   },
   PATIENCE,
 );

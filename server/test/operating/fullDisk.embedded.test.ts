@@ -1,11 +1,11 @@
 import { spawnSync } from 'node:child_process';
-import { rmSync, statfsSync, writeFileSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { readdirSync, rmSync, statfsSync, writeFileSync } from 'node:fs';
+import { expect, test, vi } from 'vitest';
 import { fileForm } from '../support/client';
 import { openTestDevice, pictureOf } from '../support/device';
 import { planJob } from '../support/job';
 import { BUILT_COMMAND } from '../support/process';
-import { findingsOf, PATIENCE, started, temporaryFolder } from './scene';
+import { findingsOf, newInstallation, PATIENCE, started, temporaryFolder } from './scene';
 
 // Linux can give one process a small disk of its own, which ends with it.
 const PRIVATELY = ['--map-root-user', '--mount'];
@@ -44,6 +44,27 @@ test.runIf(canMount || process.env.CI)(
     expect(await device.sync()).toBeNull();
     expect(await findingsOf(firm.office, visit.id)).toEqual(['Before', 'While full']);
     expect((await firm.office.send('GET', `/files/${key}`)).status).toBe(200);
+  },
+  PATIENCE,
+);
+
+test.runIf(canMount || process.env.CI)(
+  'a daily backup that would fill its disk is given up, and the owner is told',
+  async () => {
+    const installation = await newInstallation();
+    const first = await started('start', installation);
+    const { owner } = await first.createFirm();
+    for (const mark of ['one', 'two']) await owner.post('/files', fileForm(pictureOf(mark, 20e6)));
+    await first.stop();
+
+    const script = ON_SMALL_DISK.replace('DATA_DIR', 'BACKUP_DIR');
+    const command = ['unshare', ...PRIVATELY, 'sh', '-c', script, 'sh', ...BUILT_COMMAND];
+    const BACKUP_DIR = temporaryFolder();
+    const server = await started('start', { ...installation, BACKUP_DIR }, command);
+    const { get } = server.client(owner.token);
+    await vi.waitUntil(async () => (await get('/notifications')).unread > 0, 60_000);
+    expect(await get('/backups')).toEqual({ takenAt: null, failure: 'no_room' });
+    expect(readdirSync(`/proc/${server.pid}/root${BACKUP_DIR}`)).toEqual(['lock']);
   },
   PATIENCE,
 );

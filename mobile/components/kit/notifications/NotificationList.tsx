@@ -16,6 +16,7 @@ import { isOnline, useOnline } from '@/stores/connection';
 import { markRead, useNotifications, useUnreadCount } from './inbox';
 
 const TARGETS: Record<NotificationTarget, { path: string; icon: icons.IconType }> = {
+  workspace: { path: '/settings', icon: icons.ServerIcon },
   visit: { path: '/visits', icon: icons.CalendarClockIcon },
   request: { path: '/requests', icon: icons.ClipboardListIcon },
   conflict: { path: '/conflicts', icon: icons.GitMergeIcon },
@@ -24,7 +25,7 @@ const TARGETS: Record<NotificationTarget, { path: string; icon: icons.IconType }
 function NoticeLine({ notice, now }: { notice: MemberNotification; now: number }): ReactElement {
   const { id, message, read, targetType, targetId, createdAt } = notice;
   const { path, icon } = TARGETS[targetType];
-  const href = `${path}/${targetId}`;
+  const href = targetType === 'workspace' ? path : `${path}/${targetId}`;
   return (
     <ListRow
       href={href}

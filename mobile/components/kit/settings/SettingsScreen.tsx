@@ -9,6 +9,7 @@ import { Section } from '@/components/ui/Section';
 import { PencilIcon } from '@/constants/icons';
 import { useRecord } from '@/lib/api/records';
 import { useSession } from '@/stores/session';
+import { LastBackup } from './LastBackup';
 import { YourData } from './YourData';
 
 type Settings = Editable<'workspace'>;
@@ -58,6 +59,7 @@ export function SettingsScreen(): ReactElement {
           ))
         }
       </RemoteView>
+      <LastBackup />
       <YourData />
     </Screen>
   );

@@ -1,0 +1,13 @@
+import type { BackupStatus } from '@emw/core/business/backups';
+import { defineRoute } from './define';
+
+const NONE: BackupStatus = { takenAt: null, failure: null };
+
+export const backupRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/backups',
+    access: ['owner'],
+    handle: ({ dependencies }) => dependencies.backups?.status() ?? NONE,
+  }),
+];
