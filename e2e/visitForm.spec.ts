@@ -149,7 +149,7 @@ test('a visit that is not downloaded says so offline, and opens once back online
   context,
   firm,
 }) => {
-  await plannedVisit(firm);
+  await plannedVisit(firm, undefined, Date.now() + 3 * 86_400_000);
   await signIn(page, firm.technician);
   await page.goto('/day');
   const card = page.getByRole('link', { name: /Freezer too warm/ });

@@ -8,6 +8,8 @@ export const LIMITS = {
   packItems: 500,
   periodYears: 10,
   packageLines: 5_000,
+  /** Their keys travel in an address, which a proxy may limit to 8 kB. */
+  fileSizes: 100,
   syncScopes: 200,
   batchChanges: 500,
   batchBytes: 512 * 1024,

@@ -79,11 +79,18 @@ export function formatRelative(moment: Moment, now: Moment = Date.now()): string
 const sizeNumber = (value: number): string =>
   value.toLocaleString(DEVICE_LOCALE, { maximumFractionDigits: 1 });
 
+const scaleOf = (bytes: number): [unit: string, step: number, size: number] =>
+  bytes < 1e6 ? ['kB', 1e3, 1e3] : ['MB', 1e5, 1e6];
+
+export function formatBytes(bytes: number): string {
+  const [unit, step, size] = scaleOf(bytes);
+  return `${sizeNumber((Math.ceil(bytes / step) * step) / size)} ${unit}`;
+}
+
 /** "0.4 of 1.2 MB". The part is rounded down, so that it never claims too much. */
 export function formatBytesOf(part: number, whole: number): string {
-  const [unit, step, size] = whole < 1e6 ? ['kB', 1e3, 1e3] : ['MB', 1e5, 1e6];
-  const done = sizeNumber((Math.floor(part / step) * step) / size);
-  return `${done} of ${sizeNumber((Math.ceil(whole / step) * step) / size)} ${unit}`;
+  const [, step, size] = scaleOf(whole);
+  return `${sizeNumber((Math.floor(part / step) * step) / size)} of ${formatBytes(whole)}`;
 }
 
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>

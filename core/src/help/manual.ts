@@ -73,7 +73,9 @@ export const MANUAL: Article[] = [
       {
         title: 'My day',
         paragraphs: [
-          'It lists your visits under “Unfinished”, “Today” and “Coming up”, and shows which are ready offline. “New job” starts work that nobody planned, at a site that you have downloaded.',
+          'It lists your visits under “Unfinished”, “Today” and “Coming up”, and shows which are ready offline. Those of today and tomorrow download by themselves while the app is open with a signal, with any photos that the customer sent.',
+          '“Download all” adds the later visits and the documents of their units and sites, and says how large those are. A visit lists its documents, and the ones on the device open offline.',
+          '“New job” starts work that nobody planned: at any site with a connection, and offline at one that is downloaded.',
         ],
       },
       {

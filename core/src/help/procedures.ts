@@ -35,8 +35,8 @@ export const PROCEDURES: Article[] = [
       {
         title: 'Before you travel',
         steps: [
-          'Open “My day” while you have a connection.',
-          'Choose “Download all”, and wait until every visit is ready offline.',
+          'Open “My day” while you have a connection. The visits of today and tomorrow download by themselves.',
+          'For later visits and for manuals, choose “Download all”, and wait until every visit is ready offline.',
         ],
       },
       {

@@ -81,6 +81,9 @@ export interface PastVisit {
   technicianId: string;
   performedAt: string;
   findings: { equipmentId: string | null; text: string }[];
+  /** A copy that an earlier version downloaded lacks these until its next sync. */
+  work?: { equipmentId: string | null; text: string }[];
+  usedParts?: { equipmentId: string | null; name: string; qty: string }[];
 }
 
 /** What one synced visit measured on one unit, by item id. */

@@ -35,6 +35,20 @@ export function sectionsOf<Visit extends Timed>(
 export const visitsToCarry = <Visit extends Timed>(sections: DaySections<Visit>): Visit[] =>
   [...sections.overdue, ...sections.today, ...sections.upcoming].filter((visit) => !isOver(visit));
 
+/** Those that download by themselves: the visits of today and tomorrow. */
+export function visitsDueSoon<Visit extends Timed>(
+  visits: readonly Visit[],
+  now: number,
+  zone: string,
+): Visit[] {
+  const { startAt, endAt } = spanOfDays(dayAt(new Date(now).toISOString(), zone), 2, zone);
+  const [from, until] = [Date.parse(startAt), Date.parse(endAt)];
+  return visits.filter(
+    (visit) =>
+      !isOver(visit) && Date.parse(visit.startAt) < until && Date.parse(visit.endAt) > from,
+  );
+}
+
 export type SeenVisit = Pick<ScheduleItem, 'title' | 'startAt' | 'endAt' | 'status'>;
 
 /** The schedule as the member last acknowledged it, by visit id. */

@@ -122,7 +122,7 @@ export function createSyncTransport(
         headers: { Range: `bytes=${offset}-${offset + length - 1}` },
         responseType: 'arraybuffer',
       });
-      if (status !== 200 && status !== 206) return { bytes: null };
+      if (status !== 200 && status !== 206) return { bytes: null, isAbsent: status === 404 };
       const size = /\/(\d+)$/.exec(String(headers?.['content-range']))?.[1];
       return {
         bytes: new Uint8Array(body as ArrayBuffer),

@@ -16,6 +16,7 @@ import { keepUnsentNote } from './lostWork';
 function keepInSync(memberId: string, engine: DeviceEngine): () => void {
   const autoSync = startAutoSync(engine, {
     isOnline,
+    now: () => Date.now(),
     random: Math.random,
     after(delayMs, run) {
       const timer = setTimeout(run, delayMs);

@@ -1,12 +1,16 @@
+import { LIMITS } from '@emw/core/limits';
 import { ROLES } from '@emw/core/records/define';
+import { fileKey } from '@emw/core/records/fields';
 import { piecePlace } from '@emw/core/sync/filePieces';
 import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
 import type { Request } from 'express';
 import { open } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
+import * as z from 'zod';
 import { withUpload } from '../middleware/uploads';
 import { locateFile, storedHashOf, storeUpload } from '../base/files/files';
 import { IMAGE_TYPES } from '../base/files/inspect';
+import { sizesOfFiles } from '../base/files/lacking';
 import { receivePiece } from '../base/files/pieces';
 import { ApiError } from '../errors';
 import { onFileArrived } from '../services/visits/files';
@@ -29,6 +33,13 @@ async function* chunksOf(request: Request): AsyncGenerator<Uint8Array> {
     if (!request.destroyed) throw error;
   }
 }
+
+const sizesQuery = z.object({
+  keys: z
+    .string('Name the files.')
+    .transform((list) => list.split(','))
+    .pipe(z.array(fileKey).max(LIMITS.fileSizes, `Name at most ${LIMITS.fileSizes} files.`)),
+});
 
 export const fileRoutes = [
   defineRoute({
@@ -60,6 +71,14 @@ export const fileRoutes = [
       await onFileArrived(dependencies, workspaceId, file.key);
       return { received, fileKey: file.key, mime: file.mime, size: file.size };
     },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/file-sizes',
+    access: ROLES,
+    handle: async ({ db, actor, request }) => ({
+      sizes: await sizesOfFiles(db, actor.workspaceId, sizesQuery.parse(request.query).keys),
+    }),
   }),
   defineRoute({
     method: 'get',

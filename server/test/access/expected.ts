@@ -18,7 +18,7 @@ const isForOwner = named(
   '\\w+ /invitations(/:id)?',
   '\\w+ /subscription',
   'PATCH /workspaces/:id',
-  'GET /exports/workspace.zip',
+  'GET /(exports/workspace.zip|backups)',
 );
 
 const REGISTER = 'workspaces|customers|sites|equipment|components|coverage|documents|templates';
@@ -27,7 +27,7 @@ const WRITTEN_ONCE = 'reports|signatures';
 
 const isForEveryMember = named(
   `GET /(${REGISTER}|${FIELD_WORK}|${WRITTEN_ONCE}|maintenance-plans|conflicts)(/:id)?`,
-  'GET /(members|history|search|notifications|support|files/:key|visits/download|planner/clashes)',
+  'GET /(members|history|search|notifications|support|files/:key|file-sizes|visits/download|planner/clashes)',
   'GET /(labels/:code|equipment/:id/timeline|(equipment|sites)/:id/labels?.pdf)',
   `POST /(equipment|${FIELD_WORK}|${WRITTEN_ONCE}|files|files/pieces|sync|support|notifications/read)`,
   `PATCH /(equipment|sites|${FIELD_WORK})/:id`,

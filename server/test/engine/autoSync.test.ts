@@ -22,6 +22,7 @@ async function start({ isOnline = () => true, network = working } = {}) {
     return network(call);
   };
   const auto = startAutoSync(device.engine, {
+    now: () => Date.now(),
     isOnline,
     random: () => 0.5,
     after(delayMs, run) {

@@ -136,6 +136,7 @@ test('field case 9: after one 503 it retries by itself', async () => {
     return { status: 503, body: '' };
   };
   const auto = startAutoSync(phone.engine, {
+    now: () => Date.now(),
     isOnline: () => true,
     random: Math.random,
     after(delayMs, run) {

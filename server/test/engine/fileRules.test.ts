@@ -170,6 +170,7 @@ describe('uploads', () => {
     let next = { delayMs: 0, run: () => {} };
     phone.network = dyingAfter(PIECE + 1000);
     const auto = startAutoSync(phone.engine, {
+      now: () => Date.now(),
       isOnline: () => true,
       random: () => 0,
       after: (delayMs, run) => ((next = { delayMs, run }), () => {}),

@@ -102,7 +102,7 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
       const range = `bytes=${offset}-${offset + length - 1}`;
       const deliver = () => device.member.send('GET', `/files/${key}`, undefined, { range });
       const answer: any = await carry({ kind: 'fetchFile', body: key, offset, length, deliver });
-      if (answer.status !== 206) return { bytes: null };
+      if (answer.status !== 206) return { bytes: null, isAbsent: answer.status === 404 };
       const size = Number(answer.headers.get('content-range').split('/')[1]);
       return {
         bytes: answer.body,

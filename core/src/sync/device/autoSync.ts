@@ -1,3 +1,4 @@
+import { visitsToFetchUnasked } from './downloadAll';
 import type { DeviceEngine, Progress } from './types';
 
 const AFTER_EDIT_MS = 2_000;
@@ -7,6 +8,7 @@ const LONGEST_RETRY_MS = 60_000;
 
 export interface AutoSyncPorts {
   isOnline(): boolean;
+  now(): number;
   /** Calls `run` after `delayMs`, unless the returned function is called first. */
   after(delayMs: number, run: () => void): () => void;
   /** From 0 to 1. It keeps devices that failed together from retrying together. */
@@ -27,7 +29,10 @@ function hasAdvanced(before: Progress | null, now: Progress | null): boolean {
   );
 }
 
-/** Syncs at launch, shortly after an edit, on a timer, and with back-off after a failure. */
+/**
+ * Syncs at launch, shortly after an edit, on a timer, and with back-off after a failure. Each sync
+ * is followed by a download of the visits that have come due.
+ */
 export function startAutoSync(engine: DeviceEngine, ports: AutoSyncPorts): AutoSync {
   let cancel = (): void => undefined;
   let isStopped = false;
@@ -35,6 +40,8 @@ export function startAutoSync(engine: DeviceEngine, ports: AutoSyncPorts): AutoS
   let failures = 0;
   let hasMoved = false;
   let last = engine.status();
+  // A download that brings nothing, as of a visit that has just gone, waits for the next round.
+  const asked = new Set<string>();
 
   const plan = (delayMs: number): void => {
     cancel();
@@ -44,7 +51,14 @@ export function startAutoSync(engine: DeviceEngine, ports: AutoSyncPorts): AutoS
 
   function run(): void {
     plan(WHILE_OPEN_MS);
+    asked.clear();
     if (!isStopped && ports.isOnline()) void engine.sync();
+  }
+
+  function downloadDue(): void {
+    const due = visitsToFetchUnasked(engine, ports.now()).filter((id) => !asked.has(id));
+    for (const id of due) asked.add(id);
+    if (due.length > 0) void engine.download(due);
   }
 
   // Following the status, and not our own calls, makes a failed "Sync now" retry as well.
@@ -61,6 +75,8 @@ export function startAutoSync(engine: DeviceEngine, ports: AutoSyncPorts): AutoS
       const backOff = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
       if (now.failure) plan(backOff * (1 + ports.random() / 2));
       else plan(now.waitingChanges > 0 ? AFTER_EDIT_MS : WHILE_OPEN_MS);
+      // A lapsed subscription stops only the sending.
+      if (!now.failure || now.failure.kind === 'subscription') downloadDue();
     } else if (before.waitingChanges < now.waitingChanges && failures === 0 && !isDueSoon) {
       plan(AFTER_EDIT_MS);
     }

@@ -1,6 +1,6 @@
 import { filesNamedBy } from '../../records/relations';
 import { expiryOf } from '../../rules/retention';
-import { visitScope } from '../scopes';
+import { siteScope, visitScope } from '../scopes';
 import { recordKeyOf } from '../wire';
 import { refusalOf } from './changes';
 import { dropEndedCombinedTexts } from './combinedText';
@@ -86,10 +86,18 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
     resolve: (...choice) => editor.resolve(...choice),
     addFile: (scope, bytes, mime) => files.add(scope, bytes, mime),
     readFile: (key) => files.read(key),
+    carryFile: (scope, key, onBytes) => files.carry(scope, key, { onBytes }),
     file: (key) => tables.file.get(key),
 
     sync: () => runner.sync(),
     download: (visitIds) => runner.download(visitIds),
+    async downloadSite(siteId) {
+      const scope = siteScope(siteId);
+      await store.commit((tx) =>
+        tx.put('scope', scope, { ...tx.get('scope', scope), scope, keptAt: tx.now }),
+      );
+      return runner.sync();
+    },
     downloaded: (scope) => tables.scope.get(scope),
     downloadedScopes: () => [...tables.scope.values()],
     unsent: () => unsentWorkOf(tables, [...editor.unsaved.values()]),

@@ -2,16 +2,16 @@ import { LIMITS } from '../../limits';
 import { filesNamedBy } from '../../records/relations';
 import { idInScope } from '../scopes';
 import { filesNamedByCopies } from './copies';
-import { Fetches } from './fetches';
+import { Fetches, type FetchOptions } from './fetches';
 import type { DevicePorts } from './ports';
 import { filesNamedByChange } from './queue';
 import type { DeviceStore } from './store';
-import type { LocalFile, Progress } from './types';
+import type { CarryOutcome, LocalFile, Progress } from './types';
 import { BYTES_LOST, updateFile } from './uploads';
 
 // The server finds a file's type from its bytes.
 const UNKNOWN_TYPE = 'application/octet-stream';
-/** Pictures that the server has never take the room that a day's own work needs. */
+/** Files that the server has never take the room that a day's own work needs. */
 const RESERVED_BYTES = 30 * 1024 * 1024;
 
 /** The device's photos and signatures: stored before a change names them, uploaded after it. */
@@ -46,7 +46,19 @@ export class DeviceFiles {
 
   async read(key: string): Promise<Uint8Array | null> {
     const isHere = this.store.tables.file.has(key);
-    return (isHere ? await this.ports.storage.readFile(key) : null) ?? this.fetches.fetch(key);
+    const stored = isHere ? await this.ports.storage.readFile(key) : null;
+    const bytes = stored ?? (await this.fetches.fetch(key));
+    return typeof bytes === 'string' ? null : bytes;
+  }
+
+  async carry(scope: string, key: string, options: FetchOptions): Promise<CarryOutcome> {
+    if (this.store.tables.file.has(key)) return 'kept';
+    const free = await this.ports.storage.freeBytes?.().catch(() => undefined);
+    if (free !== undefined && free < RESERVED_BYTES) return 'no_room';
+    const bytes = await this.fetches.fetch(key, options);
+    if (typeof bytes === 'string') return bytes;
+    await this.keep({ key, mime: UNKNOWN_TYPE, scope }, bytes);
+    return 'kept';
   }
 
   /** Fetches the photos and signatures of downloaded visits, so that their reports can be drawn offline. */
@@ -61,12 +73,10 @@ export class DeviceFiles {
       }
     }
     for (const [done, [key, scope]] of [...wanted].entries()) {
-      const free = await this.ports.storage.freeBytes?.().catch(() => undefined);
-      if (free !== undefined && free < RESERVED_BYTES) return 'no_room';
       this.report({ step: 'pictures', done, total: wanted.size });
-      const bytes = await this.fetches.fetch(key, shouldYield);
-      if (!bytes) break;
-      await this.keep({ key, mime: UNKNOWN_TYPE, scope }, bytes);
+      const outcome = await this.carry(scope, key, { shouldYield });
+      if (outcome === 'no_room') return outcome;
+      if (outcome === 'cut') break;
     }
     return 'ended';
   }

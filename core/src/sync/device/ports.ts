@@ -32,6 +32,8 @@ export interface HttpAnswer {
 export interface FilePiece {
   /** Null when the server did not give the file. */
   bytes: Uint8Array | null;
+  /** The server has no such file for this member. */
+  isAbsent?: boolean;
   /** Of the whole file. Left out, `bytes` is the whole file. */
   size?: number;
   /** Of the whole file as it is served, if that is not its key. It comes with the last piece. */

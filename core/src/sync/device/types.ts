@@ -95,6 +95,9 @@ export interface LocalFile {
   problem?: { message: string; refused: boolean };
 }
 
+/** `absent`: the server answered, and has no such file to give. `cut`: trying again may finish it. */
+export type CarryOutcome = 'kept' | 'absent' | 'cut' | 'no_room';
+
 /** What the device knows of a scope that it holds. */
 export interface DownloadedScope {
   scope: string;
@@ -194,12 +197,16 @@ export interface DeviceEngine {
   addFile(scope: string, bytes: Uint8Array, mime: string): Promise<string>;
   /** From the device, else from the server; null when neither can give it. */
   readFile(key: string): Promise<Uint8Array | null>;
+  /** Fetches a file that this scope's copy names, and keeps it for as long as a copy does. */
+  carryFile(scope: string, key: string, onBytes?: (arrived: number) => void): Promise<CarryOutcome>;
   file(key: string): LocalFile | undefined;
 
   /** Sends what waits and refreshes the copies. Resolves with what went wrong, and never rejects. */
   sync(): Promise<SyncFailure | null>;
   /** Fetches these visits, their sites and `me`, and keeps them for seven days. */
   download(visitIds: string[]): Promise<SyncFailure | null>;
+  /** The same for a site with no downloaded visit. If this fails, later syncs go on asking for it. */
+  downloadSite(siteId: string): Promise<SyncFailure | null>;
   downloaded(scope: string): DownloadedScope | undefined;
   downloadedScopes(): DownloadedScope[];
   /** Computed when asked, in time that grows with the backlog. */

@@ -16,7 +16,6 @@ import { Section } from '@/components/ui/Section';
 import { PlusIcon, SunIcon, WifiOffIcon } from '@/constants/icons';
 import { formatLongDay, workspaceZone } from '@/lib/format';
 import { useNow } from '@/lib/useNow';
-import { useOnline } from '@/stores/connection';
 import { device, useDevice } from '@/stores/device';
 import { useRole, useSession, useWriteLock } from '@/stores/session';
 import { DayCard } from './DayCard';
@@ -69,9 +68,6 @@ export function MyDay(): ReactElement {
   const changes = useScheduleNews(visits, now);
   const sections = sectionsOf(visits, now, workspaceZone());
   const plans = useRole() !== 'technician';
-  // A job is started at a downloaded site. With none, the request's own form does the same online.
-  const holdsSite = useDevice(({ view }) => view.all('site').length > 0);
-  const online = useOnline();
   const lock = useWriteLock();
   const [refreshing, setRefreshing] = useState(false);
 
@@ -100,7 +96,7 @@ export function MyDay(): ReactElement {
         label="New job"
         icon={PlusIcon}
         variant="secondary"
-        href={holdsSite || !online ? '/jobs/new' : '/requests/new'}
+        href="/jobs/new"
         disabledReason={lock}
       />
     </>

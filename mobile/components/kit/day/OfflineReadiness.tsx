@@ -1,35 +1,59 @@
-import { useState, type ReactElement } from 'react';
-import { downloadAll } from '@emw/core/sync/device/downloadAll';
+import { useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+import {
+  documentsToCarry,
+  totalSizeOf,
+  withSizes,
+  type SiteDocument,
+} from '@emw/core/sync/device/documents';
 import type { ScheduledVisit } from '@emw/core/sync/device/schedule';
 import { SyncProgress } from '@/components/kit/sync/SyncSummary';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { IconLine } from '@/components/ui/Facts';
 import { IconTile } from '@/components/ui/IconTile';
 import { Row, Stack } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/toast';
-import { CloudCheckIcon, CloudDownloadIcon } from '@/constants/icons';
-import { workspaceZone } from '@/lib/format';
+import { CloudCheckIcon, CloudDownloadIcon, FileTextIcon } from '@/constants/icons';
+import { useRemoteCall } from '@/lib/api/queries';
+import { formatBytes, formatBytesOf, formatCount } from '@/lib/format';
 import { useOnline } from '@/stores/connection';
-import { device } from '@/stores/device';
-import { useSession } from '@/stores/session';
+import { useDevice } from '@/stores/device';
+import { fetchSizes, useDownloadAll } from './useDownloadAll';
 
-export function OfflineReadiness({ visits }: { visits: ScheduledVisit[] }): ReactElement | null {
+function LackingDocuments({ documents }: { documents: SiteDocument[] }): ReactElement {
+  const keys = documents.map(({ fileKey }) => fileKey);
+  const { data: sized } = useRemoteCall(['/file-sizes', keys], () =>
+    withSizes(documents, fetchSizes),
+  );
+  const size = sized?.length ? ` (${formatBytes(totalSizeOf(sized))})` : '';
+  return (
+    <IconLine icon={FileTextIcon}>
+      {formatCount(documents.length, 'document')} not on this device{size}
+    </IconLine>
+  );
+}
+
+function DocumentProgress({ done, total }: { done: number; total: number }): ReactElement {
+  const label = `Downloading documents: ${formatBytesOf(done, total)}`;
+  return (
+    <Stack gap="xs">
+      <Text variant="small">{label}</Text>
+      <ProgressBar label={label} value={done} max={total} />
+    </Stack>
+  );
+}
+
+export function OfflineReadiness({ visits }: { visits: ScheduledVisit[] }): ReactElement {
   const online = useOnline();
-  const memberId = useSession(({ me }) => me?.member.id ?? '');
-  const [busy, setBusy] = useState(false);
-  if (visits.length === 0) return null;
+  const { start, busy, bytes } = useDownloadAll();
+  const visitIds = visits.map(({ id }) => id);
+  // It stays mounted behind an open visit, where it must not recount on every keystroke.
+  const isFocused = useIsFocused();
+  const lacking = useDevice((engine) => (isFocused ? documentsToCarry(engine, visitIds) : []));
   const ready = visits.filter(({ answers }) => answers).length;
-  const isReady = ready === visits.length;
-
-  async function download(): Promise<void> {
-    setBusy(true);
-    const day = { memberId, now: Date.now(), zone: workspaceZone() };
-    const failure = await downloadAll(device(), day);
-    setBusy(false);
-    if (failure) toast.error('The download did not finish', failure.message);
-  }
+  const isReady = ready === visits.length && lacking.length === 0;
 
   return (
     <Card accent gap="md">
@@ -45,14 +69,15 @@ export function OfflineReadiness({ visits }: { visits: ScheduledVisit[] }): Reac
           <ProgressBar label="Visits ready offline" value={ready} max={visits.length} />
         </Stack>
       </Row>
-      {busy && <SyncProgress />}
+      {!bytes && lacking.length > 0 && <LackingDocuments documents={lacking} />}
+      {busy && (bytes ? <DocumentProgress {...bytes} /> : <SyncProgress />)}
       <Button
         label="Download all"
         icon={CloudDownloadIcon}
         variant={isReady ? 'soft' : 'primary'}
         busy={busy}
         disabledReason={online ? null : 'Connection needed to download'}
-        onPress={download}
+        onPress={start}
       />
     </Card>
   );

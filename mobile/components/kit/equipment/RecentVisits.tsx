@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { PastVisit } from '@emw/core/records/stored';
 import { joined } from '@emw/core/utils/text';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -14,7 +15,21 @@ interface RecentVisitsProps {
   before?: string;
 }
 
-/** The latest finished visits to one unit, or without a unit to the site, with what they found. */
+type Work = Pick<PastVisit, 'findings' | 'work' | 'usedParts'>;
+
+/** What names no unit counts for each of them. */
+function linesOf({ findings, work = [], usedParts = [] }: Work, unitId?: string): string[] {
+  const isAbout = ({ equipmentId }: { equipmentId: string | null }): boolean =>
+    !unitId || (equipmentId ?? unitId) === unitId;
+  const parts = usedParts.filter(isAbout).map(({ name, qty }) => `${qty} × ${name}`);
+  return [
+    ...findings.filter(isAbout).map(({ text }) => `Found: ${text}`),
+    ...work.filter(isAbout).map(({ text }) => `Work done: ${text}`),
+    ...(parts.length > 0 ? [`Parts used: ${parts.join(', ')}`] : []),
+  ];
+}
+
+/** The latest finished visits to one unit, or without a unit to the site, with what they found and did. */
 export function RecentVisits({ siteId, unitId, before }: RecentVisitsProps): ReactElement {
   const members = useDevice(({ view }) => view.all('member'));
   const visits = useDevice(({ view }) => view.where('pastVisit', 'siteId', siteId))
@@ -24,7 +39,7 @@ export function RecentVisits({ siteId, unitId, before }: RecentVisitsProps): Rea
   if (visits.length === 0) return <Text color="muted">No earlier visits.</Text>;
   return (
     <Stack>
-      {visits.map(({ id, values: { title, performedAt, technicianId, findings } }) => (
+      {visits.map(({ id, values: { title, performedAt, technicianId, ...work } }) => (
         <Stack key={id} gap="none">
           <Text variant="label">{title}</Text>
           <Text variant="small" color="muted">
@@ -33,13 +48,11 @@ export function RecentVisits({ siteId, unitId, before }: RecentVisitsProps): Rea
               members.find((member) => member.id === technicianId)?.values.name,
             ])}
           </Text>
-          {findings
-            .filter(({ equipmentId }) => !unitId || (equipmentId ?? unitId) === unitId)
-            .map(({ text }, index) => (
-              <Text key={index} variant="small">
-                {text}
-              </Text>
-            ))}
+          {linesOf(work, unitId).map((text, index) => (
+            <Text key={index} variant="small">
+              {text}
+            </Text>
+          ))}
         </Stack>
       ))}
     </Stack>

@@ -116,36 +116,50 @@ function OptionRows({ options, chosen, hasMore, onChoose }: OptionRowsProps): Re
   );
 }
 
+interface AtHand<T extends RecordType> {
+  options: readonly Option[];
+  /** Searched on the server and listed under the options, which never wait for it. */
+  further?: RecordSource<T>;
+}
+
 /** One of many options that are at hand, so it works offline. */
-export function FormPicker<Schema extends z.ZodObject>({
+export function FormPicker<Schema extends z.ZodObject, T extends RecordType>({
   options,
+  further,
   ...field
-}: PickerProps<Schema> & { options: readonly Option[] }): ReactElement {
+}: PickerProps<Schema> & AtHand<T>): ReactElement {
   const chosen = useChosen(field);
+  const unlisted = further ? 'Downloading…' : 'No longer listed';
   return (
     <PickerShell
       {...field}
       chosenLabel={
-        options.find(({ value }) => value === chosen)?.label ??
-        (chosen ? 'No longer listed' : undefined)
+        options.find(({ value }) => value === chosen)?.label ?? (chosen ? unlisted : undefined)
       }
-      searchable={options.length >= SEARCH_FROM}
+      searchable={options.length >= SEARCH_FROM || Boolean(further)}
       list={(search, choose) => {
         const found = matchingOptions(options, search);
         return (
-          <OptionRows
-            options={found.slice(0, MOST_SHOWN)}
-            chosen={chosen}
-            hasMore={found.length > MOST_SHOWN}
-            onChoose={choose}
-          />
+          <>
+            {(found.length > 0 || !further) && (
+              <OptionRows
+                options={found.slice(0, MOST_SHOWN)}
+                chosen={chosen}
+                hasMore={found.length > MOST_SHOWN}
+                onChoose={choose}
+              />
+            )}
+            {further && (
+              <FoundRecords {...{ ...further, search, chosen }} besides={found} onChoose={choose} />
+            )}
+          </>
         );
       }}
     />
   );
 }
 
-interface RecordSource<T extends RecordType> {
+export interface RecordSource<T extends RecordType> {
   type: T;
   filters?: Params;
   describe: (record: Labelled<T>) => Omit<Option, 'value'>;
@@ -156,20 +170,24 @@ function FoundRecords<T extends RecordType>({
   filters,
   describe,
   search,
+  besides = [],
   ...rows
 }: RecordSource<T> &
-  Pick<OptionRowsProps, 'chosen' | 'onChoose'> & { search: string }): ReactElement {
+  Pick<OptionRowsProps, 'chosen' | 'onChoose'> & {
+    search: string;
+    besides?: readonly Option[];
+  }): ReactElement {
   const q = useSettled(search.trim()) || undefined;
   const found = useRecords(type, { ...filters, q, limit: MOST_SHOWN });
   return (
     <RemoteView remote={found}>
-      {(records) => (
-        <OptionRows
-          {...rows}
-          options={records.map((record) => ({ value: record.id, ...describe(record) }))}
-          hasMore={found.loadMore !== null}
-        />
-      )}
+      {(records) => {
+        const options = records
+          .filter(({ id }) => !besides.some(({ value }) => value === id))
+          .map((record) => ({ value: record.id, ...describe(record) }));
+        if (options.length === 0 && besides.length > 0) return null;
+        return <OptionRows {...rows} options={options} hasMore={found.loadMore !== null} />;
+      }}
     </RemoteView>
   );
 }

@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { requestReferenceOf } from '@emw/core/records/names';
-import { openingHoursText } from '@emw/core/records/register';
 import { joined } from '@emw/core/utils/text';
 import { placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import { deviceVisitStatusOf } from '@emw/core/sync/device/visits';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
+import { PhotoGallery } from '@/components/kit/photos/PhotoGallery';
+import { factsOf } from '@/components/kit/records/RecordDetails';
 import { Badge } from '@/components/ui/Badge';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -13,11 +14,12 @@ import { Facts, IconLine } from '@/components/ui/Facts';
 import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
-import { ClockIcon, MapPinIcon, PencilIcon, PhoneIcon, UserIcon } from '@/constants/icons';
+import { ClockIcon, PencilIcon, PhoneIcon, UserIcon } from '@/constants/icons';
 import { dialUrlOf, formatSlot } from '@/lib/format';
 import { useDevice } from '@/stores/device';
 import { useWriteLock } from '@/stores/session';
 import { FieldMarks } from './FieldMarks';
+import { SiteAddress } from './SiteAddress';
 import { SiteNotesSheet } from './SiteSheets';
 import { useVisitForm } from './visitForm';
 
@@ -27,6 +29,14 @@ function CallButton({ name, phone }: { name: string; phone: string }): ReactElem
       toast.error('This device cannot make calls'),
     );
   return <Button label={`Call ${name}\n${phone}`} icon={PhoneIcon} variant="soft" onPress={call} />;
+}
+
+/** Those that came with the request, such as a customer's. */
+function ReportedPhotos({ requestId }: { requestId: string }): ReactElement {
+  const photos = useDevice(({ view }) => view.where('photo', 'ownerId', requestId)).flatMap(
+    ({ id, values: { fileKey, caption } }) => (fileKey ? { id, fileKey, caption } : []),
+  );
+  return <PhotoGallery photos={photos} />;
 }
 
 /** The job at a glance: where, when, whom to call, and what was reported. */
@@ -51,28 +61,21 @@ export function JobFacts(): ReactElement {
       <Text variant="heading" level={2}>
         {joined([customer.name, site.name])}
       </Text>
-      {site.addressText && <IconLine icon={MapPinIcon}>{site.addressText}</IconLine>}
       <IconLine icon={ClockIcon}>{formatSlot(startAt, endAt)}</IconLine>
       <IconLine icon={UserIcon}>{joined([technician, reference])}</IconLine>
+      {site.addressText && <SiteAddress address={site.addressText} />}
       {contact && <CallButton {...contact} />}
-      <Facts
-        items={[
-          { label: 'Reported fault', value: request.description, full: true },
-          { label: 'Contact on site', value: !site.contactPhone && site.contactName },
-        ]}
-      />
+      <Facts items={[{ label: 'Reported fault', value: request.description, full: true }]} />
+      <ReportedPhotos requestId={visit.requestId} />
       <Divider />
       <Row align="flex-start">
         <Stack grow>
           <Facts
-            items={[
-              { label: 'Site notes', value: site.notes ?? 'None yet.', full: true },
-              {
-                label: 'Opening hours',
-                value: site.openingHours && openingHoursText(site.openingHours),
-                full: true,
-              },
-            ]}
+            items={factsOf('site', site, {
+              notes: site.notes ?? 'None yet.',
+              contactName: !site.contactPhone && site.contactName,
+              ...{ name: null, addressText: null, contactPhone: null },
+            })}
           />
         </Stack>
         <IconButton

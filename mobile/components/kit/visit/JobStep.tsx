@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { DownloadedDocuments } from '@/components/kit/documents/DownloadedDocuments';
 import { RecentVisits } from '@/components/kit/equipment/RecentVisits';
 import { useVisitLock } from '@/components/kit/report/useVisitLock';
 import { Card } from '@/components/ui/Card';
@@ -32,6 +33,7 @@ export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
   return (
     <Stack>
       <JobFacts />
+      <DownloadedDocuments ownerId={downloaded.siteId} />
       {steps.length > 0 && (
         <Section title="Steps">
           <StepCards steps={steps} onOpen={onOpen} />

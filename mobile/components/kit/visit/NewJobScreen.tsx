@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { request, visit } from '@emw/core/records/work';
 import { joined } from '@emw/core/utils/text';
+import type { DeviceEngine } from '@emw/core/sync/device/types';
 import { visitScope } from '@emw/core/sync/scopes';
 import { FormFields } from '@/components/kit/form/FormFields';
 import { FormMultiSelect } from '@/components/kit/form/FormMultiSelect';
@@ -12,11 +13,13 @@ import { FormScreen } from '@/components/kit/form/FormScreen';
 import { idFrom, type SavedRecord } from '@/components/kit/form/newRecord';
 import type { Option } from '@/components/kit/form/options';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
+import { ANY_SITE } from '@/components/kit/sites/FormSitePicker';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { CloudDownloadIcon } from '@/constants/icons';
 import { inWorkspaceZone } from '@/lib/format';
+import { useOnline } from '@/stores/connection';
 import { device, useDevice } from '@/stores/device';
 import { useSession } from '@/stores/session';
 import { useUnitOptions } from './SiteSheets';
@@ -49,7 +52,21 @@ function findJob(visitId: string): SavedRecord | null {
   return asked ? { values: asked.values, open } : null;
 }
 
+const holdsSite = ({ view }: DeviceEngine, siteId: string): boolean => {
+  const site = view.get('site', siteId);
+  return Boolean(site && view.get('customer', site.values.customerId));
+};
+
+/** A visit cannot be shown without its site. */
+async function requireSite(siteId: string): Promise<void> {
+  if (holdsSite(device(), siteId)) return;
+  const failure = await device().downloadSite(siteId);
+  if (holdsSite(device(), siteId)) return;
+  throw new Error(joined(['The site could not be downloaded.', failure?.message], ' '));
+}
+
 function NewJobForm({ sites, atSite }: { sites: Option[]; atSite?: string }): ReactElement {
+  const online = useOnline();
   const technicianId = useSession(({ me }) => me?.member.id);
   const templates = useDevice(({ view }) => view.all('templateVersion'))
     .filter(({ values }) => values.current)
@@ -68,6 +85,7 @@ function NewJobForm({ sites, atSite }: { sites: Option[]; atSite?: string }): Re
     async submit({ templateVersionId, startAt, endAt, ...asked }, _origin, visitId) {
       const saved = findJob(visitId);
       if (saved) return saved.open();
+      await requireSite(asked.siteId);
       const requestId = requestIdFor(visitId);
       const scope = visitScope(visitId);
       const { equipmentIds } = asked;
@@ -96,9 +114,13 @@ function NewJobForm({ sites, atSite }: { sites: Option[]; atSite?: string }): Re
             <FormPicker
               form={form}
               name="siteId"
-              hint="Any site downloaded to this device."
+              hint={online ? undefined : 'Offline, only downloaded sites are offered.'}
+              further={online ? ANY_SITE : undefined}
               options={sites}
-              onChanged={() => form.fields.setValue('equipmentIds', [])}
+              onChanged={(chosen) => {
+                form.fields.setValue('equipmentIds', []);
+                if (chosen) void requireSite(chosen).catch(() => undefined);
+              }}
             />
           ),
           equipmentIds: units.length > 0 && (
@@ -113,23 +135,21 @@ function NewJobForm({ sites, atSite }: { sites: Option[]; atSite?: string }): Re
   );
 }
 
-/** Work found on site: a request with a visit for oneself, made without a network. */
+/** Work found on site: a request with a visit for oneself, made without a network at a downloaded site. */
 export function NewJobScreen({ atSite }: { atSite?: string }): ReactElement {
   const sites = useDevice(({ view }) => view.all('site')).map(({ id, values }) => ({
     value: id,
-    label: values.name,
-    detail: joined([
-      device().view.get('customer', values.customerId)?.values.name,
-      values.addressText,
-    ]),
+    label: joined([device().view.get('customer', values.customerId)?.values.name, values.name]),
+    detail: values.addressText,
   }));
-  if (sites.length > 0) return <NewJobForm sites={sites} atSite={atSite} />;
+  const online = useOnline();
+  if (online || sites.length > 0) return <NewJobForm sites={sites} atSite={atSite} />;
   return (
     <Screen title="New job" back="/day" width="form">
       <EmptyState
         icon={CloudDownloadIcon}
         title="No site is downloaded"
-        message="Download a visit first. You can then start another job at its site, offline too."
+        message="With a connection you can choose any site. Offline, a job can start only at a downloaded one."
         action={<Button label="Open My day" href="/day" />}
       />
     </Screen>

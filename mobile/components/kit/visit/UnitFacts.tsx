@@ -5,6 +5,7 @@ import { joined } from '@emw/core/utils/text';
 import { coverageInForce, lastEndedCoverage } from '@emw/core/rules/coverage';
 import { canTakeUnitOff } from '@emw/core/rules/writeRules';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
+import { DownloadedDocuments } from '@/components/kit/documents/DownloadedDocuments';
 import { RecentVisits } from '@/components/kit/equipment/RecentVisits';
 import { factsOf } from '@/components/kit/records/RecordDetails';
 import { useAuthor } from '@/components/kit/records/useWritableFields';
@@ -121,6 +122,7 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
           {editing && <UnitSheet unitId={unit.id} onClose={() => setEditing(false)} />}
         </Card>
       )}
+      {equipment && <DownloadedDocuments ownerId={unit.id} />}
     </>
   );
 }

@@ -81,6 +81,13 @@ export const sitePastReadings: StampedKind = {
   },
 };
 
+/** A JSON list of one kind of a visit's work. An empty first column marks a removed row. */
+const workIn = (table: string, ...columns: [string, ...string[]]): SQL =>
+  sql.raw(`(select coalesce(json_agg(json_build_object('equipmentId', equipment_id,
+      ${columns.map((column) => `'${column}', ${column}`).join()}) order by ordinal), '[]')
+    from ${table}
+    where workspace_id = visits.workspace_id and visit_id = visits.id and ${columns[0]} <> '')`);
+
 /** The last few issued visits of each unit, newest first. A unit's past follows it from site to site. */
 export const pastVisits: StampedKind = {
   name: 'pastVisit',
@@ -107,10 +114,7 @@ export const pastVisits: StampedKind = {
           coalesce(performed_by, technician_id) as "technicianId",
           coalesce(started_at, start_at) as "performedAt",
           (select title from requests where workspace_id = ${workspaceId} and id = request_id),
-          (select coalesce(json_agg(
-              json_build_object('equipmentId', equipment_id, 'text', text) order by ordinal), '[]')
-            from findings
-            where workspace_id = ${workspaceId} and visit_id = visits.id and text <> '') as findings
+          ${workIn('findings', 'text')} as findings, ${workIn('work_items', 'text')} as work
         from visits where workspace_id = ${workspaceId} and ${isAnyOf(sql`id`, ids)}`,
     );
     const byId = keyBy(found, ({ id }) => id);

@@ -1,3 +1,4 @@
+import type { RecordType } from '@emw/core/records/registry';
 import { VISIT_RECORD_TYPES, visitFieldOf } from '@emw/core/records/visitRecords';
 import { and, eq, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
@@ -56,17 +57,18 @@ const openConflicts: LiveKind = {
   },
 };
 
-const parts: StampedKind = {
-  name: 'part',
+/** The records whose `field` holds the id of the visit's request. */
+const ofTheRequest = (name: string, type: RecordType, field: string): StampedKind => ({
+  name,
   async list({ rows }, wanted) {
     const visits = await rows.loadIds('visit', ownerIdsOf(wanted));
     const requestIds = visits.map(({ requestId }) => requestId);
-    const partsOf = await loadChildren(rows.db, rows.workspaceId, 'part', 'requestId', requestIds);
+    const rowsOf = await loadChildren(rows.db, rows.workspaceId, type, field as never, requestIds);
     return visits.flatMap(({ id, requestId }) =>
-      partsOf(requestId).map((part) => sectionOf(id, 'part', part)),
+      rowsOf(requestId).map((row) => sectionOf(id, type, row)),
     );
   },
-};
+});
 
 /** The site's copy does not hold a unit that has moved away. */
 const movedUnits: StampedKind = {
@@ -95,7 +97,8 @@ export const VISIT_COPY: CopyShape = {
   live: [template, openConflicts],
   stamped: [
     headOf('visit', 'request', 'requestId'),
-    parts,
+    ofTheRequest('part', 'part', 'requestId'),
+    ofTheRequest('requestPhoto', 'photo', 'ownerId'),
     movedUnits,
     ...VISIT_RECORD_TYPES.map((type) => childrenOf(type, visitFieldOf(type))),
     visitPastReadings,

@@ -49,6 +49,16 @@ const VISIT_WATCHES: Watch[] = [
     ],
   },
   {
+    table: 'photos',
+    stamps: [
+      stamp(
+        visit('visit.id'),
+        named('requestPhoto', 'changed.id'),
+        `${visitsOfRequest('changed.owner_id')} where owner_type = 'request'`,
+      ),
+    ],
+  },
+  {
     table: 'equipment',
     only: 'update',
     stamps: [stamp(visit('away.visit_id'), named('equipment', 'changed.id'), awayVisits)],
@@ -157,7 +167,10 @@ const SITE_WATCHES: Watch[] = [
     ],
   },
   { table: 'visits', only: 'update', stamps: [pastVisitStamp('changed.id')] },
-  { table: 'findings', stamps: [pastVisitStamp('changed.visit_id')] },
+  ...['findings', 'work_items'].map((table) => ({
+    table,
+    stamps: [pastVisitStamp('changed.visit_id')],
+  })),
   {
     table: 'requests',
     only: 'update',
