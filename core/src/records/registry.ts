@@ -4,6 +4,7 @@ import * as fieldWork from './fieldWork';
 import { maintenancePlan } from './maintenance';
 import { proposal } from './proposals';
 import * as register from './register';
+import { usedPart } from './usedParts';
 import * as work from './work';
 
 /** Every record type that people edit. Parents come before their children, and writes follow this order. */
@@ -22,6 +23,7 @@ export const RECORDS = {
   entry: fieldWork.entry,
   finding: fieldWork.finding,
   workItem: fieldWork.workItem,
+  usedPart,
   photo: fieldWork.photo,
   document: fieldWork.document,
   report: fieldWork.report,

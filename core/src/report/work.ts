@@ -9,6 +9,7 @@ export const REPORTED = {
   entry: { list: 'answers', fields: ['value', 'note'] },
   finding: { list: 'findings', fields: ['text'] },
   workItem: { list: 'workDone', fields: ['text'] },
+  usedPart: null,
   photo: { list: 'photos', fields: ['fileKey', 'caption'] },
 } as const satisfies {
   [T in WorkType]: { list: keyof ReportContent | 'answers'; fields: (keyof Editable<T>)[] } | null;

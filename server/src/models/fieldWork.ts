@@ -3,7 +3,7 @@ import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 import { belongsTo, ordinal, recordKey } from './recordTable';
 import { equipment } from './register';
-import { visits } from './work';
+import { parts, visits } from './work';
 import { workspaceColumn } from './workspaces';
 
 export const entries = pgTable(
@@ -48,6 +48,29 @@ const visitNotes = (name: string) =>
 
 export const findings = visitNotes('findings');
 export const workItems = visitNotes('work_items');
+
+export const usedParts = pgTable(
+  'used_parts',
+  {
+    ...recordColumns(),
+    ordinal: ordinal(),
+    visitId: uuid('visit_id').notNull(),
+    equipmentId: uuid('equipment_id'),
+    name: text('name'),
+    /** A decimal, with the digits that were typed. */
+    qty: text('qty').notNull(),
+    partId: uuid('part_id'),
+  },
+  (table) => [
+    recordKey(table),
+    belongsTo(table, table.visitId, visits),
+    belongsTo(table, table.equipmentId, equipment),
+    belongsTo(table, table.partId, parts),
+    index('used_parts_by_arrival').on(table.workspaceId, table.ordinal, table.id),
+    index('used_parts_by_visit').on(table.workspaceId, table.visitId),
+    index('used_parts_by_part').on(table.workspaceId, table.partId),
+  ],
+);
 
 // No foreign key on the file: a change arrives before the file that it names.
 const attachmentColumns = () => ({

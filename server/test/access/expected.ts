@@ -22,7 +22,7 @@ const isForOwner = named(
 );
 
 const REGISTER = 'workspaces|customers|sites|equipment|components|coverage|documents|templates';
-const FIELD_WORK = 'requests|visits|parts|entries|findings|work-items|photos';
+const FIELD_WORK = 'requests|visits|parts|entries|findings|work-items|used-parts|photos';
 const WRITTEN_ONCE = 'reports|signatures';
 
 const isForEveryMember = named(

@@ -11,7 +11,8 @@ export function sampleOf(type, { visitId, ...known }) {
     const guesses = [`Sample ${field}`, 7, '7.25', true, '2027-03-04T05:06:00.000Z', '2027-03-04'];
     const choices = Object.keys(schema.meta()?.choices ?? {});
     values[field] =
-      given[field] ?? [...guesses, ...choices].find((guess) => schema.safeParse(guess).success);
+      given[field] ??
+      [...guesses, ...choices, null].find((guess) => schema.safeParse(guess).success);
     if (values[field] === undefined) throw new Error(`There is no sample for ${type}.${field}.`);
   }
   return values;

@@ -7,7 +7,7 @@ import {
 import type { CopyRecord, Revs } from '@emw/core/sync/wire';
 import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
-import { documents, entries, findings, photos, workItems } from '../../models/fieldWork';
+import { documents, entries, findings, photos, usedParts, workItems } from '../../models/fieldWork';
 import { maintenancePlans } from '../../models/maintenance';
 import { proposals } from '../../models/proposals';
 import { components, coverage, customers, equipment, sites } from '../../models/register';
@@ -35,6 +35,7 @@ export const TABLES = {
   entry: entries,
   finding: findings,
   workItem: workItems,
+  usedPart: usedParts,
   photo: photos,
   document: documents,
   report: reports,
