@@ -39,6 +39,7 @@ export async function targetsOf(owner: ApiClient, chosen: Record<string, string>
     'GET /search': { q: 'cold' },
     'GET /history': { visitId: visit.id },
     'GET /visits/download': { ids: visit.id },
+    'GET /file-sizes': { keys: ids.files },
     'GET /planner': { from: startAt.slice(0, 10) },
     'GET /planner/clashes': { technicianId, siteId, startAt, endAt },
     'GET /indicators': PERIOD,
