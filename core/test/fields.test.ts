@@ -18,11 +18,12 @@ test.each(RECORD_TYPES)('each field of a %s says how it is typed and read', (typ
   expect(unclear).toEqual([]);
 });
 
-test('a technician corrects every detail of a unit, but does not move or retire it', () => {
+test('a technician corrects every detail of a unit, but does not move, retire or remove it', () => {
   const fields = Object.keys(definitionOf('equipment').fields);
   expect(fields.filter((field) => !canEdit('technician', 'equipment', field))).toEqual([
     'siteId',
     'retired',
+    'removed',
   ]);
 });
 

@@ -40,6 +40,8 @@ declare module 'zod' {
     /** What `null` means, unless it is "Empty". */
     whenNull?: string;
     textOf?(value: never): string;
+    /** A button sets it, so forms leave it out. */
+    hasNoInput?: true;
   }
 }
 
@@ -160,6 +162,9 @@ export const removable = <T>(label: string, schema: z.ZodType<T>): z.ZodType<T |
     .nullable()
     .default(null)
     .meta({ ...schema.meta(), description: label });
+
+/** Takes a record out of use, and erases nothing. */
+export const removed = withDefault('Removed', flag.meta({ hasNoInput: true }), false);
 
 export type FieldErrors = Record<string, string>;
 

@@ -18,6 +18,7 @@ export const maintenancePlan = defineRecord({
     nextDue: required('Next due', field.date),
     templateId: required('Template', field.id),
     active: withDefault('Active', field.flag.meta({ hint: 'A stopped plan is never due.' }), true),
+    removed: field.removed,
   },
   references: { equipmentId: 'equipment', templateId: 'template' },
   fixed: ['equipmentId'],
@@ -32,7 +33,7 @@ const MOST_UNITS = 500;
 /** The same plan for several units. Each gets its own, so that each keeps its own due date. */
 export const plansForUnitsForm = z
   .object(maintenancePlan.fields)
-  .omit({ equipmentId: true })
+  .omit({ equipmentId: true, removed: true })
   .extend({
     equipmentIds: z
       .array(field.id, 'Choose at least one unit.')

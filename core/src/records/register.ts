@@ -31,6 +31,7 @@ export const customer = defineRecord({
     name: required('Name', field.name),
     email: optional('Email', field.email),
     phone: optional('Phone', field.phone),
+    removed: field.removed,
   },
 });
 
@@ -84,6 +85,7 @@ export const site = defineRecord({
       field.notes.meta({ hint: 'Access, parking or keys. Technicians see this on every visit.' }),
     ),
     openingHours: optional('Opening hours', openingHours),
+    removed: field.removed,
   },
   references: { customerId: 'customer' },
   technician: { edit: ['notes'] },
@@ -106,6 +108,7 @@ export const equipment = defineRecord({
       field.flag.meta({ hint: 'Its history stays, and its plans stop.' }),
       false,
     ),
+    removed: field.removed,
   },
   references: { siteId: 'site' },
   technician: {
@@ -121,7 +124,7 @@ export const component = defineRecord({
     equipmentId: required('Unit', field.id),
     name: required('Name', field.text),
     serial: optional('Serial number', field.identifier),
-    removed: withDefault('Removed', field.flag, false),
+    removed: field.removed,
   },
   references: { equipmentId: 'equipment' },
   fixed: ['equipmentId'],
@@ -138,7 +141,7 @@ export const coverage = defineRecord({
     startsAt: optional('Start date', field.date),
     endsAt: required('End date', field.date),
     reference: optional('Reference', field.identifier),
-    removed: withDefault('Removed', field.flag, false),
+    removed: field.removed,
   },
   references: { equipmentId: 'equipment' },
   fixed: ['equipmentId'],

@@ -94,6 +94,7 @@ export const part = defineRecord({
       field.flag.meta({ hint: 'The request stays open until this part is received.' }),
       false,
     ),
+    removed: field.removed,
   },
   references: { requestId: 'request', equipmentId: 'equipment' },
   fixed: ['requestId'],

@@ -9,7 +9,7 @@ interface VisitState {
   needsCorrection: boolean;
   performedBy: string | null;
 }
-type PartState = Pick<Editable<'part'>, 'status' | 'blocking'>;
+type PartState = Pick<Editable<'part'>, 'status' | 'blocking' | 'removed'>;
 
 export interface Blocker {
   type: 'visit' | 'part' | 'proposal';
@@ -25,8 +25,8 @@ export function whyIncomplete({ status, needsCorrection }: VisitState): string |
   return needsCorrection ? 'needs a corrected report' : null;
 }
 
-export const isBlockingPart = ({ blocking, status }: PartState): boolean =>
-  blocking && status !== 'received';
+export const isBlockingPart = ({ blocking, status, removed }: PartState): boolean =>
+  blocking && !removed && status !== 'received';
 
 export const isUnanswered = ({ status }: { status: ProposalStatus }): boolean => status === 'sent';
 

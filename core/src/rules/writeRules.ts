@@ -147,5 +147,10 @@ export function fieldRefusalOf(
 }
 
 /** Why a record whose fields are each valid and allowed cannot stand like this. */
-export const recordRefusalOf = (type: RecordType, write: ProposedWrite): WriteRefusal | undefined =>
-  (RULES[type] as Rule<RecordType> | undefined)?.(write).find(Boolean) || undefined;
+export function recordRefusalOf(type: RecordType, write: ProposedWrite): WriteRefusal | undefined {
+  // Whoever may add a record may set all its fields, but not hide it as they do.
+  if (!isOffice(write.author) && 'removed' in write.sent && write.sent.removed) {
+    return forbidden('Only the office can remove this.', 'removed');
+  }
+  return (RULES[type] as Rule<RecordType> | undefined)?.(write).find(Boolean) || undefined;
+}

@@ -1,6 +1,6 @@
 import { boolean, date, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { recordColumns } from './columns';
-import { belongsTo, recordKey, searchColumns, searchIndex } from './recordTable';
+import { belongsTo, recordKey, removedColumn, searchColumns, searchIndex } from './recordTable';
 import { equipment } from './register';
 import { templates } from './templates';
 import { requests } from './work';
@@ -18,6 +18,7 @@ export const maintenancePlans = pgTable(
     templateId: uuid('template_id').notNull(),
     /** Retiring a unit stops its plans. */
     active: boolean('active').notNull(),
+    removed: removedColumn(),
     dayOfMonth: integer('day_of_month').notNull(),
     /** The open request that was generated for `nextDue`. */
     requestId: uuid('request_id'),

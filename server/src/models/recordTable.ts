@@ -1,5 +1,7 @@
+import { sql } from 'drizzle-orm';
 import {
   bigint,
+  boolean,
   foreignKey,
   index,
   primaryKey,
@@ -25,6 +27,14 @@ export const belongsTo = (table: { workspaceId: PgColumn }, column: PgColumn, pa
 
 /** The order in which rows arrived. */
 export const ordinal = () => bigint('ordinal', { mode: 'number' }).generatedAlwaysAsIdentity();
+
+export const removedColumn = () => boolean('removed').notNull().default(false);
+
+/** For a table whose rows own others: every list of those looks the removed owners up. */
+export const removedIndex = (name: string, { workspaceId, id }: Keyed) =>
+  index(`${name}_removed`)
+    .on(workspaceId, id)
+    .where(sql`removed`);
 
 /** Filled by the write path. The key is short because an index cannot hold a long text. */
 export const searchColumns = () => ({

@@ -1,7 +1,7 @@
 import type { COVERAGE_NAMES, OpeningPeriod } from '@emw/core/records/register';
 import { boolean, date, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { recordColumns } from './columns';
-import { belongsTo, ordinal, recordKey, searchColumns, searchIndex } from './recordTable';
+import { belongsTo, ordinal, recordKey, removedColumn, removedIndex, searchColumns, searchIndex } from './recordTable';
 import { workspaceColumn } from './workspaces';
 
 export const customers = pgTable(
@@ -13,10 +13,12 @@ export const customers = pgTable(
     name: text('name').notNull(),
     email: text('email'),
     phone: text('phone'),
+    removed: removedColumn(),
   },
   (table) => [
     recordKey(table),
     searchIndex('customers', table),
+    removedIndex('customers', table),
     index('customers_by_name').on(table.workspaceId, table.sortKey, table.id),
   ],
 );
@@ -33,11 +35,13 @@ export const sites = pgTable(
     contactPhone: text('contact_phone'),
     notes: text('notes'),
     openingHours: jsonb('opening_hours').$type<OpeningPeriod[]>(),
+    removed: removedColumn(),
   },
   (table) => [
     recordKey(table),
     belongsTo(table, table.customerId, customers),
     searchIndex('sites', table),
+    removedIndex('sites', table),
     index('sites_by_name').on(table.workspaceId, table.sortKey, table.id),
     index('sites_by_customer').on(table.workspaceId, table.customerId),
   ],
@@ -57,6 +61,7 @@ export const equipment = pgTable(
     serial: text('serial'),
     installedAt: date('installed_at'),
     retired: boolean('retired').notNull(),
+    removed: removedColumn(),
     qrCode: text('qr_code').notNull(),
   },
   (table) => [
@@ -64,6 +69,7 @@ export const equipment = pgTable(
     belongsTo(table, table.siteId, sites),
     unique('equipment_by_code').on(table.qrCode),
     searchIndex('equipment', table),
+    removedIndex('equipment', table),
     index('equipment_by_name').on(table.workspaceId, table.sortKey, table.id),
     index('equipment_by_site').on(table.workspaceId, table.siteId),
   ],

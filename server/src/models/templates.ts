@@ -1,7 +1,7 @@
 import type { TemplateItem } from '@emw/core/records/templates';
 import { integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
-import { belongsTo, ordinal, recordKey } from './recordTable';
+import { belongsTo, ordinal, recordKey, removedColumn } from './recordTable';
 import { workspaceColumn } from './workspaces';
 
 export const templates = pgTable(
@@ -11,6 +11,7 @@ export const templates = pgTable(
     id: uuid('id').notNull(),
     ordinal: ordinal(),
     currentVersion: integer('current_version').notNull(),
+    removed: removedColumn(),
   },
   (table) => [recordKey(table)],
 );

@@ -48,7 +48,7 @@ export const registerRoutes = [
     async handle({ db, actor, request }) {
       const qrCode = labelCodeIn(String(request.params.code));
       const page = qrCode
-        ? await listRecords(db, actor.workspaceId, 'equipment', { qrCode })
+        ? await listRecords(db, actor.workspaceId, 'equipment', { qrCode, removed: 'any' })
         : null;
       // Another firm's code and an unknown one get the same answer, so neither can be probed.
       if (!page?.items[0]) throw new ApiError(404, 'not_authorized', 'Not authorized');

@@ -67,7 +67,7 @@ function ParticularSheet({
       submitLabel={`Save ${noun}`}
       onClose={onClose}
     >
-      <FormFields form={form} inputs={{ removed: null }} />
+      <FormFields form={form} />
       {record && <Button label={`Remove ${noun}`} variant="ghost" onPress={() => void remove()} />}
       {editor.review && (
         <RecordReviewSheet review={editor.review} blockedReason={form.blockedReason} />

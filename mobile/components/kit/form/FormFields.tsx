@@ -37,9 +37,9 @@ export function FormFields<Schema extends z.ZodObject>(
   const form: SchemaForm = props.form;
   const { names = Object.keys(form.schema.shape), inputs, autoFocus } = props;
   return names.map((name, index) => {
-    const kind: FieldKind = form.schema.shape[name].meta()?.kind;
+    const { kind = 'text', hasNoInput }: z.GlobalMeta = form.schema.shape[name].meta() ?? {};
     const Input = kind in INPUTS ? INPUTS[kind] : FormText;
-    const usual = Input && <Input form={form} name={name} autoFocus={autoFocus && index === 0} />;
+    const usual = Input && !hasNoInput && <Input form={form} name={name} autoFocus={autoFocus && index === 0} />;
     return <Fragment key={name}>{inputs && name in inputs ? inputs[name] : usual}</Fragment>;
   });
 }

@@ -1,13 +1,16 @@
 import * as field from '@emw/core/records/fields';
 import type { RecordType } from '@emw/core/records/registry';
-import { arrayOverlaps, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
+import { isRemovable } from '@emw/core/records/removal';
+import { and, arrayOverlaps, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
+import { omit } from 'es-toolkit';
 import * as z from 'zod';
 import type { Db } from '../../database/db';
 import { pageQuery, readPage, type Ordering, type Page } from '../../database/paging';
 import { invalid } from '../../errors';
 import { WordMatcher } from './matching';
 import { answersOf } from './read';
+import { inUse } from '../records/inUse';
 import { RowCache } from '../records/rowCache';
 import { INTERNAL_COLUMNS, tableOf, type RecordRow } from '../records/tables';
 
@@ -38,6 +41,22 @@ function filterOn(columns: Columns, name: string, sent: string): SQL {
   return column.dataType === 'array' ? arrayOverlaps(column, values) : inArray(column, values);
 }
 
+/** `removed=true` asks for what could be put back, and `removed=any` for everything. */
+function removalFilter(
+  type: RecordType,
+  workspaceId: string,
+  filters: Record<string, string>,
+): SQL | undefined {
+  const { removed } = filters;
+  if (removed === 'any') return undefined;
+  const columns: Columns = getTableColumns(tableOf(type));
+  const asked = removed === undefined ? undefined : filterOn(columns, 'removed', removed);
+  if (removed !== undefined && removed !== 'false') return asked;
+  // A request can always be opened, and then shows all of its work.
+  if (filters.requestId) return isRemovable(type) ? filterOn(columns, 'removed', 'false') : asked;
+  return and(asked, inUse(type, workspaceId));
+}
+
 function orderingOf({ id, sortKey, number, ordinal, startAt, nextDue }: Columns): Ordering {
   const by = [sortKey ?? number ?? ordinal ?? startAt ?? nextDue, id].filter((column) => !!column);
   return { by, descending: number !== undefined };
@@ -60,7 +79,8 @@ export async function listRecords(
   const columns: Columns = getTableColumns(table);
   const conditions = [
     eq(table.workspaceId, workspaceId),
-    ...Object.entries(filters).map(([name, sent]) => filterOn(columns, name, sent)),
+    ...Object.entries(omit(filters, ['removed'])).map(([name, sent]) => filterOn(columns, name, sent)),
+    removalFilter(type, workspaceId, filters),
     await words.conditionFor(type, q ?? ''),
   ];
   const ordering = { ...orderingOf(columns), ...(latestFirst && { descending: true }) };

@@ -1,4 +1,5 @@
 import type { RecordType } from '@emw/core/records/registry';
+import { OWNERS } from '@emw/core/records/removal';
 import { and, getTableColumns, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { selectJson } from '../../database/batchedReads';
@@ -7,16 +8,6 @@ import type { Db } from '../../database/db';
 import { containsWord } from '../records/searchText';
 import { wordsOf } from '@emw/core/utils/text';
 import { tableOf } from '../records/tables';
-
-/** People also look for a record by the words of what it belongs to. */
-const PARENTS: Partial<Record<RecordType, [field: string, type: RecordType]>> = {
-  site: ['customerId', 'customer'],
-  equipment: ['siteId', 'site'],
-  maintenancePlan: ['equipmentId', 'equipment'],
-  request: ['siteId', 'site'],
-  visit: ['requestId', 'request'],
-  proposal: ['requestId', 'request'],
-};
 
 const FEW_ROWS = 500;
 /** Long tables, where a rare word must never be looked for row by row in the list's order. */
@@ -91,7 +82,7 @@ export class WordMatcher {
   }
 
   private async inParent(child: RecordType, words: string[], ending: SQL): Promise<SQL> {
-    const [field = '', type] = PARENTS[child] ?? [];
+    const [field = '', type] = OWNERS[child] ?? [];
     const column = columnsOf(child)[field];
     if (!type || !column) return sql`false`;
     const { condition, ids } = await this.match(type, words);

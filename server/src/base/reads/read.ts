@@ -1,6 +1,7 @@
 import type { RecordType } from '@emw/core/records/registry';
 import { definitionOf } from '@emw/core/records/registry';
-import { recordNameOf } from '@emw/core/records/subjects';
+import { removedAmongOwners } from '@emw/core/records/removal';
+import { recordNameOf, type RecordLookup } from '@emw/core/records/subjects';
 import { notFound } from '../../errors';
 import { loadDerived } from './derived';
 import type { RowCache } from '../records/rowCache';
@@ -40,7 +41,13 @@ export async function answersOf(
       for (const inherited in INHERITED) ids[inherited] ??= rows.find(target, id)?.[inherited];
     }
   }
-  return answers.map(({ answer, labels }) => ({ ...answer, labels }));
+  // Naming them has loaded every owner.
+  return answers.map(({ answer, labels }) => {
+    const find: RecordLookup = (kind, id) =>
+      kind === type && id === answer.id ? answer : rows.find(kind, id);
+    const removedWith = removedAmongOwners(find, type, answer.id);
+    return { ...answer, labels, ...(removedWith && { removedWith }) };
+  });
 }
 
 export async function readRecord(rows: RowCache, type: RecordType, id: string): Promise<RecordRow> {

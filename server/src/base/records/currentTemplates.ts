@@ -6,6 +6,7 @@ import type { Row } from './tables';
 export const currentTemplateVersions = (
   db: Db,
   workspaceId: string,
+  { removed = false } = {},
 ): Promise<Row<'templateVersion'>[]> =>
   db
     .select(getTableColumns(templateVersions))
@@ -18,5 +19,5 @@ export const currentTemplateVersions = (
         eq(templateVersions.version, templates.currentVersion),
       ),
     )
-    .where(eq(templates.workspaceId, workspaceId))
+    .where(and(eq(templates.workspaceId, workspaceId), eq(templates.removed, removed)))
     .orderBy(templates.ordinal);

@@ -11,6 +11,7 @@ import { FieldHistory } from './fieldHistory';
 import { mergeRecord } from './merge';
 import type { RecordWrite } from './recordWrite';
 import { checkReferences } from './references';
+import { refuseRemovedTargets } from './removedOwners';
 
 export const standing = (writes: RecordWrite[]): RecordWrite[] =>
   writes.filter(({ refusal }) => !refusal);
@@ -80,6 +81,7 @@ export async function decideRecords(
   for (;;) {
     for (const write of writes) mergeRecord(context, write, past, ledger);
     await checkReferences(context, standing(writes), refusedRecords);
+    await refuseRemovedTargets(context, standing(writes));
     await checkWriteRules(context, standing(writes));
     await topicRule?.(context, standing(writes));
     if (!context.deviceId || !writes.map(setCulpritsAside).includes(true)) return;

@@ -36,7 +36,7 @@ export function createRecord(
   // What the server sets is passed over, so that a record that was read can be posted as a new one.
   const isServers = (name: string): boolean =>
     !fieldSchemaOf(type, name) &&
-    (name in columns || ['labels', ...(DERIVED_FIELDS[type] ?? [])].includes(name));
+    (name in columns || ['labels', 'removedWith', ...(DERIVED_FIELDS[type] ?? [])].includes(name));
   const values = pickBy(withDaysRead(type, sent, actor.workspace.timeZone), (value, name) => {
     const isBlank = value === null && blankValuesOf(type)[name] === null;
     return !isServers(name) && !isBlank;

@@ -16,15 +16,16 @@ import type { Row } from '../../base/records/tables';
 export interface TemplateAnswer {
   id: string;
   name: string;
+  removed: boolean;
   /** Oldest first. */
   versions: (TemplateVersion & { id: string; createdAt: string })[];
 }
 
-export function toTemplateAnswer(rows: Row<'templateVersion'>[]): TemplateAnswer {
+export function toTemplateAnswer(rows: Row<'templateVersion'>[], removed: boolean): TemplateAnswer {
   const newest = rows.at(-1);
   if (!newest) throw notFound('template');
   const versions = rows.map(({ workspaceId: _, ...version }) => ({ ...version, published: true }));
-  return { id: newest.templateId, name: newest.name, versions };
+  return { id: newest.templateId, name: newest.name, removed, versions };
 }
 
 export async function readTemplate(
@@ -37,7 +38,26 @@ export async function readTemplate(
     .from(templateVersions)
     .where(and(eq(templateVersions.workspaceId, workspaceId), eq(templateVersions.templateId, id)))
     .orderBy(templateVersions.version);
-  return toTemplateAnswer(rows);
+  const [template] = await new RowCache(db, workspaceId).loadIds('template', [id]);
+  return toTemplateAnswer(rows, template?.removed ?? false);
+}
+
+const lockWorkspace = (tx: Db, workspaceId: string): Promise<unknown> =>
+  tx.select().from(workspaces).where(eq(workspaces.id, workspaceId)).for('no key update');
+
+/** It is then no longer offered. Visits and plans that have it keep it. */
+export function setTemplateRemoved(
+  db: Db,
+  workspaceId: string,
+  id: string,
+  removed: boolean,
+): Promise<TemplateAnswer> {
+  return db.transaction(async (tx) => {
+    await lockWorkspace(tx, workspaceId);
+    const isThis = and(eq(templates.workspaceId, workspaceId), eq(templates.id, id));
+    await tx.update(templates).set({ removed }).where(isThis);
+    return readTemplate(tx, workspaceId, id);
+  });
 }
 
 /** An item keeps its id across versions, so that its earlier readings follow it. */
@@ -61,7 +81,7 @@ const contentOf = (name: string, items: TemplateItem[]): string =>
     items.map(({ label, kind, unit, min, max }) => [label, kind, unit, min, max]),
   ]);
 
-/** Publishes the next version of a template, or the first of a new one. */
+/** Publishes the next version of a template, or the first of a new one. No change makes no version. */
 export function publishTemplate(
   db: Db,
   workspaceId: string,
@@ -70,16 +90,21 @@ export function publishTemplate(
   existingId?: string,
 ): Promise<TemplateAnswer> {
   return db.transaction(async (tx) => {
-    await tx.select().from(workspaces).where(eq(workspaces.id, workspaceId)).for('no key update');
+    await lockWorkspace(tx, workspaceId);
     const [sent] = await new RowCache(tx, workspaceId).loadIds(
       'templateVersion',
       versionId ? [versionId] : [],
     );
-    if (sent && contentOf(sent.name, sent.items) === contentOf(input.name, itemsOf(input, []))) {
+    const content = contentOf(input.name, itemsOf(input, []));
+    if (sent && contentOf(sent.name, sent.items) === content) {
       return readTemplate(tx, workspaceId, sent.templateId);
     }
     const templateId = existingId ?? randomUUID();
     const earlier = existingId ? (await readTemplate(tx, workspaceId, existingId)).versions : [];
+    const newest = earlier.at(-1);
+    if (newest && contentOf(newest.name, newest.items) === content) {
+      return readTemplate(tx, workspaceId, templateId);
+    }
     if (existingId && baseVersion !== undefined && baseVersion !== earlier.length) {
       const message = `Not published: version ${earlier.length} appeared while you were editing. What you typed is kept.`;
       throw new ApiError(409, 'template_replaced', message);
