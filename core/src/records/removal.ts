@@ -3,7 +3,13 @@
 import { definitionOf, type RecordType } from './registry';
 import { recordNameOf, type RecordLookup } from './subjects';
 
-export const REMOVABLE_TYPES = ['customer', 'site', 'equipment', 'maintenancePlan', 'part'] as const;
+export const REMOVABLE_TYPES = [
+  'customer',
+  'site',
+  'equipment',
+  'maintenancePlan',
+  'part',
+] as const;
 export type RemovableType = (typeof REMOVABLE_TYPES)[number];
 
 export const isRemovable = (type: string): type is RemovableType =>

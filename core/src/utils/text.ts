@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit/array';
 import { deburr } from 'es-toolkit/string';
 
 const MOST_WORDS = 12;
@@ -15,6 +16,19 @@ export const fold = (text: string): string =>
   withPlainPunctuation(deburr(text.normalize('NFKD').toLowerCase()))
     .replaceAll('ς', 'σ')
     .normalize();
+
+/** Compared code by code, these put Freezer before Freezer 2, and that before Freezer 10. */
+export const sortKeyOf = (...parts: string[]): string =>
+  fold(parts.join('\t')).replace(/0*(\d+)/g, (_, digits: string) => {
+    return String(Math.min(digits.length, 99)).padStart(2, '0') + digits;
+  });
+
+/** In the order of every list of names, on the server and on a device. */
+export const sortedByName = <T>(items: readonly T[], nameOf: (item: T) => string): T[] =>
+  sortBy(
+    items.map((item) => ({ item, key: sortKeyOf(nameOf(item)) })),
+    ['key'],
+  ).map(({ item }) => item);
 
 /** What a search looks for. */
 export const wordsOf = (query: string): string[] =>

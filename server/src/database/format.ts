@@ -5,6 +5,7 @@ import { OperatorError } from '../errors';
 import { COPY_SCHEMA_VERSION, CREATE_COPY_SCHEMA, DROP_COPY_SCHEMA } from '../models/copySchema';
 import { MIGRATIONS_DIR } from '../paths';
 import { queryRows, type Db } from './db';
+import { refreshSearchColumns } from './searchRefresh';
 
 const MIGRATIONS = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIR });
 
@@ -51,13 +52,13 @@ async function hasTodaysCopySchema(db: Db): Promise<boolean> {
   return found.length > 0 && (await queryRows(db, today)).length > 0;
 }
 
-/** Applies the missing migrations and derives what copies need from the tables, all or none. */
+/** Applies the missing migrations and derives what search and copies need, all or none. */
 export function upgrade(db: Db): Promise<void> {
   return db.transaction(async (tx) => {
     await migrate(tx);
     if (await hasTodaysCopySchema(tx)) return;
-    for (const statement of [DROP_COPY_SCHEMA, ...CREATE_COPY_SCHEMA]) {
-      await tx.execute(sql.raw(statement));
-    }
+    await tx.execute(sql.raw(DROP_COPY_SCHEMA));
+    await refreshSearchColumns(tx);
+    for (const statement of CREATE_COPY_SCHEMA) await tx.execute(sql.raw(statement));
   });
 }

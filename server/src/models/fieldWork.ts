@@ -92,11 +92,13 @@ export const photos = pgTable(
     recordKey(table),
     belongsTo(table, table.equipmentId, equipment),
     index('photos_by_owner').on(table.workspaceId, table.ownerId),
+    index('photos_by_file').on(table.workspaceId, table.fileKey),
     index('photos_by_unit').on(table.workspaceId, table.equipmentId),
   ],
 );
 
 export const documents = pgTable('documents', attachmentColumns(), (table) => [
   recordKey(table),
+  index('documents_by_file').on(table.workspaceId, table.fileKey),
   index('documents_by_owner').on(table.workspaceId, table.ownerId),
 ]);

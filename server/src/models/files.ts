@@ -1,4 +1,5 @@
 import { integer, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
 import { workspaceColumn } from './workspaces';
 
 /** A row exists only once its bytes are safely on disk. */
@@ -9,6 +10,8 @@ export const files = pgTable(
     key: text('key').notNull(),
     mime: text('mime').notNull(),
     size: integer('size').notNull(),
+    /** When it was first found that nothing names it. */
+    unnamedSince: instant('unnamed_since'),
   },
   (table) => [primaryKey({ columns: [table.workspaceId, table.key] })],
 );

@@ -36,7 +36,10 @@ export const removedIndex = (name: string, { workspaceId, id }: Keyed) =>
     .on(workspaceId, id)
     .where(sql`removed`);
 
-/** Filled by the write path. The key is short because an index cannot hold a long text. */
+/**
+ * Filled by the write path. The key is short because an index cannot hold a long text. Its migration
+ * gives it the collation "C", which Drizzle cannot say, so that every database sorts as devices do.
+ */
 export const searchColumns = () => ({
   searchText: text('search_text').notNull(),
   sortKey: text('sort_key').notNull(),

@@ -1,7 +1,15 @@
 import type { COVERAGE_NAMES, OpeningPeriod } from '@emw/core/records/register';
 import { boolean, date, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { recordColumns } from './columns';
-import { belongsTo, ordinal, recordKey, removedColumn, removedIndex, searchColumns, searchIndex } from './recordTable';
+import {
+  belongsTo,
+  ordinal,
+  recordKey,
+  removedColumn,
+  removedIndex,
+  searchColumns,
+  searchIndex,
+} from './recordTable';
 import { workspaceColumn } from './workspaces';
 
 export const customers = pgTable(
@@ -80,6 +88,7 @@ const unitDetailColumns = () => ({
   ordinal: ordinal(),
   equipmentId: uuid('equipment_id').notNull(),
   removed: boolean('removed').notNull(),
+  searchText: searchColumns().searchText.default(''),
 });
 
 export const components = pgTable(
@@ -88,6 +97,7 @@ export const components = pgTable(
   (table) => [
     recordKey(table),
     belongsTo(table, table.equipmentId, equipment),
+    searchIndex('components', table),
     index('components_by_arrival').on(table.workspaceId, table.ordinal, table.id),
     index('components_by_unit').on(table.workspaceId, table.equipmentId),
   ],
@@ -105,6 +115,7 @@ export const coverage = pgTable(
   (table) => [
     recordKey(table),
     belongsTo(table, table.equipmentId, equipment),
+    searchIndex('coverage', table),
     index('coverage_by_arrival').on(table.workspaceId, table.ordinal, table.id),
     index('coverage_by_unit').on(table.workspaceId, table.equipmentId),
   ],

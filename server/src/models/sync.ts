@@ -1,4 +1,5 @@
 import type { RecordType } from '@emw/core/records/registry';
+import { sql } from 'drizzle-orm';
 import { customType, index, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { instant } from './columns';
@@ -28,6 +29,8 @@ const fieldAddress = () => ({
   field: text('field').notNull(),
 });
 
+export const takesFileOff = sql`field = 'fileKey' and outcome = 'applied' and old_value is not null`;
+
 /** Append-only. An `unchanged` line records what a device last sent, and is shown only as a choice. */
 export const history = pgTable(
   'history',
@@ -47,7 +50,10 @@ export const history = pgTable(
     editedAt: instant('edited_at').notNull(),
     receivedAt: instant('received_at').notNull(),
   },
-  (table) => [primaryKey({ columns: [table.workspaceId, table.subjectId, table.ordinal] })],
+  (table) => [
+    primaryKey({ columns: [table.workspaceId, table.subjectId, table.ordinal] }),
+    index('history_of_removed_files').on(table.workspaceId, table.oldValue).where(takesFileOff),
+  ],
 );
 
 /** Open conflicts only. What a closed one held stays in the history. */

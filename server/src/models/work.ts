@@ -3,7 +3,14 @@ import type { PART_STATUS_NAMES, PRIORITY_NAMES, RequestStatus } from '@emw/core
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
-import { belongsTo, ordinal, recordKey, removedColumn, searchColumns, searchIndex } from './recordTable';
+import {
+  belongsTo,
+  ordinal,
+  recordKey,
+  removedColumn,
+  searchColumns,
+  searchIndex,
+} from './recordTable';
 import { equipment, sites } from './register';
 import { templateVersions } from './templates';
 import { members } from './workspaces';

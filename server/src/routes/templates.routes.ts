@@ -2,13 +2,21 @@ import { OFFICE_ROLES, ROLES } from '@emw/core/records/define';
 import * as field from '@emw/core/records/fields';
 import { templateSave } from '@emw/core/records/templates';
 import * as z from 'zod';
-import { publishTemplate, readTemplate, setTemplateRemoved, toTemplateAnswer } from '../services/templates/templates';
+import {
+  publishTemplate,
+  readTemplate,
+  setTemplateRemoved,
+  toTemplateAnswer,
+} from '../services/templates/templates';
 import { currentTemplateVersions } from '../base/records/currentTemplates';
 import { defineRoute, idParam } from './define';
 
 const listQuery = z.object({ removed: z.stringbool('Enter true or false.').default(false) });
 const removal = z.object({
-  values: z.strictObject({ removed: field.flag }, 'Send "removed" in "values". Publish any other change.'),
+  values: z.strictObject(
+    { removed: field.flag },
+    'Send "removed" in "values". Publish any other change.',
+  ),
 });
 
 export const templateRoutes = [
@@ -19,7 +27,10 @@ export const templateRoutes = [
     async handle({ db, actor, request }) {
       const { removed } = listQuery.parse(request.query);
       const current = await currentTemplateVersions(db, actor.workspaceId, { removed });
-      return { items: current.map((version) => toTemplateAnswer([version], removed)), next: null };
+      return {
+        items: current.map(({ ordinal: _, ...version }) => toTemplateAnswer([version], removed)),
+        next: null,
+      };
     },
   }),
   defineRoute({
@@ -39,8 +50,10 @@ export const templateRoutes = [
     method: 'patch',
     path: '/templates/:id',
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request, body }) =>
-      setTemplateRemoved(db, actor.workspaceId, idParam(request), removal.parse(body).values.removed),
+    async handle({ db, actor: { workspaceId }, request, body }) {
+      const { id } = await readTemplate(db, workspaceId, idParam(request));
+      return setTemplateRemoved(db, workspaceId, id, removal.parse(body).values.removed);
+    },
   }),
   defineRoute({
     method: 'post',

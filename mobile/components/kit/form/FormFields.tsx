@@ -39,7 +39,9 @@ export function FormFields<Schema extends z.ZodObject>(
   return names.map((name, index) => {
     const { kind = 'text', hasNoInput }: z.GlobalMeta = form.schema.shape[name].meta() ?? {};
     const Input = kind in INPUTS ? INPUTS[kind] : FormText;
-    const usual = Input && !hasNoInput && <Input form={form} name={name} autoFocus={autoFocus && index === 0} />;
+    const usual = Input && !hasNoInput && (
+      <Input form={form} name={name} autoFocus={autoFocus && index === 0} />
+    );
     return <Fragment key={name}>{inputs && name in inputs ? inputs[name] : usual}</Fragment>;
   });
 }

@@ -1,5 +1,5 @@
 import { valuesOf } from '@emw/core/records/fields';
-import { fold, wordsOf } from '@emw/core/utils/text';
+import { matcherOf } from '@emw/core/rules/serials';
 
 export interface Option {
   value: string;
@@ -14,9 +14,6 @@ export const optionsOf = <T extends string>(
 
 /** The options that hold every word of `search`, whatever the case and accents. */
 export function matchingOptions(options: readonly Option[], search: string): Option[] {
-  const words = wordsOf(search);
-  return options.filter(({ label, detail }) => {
-    const text = fold(`${label} ${detail ?? ''}`);
-    return words.every((word) => text.includes(word));
-  });
+  const matches = matcherOf(search);
+  return options.filter(({ label, detail }) => matches(`${label} ${detail ?? ''}`));
 }

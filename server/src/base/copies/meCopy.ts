@@ -89,9 +89,8 @@ const currentTemplates: StampedKind = {
   name: 'template',
   async list({ rows: { db }, actor: { workspaceId, memberId } }) {
     const versions = await currentTemplateVersions(db, workspaceId);
-    // Templates are only ever added, so each keeps its position.
-    return versions.map((version, position) => ({
-      ...{ ownerId: memberId, key: version.templateId, order: sortable(position) },
+    return versions.map((version) => ({
+      ...{ ownerId: memberId, key: version.templateId, order: sortable(version.ordinal) },
       records: [copiedTemplate(version, true)],
     }));
   },

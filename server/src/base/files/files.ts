@@ -9,7 +9,7 @@ import { sha256Of, type FileStore } from './store';
 
 /** Inside a transaction, pass `{ ...dependencies, db: tx }`. */
 export type FileAccess = Pick<Dependencies, 'db' | 'files'>;
-export type StoredFile = typeof files.$inferSelect;
+export type StoredFile = Omit<typeof files.$inferSelect, 'unnamedSince'>;
 
 type LocatedFile = StoredFile & { path: string };
 

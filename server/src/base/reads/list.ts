@@ -79,7 +79,9 @@ export async function listRecords(
   const columns: Columns = getTableColumns(table);
   const conditions = [
     eq(table.workspaceId, workspaceId),
-    ...Object.entries(omit(filters, ['removed'])).map(([name, sent]) => filterOn(columns, name, sent)),
+    ...Object.entries(omit(filters, ['removed'])).map(([name, sent]) =>
+      filterOn(columns, name, sent),
+    ),
     removalFilter(type, workspaceId, filters),
     await words.conditionFor(type, q ?? ''),
   ];

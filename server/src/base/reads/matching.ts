@@ -1,12 +1,13 @@
 import type { RecordType } from '@emw/core/records/registry';
 import { OWNERS } from '@emw/core/records/removal';
-import { and, getTableColumns, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { spellingsOf } from '@emw/core/rules/serials';
+import { wordsOf } from '@emw/core/utils/text';
+import { and, getTableColumns, like, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { selectJson } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
-import { containsWord } from '../records/searchText';
-import { wordsOf } from '@emw/core/utils/text';
+import { components, coverage, equipment } from '../../models/register';
 import { tableOf } from '../records/tables';
 
 const FEW_ROWS = 500;
@@ -20,6 +21,13 @@ function textOf(type: RecordType): SQLWrapper | undefined {
   const { searchText, name } = columnsOf(type);
   return searchText ?? (name && sql`lower(${name})`);
 }
+
+const containsWord = (foldedText: SQLWrapper, word: string): SQL | undefined =>
+  or(
+    ...spellingsOf(word).map((spelling) =>
+      like(foldedText as SQL, `%${spelling.replace(/[\\%_]/g, '\\$&')}%`),
+    ),
+  );
 
 const keyOf = (type: RecordType, words: string[]): string => [type, ...words].join(' ');
 
@@ -58,9 +66,24 @@ export class WordMatcher {
     for (const word of words) {
       // Beside an "or", PostgreSQL would list every matching parent first. The offset stops that.
       const inParent = await this.inParent(type, [word], sql`offset 0`);
-      conditions.push(or(containsWord(text, word), inParent));
+      const inDetails = type === 'equipment' ? await this.inUnitDetails(word) : undefined;
+      conditions.push(or(containsWord(text, word), inParent, inDetails));
     }
     return and(...conditions) as SQL;
+  }
+
+  /** A unit is also found by its components and its coverage. */
+  private async inUnitDetails(word: string): Promise<SQL | undefined> {
+    const holders = [components, coverage].map(
+      (table) => sql`select ${table.equipmentId} as id from ${table}
+        where ${table.workspaceId} = ${this.workspaceId} and not ${table.removed}
+          and ${containsWord(table.searchText, word)}`,
+    );
+    const unitIds = sql.join(holders, sql` union all `);
+    const found = await selectJson<{ id: string }>(this.db, sql`${unitIds} limit ${FEW_ROWS + 1}`);
+    if (found.length > FEW_ROWS) return sql`${equipment.id} in (select unnest(array(${unitIds})))`;
+    const ids = found.map(({ id }) => id);
+    return ids.length > 0 ? isAnyOf(equipment.id, ids) : undefined;
   }
 
   private async match(type: RecordType, words: string[]): Promise<Match> {

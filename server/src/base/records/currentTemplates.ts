@@ -7,9 +7,9 @@ export const currentTemplateVersions = (
   db: Db,
   workspaceId: string,
   { removed = false } = {},
-): Promise<Row<'templateVersion'>[]> =>
+): Promise<(Row<'templateVersion'> & { ordinal: number })[]> =>
   db
-    .select(getTableColumns(templateVersions))
+    .select({ ...getTableColumns(templateVersions), ordinal: templates.ordinal })
     .from(templates)
     .innerJoin(
       templateVersions,

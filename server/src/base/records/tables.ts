@@ -63,6 +63,7 @@ export const INTERNAL_COLUMNS = new Set([
   'searchText',
   'sortKey',
   'measure',
+  'unnamedSince',
 ]);
 
 function publicValuesOf(row: Values): Values {

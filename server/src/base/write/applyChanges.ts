@@ -2,9 +2,9 @@ import { isRecordType, RECORD_TYPES, type RecordType } from '@emw/core/records/r
 import { recordKeyOf, type Change, type Outcome } from '@emw/core/sync/wire';
 import { groupBy, partition } from 'es-toolkit';
 import { insertRows, upsertRows } from '../../database/bulk';
+import { searchColumnsOf } from '../../models/searchColumns';
 import { history, type ConflictRow } from '../../models/sync';
 import { isWellFormedId } from '../records/rowCache';
-import { searchColumnsOf } from '../records/searchText';
 import { tableOf } from '../records/tables';
 import { ConflictLedger } from './conflicts';
 import type { WriteContext } from './context';

@@ -33,6 +33,7 @@ export async function refuseRemovedTargets(
     const removed = isRecordType(recordType) && removedAmongOwners(rows.find, recordType, recordId);
     const isRemovedTemplate = recordType === 'template' && rows.get('template', recordId)?.removed;
     const what = removed ? removedRecordText(removed) : isRemovedTemplate && 'this template';
-    if (what) write.refuse('removed', `The office has removed ${what}. It must be put back first.`, field);
+    if (what)
+      write.refuse('removed', `The office has removed ${what}. It must be put back first.`, field);
   }
 }

@@ -8,7 +8,7 @@ import { STAMP_DEFINITIONS, STAMP_WATCHES } from './stamps';
 import { UNIT_DEFINITIONS, UNIT_WATCHES } from './units';
 import { fillingOf, triggersOf } from './watch';
 
-/** Raise it when a copy's records change without a migration, so that devices fetch them again. */
+/** Raise it when a copy's records or the search columns change without a migration. */
 const COPY_FORMAT = 1;
 
 // The past is read from the named units, so those are kept first.

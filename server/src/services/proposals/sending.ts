@@ -9,7 +9,7 @@ import type { Actor } from '../../base/actor';
 import { hashToken, newToken } from '../accounts/tokens';
 import { readRecord } from '../../base/reads/read';
 import { RowCache } from '../../base/records/rowCache';
-import { searchColumnsOf } from '../../base/records/searchText';
+import { searchColumnsOf } from '../../models/searchColumns';
 import type { RecordRow, Row } from '../../base/records/tables';
 import { withWriteLock, type WriteContext } from '../../base/write/context';
 
