@@ -1,4 +1,5 @@
 import { createApp } from '../app';
+import { scheduleClearing } from '../base/files/clearing';
 import { scheduleTrimming } from '../base/sync/bookkeeping';
 import type { Settings } from '../config/settings';
 import { openDatabase } from '../database/open';
@@ -54,13 +55,20 @@ export async function serve(
     : await openMailbox(dataDir, (words) => parseAdminCommand(words)(dependencies));
 
   const stopTrimming = scheduleTrimming(dependencies);
+  const stopClearing = scheduleClearing(dependencies);
   listener.answerWith(createApp(dependencies));
   if (!smtp) log('Emails are not sent: their codes and links appear in this log.');
   log(`Ready at ${listener.url}`);
   const stopBackups = backups?.start(dependencies);
   return {
     async stop() {
-      await Promise.all([listener.close(), stopTrimming(), stopBackups?.(), closeMailbox?.()]);
+      await Promise.all([
+        listener.close(),
+        stopTrimming(),
+        stopClearing(),
+        stopBackups?.(),
+        closeMailbox?.(),
+      ]);
       await close();
     },
   };

@@ -11,8 +11,9 @@ import { withUpload } from '../middleware/uploads';
 import { locateFile, storedHashOf, storeUpload } from '../base/files/files';
 import { IMAGE_TYPES } from '../base/files/inspect';
 import { sizesOfFiles } from '../base/files/lacking';
+import { isRemovedFile } from '../base/files/naming';
 import { receivePiece } from '../base/files/pieces';
-import { ApiError } from '../errors';
+import { ApiError, notFound } from '../errors';
 import { onFileArrived } from '../services/visits/files';
 import { defineRoute } from './define';
 
@@ -86,6 +87,12 @@ export const fileRoutes = [
     access: ROLES,
     async handle({ dependencies, actor, request, response }) {
       const file = await locateFile(dependencies, actor.workspaceId, String(request.params.key));
+      if (
+        actor.role === 'technician' &&
+        (await isRemovedFile(dependencies.db, actor.workspaceId, file.key))
+      ) {
+        throw notFound('file');
+      }
       const range = rangeOf(request, file.size);
       const { start = 0, end = file.size - 1 } = range ?? {};
       const hash = end === file.size - 1 && (await storedHashOf(dependencies.files, file));

@@ -1,4 +1,4 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { readFile, rm, stat, writeFile } from 'node:fs/promises';
 import type { Dependencies } from '../../dependencies';
 import { notFound } from '../../errors';
@@ -19,6 +19,20 @@ export interface Upload {
   name: string;
 }
 
+/** Whoever sends a file again is about to name it, so its days without a name start over. */
+export async function renewFile(
+  { db }: FileAccess,
+  workspaceId: string,
+  key: string,
+): Promise<void> {
+  await db
+    .update(files)
+    .set({ unnamedSince: null })
+    .where(
+      and(eq(files.workspaceId, workspaceId), eq(files.key, key), isNotNull(files.unnamedSince)),
+    );
+}
+
 async function keep(
   access: FileAccess,
   workspaceId: string,
@@ -27,6 +41,7 @@ async function keep(
   key: string,
 ): Promise<StoredFile> {
   const file = { workspaceId, key, mime, size: (await stat(path)).size };
+  await renewFile(access, workspaceId, key);
   await access.files.keep(path, workspaceId, file.key);
   await access.db.insert(files).values(file).onConflictDoNothing();
   return file;

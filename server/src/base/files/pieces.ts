@@ -3,7 +3,7 @@ import type { PiecePlace } from '@emw/core/sync/filePieces';
 import { existsSync } from 'node:fs';
 import { copyFile, rm } from 'node:fs/promises';
 import { ApiError, invalid, tooLarge } from '../../errors';
-import { findFile, type FileAccess, type StoredFile } from './files';
+import { findFile, renewFile, type FileAccess, type StoredFile } from './files';
 import type { Chunks } from './pieceStore';
 import { sha256Of } from './store';
 
@@ -40,6 +40,7 @@ export async function receivePiece(
   }
 
   const known = await findFile(access, workspaceId, key);
+  if (known) await renewFile(access, workspaceId, key);
   if (known && existsSync(known.path)) {
     await pieces.remove(sender, key);
     return { received: size, file: known };
