@@ -9,7 +9,8 @@ export type NotificationKind =
   | 'proposal_answered'
   | 'conflict'
   | 'late_work';
-export type NotificationTarget = 'workspace' | 'visit' | 'request' | 'conflict';
+export type NotificationTarget =
+  'workspace' | 'visit' | 'request' | 'conflict' | 'site' | 'equipment';
 
 export interface Notice {
   kind: NotificationKind;

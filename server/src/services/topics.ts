@@ -7,6 +7,7 @@ import { notifyOfConflicts } from './notifications/conflicts';
 import { notifyOfReceivedParts } from './notifications/parts';
 import { notifyOfPlanning } from './notifications/planning';
 import { proposalRule } from './proposals/rules';
+import { noteChangesToRemoved } from './register/lateChanges';
 import { equipmentRule } from './register/rules';
 import { drawDuePdfs } from './reports/keptPdfs';
 import { reportRule, signatureRule } from './reports/rules';
@@ -48,6 +49,7 @@ export const TOPICS: Topics = {
     followNamedFiles,
     (context, writes) => keepWorkAtArrival(context, writesOf(writes, 'report')),
     noteLateWork,
+    noteChangesToRemoved,
     (context, writes) => creditFinishedVisits(context, writesOf(writes, 'report')),
     (context, _writes, opened) => notifyOfConflicts(context, opened),
     (context, writes) => notifyOfPlanning(context, writesOf(writes, 'visit')),

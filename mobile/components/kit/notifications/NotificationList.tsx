@@ -17,6 +17,8 @@ import { markRead, useNotifications, useUnreadCount } from './inbox';
 
 const TARGETS: Record<NotificationTarget, { path: string; icon: icons.IconType }> = {
   workspace: { path: '/settings', icon: icons.ServerIcon },
+  site: { path: '/sites', icon: icons.MapPinIcon },
+  equipment: { path: '/equipment', icon: icons.WrenchIcon },
   visit: { path: '/visits', icon: icons.CalendarClockIcon },
   request: { path: '/requests', icon: icons.ClipboardListIcon },
   conflict: { path: '/conflicts', icon: icons.GitMergeIcon },

@@ -1,6 +1,9 @@
 import type { RecordType } from '@emw/core/records/registry';
 import { isRemovable, OWNERS } from '@emw/core/records/removal';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { selectRows } from '../../database/batchedReads';
+import { isAnyOf } from '../../database/bulk';
+import { customers, sites } from '../../models/register';
 import type { RowCache } from './rowCache';
 import { columnOf, tableOf } from './tables';
 
@@ -48,4 +51,19 @@ export async function loadOwners(
   const [field = '', ownerType] = OWNERS[type] ?? [];
   const ownerIds = found.map((row) => String(row[field]));
   if (ownerType && ownerIds.length > 0) await loadOwners(rows, ownerType, ownerIds);
+}
+
+/** As `loadOwners`, but in one read, which can travel with others. It skips customers that are in use. */
+export async function loadSitesWithRemovedCustomers(
+  rows: RowCache,
+  siteIds: string[],
+): Promise<void> {
+  const { db, workspaceId } = rows;
+  const isRemovedOwner = sql`workspace_id = ${workspaceId} and removed and id in (
+    select customer_id from ${sites} where workspace_id = ${workspaceId} and ${isAnyOf(sites.id, siteIds)})`;
+  const [removed] = await Promise.all([
+    selectRows(db, customers, isRemovedOwner),
+    rows.loadIds('site', siteIds),
+  ]);
+  for (const customer of removed) rows.put('customer', customer);
 }

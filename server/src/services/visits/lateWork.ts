@@ -1,6 +1,9 @@
+import { removedAmongOwners, removedRecordText } from '@emw/core/records/removal';
+import { unitIdOf } from '@emw/core/records/visitRecords';
 import { isFinished } from '@emw/core/rules/finishedVisits';
 import { dayAt } from '@emw/core/utils/calendar';
 import { groupBy } from 'es-toolkit';
+import { loadSitesWithRemovedCustomers } from '../../base/records/inUse';
 import type { Row } from '../../base/records/tables';
 import type { WriteContext } from '../../base/write/context';
 import { editedAtOf } from '../../base/write/history';
@@ -37,6 +40,12 @@ function causeOf(
 ): string | false {
   if (visit.cancelReason !== null) return 'the visit was cancelled';
   if (rows.get('request', visit.requestId)?.status === 'closed') return 'the request was closed';
+  const removed =
+    removedAmongOwners(rows.find, 'visit', visit.id) ??
+    work
+      .map(({ after }) => removedAmongOwners(rows.find, 'equipment', unitIdOf(after) ?? ''))
+      .find(Boolean);
+  if (removed) return `${removedRecordText(removed)} was removed`;
   const isWriters = (visit.performedBy ?? visit.technicianId) === memberId;
   if (!isWriters && former.wasWriters(visit.id)) return 'the visit was reassigned';
 
@@ -50,8 +59,8 @@ function causeOf(
 }
 
 /**
- * Work on a visit since cancelled, moved, reassigned or closed is kept, and the office is told. So
- * it is when the cancellation comes second, from a screen that did not show the work yet.
+ * Work on a visit since cancelled, moved, reassigned, closed or removed is kept, and the office is
+ * told. So it is when the cancellation comes second, from a screen that did not show the work yet.
  */
 export async function noteLateWork(context: WriteContext, writes: RecordWrite[]): Promise<void> {
   const { tx, rows, memberId, now } = context;
@@ -67,7 +76,13 @@ export async function noteLateWork(context: WriteContext, writes: RecordWrite[])
     .map(({ id }) => id);
   const touched = await rows.loadIds('visit', [...Object.keys(workOn), ...undone]);
   if (touched.length === 0) return;
-  await rows.load(touched.map(({ requestId }) => ({ recordType: 'request', recordId: requestId })));
+  await Promise.all([
+    rows.load(touched.map(({ requestId }) => ({ recordType: 'request', recordId: requestId }))),
+    loadSitesWithRemovedCustomers(
+      rows,
+      touched.map(({ siteId }) => siteId),
+    ),
+  ]);
   const former = await loadFormerPlans(context, touched);
 
   const late = touched.flatMap((visit) => {
