@@ -5,6 +5,7 @@ export const LIMITS = {
   templateItems: 500,
   visitEntries: 5_000,
   importRows: 50_000,
+  selectedUnits: 5_000,
   packItems: 500,
   periodYears: 10,
   packageLines: 5_000,

@@ -75,8 +75,7 @@ test('a file stays while a pack or an open conflict names it', async () => {
   await phone.sync();
   const [photo] = await list('/photos');
   await takeOff('/photos', photo);
-  const caption = { recordType: 'photo', recordId: photo.id, values: { caption: 'Leak' } };
-  await phone.engine.edit({ scope: job.scope, ...caption });
+  await phone.write(job.scope, 'photo', { caption: 'Leak' }, photo.id);
   await phone.sync();
   expect(await Promise.all([manual.fileKey, key].map(technicianReads))).toEqual([false, true]);
   for (const days of [0, 31]) await clearAfter(days);

@@ -37,6 +37,24 @@ test('a sheet counts its units as people do, and a long tag does not crowd out t
   expect(text).toMatch(/Fan 2.*Fan 10.*8939010102358478435/);
 });
 
+test.each([33, 40, 120])(
+  'a label holds a serial of %i characters, or says that it is cut',
+  async (length) => {
+    const serial = 'WM8X4'.repeat(24).slice(0, length);
+    const customer = 'The Honourable Company of Refrigerated Warehouse Keepers Ltd';
+    const name = 'Walk-in freezer behind the kitchen of the staff restaurant, left';
+    const unit = await unitAt(customer, { name, serial, tag: 'T-1' });
+    const text = (await textInPdf(await office.get(`/equipment/${unit.id}/label.pdf`))).replace(
+      /\s/g,
+      '',
+    );
+    expect(text).toMatch(/Walk-in[^…]+…TheHonourable[^…]+…Depot/);
+    expect(text).toMatch(
+      length > 40 ? /Serial[WM8X4]+…/ : `Serial${serial}${printedCodeOf(unit.qrCode)}`,
+    );
+  },
+);
+
 test('a typed code forgives case, spaces and look-alikes, and opens for its own firm alone', async () => {
   const unit = await unitAt('Codes');
   const typed = printedCodeOf(unit.qrCode).toLowerCase().replaceAll('0', 'o').replaceAll('1', 'l');

@@ -47,14 +47,18 @@ export interface RecordDefinition<S extends Shape = Shape> extends Declaration<S
   schema: z.ZodObject<S>;
 }
 
+/** Reports what a record's `check` found, each at its field. */
+export function addProblems(context: z.RefinementCtx, problems?: FieldErrors | false): void {
+  for (const [field, message] of Object.entries(problems || {})) {
+    context.addIssue({ code: 'custom', path: [field], message });
+  }
+}
+
 export function defineRecord<S extends Shape, const B = unknown>(
   declaration: Declaration<S> & { belongsTo?: B },
 ): RecordDefinition<S> & { belongsTo: B } {
   const schema = z.object(declaration.fields).superRefine((values, context) => {
-    if (context.issues.length > 0) return;
-    for (const [field, message] of Object.entries(declaration.check?.(values) || {})) {
-      context.addIssue({ code: 'custom', path: [field], message });
-    }
+    if (context.issues.length === 0) addProblems(context, declaration.check?.(values));
   });
   return { ...declaration, schema } as RecordDefinition<S> & { belongsTo: B };
 }

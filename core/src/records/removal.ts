@@ -49,3 +49,22 @@ export function removedAmongOwners(
 /** Such as "the site North Quay". */
 export const removedRecordText = ({ type, name }: RemovedRecord): string =>
   `the ${definitionOf(type).label.toLowerCase()} ${name}`;
+
+export interface OpenWorkItem {
+  type: 'request' | 'visit' | 'maintenancePlan';
+  id: string;
+  title: string;
+  /** A request's reference, a visit's technician or a plan's unit. */
+  detail: string;
+  /** When a visit starts. */
+  at?: string;
+}
+
+/** What someone should know before they remove a record. */
+export interface OpenWork {
+  /** What would leave with it. */
+  leaving: { sites: number; units: number; plans: number };
+  /** The first of each kind. */
+  items: OpenWorkItem[];
+  total: number;
+}

@@ -31,7 +31,8 @@ function routesOf(type: RecordType): ApiRoute[] {
       method: 'get',
       path,
       access: readers,
-      handle: ({ db, actor, request }) => listRecords(db, actor.workspaceId, type, request.query),
+      handle: ({ db, dependencies, actor, request }) =>
+        listRecords(db, actor.workspaceId, type, request.query, { now: dependencies.now() }),
     }),
     defineRoute({
       method: 'get',

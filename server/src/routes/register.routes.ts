@@ -1,4 +1,4 @@
-import { ROLES } from '@emw/core/records/define';
+import { OFFICE_ROLES, ROLES } from '@emw/core/records/define';
 import * as field from '@emw/core/records/fields';
 import { labelCodeIn } from '@emw/core/rules/labels';
 import * as z from 'zod';
@@ -7,9 +7,11 @@ import { sendExport } from '../services/exports/send';
 import { listRecords } from '../base/reads/list';
 import { RowCache } from '../base/records/rowCache';
 import { siteLabels, unitLabel } from '../services/register/labels';
+import { openWorkOn, type OpenWorkOwner } from '../services/register/openWork';
 import { readTimeline } from '../services/register/timeline';
 import { searchWorkspace } from '../services/search/search';
 import { defineRoute, idParam, type ApiRoute } from './define';
+import { manyUnitsRoutes } from './manyUnits.routes';
 
 const searchQuery = z.object({ q: field.text.default('') });
 
@@ -24,7 +26,23 @@ const labelRoute = (path: string, fileOf: typeof unitLabel): ApiRoute =>
     },
   });
 
+const openWorkRoute = (collection: string, type: OpenWorkOwner): ApiRoute =>
+  defineRoute({
+    method: 'get',
+    path: `/${collection}/:id/open-work`,
+    access: OFFICE_ROLES,
+    handle: ({ db, actor, request }) =>
+      openWorkOn(new RowCache(db, actor.workspaceId), type, idParam(request)),
+  });
+
 export const registerRoutes = [
+  // First, since `/equipment/:id` would answer for them.
+  ...manyUnitsRoutes,
+  openWorkRoute('customers', 'customer'),
+  openWorkRoute('sites', 'site'),
+  openWorkRoute('equipment', 'equipment'),
+  openWorkRoute('maintenance-plans', 'maintenancePlan'),
+  openWorkRoute('templates', 'template'),
   defineRoute({
     method: 'get',
     path: '/search',

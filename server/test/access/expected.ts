@@ -29,6 +29,7 @@ const isForEveryMember = named(
   `GET /(${REGISTER}|${FIELD_WORK}|${WRITTEN_ONCE}|maintenance-plans|conflicts)(/:id)?`,
   'GET /(members|history|search|notifications|support|files/:key|file-sizes|visits/download|planner/clashes)',
   'GET /(labels/:code|equipment/:id/timeline|(equipment|sites)/:id/labels?.pdf)',
+  'GET /equipment/(count|models|selection/labels.pdf)',
   `POST /(equipment|${FIELD_WORK}|${WRITTEN_ONCE}|files|files/pieces|sync|support|notifications/read)`,
   `PATCH /(equipment|sites|${FIELD_WORK})/:id`,
 );

@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { addProblems } from '@emw/core/records/define';
 import { maintenancePlan, plansForUnitsForm } from '@emw/core/records/maintenance';
 import { canCreate } from '@emw/core/records/permissions';
 import { request } from '@emw/core/records/work';
@@ -26,10 +27,7 @@ import { IntervalField } from './IntervalField';
 const newPlans = plansForUnitsForm
   .extend({ siteId: request.fields.siteId })
   .superRefine((values, context) => {
-    const problems = maintenancePlan.check?.({ ...values, equipmentId: '' }) || {};
-    for (const [field, message] of Object.entries(problems)) {
-      context.addIssue({ code: 'custom', path: [field], message });
-    }
+    addProblems(context, maintenancePlan.check?.({ ...values, equipmentId: '', removed: false }));
   });
 
 function TemplateChoice({ form }: { form: SchemaForm }): ReactElement {
@@ -46,7 +44,7 @@ function TemplateChoice({ form }: { form: SchemaForm }): ReactElement {
   );
 }
 
-const planInputs = (form: SchemaForm): Record<string, ReactNode> => ({
+export const planInputs = (form: SchemaForm): Record<string, ReactNode> => ({
   intervalDays: <IntervalField form={form} />,
   intervalMonths: null,
   templateId: <TemplateChoice form={form} />,

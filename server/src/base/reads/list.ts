@@ -1,14 +1,22 @@
 import * as field from '@emw/core/records/fields';
 import type { RecordType } from '@emw/core/records/registry';
 import { isRemovable } from '@emw/core/records/removal';
+import { dayAt } from '@emw/core/utils/calendar';
 import { and, arrayOverlaps, eq, getTableColumns, inArray, type SQL } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 import { omit } from 'es-toolkit';
 import * as z from 'zod';
 import type { Db } from '../../database/db';
-import { pageQuery, readPage, type Ordering, type Page } from '../../database/paging';
+import {
+  pageQuery,
+  readPage,
+  type Ordering,
+  type Page,
+  type PageQuery,
+} from '../../database/paging';
 import { invalid } from '../../errors';
 import { WordMatcher } from './matching';
+import { unitConditionsOf, unitFilters } from './unitFilters';
 import { answersOf } from './read';
 import { inUse } from '../records/inUse';
 import { RowCache } from '../records/rowCache';
@@ -16,7 +24,7 @@ import { INTERNAL_COLUMNS, tableOf, type RecordRow } from '../records/tables';
 
 type Columns = Record<string, PgColumn | undefined>;
 
-const listQuery = pageQuery.extend({ q: field.text.optional() }).catchall(field.prose);
+const listQuery = z.object({ q: field.text.optional() }).catchall(field.prose);
 
 /** How a query string spells a value of each SQL type. */
 const FILTER_VALUES: Record<string, z.ZodType> = {
@@ -62,31 +70,61 @@ function orderingOf({ id, sortKey, number, ordinal, startAt, nextDue }: Columns)
   return { by, descending: number !== undefined };
 }
 
-/** Every column is a filter, and `q` matches parts of words. */
+interface ListOptions {
+  latestFirst?: boolean;
+  rows?: RowCache;
+  words?: WordMatcher;
+  /** For what depends on the day, such as cover. */
+  now?: Date;
+}
+
+/** What a list's query asks for. Every column is a filter, and `q` matches parts of words. */
+export async function listConditionOf(
+  rows: RowCache,
+  type: RecordType,
+  query: unknown,
+  { words = new WordMatcher(rows.db, rows.workspaceId), now = new Date() }: ListOptions = {},
+): Promise<SQL | undefined> {
+  const { workspaceId } = rows;
+  const { q, ...filters } = listQuery.parse(query);
+  const table = tableOf(type);
+  const columns: Columns = getTableColumns(table);
+  const ofUnits = type === 'equipment' ? unitFilters.parse(filters) : {};
+  const [workspace] = ofUnits.cover ? await rows.loadIds('workspace', [workspaceId]) : [];
+  const ofColumns = Object.entries(omit(filters, ['removed', ...Object.keys(ofUnits)]));
+  return and(
+    eq(table.workspaceId, workspaceId),
+    ...ofColumns.map(([name, sent]) => filterOn(columns, name, sent)),
+    ...unitConditionsOf(
+      ofUnits,
+      workspaceId,
+      dayAt(now.toISOString(), workspace?.timeZone ?? 'UTC'),
+    ),
+    removalFilter(type, workspaceId, filters),
+    await words.conditionFor(type, q ?? ''),
+  );
+}
+
 export async function listRecords(
   db: Db,
   workspaceId: string,
   type: RecordType,
-  query: unknown,
-  {
-    latestFirst = false,
-    rows = new RowCache(db, workspaceId),
-    words = new WordMatcher(db, workspaceId),
-  } = {},
+  query: object,
+  { latestFirst = false, rows = new RowCache(db, workspaceId), ...options }: ListOptions = {},
 ): Promise<Page<RecordRow>> {
-  const { cursor, limit, q, ...filters } = listQuery.parse(query);
   const table = tableOf(type);
-  const columns: Columns = getTableColumns(table);
-  const conditions = [
-    eq(table.workspaceId, workspaceId),
-    ...Object.entries(omit(filters, ['removed'])).map(([name, sent]) =>
-      filterOn(columns, name, sent),
-    ),
-    removalFilter(type, workspaceId, filters),
-    await words.conditionFor(type, q ?? ''),
-  ];
-  const ordering = { ...orderingOf(columns), ...(latestFirst && { descending: true }) };
-  const page = await readPage(db, table, conditions, ordering, { cursor, limit });
+  const place = pageQuery.parse(query);
+  const condition = await listConditionOf(
+    rows,
+    type,
+    omit(query as PageQuery, ['cursor', 'limit']),
+    options,
+  );
+  const ordering = {
+    ...orderingOf(getTableColumns(table)),
+    ...(latestFirst && { descending: true }),
+  };
+  const page = await readPage(db, table, [condition], ordering, place);
   const items = await answersOf(rows, type, page.items as RecordRow[]);
   return { items, next: page.next };
 }

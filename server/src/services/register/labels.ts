@@ -1,23 +1,31 @@
 import { unitNameOf } from '@emw/core/records/names';
-import { LABEL_MM, labelParagraphsOf } from '@emw/core/report/label';
+import { removedAmongOwners } from '@emw/core/records/removal';
+import {
+  LABEL_MM,
+  LABEL_TEXT,
+  labelParagraphsOf,
+  POINTS_PER_MM as MM,
+  type LabelParagraph,
+} from '@emw/core/report/label';
+import { sortBy } from 'es-toolkit';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import { ApiError, notFound } from '../../errors';
 import type { ExportFile } from '../exports/send';
-import { drawLines, typeset } from '../../base/pdf/text';
+import { drawLines, typeset, type Line } from '../../base/pdf/text';
 import { loadChildren } from '../../base/records/children';
+import { loadOwners } from '../../base/records/inUse';
 import type { RowCache } from '../../base/records/rowCache';
 import type { Row } from '../../base/records/tables';
+import { refuseTooMany } from './selection';
 
-const MM = 72 / 25.4;
 const LABEL = { width: LABEL_MM.width * MM, height: LABEL_MM.height * MM };
 const SHEET = { left: 4.65 * MM, top: 15.15 * MM, gutter: 2.5 * MM, columns: 2, labels: 14 };
 const QUIET_MODULES = 4;
-
-/** Puts Freezer 2 before Freezer 10. */
-const naturally = new Intl.Collator('en', { numeric: true }).compare;
+/** More than two lines can hold. */
+const MOST_LETTERS = 200;
 
 type Unit = Row<'equipment'>;
 
@@ -32,6 +40,22 @@ function drawCode(doc: PDFKit.PDFDocument, code: string, x: number, y: number): 
   doc.fill('black');
 }
 
+/** The text in its lines, ending in "…" if that is not all of it. */
+function fitted(doc: PDFKit.PDFDocument, { text, style, lines }: LabelParagraph): Line[] {
+  const letters = [...text].slice(0, MOST_LETTERS);
+  const set = (kept: number, ending: string): Line[] =>
+    typeset(doc, letters.slice(0, kept).join('').trimEnd() + ending, style, LABEL_TEXT.width);
+  const whole = set(letters.length, '');
+  if (whole.length <= lines) return whole;
+  let [fits, overflows] = [0, letters.length];
+  while (overflows - fits > 1) {
+    const middle = Math.floor((fits + overflows) / 2);
+    if (set(middle, '…').length <= lines) fits = middle;
+    else overflows = middle;
+  }
+  return set(fits, '…');
+}
+
 function drawLabel(
   doc: PDFKit.PDFDocument,
   rows: RowCache,
@@ -40,17 +64,19 @@ function drawLabel(
   y: number,
 ): void {
   const site = rows.get('site', unit.siteId);
-  const width = LABEL.width - LABEL.height - 8;
-  const lines = labelParagraphsOf({
+  const { width, top } = LABEL_TEXT;
+  const facts = {
     firm: rows.get('workspace', rows.workspaceId)?.name,
     customer: rows.get('customer', site?.customerId ?? '')?.name,
     site: site?.name,
     unit,
-  }).flatMap(({ text, style, mostLines }) =>
-    typeset(doc, text.slice(0, 200), style, width).slice(0, mostLines),
-  );
+  };
+  const lines = labelParagraphsOf(
+    facts,
+    (text, style) => typeset(doc, text.slice(0, MOST_LETTERS), style, width).length,
+  ).flatMap((paragraph) => fitted(doc, paragraph));
   drawCode(doc, unit.qrCode, x, y);
-  drawLines(doc, lines, { x: x + LABEL.height, y: y + 9, width });
+  drawLines(doc, lines, { x: x + LABEL.height, y: y + top, width });
 }
 
 function labelFile(rows: RowCache, title: string, units: Unit[], onSheet: boolean): ExportFile {
@@ -78,14 +104,36 @@ export async function unitLabel(rows: RowCache, id: string): Promise<ExportFile>
   return labelFile(rows, `Label ${unitNameOf(unit)}`, [unit], false);
 }
 
+/** Sheets for those of these units that are in service, in the order in which someone would walk them. */
+export async function labelSheet(
+  rows: RowCache,
+  unitIds: string[],
+  title: string,
+): Promise<ExportFile> {
+  refuseTooMany(unitIds);
+  await loadOwners(rows, 'equipment', unitIds);
+  const units = (await rows.loadIds('equipment', unitIds)).filter(
+    ({ id, retired }) => !retired && !removedAmongOwners(rows.find, 'equipment', id),
+  );
+  if (units.length === 0)
+    throw new ApiError(409, 'no_units', 'There are no units in service to label.');
+  const siteOf = ({ siteId }: Unit): Row<'site'> => rows.get('site', siteId)!;
+  const inOrder = sortBy(units, [
+    (unit) => rows.get('customer', siteOf(unit).customerId)?.sortKey,
+    (unit) => siteOf(unit).sortKey,
+    'siteId',
+    'sortKey',
+  ]);
+  return labelFile(rows, title, inOrder, true);
+}
+
 export async function siteLabels(rows: RowCache, id: string): Promise<ExportFile> {
-  await rows.loadWithParents([{ recordType: 'site', recordId: id }], 1);
-  const site = rows.get('site', id);
+  const [site] = await rows.loadIds('site', [id]);
   if (!site) throw notFound('site');
   const unitsOf = await loadChildren(rows.db, rows.workspaceId, 'equipment', 'siteId', [id]);
-  const units = unitsOf(id)
-    .filter(({ retired }) => !retired)
-    .sort((one, other) => naturally(unitNameOf(one), unitNameOf(other)));
-  if (units.length === 0) throw new ApiError(409, 'no_units', 'This site has no units in service.');
-  return labelFile(rows, `Labels ${site.name}`, units, true);
+  return labelSheet(
+    rows,
+    unitsOf(id).map((unit) => unit.id),
+    `Labels ${site.name}`,
+  );
 }
