@@ -114,8 +114,9 @@ test.describe('in the office', () => {
     const { visit } = await planJob(firm);
     await signIn(page, firm.owner);
     await page.goto(`/visits/${visit.id}/complete`);
-    await expect(page.getByRole('radio', { name: 'Tess Turner' })).toBeChecked();
-    await page.getByRole('radio', { name: 'Olive Owens' }).click();
+    await expect(page.getByRole('checkbox', { name: 'Tess Turner' })).toBeChecked();
+    await page.getByRole('checkbox', { name: 'Tess Turner' }).click();
+    await page.getByRole('checkbox', { name: 'Olive Owens' }).click();
     await button(page, 'Preview report').click();
     await expect(page.getByRole('article')).toContainText('Olive Owens');
     await issue(page);

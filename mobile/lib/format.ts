@@ -101,3 +101,9 @@ export function dialUrlOf(phone: string): string {
   const number = /\+?\d[\d\s()./-]*/.exec(phone.replace(/(\+\d+\s*)\(0\)/, '$1'))?.[0] ?? '';
   return `tel:${number.replace(/[^\d+]/g, '')}`;
 }
+
+/** As many as can be read at a glance. */
+export const formatNames = (names: string[], most = 6): string =>
+  names.length > most + 1
+    ? `${names.slice(0, most).join(', ')} and ${formatCount(names.length - most, 'other')}`
+    : names.join(', ');

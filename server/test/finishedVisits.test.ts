@@ -29,7 +29,7 @@ async function scene() {
     async doWork(on = device, performerId = on.member.id) {
       await on.type(job.entryId(job.items.check), 'pass');
       await on.write(job.scope, 'visit', WORKED, id);
-      await on.issueReport(id, undefined, performerId);
+      await on.issueReport(id, undefined, { workedBy: [performerId] });
       expect(await on.sync()).toBeNull();
     },
     told: async (member) => (await itemsOf('/notifications', member)).map(({ message }) => message),
@@ -137,7 +137,7 @@ test.each([
   );
 
   const desk = await openTestDevice(office, [visit.id]);
-  await desk.issueReport(visit.id, 'Wrong address', office.id);
+  await desk.issueReport(visit.id, 'Wrong address');
   await desk.sync();
   expect(await rest.named()).toEqual(['Tess Turner', 'Tess Turner']);
   expect((await office.get(rest.path)).labels.performedBy).toBe('Tess Turner');

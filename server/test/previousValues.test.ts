@@ -54,3 +54,45 @@ test('a reading that no report holds is never a previous value', async () => {
   await record('999');
   expect(await previous()).toEqual([]);
 });
+
+test('it follows a label and its unit of measure into any template, and an item through a rewording', async () => {
+  const { office } = firm;
+  const { units, template, items, planVisit } = await planJob(firm);
+  const unitId = units[0].id;
+  const publish = async (list, path = '/templates') =>
+    (await office.post(path, { name: 'Other', items: list })).versions.at(-1);
+  const reading = (label, unit) => ({ label, kind: 'reading', unit });
+  const handover = await publish([
+    reading('cabinet  Temperature', '°C'),
+    reading('Cabinet temperature', '°F'),
+    reading('Air', '°C'),
+  ]);
+  const reworded = await publish(
+    [{ ...items.reading, label: 'Inside' }],
+    `/templates/${template.id}/versions`,
+  );
+
+  let day = 0;
+  async function visitWith(version, values) {
+    const startAt = new Date(Date.UTC(2020, 0, ++day)).toISOString();
+    const own = version ? { [unitId]: [version.id] } : {};
+    const { visit, entryId } = await planVisit({ startAt, unitTemplates: own });
+    const device = await openTestDevice(technician, [visit.id]);
+    const asked = version?.items ?? [items.reading];
+    const shown = asked.map((item) =>
+      earlierReadingsOf(device.engine.view, visit.id, unitId, item).map(({ value }) => value),
+    );
+    for (const [at, value] of values.entries()) await device.type(entryId(asked[at]), value);
+    await device.issueReport(visit.id);
+    await device.sync();
+    return { shown, stored: await office.get(`/entries/${entryId(asked[0])}`) };
+  }
+
+  await visitWith(handover, ['-18', '0', '21']);
+  expect(await visitWith(null, ['-17'])).toMatchObject({
+    shown: [['-18']],
+    stored: { previousValue: '-18' },
+  });
+  expect((await visitWith(reworded, ['-16'])).shown).toEqual([['-17']]);
+  expect((await visitWith(handover, ['-15'])).shown).toEqual([['-17', '-18'], ['0'], ['21']]);
+});

@@ -68,6 +68,15 @@ export const ids = z
   .max(LIMITS.visitEntries, `Choose at most ${formatLimit(LIMITS.visitEntries)}.`)
   .transform((list) => [...new Set(list)])
   .meta({ kind: 'reference' });
+/** For each unit, ids of its own. A unit without any is left out. */
+export const idsByUnit = z
+  .record(id, ids, 'Give a list for each unit.')
+  .transform((lists) => Object.fromEntries(Object.entries(lists).filter(([, own]) => own[0])))
+  .refine(
+    (lists) => Object.values(lists).flat().length <= LIMITS.visitEntries,
+    `Choose at most ${formatLimit(LIMITS.visitEntries)}.`,
+  )
+  .meta({ kind: 'reference' });
 export const flag = z.boolean('Choose yes or no.').meta({ kind: 'flag' });
 export const sha256 = z
   .string()

@@ -2,6 +2,7 @@ export type NotificationKind =
   | 'visit_assigned'
   | 'visit_reassigned'
   | 'visit_moved'
+  | 'visit_instructed'
   | 'visit_cancelled'
   | 'part_received'
   | 'incident'

@@ -34,6 +34,9 @@ export type RecordType = keyof typeof RECORDS;
 export type Editable<T extends RecordType> = z.output<(typeof RECORDS)[T]['schema']>;
 export type Values = Record<string, unknown>;
 
+/** Gives a record's values if they are at hand. */
+export type RecordLookup = (recordType: string, recordId: string) => Values | undefined;
+
 export const RECORD_TYPES = Object.keys(RECORDS) as RecordType[];
 
 export const isRecordType = (name: string): name is RecordType => Object.hasOwn(RECORDS, name);

@@ -1,3 +1,4 @@
+import { isPlainObject } from 'es-toolkit/predicate';
 import { entryAddressOf } from './fieldWork';
 import { definitionOf, RECORD_TYPES, type RecordType, type Values } from './registry';
 
@@ -6,6 +7,12 @@ export interface Reference {
   recordType: string;
   recordId: string;
 }
+
+/** The ids that a field's value points to. */
+export const idsIn = (value: unknown): string[] =>
+  (isPlainObject(value) ? Object.values(value) : [value])
+    .flat()
+    .filter((id) => typeof id === 'string');
 
 /** The records that must exist before this one can. */
 export function referencesOf(type: RecordType, recordId: string, values: Values): Reference[] {
@@ -19,10 +26,7 @@ export function referencesOf(type: RecordType, recordId: string, values: Values)
   const { references } = definitionOf(type);
   const owner = typeof values.ownerType === 'string' ? { ownerId: values.ownerType } : {};
   return Object.entries({ ...references, ...owner }).flatMap(([field, recordType]) =>
-    [values[field]]
-      .flat()
-      .filter((target) => typeof target === 'string')
-      .map((target) => ({ field, recordType, recordId: target })),
+    idsIn(values[field]).map((target) => ({ field, recordType, recordId: target })),
   );
 }
 

@@ -41,3 +41,21 @@ export const COMMISSIONING_TEMPLATE: TemplateInput = templateInput.parse({
     text('Open points'),
   ],
 });
+
+/** Short enough for any breakdown. What was found and done has its own place on every visit. */
+export const CALL_OUT_TEMPLATE: TemplateInput = templateInput.parse({
+  name: 'Call-out',
+  items: [
+    check('Area safe and unit isolated before work'),
+    text('Cause of the fault'),
+    check('Unit runs normally on leaving'),
+  ],
+});
+
+/** Among the current versions, the one that a visit gets without a choice. */
+export const defaultTemplateOf = <Version extends { name: string }>(
+  versions: readonly Version[],
+): Version | undefined =>
+  versions.length === 1
+    ? versions[0]
+    : versions.find(({ name }) => name === CALL_OUT_TEMPLATE.name);

@@ -26,8 +26,10 @@ interface ServerFields {
     status: VisitStatus;
     needsCorrection: boolean;
     lateWorkAt: string | null;
-    /** For each unit that a technician put on it, who did. */
+    /** For each unit, and each pair of a unit and a checklist, that a technician put on it: who did. */
     addedBy: Record<string, string> | null;
+    /** For each unit, the template versions that it had on this visit and has lost. */
+    formerTemplates: Record<string, string[]> | null;
     performedBy: string | null;
   };
   proposal: {
@@ -91,7 +93,8 @@ export interface PastReadings {
   visitId: string;
   unitId: string;
   performedAt: string;
-  readings: Record<string, [value: string, unitOfMeasure: string]>;
+  /** A copy from before labels were kept has none. */
+  readings: Record<string, [value: string, unitOfMeasure: string, label?: string]>;
 }
 
 /** A field in people's words, for a reader who may not hold the record. */

@@ -1,12 +1,17 @@
+import { isPlainObject } from 'es-toolkit/predicate';
+import { itemOfEntry } from './checklists';
 import { entryAddressOf } from './fieldWork';
 import { unitNameOf } from './names';
-import { definitionOf, fieldLabelOf, isRecordType, type RecordType, type Values } from './registry';
-import { visitIdOf } from './relations';
+import {
+  definitionOf,
+  fieldLabelOf,
+  isRecordType,
+  type RecordLookup,
+  type RecordType,
+} from './registry';
+import { idsIn, visitIdOf } from './relations';
 import type { FieldSubject } from './stored';
 import type { TemplateItem } from './templates';
-
-/** Gives a record's values if they are at hand. */
-export type RecordLookup = (recordType: string, recordId: string) => Values | undefined;
 
 /** What people call a record. A visit goes by its request's title. */
 export function recordNameOf(find: RecordLookup, type: string, id: string): string | null {
@@ -19,14 +24,18 @@ export function recordNameOf(find: RecordLookup, type: string, id: string): stri
   return isRecordType(type) ? definitionOf(type).label : null;
 }
 
-export function templateItemsOf(find: RecordLookup, visitId: string): TemplateItem[] | undefined {
-  const version = find('templateVersion', String(find('visit', visitId)?.templateVersionId));
-  return version?.items as TemplateItem[] | undefined;
-}
-
-function itemOf(find: RecordLookup, entryId: string): TemplateItem | undefined {
-  const { visitId, itemId } = entryAddressOf(entryId);
-  return templateItemsOf(find, visitId)?.find(({ id }) => id === itemId);
+/** The records that a field's values point to, and the units under which they are listed. */
+export function recordsNamedIn(
+  { recordType: type, field }: { recordType: RecordType; field: string },
+  values: unknown[],
+): { recordType: string; recordId: string }[] {
+  const recordType = definitionOf(type).references?.[field];
+  if (!recordType) return [];
+  const unitIds = values.filter(isPlainObject).flatMap(Object.keys);
+  return [
+    ...values.flatMap(idsIn).map((recordId) => ({ recordType, recordId })),
+    ...unitIds.map((recordId) => ({ recordType: 'equipment', recordId })),
+  ];
 }
 
 function labelOf(type: RecordType, field: string, item: TemplateItem | undefined): string {
@@ -40,16 +49,20 @@ export function subjectOf(
   find: RecordLookup,
   address: { recordType: RecordType; recordId: string; field: string },
   shownValues: unknown[] = [],
+  otherItems: TemplateItem[] = [],
 ): FieldSubject {
   const { recordType, recordId, field } = address;
   const values = find(recordType, recordId) ?? {};
   const visitId = visitIdOf(recordType, recordId, values) ?? '';
-  const item = recordType === 'entry' ? itemOf(find, recordId) : undefined;
-  const unitId = recordType === 'entry' ? entryAddressOf(recordId).unitId : values.equipmentId;
+  const entry = recordType === 'entry' ? entryAddressOf(recordId) : undefined;
+  const item =
+    entry && (itemOfEntry(find, entry) ?? otherItems.find(({ id }) => id === entry.itemId));
+  const unitId = entry?.unitId ?? values.equipmentId;
   const target = definitionOf(recordType).references?.[field];
-  const names = target
-    ? shownValues.flat().map((id) => [id, recordNameOf(find, target, String(id))])
-    : [];
+  const names = recordsNamedIn(address, shownValues).map((named) => [
+    named.recordId,
+    recordNameOf(find, named.recordType, named.recordId),
+  ]);
   return {
     title:
       recordNameOf(find, 'visit', visitId) ??

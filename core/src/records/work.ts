@@ -39,27 +39,44 @@ const minuteOf = (instant: string): number => Math.floor(Date.parse(instant) / 6
 export const endsBeforeStart = (startedAt: string, endedAt: string): boolean =>
   minuteOf(endedAt) < minuteOf(startedAt);
 
+export const NEXT_STEP_NAMES = { nothing: 'Nothing', return: 'A return visit', quote: 'A quote' };
+export type NextStep = keyof typeof NEXT_STEP_NAMES;
+
 export const visit = defineRecord({
   collection: 'visits',
   label: 'Visit',
   fields: {
     requestId: required('Request', field.parentId),
     technicianId: required('Technician', field.id),
+    helperIds: withDefault('Helpers', field.ids, []),
     startAt: required('Start', field.instant),
     endAt: required('End', field.instant),
     templateVersionId: required('Template', field.id),
     // Left out when planning, it is taken from the request.
     equipmentIds: optional('Units', field.ids),
+    // Template versions, in place of the visit's.
+    unitTemplates: withDefault('Checklists', field.idsByUnit, {}),
+    instructions: optional(
+      'Instructions',
+      field.notes.meta({ hint: 'For the technician. The customer does not see them.' }),
+    ),
     startedAt: optional('Work started', field.instant),
     endedAt: optional('Work ended', field.instant),
+    // Empty until the visit is completed.
+    workedBy: withDefault('Who did the work', field.ids, []),
+    nextStep: optional('What comes next', field.choice(NEXT_STEP_NAMES)),
+    nextNote: optional('Note on what comes next', field.notes),
     // A visit is cancelled exactly when it has a reason.
     cancelReason: optional('Reason for cancelling', field.lines),
   },
   references: {
     requestId: 'request',
     technicianId: 'member',
+    helperIds: 'member',
     templateVersionId: 'templateVersion',
     equipmentIds: 'equipment',
+    unitTemplates: 'templateVersion',
+    workedBy: 'member',
   },
   fixed: ['requestId', 'templateVersionId'],
   check: ({ startAt, endAt, startedAt, endedAt }) => ({
@@ -70,7 +87,15 @@ export const visit = defineRecord({
   }),
   technician: {
     create: true,
-    edit: ['equipmentIds', 'startedAt', 'endedAt'],
+    edit: [
+      'equipmentIds',
+      'unitTemplates',
+      'startedAt',
+      'endedAt',
+      'workedBy',
+      'nextStep',
+      'nextNote',
+    ],
     editOwn: ['startAt', 'endAt'],
   },
 });

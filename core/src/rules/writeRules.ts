@@ -1,13 +1,21 @@
 // What a member may write. The device asks before it takes an edit and the server before it keeps
 // one, so that work is not refused later, far from where it could be put right.
-import { formatLimit, LIMITS } from '../limits';
+import { LIMITS } from '../limits';
+import { checklistPlanOf, itemOfEntry, versionIdsEverOn, versionOf } from '../records/checklists';
 import { OFFICE_ROLES, type Role } from '../records/define';
 import { entryAddressOf } from '../records/fieldWork';
+import { listEditBetween, pairOf, partsOfPair } from '../records/lists';
 import { canCreate, canEdit, isFixed } from '../records/permissions';
-import { definitionOf, fieldLabelOf, type RecordType } from '../records/registry';
+import {
+  definitionOf,
+  fieldLabelOf,
+  type RecordLookup,
+  type RecordType,
+} from '../records/registry';
 import type { Conflict, CopiedValues } from '../records/stored';
-import { templateItemsOf, type RecordLookup } from '../records/subjects';
 import { answerProblem } from '../records/templates';
+import { isRecorded } from '../records/visitRecords';
+import { changesOfMeaning, entryCountOf, TOO_MANY_ENTRIES } from './checklistLimits';
 import { FINISHED_STAYS, isFinished, PLACE_FIELDS } from './finishedVisits';
 
 /** A customer's page writes for no member. */
@@ -33,7 +41,7 @@ export interface ProposedWrite<T extends RecordType = RecordType> {
   after: CopiedValues<T>;
   /** The values that differ from `before`, those that will be held in a conflict included. */
   sent: Partial<CopiedValues<T>>;
-  /** The records that it points to, and its visit's template. */
+  /** The records that it points to, and its visit's checklists. */
   find: RecordLookup;
 }
 
@@ -47,9 +55,9 @@ const forbidden = (message: string, field?: string, ids?: string[]): WriteRefusa
   code: 'forbidden',
   ...{ message, field, ids },
 });
-const invalid = (message: string, field?: string): WriteRefusal => ({
+const invalid = (message: string, field?: string, ids?: string[]): WriteRefusal => ({
   code: 'invalid',
-  ...{ message, field },
+  ...{ message, field, ids },
 });
 
 const isOffice = ({ role }: Author): boolean => OFFICE_ROLES.includes(role);
@@ -64,44 +72,87 @@ export const canTakeUnitOff = (
   unitId: string,
 ): boolean => isOffice(author) || [createdBy, addedBy?.[unitId]].includes(author.memberId);
 
+/** And of a planned unit's own checklists, only those that a technician gave it. */
+export const canTakeChecklistOff = (
+  author: Author,
+  visit: Pick<CopiedValues<'visit'>, 'createdBy' | 'addedBy'>,
+  unitId: string,
+  versionId: string,
+): boolean =>
+  canTakeUnitOff(author, visit, unitId) || pairOf(unitId, versionId) in (visit.addedBy ?? {});
+
 /** A visit's photos are everyone's field work; any other photo is its author's and the office's. */
 export const canChangePhoto = (
   author: Author,
   { ownerType, createdBy }: Pick<CopiedValues<'photo'>, 'ownerType' | 'createdBy'>,
 ): boolean => isOffice(author) || ownerType === 'visit' || createdBy === author.memberId;
 
-const visitRule: Rule<'visit'> = ({ author, before, after, sent, find }) => {
-  const units = (after.equipmentIds ?? find('request', after.requestId)?.equipmentIds ?? []) as [];
-  const staying = new Set<string>(units);
-  const barred = (before?.equipmentIds ?? []).filter(
-    (id) => !staying.has(id) && !canTakeUnitOff(author, before!, id),
-  );
-  const items = find('templateVersion', after.templateVersionId)?.items as unknown[] | undefined;
-  const limit = `A visit holds at most ${formatLimit(LIMITS.visitEntries)} entries (units times items).`;
+const crewRule: Rule<'visit'> = ({ author, before, after, sent }) => {
+  const plansOwn = !before && !isOffice(author);
+  const forOthers = 'Only the office can plan a visit for someone else.';
   return [
-    !before &&
-      !isOffice(author) &&
-      after.technicianId !== author.memberId &&
-      forbidden('Only the office can plan a visit for someone else.', 'technicianId'),
-    barred.length > 0 &&
-      forbidden('Only the office can take a planned unit off a visit.', 'equipmentIds', barred),
-    (items?.length ?? 0) * units.length > LIMITS.visitEntries &&
-      invalid(`${limit} Plan it as several visits.`, before ? 'equipmentIds' : 'templateVersionId'),
-    ...PLACE_FIELDS.map(
+    plansOwn && after.technicianId !== author.memberId && forbidden(forOthers, 'technicianId'),
+    plansOwn && after.helperIds.length > 0 && forbidden(forOthers, 'helperIds'),
+    ...[...PLACE_FIELDS, 'helperIds'].map(
       (field) => before && isFinished(before) && field in sent && invalid(FINISHED_STAYS, field),
     ),
   ];
 };
 
-const entryRule: Rule<'entry'> = ({ id, sent, find }) => {
-  const { visitId, itemId } = entryAddressOf(id);
-  const items = templateItemsOf(find, visitId);
-  // A device can lack the template of a visit that it has lost; the server never does.
-  if (!items) return [];
-  const item = items.find((each) => each.id === itemId);
-  if (!item) return [invalid("This item is not in the visit's template.")];
-  const problem = answerProblem(item.kind, sent.value ?? null);
-  return [problem && invalid(`${item.label}: ${problem}`, 'value')];
+const unitsRule: Rule<'visit'> = ({ author, before, after, sent, find }) => {
+  const unitsOf = ({ equipmentIds, requestId }: CopiedValues<'visit'>): string[] =>
+    equipmentIds ?? (find('request', requestId)?.equipmentIds as string[] | undefined) ?? [];
+  const barredUnits = listEditBetween(before?.equipmentIds ?? [], unitsOf(after)).removed.filter(
+    (id) => !canTakeUnitOff(author, before!, id),
+  );
+  const barredChecklists = listEditBetween(
+    before?.unitTemplates ?? {},
+    after.unitTemplates,
+  ).removed.filter((pair) => !canTakeChecklistOff(author, before!, ...partsOfPair(pair)));
+  const unlike = changesOfMeaning(find, before, after);
+  const entries = entryCountOf(find, after, unitsOf(after));
+  const grown = before && 'equipmentIds' in sent ? 'equipmentIds' : 'unitTemplates';
+  const hasOwn = Object.keys(after.unitTemplates).length > 0;
+  return [
+    barredUnits.length > 0 &&
+      forbidden(
+        'Only the office can take a planned unit off a visit.',
+        'equipmentIds',
+        barredUnits,
+      ),
+    barredChecklists.length > 0 &&
+      forbidden(
+        'Only the office can take a planned checklist off a unit.',
+        'unitTemplates',
+        barredChecklists,
+      ),
+    unlike.length > 0 &&
+      invalid(
+        'This unit has another version of that checklist on this visit, and keeps it.',
+        'unitTemplates',
+        unlike,
+      ),
+    entries > LIMITS.visitEntries &&
+      (!before || entries > entryCountOf(find, before, unitsOf(before))) &&
+      invalid(TOO_MANY_ENTRIES, before || hasOwn ? grown : 'templateVersionId'),
+  ];
+};
+
+const entryRule: Rule<'entry'> = ({ id, after, sent, find }) => {
+  const address = entryAddressOf(id);
+  const item = itemOfEntry(find, address);
+  if (item) {
+    const problem = answerProblem(item.kind, sent.value ?? null);
+    return [problem && invalid(`${item.label}: ${problem}`, 'value')];
+  }
+  const visit = checklistPlanOf(find, address.visitId);
+  // A device can lack the checklists of a visit that it has lost; the server never does.
+  const isKnown =
+    visit && versionIdsEverOn(visit, address.unitId).every((id) => versionOf(find, id));
+  // A blank is what remains of a checklist that was tried and taken off between two syncs.
+  return [
+    isKnown && isRecorded('entry', after) && invalid("This item is not in the unit's checklists."),
+  ];
 };
 
 const RULES: { [T in RecordType]?: Rule<T> } = {
@@ -113,7 +164,7 @@ const RULES: { [T in RecordType]?: Rule<T> } = {
       sent.status === 'closed' &&
       forbidden('Only the office can close a request.', 'status'),
   ],
-  visit: visitRule,
+  visit: (write) => [...crewRule(write), ...unitsRule(write)],
   part: ({ author, sent }) => [
     !isOffice(author) &&
       sent.status &&

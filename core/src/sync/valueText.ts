@@ -1,5 +1,8 @@
+import { groupBy } from 'es-toolkit/array';
+import { isPlainObject } from 'es-toolkit/predicate';
 import type { FieldKind } from '../records/fields';
 import { definitionOf, fieldMetaOf, type RecordType } from '../records/registry';
+import { idsIn } from '../records/relations';
 import type { FieldSubject } from '../records/stored';
 import { answerText } from '../report/wording';
 
@@ -35,15 +38,25 @@ function namesOf(type: string, ids: string[], wording: ValueWording): string {
   return ids.map((id) => wording.nameOf(type, id) ?? `Another ${noun}`).join(', ');
 }
 
+/** Units that have the same are named together. */
+function namesByUnit(type: string, lists: Record<string, string[]>, wording: ValueWording): string {
+  const alike = groupBy(Object.keys(lists), (unitId) => namesOf(type, lists[unitId]!, wording));
+  return Object.entries(alike)
+    .map(([names, unitIds]) => `${namesOf('equipment', unitIds, wording)}: ${names}`)
+    .join('\n');
+}
+
 /** A field's value as people read it: never an id, a hash or JSON. */
 export function valueText(valued: ValuedField, value: unknown, wording: ValueWording): string {
   const { recordType, field, subject } = valued;
   const { kind, whenNull, choices, textOf } = fieldMetaOf(recordType, field);
   if (value === null || value === undefined) return whenNull ?? 'Empty';
-  if (value === '' || (Array.isArray(value) && value.length === 0)) return 'Empty';
+  if (value === '' || (typeof value === 'object' && Object.keys(value).length === 0))
+    return 'Empty';
   if (textOf) return textOf(value as never);
   const target = definitionOf(recordType).references?.[field];
-  if (target) return namesOf(target, [value].flat().map(String), wording);
+  if (target && isPlainObject(value)) return namesByUnit(target, value, wording);
+  if (target) return namesOf(target, idsIn(value), wording);
 
   const text = String(value);
   if (subject?.kind) return answerText({ kind: subject.kind, unit: subject.unitOfMeasure }, text);

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { formatLimit, LIMITS } from '../limits';
-import { id, ids } from '../records/fields';
+import { id } from '../records/fields';
 import type { Rev, Revs } from '../records/stored';
 
 export type { Rev, Revs };
@@ -13,6 +13,9 @@ const rev = token.nullable();
 const deviceTime = name.optional().catch(undefined);
 // Some platforms print UUIDs in capitals.
 const caseless = name.toLowerCase();
+const listMembers = z
+  .array(caseless.regex(/^[0-9a-f-]{36}(:[0-9a-f-]{36})?$/, 'Name an id, or a unit and an id.'))
+  .max(LIMITS.visitEntries);
 const address = { recordType: name, recordId: name, field: name };
 
 const change = z.object({
@@ -25,7 +28,7 @@ const change = z.object({
   /** Its author was not shown this device's earlier edit of the field, as in a second tab. */
   unseen: z.boolean().optional(),
   /** For a list of ids. Without it, the server compares `value` with the list at `baseRev`. */
-  listEdit: z.object({ added: ids, removed: ids }).optional(),
+  listEdit: z.object({ added: listMembers, removed: listMembers }).optional(),
 });
 export type Change = z.output<typeof change>;
 export type FieldAddress = Pick<Change, 'recordType' | 'recordId' | 'field'>;

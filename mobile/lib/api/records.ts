@@ -2,10 +2,17 @@ import { definitionOf, type RecordType } from '@emw/core/records/registry';
 import type { Stored } from '@emw/core/records/stored';
 import { useRemote, useRemoteList, type Params, type Remote, type RemoteList } from './queries';
 
+export type VisitTemplate = { id: string; templateId: string; name: string; version: number };
+
+/** Answered, but not stored. */
+interface Derived {
+  visit: { people: { id: string; name: string }[]; templates: VisitTemplate[] };
+}
+
 /** A record with the names of the records that it refers to, by field. */
 export type Labelled<T extends RecordType> = Stored<T> & {
   labels: Partial<Record<string, string>>;
-};
+} & (T extends keyof Derived ? Derived[T] : unknown);
 
 export function pathOf(type: RecordType, id?: string): string {
   const { collection } = definitionOf(type);

@@ -1,6 +1,12 @@
+import type { VersionsByUnit } from '@emw/core/records/checklists';
 import type { VisitStatus } from '@emw/core/records/stored';
-import type { PART_STATUS_NAMES, PRIORITY_NAMES, RequestStatus } from '@emw/core/records/work';
-import { sql } from 'drizzle-orm';
+import type {
+  NextStep,
+  PART_STATUS_NAMES,
+  PRIORITY_NAMES,
+  RequestStatus,
+} from '@emw/core/records/work';
+import { sql, type SQL } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant, recordColumns } from './columns';
 import {
@@ -24,6 +30,11 @@ export const needsOfficeLook = sql`(late_work_at is not null or (needs_correctio
 /** `placeInCalendarOf`, for queries and their indexes. */
 const tookPlace = sql`performed_by is not null and started_at is not null and ended_at is not null`;
 export const calendarMember = sql`coalesce(performed_by, technician_id)`;
+/** The rest of its `peopleOf`. */
+export const calendarHelpers = sql`array_remove(case when performed_by is not null and worked_by <> '{}'
+  then worked_by else helper_ids end, ${calendarMember})`;
+export const isInCalendarOf = (memberId: string): SQL =>
+  sql`(${calendarMember} = ${memberId} or ${calendarHelpers} @> array[${memberId}::uuid])`;
 export const calendarStart = sql`(case when ${tookPlace} then started_at else start_at end)`;
 export const calendarEnd = sql`(case when ${tookPlace} then ended_at else end_at end)`;
 // Work may end in the instant it began, and an empty range would overlap no day.
@@ -67,21 +78,28 @@ export const visits = pgTable(
     ...recordColumns(),
     requestId: uuid('request_id').notNull(),
     technicianId: uuid('technician_id').notNull(),
+    helperIds: uuid('helper_ids').array().notNull().default([]),
     startAt: instant('start_at').notNull(),
     endAt: instant('end_at').notNull(),
     templateVersionId: uuid('template_version_id').notNull(),
     equipmentIds: uuid('equipment_ids').array().notNull(),
+    unitTemplates: jsonb('unit_templates').$type<VersionsByUnit>().notNull().default({}),
+    instructions: text('instructions'),
     startedAt: instant('started_at'),
     endedAt: instant('ended_at'),
+    workedBy: uuid('worked_by').array().notNull().default([]),
+    nextStep: text('next_step').$type<NextStep>(),
+    nextNote: text('next_note'),
     cancelReason: text('cancel_reason'),
     siteId: uuid('site_id').notNull(),
     status: text('status').$type<VisitStatus>().notNull(),
     needsCorrection: boolean('needs_correction').notNull(),
     /** When work last arrived after the visit was cancelled, moved, reassigned or closed. */
     lateWorkAt: instant('late_work_at'),
-    /** For each unit that a technician put on it, who did. */
+    /** For each unit and checklist that a technician put on it, who did. */
     addedBy: jsonb('added_by').$type<Record<string, string>>(),
-    /** Who did the work. Set when the first report arrives. */
+    formerTemplates: jsonb('former_templates').$type<VersionsByUnit>(),
+    /** Who answers for the work. Set when the first report arrives. */
     performedBy: uuid('performed_by'),
   },
   (table) => [
@@ -99,6 +117,7 @@ export const visits = pgTable(
       .where(needsOfficeLook),
     index('visits_by_technician').on(table.workspaceId, table.technicianId, table.startAt),
     index('visits_in_calendar').on(table.workspaceId, calendarMember, calendarStart),
+    index('visits_by_helper').using('gin', calendarHelpers).with({ fastupdate: false }),
     index('visits_unfinished')
       .on(table.workspaceId, calendarMember)
       .where(

@@ -17,6 +17,7 @@ import { refreshRequests } from './requests/status';
 import { followNamedFiles } from './visits/files';
 import { creditFinishedVisits } from './visits/finishing';
 import { noteLateWork } from './visits/lateWork';
+import { followUnitsAddedOnSite } from './visits/requestUnits';
 import { entryRule, visitRule } from './visits/rules';
 import { refreshVisits } from './visits/status';
 
@@ -50,6 +51,7 @@ export const TOPICS: Topics = {
     (context, writes) => keepWorkAtArrival(context, writesOf(writes, 'report')),
     noteLateWork,
     noteChangesToRemoved,
+    (context, writes) => followUnitsAddedOnSite(context, writesOf(writes, 'visit')),
     (context, writes) => creditFinishedVisits(context, writesOf(writes, 'report')),
     (context, _writes, opened) => notifyOfConflicts(context, opened),
     (context, writes) => notifyOfPlanning(context, writesOf(writes, 'visit')),

@@ -162,14 +162,16 @@ export async function openTestDevice(member: ApiClient, visitIds: string[] = [])
       return fileKey;
     },
     sign: (visitId: string) => signVisit(device.engine, visitId, pictureOf(randomUUID())),
-    async issueReport(visitId: string, correctionReason?: string, performerId?: string) {
-      const content = contentOf(device.engine.view, visitId, {
-        id: randomUUID(),
-        correctionReason,
-        performerId,
-      });
+    /** `proposed` holds values of the visit that go with the report, as from the Complete screen. */
+    async issueReport(visitId: string, correctionReason?: string, proposed = {}) {
+      const { view } = device.engine;
+      const content = contentOf(view, visitId, { id: randomUUID(), correctionReason, proposed });
       const frozen = await freezeContent(content, sha256);
-      await device.engine.edit(...issueEdits(frozen, { outcome: 'absent' }));
+      const visit = { scope: `visit:${visitId}`, recordType: 'visit', recordId: visitId };
+      await device.engine.edit(
+        { ...visit, values: proposed, shown: view.get('visit', visitId) } as Edit,
+        ...issueEdits(frozen, { outcome: 'absent' }),
+      );
     },
   };
 

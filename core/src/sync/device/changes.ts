@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { fieldErrorsOf, type FieldErrors } from '../../records/fields';
-import { isIdList, listAfter, listEditBetween } from '../../records/lists';
+import { isIdList, listAfter, listEditBetween, type IdList } from '../../records/lists';
 import { blankValuesOf, definitionOf, type RecordType, type Values } from '../../records/registry';
 import type { CopiedValues } from '../../records/stored';
 import {
@@ -102,7 +102,7 @@ export function changesOf(view: DeviceView, edit: Edit): NewChange[] {
     const change = { scope, recordType, recordId, field, value, baseRev };
     if (current && isIdList(recordType, field, value) && isIdList(recordType, field, seen)) {
       const listEdit = listEditBetween(seen, value);
-      return [{ ...change, value: listAfter((now ?? seen) as string[], listEdit), listEdit }];
+      return [{ ...change, value: listAfter((now ?? seen) as IdList, listEdit), listEdit }];
     }
     return [isUnseen(now, seen, value) ? { ...change, unseen: true } : change];
   });

@@ -32,7 +32,9 @@ export function scopeNameOf(view: DeviceView, scope: string): ScopeName {
 
 /** A change's field in people's words, for a list that mixes kinds of record. */
 export function subjectOfChange(view: DeviceView, change: LocalChange): FieldSubject {
-  const subject = subjectOf(view.find, change);
+  // A restored server may not know the checklist that an answer was given on.
+  const items = view.all('templateVersion').flatMap(({ values }) => values.items);
+  const subject = subjectOf(view.find, change, [], items);
   const { recordType } = change;
   const { label } = definitionOf(recordType);
   if (recordType === 'entry' || subject.label.startsWith(label)) return subject;

@@ -1,6 +1,5 @@
-import type { Editable, RecordType, Values } from '../../records/registry';
+import type { Editable, RecordLookup, RecordType, Values } from '../../records/registry';
 import type { Conflict, CopiedType, CopiedValues } from '../../records/stored';
-import type { RecordLookup } from '../../records/subjects';
 import type { Author } from '../../rules/writeRules';
 import type { Change, Revs } from '../wire';
 

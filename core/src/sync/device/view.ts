@@ -1,8 +1,12 @@
 import { entryAddressOf } from '../../records/fieldWork';
-import { listAfter } from '../../records/lists';
-import { blankValuesOf, isRecordType, type Values } from '../../records/registry';
+import { isIdList, listAfter, membersOf } from '../../records/lists';
+import {
+  blankValuesOf,
+  isRecordType,
+  type RecordLookup,
+  type Values,
+} from '../../records/registry';
 import type { Conflict, CopiedType } from '../../records/stored';
-import type { RecordLookup } from '../../records/subjects';
 import { canResolve, type Author } from '../../rules/writeRules';
 import { recordKeyOf, type CopyRecord, type FieldAddress, type Rev, type Revs } from '../wire';
 import { RecordIndex } from './recordIndex';
@@ -201,15 +205,14 @@ export class LayeredView implements DeviceView {
       states[field] = state;
     };
     for (const { field, localValue, baseRev } of held) lay(field, localValue, baseRev, 'held');
-    for (const [{ field, value, baseRev, listEdit }, state] of changes) {
+    for (const [{ recordType: type, field, value, baseRev, listEdit }, state] of changes) {
       const list = values[field];
-      if (!listEdit || !Array.isArray(list)) {
+      if (!listEdit || !isIdList(type, field, list)) {
         lay(field, value, baseRev, state);
         continue;
       }
-      const own = listEdit.added
-        .filter((id) => !list.includes(id))
-        .map((id) => [id, this.memberId]);
+      const there = new Set(membersOf(list));
+      const own = listEdit.added.filter((id) => !there.has(id)).map((id) => [id, this.memberId]);
       values.addedBy = { ...(values.addedBy as object), ...Object.fromEntries(own) };
       lay(field, listAfter(list, listEdit), baseRev, state);
     }

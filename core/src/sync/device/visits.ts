@@ -1,3 +1,5 @@
+import { checklistsOf, NOT_SERVICED, versionIdsOn, type Checklist } from '../../records/checklists';
+import { entryIdOf } from '../../records/fieldWork';
 import { unitNameOf } from '../../records/names';
 import type { CopiedValues, VisitStatus } from '../../records/stored';
 import type { TemplateItem } from '../../records/templates';
@@ -11,6 +13,7 @@ import {
   type WorkType,
 } from '../../records/visitRecords';
 import { latestOf } from '../../report/versions';
+import { pastValueOf } from '../../rules/previousValues';
 import { visitStatusOf } from '../../rules/visitStatus';
 import { visitScope } from '../scopes';
 import type { DeviceEngine, DeviceView, ShownRecord, UnsentWork } from './types';
@@ -23,6 +26,11 @@ export interface VisitUnit {
   equipment?: CopiedValues<'equipment'>;
   /** No longer on the visit, and shown because work was recorded on it. */
   takenOff: boolean;
+  checklists: Checklist[];
+  /** Those of all its checklists. */
+  items: TemplateItem[];
+  /** The reason. */
+  notServiced: string | null;
 }
 
 export interface DownloadedVisit {
@@ -32,6 +40,7 @@ export interface DownloadedVisit {
   siteId: string;
   site: CopiedValues<'site'>;
   customer: CopiedValues<'customer'>;
+  /** For the units without checklists of their own. */
   template: CopiedValues<'templateVersion'>;
   units: VisitUnit[];
 }
@@ -55,6 +64,36 @@ export const visitWorkOf = (view: DeviceView, visitId: string): VisitWork =>
 export const allWorkOf = (view: DeviceView, visitId: string): ShownRecord<WorkType>[] =>
   Object.values(visitWorkOf(view, visitId)).flat();
 
+const entryOf = (view: DeviceView, visitId: string, unitId: string, itemId: string) =>
+  view.get('entry', entryIdOf({ visitId, unitId, itemId }))?.values;
+
+export function isItemRecorded(...address: Parameters<typeof entryOf>): boolean {
+  const entry = entryOf(...address);
+  return entry !== undefined && isRecorded('entry', entry);
+}
+
+type UnitChecklists = Pick<VisitUnit, 'checklists' | 'items' | 'notServiced'>;
+
+/** Most units have the same checklists as another, so each combination is worked out once. */
+function checklistReader(
+  view: DeviceView,
+  visitId: string,
+  visit: CopiedValues<'visit'>,
+): (unitId: string) => UnitChecklists {
+  const known = new Map<string, Omit<UnitChecklists, 'notServiced'>>();
+  return (unitId) => {
+    const key = visit.formerTemplates?.[unitId] ? unitId : versionIdsOn(visit, unitId).join();
+    if (!known.has(key)) {
+      const checklists = checklistsOf(view.find, visit, unitId, (itemId) =>
+        isItemRecorded(view, visitId, unitId, itemId),
+      );
+      known.set(key, { checklists, items: checklists.flatMap(({ items }) => items) });
+    }
+    const reason = entryOf(view, visitId, unitId, NOT_SERVICED.id)?.value?.trim();
+    return { ...known.get(key)!, notServiced: reason || null };
+  };
+}
+
 /** Everything that a visit's form needs, or null until it is downloaded. A new object on each call. */
 export function downloadedVisitOf(view: DeviceView, id: string): DownloadedVisit | null {
   const visit = view.get('visit', id)?.values;
@@ -68,10 +107,11 @@ export function downloadedVisitOf(view: DeviceView, id: string): DownloadedVisit
   const listed = visit.equipmentIds ?? request.equipmentIds;
   const planned = new Set(listed.length > 0 ? listed : [siteId]);
   const worked = allWorkOf(view, id).flatMap(({ values }) => unitIdOf(values) ?? []);
+  const checklistsOn = checklistReader(view, id, visit);
   const units = [...new Set([...planned, ...worked])].map((unitId) => {
     const equipment = view.get('equipment', unitId)?.values;
     const name = equipment ? unitNameOf(equipment) : site.name;
-    return { id: unitId, name, equipment, takenOff: !planned.has(unitId) };
+    return { id: unitId, name, equipment, takenOff: !planned.has(unitId), ...checklistsOn(unitId) };
   });
   return { id, visit, request, siteId, site, customer, template, units };
 }
@@ -81,17 +121,20 @@ export interface AnswerCount {
   total: number;
 }
 
-/** Answered items among `units`, by default those that are on the visit. */
+/** Answered items among `units`, by default those that are on the visit and to be serviced. */
 export function answerCountOf(
   view: DeviceView,
   downloaded: DownloadedVisit,
-  units = downloaded.units.filter(({ takenOff }) => !takenOff),
+  units = downloaded.units.filter(({ takenOff, notServiced }) => !takenOff && !notServiced),
 ): AnswerCount {
-  const unitIds = new Set(units.map(({ id }) => id));
-  const answered = view
-    .where('entry', 'visitId', downloaded.id)
-    .filter(({ values }) => unitIds.has(values.unitId) && values.value?.trim());
-  return { done: answered.length, total: units.length * downloaded.template.items.length };
+  const count = { done: 0, total: 0 };
+  for (const { id: unitId, items } of units) {
+    count.total += items.length;
+    count.done += items.filter(({ id }) =>
+      entryOf(view, downloaded.id, unitId, id)?.value?.trim(),
+    ).length;
+  }
+  return count;
 }
 
 /** A signature is a record of its own, and may travel in a later batch than its version. */
@@ -170,9 +213,9 @@ export function earlierReadingsOf(
   const before = startedAt ?? visit?.startedAt ?? (isIssued ? visit?.startAt : undefined);
   const byVisit = new Map<string, EarlierReading>();
   for (const { values } of view.where('pastReadings', 'unitId', unitId)) {
-    const [value, unitOfMeasure] = values.readings[item.id] ?? [];
+    const value = pastValueOf(values, item);
     const isEarlier = values.visitId !== visitId && (!before || values.performedAt < before);
-    if (value !== undefined && isEarlier && unitOfMeasure === (item.unit ?? '')) {
+    if (value !== undefined && isEarlier) {
       byVisit.set(values.visitId, { value, performedAt: values.performedAt });
     }
   }

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { isIdList } from '@emw/core/records/lists';
+import { isIdList, listAfter, membersOf } from '@emw/core/records/lists';
 import type { RecordType, Values } from '@emw/core/records/registry';
 import {
   COMBINED_TEXT_FORM,
@@ -33,7 +33,7 @@ function heldValueOf(conflict: OpenConflict, edited?: ShownRecord<RecordType>): 
   const held = state && state !== 'held' ? values[field] : localValue;
   // Nobody has to give up the other side's units to keep their own.
   return isIdList(recordType, field, held) && isIdList(recordType, field, serverValue)
-    ? [...new Set([...serverValue, ...held])]
+    ? listAfter(serverValue, { added: membersOf(held), removed: [] })
     : held;
 }
 

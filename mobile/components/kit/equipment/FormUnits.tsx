@@ -8,14 +8,14 @@ import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { useRecords } from '@/lib/api/records';
 import { unitDetailOf } from './unitListing';
 
-const PAGE = 200;
+export const UNITS_A_PAGE = 200;
 
 /** Any of a site's units. Retired ones are offered only where they are already chosen. */
 export function FormUnits<Schema extends z.ZodObject>({
   siteId,
   ...field
 }: FieldProps<Schema> & { siteId: string }): ReactElement {
-  const units = useRecords('equipment', { siteId, limit: PAGE });
+  const units = useRecords('equipment', { siteId, limit: UNITS_A_PAGE });
   const { loadMore, fetching, offline, problem } = units;
   useEffect(() => {
     if (!fetching && !offline && !problem) loadMore?.();

@@ -13,7 +13,7 @@ export const optionsOf = <T extends string>(
   valuesOf(choices).map((value) => ({ value, label: choices[value] }));
 
 /** The options that hold every word of `search`, whatever the case and accents. */
-export function matchingOptions(options: readonly Option[], search: string): Option[] {
+export function matchingOptions<T extends Option>(options: readonly T[], search: string): T[] {
   const matches = matcherOf(search);
   return options.filter(({ label, detail }) => matches(`${label} ${detail ?? ''}`));
 }

@@ -11,6 +11,7 @@ import type { Labelled } from '@/lib/api/records';
 import { useRole, useSession } from '@/stores/session';
 import { ClashBanner } from './ClashBanner';
 import {
+  HelpersField,
   nextFullHour,
   saveLabelOf,
   StartField,
@@ -18,12 +19,13 @@ import {
   TemplateField,
   useFormClashes,
 } from './PlanFields';
+import { UnitChecklistsField } from './UnitChecklistsField';
 
 type VisitPlanFormProps =
   | { request: Labelled<'request'>; visit?: undefined }
   | { visit: Labelled<'visit'>; request?: undefined };
 
-/** Plans a visit for a request, or changes who goes, when, and to which units. */
+/** Plans a visit for a request, or changes who goes, when, to which units, and what they check. */
 export function VisitPlanForm({ request, visit }: VisitPlanFormProps): ReactElement {
   const requestId = visit ? visit.requestId : request.id;
   const requestPath = `/requests/${requestId}`;
@@ -54,6 +56,7 @@ export function VisitPlanForm({ request, visit }: VisitPlanFormProps): ReactElem
       submitLabel={saveLabelOf(editor.writable.includes('endAt') ? clashes : [])}
       inputs={{
         technicianId: assignsOthers && <TechnicianField form={form} />,
+        helperIds: assignsOthers && <HelpersField form={form} />,
         startAt: <StartField form={form} />,
         endAt: (
           <>
@@ -63,8 +66,12 @@ export function VisitPlanForm({ request, visit }: VisitPlanFormProps): ReactElem
         ),
         templateVersionId: <TemplateField form={form} />,
         equipmentIds: <FormUnits form={form} name="equipmentIds" siteId={siteId} />,
+        unitTemplates: <UnitChecklistsField form={form} siteId={siteId} had={visit?.templates} />,
+        ...(!assignsOthers && { instructions: null }),
         startedAt: null,
         endedAt: null,
+        nextStep: null,
+        nextNote: null,
         cancelReason: null,
       }}
     />

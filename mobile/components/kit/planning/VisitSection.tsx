@@ -16,7 +16,7 @@ import { CalendarClockIcon } from '@/constants/icons';
 import { useRecords, type Labelled } from '@/lib/api/records';
 import { CancelVisitSheet } from './CancelVisitSheet';
 import { ReinstateButton } from './ReinstateButton';
-import { visitLinesOf, visitTimeOf } from './visitLines';
+import { checklistNamesOf, visitLinesOf, visitTimeOf } from './visitLines';
 
 interface PlannedVisitProps {
   visit: Labelled<'visit'>;
@@ -24,7 +24,7 @@ interface PlannedVisitProps {
 }
 
 function PlannedVisit({ visit, isClosed }: PlannedVisitProps): ReactElement {
-  const { id, status, labels, cancelReason } = visit;
+  const { id, status, instructions, cancelReason } = visit;
   const slot = visitTimeOf(visit);
   const wide = useIsWide();
   const [cancelling, setCancelling] = useState(false);
@@ -36,7 +36,11 @@ function PlannedVisit({ visit, isClosed }: PlannedVisitProps): ReactElement {
       <RecordSummary
         icon={CalendarClockIcon}
         title={slot}
-        lines={[...visitLinesOf(visit), labels.templateVersionId]}
+        lines={[
+          ...visitLinesOf(visit),
+          checklistNamesOf(visit),
+          instructions && `Instructions: ${instructions}`,
+        ]}
         badges={<Badge {...VISIT_BADGES[status]} />}
       />
       <Row wrap justify="flex-end" align="flex-start">

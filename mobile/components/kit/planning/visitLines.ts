@@ -1,3 +1,4 @@
+import { versionIdsOn } from '@emw/core/records/checklists';
 import { isFinished, placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import type { Labelled } from '@/lib/api/records';
 import { formatSlot } from '@/lib/format';
@@ -8,11 +9,19 @@ export function visitLinesOf(visit: Labelled<'visit'>): (string | false)[] {
   const place = placeInCalendarOf(visit);
   const departed =
     place.technicianId !== technicianId || place.endAt < startAt || place.startAt > endAt;
+  const names = visit.people.map(({ name }) => name).join(', ');
   return [
-    isFinished(visit) ? `Done by ${labels.performedBy}` : `${labels.technicianId}`,
+    isFinished(visit) ? `Done by ${names}` : names,
     departed && `Planned for ${labels.technicianId}, ${formatSlot(startAt, endAt)}`,
     cancelReason !== null && `Cancelled: ${cancelReason}`,
   ];
+}
+
+export function checklistNamesOf(visit: Labelled<'visit'>): string {
+  const unitIds = visit.equipmentIds?.length ? visit.equipmentIds : [visit.siteId];
+  const used = new Set(unitIds.flatMap((unitId) => versionIdsOn(visit, unitId)));
+  const names = visit.templates.flatMap(({ id, name }) => (used.has(id) ? name : []));
+  return [...new Set(names)].join(', ');
 }
 
 export function visitTimeOf(visit: Labelled<'visit'>): string {

@@ -30,7 +30,7 @@ async function freezeNextVersion(visitId: string, completion: Completion): Promi
   const frozen = await freezeContent(contentOf(view, visitId, version), sha256);
   return {
     layout: layoutOf({ ...frozen, number, provisional: true }),
-    editsOf: (ending) => [completion.timesEdit, ...issueEdits(frozen, ending)],
+    editsOf: (ending) => [completion.visitEdit, ...issueEdits(frozen, ending)],
     // Issuing has closed the correction already; a draft that stays only expires.
     onStored: () => void (draft && closeCorrection(visitId).catch(() => undefined)),
   };

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { instant } from '@emw/core/records/fields';
 import { fieldLabelOf } from '@emw/core/records/registry';
 import { ENDS_BEFORE_START, endsBeforeStart } from '@emw/core/records/work';
 import { REPORTED_TIMES as TIMES } from '@emw/core/report/work';
-import { completesOwnWork } from '@emw/core/rules/finishedVisits';
+import { crewOf, proposedWorkersOf } from '@emw/core/rules/crew';
 import { unparsedReadingsOf, type UnparsedReading } from '@emw/core/sync/device/refusedText';
 import type { NewVersion } from '@emw/core/sync/device/report/compose';
 import type { DeviceEngine, Edit } from '@emw/core/sync/device/types';
@@ -13,8 +13,10 @@ import {
   type VisitTimes,
 } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
+import { useAuthor } from '@/components/kit/records/useWritableFields';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
+import { VisitFormContext } from '@/components/kit/visit/visitForm';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { confirm } from '@/components/ui/confirm';
@@ -27,11 +29,10 @@ import { CalendarInput } from '@/lib/platform/CalendarInput';
 import { useNow } from '@/lib/useNow';
 import { instantOf, wallClockOf } from '@/lib/wallClock';
 import { device, useDevice } from '@/stores/device';
-import { useRole, useSession } from '@/stores/session';
 import { OpenItems } from './OpenItems';
 import { TimeWorked } from './TimeWorked';
-import { isIssued } from './useVisitLock';
-import { WhoWorked } from './WhoWorked';
+import { WhatComesNext } from './WhatComesNext';
+import { NOBODY_WORKED, WhoWorked } from './WhoWorked';
 
 // Someone who signs off at ten to may well write the full hour.
 const ROUNDING_MS = 15 * 60_000;
@@ -50,9 +51,9 @@ const confirmEnd = async (endedAt: string, now: number): Promise<boolean> =>
 const unparsedOf = (engine: DeviceEngine, { id, units }: DownloadedVisit): UnparsedReading[] =>
   unparsedReadingsOf(engine, id).filter(({ unitId }) => units.some((unit) => unit.id === unitId));
 
-export interface Completion extends Required<Pick<NewVersion, 'performerId' | 'proposedTimes'>> {
-  /** Stores the proposed times. It goes with the report, so that until then the end moves on. */
-  timesEdit: Edit;
+export interface Completion extends Required<Pick<NewVersion, 'proposed'>> {
+  /** Stores what was proposed. It goes with the report, so that until then the end moves on. */
+  visitEdit: Edit;
 }
 
 interface CompletionCheckProps {
@@ -70,22 +71,26 @@ export function CompletionCheck({ downloaded, onConfirmed }: CompletionCheckProp
     downloaded,
     shown: device().view.get('visit', downloaded.id),
   }));
-  const proposed = useDevice((engine) => proposedTimesOf(engine, began.downloaded, now));
+  const proposedTimes = useDevice((engine) => proposedTimesOf(engine, began.downloaded, now));
   const [typed, setTyped] = useState<Partial<VisitTimes>>({});
   const [failure, setFailure] = useState<string>();
   const [busy, setBusy] = useState(false);
   const zone = workspaceZone();
 
-  const { technicianId } = downloaded.visit;
-  const myId = useSession(({ me }) => me?.member.id) ?? technicianId;
-  const isOwnWork = completesOwnWork(useRole()) || myId === technicianId;
-  const asksWho = !useDevice((engine) => isIssued(engine, downloaded.id)) && !isOwnWork;
-  const [saysMine, setSaysMine] = useState(false);
-  const performerId = isOwnWork || saysMine ? myId : technicianId;
+  const { visit } = downloaded;
+  const author = useAuthor();
+  const likeliest = proposedWorkersOf(visit, author);
+  const [chosenWorkers, setWorkers] = useState<string[]>();
+  const workedBy = chosenWorkers ?? likeliest;
+  const form = useMemo(
+    () => ({ downloaded, scope: visitScope(downloaded.id), locked: false }),
+    [downloaded],
+  );
 
   const [startedAt, endedAt] = TIMES.map((field) => {
     const text = typed[field];
-    return instant.safeParse(text === undefined ? proposed[field] : instantOf(text, zone)).data;
+    return instant.safeParse(text === undefined ? proposedTimes[field] : instantOf(text, zone))
+      .data;
   });
   const times = { startedAt, endedAt };
   const backwards = startedAt && endedAt && endsBeforeStart(startedAt, endedAt);
@@ -97,7 +102,7 @@ export function CompletionCheck({ downloaded, onConfirmed }: CompletionCheckProp
   async function preview(): Promise<void> {
     if (!endedAt || TIMES.some(errorOf) || !(await confirmEnd(endedAt, now))) return;
     setBusy(true);
-    const editOf = (values: Partial<VisitTimes>): Edit => ({
+    const editOf = (values: Completion['proposed']): Edit => ({
       scope: visitScope(downloaded.id),
       recordType: 'visit',
       recordId: downloaded.id,
@@ -108,17 +113,23 @@ export function CompletionCheck({ downloaded, onConfirmed }: CompletionCheckProp
     const unset = TIMES.filter((field) => !set.includes(field) && !began.downloaded.visit[field]);
     const only = (fields: typeof set): Partial<VisitTimes> =>
       Object.fromEntries(fields.map((field) => [field, times[field]]));
-    const proposedTimes = only(unset);
+    const proposed: Completion['proposed'] = {
+      ...only(unset),
+      workedBy,
+      ...(visit.nextStep === null && { nextStep: 'nothing' }),
+    };
     try {
       await device().edit(editOf(only(set)));
-      await onConfirmed({ performerId, proposedTimes, timesEdit: editOf(proposedTimes) });
+      await onConfirmed({ proposed, visitEdit: editOf(proposed) });
     } catch (error) {
       setFailure(problemOf(error).message);
       setBusy(false);
     }
   }
 
-  const blocked = unparsed.length > 0 ? 'Fix or clear the answers that were not accepted.' : null;
+  const blocked =
+    (unparsed.length > 0 && 'Fix or clear the answers that were not accepted.') ||
+    (workedBy.length === 0 ? NOBODY_WORKED : null);
   return (
     <Screen
       title="Complete the visit"
@@ -140,13 +151,14 @@ export function CompletionCheck({ downloaded, onConfirmed }: CompletionCheckProp
         <Banner tone="danger" title="The report could not be made" message={failure} />
       ) : null}
       <OpenItems downloaded={downloaded} unparsed={unparsed} />
-      {asksWho && (
-        <WhoWorked
-          candidateIds={[technicianId, myId]}
-          value={performerId}
-          onChange={(id) => setSaysMine(id === myId)}
-        />
-      )}
+      <VisitFormContext value={form}>
+        <WhatComesNext />
+      </VisitFormContext>
+      <WhoWorked
+        likelyIds={[...crewOf(visit), ...likeliest, author.memberId ?? '']}
+        value={workedBy}
+        onChange={setWorkers}
+      />
       <Section title="Confirm the times">
         <Card gap="md">
           {TIMES.map((field) => {
@@ -156,7 +168,7 @@ export function CompletionCheck({ downloaded, onConfirmed }: CompletionCheckProp
                 <CalendarInput
                   mode="datetime"
                   field={frame}
-                  value={typed[field] ?? wallClockOf(proposed[field], zone)}
+                  value={typed[field] ?? wallClockOf(proposedTimes[field], zone)}
                   onChange={(text) => setTyped({ ...typed, [field]: text })}
                 />
               </FieldFrame>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import * as z from 'zod';
 import {
   definitionOf,
@@ -28,11 +28,13 @@ interface DeviceFormProps<T extends RecordType> extends Omit<FormFrameProps, 'fo
   alongWith?: (recordId: string) => Edit[];
   onSaved?: (recordId: string) => void;
   onClose: () => void;
+  /** Choices that `alongWith` stores. They come first, where they cannot be missed. */
+  children?: ReactNode;
 }
 
 /** The details of a record that are edited on site. It saves to the device, so it works offline. */
 export function DeviceFormSheet<T extends RecordType>(props: DeviceFormProps<T>): ReactElement {
-  const { scope, recordType, recordId, create, alongWith, onSaved, ...sheet } = props;
+  const { scope, recordType, recordId, create, alongWith, onSaved, children, ...sheet } = props;
   const definition = definitionOf(recordType);
   const fields = Object.keys(definition.fields).filter(
     (field) => canEdit('technician', recordType, field, true) && !definition.references?.[field],
@@ -81,6 +83,7 @@ export function DeviceFormSheet<T extends RecordType>(props: DeviceFormProps<T>)
   });
   return (
     <FormSheet {...sheet} form={form}>
+      {children}
       <FormFields form={form} autoFocus={!recordId || fields.length === 1} />
     </FormSheet>
   );

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/utils/text';
-import type { Edit } from '@emw/core/sync/device/types';
+import { unitAddition, unitRemoval } from '@emw/core/sync/device/visitEdits';
 import type { DownloadedVisit } from '@emw/core/sync/device/visits';
-import { siteScope, visitScope } from '@emw/core/sync/scopes';
+import { siteScope } from '@emw/core/sync/scopes';
 import { matchingOptions, type Option } from '@/components/kit/form/options';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -13,25 +13,23 @@ import { PlusIcon, SearchIcon } from '@/constants/icons';
 import { attempt } from '@/lib/attempt';
 import { device, useDevice } from '@/stores/device';
 import { DeviceFormSheet } from './DeviceFormSheet';
+import { ChecklistPicker } from './UnitChecklists';
 import { useVisitForm } from './visitForm';
 
 const MOST_SHOWN = 30;
 
-function membershipEdit(
-  { id, visit, request }: DownloadedVisit,
+export function setUnitOnVisit(
+  downloaded: DownloadedVisit,
   unitId: string,
   isOn: boolean,
-): Edit {
-  const equipmentIds = visit.equipmentIds ?? request.equipmentIds;
-  const others = equipmentIds.filter((each) => each !== unitId);
-  const values = { equipmentIds: isOn ? [...others, unitId] : others };
-  const shown = { values: { equipmentIds }, bases: device().view.get('visit', id)?.bases ?? {} };
-  return { scope: visitScope(id), recordType: 'visit', recordId: id, values, shown };
-}
-
-export function setUnitOnVisit(downloaded: DownloadedVisit, unitId: string, isOn: boolean): void {
+  versionId?: string,
+): void {
+  const { view } = device();
+  const edit = isOn
+    ? unitAddition(view, downloaded, unitId, versionId)
+    : unitRemoval(view, downloaded, unitId);
   const failure = isOn ? 'The unit was not added' : 'The unit was not taken off';
-  void attempt(failure, () => device().edit(membershipEdit(downloaded, unitId, isOn)));
+  void attempt(failure, () => device().edit(edit));
 }
 
 /** The units in service at a site that this device holds. */
@@ -55,6 +53,7 @@ interface UnitSheetProps {
 export function UnitSheet({ unitId, ...sheet }: UnitSheetProps): ReactElement {
   const { downloaded } = useVisitForm();
   const { id, siteId, site } = downloaded;
+  const [versionId, setVersionId] = useState(downloaded.visit.templateVersionId);
   return (
     <DeviceFormSheet
       {...sheet}
@@ -62,11 +61,15 @@ export function UnitSheet({ unitId, ...sheet }: UnitSheetProps): ReactElement {
       recordType="equipment"
       recordId={unitId}
       create={unitId ? undefined : { values: { siteId }, draftId: id }}
-      alongWith={(recordId) => (unitId ? [] : [membershipEdit(downloaded, recordId, true)])}
+      alongWith={(recordId) =>
+        unitId ? [] : [unitAddition(device().view, downloaded, recordId, versionId)]
+      }
       title={unitId ? 'Edit unit' : 'New unit'}
       subtitle={unitId ? site.name : `It is added to ${site.name} and to this visit.`}
       submitLabel="Save unit"
-    />
+    >
+      {!unitId && <ChecklistPicker value={versionId} onChange={setVersionId} />}
+    </DeviceFormSheet>
   );
 }
 
@@ -79,16 +82,18 @@ interface OtherUnitsSheetProps {
 export function OtherUnitsSheet({ options, onAdded, onClose }: OtherUnitsSheetProps): ReactElement {
   const { downloaded } = useVisitForm();
   const [search, setSearch] = useState('');
+  const [versionId, setVersionId] = useState(downloaded.visit.templateVersionId);
   const found = matchingOptions(options, search);
 
   function add(unitId: string): void {
-    setUnitOnVisit(downloaded, unitId, true);
+    setUnitOnVisit(downloaded, unitId, true, versionId);
     onClose();
     onAdded(unitId);
   }
 
   return (
     <Sheet visible title="Add to this visit" subtitle={downloaded.site.name} onClose={onClose}>
+      <ChecklistPicker value={versionId} onChange={setVersionId} />
       {options.length > 6 && (
         <TextField label="Search units" icon={SearchIcon} value={search} onChangeText={setSearch} />
       )}

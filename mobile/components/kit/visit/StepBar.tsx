@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { joined } from '@emw/core/utils/text';
 import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
@@ -17,7 +18,7 @@ function StepProgress({ step }: { step: Step }): ReactElement {
   const count = useAnswerCount(step);
   return (
     <Row>
-      <Text variant="caption">{doneText(count)}</Text>
+      <Text variant="caption">{step.unit?.notServiced ? NOT_SERVICED.label : doneText(count)}</Text>
       <Stack grow>
         <ProgressBar value={count.done} max={count.total} label="Items done" />
       </Stack>
@@ -61,7 +62,7 @@ export function StepBar({ steps, current, onOpen }: StepBarProps): ReactElement 
             <ChevronDownIcon color={colors.forest} size={18} />
           </Row>
           <Text variant="small" color="muted" align="center" numberOfLines={1}>
-            {joined([current.detail, position])}
+            {joined([position, current.detail])}
           </Text>
         </Tappable>
         <IconButton

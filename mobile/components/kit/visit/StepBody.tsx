@@ -4,6 +4,7 @@ import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { Button } from '@/components/ui/Button';
 import { ArrowRightIcon } from '@/constants/icons';
 import { space } from '@/constants/theme';
+import { Instructions } from './Instructions';
 import { JobStep } from './JobStep';
 import { NotesSection } from './Notes';
 import { PartsSection } from './Parts';
@@ -57,6 +58,7 @@ export function StepBody(props: StepBodyProps): ReactElement {
       contentContainerStyle={[columnStyle, styles.page]}
     >
       <VisitNotices />
+      <Instructions always={current.id === JOB_STEP} />
       {current.id === JOB_STEP ? (
         <JobStep steps={listsSteps ? steps.slice(1) : []} onOpen={onOpen} />
       ) : (

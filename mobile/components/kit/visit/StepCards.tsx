@@ -1,20 +1,34 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { entryIdOf } from '@emw/core/records/fieldWork';
+import { joined } from '@emw/core/utils/text';
 import { unparsedReadingsOf } from '@emw/core/sync/device/refusedText';
-import { answerCountOf, type AnswerCount } from '@emw/core/sync/device/visits';
+import { answerCountOf, type AnswerCount, type VisitUnit } from '@emw/core/sync/device/visits';
+import { matchingOptions } from '@/components/kit/form/options';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { IconTile } from '@/components/ui/IconTile';
+import { InPortions } from '@/components/ui/InPortions';
 import { Row, Stack } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
-import { ChevronRightIcon, ClipboardCheckIcon, MapPinIcon, XIcon } from '@/constants/icons';
+import { TextField } from '@/components/ui/TextField';
+import {
+  BanIcon,
+  ChevronRightIcon,
+  ClipboardCheckIcon,
+  MapPinIcon,
+  SearchIcon,
+  XIcon,
+} from '@/constants/icons';
 import { colors, sizes } from '@/constants/theme';
 import { useDevice } from '@/stores/device';
 import { StepNumber } from './StepNumber';
-import { JOB_STEP, type Step } from './steps';
+import { JOB_STEP, WRAP_UP_STEP, type Step } from './steps';
 import { CoverageBadges } from './UnitFacts';
 import { useVisitForm } from './visitForm';
+
+const SEARCH_FROM = 12;
 
 /** Of the step's unit, or of the whole visit for a step that has none. */
 export function useAnswerCount({ unit }: Step): AnswerCount {
@@ -41,10 +55,10 @@ function StepTitle({ step, lead }: { step: Step; lead: ReactElement }): ReactEle
   );
 }
 
-function UnitSummary({ step }: { step: Step }): ReactElement {
+function UnitSummary({ step, unit }: { step: Step; unit: VisitUnit }): ReactElement {
   const { downloaded, locked } = useVisitForm();
   const { failed, toFix } = useDevice((engine) => ({
-    failed: downloaded.template.items.filter(
+    failed: unit.items.filter(
       ({ id: itemId, kind }) =>
         kind === 'check' &&
         engine.view.get('entry', entryIdOf({ visitId: downloaded.id, unitId: step.id, itemId }))
@@ -63,18 +77,21 @@ function UnitSummary({ step }: { step: Step }): ReactElement {
         lead={<StepNumber number={number} done={count.done === count.total} />}
       />
       <Row wrap gap="xs">
+        {unit.notServiced && <Badge tone="warning" icon={BanIcon} label={NOT_SERVICED.label} />}
         {failed > 0 && <Badge tone="danger" icon={XIcon} label={`${failed} failed`} />}
         {toFix > 0 && <Badge tone="warning" label={`${toFix} to fix`} />}
-        {step.unit?.equipment && <CoverageBadges unitId={step.id} />}
+        {unit.equipment && <CoverageBadges unitId={step.id} />}
       </Row>
-      <Row>
-        <Stack grow aria-hidden>
-          <ProgressBar value={count.done} max={count.total} label={step.title} />
-        </Stack>
-        <Text variant="caption" color="muted">
-          {doneText(count)}
-        </Text>
-      </Row>
+      {!unit.notServiced && (
+        <Row>
+          <Stack grow aria-hidden>
+            <ProgressBar value={count.done} max={count.total} label={step.title} />
+          </Stack>
+          <Text variant="caption" color="muted">
+            {doneText(count)}
+          </Text>
+        </Row>
+      )}
     </>
   );
 }
@@ -86,24 +103,46 @@ interface StepCardsProps {
 }
 
 export function StepCards({ steps, current, onOpen }: StepCardsProps): ReactElement {
+  const [search, setSearch] = useState('');
+  const units = steps.flatMap((step) => {
+    const { tag, serial } = step.unit?.equipment ?? {};
+    const detail = joined([step.detail, tag, serial]);
+    return step.unit ? { value: step.id, label: step.title, detail, step } : [];
+  });
+  const found = matchingOptions(units, search).map(({ step }) => step);
+  const cardOf = (step: Step): ReactElement => (
+    <Card
+      key={step.id}
+      outline={step === current ? 'success' : undefined}
+      onPress={() => onOpen(step.id)}
+    >
+      {step.unit ? (
+        <UnitSummary step={step} unit={step.unit} />
+      ) : (
+        <StepTitle
+          step={step}
+          lead={<IconTile icon={step.id === JOB_STEP ? MapPinIcon : ClipboardCheckIcon} />}
+        />
+      )}
+    </Card>
+  );
   return (
     <Stack gap="sm">
-      {steps.map((step) => (
-        <Card
-          key={step.id}
-          outline={step === current ? 'success' : undefined}
-          onPress={() => onOpen(step.id)}
-        >
-          {step.unit ? (
-            <UnitSummary step={step} />
-          ) : (
-            <StepTitle
-              step={step}
-              lead={<IconTile icon={step.id === JOB_STEP ? MapPinIcon : ClipboardCheckIcon} />}
-            />
-          )}
-        </Card>
-      ))}
+      {steps.filter(({ id }) => id === JOB_STEP).map(cardOf)}
+      {units.length >= SEARCH_FROM && (
+        <TextField
+          label="Find a unit"
+          hideLabel
+          placeholder="Find a unit"
+          icon={SearchIcon}
+          autoCorrect={false}
+          value={search}
+          onChangeText={setSearch}
+        />
+      )}
+      {found.length === 0 && <Text color="muted">Nothing found.</Text>}
+      <InPortions items={found}>{cardOf}</InPortions>
+      {steps.filter(({ id }) => id === WRAP_UP_STEP).map(cardOf)}
     </Stack>
   );
 }

@@ -10,15 +10,21 @@ import {
 import { FlatList, Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { Stack } from '@/components/ui/Layout';
+import { Section } from '@/components/ui/Section';
+import { device } from '@/stores/device';
+import { Instructions } from './Instructions';
 import { ItemCard } from './ItemCard';
 import type { Focusable } from './ReadingAnswer';
 import { RowHeights } from './rowHeights';
 import { rememberPlace } from './steps';
+import { UnitChoices } from './UnitChoices';
 import { UnitFacts } from './UnitFacts';
+import { itemRowsOf } from './unitRows';
 import { useVisitForm } from './visitForm';
 import { VisitNotices } from './VisitNotices';
 
-const ESTIMATES = { facts: 110, check: 146, reading: 240, text: 200, end: 800 };
+const ESTIMATES = { facts: 166, check: 146, reading: 240, text: 200, end: 800 };
+const TAKEN_OFF = 'Taken off this unit. These answers are kept, and are part of the report.';
 const SETTLING_MS = 700;
 const PLACE_DELAY_MS = 200;
 
@@ -34,15 +40,20 @@ interface UnitStepProps {
 /** One unit's items. Row 0 holds its facts and row n its item n; only the rows near are drawn. */
 export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps): ReactElement {
   const { downloaded } = useVisitForm();
-  const { items } = downloaded.template;
-  const rows = useMemo(() => ['facts', ...items.map(({ id }) => id), 'end'], [items]);
+  const itemRows = useMemo(
+    () => itemRowsOf(device().view, downloaded.id, unit),
+    [downloaded.id, unit],
+  );
+  const rows = useMemo(() => ['facts', ...itemRows.map(({ item }) => item.id), 'end'], [itemRows]);
   const first = Math.min(startAt, rows.length - 1);
   const list = useRef<FlatList<string>>(null);
   const [inputs] = useState(() => new Map<number, Focusable | null>());
-  const [heights] = useState(
-    () =>
-      new RowHeights([ESTIMATES.facts, ...items.map(({ kind }) => ESTIMATES[kind]), ESTIMATES.end]),
-  );
+  // Rows come and go with the unit's checklists, and one that stays is not measured again.
+  const [measured] = useState(() => new Map<string, number>());
+  const heights = useMemo(() => {
+    const kinds = ['facts', ...itemRows.map(({ item }) => item.kind), 'end'] as const;
+    return new RowHeights(kinds.map((kind, row) => measured.get(rows[row]!) ?? ESTIMATES[kind]));
+  }, [itemRows, rows, measured]);
   const settling = useRef(first > 0);
   const placeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -71,6 +82,7 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
 
   function measure(row: number, height: number): void {
     heights.measure(row, height);
+    measured.set(rows[row]!, heights.layoutOf(row).length);
     // The rows above the opening one turn out taller or shorter than their estimates.
     if (settling.current && row <= first) showRow(first);
   }
@@ -82,13 +94,22 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
   }
 
   function contentOf(row: number): ReactNode {
-    const item = items[row - 1];
-    if (item) return <ItemCard {...{ item, unit, inputs }} number={row} onNext={moveOn} />;
+    const { item, opens } = itemRows[row - 1] ?? {};
+    if (item) {
+      return (
+        <Stack gap="sm">
+          {opens && <Section title={opens.name} hint={opens.takenOff ? TAKEN_OFF : undefined} />}
+          <ItemCard {...{ item, unit, inputs }} number={row} onNext={moveOn} />
+        </Stack>
+      );
+    }
     if (row > 0) return <Stack>{children}</Stack>;
     return (
       <Stack gap="sm">
         <VisitNotices />
+        <Instructions />
         <UnitFacts unit={unit} />
+        <UnitChoices unit={unit} />
       </Stack>
     );
   }

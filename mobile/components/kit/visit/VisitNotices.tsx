@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { peopleOf } from '@emw/core/rules/crew';
 import { isFinished, placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import { ReportBanner } from '@/components/kit/report/ReportBanner';
 import { Banner } from '@/components/ui/Banner';
@@ -18,7 +19,7 @@ export function VisitNotices(): ReactElement {
   const { technicianId } = placeInCalendarOf(downloaded.visit);
   const finished = isFinished(downloaded.visit);
   const role = useRole();
-  const isMine = useSession(({ me }) => me?.member.id === technicianId);
+  const isMine = useSession(({ me }) => peopleOf(downloaded.visit).includes(me?.member.id ?? ''));
   const conflicts = useDevice(({ view }) =>
     view.conflictsToReview().filter(({ visitId }) => visitId === downloaded.id),
   );

@@ -5,6 +5,7 @@ import { joined } from '@emw/core/utils/text';
 import type { DownloadedVisit, VisitUnit } from '@emw/core/sync/device/visits';
 import { visitScope } from '@emw/core/sync/scopes';
 import { device } from '@/stores/device';
+import { itemRowsOf } from './unitRows';
 
 export const JOB_STEP = 'job';
 export const WRAP_UP_STEP = 'wrap-up';
@@ -17,14 +18,15 @@ export interface Step {
   unit?: VisitUnit;
 }
 
-export const stepsOf = ({ units, template }: DownloadedVisit): Step[] => [
+export const stepsOf = ({ units }: DownloadedVisit): Step[] => [
   { id: JOB_STEP, title: 'The job', detail: 'Site, contact and history' },
   ...units.map((unit) => ({
     id: unit.id,
     title: unit.name,
-    detail: unit.equipment
-      ? joined([unit.equipment.location, unit.takenOff ? 'Taken off this visit' : null])
-      : template.name,
+    detail: joined([
+      unit.equipment?.location,
+      unit.takenOff ? 'Taken off this visit' : unit.checklists.map(({ name }) => name).join(', '),
+    ]),
     unit,
   })),
   { id: WRAP_UP_STEP, title: 'Wrap up', detail: 'Findings, work done, photos, times' },
@@ -68,7 +70,9 @@ export function usePlace(downloaded: DownloadedVisit): [Opening, (step: string) 
   const [followed, setFollowed] = useState<string>();
   if (named !== followed) {
     setFollowed(named);
-    if (unit) jump(unit, downloaded.template.items.findIndex(({ id }) => id === item) + 1);
+    const opened = downloaded.units.find(({ id }) => id === unit);
+    const rows = opened ? itemRowsOf(device().view, downloaded.id, opened) : [];
+    if (unit) jump(unit, rows.findIndex((row) => row.item.id === item) + 1);
   }
   useEffect(() => {
     if (!unit) return;

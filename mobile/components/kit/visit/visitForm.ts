@@ -22,7 +22,12 @@ export function useDownloadedVisit(visitId: string): DownloadedVisit | null {
         const downloaded = downloadedVisitOf(view, visitId);
         if (!downloaded) return null;
         const { units, ...records } = downloaded;
-        return [records, ...units].flatMap((part): unknown[] => Object.values(part));
+        const ofUnits = units.map(({ checklists, items, ...unit }) => ({
+          ...unit,
+          // Made anew on each call, from versions that never change.
+          checklists: `${checklists.map(({ id }) => id)} ${items.length}`,
+        }));
+        return [records, ...ofUnits].flatMap((part): unknown[] => Object.values(part));
       },
       [visitId],
     ),

@@ -6,7 +6,7 @@ import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import { selectJson, selectRows } from '../../database/batchedReads';
 import { toInstant } from '../../models/columns';
 import { conflicts } from '../../models/sync';
-import { calendarEnd, calendarMember, calendarStart } from '../../models/work';
+import { calendarEnd, calendarStart, isInCalendarOf } from '../../models/work';
 import { members } from '../../models/workspaces';
 import { workspaceAt } from '../actor';
 import { describeConflicts } from '../records/conflicts';
@@ -56,7 +56,7 @@ const schedule: StampedKind = {
           cardinality(visit.equipment_ids) as "unitCount"
         from (
           select *, ${calendarStart} as starts, ${calendarEnd} as ends from visits
-          where workspace_id = ${workspaceId} and ${calendarMember} = ${memberId}
+          where workspace_id = ${workspaceId} and ${isInCalendarOf(memberId)}
             and ${calendarStart} < ${daysOn(DAYS_AHEAD + 1)}
             and (${calendarStart} >= ${daysOn(-DAYS_BACK)}
               or status in ('planned', 'in_progress', 'completed'))

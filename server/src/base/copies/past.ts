@@ -3,7 +3,7 @@ import type { PastReadings, PastVisit } from '@emw/core/records/stored';
 import { siteScope, visitScope } from '@emw/core/sync/scopes';
 import type { CopyRecord } from '@emw/core/sync/wire';
 import { sql, type SQL } from 'drizzle-orm';
-import { groupBy, keyBy } from 'es-toolkit';
+import { groupBy, keyBy, memoize } from 'es-toolkit';
 import { selectJson } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import { toInstant } from '../../models/columns';
@@ -128,7 +128,7 @@ export const pastVisits: StampedKind = {
 export interface EarlierWanted {
   unitId: string;
   before: string;
-  /** How many of each item and unit of measure. */
+  /** How many of each item, and of each label, in each unit of measure. */
   depth: number;
 }
 
@@ -143,12 +143,15 @@ function latestBefore(
       right.performedAt.localeCompare(left.performedAt) || (left.visitId < right.visitId ? -1 : 1),
   );
   const latest = newestFirst.flatMap((past) => {
-    const kept = Object.entries(past.readings).filter(([itemId, [, measure]]) => {
-      const count = counts.get(`${itemId} ${measure}`) ?? { all: 0, earlier: 0 };
-      counts.set(`${itemId} ${measure}`, count);
+    const isWanted = memoize((series: string): boolean => {
+      const count = counts.get(series) ?? { all: 0, earlier: 0 };
+      counts.set(series, count);
       count.all += 1;
       return past.performedAt < before && ++count.earlier <= depth;
     });
+    const kept = Object.entries(past.readings).filter(([itemId, [, measure, label]]) =>
+      [itemId, label].map((name) => isWanted(JSON.stringify([name, measure]))).includes(true),
+    );
     return kept.length > 0 ? { ...past, readings: Object.fromEntries(kept) } : [];
   });
   const isShort = [...counts.values()].some(

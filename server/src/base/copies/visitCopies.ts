@@ -25,24 +25,33 @@ const template: LiveKind = {
   async read({ rows: { db, workspaceId } }, visitIds) {
     const used = await selectJson<{ ownerId: string; key: string }>(
       db,
-      sql`select id as "ownerId", template_version_id || '/' || (
-          select version = (select current_version from templates
-            where workspace_id = ${workspaceId} and id = template_id)
-          from template_versions where workspace_id = ${workspaceId} and id = template_version_id
+      sql`select id as "ownerId", (
+          select string_agg(used.id || '/' || (
+              select version = (select current_version from templates
+                where workspace_id = ${workspaceId} and id = template_id)
+              from template_versions where workspace_id = ${workspaceId} and id = used.id
+            ), ',' order by used.id)
+          from (select template_version_id union select (named #>> '{}')::uuid
+            from jsonb_path_query(jsonb_build_array(unit_templates, former_templates), '$[*].*[*]') as named
+          ) as used(id)
         ) as key
         from visits where workspace_id = ${workspaceId} and ${isAnyOf(sql`id`, visitIds)}`,
     );
     return used.map((section) => ({ ...section, print: printOf(section.key) }));
   },
   async fill({ rows }, sections) {
-    const used = sections.map(({ key }) => key.split('/') as [id: string, isCurrent: string]);
+    const used = sections.map(({ key }) =>
+      key.split(',').map((one) => one.split('/') as [id: string, isCurrent: string]),
+    );
     await rows.loadIds(
       'templateVersion',
-      used.map(([id]) => id),
+      used.flat().map(([id]) => id),
     );
-    return used.map(([id, isCurrent]) => [
-      copiedTemplate(rows.get('templateVersion', id)!, isCurrent === 'true'),
-    ]);
+    return used.map((ofVisit) =>
+      ofVisit.map(([id, isCurrent]) =>
+        copiedTemplate(rows.get('templateVersion', id)!, isCurrent === 'true'),
+      ),
+    );
   },
 };
 

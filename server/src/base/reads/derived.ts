@@ -1,7 +1,11 @@
+import { itemOfEntry, versionIdsOfVisit } from '@emw/core/records/checklists';
 import type { RecordType, Values } from '@emw/core/records/registry';
-import { sortBy, uniqBy } from 'es-toolkit';
+import { peopleOf } from '@emw/core/rules/crew';
+import { pastValueOf } from '@emw/core/rules/previousValues';
+import { pick, sortBy, uniqBy } from 'es-toolkit';
 import { createHash } from 'node:crypto';
 import { loadEarlierReadings } from '../copies/past';
+import { loadChecklists } from '../records/checklists';
 import { loadChildren } from '../records/children';
 import type { RowCache } from '../records/rowCache';
 import type { Row } from '../records/tables';
@@ -15,7 +19,7 @@ type Derivation<T extends RecordType> = (
 /** Fields that are answered but not stored. A new record may carry them, to no effect. */
 export const DERIVED_FIELDS: Partial<Record<RecordType, string[]>> = {
   equipment: ['coverageIds'],
-  visit: ['rev'],
+  visit: ['rev', 'people', 'templates'],
 };
 
 const withCoverage: Derivation<'equipment'> = async ({ db, workspaceId }, units) => {
@@ -32,12 +36,24 @@ function revOf({ revs, status }: Row<'visit'>): string {
   return createHash('sha256').update(state).digest('hex').slice(0, 16);
 }
 
+const withPeopleAndTemplates: Derivation<'visit'> = async (rows, visits) => {
+  await Promise.all([
+    loadChecklists(rows, visits),
+    rows.loadIds('member', visits.flatMap(peopleOf)),
+  ]);
+  return (visit) => ({
+    rev: revOf(visit),
+    people: peopleOf(visit).map((id) => ({ id, name: rows.get('member', id)?.name })),
+    templates: versionIdsOfVisit(visit).map((id) =>
+      pick(rows.get('templateVersion', id)!, ['id', 'templateId', 'name', 'version']),
+    ),
+  });
+};
+
 const withPreviousValue: Derivation<'entry'> = async (rows, entries) => {
   const readings = entries.filter(({ measure }) => measure !== null);
-  await rows.loadIds(
-    'visit',
-    readings.map(({ visitId }) => visitId),
-  );
+  const visitIds = readings.map(({ visitId }) => visitId);
+  await loadChecklists(rows, await rows.loadIds('visit', visitIds));
   const unitKeyOf = ({ visitId, unitId }: Row<'entry'>): string => `${visitId}:${unitId}`;
   const units = uniqBy(readings, unitKeyOf);
   const found = await loadEarlierReadings(
@@ -49,11 +65,10 @@ const withPreviousValue: Derivation<'entry'> = async (rows, entries) => {
   );
   const earlierOn = new Map(units.map((entry, position) => [unitKeyOf(entry), found[position]]));
   return (entry) => {
-    const { itemId, measure } = entry;
-    const earlier = earlierOn
-      .get(unitKeyOf(entry))
-      ?.findLast((past) => past.readings[itemId]?.[1] === measure);
-    return { unit: measure || null, previousValue: earlier?.readings[itemId]?.[0] ?? null };
+    const item = entry.measure === null ? undefined : itemOfEntry(rows.find, entry);
+    const earlier = earlierOn.get(unitKeyOf(entry)) ?? [];
+    const values = earlier.flatMap((past) => (item && pastValueOf(past, item)) ?? []);
+    return { unit: entry.measure || null, previousValue: values.at(-1) ?? null };
   };
 };
 
@@ -62,7 +77,7 @@ const DERIVATIONS: { [T in RecordType]?: Derivation<T> } = {
     async () =>
     ({ workspaceId }) => ({ workspaceId }),
   equipment: withCoverage,
-  visit: async () => (visit) => ({ rev: revOf(visit) }),
+  visit: withPeopleAndTemplates,
   entry: withPreviousValue,
 };
 

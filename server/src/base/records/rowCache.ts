@@ -1,7 +1,6 @@
 import { entryIdOf } from '@emw/core/records/fieldWork';
-import { isRecordType, type Values } from '@emw/core/records/registry';
+import { isRecordType, type RecordLookup, type Values } from '@emw/core/records/registry';
 import { referencesOf } from '@emw/core/records/relations';
-import type { RecordLookup } from '@emw/core/records/subjects';
 import { recordKeyOf } from '@emw/core/sync/wire';
 import { and, eq } from 'drizzle-orm';
 import { groupBy, memoize } from 'es-toolkit';
@@ -80,7 +79,7 @@ export class RowCache {
     const parents = addresses.flatMap(({ recordType, recordId }) => {
       const values = this.find(recordType, recordId) ?? {};
       const references = isRecordType(recordType) ? referencesOf(recordType, recordId, values) : [];
-      return references.filter(({ field }) => !Array.isArray(values[field]));
+      return references.filter(({ field }) => typeof values[field] !== 'object');
     });
     await this.loadWithParents(
       [...new Map(parents.map((p) => [recordKeyOf(p), p])).values()],

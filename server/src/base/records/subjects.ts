@@ -1,6 +1,8 @@
-import { definitionOf, type RecordType } from '@emw/core/records/registry';
+import { entryAddressOf } from '@emw/core/records/fieldWork';
+import type { RecordType } from '@emw/core/records/registry';
 import type { FieldSubject } from '@emw/core/records/stored';
-import { subjectOf } from '@emw/core/records/subjects';
+import { recordsNamedIn, subjectOf } from '@emw/core/records/subjects';
+import { loadChecklists } from './checklists';
 import type { RowCache } from './rowCache';
 
 // From a signature, through its report and visit, to the request that gives the title.
@@ -11,12 +13,10 @@ export async function subjectsOf<
   F extends { recordType: RecordType; recordId: string; field: string },
 >(rows: RowCache, fields: F[], valuesOf: (field: F) => unknown[]): Promise<FieldSubject[]> {
   await rows.loadWithParents(fields, STEPS_TO_A_TITLE);
-  await rows.load(
-    fields.flatMap((field) => {
-      const recordType = definitionOf(field.recordType).references?.[field.field];
-      const ids = recordType ? valuesOf(field).flat() : [];
-      return ids.map((id) => ({ recordType: recordType ?? '', recordId: String(id) }));
-    }),
+  await rows.load(fields.flatMap((field) => recordsNamedIn(field, valuesOf(field))));
+  const visitIds = fields.flatMap(({ recordType, recordId }) =>
+    recordType === 'entry' ? entryAddressOf(recordId).visitId : [],
   );
+  await loadChecklists(rows, await rows.loadIds('visit', visitIds));
   return fields.map((field) => subjectOf(rows.find, field, valuesOf(field)));
 }

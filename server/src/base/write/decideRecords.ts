@@ -5,6 +5,7 @@ import {
   type RecordType,
 } from '@emw/core/records/registry';
 import { recordRefusalOf, type ProposedWrite } from '@emw/core/rules/writeRules';
+import { loadChecklists } from '../records/checklists';
 import type { ConflictLedger } from './conflicts';
 import type { RecordRule, WriteContext } from './context';
 import { FieldHistory } from './fieldHistory';
@@ -19,11 +20,11 @@ export const standing = (writes: RecordWrite[]): RecordWrite[] =>
 /** The rules that a device has already asked. */
 async function checkWriteRules(context: WriteContext, writes: RecordWrite[]): Promise<void> {
   const { rows } = context;
-  const visits = writes.flatMap(({ address }) => rows.get('visit', address?.visitId ?? '') ?? []);
-  await rows.loadIds(
-    'templateVersion',
-    visits.map(({ templateVersionId }) => templateVersionId),
+  const visits = writes.flatMap(
+    ({ type, id, address }) =>
+      rows.get('visit', type === 'visit' ? id : (address?.visitId ?? '')) ?? [],
   );
+  await loadChecklists(rows, visits);
   for (const write of writes) {
     const { id, before, after } = write;
     const differing = write.decided.filter(({ decision }) => decision !== 'unchanged');

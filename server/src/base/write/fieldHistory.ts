@@ -1,4 +1,10 @@
-import { isIdList, listAfter, listEditBetween, type ListEdit } from '@emw/core/records/lists';
+import {
+  isIdList,
+  listAfter,
+  listEditBetween,
+  type IdList,
+  type ListEdit,
+} from '@emw/core/records/lists';
 import { definitionOf } from '@emw/core/records/registry';
 import { visitIdOf } from '@emw/core/records/relations';
 import { fieldKeyOf, type Change, type FieldAddress } from '@emw/core/sync/wire';
@@ -86,10 +92,10 @@ export class FieldHistory {
   }
 
   /** What a whole list does to the one that it is based on. Undefined if that one is not known. */
-  listEditOf(write: RecordWrite, change: Change, sent: string[]): ListEdit | undefined {
+  listEditOf(write: RecordWrite, change: Change, sent: IdList): ListEdit | undefined {
     const { field, baseRev } = change;
     if (baseRev === (write.values.revs[field] ?? null)) {
-      return listEditBetween(write.values[field] as string[], sent);
+      return listEditBetween(write.values[field] as IdList, sent);
     }
     const applied = this.linesOf(change).filter(({ outcome }) => outcome === 'applied');
     // A visit's first list is taken from its request, and has no rev.
@@ -100,8 +106,8 @@ export class FieldHistory {
     const shown = applied
       .slice(at + 1)
       .filter((line) => this.isOwn(line))
-      .map(({ oldValue, newValue }) => listEditBetween(oldValue as string[], newValue as string[]))
-      .reduce(listAfter, base);
+      .map(({ oldValue, newValue }) => listEditBetween(oldValue as IdList, newValue as IdList))
+      .reduce<IdList>(listAfter, base);
     return listEditBetween(shown, sent);
   }
 

@@ -1,5 +1,5 @@
 import { fieldErrorsOf } from '@emw/core/records/fields';
-import { isIdList, listAfter, listEditWithout } from '@emw/core/records/lists';
+import { isIdList, listAfter, listEditWithout, type IdList } from '@emw/core/records/lists';
 import { canCreate, canRead } from '@emw/core/records/permissions';
 import { definitionOf, fieldLabelOf, fieldSchemaOf } from '@emw/core/records/registry';
 import {
@@ -40,10 +40,11 @@ function mergedListOf(
   change: Change,
   value: unknown,
   past: FieldHistory,
-): string[] | undefined {
+): IdList | undefined {
   const list = write.values[change.field];
-  if (!isIdList(write.type, change.field, list) || !Array.isArray(value)) return undefined;
-  const edit = change.listEdit ?? past.listEditOf(write, change, value as string[]);
+  if (!isIdList(write.type, change.field, list) || !isIdList(write.type, change.field, value))
+    return undefined;
+  const edit = change.listEdit ?? past.listEditOf(write, change, value);
   const refusedIds = write.refusedChanges.get(change)?.ids ?? [];
   return edit && listAfter(list, listEditWithout(edit, refusedIds));
 }

@@ -18,6 +18,20 @@ const ISSUED_ANSWERS = String.raw`
       '$.units[*] ? (@.id.type() == "string" && @.answers.type() == "object")') as unit,
     jsonb_each(unit -> 'answers') as answer`;
 
+/** Those of them that are readings, by unit. An item reads as its unit first had it (`itemOfEntry`). */
+const READINGS = `
+  select unit_id, jsonb_object_agg(item ->> 'id', jsonb_build_array(
+    answers -> (item ->> 'id'), coalesce(item ->> 'unit', ''), item -> 'label') order by place desc) as readings
+  from (select unit_id, jsonb_object_agg(item_id, value) as answers from (${ISSUED_ANSWERS}) as answer
+      where value <> 'na' and unit_id is not null and item_id is not null group by unit_id) as unit,
+    jsonb_array_elements_text(coalesce(former_templates -> unit_id, '[]')
+      || coalesce(unit_templates -> unit_id, jsonb_build_array(template_version_id)))
+      with ordinality as had(version_id, place),
+    lateral (select items from template_versions
+      where workspace_id = workspace and id = version_id::uuid offset 0) as checklist,
+    jsonb_array_elements(items) as item
+  where item ->> 'kind' = 'reading' and answers ? (item ->> 'id') group by unit_id`;
+
 /** The rows of `copies.past` that the newest reports of `visit_ids` call for. */
 const ISSUED = `
   select visit.id as visit_id, unit_id, coalesce(started_at, start_at) as performed_at,
@@ -26,19 +40,13 @@ const ISSUED = `
   from (select * from visits where workspace_id = workspace and id = any(visit_ids) offset 0) as visit,
     lateral (select content, work_at_arrival from reports
       where workspace_id = workspace and visit_id = visit.id order by version desc limit 1) as report,
-    lateral (select jsonb_object_agg(item ->> 'id', coalesce(item ->> 'unit', '')) as measures
-      from template_versions, jsonb_array_elements(items) as item
-      where workspace_id = workspace and id = visit.template_version_id
-        and item ->> 'kind' = 'reading') as template,
-    lateral (select jsonb_object_agg(unit_id, readings) as by_unit from (
-      select unit_id, jsonb_object_agg(item_id, jsonb_build_array(value, measures -> item_id)) as readings
-      from (${ISSUED_ANSWERS}) as answer
-      where measures ? item_id and value <> 'na' group by unit_id) as unit) as issued,
+    lateral (select jsonb_object_agg(unit_id, readings) as by_unit from (${READINGS}) as unit) as issued,
     lateral (select unit_id from copies.named_units
       where workspace_id = workspace and visit_id = visit.id offset 0) as named`;
 
-/** Readings that follow one another on a unit. Matching by label would change only this. */
-const SERIES = 'reading.key, reading.value ->> 1';
+/** How many visits back a reading is on its unit, among those of its item or of its label. */
+const ageBy = (series: string): string => `dense_rank() over (
+  partition by unit_id, ${series}, reading.value ->> 1 order by performed_at desc, visit_id)`;
 
 /**
  * A new row can only push older ones out, so the rows marked by `condition` are enough to rank.
@@ -96,8 +104,8 @@ export const PAST_DEFINITIONS = [
       select unit_id, visit_id,
         jsonb_object_agg(key, value) filter (where age <= ${READINGS_IN_A_TREND}) as trend
       from (
-        select unit_id, visit_id, reading.*, row_number() over (
-          partition by unit_id, ${SERIES} order by performed_at desc, visit_id) as age
+        select unit_id, visit_id, reading.*,
+          least(${ageBy('reading.key')}, ${ageBy('reading.value ->> 2')}) as age
         from ${candidates('trend is not null')}, jsonb_each(readings) as reading) as reading
       group by unit_id, visit_id) as ranked
     where ${IS_RANKED_ROW} and past.trend is distinct from ranked.trend;
@@ -123,7 +131,7 @@ export const PAST_WATCHES: Watch[] = [
   {
     table: 'visits',
     only: 'update',
-    columns: ['id', 'started_at', 'start_at', 'equipment_ids'],
+    columns: ['id', 'started_at', 'start_at', 'equipment_ids', 'unit_templates'],
     keeps: keepPastOf('id'),
   },
 ];

@@ -179,9 +179,12 @@ const SITE_WATCHES: Watch[] = [
   },
 ];
 
+/** In the schedule of each of its `peopleOf`. */
 const scheduleStamps = (row: string, joins = ''): string[] => [
   stamp(
-    me(`coalesce(${row}.performed_by, ${row}.technician_id)`),
+    me(`unnest(case when ${row}.performed_by is not null and ${row}.worked_by <> '{}'
+      then ${row}.worked_by
+      else coalesce(${row}.performed_by, ${row}.technician_id) || ${row}.helper_ids end)`),
     named('scheduleItem', `${row}.id`),
     joins,
   ),

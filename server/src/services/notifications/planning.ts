@@ -1,5 +1,7 @@
 import type { Notice } from '@emw/core/records/notifications';
+import { crewOf, peopleOf } from '@emw/core/rules/crew';
 import { isFinished, placeInCalendarOf } from '@emw/core/rules/finishedVisits';
+import { difference } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import type { WriteContext } from '../../base/write/context';
 import type { RecordWrite } from '../../base/write/recordWrite';
@@ -17,37 +19,57 @@ function newsOf(
   const job = `"${rows.get('request', after.requestId)?.title}"`;
   const was = before?.cancelReason === null ? before : undefined;
 
+  const tell = (memberIds: string[], kind: News['kind'], message: string): News[] =>
+    memberIds.map((memberId) => ({ memberId, kind, message }));
+
   if (after.cancelReason !== null) {
     if (!was) return [];
-    const { technicianId, startAt } = placeInCalendarOf(was);
-    const message = `${job} on ${timeOf(startAt)} was cancelled: ${after.cancelReason}`;
-    return [{ memberId: technicianId, kind: 'visit_cancelled', message }];
+    const message = `${job} on ${timeOf(placeInCalendarOf(was).startAt)} was cancelled: ${after.cancelReason}`;
+    return tell(peopleOf(was), 'visit_cancelled', message);
   }
-  if (!was && before?.technicianId === after.technicianId) {
-    const { technicianId, startAt } = placeInCalendarOf(after);
+  const visit = `${job} on ${timeOf(placeInCalendarOf(after).startAt)}`;
+  const technician = rows.get('member', after.technicianId)?.name ?? 'a colleague';
+  const [lead, ...helpers] = crewOf(after) as [string, ...string[]];
+  const [formerLead, ...formerHelpers] = before ? crewOf(before) : [];
+  const newLead = lead === formerLead ? [] : [lead];
+  const newHelpers = difference(helpers, formerHelpers);
+  const staying = difference(peopleOf(after), [...newLead, ...newHelpers]);
+  const joining = [
+    ...tell(newLead, 'visit_assigned', `${visit} was assigned to you.`),
+    ...tell(newHelpers, 'visit_assigned', `You are to help ${technician} with ${visit}.`),
+  ];
+  if (!was) {
     const rest = isFinished(after) ? ' Your work on it counts.' : '';
-    const message = `${job} on ${timeOf(startAt)} is no longer cancelled.${rest}`;
     // Of the cancellation's kind, so that it replaces one that is still unread.
-    return [{ memberId: technicianId, kind: 'visit_cancelled', message }];
+    return [
+      ...joining,
+      ...tell(staying, 'visit_cancelled', `${visit} is no longer cancelled.${rest}`),
+    ];
   }
-  const memberId = after.technicianId;
-  if (was?.technicianId === memberId) {
-    if (was.startAt === after.startAt && was.endAt === after.endAt) return [];
-    const message = `${job} was moved to ${timeOf(after.startAt)} until ${timeOf(after.endAt, 'HH:mm')}.`;
-    return [{ memberId, kind: 'visit_moved', message }];
-  }
-  const assigned: News = {
-    memberId,
-    kind: 'visit_assigned',
-    message: `${job} on ${timeOf(after.startAt)} was assigned to you.`,
-  };
-  if (!was) return [assigned];
-  const successor = rows.get('member', memberId)?.name ?? 'a colleague';
-  const message = `${job} on ${timeOf(was.startAt)} was given to ${successor}.`;
-  return [assigned, { memberId: was.technicianId, kind: 'visit_reassigned', message }];
+
+  const formerVisit = `${job} on ${timeOf(was.startAt)}`;
+  const leaving = (memberIds: string[]): string[] => difference(memberIds, crewOf(after));
+  const isMoved = was.startAt !== after.startAt || was.endAt !== after.endAt;
+  const moved = `${job} was moved to ${timeOf(after.startAt)} until ${timeOf(after.endAt, 'HH:mm')}.`;
+  const isInstructed = after.instructions !== null && after.instructions !== was.instructions;
+  return [
+    ...joining,
+    ...tell(
+      leaving([was.technicianId]),
+      'visit_reassigned',
+      `${formerVisit} was given to ${technician}.`,
+    ),
+    ...tell(
+      leaving(formerHelpers),
+      'visit_reassigned',
+      `You are no longer needed for ${formerVisit}.`,
+    ),
+    ...tell(isMoved ? staying : [], 'visit_moved', moved),
+    ...tell(isInstructed ? staying : [], 'visit_instructed', `${visit} has new instructions.`),
+  ];
 }
 
-/** Tells technicians what someone else did to their schedule. */
+/** Tells technicians and helpers what someone else did to their schedule. */
 export async function notifyOfPlanning(
   context: WriteContext,
   writes: RecordWrite<'visit'>[],

@@ -1,4 +1,8 @@
-import { COMMISSIONING_TEMPLATE, SERVICE_TEMPLATE } from '@emw/core/records/starterTemplates';
+import {
+  CALL_OUT_TEMPLATE,
+  COMMISSIONING_TEMPLATE,
+  SERVICE_TEMPLATE,
+} from '@emw/core/records/starterTemplates';
 import type { Db } from '../../database/db';
 import { publishTemplate } from './templates';
 
@@ -7,7 +11,7 @@ export async function createStarterTemplates(
   workspaceId: string,
   now: Date,
 ): Promise<void> {
-  for (const template of [SERVICE_TEMPLATE, COMMISSIONING_TEMPLATE]) {
+  for (const template of [SERVICE_TEMPLATE, COMMISSIONING_TEMPLATE, CALL_OUT_TEMPLATE]) {
     await publishTemplate(db, workspaceId, template, now);
   }
 }

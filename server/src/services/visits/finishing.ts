@@ -1,5 +1,7 @@
+import { crewOf, workerIdsOf } from '@emw/core/rules/crew';
 import { completesOwnWork, isFinished } from '@emw/core/rules/finishedVisits';
 import { eq } from 'drizzle-orm';
+import { difference } from 'es-toolkit';
 import type { Row } from '../../base/records/tables';
 import type { WriteContext } from '../../base/write/context';
 import type { RecordWrite } from '../../base/write/recordWrite';
@@ -10,7 +12,7 @@ import { notify } from '../notifications/notify';
 import { refreshRequests } from '../requests/status';
 import { loadFormerPlans } from './replanning';
 
-/** The office says in the report whose work it was. The assignment may have changed since. */
+/** Without `workedBy`, the office says in the report whose work it was. The assignment may have changed since. */
 async function performerOf(
   context: WriteContext,
   visit: Row<'visit'>,
@@ -18,6 +20,8 @@ async function performerOf(
 ): Promise<string> {
   const { tx, workspaceId, memberId, role } = context;
   const issuerId = memberId ?? visit.technicianId;
+  if (visit.workedBy.length > 0 || visit.helperIds.includes(issuerId))
+    return workerIdsOf(visit)[0]!;
   if (completesOwnWork(role)) return issuerId;
   const team = await tx.select().from(members).where(eq(members.workspaceId, workspaceId));
   const named = team.filter(({ name }) => name.normalize() === namedInReport).map(({ id }) => id);
@@ -46,15 +50,15 @@ export async function creditFinishedVisits(
     finished.flatMap(({ cancelReason, requestId }) => (cancelReason === null ? [] : requestId)),
   );
 
-  const takenOver = finished.filter(
-    (visit) => visit.performedBy !== visit.technicianId && visit.cancelReason === null,
-  );
-  for (const { id, requestId, technicianId, performedBy } of takenOver) {
+  for (const visit of finished.filter(({ cancelReason }) => cancelReason === null)) {
+    const { id, requestId, performedBy } = visit;
+    const to = difference(crewOf(visit), workerIdsOf(visit));
+    if (to.length === 0) continue;
     const [request] = await rows.loadIds('request', [requestId]);
     const [performer] = await rows.loadIds('member', [performedBy ?? '']);
     const message = `${performer?.name} has done "${request?.title}", so it is off your schedule.`;
     await notify(context, [
-      { to: [technicianId], kind: 'visit_reassigned', targetType: 'visit', targetId: id, message },
+      { to, kind: 'visit_reassigned', targetType: 'visit', targetId: id, message },
     ]);
   }
 }

@@ -1,5 +1,6 @@
 import { removedAmongOwners, removedRecordText } from '@emw/core/records/removal';
 import { unitIdOf } from '@emw/core/records/visitRecords';
+import { peopleOf } from '@emw/core/rules/crew';
 import { isFinished } from '@emw/core/rules/finishedVisits';
 import { dayAt } from '@emw/core/utils/calendar';
 import { groupBy } from 'es-toolkit';
@@ -46,7 +47,7 @@ function causeOf(
       .map(({ after }) => removedAmongOwners(rows.find, 'equipment', unitIdOf(after) ?? ''))
       .find(Boolean);
   if (removed) return `${removedRecordText(removed)} was removed`;
-  const isWriters = (visit.performedBy ?? visit.technicianId) === memberId;
+  const isWriters = peopleOf(visit).includes(memberId ?? '');
   if (!isWriters && former.wasWriters(visit.id)) return 'the visit was reassigned';
 
   const starts = former.startsOf(visit.id);

@@ -10,8 +10,10 @@ export interface FormerPlans {
   startsOf(visitId: string): string[];
 }
 
+const PLANNED = ['technicianId', 'helperIds', 'startAt'];
+
 // Most visits keep their first plan, and their history need not be read.
-const isLaterRev = (rev?: string | null): boolean => !rev?.startsWith('1-');
+const isLaterRev = (rev?: string | null): boolean => rev?.startsWith('1-') === false;
 
 /** What the writer may have been working to, before these visits were planned anew. */
 export async function loadFormerPlans(
@@ -19,7 +21,7 @@ export async function loadFormerPlans(
   visits: Row<'visit'>[],
 ): Promise<FormerPlans> {
   const visitIds = visits
-    .filter(({ revs }) => isLaterRev(revs.technicianId) || isLaterRev(revs.startAt))
+    .filter(({ revs }) => PLANNED.some((field) => isLaterRev(revs[field])))
     .map(({ id }) => id);
   if (visitIds.length === 0) return { wasWriters: () => false, startsOf: () => [] };
   const { subjectId: id, field, oldValue } = history;
@@ -30,12 +32,13 @@ export async function loadFormerPlans(
       and(
         eq(history.workspaceId, workspaceId),
         isAnyOf(id, visitIds),
-        isAnyOf(field, ['technicianId', 'startAt']),
+        isAnyOf(field, PLANNED),
         eq(history.outcome, 'applied'),
       ),
     );
   return {
-    wasWriters: (visitId) => changes.some((was) => was.id === visitId && was.oldValue === memberId),
+    wasWriters: (visitId) =>
+      changes.some((was) => was.id === visitId && [was.oldValue].flat().includes(memberId)),
     startsOf: (visitId) =>
       changes
         .filter((was) => was.id === visitId && was.field === 'startAt' && was.by !== memberId)

@@ -1,18 +1,14 @@
 import { requestReferenceOf } from '../../../records/names';
+import type { Editable } from '../../../records/registry';
+import { workerIdsOf } from '../../../rules/crew';
 import type { DeviceView } from '../types';
 import {
   earlierReadingsOf,
   downloadedVisitOf,
   type DownloadedVisit,
-  type VisitTimes,
   type VisitUnit,
 } from '../visits';
-import {
-  readContent,
-  REPORT_FORMAT,
-  type ReportContent,
-  type ReportUnit,
-} from '../../../report/content';
+import { REPORT_FORMAT, type ReportContent, type ReportUnit } from '../../../report/content';
 import { ContentError } from '../../../records/normalForm';
 import { downloadedWorkOf, itemsOf, versionsOf } from './downloaded';
 import { latestOf } from '../../../report/versions';
@@ -28,11 +24,11 @@ function referenceOf({ id, request }: DownloadedVisit): string {
 function unitOf(
   view: DeviceView,
   downloaded: DownloadedVisit,
-  { id, name, equipment }: VisitUnit,
+  { id, name, equipment, items }: VisitUnit,
   recorded: ReadonlyMap<string, WorkAnswer>,
 ): ReportUnit {
   const answers: ReportUnit['answers'] = {};
-  for (const item of downloaded.template.items) {
+  for (const item of items) {
     const { value = null, note = null } = recorded.get(`${id}:${item.id}`) ?? {};
     const [previous = null] =
       item.kind === 'reading'
@@ -55,30 +51,17 @@ export interface NewVersion {
   id: string;
   /** Needed once the visit has a version, and ignored before. */
   correctionReason?: string | null;
-  /** Who did the work, if not the visit's technician. The first version settles it. */
-  performerId?: string;
-  /** Times that are stored only when the version is issued. */
-  proposedTimes?: Partial<VisitTimes>;
+  /** Values of the visit that are stored only when the version is issued. */
+  proposed?: Partial<Editable<'visit'>>;
 }
 
-function performerNameOf(
-  view: DeviceView,
-  { id, visit }: DownloadedVisit,
-  version: NewVersion,
-): string {
-  const nameOf = (memberId: string): string => view.get('member', memberId)?.values.name ?? '';
-  if (visit.performedBy) return nameOf(visit.performedBy);
-  const [first] = versionsOf(view, id);
-  return (
-    (first && readContent(first.content)?.technician) ??
-    nameOf(version.performerId ?? visit.technicianId)
-  );
-}
+const workerNamesOf = (view: DeviceView, { visit }: DownloadedVisit): string[] =>
+  workerIdsOf(visit).map((memberId) => view.get('member', memberId)?.values.name ?? '');
 
 /** The next version's content: the visit as it is now, correcting every latest version. */
 export function contentOf(view: DeviceView, visitId: string, version: NewVersion): ReportContent {
   const stored = downloadedVisitOf(view, visitId);
-  const downloaded = stored && { ...stored, visit: { ...stored.visit, ...version.proposedTimes } };
+  const downloaded = stored && { ...stored, visit: { ...stored.visit, ...version.proposed } };
   const workspace = view.all('workspace')[0]?.values;
   if (!downloaded || !workspace)
     throw new ContentError('Download this visit before making its report.');
@@ -100,7 +83,7 @@ export function contentOf(view: DeviceView, visitId: string, version: NewVersion
     customer: { name: customer.name, email: customer.email, phone: customer.phone },
     site: { name: site.name, addressText: site.addressText },
     job: { title: request.title, description: request.description, templateName: template.name },
-    technician: performerNameOf(view, downloaded, version),
+    technician: workerNamesOf(view, downloaded).join(', '),
     items: itemsOf(downloaded),
     units: downloaded.units.map((unit) => unitOf(view, downloaded, unit, recorded)),
     ...work,

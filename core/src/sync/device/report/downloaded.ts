@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit/array';
 import type { CopiedValues } from '../../../records/stored';
 import { byType, WORK_TYPES } from '../../../records/visitRecords';
 import type { DeviceView, ShownRecord } from '../types';
@@ -58,8 +59,11 @@ export function downloadedWorkOf(
   return ownWorkOf({ ...records, visit: { ...visit, ...editOf?.(id) } });
 }
 
-export const itemsOf = ({ template }: DownloadedVisit): ReportItem[] =>
-  template.items.map(({ id, label, kind, unit, min, max }) => ({
+export const itemsOf = ({ units }: DownloadedVisit): ReportItem[] =>
+  uniqBy(
+    units.flatMap(({ items }) => items),
+    ({ id }) => id,
+  ).map(({ id, label, kind, unit, min, max }) => ({
     id,
     label,
     kind,
