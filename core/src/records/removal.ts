@@ -1,7 +1,7 @@
 // Removing sets one flag on one record. What belongs to it is out of use for as long as it is, so
 // putting it back restores exactly what was there, with whatever devices have sent meanwhile.
-import { definitionOf, type RecordType } from './registry';
-import { recordNameOf, type RecordLookup } from './subjects';
+import { definitionOf, type RecordLookup, type RecordType } from './registry';
+import { recordNameOf } from './subjects';
 
 export const REMOVABLE_TYPES = [
   'customer',

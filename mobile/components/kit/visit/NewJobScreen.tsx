@@ -2,9 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
+import { defaultTemplateOf } from '@emw/core/records/starterTemplates';
 import { request, visit } from '@emw/core/records/work';
 import { joined } from '@emw/core/utils/text';
 import type { DeviceEngine } from '@emw/core/sync/device/types';
+import { currentTemplatesOf } from '@emw/core/sync/device/visitEdits';
 import { visitScope } from '@emw/core/sync/scopes';
 import { FormFields } from '@/components/kit/form/FormFields';
 import { FormMultiSelect } from '@/components/kit/form/FormMultiSelect';
@@ -68,16 +70,16 @@ async function requireSite(siteId: string): Promise<void> {
 function NewJobForm({ sites, atSite }: { sites: Option[]; atSite?: string }): ReactElement {
   const online = useOnline();
   const technicianId = useSession(({ me }) => me?.member.id);
-  const templates = useDevice(({ view }) => view.all('templateVersion'))
-    .filter(({ values }) => values.current)
-    .map(({ id, values }) => ({ value: id, label: values.name }));
+  useDevice(({ view }) => view.all('templateVersion'));
+  const versions = currentTemplatesOf(device().view);
+  const templates = versions.map(({ id, name }) => ({ value: id, label: name }));
 
   const form = useSchemaForm({
     schema,
     initial: {
       ...firstHour(),
       siteId: sites.find(({ value }) => value === atSite)?.value ?? onlyValueOf(sites),
-      templateVersionId: onlyValueOf(templates),
+      templateVersionId: defaultTemplateOf(versions)?.id,
     },
     draft: { formType: 'on-site-job', recordId: atSite ?? 'new' },
     offlineReason: null,

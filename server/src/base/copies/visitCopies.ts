@@ -27,7 +27,7 @@ const template: LiveKind = {
       db,
       sql`select id as "ownerId", (
           select string_agg(used.id || '/' || (
-              select version = (select current_version from templates
+              select (select current_version = version and not removed from templates
                 where workspace_id = ${workspaceId} and id = template_id)
               from template_versions where workspace_id = ${workspaceId} and id = used.id
             ), ',' order by used.id)

@@ -1,7 +1,7 @@
-import type { RecordType } from '@emw/core/records/registry';
+import type { RecordLookup, RecordType } from '@emw/core/records/registry';
 import { definitionOf } from '@emw/core/records/registry';
 import { removedAmongOwners } from '@emw/core/records/removal';
-import { recordNameOf, type RecordLookup } from '@emw/core/records/subjects';
+import { recordNameOf } from '@emw/core/records/subjects';
 import { notFound } from '../../errors';
 import { loadDerived } from './derived';
 import type { RowCache } from '../records/rowCache';
