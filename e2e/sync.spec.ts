@@ -156,7 +156,7 @@ test('signing out with pending work shows the count, then leaves nothing behind'
   await press(page, 'Delete 1 unsent item and sign out');
   await page.waitForURL('**/sign-in');
   expect(await page.evaluate(() => indexedDB.databases())).toEqual([]);
-  expect(await page.evaluate(() => Object.keys(localStorage))).toEqual([]);
+  await expect.poll(() => page.evaluate(() => Object.keys(localStorage))).toEqual([]);
 });
 
 test('field case 10: work from before and after an expired sign-in both arrives', async ({
@@ -167,7 +167,7 @@ test('field case 10: work from before and after an expired sign-in both arrives'
   const { token } = await page.evaluate(() => JSON.parse(localStorage.session));
   await firm.technician.send('POST', '/auth/signout', {}, { authorization: `Bearer ${token}` });
   await page.context().unroute(SYNC);
-  await expect(page.getByText('Your sign-in has expired')).toBeVisible();
+  await expect(page.getByText('Your sign-in has ended')).toBeVisible();
   await reading(page, 'Discharge').fill('14');
   await expect(pill(page)).toHaveText('2 waiting');
   await page.getByRole('link', { name: 'Sign in again' }).click();

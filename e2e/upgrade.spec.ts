@@ -14,7 +14,9 @@ const test = base.extend({
   server: [
     async ({ demo: _demo }, provide) => {
       const DATA_DIR = await mkdtemp(join(tmpdir(), 'emw-upgrade-'));
-      const restored = await runCommand(['restore', join(FIXTURE, 'database')], { DATA_DIR });
+      const restored = await runCommand(['restore', '--moving', join(FIXTURE, 'database')], {
+        DATA_DIR,
+      });
       expect(restored.status, restored.output).toBe(0);
       const server = await startServerProcess('start', { DATA_DIR });
       await provide(server);

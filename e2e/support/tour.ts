@@ -69,6 +69,8 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
     'help-article': '/help/do-a-visit',
     'help-support': '/help/support',
     more: '/more',
+    account: '/account',
+    restore: '/restore',
     'not-found': '/nowhere',
   };
 }

@@ -1,17 +1,18 @@
-import { isAxiosError } from 'axios';
+import { isAxiosError, type AxiosRequestConfig } from 'axios';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import type {
-  Me,
-  ResetPasswordForm,
-  SignInForm,
-  SignUpForm,
-  WorkspaceSetupForm,
+import {
+  ROLE_HEADER,
+  type Me,
+  type ResetPasswordForm,
+  type SignInForm,
+  type SignUpForm,
+  type WorkspaceSetupForm,
 } from '@emw/core/records/accounts';
 import type { Role } from '@emw/core/records/define';
 import { api } from '@/lib/api/client';
 import { postJson } from '@/lib/api/json';
-import { problemOf, type Problem } from '@/lib/api/problem';
+import { problemOf } from '@/lib/api/problem';
 import {
   knownMe,
   loadSession,
@@ -20,6 +21,8 @@ import {
   watchSavedSession,
   type Session,
 } from '@/lib/api/savedSession';
+import { afterRefusal, membershipIn } from '@/lib/api/sessionRefusals';
+import { endOnServer, sendSignOuts } from '@/lib/api/signOuts';
 import { isOnline, useConnection } from './connection';
 import { useServerAddress } from './serverAddress';
 
@@ -43,31 +46,25 @@ function commit(next: Session): void {
 
 const bearer = (token: string | null): string => `Bearer ${token}`;
 
-function afterRefusal(session: Session, { status, code }: Problem): Session {
-  const { me } = session;
-  if (status === 401) return me ? { ...session, token: null, expired: true } : SIGNED_OUT;
-  if (code === 'member_removed') {
-    return { ...session, stage: me ? 'member' : 'no_workspace', removed: true };
-  }
-  if (status !== 402 || !me) return session;
-  return {
-    ...session,
-    me: { ...me, workspace: { ...me.workspace, subscriptionStatus: 'expired' } },
-  };
-}
-
-async function sessionOf(token: string, email: string): Promise<Session> {
+/** `memberId` is the membership that the token stands for, whether or not it may be used. */
+async function identify(
+  token: string,
+  email: string,
+): Promise<{ next: Session; memberId?: string }> {
   const signedIn = { ...SIGNED_OUT, token, email };
   try {
     const { data } = await api.get<Me>('/me', { headers: { Authorization: bearer(token) } });
-    if (data.member === null) return { ...signedIn, stage: 'no_workspace' };
-    return { ...signedIn, stage: 'member', me: knownMe.parse(data) };
+    const known = { ...signedIn, email: data.account.email };
+    if (data.member === null) return { next: { ...known, stage: 'no_workspace' } };
+    const next: Session = { ...known, stage: 'member', me: knownMe.parse(data), ...data.waiting };
+    return { next, memberId: data.member.id };
   } catch (error) {
-    const problem = problemOf(error);
-    if (problem.code === 'email_unverified') return { ...signedIn, stage: 'unverified' };
-    if (problem.code !== 'member_removed') throw error;
-    const { me } = useSession.getState();
-    return afterRefusal({ ...signedIn, me: me?.member.email === email ? me : null }, problem);
+    if (problemOf(error).code === 'email_unverified') {
+      return { next: { ...signedIn, stage: 'unverified' } };
+    }
+    const { memberId } = membershipIn(error);
+    if (!memberId) throw error;
+    return { next: afterRefusal({ ...signedIn, me: useSession.getState().me }, error), memberId };
   }
 }
 
@@ -75,14 +72,23 @@ async function sessionOf(token: string, email: string): Promise<Session> {
 export async function refreshSession(): Promise<void> {
   const { token, email } = useSession.getState();
   if (!token || !email) return;
-  const next = await sessionOf(token, email);
+  const { next } = await identify(token, email);
   if (useSession.getState().token === token) commit(next);
 }
 
 // The token and the member change together, so one member's work never travels as another's.
 async function enter(path: string, form: { email: string }): Promise<void> {
   const { token } = await postJson<{ token: string }>(path, form);
-  commit(await sessionOf(token, form.email));
+  const { next, memberId } = await identify(token, form.email);
+  const { me } = useSession.getState();
+  // Going on as another member would put this one's unsent work out of sight.
+  if (me && me.member.id !== memberId) {
+    void endOnServer(token);
+    throw new Error(
+      `This device holds ${me.member.name}’s work for ${me.workspace.name}, which that account cannot send. To use it here, go back and sign out first.`,
+    );
+  }
+  commit(next);
 }
 
 export const signUp = (form: SignUpForm): Promise<void> => enter('/auth/signup', form);
@@ -110,12 +116,16 @@ export async function createWorkspace(form: WorkspaceSetupForm): Promise<void> {
 export async function signOut(): Promise<void> {
   const { token } = useSession.getState();
   commit(SIGNED_OUT);
-  if (!token || !isOnline()) return;
-  const headers = { Authorization: bearer(token) };
-  await api.post('/auth/signout', {}, { headers }).catch(() => undefined);
+  if (token) await endOnServer(token);
 }
 
-const WITHOUT_TOKEN = /^\/auth\/(signin|signup|forgot|reset)$/;
+/** Goes on with the session that the server gave on leaving a workspace. Wipe local data first. */
+export async function moveOn(token: string): Promise<void> {
+  commit({ ...SIGNED_OUT, stage: 'no_workspace', token, email: useSession.getState().email });
+  await refreshSession();
+}
+
+const WITHOUT_TOKEN = /^\/auth\/(signin|signup|forgot|reset|end-sessions)$/;
 
 api.interceptors.request.use(
   (request) => {
@@ -129,23 +139,37 @@ api.interceptors.request.use(
   { synchronous: true },
 );
 
-api.interceptors.response.use(null, (error: unknown) => {
-  const session = useSession.getState();
-  // A late answer to an earlier sign-in says nothing about this one.
-  if (isAxiosError(error) && error.config?.headers.Authorization === bearer(session.token)) {
-    commit(afterRefusal(session, problemOf(error)));
-  }
-  throw error;
-});
-
 // What is known stays in force when the server cannot be asked.
 export const refreshQuietly = (): void => void refreshSession().catch(() => undefined);
 
+// A late answer to an earlier sign-in says nothing about this one.
+const isOfThisSession = (request?: AxiosRequestConfig): boolean =>
+  request?.headers?.Authorization === bearer(useSession.getState().token);
+
+api.interceptors.response.use(
+  (response) => {
+    const role: unknown = response.headers[ROLE_HEADER];
+    const hasNewRole = role && role !== useSession.getState().me?.member.role;
+    if (hasNewRole && response.config.url !== '/me') refreshQuietly();
+    return response;
+  },
+  (error: unknown) => {
+    if (isAxiosError(error) && isOfThisSession(error.config)) {
+      commit(afterRefusal(useSession.getState(), error));
+      if (problemOf(error).code === 'forbidden') refreshQuietly();
+    }
+    throw error;
+  },
+);
+
 useConnection.subscribe((now, before) => {
   if (now.serverAnswers && !before.serverAnswers) refreshQuietly();
+  if (now.online) void sendSignOuts();
 });
 AppState.addEventListener('change', (state) => {
-  if (state === 'active' && isOnline()) refreshQuietly();
+  if (state !== 'active' || !isOnline()) return;
+  refreshQuietly();
+  void sendSignOuts();
 });
 watchSavedSession(() => useSession.setState(loadSession()));
 

@@ -15,10 +15,16 @@ const HELP = [
     { usage: 'start', summary: 'Serve the API, the web app and the customer pages.' },
     { usage: 'demo', summary: 'The same, on throwaway sample data.' },
     ...Object.values(ADMIN_COMMANDS),
-    { usage: 'restore <backup folder>', summary: 'Fill a new DATA_DIR or an empty database.' },
+    {
+      usage: 'restore [--moving] <backup folder>',
+      summary:
+        'Fill a new DATA_DIR or an empty database. Everyone then needs a new password, unless\n' +
+        '      --moving says that the backup was taken after the server had stopped.',
+    },
   ].map(({ usage, summary }) => `  ${usage}\n      ${summary}`),
   'Settings, from the environment or a .env file:',
   '  PORT HOST PUBLIC_URL DATA_DIR BACKUP_DIR DATABASE_URL SMTP_URL MAIL_FROM SUPPORT_EMAIL TRUST_PROXY',
+  '  SIGNUP',
 ].join('\n');
 
 // Heard every time, since Ctrl-C under npm arrives twice and must not cut the shutdown short.
@@ -30,8 +36,10 @@ async function run(words: string[]): Promise<void> {
   if (['help', '--help', '-h'].includes(command)) return console.log(HELP);
   dotenv.config({ quiet: true });
 
-  if (command === 'restore' && folder && words.length === 2) {
-    return console.log(await restoreBackup(readSettings(process.env), resolve(folder)));
+  const [backup, ...extra] = words.slice(1).filter((word) => word !== '--moving');
+  if (command === 'restore' && backup && extra.length === 0) {
+    const moving = words.includes('--moving');
+    return console.log(await restoreBackup(readSettings(process.env), resolve(backup), { moving }));
   }
   // The server that takes the backup may run in another folder.
   if (command === 'backup' && folder) words[1] = resolve(folder);

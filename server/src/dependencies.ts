@@ -10,6 +10,8 @@ export interface AppSettings {
   publicUrl: string;
   /** True in the demo and in tests, where the app may switch its own subscription. */
   demo: boolean;
+  /** With `invited`, only the first workspace can be created, and others need an invitation. */
+  signup: 'open' | 'invited';
   /** How many proxies stand in front of the server. */
   trustedProxies: number;
   /** Where the support form's messages go. */

@@ -78,6 +78,8 @@ test("every table of a workspace is exported, except the server's own bookkeepin
       'old_batches',
       'awaited_files',
       'proposal_links',
+      'restores',
+      'unconfirmed',
     ].sort(),
   ).toEqual(tables.map(({ name }) => name).sort());
 });

@@ -38,7 +38,7 @@ export interface WorkLine {
 }
 
 export interface WorkFlag {
-  kind: 'exported' | 'packaged' | 'corrected' | 'unfinished';
+  kind: 'exported' | 'packaged' | 'corrected' | 'unfinished' | 'restored';
   message: string;
 }
 

@@ -1,5 +1,6 @@
 import { TRIAL_DAYS } from '../rules/trial';
 import type { Article } from './article';
+import { ACCOUNT_MANUAL } from './accountManual';
 import { OFFICE_MANUAL } from './officeManual';
 
 export const MANUAL: Article[] = [
@@ -100,6 +101,7 @@ export const MANUAL: Article[] = [
     ],
   },
   ...OFFICE_MANUAL,
+  ...ACCOUNT_MANUAL,
   {
     slug: 'account',
     title: 'Team, settings and subscription',
@@ -109,8 +111,9 @@ export const MANUAL: Article[] = [
       {
         title: 'Team',
         paragraphs: [
-          'Choose “Invite” and give an email address and a role. The person joins once they have signed up with that address and verified it. Everyone needs their own account.',
+          'Choose “Invite” and give an email address and a role. Someone new joins by signing up with that address. Someone who has an account is asked, and Team shows if they decline. Everyone needs their own account.',
           'Open a member to change their role, or choose “Remove from team”. Ask them to sync first: their access ends at once. Their name stays on their work. A workspace always keeps one owner.',
+          'If a phone is lost, open its member and choose “End their sessions”. They stay in the team, and sign in again on the devices that they still have.',
         ],
       },
       {

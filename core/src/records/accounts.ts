@@ -24,8 +24,10 @@ const emailCode = required(
     .refine((digits) => /^\d{6}$/.test(digits), 'Enter the six digits from the email.'),
 );
 
+const personName = required('Your name', field.text.max(LONGEST, TOO_LONG));
+
 export const signUpForm = z.object({
-  name: required('Your name', field.text.max(LONGEST, TOO_LONG)),
+  name: personName,
   email,
   password: required('Password', newPassword),
 });
@@ -39,6 +41,33 @@ export const resetPasswordForm = z.object({
   code: emailCode,
   password: required('New password', newPassword),
 });
+
+export const nameForm = z.object({ name: personName });
+export const passwordChangeForm = z.object({
+  currentPassword: required('Current password', password),
+  password: required('New password', newPassword),
+});
+
+/** `POST /account/email` sends a code to the new address, and `/account/email/verify` takes it. */
+export const emailChangeForm = z.object({
+  email: required('New email', field.email),
+  currentPassword: required('Current password', password),
+});
+export const emailProofForm = z.object({ email, code: emailCode });
+
+export const MOST_SIGN_OUTS = 20;
+/** A token's SHA-256 can end its session and do nothing else, so a device may keep it meanwhile. */
+export const signOutsForm = z.object({
+  tokenHashes: z.array(z.string().regex(/^[0-9a-f]{64}$/)).max(MOST_SIGN_OUTS),
+});
+
+/** It names the workspace, so that a stale screen cannot leave another. */
+export const departureForm = z.object({
+  workspaceId: required('Workspace', field.id),
+  /** The only member's word that the workspace is to be closed. */
+  giveUp: z.boolean().default(false),
+});
+export const acceptanceForm = z.object({ leave: departureForm.optional() });
 
 export const workspaceSetupForm = z.object({
   name: workspace.fields.name,
@@ -60,6 +89,10 @@ export const subscriptionForm = z.object({
 export type SignUpForm = z.output<typeof signUpForm>;
 export type SignInForm = z.output<typeof signInForm>;
 export type ResetPasswordForm = z.output<typeof resetPasswordForm>;
+export type PasswordChangeForm = z.output<typeof passwordChangeForm>;
+export type EmailChangeForm = z.output<typeof emailChangeForm>;
+export type EmailProofForm = z.output<typeof emailProofForm>;
+export type Departure = z.output<typeof departureForm>;
 export type WorkspaceSetupForm = z.output<typeof workspaceSetupForm>;
 export type InvitationForm = z.output<typeof invitationForm>;
 
@@ -80,7 +113,37 @@ export interface Invitation {
   email: string;
   role: Role;
   createdAt: string;
+  declinedAt: string | null;
 }
+
+export interface ReceivedInvitation {
+  id: string;
+  workspaceId: string;
+  workspaceName: string;
+  role: Role;
+  createdAt: string;
+}
+
+/** `GET /my-invitations`: every way in which this account can come into a workspace. */
+export interface ReceivedInvitations {
+  items: ReceivedInvitation[];
+  next: null;
+  canCreateWorkspace: boolean;
+}
+
+export interface SignedInDevice {
+  id: string;
+  /** Such as "Chrome on Android". */
+  device: string;
+  /** Null for a session from before this was kept. */
+  signedInAt: string | null;
+  /** To within an hour. */
+  usedAt: string;
+  current: boolean;
+}
+
+/** On a member's reads, so that an open app learns of a new role at once. */
+export const ROLE_HEADER = 'member-role';
 
 /** `GET /subscription`, by the server's clock. */
 export interface SubscriptionState {
@@ -99,9 +162,16 @@ export interface Account {
 
 /**
  * `GET /me`. Before a workspace is set up or joined, `member` and `workspace` are null. Instead of
- * this, an unverified account gets 403 `email_unverified` (with `email`), and a removed member 403
- * `member_removed`.
+ * this, an unverified account gets 403 `email_unverified` (with `email`), a removed member 403
+ * `member_removed`, and one who waits after a restore 403 `member_unconfirmed` (both with `memberId`).
  */
 export type Me =
-  | { account: Account; member: Member; workspace: Stored<'workspace'> }
+  | { account: Account; member: Member; workspace: Stored<'workspace'>; waiting: Waiting }
   | { account: Account; member: null; workspace: null };
+
+/** What waits for this member's answer. */
+export interface Waiting {
+  invitations: number;
+  /** For an owner: the server was restored, and the review is not finished. */
+  restoreReview: boolean;
+}

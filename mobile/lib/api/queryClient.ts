@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { isOnline, useConnection } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 import { api } from './client';
+import type { Session } from './savedSession';
 
 // A failed read shows its cause and a retry button at once, not after silent attempts.
 export const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
@@ -20,6 +21,8 @@ focusManager.setEventListener((setFocused) => {
 
 function wroteRecords({ config: { method, url = '' }, data }: AxiosResponse): boolean {
   if (method === 'get' || url.startsWith('/auth/')) return false;
+  // It replaces the session, so nothing can be read with the one in hand.
+  if (data?.token) return false;
   return url !== '/sync' || Boolean(data?.batchId);
 }
 
@@ -30,7 +33,12 @@ api.interceptors.response.use((response) => {
   return response;
 });
 
+const isLetIn = ({ token, unconfirmedIn }: Session): boolean => Boolean(token) && !unconfirmedIn;
+
 useSession.subscribe((now, before) => {
-  if (now.me?.member.id !== before.me?.member.id || now.removed) queryClient.clear();
-  else if (now.token && !before.token) void queryClient.invalidateQueries();
+  const isOtherPerson = now.stage !== before.stage || now.me?.member.id !== before.me?.member.id;
+  if (isOtherPerson || now.removed !== before.removed) queryClient.clear();
+  // What the former role could read must not stay on screen while it is read again.
+  else if (now.me?.member.role !== before.me?.member.role) void queryClient.resetQueries();
+  else if (isLetIn(now) && !isLetIn(before)) void queryClient.invalidateQueries();
 });

@@ -22,7 +22,7 @@ export const knownMe = z.object({
 
 const session = z.object({
   /** How far the person has come. It stays `member` when the sign-in expires or they are removed. */
-  stage: z.enum(['signed_out', 'unverified', 'no_workspace', 'member']),
+  stage: z.enum(['signed_out', 'unverified', 'no_workspace', 'unconfirmed', 'member']),
   token: z.string().nullable(),
   email: z.string().nullable(),
   /** Set exactly while `stage` is `member`. */
@@ -31,6 +31,10 @@ const session = z.object({
   expired: z.boolean(),
   /** The server said that this person was removed from their workspace. */
   removed: z.boolean(),
+  /** The workspace whose owner has yet to confirm this member, after a restore. */
+  unconfirmedIn: z.string().nullable().default(null),
+  invitations: z.number().default(0),
+  restoreReview: z.boolean().default(false),
 });
 export type Session = z.output<typeof session>;
 
@@ -41,6 +45,9 @@ export const SIGNED_OUT: Session = {
   me: null,
   expired: false,
   removed: false,
+  unconfirmedIn: null,
+  invitations: 0,
+  restoreReview: false,
 };
 
 export function loadSession(): Session {

@@ -1,7 +1,9 @@
 import { SUBSCRIPTION_STATUSES } from '@emw/core/records/stored';
+import * as z from 'zod';
 import type { Dependencies } from '../dependencies';
 import { OperatorError } from '../errors';
 import { setSubscription, workspaceOwnedBy } from '../services/accounts/workspaces';
+import { afterRestore, nameRestoreOwner } from './backup/aftermath';
 import { takeBackup } from './backup/take';
 import type { Reply } from './mailbox';
 
@@ -26,6 +28,23 @@ export const ADMIN_COMMANDS: Record<string, AdminCommand> = {
         await setSubscription({ db, now: () => new Date() }, workspace, status);
         return `The subscription of ${workspace.name} is now: ${status}.`;
       };
+    },
+  },
+  'after-restore': {
+    usage: 'after-restore <when the copy was made, such as 2027-01-04T02:00:00Z>',
+    summary: 'End access as a restore does, for data that was put back by other means.',
+    parse([when = '', ...rest]) {
+      if (!z.iso.datetime({ offset: true }).safeParse(when).success || rest.length > 0)
+        return undefined;
+      return ({ db }) => db.transaction((tx) => afterRestore(tx, when));
+    },
+  },
+  'restore-owner': {
+    usage: 'restore-owner <member email>',
+    summary: "After a restore, name a workspace's true owner. Its other owners wait for them.",
+    parse([email, ...rest]) {
+      if (!email || rest.length > 0) return undefined;
+      return ({ db }) => nameRestoreOwner(db, email.toLowerCase());
     },
   },
   backup: {

@@ -6,6 +6,7 @@ import { openDatabase } from '../database/open';
 import type { Dependencies } from '../dependencies';
 import { fileFolderIn, WEB_APP_DIR } from '../paths';
 import { loggingSender, smtpSender } from '../base/email';
+import { scheduleClearingAccounts } from '../services/accounts/users';
 import { TOPICS } from '../services/topics';
 import { openFileStore } from '../base/files/store';
 import { parseAdminCommand } from './adminCommands';
@@ -38,6 +39,7 @@ export async function serve(
     config: {
       publicUrl,
       demo: Boolean(fillDemo),
+      signup: settings.signup,
       supportEmail,
       trustedProxies,
       webAppDir: WEB_APP_DIR,
@@ -56,6 +58,7 @@ export async function serve(
 
   const stopTrimming = scheduleTrimming(dependencies);
   const stopClearing = scheduleClearing(dependencies);
+  const stopClearingAccounts = scheduleClearingAccounts(dependencies);
   listener.answerWith(createApp(dependencies));
   if (!smtp) log('Emails are not sent: their codes and links appear in this log.');
   log(`Ready at ${listener.url}`);
@@ -66,6 +69,7 @@ export async function serve(
         listener.close(),
         stopTrimming(),
         stopClearing(),
+        stopClearingAccounts(),
         stopBackups?.(),
         closeMailbox?.(),
       ]);

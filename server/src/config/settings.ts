@@ -28,6 +28,7 @@ const environment = z
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com').optional(),
     MAIL_FROM: z.string().includes('@', 'must be an email address').optional(),
     SUPPORT_EMAIL: z.email('must be an email address').optional(),
+    SIGNUP: z.enum(['open', 'invited'], 'must be open or invited').default('open'),
     TRUST_PROXY: wholeNumber(10).default(0),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
@@ -45,6 +46,7 @@ export interface Settings {
   databaseUrl?: string;
   smtp?: { url: string; from: string };
   supportEmail?: string;
+  signup: 'open' | 'invited';
   trustedProxies: number;
 }
 
@@ -65,6 +67,7 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     databaseUrl: data.DATABASE_URL,
     smtp: data.SMTP_URL ? { url: data.SMTP_URL, from: data.MAIL_FROM! } : undefined,
     supportEmail: data.SUPPORT_EMAIL,
+    signup: data.SIGNUP,
     trustedProxies: data.TRUST_PROXY,
   };
 }

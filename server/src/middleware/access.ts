@@ -14,12 +14,26 @@ export type Identity<A extends Access> = A extends 'public'
     ? { session: Session }
     : { session: Session; actor: Actor };
 
-export function actorOf({ member, workspace }: Session, now: Date): Actor {
+function removal({ member, workspace, hasEnded }: Session): ApiError {
+  const message = `You are no longer a member of ${workspace?.name}.`;
+  return new ApiError(403, 'member_removed', message, {
+    memberId: member?.id,
+    sessionEnded: hasEnded,
+  });
+}
+
+export function actorOf(session: Session, now: Date): Actor {
+  const { member, workspace } = session;
   if (!member || !workspace) {
     throw new ApiError(403, 'workspace_required', 'Set up or join a workspace first.');
   }
-  if (member.removedAt) {
-    throw new ApiError(403, 'member_removed', `You are no longer a member of ${workspace.name}.`);
+  if (member.removedAt || session.hasEnded) throw removal(session);
+  if (session.isUnconfirmed) {
+    const message = `The server was restored from a backup. An owner of ${workspace.name} has to confirm you before you can go on.`;
+    throw new ApiError(403, 'member_unconfirmed', message, {
+      memberId: member.id,
+      workspaceId: workspace.id,
+    });
   }
   return actorFrom(member, workspace, now);
 }
@@ -40,6 +54,7 @@ export async function admit(
   if (!verifiedAt) {
     throw new ApiError(403, 'email_unverified', 'Verify your email address first.', { email });
   }
+  if (session.hasEnded) throw removal(session);
   if (access === 'verified') return { session };
 
   const actor = actorOf(session, now());

@@ -7,7 +7,7 @@ export interface RateLimit {
   times: number;
   minutes: number;
   /** Whose attempts are counted together. */
-  by(request: Request, userId: string | undefined): string;
+  by(request: Request, userId: string | undefined): string | Promise<string>;
   onlyFailures?: true;
 }
 

@@ -5,7 +5,8 @@ export const users = pgTable('users', {
   id: uuid('id').primaryKey(),
   name: text('name').notNull(),
   email: text('email').notNull().unique(),
-  passwordHash: text('password_hash').notNull(),
+  /** Null after a restore, until a new one is set by emailed code. */
+  passwordHash: text('password_hash'),
   verifiedAt: instant('verified_at'),
   createdAt: instant('created_at').notNull(),
 });
@@ -14,10 +15,15 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text('token_hash').primaryKey(),
+    id: uuid('id').notNull().defaultRandom(),
     userId: uuid('user_id')
       .notNull()
       .references(() => users.id),
     expiresAt: instant('expires_at').notNull(),
+    createdAt: instant('created_at'),
+    device: text('device'),
+    /** The membership that it ended with. It is then kept only to tell its device so. */
+    endedMemberId: uuid('ended_member_id'),
   },
   (table) => [index('sessions_by_user').on(table.userId)],
 );

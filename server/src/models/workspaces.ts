@@ -59,6 +59,7 @@ export const invitations = pgTable(
     email: text('email').notNull(),
     role: text('role').$type<Role>().notNull(),
     createdAt: instant('created_at').notNull(),
+    declinedAt: instant('declined_at'),
   },
   (table) => [
     primaryKey({ columns: [table.workspaceId, table.id] }),

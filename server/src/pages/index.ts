@@ -41,6 +41,8 @@ const showErrors =
         message,
         'Ask the firm that gave it to you for a new one, or contact them directly.',
       );
+    } else if (code === 'link_paused') {
+      page = notice(message, 'The firm has paused it. Try again later, or contact them directly.');
     } else if (code === 'not_found') {
       page = notice('Page not found', 'Check that you have opened the whole link.');
     } else if (error instanceof FirmUnavailable) {

@@ -2,33 +2,43 @@ import {
   forgotPasswordForm,
   resetPasswordForm,
   signInForm,
+  signOutsForm,
   signUpForm,
   verifyForm,
 } from '@emw/core/records/accounts';
 import type { Request } from 'express';
+import type { Db } from '../database/db';
 import { networkAddressOf, PER_NETWORK_ADDRESS, type RateLimit } from '../middleware/rateLimit';
 import { sendVerification, signIn, signUp, verifyEmail } from '../services/accounts/accounts';
+import { deviceNameOf } from '../services/accounts/deviceNames';
 import { resetPassword, sendResetCode } from '../services/accounts/passwordReset';
-import { endSession } from '../services/accounts/sessions';
+import { endSessions } from '../services/accounts/sessions';
+import { findUser } from '../services/accounts/users';
 import { defineRoute } from './define';
 
 const emailIn = (request: Request): string =>
   forgotPasswordForm.safeParse(request.body).data?.email ?? '';
 
+const deviceOf = (request: Request): string | null => deviceNameOf(request.get('user-agent'));
+
 /** Bounds both the mail sent to one person and the guesses that fresh codes would allow. */
-const CODES_PER_PERSON: RateLimit = {
+export const CODES_PER_PERSON: RateLimit = {
   times: 10,
   minutes: 60,
   by: (request, userId) => userId ?? emailIn(request),
 };
 
-// Counted per place too, so that a stranger's guesses cannot lock a technician out.
-const WRONG_PASSWORDS: RateLimit = {
+// Counted per place too, so that a stranger's guesses cannot lock a technician out, and per
+// password, so that a reset ends the wait on every server process.
+const wrongPasswordsIn = (db: Db): RateLimit => ({
   times: 15,
   minutes: 15,
   onlyFailures: true,
-  by: (request) => `${networkAddressOf(request)} ${emailIn(request)}`,
-};
+  async by(request) {
+    const email = emailIn(request);
+    return `${networkAddressOf(request)} ${email} ${(await findUser(db, email))?.passwordHash}`;
+  },
+});
 
 export const authRoutes = [
   defineRoute({
@@ -36,8 +46,8 @@ export const authRoutes = [
     path: '/auth/signup',
     access: 'public',
     rateLimits: [PER_NETWORK_ADDRESS],
-    handle: async ({ dependencies, body }) => ({
-      token: await signUp(dependencies, signUpForm.parse(body)),
+    handle: async ({ dependencies, request, body }) => ({
+      token: await signUp(dependencies, signUpForm.parse(body), deviceOf(request)),
     }),
   }),
   defineRoute({
@@ -59,16 +69,23 @@ export const authRoutes = [
     method: 'post',
     path: '/auth/signin',
     access: 'public',
-    rateLimits: [PER_NETWORK_ADDRESS, WRONG_PASSWORDS],
-    handle: async ({ dependencies, body }) => ({
-      token: await signIn(dependencies, signInForm.parse(body)),
+    rateLimits: ({ db }) => [PER_NETWORK_ADDRESS, wrongPasswordsIn(db)],
+    handle: async ({ dependencies, request, body }) => ({
+      token: await signIn(dependencies, signInForm.parse(body), deviceOf(request)),
     }),
   }),
   defineRoute({
     method: 'post',
     path: '/auth/signout',
     access: 'account',
-    handle: ({ db, session }) => endSession(db, session),
+    handle: ({ db, session }) => endSessions(db, [session.tokenHash]),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/end-sessions',
+    access: 'public',
+    rateLimits: [PER_NETWORK_ADDRESS],
+    handle: ({ db, body }) => endSessions(db, signOutsForm.parse(body).tokenHashes),
   }),
   defineRoute({
     method: 'post',
@@ -83,8 +100,8 @@ export const authRoutes = [
     path: '/auth/reset',
     access: 'public',
     rateLimits: [PER_NETWORK_ADDRESS],
-    handle: async ({ dependencies, body }) => ({
-      token: await resetPassword(dependencies, resetPasswordForm.parse(body)),
+    handle: async ({ dependencies, request, body }) => ({
+      token: await resetPassword(dependencies, resetPasswordForm.parse(body), deviceOf(request)),
     }),
   }),
 ];

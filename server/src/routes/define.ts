@@ -1,3 +1,4 @@
+import { ROLE_HEADER } from '@emw/core/records/accounts';
 import { id } from '@emw/core/records/fields';
 import express, { type Request, type Response, type Router } from 'express';
 import type { Db } from '../database/db';
@@ -24,7 +25,7 @@ export interface ApiRoute<A extends Access = Access> {
   access: A;
   /** A member's write is refused once the trial has ended, unless this is set. */
   worksAfterTrial?: true;
-  rateLimits?: readonly RateLimit[];
+  rateLimits?: readonly RateLimit[] | ((dependencies: Dependencies) => RateLimit[]);
   /** The result is answered as JSON, unless the handler has already sent a response. */
   handle(context: RouteContext<A>): unknown;
 }
@@ -43,9 +44,12 @@ export function idParam(request: Request, name = 'id'): string {
 export function mountRoutes(routes: readonly ApiRoute[], dependencies: Dependencies): Router {
   const router = express.Router();
   for (const route of routes) {
-    const limiters = (route.rateLimits ?? []).map(limiterOf);
+    const { rateLimits = [] } = route;
+    const limits = typeof rateLimits === 'function' ? rateLimits(dependencies) : rateLimits;
+    const limiters = limits.map(limiterOf);
     router[route.method](route.path, async (request, response) => {
       const identity = await admit(dependencies, request, route.access);
+      if (identity.actor && route.method === 'get') response.set(ROLE_HEADER, identity.actor.role);
       if (identity.actor && route.method !== 'get' && !route.worksAfterTrial) {
         requireSubscription(identity.actor);
       }

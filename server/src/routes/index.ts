@@ -1,3 +1,5 @@
+import { accountRoutes } from './account.routes';
+import { restoreRoutes } from './restore.routes';
 import { authRoutes } from './auth.routes';
 import { backupRoutes } from './backups.routes';
 import { businessRoutes } from './business.routes';
@@ -24,6 +26,8 @@ import { workspaceRoutes } from './workspace.routes';
 export const API_ROUTES: readonly ApiRoute[] = [
   ...healthRoutes,
   ...authRoutes,
+  ...accountRoutes,
+  ...restoreRoutes,
   ...workspaceRoutes,
   ...teamRoutes,
   ...backupRoutes,

@@ -1,7 +1,7 @@
 import { invitationForm, roleForm } from '@emw/core/records/accounts';
 import { ROLES } from '@emw/core/records/define';
 import { invite, listInvitations, withdrawInvitation } from '../services/team/invitations';
-import { changeRole, listMembers, removeMember } from '../services/team/members';
+import { changeRole, listMembers, removeMember, signMemberOut } from '../services/team/members';
 import { defineRoute, idParam } from './define';
 
 export const teamRoutes = [
@@ -25,6 +25,14 @@ export const teamRoutes = [
     worksAfterTrial: true,
     handle: ({ dependencies, actor, request }) =>
       removeMember(dependencies, actor, idParam(request)),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/members/:id/sessions',
+    access: ['owner'],
+    worksAfterTrial: true,
+    handle: ({ db, actor, session, request }) =>
+      signMemberOut(db, actor, idParam(request), session),
   }),
   defineRoute({
     method: 'get',

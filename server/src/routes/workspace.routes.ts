@@ -1,8 +1,9 @@
 import { workspaceSetupForm, type Me } from '@emw/core/records/accounts';
 import { actorOf } from '../middleware/access';
-import { endOtherSessions } from '../services/accounts/sessions';
 import { createWorkspace } from '../services/accounts/workspaces';
+import { needsReview } from '../services/restore/review';
 import { describeMember } from '../services/team/members';
+import { invitationsTo } from '../services/team/receivedInvitations';
 import { defineRoute } from './define';
 
 export const workspaceRoutes = [
@@ -10,12 +11,16 @@ export const workspaceRoutes = [
     method: 'get',
     path: '/me',
     access: 'verified',
-    handle({ dependencies, session }): Me {
+    async handle({ db, dependencies, session }): Promise<Me> {
       const { id, name, email } = session.user;
       const account = { id, name, email };
       if (!session.member) return { account, member: null, workspace: null };
-      const { workspace } = actorOf(session, dependencies.now());
-      return { account, member: describeMember(session.member), workspace };
+      const { workspace, role } = actorOf(session, dependencies.now());
+      const waiting = {
+        invitations: (await invitationsTo(db, email)).length,
+        restoreReview: role === 'owner' && (await needsReview(db, workspace.id)),
+      };
+      return { account, member: describeMember(session.member), workspace, waiting };
     },
   }),
   defineRoute({
@@ -24,9 +29,7 @@ export const workspaceRoutes = [
     access: 'verified',
     async handle({ dependencies, session, body }) {
       const form = workspaceSetupForm.parse(body);
-      // A device still signed in for a former firm must not send that firm's work to this one.
-      if (session.member?.removedAt) await endOtherSessions(dependencies.db, session);
-      return (await createWorkspace(dependencies, session.user, form)).workspace;
+      return (await createWorkspace(dependencies, session.user, form, session)).workspace;
     },
   }),
 ];

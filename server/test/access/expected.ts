@@ -7,14 +7,22 @@ const named = (...patterns: string[]) => {
   return (route: string) => expression.test(route);
 };
 
-export const isPublic = named('GET /health', 'POST /auth/(signup|signin|forgot|reset)');
+export const isPublic = named(
+  'GET /health',
+  'POST /auth/(signup|signin|forgot|reset|end-sessions)',
+);
 
 export const needsNoVerification = named('POST /auth/(verify|resend|signout)');
 
-export const needsNoWorkspace = named('GET /me', 'POST /workspaces');
+export const needsNoWorkspace = named(
+  'GET /me',
+  'POST /workspaces',
+  '\\w+ /(account|sessions|my-invitations)(/.+)?',
+);
 
 const isForOwner = named(
-  '(PATCH|DELETE) /members/:id',
+  '(PATCH|DELETE) /members/:id(/sessions)?',
+  '\\w+ /restore(/.+)?',
   '\\w+ /invitations(/:id)?',
   '\\w+ /subscription',
   'PATCH /workspaces/:id',
@@ -41,7 +49,8 @@ export function rolesFor(route: string) {
 
 export const worksAfterTrial = named(
   'GET .*',
-  'DELETE /(members|invitations)/:id',
+  'DELETE /(members|invitations)/:id(/sessions)?',
+  'POST /restore/(confirm|finish)',
   'POST /(subscription|support|notifications/read|incident-links/:id/revoke)',
   // The steps of an export.
   '\\w+ /(evidence-packs|invoice-packages).*',

@@ -2,6 +2,7 @@ import { definitionOf } from '@emw/core/records/registry';
 import { WORK_TYPES } from '@emw/core/records/visitRecords';
 import { sql } from 'drizzle-orm';
 import { afterEach, describe, expect, test } from 'vitest';
+import { unconfirmed } from '../../src/models/restores';
 import { seedDemo } from '../../src/seed/demo';
 import { newEmail, PASSWORD, verifiedAccount } from '../support/client';
 import { sampleOf } from '../support/samples';
@@ -57,7 +58,15 @@ const invoiced = await owner.post('/invoice-packages', {
 await owner.post(`/invoice-packages/${invoiced.id}/review`);
 await owner.get(`/invoice-packages/${invoiced.id}/export.csv`);
 const members = await listed('/members');
+await signedIn('owner');
+const spareSession = (await listed('/sessions')).find(({ current }) => !current);
+const rival = await server.createFirm();
+await rival.owner.post('/invitations', {
+  email: (await owner.get('/me')).account.email,
+  role: 'office',
+});
 const targets = await targetsOf(owner, {
+  sessions: spareSession.id,
   ...{ visits: report.visitId, requests: requestId, proposals: proposal.id },
   ...{ sites: request.siteId, equipment: equipmentIds[0] },
   files: fileKey,
@@ -113,7 +122,9 @@ async function expectAnswers(caller, refusalOf: (route: string) => string | fals
     const refusal = refusalOf(route);
     if (refusal) {
       expect.soft(outcome, route).toBe(refusal);
-      expect.soft(Object.keys(body).join(), route).toMatch(/^code,message(,email)?$/);
+      expect
+        .soft(Object.keys(body).join(), route)
+        .toMatch(/^code,message(,email|,memberId,(sessionEnded|workspaceId))?$/);
     } else {
       expect.soft(outcome, route).toMatch(/^(ok|40[049] )/);
     }
@@ -155,9 +166,20 @@ describe(`each of the ${ROUTES.length} routes`, { timeout: 120_000 }, () => {
 
     const firm = await server.createFirm();
     await firm.owner.delete(`/members/${firm.office.id}`);
+    await expectAnswers(firm.office, (route) => !isOpenToAccounts(route) && '403 member_removed');
+    const { token } = await server.client().post('/auth/signin', firm.office);
     await expectAnswers(
-      firm.office,
+      server.client(token),
       (route) => (isForMembers(route) || route === 'GET /me') && '403 member_removed',
+    );
+  });
+
+  test('refuses a member whom no owner has confirmed after a restore', async () => {
+    const { office } = await server.createFirm();
+    await server.db.insert(unconfirmed).values({ workspaceId: office.workspaceId, id: office.id });
+    await expectAnswers(
+      office,
+      (route) => (isForMembers(route) || route === 'GET /me') && '403 member_unconfirmed',
     );
   });
 

@@ -3,6 +3,7 @@ import { dirname, join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 import { runningDemos } from '../../src/cli/demo';
 import { readSettings } from '../../src/config/settings';
+import { withNewPassword } from '../support/client';
 import { POSTGRES_URL } from '../support/database';
 import { LOCATED_PHOTO, openTestDevice, pictureOf } from '../support/device';
 import { planJob } from '../support/job';
@@ -56,13 +57,15 @@ test(
       output: expect.stringContaining('so left out: 1.'),
     });
     const second = await started('start', replacement);
-    const office = second.client(firm.office.token);
+    expect((await second.client(firm.office.token).send('GET', '/me')).status).toBe(401);
+    const office = await withNewPassword(second, firm.owner.email);
+    await office.post('/restore/confirm', { items: [{ id: firm.technician.id }] });
     expect(await findingsOf(office, visit.id)).toEqual([AWKWARD]);
     expect(await office.get(`/files/${older}`)).toEqual(Buffer.from(pictureOf('older')));
     expect((await office.send('GET', `/files/${located}`)).status).toBe(200);
     expect((await office.send('GET', `/files/${newer}`)).status).toBe(404);
 
-    device.member = second.client(firm.technician.token);
+    device.member = await withNewPassword(second, firm.technician.email);
     expect(await device.sync()).toBeNull();
     expect(await findingsOf(office, visit.id)).toEqual(['After the backup', AWKWARD]);
     expect(await office.get(`/files/${newer}`)).toEqual(Buffer.from(pictureOf('newer')));
@@ -85,7 +88,7 @@ test.runIf(POSTGRES_URL)(
     expect(taken.status).toBe(0);
 
     const postgres = await newInstallation();
-    expect((await runCommand(['restore', before], postgres)).status).toBe(0);
+    expect((await runCommand(['restore', '--moving', before], postgres)).status).toBe(0);
     const again = await runCommand(['backup', after], postgres);
     expect(again.output).toBe(taken.output.replace(before, after));
     const rowsIn = (backup: string) =>

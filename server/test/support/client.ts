@@ -76,6 +76,18 @@ export async function verifiedAccount(server: Reachable, name = 'Pat Doe', email
   return account;
 }
 
+/** Signs in as after a restore: with a new password, by emailed code. */
+export async function withNewPassword(server: Reachable, email: string) {
+  const visitor = apiClient(server.url);
+  await visitor.post('/auth/forgot', { email });
+  const form = { email, password: 'chosen after the restore' };
+  const { token } = await visitor.post('/auth/reset', {
+    ...form,
+    code: await server.codeFor(email),
+  });
+  return { ...apiClient(server.url, token), ...form };
+}
+
 async function asMember(account: Awaited<ReturnType<typeof verifiedAccount>>) {
   const { member } = await account.get('/me');
   return { ...account, id: member.id as string, workspaceId: member.workspaceId as string };

@@ -50,6 +50,7 @@ export async function startServer(
     config: {
       publicUrl: url,
       demo: true,
+      signup: 'open',
       trustedProxies: 0,
       webAppDir: join(folder, 'web'),
       ...options.config,

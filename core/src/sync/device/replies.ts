@@ -18,8 +18,10 @@ const MESSAGES: Record<Exclude<FailureKind, 'storage' | 'device_full'>, string> 
     'The server’s disk is full. Tell whoever runs it. Your work is kept on this device and will be sent again.',
   not_our_server:
     'Something other than your server answered, such as a Wi-Fi login page. Your work is kept on this device.',
-  signed_out: 'Your sign-in has expired. Sign in again to send your work.',
+  signed_out: 'Your sign-in has ended. Sign in again to send your work.',
   removed: 'You are no longer a member of this workspace.',
+  unconfirmed:
+    'The server was restored from a backup. Your work waits on this device until an owner has confirmed you.',
   subscription:
     'The workspace needs a subscription. Your work waits on this device until it has one.',
 };
@@ -42,6 +44,7 @@ function failureKindOf(status: number, code: string | undefined): keyof typeof M
   if (status === 429 || (status >= 500 && status !== 511)) return 'server';
   if (code === undefined) return 'not_our_server';
   if (code === 'member_removed') return 'removed';
+  if (code === 'member_unconfirmed') return 'unconfirmed';
   if (status === 402) return 'subscription';
   return status === 401 ? 'signed_out' : 'server';
 }

@@ -125,6 +125,7 @@ export type FailureKind =
   | 'not_our_server'
   | 'signed_out'
   | 'removed'
+  | 'unconfirmed'
   | 'subscription'
   | 'device_full'
   | 'storage';

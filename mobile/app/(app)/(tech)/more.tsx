@@ -8,7 +8,7 @@ import { Badge } from '@/components/ui/Badge';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { ShieldCheckIcon, UserIcon } from '@/constants/icons';
+import { LockIcon, ShieldCheckIcon, UserIcon } from '@/constants/icons';
 import { useSession } from '@/stores/session';
 
 export default function More(): ReactElement | null {
@@ -23,6 +23,12 @@ export default function More(): ReactElement | null {
         <ListRow icon={UserIcon} title={name} subtitle={email}>
           <Badge label={ROLE_NAMES[role]} icon={ShieldCheckIcon} />
         </ListRow>
+        <ListRow
+          href="/account"
+          icon={LockIcon}
+          title="My account"
+          subtitle="Name, email, password and devices"
+        />
       </ListGroup>
       {inGroups(rest).map(({ title, members }) => (
         <Section key={title} title={title}>

@@ -5,5 +5,6 @@ export const STAGE_SCREENS: Record<Session['stage'], string> = {
   signed_out: '/sign-in',
   unverified: '/verify',
   no_workspace: '/setup',
+  unconfirmed: '/waiting',
   member: '/day',
 };

@@ -177,6 +177,7 @@ export const MORE: Destination = {
   label: 'More',
   icon: icons.LayoutGridIcon,
   group: 'Workspace',
+  covers: ['/account', '/restore'],
   // On a phone, Notifications is under More.
   useCount: useUnreadCount,
 };

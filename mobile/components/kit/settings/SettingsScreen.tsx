@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { fieldLabelOf, type Editable } from '@emw/core/records/registry';
+import { timeZoneLabelOf } from '@/components/kit/auth/regionOptions';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { Card } from '@/components/ui/Card';
@@ -50,7 +51,10 @@ export function SettingsScreen(): ReactElement {
                 <Facts
                   items={fields.map((field) => ({
                     label: fieldLabelOf('workspace', field),
-                    value: settings[field] ?? 'Not set',
+                    value:
+                      field === 'timeZone'
+                        ? timeZoneLabelOf(settings.timeZone)
+                        : (settings[field] ?? 'Not set'),
                     full: true,
                   }))}
                 />

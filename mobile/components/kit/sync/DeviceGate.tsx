@@ -1,4 +1,5 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { router } from 'expo-router';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { ErrorState, LoadingState } from '@/components/ui/LoadStates';
@@ -28,6 +29,12 @@ function OpenFailure({ memberId, cause }: { memberId: string; cause: string }): 
 function OpenDevice({ children }: { children: ReactNode }): ReactElement {
   const toldBySync = useDevice((engine) => engine.status().removed);
   const removed = useSession((session) => session.removed) || toldBySync;
+  const wasRemoved = useRef(removed);
+  // The router forgot its address while the navigator was hidden, and would open any screen.
+  useEffect(() => {
+    if (wasRemoved.current && !removed) router.replace('/day');
+    wasRemoved.current = removed;
+  }, [removed]);
   return removed ? <RemovedScreen /> : <DeviceNotices>{children}</DeviceNotices>;
 }
 

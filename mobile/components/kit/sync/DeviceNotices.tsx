@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { isLongUnsent } from '@emw/core/rules/retention';
 import { joined } from '@emw/core/utils/text';
+import { useAccountNotice } from '@/components/kit/account/useAccountNotice';
 import { ReadOnlyNotice } from '@/components/kit/subscription/ReadOnlyNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -79,9 +80,9 @@ export function DeviceNotices({ children }: { children: ReactNode }): ReactEleme
   const lost = useLostWork((state) => state.lost);
   const [warned, setWarned] = useState(false);
   const isOld = isLongUnsent(useBacklog().oldestAt, useNow()) && !warned;
-  const expired = useSession((session) => session.expired);
+  const accountNotice = useAccountNotice();
   const locked = useWriteLock() !== null;
-  const isShown = Boolean(locked || expired || saveFailure || lost || purged || isOld);
+  const isShown = Boolean(locked || accountNotice || saveFailure || lost || purged || isOld);
   const insets = useSafeAreaInsets();
   const below = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [insets, isShown]);
 
@@ -97,14 +98,7 @@ export function DeviceNotices({ children }: { children: ReactNode }): ReactEleme
           {saveFailure && <SaveFailure message={saveFailure} />}
           {lost && <LostWork {...lost} />}
           {locked && <ReadOnlyNotice />}
-          {expired && (
-            <Banner
-              tone="warning"
-              title="Your sign-in has expired"
-              message="You can keep working. Your work is sent once you sign in."
-              action={<Button label="Sign in again" href="/sign-in" />}
-            />
-          )}
+          {accountNotice}
           {isOld && (
             <Banner
               tone="warning"

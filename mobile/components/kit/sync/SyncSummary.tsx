@@ -16,7 +16,7 @@ import { SyncNowButton } from './SyncNowButton';
 import { useBacklog } from './useBacklog';
 import { useSyncState } from './useSyncState';
 
-const FAILURE_TITLES: Record<Exclude<FailureKind, 'signed_out'>, string> = {
+const FAILURE_TITLES: Record<Exclude<FailureKind, 'signed_out' | 'unconfirmed'>, string> = {
   unreachable: 'No answer from the server',
   server: 'The server could not finish',
   server_full: 'The server is out of room',
@@ -66,8 +66,8 @@ export function SyncFailureBanner(): ReactElement | null {
   const online = useOnline();
   const { unsent } = useBacklog();
   if (!failure || (!online && failure.kind === 'unreachable')) return null;
-  // The strip above every screen asks for the sign-in.
-  if (failure.kind === 'signed_out') return null;
+  // The strip above every screen explains these.
+  if (failure.kind === 'signed_out' || failure.kind === 'unconfirmed') return null;
   return (
     <Banner
       tone="warning"

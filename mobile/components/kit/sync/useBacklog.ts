@@ -27,7 +27,7 @@ function measure(engine: DeviceEngine, gone: number): Backlog {
 const measured = new WeakMap<object, { stamp: string; backlog: Backlog }>();
 
 // Reading the backlog takes longer as it grows, so it is read again only when a count has moved.
-function backlogOf(engine: DeviceEngine): Backlog {
+export function backlogOf(engine: DeviceEngine): Backlog {
   const { waitingChanges, waitingFiles, rejectedChanges, busy, saveFailure } = engine.status();
   const gone = engine.downloadedScopes().filter((downloaded) => downloaded.gone).length;
   const stamp = [waitingChanges, waitingFiles, rejectedChanges, busy, saveFailure, gone].join();

@@ -23,7 +23,7 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
       <FormText
         form={form}
         name="email"
-        hint="They join once they have signed up with this address and verified it."
+        hint="Someone new joins by signing up with this address. Someone who has an account is asked."
       />
       <FormRole form={form} />
     </FormSheet>

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { roleForm, type Member } from '@emw/core/records/accounts';
 import { FormSheet } from '@/components/kit/form/FormScreen';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
-import { attempt } from '@/lib/attempt';
-import { Button } from '@/components/ui/Button';
+import { RequestButton } from '@/components/kit/remote/RequestButton';
 import { confirm } from '@/components/ui/confirm';
+import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
-import { TrashIcon } from '@/constants/icons';
+import { LogOutIcon, TrashIcon } from '@/constants/icons';
 import { deleteJson, patchJson } from '@/lib/api/json';
-import { useOnline } from '@/stores/connection';
 import { refreshQuietly, useSession } from '@/stores/session';
 import { FormRole } from './FormRole';
+import { removeMember } from './removeMember';
 
 interface MemberSheetProps {
   member: Member;
@@ -20,7 +20,6 @@ interface MemberSheetProps {
 export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement {
   const path = `/members/${member.id}`;
   const isMe = useSession(({ me }) => me?.member.id === member.id);
-  const online = useOnline();
 
   function finish(outcome: string): void {
     toast.success(outcome);
@@ -44,15 +43,17 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
     },
   });
 
-  async function remove(): Promise<void> {
+  async function endSessions(): Promise<void> {
     const sure = await confirm({
-      title: `Remove ${member.name}?`,
+      title: `End ${member.name}’s sessions?`,
       message:
-        'Access ends at once, and work that is not yet synced can no longer be sent. The name stays on past work. Give any planned visits to someone else.',
-      confirmLabel: 'Remove',
+        'Use this when a device is lost. They stay in the team, and sign in again on the devices that they still have, where their unsent work is kept.',
+      confirmLabel: 'End sessions',
       destructive: true,
     });
-    if (sure && (await attempt('Not removed', () => deleteJson(path)))) finish('Member removed');
+    if (!sure) return;
+    await deleteJson(`${path}/sessions`);
+    finish('Sessions ended');
   }
 
   return (
@@ -64,13 +65,28 @@ export function MemberSheet({ member, onClose }: MemberSheetProps): ReactElement
       onClose={onClose}
     >
       <FormRole form={form} />
-      <Button
-        label="Remove from team"
-        icon={TrashIcon}
-        variant="dangerSoft"
-        disabledReason={online ? null : 'Connection needed to remove'}
-        onPress={() => void remove()}
-      />
+      {isMe ? (
+        <Text variant="small" color="muted">
+          Your own devices, and leaving, are under My account.
+        </Text>
+      ) : (
+        <>
+          <RequestButton
+            label="End their sessions"
+            icon={LogOutIcon}
+            variant="secondary"
+            failure="The sessions were not ended"
+            run={endSessions}
+          />
+          <RequestButton
+            label="Remove from team"
+            icon={TrashIcon}
+            variant="dangerSoft"
+            failure="Not removed"
+            run={async () => (await removeMember(member)) && finish('Member removed')}
+          />
+        </>
+      )}
     </FormSheet>
   );
 }

@@ -35,11 +35,13 @@ export function OpenInvitations(): ReactElement | null {
           <ListRow
             key={invitation.id}
             icon={MailIcon}
-            tone="info"
+            tone={invitation.declinedAt ? 'neutral' : 'info'}
             title={invitation.email}
             subtitle={joined([
               ROLE_NAMES[invitation.role],
-              `Sent ${formatDate(invitation.createdAt)}`,
+              invitation.declinedAt
+                ? `Declined ${formatDate(invitation.declinedAt)}`
+                : `Sent ${formatDate(invitation.createdAt)}`,
             ])}
             trailing={
               <IconButton

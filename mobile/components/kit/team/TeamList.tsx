@@ -49,7 +49,7 @@ export function TeamList(): ReactElement {
         empty={{ title: 'No members' }}
       />
       <Text variant="small" color="muted">
-        Choose a member to change their role or remove them.
+        Choose a member to change their role, end their sessions or remove them.
       </Text>
       <OpenInvitations />
       {inviting && <InviteSheet onClose={() => setInviting(false)} />}

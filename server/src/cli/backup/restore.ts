@@ -12,6 +12,7 @@ import { files } from '../../models/files';
 import { fileFolderIn } from '../../paths';
 import { IMAGE_TYPES } from '../../base/files/inspect';
 import { openFileStore, sha256Of, type FileStore } from '../../base/files/store';
+import { afterRestore } from './aftermath';
 import { fileIn, manifestIn, manifestSchema, tableIn, type Manifest } from './layout';
 
 type Place = Pick<Settings, 'dataDir' | 'databaseUrl'>;
@@ -79,10 +80,18 @@ async function loadFiles(tx: Db, folder: string, store: FileStore): Promise<numb
   return lost;
 }
 
-/** Fills an empty database in one transaction, and brings an older backup up to today's format. */
-export async function restoreBackup(place: Place, folder: string): Promise<string> {
+/**
+ * Fills an empty database in one transaction, and brings an older backup up to today's format.
+ * `moving` is the operator's word that nothing happened after the backup.
+ */
+export async function restoreBackup(
+  place: Place,
+  folder: string,
+  { moving = false } = {},
+): Promise<string> {
   const manifest = await checkedManifest(folder);
   let lost = 0;
+  let aftermath = '';
   const fill = (db: Db): Promise<void> =>
     db.transaction(async (tx) => {
       if ((await tablesIn(tx)).length > 0) throw occupied(place);
@@ -90,6 +99,7 @@ export async function restoreBackup(place: Place, folder: string): Promise<strin
       await loadTables(tx, folder, manifest);
       await migrate(tx);
       lost = await loadFiles(tx, folder, await openFileStore(fileFolderIn(place.dataDir)));
+      if (!moving) aftermath = `\n${await afterRestore(tx, manifest.takenAt)}`;
       await upgrade(tx);
     });
   const database = await openDatabase(place, fill).catch((error: unknown) => {
@@ -98,5 +108,5 @@ export async function restoreBackup(place: Place, folder: string): Promise<strin
   await database.close();
 
   const warning = lost > 0 ? ` Files missing or damaged in it, and so left out: ${lost}.` : '';
-  return `Restored the backup of ${manifest.takenAt}.${warning}`;
+  return `Restored the backup of ${manifest.takenAt}.${warning}${aftermath}`;
 }

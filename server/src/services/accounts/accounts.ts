@@ -1,25 +1,16 @@
 import type { Account, SignInForm, SignUpForm } from '@emw/core/records/accounts';
-import { hash, verify } from '@node-rs/argon2';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, refusedAt } from '../../errors';
 import { users } from '../../models/accounts';
-import { acceptInvitation } from './membership';
+import { joinSoleInviter } from '../team/receivedInvitations';
 import { redeemCode, sendCode } from './codes';
+import { hasLiveCode } from './liveCodes';
 import { openSession } from './sessions';
-
-// Keyboards differ in how they compose an accented letter.
-export const hashPassword = (password: string): Promise<string> => hash(password.normalize());
-
-export async function findUser(
-  db: Db,
-  email: string,
-): Promise<typeof users.$inferSelect | undefined> {
-  const [user] = await db.select().from(users).where(eq(users.email, email));
-  return user;
-}
+import { requireMaySignUp } from './signupPolicy';
+import { findUser, hashPassword, isPasswordOf } from './users';
 
 export async function createAccount(
   { db, now }: Dependencies,
@@ -48,8 +39,13 @@ export const sendVerification = (dependencies: Dependencies, account: Account): 
     purpose: 'verify your email address',
   });
 
-export async function signUp(dependencies: Dependencies, form: SignUpForm): Promise<string> {
-  const { db, now } = dependencies;
+export async function signUp(
+  dependencies: Dependencies,
+  form: SignUpForm,
+  device: string | null,
+): Promise<string> {
+  const { db, now, config } = dependencies;
+  await requireMaySignUp(db, config, form.email);
   const account = await createAccount(dependencies, form);
   try {
     await sendVerification(dependencies, account);
@@ -58,7 +54,17 @@ export async function signUp(dependencies: Dependencies, form: SignUpForm): Prom
     await db.delete(users).where(eq(users.id, account.id));
     throw error;
   }
-  return openSession(db, account.id, now());
+  return openSession(db, account.id, now(), device);
+}
+
+/** Does nothing for an account that is verified already. */
+export async function markVerified(tx: Db, account: Account, now: Date): Promise<void> {
+  const verified = await tx
+    .update(users)
+    .set({ verifiedAt: now.toISOString() })
+    .where(and(eq(users.id, account.id), isNull(users.verifiedAt)))
+    .returning({ id: users.id });
+  if (verified.length > 0) await joinSoleInviter(tx, account);
 }
 
 export async function verifyEmail(
@@ -67,20 +73,26 @@ export async function verifyEmail(
   code: string,
 ): Promise<void> {
   await redeemCode(dependencies, `verify:${account.id}`, code);
-  await dependencies.db.transaction(async (tx) => {
-    const verifiedAt = dependencies.now().toISOString();
-    await tx.update(users).set({ verifiedAt }).where(eq(users.id, account.id));
-    await acceptInvitation(tx, account.email);
-  });
+  await dependencies.db.transaction((tx) => markVerified(tx, account, dependencies.now()));
 }
 
-export async function signIn({ db, now }: Dependencies, form: SignInForm): Promise<string> {
+export async function signIn(
+  dependencies: Dependencies,
+  form: SignInForm,
+  device: string | null,
+): Promise<string> {
+  const { db, now } = dependencies;
   const user = await findUser(db, form.email);
-  if (!user || !(await verify(user.passwordHash, form.password.normalize()))) {
+  if (user && !user.passwordHash) {
+    const message = 'The server was restored from a backup, so everyone chooses a new password.';
+    throw new ApiError(401, 'password_reset_required', message);
+  }
+  if (!user || !(await isPasswordOf(user, form.password))) {
     throw new ApiError(401, 'invalid_credentials', 'The email or password is wrong.');
   }
-  return db.transaction(async (tx) => {
-    await acceptInvitation(tx, user.email);
-    return openSession(tx, user.id, now());
-  });
+  // One code at a time, or signing in again and again would buy guesses without end.
+  if (!user.verifiedAt && !(await hasLiveCode(db, `verify:${user.id}`, now()))) {
+    await sendVerification(dependencies, user);
+  }
+  return openSession(db, user.id, now(), device);
 }

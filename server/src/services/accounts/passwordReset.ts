@@ -2,10 +2,11 @@ import type { ResetPasswordForm } from '@emw/core/records/accounts';
 import { eq } from 'drizzle-orm';
 import type { Dependencies } from '../../dependencies';
 import { users } from '../../models/accounts';
-import { acceptInvitation } from './membership';
-import { findUser, hashPassword } from './accounts';
+import { markVerified } from './accounts';
 import { redeemCode, sendCode, wrongCode } from './codes';
-import { endAllSessions, openSession } from './sessions';
+import { endCodesOf } from './liveCodes';
+import { endSessionsOf, openSession } from './sessions';
+import { findUser, hashPassword } from './users';
 
 export async function sendResetCode(dependencies: Dependencies, email: string): Promise<void> {
   const user = await findUser(dependencies.db, email);
@@ -21,6 +22,7 @@ export async function sendResetCode(dependencies: Dependencies, email: string): 
 export async function resetPassword(
   dependencies: Dependencies,
   form: ResetPasswordForm,
+  device: string | null,
 ): Promise<string> {
   const { db, now } = dependencies;
   const user = await findUser(db, form.email);
@@ -29,10 +31,10 @@ export async function resetPassword(
 
   const passwordHash = await hashPassword(form.password);
   return db.transaction(async (tx) => {
-    const verifiedAt = user.verifiedAt ?? now().toISOString();
-    await tx.update(users).set({ passwordHash, verifiedAt }).where(eq(users.id, user.id));
-    await acceptInvitation(tx, user.email);
-    await endAllSessions(tx, user.id);
-    return openSession(tx, user.id, now());
+    await tx.update(users).set({ passwordHash }).where(eq(users.id, user.id));
+    await markVerified(tx, user, now());
+    await endCodesOf(tx, user.id);
+    await endSessionsOf(tx, user.id);
+    return openSession(tx, user.id, now(), device);
   });
 }

@@ -8,6 +8,8 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { members, workspaces } from '../../models/workspaces';
 import { addMember } from './membership';
+import type { Session } from './sessions';
+import { requireMayCreateWorkspace } from './signupPolicy';
 import { createStarterTemplates } from '../templates/starters';
 import { actorFrom, type Actor } from '../../base/actor';
 
@@ -16,11 +18,13 @@ export function createWorkspace(
   dependencies: Dependencies,
   owner: Account,
   form: WorkspaceSetupForm,
+  asking?: Session,
 ): Promise<Actor> {
   const now = dependencies.now();
   const id = randomUUID();
   const firstRev = `1-${id.slice(0, 8)}`;
   return dependencies.db.transaction(async (tx) => {
+    await requireMayCreateWorkspace(tx, dependencies.config);
     const [workspace] = await tx
       .insert(workspaces)
       .values({
@@ -33,7 +37,7 @@ export function createWorkspace(
         subscriptionStatus: 'trial',
       })
       .returning();
-    const member = await addMember(tx, id, owner, 'owner');
+    const member = await addMember(tx, id, owner, 'owner', asking);
     await createStarterTemplates(tx, id, now);
     return actorFrom(member, workspace!, now);
   });

@@ -1,8 +1,7 @@
-import { eq, max } from 'drizzle-orm';
-import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { randomUUID } from 'node:crypto';
 import type { Actor } from '../../base/actor';
 import type { WriteContext } from '../../base/write/context';
+import { highestNumber, type NumberedTable } from '../../base/write/numbering';
 
 interface Numbered {
   workspaceId: string;
@@ -14,14 +13,10 @@ interface Numbered {
 
 /** The columns that a new pack or package starts with. The write lock keeps its number unique. */
 export async function nextNumbered(
-  { tx, now }: WriteContext,
+  context: WriteContext,
   { workspaceId, memberId }: Actor,
-  table: PgTable & { workspaceId: PgColumn; number: PgColumn },
+  table: NumberedTable,
 ): Promise<Numbered> {
-  const [highest] = await tx
-    .select({ number: max(table.number) })
-    .from(table)
-    .where(eq(table.workspaceId, workspaceId));
-  const number = Number(highest?.number ?? 0) + 1;
-  return { workspaceId, id: randomUUID(), number, createdAt: now, createdBy: memberId };
+  const number = (await highestNumber(context, table)) + 1;
+  return { workspaceId, id: randomUUID(), number, createdAt: context.now, createdBy: memberId };
 }

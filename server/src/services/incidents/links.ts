@@ -11,6 +11,7 @@ import { incidentLinks } from '../../models/incidents';
 import type { Actor } from '../../base/actor';
 import { hashToken, newToken } from '../accounts/tokens';
 import { linkInactive, openFirm, type Firm } from '../customers/firm';
+import { requireConfirmed } from '../restore/unconfirmed';
 import { RowCache } from '../../base/records/rowCache';
 import type { Row } from '../../base/records/tables';
 import { withWriteLock, type WriteContext } from '../../base/write/context';
@@ -136,6 +137,7 @@ export async function openLink(
     .from(incidentLinks)
     .where(and(eq(incidentLinks.tokenHash, tokenHash), isActiveAt(now)));
   if (!link) throw linkInactive();
+  await requireConfirmed(db, link.workspaceId, link.id);
   const rows = new RowCache(db, link.workspaceId);
   const [firm, [site], units] = await Promise.all([
     openFirm(dependencies, rows),

@@ -11,6 +11,7 @@ import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { invoiceLines, invoicePackages } from '../../models/business';
 import type { Actor } from '../../base/actor';
+import { restoreFlagsOf } from '../restore/possiblyExported';
 import type { CurrentLine } from './lines';
 
 function correctionOf(kept: WorkLine, now: WorkLine, since: string): WorkFlag[] {
@@ -28,10 +29,11 @@ function correctionOf(kept: WorkLine, now: WorkLine, since: string): WorkFlag[] 
  */
 export async function flagged(
   db: Db,
-  { workspaceId, workspace }: Actor,
+  actor: Actor,
   current: CurrentLine[],
   own?: { id: string; lines: WorkLine[] },
 ): Promise<FlaggedLine[]> {
+  const { workspaceId, workspace } = actor;
   const currentOf = keyBy(current, ({ line }) => line.id);
   const { number, exportedAt } = invoicePackages;
   const elsewhere = await db
@@ -54,8 +56,10 @@ export async function flagged(
     .orderBy(number);
   const usesOf = groupBy(elsewhere, ({ kept }) => kept.id);
   const clock = clockOf(workspace.timeZone);
+  const lines = own?.lines ?? current.map(({ line }) => line);
+  const sinceRestore = await restoreFlagsOf(db, actor, lines);
 
-  return (own?.lines ?? current.map(({ line }) => line)).map((line) => {
+  return lines.map((line) => {
     const { line: now = line, cautions = [] } = currentOf[line.id] ?? {};
     const uses = usesOf[line.id] ?? [];
     const lastExport = uses.findLast((use) => use.exportedAt);
@@ -66,6 +70,7 @@ export async function flagged(
         return { kind: 'exported', message };
       }),
       ...(lastExport ? correctionOf(lastExport.kept, now, `package ${lastExport.number}`) : []),
+      ...sinceRestore(line),
       ...correctionOf(line, now, 'this package was made'),
       ...cautions.map((message): WorkFlag => ({ kind: 'unfinished', message })),
     ];

@@ -7,6 +7,7 @@ import { redeemCode, sendCode } from '../accounts/codes';
 import { hashToken, newToken } from '../accounts/tokens';
 import { customerOf, linkInactive, openFirm, type Firm } from '../customers/firm';
 import { notify, officeMemberIds } from '../notifications/notify';
+import { requireConfirmed } from '../restore/unconfirmed';
 import { RowCache } from '../../base/records/rowCache';
 import { withWriteLock } from '../../base/write/context';
 import { loadProposal, stampProposal, type Proposal } from './sending';
@@ -37,6 +38,7 @@ export async function openProposal(
   const rows = new RowCache(db, link.workspaceId);
   const proposal = await loadProposal(rows, link.proposalId);
   if (proposal.status === 'withdrawn') throw linkInactive();
+  await requireConfirmed(db, link.workspaceId, proposal.id);
   const isVerified =
     link.passHash === hashToken(pass) && (link.passExpiresAt ?? '') > now().toISOString();
   return { firm: await openFirm(dependencies, rows), proposal, tokenHash, isVerified };

@@ -6,10 +6,11 @@ import type { Dependencies } from '../../dependencies';
 import { notFound, refusedAt } from '../../errors';
 import { invitations, members } from '../../models/workspaces';
 import type { Actor } from '../../base/actor';
-import { acceptInvitation } from '../accounts/membership';
+import { findUser } from '../accounts/users';
+import { markConfirmed } from '../restore/unconfirmed';
 
-const { id, email, role, createdAt } = invitations;
-const shown = { id, email, role, createdAt };
+const { id, email, role, createdAt, declinedAt } = invitations;
+const shown = { id, email, role, createdAt, declinedAt };
 
 export const listInvitations = (db: Db, { workspaceId }: Actor): Promise<Invitation[]> =>
   db.select(shown).from(invitations).where(eq(invitations.workspaceId, workspaceId)).orderBy(email);
@@ -31,21 +32,22 @@ export async function invite(
     throw refusedAt('email', 409, 'already_member', 'This person is already in the team.');
   }
 
+  const step = (await findUser(db, form.email))
+    ? `Accept or decline under My account: ${config.publicUrl}/account`
+    : `Create an account with this email address: ${config.publicUrl}/sign-up`;
   await dependencies.email.send({
     to: form.email,
     subject: `Join ${workspace.name}`,
-    text:
-      `${actor.name} has invited you to ${workspace.name}.\n\n` +
-      `Create an account with this email address, or sign in if you have one: ${config.publicUrl}/sign-up`,
+    text: `${actor.name} has invited you to ${workspace.name}.\n\n${step}`,
   });
   return db.transaction(async (tx) => {
-    const latest = { role: form.role, createdAt: now().toISOString() };
+    const latest = { role: form.role, createdAt: now().toISOString(), declinedAt: null };
     const [invitation] = await tx
       .insert(invitations)
       .values({ workspaceId, id: randomUUID(), email: form.email, ...latest })
       .onConflictDoUpdate({ target: [email, invitations.workspaceId], set: latest })
       .returning(shown);
-    await acceptInvitation(tx, form.email);
+    await markConfirmed(tx, workspaceId, [invitation!.id]);
     return invitation!;
   });
 }

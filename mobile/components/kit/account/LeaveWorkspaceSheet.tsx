@@ -1,0 +1,117 @@
+import type { ReactElement } from 'react';
+import type { Departure, Member, ReceivedInvitation } from '@emw/core/records/accounts';
+import { WorkspaceExportButton } from '@/components/kit/exports/WorkspaceExportButton';
+import { RemoteView } from '@/components/kit/remote/RemoteView';
+import { RequestButton } from '@/components/kit/remote/RequestButton';
+import { SaveCopyButton } from '@/components/kit/sync/SaveCopyButton';
+import { SyncNowButton } from '@/components/kit/sync/SyncNowButton';
+import { backlogOf, useBacklog } from '@/components/kit/sync/useBacklog';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { postJson } from '@/lib/api/json';
+import { useRemoteList } from '@/lib/api/queries';
+import { formatCount } from '@/lib/format';
+import { device, useDevice } from '@/stores/device';
+import { moveOn, refreshQuietly } from '@/stores/session';
+
+async function leave(departure: Departure, joining?: ReceivedInvitation): Promise<void> {
+  const { token } = await (joining
+    ? postJson<{ token: string }>(`/my-invitations/${joining.id}/accept`, { leave: departure })
+    : postJson<{ token: string }>('/account/leave', departure));
+  // Work that another tab recorded meanwhile stays, on the screen for those who have left.
+  if (backlogOf(device()).unsent > 0) return refreshQuietly();
+  await device().wipe();
+  await moveOn(token);
+}
+
+function UnsentWork(): ReactElement | null {
+  const { unsent, waiting } = useBacklog();
+  const drafts = useDevice((engine) => engine.drafts().length);
+  if (unsent === 0) {
+    const message = `${formatCount(drafts, 'unfinished draft')} would be lost.`;
+    return drafts > 0 ? <Banner tone="warning" message={message} /> : null;
+  }
+  return (
+    <Banner
+      tone="warning"
+      title={`This device has ${formatCount(unsent, 'unsent item')}`}
+      message="Send this work first. What cannot be sent can be saved, and then discarded in the Sync center."
+      action={
+        <>
+          {waiting > 0 && <SyncNowButton label="Sync first" />}
+          <SaveCopyButton />
+        </>
+      }
+    />
+  );
+}
+
+interface LeaveWorkspaceProps {
+  workspace: { id: string; name: string };
+  /** Accepted in the same step. */
+  joining?: ReceivedInvitation;
+  onClose: () => void;
+}
+
+export function LeaveWorkspaceSheet({
+  workspace,
+  joining,
+  onClose,
+}: LeaveWorkspaceProps): ReactElement {
+  const members = useRemoteList<Member>('/members');
+  const { unsent } = useBacklog();
+  const giveUp = members.data?.filter(({ removed }) => !removed).length === 1;
+  const verb = giveUp ? 'Give up' : 'Leave';
+  return (
+    <Sheet
+      visible
+      title={`${verb} ${workspace.name}?`}
+      onClose={onClose}
+      footer={
+        <>
+          <RequestButton
+            label={joining ? `${verb} and join` : `${verb} for good`}
+            variant="danger"
+            size="large"
+            failure="You have not left"
+            disabled={!members.data}
+            disabledReason={unsent > 0 ? 'Unsent work would be lost' : null}
+            run={() => leave({ workspaceId: workspace.id, giveUp }, joining)}
+          />
+          <Button label="Cancel" variant="ghost" onPress={onClose} />
+        </>
+      }
+    >
+      {joining && (
+        <Text>
+          An account belongs to one workspace at a time, so joining {joining.workspaceName} ends
+          this one for you.
+        </Text>
+      )}
+      <UnsentWork />
+      <RemoteView remote={members}>
+        {() =>
+          giveUp ? (
+            <>
+              <Text>
+                You are its only member, so it closes: nobody can open its records again, and its
+                customer links stop working. Export it first if you want to keep anything.
+              </Text>
+              <WorkspaceExportButton />
+            </>
+          ) : (
+            <Text>
+              Your access ends at once, and your name stays on your work. Only an owner can invite
+              you back.
+            </Text>
+          )
+        }
+      </RemoteView>
+      <Text variant="small" color="muted">
+        Sync your other devices first. Work left on them can afterwards only be saved as a copy.
+      </Text>
+    </Sheet>
+  );
+}
