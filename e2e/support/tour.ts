@@ -38,6 +38,7 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
     'request-form': `/requests/${unfinished.requestId}/edit`,
     proposals: '/proposals',
     proposal: `/proposals/${proposal.id}`,
+    'proposal-copy': `/proposals/${proposal.id}/copy`,
     'proposal-form': `/proposals/new?requestId=${proposal.requestId}`,
     customers: '/customers',
     customer: `/customers/${site.customerId}`,

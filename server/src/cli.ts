@@ -24,7 +24,7 @@ const HELP = [
   ].map(({ usage, summary }) => `  ${usage}\n      ${summary}`),
   'Settings, from the environment or a .env file:',
   '  PORT HOST PUBLIC_URL DATA_DIR BACKUP_DIR DATABASE_URL SMTP_URL MAIL_FROM SUPPORT_EMAIL TRUST_PROXY',
-  '  SIGNUP',
+  '  SIGNUP TRIAL_EMAILS_PER_DAY TRIAL_STORAGE_MB',
 ].join('\n');
 
 // Heard every time, since Ctrl-C under npm arrives twice and must not cut the shutdown short.

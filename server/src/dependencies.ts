@@ -1,8 +1,10 @@
 import type { BackupStatus } from '@emw/core/business/backups';
+import type { TrialLimits } from '@emw/core/rules/trial';
 import type { Change } from '@emw/core/sync/wire';
 import type { WriteSteps } from './base/write/context';
 import type { Db } from './database/db';
 import type { EmailSender } from './base/email';
+import type { EmailKind } from './base/outbox/kinds';
 import type { FileStore } from './base/files/store';
 
 export interface AppSettings {
@@ -16,10 +18,14 @@ export interface AppSettings {
   trustedProxies: number;
   /** Where the support form's messages go. */
   supportEmail?: string;
+  /** What a workspace without a subscription may use. */
+  trialLimits: TrialLimits;
   webAppDir: string;
 }
 
 export interface Topics extends WriteSteps {
+  /** The emails that are written at each try, by their kind. */
+  emails: Record<string, EmailKind<Dependencies>>;
   /** Once a sync's changes are committed, and before its copies are read. */
   afterBatch(dependencies: Dependencies, workspaceId: string, changes: Change[]): Promise<void>;
 }

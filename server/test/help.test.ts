@@ -36,6 +36,7 @@ test('a support message goes to the operator, and a reply goes to its writer', a
   expect(supported.emails.at(-1)).toEqual({
     to: 'help@operator.example',
     replyTo: technician.email,
+    messageId: expect.any(String),
     subject: 'Support: Two lines',
     text: expect.stringMatching(/Tess Turner.*Polar Service.*The label is blank\.$/s),
   });

@@ -229,8 +229,9 @@ test('every stored secret is one that a restore ends or holds', async () => {
   expect(columns.map(({ name }) => name).sort()).toEqual([
     'email_codes.code_hash',
     'incident_links.token_hash',
-    'proposal_links.pass_hash',
     'proposal_links.token_hash',
+    'proposal_passes.pass_hash',
+    'report_links.token_hash',
     'sessions.token_hash',
     'users.password_hash',
   ]);

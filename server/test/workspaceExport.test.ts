@@ -80,6 +80,9 @@ test("every table of a workspace is exported, except the server's own bookkeepin
       'proposal_links',
       'restores',
       'unconfirmed',
+      'proposal_passes',
+      'report_links',
+      'emails',
     ].sort(),
   ).toEqual(tables.map(({ name }) => name).sort());
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import type { Role } from './define';
+import type { Delivery } from './emails';
 import * as field from './fields';
 import { required } from './fields';
 import { workspace } from './register';
@@ -114,6 +115,7 @@ export interface Invitation {
   role: Role;
   createdAt: string;
   declinedAt: string | null;
+  delivery?: Delivery | null;
 }
 
 export interface ReceivedInvitation {

@@ -8,10 +8,12 @@ export type NotificationKind =
   | 'incident'
   | 'backup_failed'
   | 'proposal_answered'
+  | 'email_failed'
   | 'conflict'
   | 'late_work';
+/** `reports` is a visit's list of versions. */
 export type NotificationTarget =
-  'workspace' | 'visit' | 'request' | 'conflict' | 'site' | 'equipment';
+  'workspace' | 'visit' | 'request' | 'conflict' | 'site' | 'equipment' | 'proposal' | 'reports';
 
 export interface Notice {
   kind: NotificationKind;

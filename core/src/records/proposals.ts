@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { totalOf } from '../utils/money';
 import { defineRecord, OFFICE_ROLES } from './define';
 import * as field from './fields';
-import { required } from './fields';
+import { optional, required } from './fields';
 
 export const PROPOSAL_STATUSES = ['draft', 'sent', 'accepted', 'declined', 'withdrawn'] as const;
 export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
@@ -11,6 +11,15 @@ export const proposalAnswerForm = z.object({
   answer: z.enum(['accepted', 'declined'], 'Choose whether to accept or decline.'),
 });
 export type ProposalAnswer = z.output<typeof proposalAnswerForm>['answer'];
+
+/** An answer that the customer gave to someone in the team, and not on their page. */
+export const takenAnswerForm = z.object({
+  answer: required('Answer', field.choice({ accepted: 'Accepted', declined: 'Declined' })),
+  /** Whoever records it, unless given. */
+  takenBy: optional('Taken by', field.id),
+  note: optional('Note', field.text.meta({ hint: 'Such as who answered, or their order number.' })),
+});
+export type TakenAnswerForm = z.output<typeof takenAnswerForm>;
 
 export const MOST_PROPOSAL_LINES = 200;
 

@@ -1,5 +1,6 @@
 import type * as z from 'zod';
 import type { RecordDefinition } from './define';
+import { reportEmail } from './emails';
 import * as fieldWork from './fieldWork';
 import { maintenancePlan } from './maintenance';
 import { proposal } from './proposals';
@@ -28,6 +29,7 @@ export const RECORDS = {
   document: fieldWork.document,
   report: fieldWork.report,
   signature: fieldWork.signature,
+  reportEmail,
 };
 
 export type RecordType = keyof typeof RECORDS;

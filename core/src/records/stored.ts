@@ -1,4 +1,5 @@
 import type { Role } from './define';
+import type { DeliveryState } from './emails';
 import type { EntryAddress } from './fieldWork';
 import type { ProposalStatus } from './proposals';
 import type { Editable, RecordType } from './registry';
@@ -40,10 +41,13 @@ interface ServerFields {
     sentAt: string | null;
     verifiedAt: string | null;
     answeredAt: string | null;
+    answerTakenBy: string | null;
+    answerNote: string | null;
   };
   entry: EntryAddress;
   report: { version: number; pdfKey: string | null; workAtArrival: object | null };
   signature: { visitId: string; pdfKey: string | null };
+  reportEmail: DeliveryState & { visitId: string; asLink: boolean };
 }
 
 type SetByServer<T extends RecordType> = (T extends keyof ServerFields

@@ -3,6 +3,10 @@ import { DAY_MS, daysOn } from '../utils/calendar';
 
 export const TRIAL_DAYS = 21;
 
+/** Unless the operator sets others. */
+export const TRIAL_LIMITS = { emailsPerDay: 200, storageMegabytes: 2048 };
+export type TrialLimits = typeof TRIAL_LIMITS;
+
 export interface Subscription {
   subscriptionStatus: SubscriptionStatus;
   trialEndsAt: string;

@@ -64,6 +64,8 @@ export const syncRequest = devicePosition
   .extend({
     batchId: id.nullish(),
     sentAt: deviceTime,
+    /** The batch was acknowledged before, by a server that has since been restored. */
+    isGivingBack: z.boolean().optional(),
     changes: z
       .array(change)
       .max(MOST_CHANGES, `A sync carries at most ${formatLimit(MOST_CHANGES)} changes.`)

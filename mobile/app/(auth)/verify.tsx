@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { AuthScreen } from '@/components/kit/auth/AuthScreen';
 import { useAuthForm } from '@/components/kit/auth/useAuthForm';
+import { CodeNotice } from '@/components/kit/email/CodeNotice';
 import { FormText } from '@/components/kit/form/FormText';
 import { SubmitButton } from '@/components/kit/form/SubmitButton';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +14,7 @@ export default function Verify(): ReactElement {
   const form = useAuthForm('verify your email', { schema: verifyForm, submit: verifyEmail });
   return (
     <AuthScreen title="Verify your email" intro={`We sent a six-digit code to ${email ?? 'you'}.`}>
+      <CodeNotice />
       <FormText
         form={form}
         name="code"

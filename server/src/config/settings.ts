@@ -1,3 +1,4 @@
+import { TRIAL_LIMITS, type TrialLimits } from '@emw/core/rules/trial';
 import { join, resolve } from 'node:path';
 import * as z from 'zod';
 import { OperatorError } from '../errors';
@@ -30,6 +31,8 @@ const environment = z
     SUPPORT_EMAIL: z.email('must be an email address').optional(),
     SIGNUP: z.enum(['open', 'invited'], 'must be open or invited').default('open'),
     TRUST_PROXY: wholeNumber(10).default(0),
+    TRIAL_EMAILS_PER_DAY: wholeNumber(1_000_000).default(TRIAL_LIMITS.emailsPerDay),
+    TRIAL_STORAGE_MB: wholeNumber(100_000_000).default(TRIAL_LIMITS.storageMegabytes),
   })
   .refine(({ SMTP_URL, MAIL_FROM }) => !SMTP_URL || MAIL_FROM, {
     path: ['MAIL_FROM'],
@@ -48,6 +51,7 @@ export interface Settings {
   supportEmail?: string;
   signup: 'open' | 'invited';
   trustedProxies: number;
+  trialLimits: TrialLimits;
 }
 
 /** A blank setting counts as unset. Refusals never quote a value, which may hold a password. */
@@ -69,5 +73,9 @@ export function readSettings(variables: NodeJS.ProcessEnv): Settings {
     supportEmail: data.SUPPORT_EMAIL,
     signup: data.SIGNUP,
     trustedProxies: data.TRUST_PROXY,
+    trialLimits: {
+      emailsPerDay: data.TRIAL_EMAILS_PER_DAY,
+      storageMegabytes: data.TRIAL_STORAGE_MB,
+    },
   };
 }

@@ -28,10 +28,15 @@ export const sessions = pgTable(
   (table) => [index('sessions_by_user').on(table.userId)],
 );
 
-/** One live code for each subject, such as `verify:<user id>`. */
-export const emailCodes = pgTable('email_codes', {
-  subject: text('subject').primaryKey(),
-  codeHash: text('code_hash').notNull(),
-  tries: integer('tries').notNull(),
-  expiresAt: instant('expires_at').notNull(),
-});
+/** Codes that were emailed, by what they prove, such as `verify:<user id>`. */
+export const emailCodes = pgTable(
+  'email_codes',
+  {
+    subject: text('subject').notNull(),
+    codeHash: text('code_hash').primaryKey(),
+    tries: integer('tries').notNull(),
+    expiresAt: instant('expires_at').notNull(),
+    usedBy: text('used_by'),
+  },
+  (table) => [index('email_codes_by_subject').on(table.subject)],
+);

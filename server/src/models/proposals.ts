@@ -21,6 +21,9 @@ export const proposals = pgTable(
     sentAt: instant('sent_at'),
     verifiedAt: instant('verified_at'),
     answeredAt: instant('answered_at'),
+    /** The member who took the answer, if it was not given on the customer's page. */
+    answerTakenBy: uuid('answer_taken_by'),
+    answerNote: text('answer_note'),
   },
   (table) => [
     recordKey(table),
@@ -41,9 +44,18 @@ export const proposalLinks = pgTable(
     tokenHash: text('token_hash').primaryKey(),
     workspaceId: uuid('workspace_id').notNull(),
     proposalId: uuid('proposal_id').notNull(),
-    /** Of the pass that the last right code earned. */
-    passHash: text('pass_hash'),
-    passExpiresAt: instant('pass_expires_at'),
+  },
+  (table) => [belongsTo(table, table.proposalId, proposals)],
+);
+
+/** One for each browser that has entered a right code. */
+export const proposalPasses = pgTable(
+  'proposal_passes',
+  {
+    passHash: text('pass_hash').primaryKey(),
+    workspaceId: uuid('workspace_id').notNull(),
+    proposalId: uuid('proposal_id').notNull(),
+    expiresAt: instant('expires_at').notNull(),
   },
   (table) => [belongsTo(table, table.proposalId, proposals)],
 );

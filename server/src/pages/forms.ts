@@ -1,4 +1,5 @@
 import { CODE_MINUTES } from '@emw/core/records/accounts';
+import type { Delivery } from '@emw/core/records/emails';
 import type { FieldErrors } from '@emw/core/records/fields';
 import type { Request } from 'express';
 import { html } from 'hono/html';
@@ -14,7 +15,7 @@ export interface FormState {
   errors: FieldErrors;
   /** A refusal that belongs to no field. */
   message?: string;
-  /** Set when a new code has just replaced an earlier one. */
+  /** Set when a new code has just been asked for. */
   isResent?: boolean;
 }
 
@@ -31,7 +32,22 @@ export const blankForm = ({ query }: Request): FormState => ({
 /** What has just happened, where no field says it. */
 export const newsOf = ({ message, isResent }: FormState): Markup =>
   html`${message && html`<p class="banner trouble" role="alert">${message}</p>`}
-  ${isResent && html`<p class="banner" role="status">A new code is on its way. Use the latest email.</p>`}`;
+  ${isResent && html`<p class="banner" role="status">You have asked for a new code.</p>`}`;
+
+/** What became of the email with the code. */
+export function codeNewsOf(delivery: Delivery | null, address: Markup): Markup {
+  if (!delivery?.problem) {
+    const verb = delivery?.status === 'waiting' ? 'are emailing' : 'have emailed';
+    return html`<p>We ${verb} a code to ${address}.</p>`;
+  }
+  const advice =
+    delivery.status === 'waiting'
+      ? 'We keep trying for a few minutes. A code that you already have still works.'
+      : 'Ask for a new one below, or contact us directly.';
+  return html`<p class="banner trouble" role="alert">
+    The code has not gone to ${address}. ${delivery.problem} ${advice}
+  </p>`;
+}
 
 /** A form's text fields, with the line breaks that browsers send made plain. */
 export function typedOf({ body }: Request): FormState['typed'] {
@@ -43,6 +59,9 @@ export function typedOf({ body }: Request): FormState['typed'] {
   );
 }
 
+const NO_MORE_MAIL =
+  'We have reached our limit of emails for today, so we cannot send you a code. Please contact us directly, or try again tomorrow.';
+
 const ENDS_THE_VISIT = ['link_inactive', 'subscription_required', 'report_lapsed'];
 
 /** The form to show again after a refusal. Any other failure goes on to the error page. */
@@ -50,6 +69,8 @@ export function refusedForm(request: Request, error: unknown): FormState {
   if (!(error instanceof ApiError || error instanceof ZodError)) throw error;
   const { status, code, message, extra } = toApiError(error);
   if (ENDS_THE_VISIT.includes(code)) throw error;
+  if (code === 'email_limit')
+    return { status, typed: typedOf(request), errors: {}, message: NO_MORE_MAIL };
   const errors = extra.fields ?? {};
   return { status, typed: typedOf(request), errors, message: extra.fields ? undefined : message };
 }

@@ -13,6 +13,7 @@ import {
   confirmReport,
   findReport,
   holdReport,
+  reporterCodeDeliveryOf,
   resendReporterCode,
   type IncidentReport,
 } from '../services/incidents/reports';
@@ -55,7 +56,14 @@ export function incidentPages(dependencies: Dependencies): Router {
     if (report.number) {
       return sendPage(response, receivedPage(opened, formPathOf(request), report.number));
     }
-    const page = confirmationPage(opened, reportPathOf(request, report.id), report, state);
+    const delivery = await reporterCodeDeliveryOf(dependencies, report);
+    const page = confirmationPage(
+      opened,
+      reportPathOf(request, report.id),
+      report,
+      state,
+      delivery,
+    );
     await sendPage(response, page, state.status);
   }
 

@@ -1,3 +1,4 @@
+import type { Delivery } from '@emw/core/records/emails';
 import { MOST_INCIDENT_PHOTOS } from '@emw/core/records/incidents';
 import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/utils/text';
@@ -5,7 +6,7 @@ import { html } from 'hono/html';
 import { IMAGE_TYPES } from '../base/files/inspect';
 import type { OpenedLink } from '../services/incidents/links';
 import type { IncidentReport } from '../services/incidents/reports';
-import { codeField, field, newsOf, type FormState } from './forms';
+import { codeField, codeNewsOf, field, newsOf, type FormState } from './forms';
 import { card, type Markup, type PageContent } from './layout';
 
 const pageOf = ({ firm, site, unit }: OpenedLink, title: string, body: Markup): PageContent => ({
@@ -65,6 +66,7 @@ export function confirmationPage(
   path: string,
   { contactEmail }: IncidentReport,
   state: FormState,
+  delivery: Delivery | null,
 ): PageContent {
   const address = { ...state, typed: { contactEmail, ...state.typed } };
   return pageOf(
@@ -72,14 +74,12 @@ export function confirmationPage(
     'Confirm your report',
     html`${newsOf(state)}
       <form class="card" method="post" action="${path}">
-        <p>
-          We have emailed a code to <strong>${contactEmail}</strong>. Your report reaches
-          ${opened.firm.name} once you enter it.
-        </p>
+        ${codeNewsOf(delivery, html`<strong>${contactEmail}</strong>`)}
+        <p>Your report reaches ${opened.firm.name} once you enter the code.</p>
         ${codeField(state)}
         <button>Confirm report</button>
       </form>
-      <details ${state.errors.contactEmail ? 'open' : ''}>
+      <details ${state.errors.contactEmail || delivery?.problem ? 'open' : ''}>
         <summary>No email, or the wrong address?</summary>
         <form class="card" method="post" action="${path}/code">
           ${emailField(address, 'Your report and its photos are kept meanwhile.')}

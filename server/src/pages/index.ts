@@ -10,6 +10,7 @@ import { brandFontOf } from '../base/pdf/fonts';
 import { incidentPages } from './incident.pages';
 import { card, sendPage, type PageContent } from './layout';
 import { proposalPages } from './proposal.pages';
+import { reportPages } from './report.pages';
 import { STYLESHEET } from './stylesheet';
 
 function assets(): Router {
@@ -59,6 +60,7 @@ export function customerPages(dependencies: Dependencies): Router {
   router.use(customerPageHeaders, limitRate(PER_NETWORK_ADDRESS), express.urlencoded());
   router.use('/report', incidentPages(dependencies));
   router.use('/proposal', proposalPages(dependencies));
+  router.use('/service-report', reportPages(dependencies));
   router.use(() => {
     throw notFound('page');
   });

@@ -4,10 +4,12 @@ import { parse as parseCookies } from 'cookie';
 import express, { type Request, type Response, type Router } from 'express';
 import type { Dependencies } from '../dependencies';
 import { limiterOf } from '../middleware/rateLimit';
+import { codeDeliveryOf } from '../services/accounts/codes';
+import { newToken } from '../services/accounts/tokens';
 import {
   answerProposal,
+  codeSubjectOf,
   openProposal,
-  PASS_MINUTES,
   sendProposalCode,
   verifyCustomer,
   type OpenedProposal,
@@ -21,22 +23,38 @@ const PASS_COOKIE = 'proposal_pass';
 
 const pathOf = ({ params }: Request): string => proposalPathOf(String(params.token));
 
+const passOf = (request: Request): string | undefined =>
+  parseCookies(request.get('cookie') ?? '')[PASS_COOKIE];
+
 export function proposalPages(dependencies: Dependencies): Router {
   const router = express.Router();
   const countCode = limiterOf({ times: 5, minutes: 15, by: pathOf });
 
-  function open(request: Request): Promise<OpenedProposal> {
-    const pass = parseCookies(request.get('cookie') ?? '')[PASS_COOKIE];
-    return openProposal(dependencies, String(request.params.token), pass);
+  const open = (request: Request): Promise<OpenedProposal> =>
+    openProposal(dependencies, String(request.params.token), passOf(request));
+
+  function givePass(request: Request, response: Response, pass: string): void {
+    response.cookie(PASS_COOKIE, pass, {
+      path: pathOf(request),
+      httpOnly: true,
+      sameSite: 'lax',
+      secure: dependencies.config.publicUrl.startsWith('https:'),
+    });
   }
 
   async function show(request: Request, response: Response, state: FormState): Promise<void> {
     const opened = await open(request);
-    const isCodeSent = request.params.step === 'verify' || state.status === 429;
-    const page = opened.isVerified
-      ? proposalPage(opened, pathOf(request), state)
-      : gatePage(opened, pathOf(request), state, isCodeSent);
-    await sendPage(response, page, state.status);
+    if (opened.isVerified) {
+      return sendPage(response, proposalPage(opened, pathOf(request), state), state.status);
+    }
+    // It opens nothing. A browser drops the answer to the first of two taps, and this tells the
+    // second from a stranger who sends the same code.
+    if (!passOf(request)) givePass(request, response, newToken());
+    const asksForCode = request.params.step === 'verify' || state.status === 429;
+    const delivery = asksForCode
+      ? await codeDeliveryOf(dependencies.db, codeSubjectOf(opened))
+      : null;
+    await sendPage(response, gatePage(opened, pathOf(request), state, delivery), state.status);
   }
 
   /** Does what a form asks, and gives the address to go on to. */
@@ -49,14 +67,13 @@ export function proposalPages(dependencies: Dependencies): Router {
         await sendProposalCode(dependencies, opened);
         return `${path}/verify${typedOf(request).again ? RESENT : ''}`;
       case 'verify': {
+        if (opened.isVerified) return path;
         const { code } = verifyForm.parse(typedOf(request));
-        response.cookie(PASS_COOKIE, await verifyCustomer(dependencies, opened, code), {
-          path,
-          httpOnly: true,
-          sameSite: 'lax',
-          secure: dependencies.config.publicUrl.startsWith('https:'),
-          maxAge: PASS_MINUTES * 60_000,
-        });
+        givePass(
+          request,
+          response,
+          await verifyCustomer(dependencies, opened, code, passOf(request)),
+        );
         return path;
       }
       case 'answer':

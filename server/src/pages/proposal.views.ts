@@ -1,10 +1,12 @@
+import type { Delivery } from '@emw/core/records/emails';
 import { proposalReferenceOf } from '@emw/core/records/proposals';
 import { formatMoney, lineTotalOf } from '@emw/core/utils/money';
+import { joined } from '@emw/core/utils/text';
 import { html } from 'hono/html';
 import { DateTime } from 'luxon';
 import type { OpenedProposal } from '../services/proposals/answering';
 import type { Proposal } from '../services/proposals/sending';
-import { codeField, newsOf, type FormState } from './forms';
+import { codeField, codeNewsOf, newsOf, type FormState } from './forms';
 import { card, type Markup, type PageContent } from './layout';
 
 /** Enough for its owner to know which mailbox to open. */
@@ -14,13 +16,13 @@ export function gatePage(
   { firm, proposal }: OpenedProposal,
   path: string,
   state: FormState,
-  isCodeSent: boolean,
+  /** Of the code that the page asks for. Without one, it offers to send one. */
+  delivery: Delivery | null,
 ): PageContent {
   const address = html`<strong>${masked(proposal.customerEmail)}</strong>`;
-  const forms = isCodeSent
+  const forms = delivery
     ? html`<form class="card" method="post" action="${path}/verify">
-          <p>We have emailed a code to ${address}.</p>
-          ${codeField(state)}
+          ${codeNewsOf(delivery, address)} ${codeField(state)}
           <button>Open proposal</button>
         </form>
         <form method="post" action="${path}/code">
@@ -67,17 +69,18 @@ function linesOf({ lines, currency, total }: Proposal): Markup {
 }
 
 export function proposalPage(
-  { firm, proposal }: OpenedProposal,
+  { firm, proposal, site }: OpenedProposal,
   path: string,
   state: FormState,
 ): PageContent {
-  const { status, sentAt, answeredAt } = proposal;
+  const { status, sentAt, answeredAt, answerTakenBy } = proposal;
   const dayOf = (instant: string): string =>
     DateTime.fromISO(instant, { zone: firm.timeZone, locale: 'en' }).toFormat('d LLLL yyyy');
   const outcome =
     answeredAt &&
     html`<p class="banner ${status === 'declined' ? 'neutral' : ''}" role="status">
-      You ${status} this proposal on ${dayOf(answeredAt)}. ${firm.name} has your answer.
+      You ${status} this proposal ${answerTakenBy && 'by phone'} on ${dayOf(answeredAt)}.
+      ${firm.name} has your answer.
     </p>`;
   const choice = html`<form method="post" action="${path}/answer">
     <p class="hint">You can answer once. This is not an invoice, and accepting takes no payment.</p>
@@ -91,6 +94,7 @@ export function proposalPage(
     body: html`${newsOf({ ...state, message: state.message ?? state.errors.answer })} ${outcome}
     ${card(
       html`<h2>${proposal.title}</h2>
+        ${site && html`<p class="hint">For ${joined([site.name, site.addressText], ', ')}</p>`}
         ${linesOf(proposal)}`,
     )}
     ${answeredAt ? '' : choice}`,

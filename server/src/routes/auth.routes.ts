@@ -7,9 +7,16 @@ import {
   verifyForm,
 } from '@emw/core/records/accounts';
 import type { Request } from 'express';
+import { refuseIfTroubled } from '../base/outbox/send';
 import type { Db } from '../database/db';
 import { networkAddressOf, PER_NETWORK_ADDRESS, type RateLimit } from '../middleware/rateLimit';
-import { sendVerification, signIn, signUp, verifyEmail } from '../services/accounts/accounts';
+import {
+  sendVerification,
+  signIn,
+  signUp,
+  verificationDeliveryOf,
+  verifyEmail,
+} from '../services/accounts/accounts';
 import { deviceNameOf } from '../services/accounts/deviceNames';
 import { resetPassword, sendResetCode } from '../services/accounts/passwordReset';
 import { endSessions } from '../services/accounts/sessions';
@@ -63,7 +70,16 @@ export const authRoutes = [
     path: '/auth/resend',
     access: 'account',
     rateLimits: [CODES_PER_PERSON],
-    handle: ({ dependencies, session }) => sendVerification(dependencies, session.user),
+    handle: async ({ dependencies, session }) =>
+      refuseIfTroubled(await sendVerification(dependencies, session.user)),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/auth/code',
+    access: 'account',
+    handle: async ({ db, session }) => ({
+      delivery: await verificationDeliveryOf(db, session.user),
+    }),
   }),
   defineRoute({
     method: 'post',

@@ -1,8 +1,10 @@
 import { OFFICE_ROLES } from '@emw/core/records/define';
 import { incidentLinkForm } from '@emw/core/records/incidents';
+import { takenAnswerForm } from '@emw/core/records/proposals';
 import * as z from 'zod';
 import { createLink, listLinks, replaceLink, revokeLink } from '../services/incidents/links';
-import { sendProposal, withdrawProposal } from '../services/proposals/sending';
+import { resendProposal, sendProposal, withdrawProposal } from '../services/proposals/sending';
+import { takeAnswer } from '../services/proposals/takenAnswers';
 import { defineRoute, idParam } from './define';
 import { baseRevs } from './records.routes';
 
@@ -16,6 +18,20 @@ export const customerLinkRoutes = [
     access: OFFICE_ROLES,
     handle: ({ dependencies, actor, request, body }) =>
       sendProposal(dependencies, actor, idParam(request), sending.parse(body).baseRevs),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/proposals/:id/resend',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request }) =>
+      resendProposal(dependencies, actor, idParam(request)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/proposals/:id/answer',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request, body }) =>
+      takeAnswer(dependencies, actor, idParam(request), takenAnswerForm.parse(body)),
   }),
   defineRoute({
     method: 'post',

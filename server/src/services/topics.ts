@@ -1,14 +1,19 @@
+import { uniq } from 'es-toolkit';
 import { writesOf, type RecordWrite } from '../base/write/recordWrite';
 import type { WriteContext } from '../base/write/context';
 import type { Topics } from '../dependencies';
+import { CODE_EMAIL } from './accounts/codes';
 import { followMaintenance } from './maintenance/followWork';
 import { planRule } from './maintenance/rules';
 import { notifyOfConflicts } from './notifications/conflicts';
 import { notifyOfReceivedParts } from './notifications/parts';
 import { notifyOfPlanning } from './notifications/planning';
+import { PROPOSAL_EMAIL } from './proposals/letter';
 import { proposalRule } from './proposals/rules';
 import { noteChangesToRemoved } from './register/lateChanges';
 import { equipmentRule } from './register/rules';
+import { REPORT_EMAIL } from './reports/emailLetter';
+import { deliverReportEmails, queueReportEmails, reportEmailRule } from './reports/emails';
 import { drawDuePdfs } from './reports/keptPdfs';
 import { reportRule, signatureRule } from './reports/rules';
 import { keepWorkAtArrival } from './reports/workAtArrival';
@@ -45,10 +50,13 @@ export const TOPICS: Topics = {
     entry: entryRule,
     report: reportRule,
     signature: signatureRule,
+    reportEmail: reportEmailRule,
   },
+  emails: { code: CODE_EMAIL, proposal: PROPOSAL_EMAIL, report: REPORT_EMAIL },
   effects: [
     followNamedFiles,
     (context, writes) => keepWorkAtArrival(context, writesOf(writes, 'report')),
+    (context, writes) => queueReportEmails(context, writesOf(writes, 'reportEmail')),
     noteLateWork,
     noteChangesToRemoved,
     (context, writes) => followUnitsAddedOnSite(context, writesOf(writes, 'visit')),
@@ -61,5 +69,11 @@ export const TOPICS: Topics = {
   async afterBatch(dependencies, workspaceId, changes) {
     const issues = changes.some(({ recordType }) => ['report', 'signature'].includes(recordType));
     if (issues) await drawDuePdfs(dependencies, workspaceId);
+    const emailed = changes.filter(({ recordType }) => recordType === 'reportEmail');
+    await deliverReportEmails(
+      dependencies,
+      workspaceId,
+      uniq(emailed.map(({ recordId }) => recordId)),
+    );
   },
 };

@@ -12,7 +12,7 @@ export const isPublic = named(
   'POST /auth/(signup|signin|forgot|reset|end-sessions)',
 );
 
-export const needsNoVerification = named('POST /auth/(verify|resend|signout)');
+export const needsNoVerification = named('POST /auth/(verify|resend|signout)', 'GET /auth/code');
 
 export const needsNoWorkspace = named(
   'GET /me',
@@ -31,7 +31,7 @@ const isForOwner = named(
 
 const REGISTER = 'workspaces|customers|sites|equipment|components|coverage|documents|templates';
 const FIELD_WORK = 'requests|visits|parts|entries|findings|work-items|used-parts|photos';
-const WRITTEN_ONCE = 'reports|signatures';
+const WRITTEN_ONCE = 'reports|signatures|report-emails';
 
 const isForEveryMember = named(
   `GET /(${REGISTER}|${FIELD_WORK}|${WRITTEN_ONCE}|maintenance-plans|conflicts)(/:id)?`,

@@ -35,6 +35,7 @@ const proposal = await owner.post('/proposals', {
 await owner.post(`/proposals/${proposal.id}/send`, { baseRevs: proposal.revs });
 const PROPOSAL_DATA = [proposal.id, 'buyer@secret', 'Confidential', '7351.27', '7,351.27', '"P-0'];
 
+await owner.post('/report-emails', { reportVersionId: report.id, to: newEmail() });
 await owner.post('/invitations', { email: newEmail(), role: 'office' });
 const expiresAt = new Date(Date.now() + 60 * DAY).toISOString();
 await owner.post('/incident-links', { siteId: request.siteId, expiresAt });
@@ -201,6 +202,7 @@ describe(`each of the ${ROUTES.length} routes`, { timeout: 120_000 }, () => {
         title: 'Mine',
         text: 'Mine',
         role: 'office',
+        answer: 'accepted',
         minutesEach: 30,
         ...PERIOD,
       },

@@ -16,10 +16,14 @@ const server = await serverForFile();
 /** Makes one record of this type on the phone, and says what "Save a copy" must show of it. */
 async function record(type, scene): Promise<unknown[]> {
   const { job, visitId, phone } = scene;
-  if (type === 'report' || type === 'signature') {
+  if (['report', 'signature', 'reportEmail'].includes(type)) {
     await phone.issueReport(visitId);
     const [{ id, values: report }] = phone.engine.view.all('report');
     if (type === 'report') return [report.contentHash.slice(0, 8)];
+    if (type === 'reportEmail') {
+      await phone.write(job.scope, type, { reportVersionId: id, to: 'ada@example.test' });
+      return ['ada@example.test'];
+    }
     const imageKey = await phone.engine.addFile(job.scope, pictureOf('signature'), 'image/png');
     const [signerName, signedAt] = ['Ada Signer', new Date().toISOString()];
     const signature = { id: randomUUID(), signerName, imageKey, signedAt };

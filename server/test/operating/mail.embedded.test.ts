@@ -3,7 +3,8 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 import { expect, onTestFinished, test } from 'vitest';
 import { newEmail, verifiedAccount } from '../support/client';
-import { PATIENCE, started } from './scene';
+import { startSmtp } from '../support/smtp';
+import { newInstallation, PATIENCE, started } from './scene';
 
 test(
   'codes go through the mail server, stay out of the log, and a refusal is explained',
@@ -43,6 +44,31 @@ test(
     });
     await expect.poll(() => lines.join('\n')).toContain('Wrong password');
     expect(lines.join('\n')).not.toMatch(new RegExp(`${codeFor(email)}|p@ss|p%40ss`));
+  },
+  PATIENCE,
+);
+
+test(
+  'an email that a hanging mail server held up goes after a restart',
+  async () => {
+    const smtp = await startSmtp();
+    onTestFinished(() => smtp.close());
+    smtp.mood = 'hanging';
+    const settings = {
+      SMTP_URL: smtp.url,
+      MAIL_FROM: 'a@example.test',
+      ...(await newInstallation()),
+    };
+    const first = await started('start', settings);
+    const form = { name: 'Pat Doe', email: newEmail(), password: 'correct horse battery' };
+    const { token } = await first.client().post('/auth/signup', form);
+    await first.stop();
+
+    smtp.mood = 'well';
+    const second = await started('start', settings);
+    await expect.poll(() => smtp.for(form.email), { timeout: PATIENCE }).toHaveLength(1);
+    const [, code] = /code is (\d{6})/.exec(smtp.for(form.email)[0])!;
+    await second.client(token).post('/auth/verify', { code });
   },
   PATIENCE,
 );

@@ -1,9 +1,7 @@
 import { expect } from 'vitest';
 
 /** A customer's browser with scripts off: it keeps cookies, follows redirects and posts forms. */
-export function customerBrowser() {
-  let cookie = '';
-
+export function customerBrowser(cookie = '') {
   async function request(url: string, init: RequestInit = {}) {
     const response = await fetch(url, { ...init, redirect: 'manual', headers: { cookie } });
     cookie = response.headers.get('set-cookie')?.split(';')[0] ?? cookie;
@@ -22,7 +20,9 @@ export function customerBrowser() {
     return request(url, { method: 'POST', body });
   }
 
-  return { open: (url: string) => request(url), post };
+  /** The same browser, for a request whose answer it will drop. */
+  const twin = () => customerBrowser(cookie);
+  return { open: (url: string) => request(url), post, twin };
 }
 
 export function expectInactive({ status, text }: { status: number; text: string }) {

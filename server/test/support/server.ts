@@ -1,3 +1,4 @@
+import { TRIAL_LIMITS } from '@emw/core/rules/trial';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { createServer } from 'node:http';
@@ -52,6 +53,7 @@ export async function startServer(
       demo: true,
       signup: 'open',
       trustedProxies: 0,
+      trialLimits: TRIAL_LIMITS,
       webAppDir: join(folder, 'web'),
       ...options.config,
     },

@@ -40,6 +40,7 @@ export class Requests {
     const request = {
       ...this.position,
       batchId: batch?.id,
+      ...(batch?.sent && { isGivingBack: true }),
       sentAt: new Date(this.ports.now()).toISOString(),
       changes,
       held,

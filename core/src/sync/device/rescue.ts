@@ -10,7 +10,7 @@ import { fieldKeyOf } from '../wire';
 import { unparsedReadingsOf } from './refusedText';
 import { scopeNameOf, subjectOfChange } from './subjects';
 import type { DeviceEngine, DeviceView, LocalChange, UnsentWork } from './types';
-import { allWorkOf } from './visits';
+import { allWorkOf, recordsOfVisit } from './visits';
 
 const NOT_SENT = 'Not sent';
 // Reports are printed whole, and a picture's details go in its caption.
@@ -21,7 +21,8 @@ const isListed = ({ recordType, field }: LocalChange): boolean =>
 
 /** A visit's recorded work in the shape of changes, so that sent and unsent work read alike. */
 function recordedWorkOf(view: DeviceView, scope: string): LocalChange[] {
-  const work = allWorkOf(view, idInScope('visit', scope) ?? '');
+  const visitId = idInScope('visit', scope) ?? '';
+  const work = [...allWorkOf(view, visitId), ...recordsOfVisit(view, 'reportEmail', visitId)];
   return work.flatMap(({ recordType, id, values }) =>
     Object.keys(definitionOf(recordType).fields).flatMap((field) => {
       const value = (values as Values)[field];

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { supportForm, type SupportContact } from '@emw/core/help/support';
+import type { Delivery } from '@emw/core/records/emails';
+import { toastDelivery } from '@/components/kit/email/DeliveryNotice';
 import { FormScreen } from '@/components/kit/form/FormScreen';
 import { FormText } from '@/components/kit/form/FormText';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
@@ -7,7 +9,6 @@ import { RemoteGate } from '@/components/kit/records/RecordGate';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { goBack, Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { toast } from '@/components/ui/toast';
 import { MailIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
 import { useSession } from '@/stores/session';
@@ -22,8 +23,7 @@ function MessageForm({ to }: { to: string }): ReactElement {
     offlineReason: 'Connection needed to send',
     ignoresWriteLock: true,
     async submit(message) {
-      await postJson('/support', message);
-      toast.success('Message sent');
+      toastDelivery('Message', await postJson<Delivery>('/support', message));
       goBack(HEADER.back);
     },
   });

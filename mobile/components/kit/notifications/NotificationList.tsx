@@ -15,19 +15,28 @@ import { useNow } from '@/lib/useNow';
 import { isOnline, useOnline } from '@/stores/connection';
 import { markRead, useNotifications, useUnreadCount } from './inbox';
 
-const TARGETS: Record<NotificationTarget, { path: string; icon: icons.IconType }> = {
+interface Target {
+  path: string;
+  /** After the record's id. */
+  under?: string;
+  icon: icons.IconType;
+}
+
+const TARGETS: Record<NotificationTarget, Target> = {
   workspace: { path: '/settings', icon: icons.ServerIcon },
   site: { path: '/sites', icon: icons.MapPinIcon },
   equipment: { path: '/equipment', icon: icons.WrenchIcon },
   visit: { path: '/visits', icon: icons.CalendarClockIcon },
   request: { path: '/requests', icon: icons.ClipboardListIcon },
+  reports: { path: '/visits', under: '/reports', icon: icons.MailIcon },
+  proposal: { path: '/proposals', icon: icons.FileTextIcon },
   conflict: { path: '/conflicts', icon: icons.GitMergeIcon },
 };
 
 function NoticeLine({ notice, now }: { notice: MemberNotification; now: number }): ReactElement {
   const { id, message, read, targetType, targetId, createdAt } = notice;
-  const { path, icon } = TARGETS[targetType];
-  const href = targetType === 'workspace' ? path : `${path}/${targetId}`;
+  const { path, under = '', icon } = TARGETS[targetType];
+  const href = targetType === 'workspace' ? path : `${path}/${targetId}${under}`;
   return (
     <ListRow
       href={href}

@@ -12,15 +12,22 @@ import type { Proposal } from './proposalListing';
 interface ProposalFormProps {
   proposal?: Proposal;
   initial?: Partial<Editable<'proposal'>>;
+  /** Keeps its draft apart from that of the request's other new proposals. */
+  parentId?: string;
   subtitle: string;
   back: Href;
 }
 
-export function ProposalForm({ proposal, initial, ...frame }: ProposalFormProps): ReactElement {
+export function ProposalForm({
+  proposal,
+  initial,
+  parentId,
+  ...frame
+}: ProposalFormProps): ReactElement {
   const editor = useRecordForm('proposal', {
     record: proposal,
     initial,
-    parentId: initial?.requestId,
+    parentId: parentId ?? initial?.requestId,
   });
   return (
     <RecordFormScreen

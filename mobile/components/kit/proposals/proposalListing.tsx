@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { Delivery } from '@emw/core/records/emails';
 import { proposalReferenceOf, type ProposalStatus } from '@emw/core/records/proposals';
 import { joined } from '@emw/core/utils/text';
 import { formatMoney } from '@emw/core/utils/money';
@@ -12,7 +13,7 @@ import * as icons from '@/constants/icons';
 import type { Labelled } from '@/lib/api/records';
 import { formatDate } from '@/lib/format';
 
-export type Proposal = Labelled<'proposal'>;
+export type Proposal = Labelled<'proposal'> & { delivery?: Delivery | null };
 
 export const PROPOSAL_BADGES: Record<ProposalStatus, BadgeProps> = {
   draft: { label: 'Draft', tone: 'neutral', icon: icons.PencilIcon },
@@ -29,7 +30,12 @@ export const proposalTotalOf = ({ total, currency }: Proposal): string =>
 export const proposalTitleOf = ({ status, title, labels }: Proposal): string =>
   (status === 'draft' && labels.requestId) || title;
 
-const badgeOf = ({ status }: Proposal): ReactElement => <Badge {...PROPOSAL_BADGES[status]} />;
+export const badgeOf = ({ status, delivery }: Proposal): ReactElement =>
+  delivery?.problem ? (
+    <Badge label="Not emailed" tone="warning" />
+  ) : (
+    <Badge {...PROPOSAL_BADGES[status]} />
+  );
 
 /** Within a request's own screen, its title and place go without saying. */
 export function proposalListingOf({ withRequest }: { withRequest: boolean }): Listing<Proposal> {

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { invitationForm } from '@emw/core/records/accounts';
+import { invitationForm, type Invitation } from '@emw/core/records/accounts';
+import { toastDelivery } from '@/components/kit/email/DeliveryNotice';
 import { FormSheet } from '@/components/kit/form/FormScreen';
 import { FormText } from '@/components/kit/form/FormText';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
-import { toast } from '@/components/ui/toast';
 import { postJson } from '@/lib/api/json';
 import { FormRole } from './FormRole';
 
@@ -13,8 +13,10 @@ export function InviteSheet({ onClose }: { onClose: () => void }): ReactElement 
     initial: { role: 'technician' },
     offlineReason: 'Connection needed to invite',
     async submit(invitation) {
-      await postJson('/invitations', invitation);
-      toast.success('Invitation sent');
+      toastDelivery(
+        'Invitation',
+        (await postJson<Invitation>('/invitations', invitation)).delivery,
+      );
       onClose();
     },
   });

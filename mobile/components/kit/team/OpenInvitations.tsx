@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ROLE_NAMES, type Invitation } from '@emw/core/records/accounts';
 import { joined } from '@emw/core/utils/text';
+import { DeliveryNotice } from '@/components/kit/email/DeliveryNotice';
 import { IconButton } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -26,10 +27,18 @@ async function withdraw({ id, email }: Invitation): Promise<void> {
 }
 
 export function OpenInvitations(): ReactElement | null {
-  const invitations = useRemoteList<Invitation>('/invitations').data;
+  const { data: invitations, retry } = useRemoteList<Invitation>('/invitations');
   if (!invitations?.length) return null;
   return (
     <Section title="Invited" count={invitations.length} tone="info">
+      {invitations.map(({ id, delivery }) => (
+        <DeliveryNotice
+          key={id}
+          delivery={delivery}
+          refresh={retry}
+          advice="Check the address, and invite them again."
+        />
+      ))}
       <ListGroup>
         {invitations.map((invitation) => (
           <ListRow

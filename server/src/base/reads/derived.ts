@@ -5,6 +5,7 @@ import { pastValueOf } from '@emw/core/rules/previousValues';
 import { pick, sortBy, uniqBy } from 'es-toolkit';
 import { createHash } from 'node:crypto';
 import { loadEarlierReadings } from '../copies/past';
+import { aboutProposal, deliveriesOf } from '../outbox/queue';
 import { loadChecklists } from '../records/checklists';
 import { loadChildren } from '../records/children';
 import type { RowCache } from '../records/rowCache';
@@ -20,6 +21,7 @@ type Derivation<T extends RecordType> = (
 export const DERIVED_FIELDS: Partial<Record<RecordType, string[]>> = {
   equipment: ['coverageIds'],
   visit: ['rev', 'people', 'templates'],
+  proposal: ['delivery'],
 };
 
 const withCoverage: Derivation<'equipment'> = async ({ db, workspaceId }, units) => {
@@ -72,6 +74,13 @@ const withPreviousValue: Derivation<'entry'> = async (rows, entries) => {
   };
 };
 
+const withDelivery: Derivation<'proposal'> = async ({ db, workspaceId }, proposals) => {
+  const aboutOf = ({ id }: Row<'proposal'>): string => aboutProposal(workspaceId, id);
+  const unanswered = proposals.filter(({ status }) => status === 'sent');
+  const deliveries = await deliveriesOf(db, unanswered.map(aboutOf));
+  return (proposal) => ({ delivery: deliveries.get(aboutOf(proposal)) ?? null });
+};
+
 const DERIVATIONS: { [T in RecordType]?: Derivation<T> } = {
   customer:
     async () =>
@@ -79,6 +88,7 @@ const DERIVATIONS: { [T in RecordType]?: Derivation<T> } = {
   equipment: withCoverage,
   visit: withPeopleAndTemplates,
   entry: withPreviousValue,
+  proposal: withDelivery,
 };
 
 export async function loadDerived(

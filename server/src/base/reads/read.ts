@@ -9,7 +9,7 @@ import { toAnswer, type RecordRow, type RowType } from '../records/tables';
 
 /** A record also shows the names of these, when its parent has them. */
 const INHERITED = { siteId: 'site', customerId: 'customer' } as const;
-const SET_BY_SERVER = { performedBy: 'member' } as const;
+const SET_BY_SERVER = { performedBy: 'member', answerTakenBy: 'member' } as const;
 
 /** Rows as the office routes answer them, with `labels`: the names of what they point to. */
 export async function answersOf(

@@ -7,6 +7,7 @@ import {
 import type { CopyRecord, Revs } from '@emw/core/sync/wire';
 import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { reportEmails } from '../../models/emails';
 import { documents, entries, findings, photos, usedParts, workItems } from '../../models/fieldWork';
 import { maintenancePlans } from '../../models/maintenance';
 import { proposals } from '../../models/proposals';
@@ -40,6 +41,7 @@ export const TABLES = {
   document: documents,
   report: reports,
   signature: signatures,
+  reportEmail: reportEmails,
   member: members,
   template: templates,
   templateVersion: templateVersions,

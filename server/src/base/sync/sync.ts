@@ -22,8 +22,8 @@ function decideOnce(
   request: SyncRequest,
   batchId: string,
 ): Promise<DecidedBatch> {
-  const { deviceId, changes } = request;
-  return withWriteLock(dependencies, { ...actor, deviceId }, async (context) => {
+  const { deviceId, changes, isGivingBack } = request;
+  return withWriteLock(dependencies, { ...actor, deviceId, isGivingBack }, async (context) => {
     const earlier = await findBatch(context.tx, actor.memberId, deviceId, batchId);
     await requireInOrder(context.tx, actor.memberId, request, { isRepeat: Boolean(earlier) });
     if (earlier) return earlier;

@@ -15,6 +15,8 @@ export interface Writer {
   role: Role;
   /** Set for a sync. Only a device can hold a conflict. */
   deviceId?: string;
+  /** The device repeats what a server acknowledged before it was restored. */
+  isGivingBack?: boolean;
 }
 
 export interface WriteContext extends Writer {
@@ -51,7 +53,7 @@ export interface WriteSteps {
  */
 export function withWriteLock<T>(
   { db, now, topics }: { db: Db; now(): Date; topics: WriteSteps },
-  { workspaceId, memberId, role, deviceId }: Writer,
+  { workspaceId, memberId, role, deviceId, isGivingBack }: Writer,
   work: (context: WriteContext) => Promise<T>,
 ): Promise<T> {
   return db.transaction(async (tx) => {
@@ -59,7 +61,7 @@ export function withWriteLock<T>(
     const locked = tx.select().from(workspaces).where(eq(workspaces.id, workspaceId));
     for (const workspace of await locked.for('no key update')) rows.put('workspace', workspace);
     return work({
-      ...{ workspaceId, memberId, role, deviceId },
+      ...{ workspaceId, memberId, role, deviceId, isGivingBack },
       topics,
       tx,
       rows,

@@ -1,4 +1,5 @@
 import type { Account, SignInForm, SignUpForm } from '@emw/core/records/accounts';
+import type { Delivery } from '@emw/core/records/emails';
 import { and, eq, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
@@ -6,7 +7,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError, refusedAt } from '../../errors';
 import { users } from '../../models/accounts';
 import { joinSoleInviter } from '../team/receivedInvitations';
-import { redeemCode, sendCode } from './codes';
+import { codeDeliveryOf, redeemCode, sendCode } from './codes';
 import { hasLiveCode } from './liveCodes';
 import { openSession } from './sessions';
 import { requireMaySignUp } from './signupPolicy';
@@ -32,12 +33,15 @@ export async function createAccount(
   return account;
 }
 
-export const sendVerification = (dependencies: Dependencies, account: Account): Promise<void> =>
+export const sendVerification = (dependencies: Dependencies, account: Account): Promise<Delivery> =>
   sendCode(dependencies, {
     subject: `verify:${account.id}`,
     to: account.email,
     purpose: 'verify your email address',
   });
+
+export const verificationDeliveryOf = (db: Db, account: Account): Promise<Delivery | null> =>
+  codeDeliveryOf(db, `verify:${account.id}`);
 
 export async function signUp(
   dependencies: Dependencies,
@@ -47,13 +51,7 @@ export async function signUp(
   const { db, now, config } = dependencies;
   await requireMaySignUp(db, config, form.email);
   const account = await createAccount(dependencies, form);
-  try {
-    await sendVerification(dependencies, account);
-  } catch (error) {
-    // Otherwise trying again would find the address taken.
-    await db.delete(users).where(eq(users.id, account.id));
-    throw error;
-  }
+  await sendVerification(dependencies, account);
   return openSession(db, account.id, now(), device);
 }
 

@@ -5,6 +5,7 @@ import type {
   PasswordChangeForm,
 } from '@emw/core/records/accounts';
 import { and, eq, isNull } from 'drizzle-orm';
+import { refuseIfTroubled, sendEmail } from '../../base/outbox/send';
 import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { refusedAt } from '../../errors';
@@ -80,11 +81,12 @@ export async function startEmailChange(
 ): Promise<void> {
   await requirePassword(dependencies.db, account, currentPassword);
   await requireFreeAddress(dependencies.db, account, email);
-  await sendCode(dependencies, {
+  const delivery = await sendCode(dependencies, {
     subject: changeSubjectOf(account, email),
     to: email,
     purpose: 'verify your new email address',
   });
+  refuseIfTroubled(delivery);
 }
 
 export async function finishEmailChange(
@@ -103,13 +105,10 @@ export async function finishEmailChange(
     }
     return updateAccount(tx, user, { email });
   });
-  // The old mailbox may be gone, which is often why the address changes.
-  void dependencies.email
-    .send({
-      to: user.email,
-      subject: 'Your email address was changed',
-      text: `Your account at ${dependencies.config.publicUrl} now uses ${email}. If you did not change it, tell an owner of your workspace at once.`,
-    })
-    .catch(() => undefined);
+  await sendEmail(dependencies, {
+    to: user.email,
+    subject: 'Your email address was changed',
+    text: `Your account at ${dependencies.config.publicUrl} now uses ${email}. If you did not change it, tell an owner of your workspace at once.`,
+  });
   return changed;
 }

@@ -1,5 +1,6 @@
 import type { ResetPasswordForm } from '@emw/core/records/accounts';
 import { eq } from 'drizzle-orm';
+import { refuseIfTroubled } from '../../base/outbox/send';
 import type { Dependencies } from '../../dependencies';
 import { users } from '../../models/accounts';
 import { markVerified } from './accounts';
@@ -11,11 +12,12 @@ import { findUser, hashPassword } from './users';
 export async function sendResetCode(dependencies: Dependencies, email: string): Promise<void> {
   const user = await findUser(dependencies.db, email);
   if (!user) return;
-  await sendCode(dependencies, {
+  const delivery = await sendCode(dependencies, {
     subject: `reset:${user.id}`,
     to: email,
     purpose: 'reset your password',
   });
+  refuseIfTroubled(delivery);
 }
 
 /** The code proves the address, so this also takes back one that a stranger signed up with. */

@@ -6,7 +6,7 @@ import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
 import { pageQuery, readPage, type Page } from '../../database/paging';
 import type { Dependencies } from '../../dependencies';
-import { invalid, notFound, refusedAt } from '../../errors';
+import { ApiError, invalid, notFound, refusedAt } from '../../errors';
 import { incidentLinks } from '../../models/incidents';
 import type { Actor } from '../../base/actor';
 import { hashToken, newToken } from '../accounts/tokens';
@@ -113,9 +113,16 @@ export const replaceLink = (
   actor: Actor,
   id: string,
 ): Promise<NewIncidentLink> =>
-  withWriteLock(dependencies, actor, async (context) =>
-    issue(dependencies, context, await revoke(context, id)),
-  );
+  withWriteLock(dependencies, actor, async (context) => {
+    const { tx, workspaceId, now } = context;
+    const [link] = await tx.select().from(incidentLinks).where(isLink(workspaceId, id));
+    if (link && (link.revokedAt || link.expiresAt <= now)) {
+      const state = link.revokedAt ? 'already been revoked or replaced' : 'expired';
+      const message = `This link has ${state}. Make a new link if the customer needs one.`;
+      throw new ApiError(409, 'link_inactive', message);
+    }
+    return issue(dependencies, context, await revoke(context, id));
+  });
 
 export interface OpenedLink {
   link: LinkRow;

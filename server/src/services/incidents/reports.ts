@@ -1,10 +1,11 @@
+import type { Delivery } from '@emw/core/records/emails';
 import type { IncidentForm } from '@emw/core/records/incidents';
 import { and, eq, isNull, lte } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../errors';
 import { incidentReports, waitingPhotos } from '../../models/incidents';
-import { forgetExpiredCodes, redeemCode, sendCode } from '../accounts/codes';
+import { codeDeliveryOf, redeemCode, sendCustomerCode } from '../accounts/codes';
 import { customerOf } from '../customers/firm';
 import { storeBytes } from '../../base/files/files';
 import { notify, officeMemberIds } from '../notifications/notify';
@@ -12,9 +13,9 @@ import { isWellFormedId, RowCache } from '../../base/records/rowCache';
 import { withWriteLock, type WriteContext } from '../../base/write/context';
 import { saveRecords, type RecordSave } from '../../base/write/saveRecords';
 import { openLink, type OpenedLink } from './links';
+import { titleOf } from './title';
 
 const UNCONFIRMED_MINUTES = 60;
-const TITLE_CHARACTERS = 80;
 
 export type IncidentReport = typeof incidentReports.$inferSelect & {
   /** Its request's number, once it is confirmed. */
@@ -33,13 +34,21 @@ const sendReporterCode = (
   id: string,
   to: string,
 ): Promise<void> =>
-  sendCode(dependencies, {
+  sendCustomerCode(dependencies, firm.id, {
     subject: codeSubjectOf(id, to),
     to,
     purpose: `send your report to ${firm.name}`,
   });
 
-/** Keeps a report until its reporter confirms it. Each new one clears those that lapsed. */
+export const reporterCodeDeliveryOf = (
+  { db }: Dependencies,
+  { id, contactEmail }: IncidentReport,
+): Promise<Delivery | null> => codeDeliveryOf(db, codeSubjectOf(id, contactEmail));
+
+/**
+ * Keeps a report until its reporter confirms it. The same words from the same person, as from a
+ * double tap, are the same report. Each new one clears those that lapsed.
+ */
 export async function holdReport(
   dependencies: Dependencies,
   opened: OpenedLink,
@@ -47,18 +56,27 @@ export async function holdReport(
   photos: Uint8Array[],
 ): Promise<string> {
   const { workspaceId, id: linkId } = opened.link;
-  const id = randomUUID();
-  await forgetExpiredCodes(dependencies);
-  await sendReporterCode(dependencies, opened, id, form.contactEmail);
-  await dependencies.db.transaction(async (tx) => {
+  const id = await withWriteLock(dependencies, customerOf(opened.firm), async ({ tx, now }) => {
+    const isUnconfirmed = isNull(incidentReports.requestId);
     const hasLapsed = lte(incidentReports.createdAt, lapsedBefore(dependencies));
-    await tx.delete(incidentReports).where(and(isNull(incidentReports.requestId), hasLapsed));
-    const createdAt = dependencies.now().toISOString();
-    await tx.insert(incidentReports).values({ ...form, workspaceId, id, linkId, createdAt });
+    await tx.delete(incidentReports).where(and(isUnconfirmed, hasLapsed));
+    const isSame = and(
+      eq(incidentReports.linkId, linkId),
+      eq(incidentReports.contactEmail, form.contactEmail),
+      eq(incidentReports.text, form.text),
+    );
+    const [earlier] = await tx
+      .delete(incidentReports)
+      .where(and(isUnconfirmed, isSame))
+      .returning();
+    const id = earlier?.id ?? randomUUID();
+    await tx.insert(incidentReports).values({ ...form, workspaceId, id, linkId, createdAt: now });
     for (const [position, jpeg] of photos.entries()) {
       await tx.insert(waitingPhotos).values({ reportId: id, position, jpeg });
     }
+    return id;
   });
+  await sendReporterCode(dependencies, opened, id, form.contactEmail);
   return id;
 }
 
@@ -96,15 +114,6 @@ export async function resendReporterCode(
     .where(and(eq(incidentReports.id, id), isNull(incidentReports.requestId)));
 }
 
-function titleOf(text: string): string {
-  const characters = [...text.replace(/\n.*/s, '').trim()];
-  if (characters.length <= TITLE_CHARACTERS) return characters.join('');
-  return `${characters
-    .slice(0, TITLE_CHARACTERS)
-    .join('')
-    .replace(/\s+\S*$/, '')}…`;
-}
-
 async function photoSavesOf(
   { files }: Dependencies,
   { tx, workspaceId }: WriteContext,
@@ -131,7 +140,7 @@ export async function confirmReport(
   code: string,
 ): Promise<void> {
   const { id, text, contactName, contactEmail } = report;
-  await redeemCode(dependencies, codeSubjectOf(id, contactEmail), code);
+  await redeemCode(dependencies, codeSubjectOf(id, contactEmail), code, id);
   await withWriteLock(dependencies, customerOf(opened.firm), async (context) => {
     const { tx } = context;
     const { site, unit } = await openLink(dependencies, opened.link.tokenHash, tx);

@@ -3,6 +3,11 @@ import { proposals } from '../../models/proposals';
 import { numberNewRecords } from '../../base/write/numbering';
 import type { RecordRule } from '../../base/write/context';
 
+const UNSENT = {
+  ...{ status: 'draft', sentAt: null, verifiedAt: null },
+  ...{ answeredAt: null, answerTakenBy: null, answerNote: null },
+};
+
 export const proposalRule: RecordRule<'proposal'> = async (context, writes) => {
   for (const write of writes) {
     const { before, after } = write;
@@ -13,7 +18,7 @@ export const proposalRule: RecordRule<'proposal'> = async (context, writes) => {
       }
       continue;
     }
-    Object.assign(after, { status: 'draft', sentAt: null, verifiedAt: null, answeredAt: null });
+    Object.assign(after, UNSENT);
     after.title = context.rows.get('request', after.requestId)?.title ?? '';
     after.total = totalOf(after.lines, after.currency);
   }

@@ -9,6 +9,7 @@ import { awaitedFiles } from '../../models/sync';
 import { filesLacking } from '../../base/files/lacking';
 import { readStoredFile, storeBytes } from '../../base/files/files';
 import { pdfOf } from '../../base/pdf/layout';
+import { hastenEmailsOf } from './emails';
 
 type Report = typeof reports.$inferSelect;
 type Signature = typeof signatures.$inferSelect;
@@ -84,6 +85,7 @@ async function drawVersion(
           .where(withoutPdf(reports, workspaceId, id));
     });
   }
+  await hastenEmailsOf(dependencies, report);
 }
 
 const failedAt = new Map<string, number>();

@@ -1,11 +1,13 @@
 // A backup cannot know what was ended after it, so none of its ways in is trusted.
 import { and, eq, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { holdBackEmails } from '../../base/outbox/queue';
 import type { Db } from '../../database/db';
 import { tablesIn } from '../../database/dump';
 import { emailCodes, sessions, users } from '../../models/accounts';
+import { reportLinks } from '../../models/emails';
 import { incidentLinks } from '../../models/incidents';
-import { proposalLinks, proposals } from '../../models/proposals';
+import { proposalPasses, proposals } from '../../models/proposals';
 import { invitations, members } from '../../models/workspaces';
 
 const NUMBERS_MARGIN = 1000;
@@ -15,7 +17,9 @@ async function endSecrets(tx: Db): Promise<void> {
   await tx.delete(sessions).where(isNull(sessions.endedMemberId));
   await tx.delete(emailCodes);
   await tx.update(users).set({ passwordHash: null });
-  await tx.update(proposalLinks).set({ passHash: null, passExpiresAt: null });
+  await tx.delete(proposalPasses);
+  await tx.delete(reportLinks);
+  await holdBackEmails(tx);
 }
 
 export async function holdForOwners(

@@ -6,14 +6,28 @@ import type { Dependencies } from '../../dependencies';
 import { notFound, refusedAt } from '../../errors';
 import { invitations, members } from '../../models/workspaces';
 import type { Actor } from '../../base/actor';
+import { deliveriesOf, deliveryOf, dropWaitingEmails, queueEmail } from '../../base/outbox/queue';
+import { deliverNow } from '../../base/outbox/send';
 import { findUser } from '../accounts/users';
 import { markConfirmed } from '../restore/unconfirmed';
 
 const { id, email, role, createdAt, declinedAt } = invitations;
 const shown = { id, email, role, createdAt, declinedAt };
 
-export const listInvitations = (db: Db, { workspaceId }: Actor): Promise<Invitation[]> =>
-  db.select(shown).from(invitations).where(eq(invitations.workspaceId, workspaceId)).orderBy(email);
+const aboutInvitation = (workspaceId: string, address: string): string =>
+  `invitation:${workspaceId}:${address}`;
+
+export async function listInvitations(db: Db, { workspaceId }: Actor): Promise<Invitation[]> {
+  const open = await db
+    .select(shown)
+    .from(invitations)
+    .where(eq(invitations.workspaceId, workspaceId))
+    .orderBy(email);
+  const aboutOf = (invitation: Invitation): string =>
+    aboutInvitation(workspaceId, invitation.email);
+  const deliveries = await deliveriesOf(db, open.map(aboutOf));
+  return open.map((each) => ({ ...each, delivery: deliveries.get(aboutOf(each)) ?? null }));
+}
 
 /** Inviting an address again sends the email again, with the role now given. */
 export async function invite(
@@ -35,12 +49,13 @@ export async function invite(
   const step = (await findUser(db, form.email))
     ? `Accept or decline under My account: ${config.publicUrl}/account`
     : `Create an account with this email address: ${config.publicUrl}/sign-up`;
-  await dependencies.email.send({
-    to: form.email,
-    subject: `Join ${workspace.name}`,
-    text: `${actor.name} has invited you to ${workspace.name}.\n\n${step}`,
-  });
-  return db.transaction(async (tx) => {
+  const about = aboutInvitation(workspaceId, form.email);
+  const saved = await db.transaction(async (tx) => {
+    await queueEmail(tx, dependencies, {
+      ...{ to: form.email, workspaceId, about },
+      subject: `Join ${workspace.name}`,
+      text: `${actor.name} has invited you to ${workspace.name}.\n\n${step}`,
+    });
     const latest = { role: form.role, createdAt: now().toISOString(), declinedAt: null };
     const [invitation] = await tx
       .insert(invitations)
@@ -50,6 +65,8 @@ export async function invite(
     await markConfirmed(tx, workspaceId, [invitation!.id]);
     return invitation!;
   });
+  await deliverNow(dependencies, about);
+  return { ...saved, delivery: await deliveryOf(db, about) };
 }
 
 export async function withdrawInvitation(
@@ -57,9 +74,10 @@ export async function withdrawInvitation(
   actor: Actor,
   invitationId: string,
 ): Promise<void> {
-  const withdrawn = await db
+  const [withdrawn] = await db
     .delete(invitations)
     .where(and(eq(invitations.workspaceId, actor.workspaceId), eq(id, invitationId)))
-    .returning({ id });
-  if (withdrawn.length === 0) throw notFound('invitation');
+    .returning({ email });
+  if (!withdrawn) throw notFound('invitation');
+  await dropWaitingEmails(db, aboutInvitation(actor.workspaceId, withdrawn.email));
 }

@@ -68,7 +68,9 @@ export async function noteLateWork(context: WriteContext, writes: RecordWrite[])
   const workOn = groupBy(
     writes.filter(
       ({ type, visitId, decided }) =>
-        type !== 'visit' && visitId && decided.some(({ decision }) => decision !== 'unchanged'),
+        !['visit', 'reportEmail'].includes(type) &&
+        visitId &&
+        decided.some(({ decision }) => decision !== 'unchanged'),
     ),
     ({ visitId }) => visitId ?? '',
   );
