@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { isLikelySameName } from '../src/rules/duplicates';
 import { isSameSerial, matcherOf } from '../src/rules/serials';
 import { sortedByName } from '../src/utils/text';
 
@@ -20,4 +21,15 @@ test.each([
 test('names sort as people count', () => {
   const names = ['Fan', 'fan 0', 'Fan 2', 'Fan 010', 'Fan 11', 'Fan 100', 'Öl', 'Pump'];
   expect(sortedByName(names.toReversed(), (name) => name)).toEqual(names);
+});
+
+test.each([
+  ['Harbour Foods', 'harbour  foods.', true],
+  ['Harbour Foods Ltd', 'Harbour Foods', true],
+  ['Harbour', 'Harbour Foods', false],
+  ['Dock Street', 'Dock Street 2', false],
+  ['Store 1', 'Store 12', false],
+  ['', '', false],
+])('%s and %s are likely the same: %s', (one, other, isSame) => {
+  expect(isLikelySameName(one, other)).toBe(isSame);
 });

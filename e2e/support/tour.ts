@@ -48,6 +48,8 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
     unit: `/equipment/${unit.id}`,
     'unit-form': `/equipment/${unit.id}/edit`,
     units: '/equipment',
+    'units-filtered': `/equipment?customerId=${site.customerId}&cover=any`,
+    removed: '/removed?kind=equipment',
     plans: '/maintenance-plans',
     'plan-form': `/maintenance-plans/new?siteId=${site.id}&unitId=${unit.id}`,
     search: '/search?q=cold',

@@ -35,6 +35,7 @@ export { default as EyeIcon } from 'lucide-react-native/icons/eye';
 export { default as EyeOffIcon } from 'lucide-react-native/icons/eye-off';
 export { default as FileTextIcon } from 'lucide-react-native/icons/file-text';
 export { default as FlashlightIcon } from 'lucide-react-native/icons/flashlight';
+export { default as FunnelIcon } from 'lucide-react-native/icons/funnel';
 export { default as GitMergeIcon } from 'lucide-react-native/icons/git-merge';
 export { default as GripIcon } from 'lucide-react-native/icons/grip-vertical';
 export { default as HardDriveIcon } from 'lucide-react-native/icons/hard-drive';
@@ -71,6 +72,7 @@ export { default as ShieldCheckIcon } from 'lucide-react-native/icons/shield-che
 export { default as SunIcon } from 'lucide-react-native/icons/sun';
 export { default as TrashIcon } from 'lucide-react-native/icons/trash';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';
+export { default as UndoIcon } from 'lucide-react-native/icons/undo-2';
 export { default as UploadIcon } from 'lucide-react-native/icons/upload';
 export { default as UserIcon } from 'lucide-react-native/icons/user';
 export { default as UsersIcon } from 'lucide-react-native/icons/users';

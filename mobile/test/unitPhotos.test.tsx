@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { UnitPhotos } from '@/components/kit/equipment/UnitFiles';
+import { UnitPhotos } from '@/components/kit/equipment/UnitPhotos';
 import { getJson } from '@/lib/api/json';
 import { queryClient } from '@/lib/api/queryClient';
 import { renderInApp } from './support/renderInApp';

@@ -12,8 +12,8 @@ async function exchange<T>(request: AxiosRequestConfig): Promise<T> {
 export const getJson = <T>(url: string, params?: object, signal?: AbortSignal): Promise<T> =>
   exchange({ url, params, signal });
 
-export const postJson = <T>(url: string, data: object = {}): Promise<T> =>
-  exchange({ method: 'POST', url, data });
+export const postJson = <T>(url: string, data: object = {}, timeout?: number): Promise<T> =>
+  exchange({ method: 'POST', url, data, timeout });
 
 export const patchJson = <T>(url: string, data: object): Promise<T> =>
   exchange({ method: 'PATCH', url, data });

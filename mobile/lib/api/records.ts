@@ -1,4 +1,5 @@
 import { definitionOf, type RecordType } from '@emw/core/records/registry';
+import type { RemovedRecord } from '@emw/core/records/removal';
 import type { Stored } from '@emw/core/records/stored';
 import { useRemote, useRemoteList, type Params, type Remote, type RemoteList } from './queries';
 
@@ -12,6 +13,8 @@ interface Derived {
 /** A record with the names of the records that it refers to, by field. */
 export type Labelled<T extends RecordType> = Stored<T> & {
   labels: Partial<Record<string, string>>;
+  /** Set when it is out of use: itself, or what it belongs to. */
+  removedWith?: RemovedRecord;
 } & (T extends keyof Derived ? Derived[T] : unknown);
 
 export function pathOf(type: RecordType, id?: string): string {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { PlaceNameField } from '@/components/kit/records/Duplicates';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
 import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
@@ -12,6 +13,7 @@ export function CustomerForm({ record: customer }: Partial<RecordProps<'customer
       subtitle={customer?.name}
       back={customer ? `/customers/${customer.id}` : '/customers'}
       submitLabel="Save customer"
+      inputs={{ name: <PlaceNameField type="customer" form={editor.form} ownId={customer?.id} /> }}
     />
   );
 }

@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import type * as z from 'zod';
 import { unitNameOf } from '@emw/core/records/names';
+import { joined } from '@emw/core/utils/text';
 import { FormMultiSelect } from '@/components/kit/form/FormMultiSelect';
 import type { FieldProps } from '@/components/kit/form/useField';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
@@ -10,12 +11,12 @@ import { unitDetailOf } from './unitListing';
 
 export const UNITS_A_PAGE = 200;
 
-/** Any of a site's units. Retired ones are offered only where they are already chosen. */
+/** Any of a site's units. Retired and removed ones are offered only where they are already chosen. */
 export function FormUnits<Schema extends z.ZodObject>({
   siteId,
   ...field
 }: FieldProps<Schema> & { siteId: string }): ReactElement {
-  const units = useRecords('equipment', { siteId, limit: UNITS_A_PAGE });
+  const units = useRecords('equipment', { siteId, removed: 'any', limit: UNITS_A_PAGE });
   const { loadMore, fetching, offline, problem } = units;
   useEffect(() => {
     if (!fetching && !offline && !problem) loadMore?.();
@@ -35,11 +36,15 @@ export function FormUnits<Schema extends z.ZodObject>({
               : 'With none chosen, the work is recorded for the site as a whole.')
           }
           options={all
-            .filter((unit) => unit.siteId === siteId && (!unit.retired || chosen.includes(unit.id)))
+            .filter(
+              (unit) =>
+                unit.siteId === siteId &&
+                (!(unit.retired || unit.removed) || chosen.includes(unit.id)),
+            )
             .map((unit) => ({
               value: unit.id,
               label: unitNameOf(unit),
-              detail: unitDetailOf(unit),
+              detail: joined([unit.removed && 'Removed', unitDetailOf(unit)]),
             }))}
         />
       )}

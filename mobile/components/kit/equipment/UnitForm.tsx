@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
+import { UnitMarkField } from '@/components/kit/records/Duplicates';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
 import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
@@ -29,6 +30,8 @@ export function UnitForm({ record: unit }: Partial<RecordProps<'equipment'>>): R
             hint={unit && 'Choose another to move the unit, with its history.'}
           />
         ),
+        serial: <UnitMarkField name="serial" form={editor.form} ownId={unit?.id} />,
+        tag: <UnitMarkField name="tag" form={editor.form} ownId={unit?.id} />,
         ...(!unit && { retired: null }),
       }}
     />

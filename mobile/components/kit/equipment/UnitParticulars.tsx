@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { canCreate } from '@emw/core/records/permissions';
 import { COVERAGE_NAMES } from '@emw/core/records/register';
-import { definitionOf } from '@emw/core/records/registry';
 import { FormFields } from '@/components/kit/form/FormFields';
 import { FormSheet } from '@/components/kit/form/FormScreen';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
@@ -9,6 +8,7 @@ import { RecordReviewSheet } from '@/components/kit/records/RecordReviewSheet';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
+import { nounOf, useIsPageRemoved } from '@/components/kit/removing/removable';
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -27,8 +27,6 @@ interface ParticularsProps<T extends Kind> extends UnitSource {
   title: string;
   rowOf: (record: Labelled<T>) => { title: string; subtitle: string | null; trailing?: ReactNode };
 }
-
-const nounOf = (type: Kind): string => definitionOf(type).label.toLowerCase();
 
 function ParticularSheet({
   type,
@@ -84,7 +82,8 @@ function Particulars<T extends Kind>({
 }: ParticularsProps<T>): ReactElement {
   const list = useUnitRecords(type, source);
   const [open, setOpen] = useState<{ record?: Labelled<Kind> } | null>(null);
-  const writes = canCreate(useRole(), type) && !source.downloaded;
+  const isRemoved = useIsPageRemoved();
+  const writes = canCreate(useRole(), type) && !source.downloaded && !isRemoved;
   const edits = useWriteLock() === null && writes;
   return (
     <Section

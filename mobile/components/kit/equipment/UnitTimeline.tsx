@@ -15,7 +15,8 @@ const ICONS = { request: ClipboardListIcon, visit: CalendarClockIcon, report: Fi
 function whatOf({ kind, number, status }: TimelineEvent): string {
   if (kind === 'report') return `Report v${number}`;
   if (kind === 'visit') return `Visit, ${VISIT_BADGES[status as VisitStatus].label.toLowerCase()}`;
-  return `Request ${requestReferenceOf(number ?? 0)}, ${status === 'closed' ? 'closed' : 'open'}`;
+  const opened = `Request ${requestReferenceOf(number ?? 0)} opened`;
+  return status === 'closed' ? `${opened}, since closed` : opened;
 }
 
 const listing: Listing<TimelineEvent> = {

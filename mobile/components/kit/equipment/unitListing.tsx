@@ -36,7 +36,7 @@ export const unitListing: Listing<Unit> = {
   hrefOf: ({ id }) => `/equipment/${id}`,
 };
 
-const placeOf = ({ labels }: Unit): string => joined([labels.customerId, labels.siteId]);
+export const placeOf = ({ labels }: Unit): string => joined([labels.customerId, labels.siteId]);
 
 /** For lists that span sites. */
 export const placedUnitListing: Listing<Unit> = {

@@ -5,7 +5,8 @@ import { useRecords, type Labelled } from '@/lib/api/records';
 import { useDevice } from '@/stores/device';
 
 /** From the server or from a download. One added on this device has no label code until it syncs. */
-export type Unit = CopiedValues<'equipment'> & Pick<Labelled<'equipment'>, 'id' | 'labels'>;
+export type Unit = CopiedValues<'equipment'> &
+  Pick<Labelled<'equipment'>, 'id' | 'labels' | 'removedWith'>;
 
 export interface UnitSource {
   unitId: string;
@@ -17,7 +18,6 @@ const UNIT_FIELDS = {
   coverage: 'equipmentId',
   component: 'equipmentId',
   photo: 'ownerId',
-  document: 'ownerId',
 } as const;
 
 type Present<T extends RecordType> = Labelled<T> &

@@ -99,6 +99,14 @@ const DESTINATIONS: readonly Destination[] = [
     group: 'Register',
   },
   {
+    href: '/removed',
+    label: 'Removed',
+    occasional: true,
+    icon: icons.TrashIcon,
+    group: 'Register',
+    roles: OFFICE_ROLES,
+  },
+  {
     href: '/import',
     label: 'Import and export',
     occasional: true,

@@ -8,6 +8,7 @@ import { FormRecordPicker } from '@/components/kit/form/FormPicker';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
 import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
+import { RemoveButton } from '@/components/kit/removing/RemoveButton';
 import { ACTIVE_STATUSES } from '@/components/kit/requests/requestBadges';
 import { placeOf } from '@/components/kit/requests/requestListing';
 import { goBack } from '@/components/ui/Screen';
@@ -59,6 +60,8 @@ export function PartForm({ record: part }: Partial<RecordProps<'part'>>): ReactE
         ),
         ...(!orders && { status: null }),
       }}
-    />
+    >
+      {part && <RemoveButton name={part.name} onRemoved={() => goBack(back)} />}
+    </RecordFormScreen>
   );
 }

@@ -1,5 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StaleNotice } from '@/components/kit/remote/RemoteView';
+import { RemoveButton } from '@/components/kit/removing/RemoveButton';
+import { RemovedNotice } from '@/components/kit/removing/RemovedNotice';
 import { Banner } from '@/components/ui/Banner';
 import type { Fact } from '@/components/ui/Facts';
 import { TwoPane } from '@/components/ui/Layout';
@@ -38,9 +40,10 @@ export function RecordDetailScreen({
         <Banner
           tone="neutral"
           icon={WifiOffIcon}
-          message="This is the downloaded copy. Documents and the full history need a connection."
+          message="This is the downloaded copy. The full history needs a connection."
         />
       )}
+      <RemovedNotice />
       <TwoPane
         sideFirst
         side={
@@ -51,6 +54,7 @@ export function RecordDetailScreen({
         }
         main={children}
       />
+      {remote && <RemoveButton name={header.title} />}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import { useLocalSearchParams, type Href } from 'expo-router';
 import { Fragment, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { definitionOf, type RecordType } from '@emw/core/records/registry';
 import { RemoteAbsence } from '@/components/kit/remote/RemoteView';
+import { PageRecordContext } from '@/components/kit/removing/removable';
 import { Screen } from '@/components/ui/Screen';
 import { useRemote, type Remote } from '@/lib/api/queries';
 import { pathOf, type Labelled } from '@/lib/api/records';
@@ -42,7 +43,11 @@ export function recordRoute<T extends RecordType>(
     const path = pathOf(type, String(useLocalSearchParams()[param]));
     return (
       <RemoteGate<Labelled<T>> path={path} title={definitionOf(type).label} back={back}>
-        {(record, remote) => <View record={record} remote={remote} />}
+        {(record, remote) => (
+          <PageRecordContext value={{ type, id: record.id, removedWith: record.removedWith }}>
+            <View record={record} remote={remote} />
+          </PageRecordContext>
+        )}
       </RemoteGate>
     );
   };

@@ -27,18 +27,26 @@ interface RecordListScreenProps<Item> extends RemoteRecordsProps<Item> {
   eyebrow: string;
   search?: ListSearch & { placeholder: string };
   filters?: ReactNode;
+  /** The filters leave some out, so an empty list does not mean that there are none. */
+  isFiltered?: boolean;
+  footer?: ReactNode;
 }
 
 export function RecordListScreen<Item extends { id: string }>({
   eyebrow,
   search,
   filters,
+  isFiltered,
+  footer,
   ...records
 }: RecordListScreenProps<Item>): ReactElement {
   const { title, list, add } = records;
-  const isBare = list.data?.length === 0 && !search?.q;
-  const noMatch = search?.q && {
-    empty: { title: 'Nothing found', message: 'Check the spelling, or try fewer words.' },
+  const isBare = list.data?.length === 0 && !search?.q && !isFiltered;
+  const noMatch = (search?.q || isFiltered) && {
+    empty: {
+      title: 'Nothing found',
+      message: isFiltered ? 'Try fewer filters.' : 'Check the spelling, or try fewer words.',
+    },
     add: undefined,
   };
   return (
@@ -46,6 +54,7 @@ export function RecordListScreen<Item extends { id: string }>({
       title={title}
       eyebrow={eyebrow}
       actions={!isBare && add?.('onDark')}
+      footer={footer}
       onRefresh={list.retry}
     >
       {search && (!isBare || search.typed !== '') && (

@@ -2,6 +2,7 @@ import type { Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
+import { useIsPageRemoved } from '@/components/kit/removing/removable';
 import type { ButtonVariant } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { RecordList, type Column } from '@/components/ui/RecordList';
@@ -56,9 +57,11 @@ export function RemoteRecords<Item extends { id: string }>({
 /** A record's children, on its detail screen. */
 export function RecordSection<Item extends { id: string }>(
   props: RemoteRecordsProps<Item>,
-): ReactElement {
+): ReactElement | null {
   const { title, list, add } = props;
   const count = list.data?.length || undefined;
+  // They have left with it, which is not the same as there being none.
+  if (useIsPageRemoved() && !count) return null;
   return (
     <Section
       title={title}

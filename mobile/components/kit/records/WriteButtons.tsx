@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { canCreate } from '@emw/core/records/permissions';
 import type { RecordType } from '@emw/core/records/registry';
+import { useIsPageRemoved } from '@/components/kit/removing/removable';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { PencilIcon, PlusIcon } from '@/constants/icons';
 import { pathOf } from '@/lib/api/records';
@@ -23,7 +24,8 @@ interface AddButtonProps extends Pick<ButtonProps, 'label' | 'variant'> {
 
 /** Opens the form for a new record, for those who may create one. */
 export function AddButton({ type, under, ...button }: AddButtonProps): ReactElement | null {
-  if (!canCreate(useRole(), type)) return null;
+  const isPageRemoved = useIsPageRemoved();
+  if (!canCreate(useRole(), type) || isPageRemoved) return null;
   const query = under ? `?${new URLSearchParams(under)}` : '';
   return <WriteButton {...button} icon={PlusIcon} href={`${pathOf(type)}/new${query}`} />;
 }

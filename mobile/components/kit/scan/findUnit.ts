@@ -1,3 +1,4 @@
+import { isAxiosError } from 'axios';
 import { labelCodeIn } from '@emw/core/rules/labels';
 import { getJson } from '@/lib/api/json';
 import { problemOf } from '@/lib/api/problem';
@@ -32,6 +33,12 @@ export async function findUnit(text: string, online: boolean): Promise<string | 
     return (await getJson<{ id: string }>(`/labels/${code}`)).id;
   } catch (error) {
     const { code: cause, message } = problemOf(error);
-    return cause === 'not_authorized' ? NOT_AUTHORIZED : { ...NOT_DOWNLOADED, message };
+    if (cause === 'not_authorized') return NOT_AUTHORIZED;
+    // A phone can believe that it is online and reach nothing.
+    const wasAnswered = isAxiosError(error) && error.response !== undefined;
+    return {
+      title: wasAnswered ? 'The code could not be looked up' : NOT_DOWNLOADED.title,
+      message,
+    };
   }
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DocumentSection } from '@/components/kit/documents/DocumentSection';
 import { LabelButton } from '@/components/kit/equipment/LabelButton';
 import { unitListing } from '@/components/kit/equipment/unitListing';
 import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
@@ -9,6 +10,8 @@ import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { RecordSection } from '@/components/kit/records/RemoteRecords';
 import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
 import { RequestSection } from '@/components/kit/requests/RequestSection';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
 import { useRecords } from '@/lib/api/records';
 
 export function SiteDetail({ record: site, remote }: RecordProps<'site'>): ReactElement {
@@ -22,7 +25,7 @@ export function SiteDetail({ record: site, remote }: RecordProps<'site'>): React
       back={customerPath}
       actions={
         <>
-          <GroupJobsButton siteId={site.id} />
+          {!site.removedWith && <GroupJobsButton siteId={site.id} />}
           <EditButton type="site" record={site} />
         </>
       }
@@ -45,10 +48,18 @@ export function SiteDetail({ record: site, remote }: RecordProps<'site'>): React
         )}
       />
       {units.data?.length ? (
-        <LabelButton label="Print label sheet" path={`/sites/${site.id}/labels.pdf`} />
+        <Row wrap>
+          <LabelButton label="Print label sheet" path={`/sites/${site.id}/labels.pdf`} />
+          <Button
+            label="Open in the units list"
+            variant="ghost"
+            href={`/equipment?siteId=${site.id}`}
+          />
+        </Row>
       ) : null}
       <RequestSection siteId={site.id} />
-      <IncidentLinkSection siteId={site.id} />
+      <DocumentSection ownerType="site" ownerId={site.id} />
+      {!site.removedWith && <IncidentLinkSection siteId={site.id} />}
     </RecordDetailScreen>
   );
 }

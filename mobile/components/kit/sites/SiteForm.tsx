@@ -1,6 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { FormRecordPicker } from '@/components/kit/form/FormPicker';
+import { PlaceNameField } from '@/components/kit/records/Duplicates';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
 import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
@@ -30,6 +31,7 @@ export function SiteForm({ record: site }: Partial<RecordProps<'site'>>): ReactE
             describe={({ name, email }) => ({ label: name, detail: email })}
           />
         ),
+        name: <PlaceNameField type="site" form={form} ownId={site?.id} />,
         openingHours: <FormOpeningHours form={form} name="openingHours" />,
       }}
     />

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import { ITEM_KIND_NAMES, type ItemKind, type TemplateItem } from '@emw/core/records/templates';
 import { joined } from '@emw/core/utils/text';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
+import { RemoveButton } from '@/components/kit/removing/RemoveButton';
+import { RemovedNotice } from '@/components/kit/removing/RemovedNotice';
 import { Banner } from '@/components/ui/Banner';
 import { ChipChoice } from '@/components/ui/Choice';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -11,6 +13,7 @@ import { Section } from '@/components/ui/Section';
 import {
   ChartColumnIcon,
   CircleCheckIcon,
+  CopyIcon,
   PencilIcon,
   PenLineIcon,
   type IconType,
@@ -45,15 +48,24 @@ export function TemplateDetail({ template }: { template: Template }): ReactEleme
       actions={
         canEdit &&
         shown === newest && (
-          <WriteButton
-            label="Edit"
-            icon={PencilIcon}
-            variant="onDark"
-            href={`${templatePathOf(template.id)}/edit`}
-          />
+          <>
+            <WriteButton
+              label="Copy"
+              icon={CopyIcon}
+              variant="onDark"
+              href={`${templatePathOf(template.id)}/copy`}
+            />
+            <WriteButton
+              label="Edit"
+              icon={PencilIcon}
+              variant="onDark"
+              href={`${templatePathOf(template.id)}/edit`}
+            />
+          </>
         )
       }
     >
+      <RemovedNotice />
       {versions.length > 1 && (
         <ChipChoice
           scroll
@@ -81,6 +93,7 @@ export function TemplateDetail({ template }: { template: Template }): ReactEleme
           ))}
         </ListGroup>
       </Section>
+      <RemoveButton name={template.name} />
     </Screen>
   );
 }

@@ -4,9 +4,9 @@ import { useFieldArray } from 'react-hook-form';
 import { LIMITS } from '@emw/core/limits';
 import { templateInput, type TemplateInput } from '@emw/core/records/templates';
 import { FormScreen } from '@/components/kit/form/FormScreen';
-import { FormText } from '@/components/kit/form/FormText';
 import type { SavedRecord } from '@/components/kit/form/newRecord';
 import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
+import { TemplateNameField } from '@/components/kit/records/Duplicates';
 import { OfficeOnlyScreen } from '@/components/kit/records/RecordFormScreen';
 import { Banner } from '@/components/ui/Banner';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
@@ -16,7 +16,13 @@ import { toast } from '@/components/ui/toast';
 import { PlusIcon } from '@/constants/icons';
 import { getJson, postJson } from '@/lib/api/json';
 import { queryClient } from '@/lib/api/queryClient';
-import { newestOf, templatePathOf, useCanEditTemplates, type Template } from './template';
+import {
+  newestOf,
+  templatePathOf,
+  useCanEditTemplates,
+  type PublishedVersion,
+  type Template,
+} from './template';
 import { TemplateItemFields } from './TemplateItemFields';
 
 const BLANK_ITEM: TemplateInput['items'][number] = {
@@ -34,29 +40,43 @@ async function findByVersion(versionId: string): Promise<SavedRecord | null> {
   return saved ? { values: saved, open: () => router.replace(templatePathOf(saved.id)) } : null;
 }
 
+interface TemplateFormProps {
+  template?: Template;
+  /** What a new one starts from. */
+  original?: PublishedVersion;
+}
+
 /** A new template, or the next version of one. Items keep their ids, and with them their previous values. */
-export function TemplateForm({ template }: { template?: Template }): ReactElement {
+export function TemplateForm({ template, original }: TemplateFormProps): ReactElement {
   const back = template ? templatePathOf(template.id) : '/templates';
   const newest = template && newestOf(template);
   const form = useSchemaForm({
     schema: templateInput,
     initial: {
-      name: template?.name ?? '',
-      items: (newest?.items ?? [{}]).map((item) => ({ ...BLANK_ITEM, ...item })),
+      name: template?.name ?? (original ? `Copy of ${original.name}` : ''),
+      items: ((newest ?? original)?.items ?? [{}]).map((item) => ({ ...BLANK_ITEM, ...item })),
     },
     // A draft of version 0.1.0 holds the id that it may have been sent under.
     base: { version: newest?.version } as { version?: number; versionId?: string },
-    draft: { formType: 'template', recordId: template?.id ?? 'new' },
+    draft: {
+      formType: 'template',
+      recordId: template?.id ?? (original ? `copy:${original.id}` : 'new'),
+    },
     creates: template ? undefined : { noun: 'template', find: findByVersion },
     async submit(values, { base }, id) {
       const save = { ...values, versionId: base.versionId ?? id, baseVersion: base.version };
       if (template) {
-        await postJson(`${templatePathOf(template.id)}/versions`, save).catch((error: unknown) => {
+        const saved = await postJson<Template>(
+          `${templatePathOf(template.id)}/versions`,
+          save,
+        ).catch((error: unknown) => {
           // Shows the version that came in between, if that is the cause.
           void queryClient.invalidateQueries();
           throw error;
         });
         goBack(back);
+        if (newestOf(saved).version === base.version)
+          return toast.info('Nothing changed, so there is no new version');
       } else {
         const created = await postJson<Template>('/templates', save);
         router.replace(templatePathOf(created.id));
@@ -105,7 +125,7 @@ export function TemplateForm({ template }: { template?: Template }): ReactElemen
           <Banner message="Your changes become a new version. Visits already planned keep the one they have." />
         )
       )}
-      <FormText form={form} name="name" />
+      <TemplateNameField form={form} ownId={template?.id} />
       {items.map((item, index) => (
         <TemplateItemFields
           key={item.id}

@@ -8,6 +8,7 @@ export type PublishedVersion = TemplateVersion & { id: string };
 export interface Template {
   id: string;
   name: string;
+  removed: boolean;
   versions: PublishedVersion[];
 }
 

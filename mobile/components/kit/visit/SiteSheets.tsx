@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
-import { joined } from '@emw/core/utils/text';
+import { joined, sortedByName } from '@emw/core/utils/text';
 import { unitAddition, unitRemoval } from '@emw/core/sync/device/visitEdits';
 import type { DownloadedVisit } from '@emw/core/sync/device/visits';
 import { siteScope } from '@emw/core/sync/scopes';
@@ -34,8 +34,9 @@ export function setUnitOnVisit(
 
 /** The units in service at a site that this device holds. */
 export function useUnitOptions(siteId: string): Option[] {
-  return useDevice(({ view }) => view.where('equipment', 'siteId', siteId))
-    .filter(({ values }) => !values.retired)
+  const units = useDevice(({ view }) => view.where('equipment', 'siteId', siteId));
+  return sortedByName(units, ({ values }) => unitNameOf(values))
+    .filter(({ values }) => !values.retired && !values.removed)
     .map(({ id, values }) => ({
       value: id,
       label: unitNameOf(values),

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { RemoteGate } from '@/components/kit/records/RecordGate';
-import { templatePathOf, type Template } from '@/components/kit/templates/template';
 import { TemplateForm } from '@/components/kit/templates/TemplateForm';
+import { templateRoute } from '@/components/kit/templates/templateRoute';
 
-export default function EditTemplateScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <RemoteGate<Template> path={templatePathOf(id)} title="Template" back="/templates">
-      {(template) => <TemplateForm template={template} />}
-    </RemoteGate>
-  );
-}
+export default templateRoute((template) => <TemplateForm template={template} />);

@@ -1,14 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { RemoteGate } from '@/components/kit/records/RecordGate';
-import { templatePathOf, type Template } from '@/components/kit/templates/template';
 import { TemplateDetail } from '@/components/kit/templates/TemplateDetail';
+import { templateRoute } from '@/components/kit/templates/templateRoute';
 
-export default function TemplateScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return (
-    <RemoteGate<Template> path={templatePathOf(id)} title="Template" back="/templates">
-      {(template) => <TemplateDetail template={template} />}
-    </RemoteGate>
-  );
-}
+export default templateRoute((template) => <TemplateDetail template={template} />);

@@ -1,0 +1,1 @@
+export { RemovedList as default } from '@/components/kit/removing/RemovedList';
