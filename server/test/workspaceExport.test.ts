@@ -34,6 +34,7 @@ test("after the trial, the owner gets every record and file, and no secret or ot
     revs: {},
     searchText: '',
     sortKey: '',
+    removed: false,
     createdAt: expiresAt,
   };
   const many = Array.from({ length: 2100 }, (_, n) => ({

@@ -84,6 +84,7 @@ export function labelHtmlOf(facts: LabelFacts, qrSvg: string): string {
     main { display: flex; width: ${LABEL_MM.width}mm; height: ${LABEL_MM.height}mm; border: 0.5pt dashed ${PAPER.muted} }
     svg { flex: none; width: ${LABEL_MM.height}mm }
     div { min-width: 0; padding: ${LABEL_TEXT.top}pt 8pt 0 0 }
-    p { display: -webkit-box; -webkit-box-orient: vertical; margin: 0; overflow: hidden; overflow-wrap: anywhere }
+    p { display: -webkit-box; -webkit-box-orient: vertical; margin: 0; overflow: hidden; overflow-wrap: anywhere;
+      unicode-bidi: plaintext; text-align: left }
   </style><main>${qrSvg}<div>${paragraphs.join('')}</div></main>`;
 }
