@@ -304,3 +304,16 @@ describe('reviews', () => {
     expect(phone.engine.drafts()).toEqual([]);
   });
 });
+
+test("a used part's name and its quantity, changed by two people, combine", async () => {
+  const { job, visitId, phone, laptop, list, heldValues } = await sceneOn(server);
+  const id = await phone.write(job.scope, 'usedPart', { visitId, name: 'Seal', qty: '1' });
+  await phone.sync();
+  await laptop.sync();
+  await phone.write(job.scope, 'usedPart', { name: 'Door seal' }, id);
+  await laptop.write(job.scope, 'usedPart', { qty: '2' }, id);
+  await laptop.sync();
+  await phone.sync();
+  expect(await heldValues()).toEqual([]);
+  expect(await list('/used-parts')).toMatchObject([{ name: 'Door seal', qty: '2' }]);
+});

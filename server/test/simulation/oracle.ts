@@ -1,4 +1,4 @@
-import { valueAt, writtenFieldsOf, type Truth } from './truth';
+import { REMOVABLE, valueAt, writtenFieldsOf, type Truth } from './truth';
 
 /** One thing that a person typed or chose. `key` is `type/id/field`. */
 export interface Typed {
@@ -116,7 +116,7 @@ export class Oracle {
     this.truth = after;
     if (batch) this.checkOnce(batch, before.print === after.print);
     this.checkSeen(author, before, after);
-    this.checkRemovedPhotos(author, before, after);
+    this.checkRemovals(author, before, after);
     this.checkHeldValues(author, before, after);
     this.checkWorkStaysTrue(author, before, after);
     this.checkSigned(before, after);
@@ -184,39 +184,56 @@ export class Oracle {
     }
   }
 
-  /** A caption is an edit of its photo: neither it nor a removal may undo the other unseen. */
-  private checkRemovedPhotos(author: Person, before: Truth, after: Truth) {
-    for (const [record, { fileKey, caption }] of after.records) {
-      const earlier = record.startsWith('photo/') && before.records.get(record);
+  /** A caption is an edit of its photo, as a quantity is of its part: neither may undo a removal unseen, nor be undone by one. */
+  private checkRemovals(author: Person, before: Truth, after: Truth) {
+    for (const [record, row] of after.records) {
+      const { removedBy, edited } = REMOVABLE[record.split('/')[0]] ?? {};
+      const earlier = removedBy && before.records.get(record);
       if (!earlier) continue;
-      const [fileField, captionField] = [`${record}/fileKey`, `${record}/caption`];
-      const captions = author.typedIn(captionField);
-      if (caption !== earlier.caption) {
-        if (fileKey) this.timeline.writes.push({ key: fileField, value: fileKey, by: author.name });
+      const [standing, detail] = [row[removedBy], row[edited]];
+      const [removingKey, editedKey] = [`${record}/${removedBy}`, `${record}/${edited}`];
+      const edits = author.typedIn(editedKey);
+      if (detail !== earlier[edited]) {
+        if (standing)
+          this.timeline.writes.push({ key: removingKey, value: standing, by: author.name });
         const isAnswered =
-          fileKey ||
-          after.held.some(({ key }) => key === fileField) ||
-          [...captions, ...author.typedIn(fileField)].some(
+          standing ||
+          after.held.some(({ key }) => key === removingKey) ||
+          [...edits, ...author.typedIn(removingKey)].some(
             (one) => one.isChoice || one.value === null,
           );
-        promise('Kept', isAnswered, () => `${author.name}'s ${caption} is on a removed photo.`);
-      } else if (earlier.fileKey && !fileKey && caption !== null) {
-        const hadSeen = captions.length > 0 || author.knowledgeOf(captionField).saw.has(caption);
-        promise('Seen', hadSeen, () => `${author.name} removed ${record} and its ${caption}.`);
+        promise(
+          'Kept',
+          isAnswered,
+          () => `${author.name}'s ${detail} is on the removed ${record}.`,
+        );
+      } else if (earlier[removedBy] && !standing && detail !== null) {
+        const hadSeen = edits.length > 0 || author.knowledgeOf(editedKey).saw.has(detail);
+        promise('Seen', hadSeen, () => `${author.name} removed ${record} and its ${detail}.`);
       }
     }
   }
 
-  /** A finished visit keeps its person and its time, and work on a cancelled one is reported. */
+  /** A finished visit keeps its person and its time, and the office learns of units added and of late work. */
   private checkWorkStaysTrue(author: Person, before: Truth, after: Truth) {
     for (const [record, row] of after.records) {
       const earlier = before.records.get(record);
       if (record.startsWith('visit/') && earlier?.performedBy) {
         const isInPlace =
-          row.technicianId === earlier.technicianId && row.startAt === earlier.startAt;
+          row.technicianId === earlier.technicianId &&
+          row.startAt === earlier.startAt &&
+          `${row.helperIds}` === `${earlier.helperIds}`;
         promise('Kept', isInPlace, () => `${author.name} moved the finished ${record}.`);
       }
-      if (earlier || !/^(entry|finding|report)\//.test(record)) continue;
+      if (record.startsWith('visit/') && earlier && author.name !== 'desk') {
+        const known = [
+          ...earlier.equipmentIds,
+          ...after.records.get(`request/${row.requestId}`).equipmentIds,
+        ];
+        const isRequested = row.equipmentIds.every((id) => known.includes(id));
+        promise('Kept', isRequested, () => `a unit added to ${record} is not on its request.`);
+      }
+      if (earlier || !/^(entry|finding|usedPart|report)\//.test(record)) continue;
       const [was, visit] = [before, after].map(({ records }) =>
         records.get(`visit/${row.visitId}`),
       );

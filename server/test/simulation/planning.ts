@@ -1,8 +1,11 @@
-import { canTakeUnitOff } from '@emw/core/rules/writeRules';
-import type { DownloadedVisit } from '@emw/core/sync/device/visits';
+import { versionIdsOn } from '@emw/core/records/checklists';
+import { canTakeChecklistOff, canTakeUnitOff } from '@emw/core/rules/writeRules';
+import { checklistsEdit } from '@emw/core/sync/device/visitEdits';
+import { isItemRecorded, type DownloadedVisit } from '@emw/core/sync/device/visits';
+import { xor } from 'es-toolkit';
 import { createRecord, editRecord } from '../../src/base/write/edit';
 import type { Handset } from './handset';
-import { unitKeyOf, valueAt } from './truth';
+import { memberKeyOf, membersIn, valueAt } from './truth';
 import type { World } from './world';
 
 const HOUR = 3_600_000;
@@ -10,7 +13,25 @@ const HOUR = 3_600_000;
 /** What a dispatcher changes on a visit, given the visit as their screen shows it. */
 async function replanningOf(world: World, visit: any): Promise<Record<string, unknown>> {
   const { chance, stage, dependencies } = world;
-  const kind = chance.pick(['move', 'reassign', 'cancel', 'add', 'take off']);
+  const kind = chance.pick([
+    'move',
+    'reassign',
+    'cancel',
+    'add',
+    'take off',
+    'help',
+    'instruct',
+    'checklists',
+    'checklists',
+  ]);
+  if (kind === 'instruct') return { instructions: `mind ${world.fresh()}` };
+  if (kind === 'help')
+    return { helperIds: xor(visit.helperIds, [chance.pick(world.handsets)!.actor.memberId]) };
+  if (kind === 'checklists') {
+    const [unitId = visit.siteId] = visit.equipmentIds;
+    const own = xor(visit.unitTemplates[unitId] ?? [], [chance.pick(stage.checklists)!.id]);
+    return { unitTemplates: { ...visit.unitTemplates, [unitId]: own } };
+  }
   if (kind === 'cancel')
     return { cancelReason: visit.cancelReason ? null : `shut ${world.fresh()}` };
   if (kind === 'reassign') return { technicianId: chance.pick(world.handsets)!.actor.memberId };
@@ -28,6 +49,27 @@ async function replanningOf(world: World, visit: any): Promise<Record<string, un
   return { equipmentIds: [...visit.equipmentIds, unit.id] };
 }
 
+/** Each field or member of a list that these values change, with its new value. */
+const wordsOf = (visitId: string, shown: any, values: object): [string, unknown][] =>
+  Object.entries(values).flatMap(([field, value]): [string, unknown][] => {
+    if (value === null || typeof value !== 'object') return [[`visit/${visitId}/${field}`, value]];
+    const members = membersIn(value);
+    return xor(members, membersIn(shown[field])).map((member) => [
+      memberKeyOf(visitId, field, member),
+      members.includes(member) || null,
+    ]);
+  });
+
+/** Makes an edit of a visit's lists, as someone who has them in front of them. */
+export function editLists(handset: Handset, edit: any) {
+  const { person, engine } = handset;
+  const typed = wordsOf(edit.recordId, edit.shown.values, edit.values).map(([key, value]) => {
+    person.sees(key, value ? null : true);
+    return person.types(key, value);
+  });
+  return handset.save(typed, () => engine.edit(edit));
+}
+
 /** Opens a visit in the planner. The returned function changes it, however stale the screen is. */
 export function beginReplanning(world: World) {
   const { chance, desk, stage, dependencies } = world;
@@ -37,12 +79,9 @@ export function beginReplanning(world: World) {
   return async () => {
     if (!visit) return;
     const values = await replanningOf(world, visit);
-    const { equipmentIds = visit.equipmentIds, ...fields } = values as any;
-    const units = [...new Set<string>([...visit.equipmentIds, ...equipmentIds])];
-    const words = [
-      ...Object.entries(fields).map(([field, value]) => [`visit/${id}/${field}`, value]),
-      ...units.map((unit) => [unitKeyOf(id, unit), equipmentIds.includes(unit) || null]),
-    ].filter(([key, value]) => valueAt(shown, key as string) !== value) as [string, unknown][];
+    const words = wordsOf(id, visit, values).filter(
+      ([key, value]) => valueAt(shown, key) !== value,
+    );
     const typed = words.map(([key, value]) => {
       desk.sees(key, valueAt(shown, key));
       return desk.types(key, value);
@@ -59,7 +98,7 @@ export function beginReplanning(world: World) {
 /** Adds a unit found on site, or takes off one that the screen offers to. */
 export async function changeUnits(world: World, handset: Handset, { id, siteId }: DownloadedVisit) {
   const { chance } = world;
-  const { engine, person } = handset;
+  const { engine } = handset;
   const shown = engine.view.get('visit', id)!;
   const { author } = engine.view;
   const listed = shown.values.equipmentIds;
@@ -73,12 +112,29 @@ export async function changeUnits(world: World, handset: Handset, { id, siteId }
     const values = { siteId, name: `unit ${world.fresh()}` };
     await handset.create({ scope, recordType: 'equipment', recordId: unitId, values });
   }
-  const key = unitKeyOf(id, unitId);
   const values = {
     equipmentIds: leaving ? listed.filter((one) => one !== unitId) : [...listed, unitId],
   };
-  person.sees(key, leaving ? true : null);
-  await handset.save([person.types(key, leaving ? null : true)], () =>
-    engine.edit({ scope, recordType: 'visit', recordId: id, values, shown }),
+  await editLists(handset, { scope, recordType: 'visit', recordId: id, values, shown });
+}
+
+/** Ticks a checklist of the first unit, or unticks one where the screen offers that. */
+export async function changeChecklists(
+  world: World,
+  handset: Handset,
+  downloaded: DownloadedVisit,
+) {
+  const { view } = handset.engine;
+  const { visit, units } = downloaded;
+  const { id, items } = world.chance.pick(world.stage.checklists)!;
+  const had = versionIdsOn(visit, units[0].id);
+  const next = xor(had, [id]);
+  const isAnswered = items.some((item) =>
+    isItemRecorded(view, downloaded.id, units[0].id, item.id),
   );
+  const stays =
+    isAnswered || !view.author || !canTakeChecklistOff(view.author, visit, units[0].id, id);
+  if (next.length === 0 || (had.includes(id) && stays)) return;
+  world.tell(`${handset.name} gives ${downloaded.id.slice(0, 4)} the checklists ${next}`);
+  await editLists(handset, checklistsEdit(view, downloaded, units[0].id, next));
 }

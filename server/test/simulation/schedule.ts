@@ -2,7 +2,7 @@ import { fieldKeyOf } from '@emw/core/sync/wire';
 import { DAY, MINUTE } from '../support/server';
 import { unlessStorage, type Handset } from './handset';
 import { promise } from './oracle';
-import { beginReplanning, changeUnits } from './planning';
+import { beginReplanning, changeChecklists, changeUnits } from './planning';
 import type { Stage } from './stage';
 import { checkConverged, checkKept, checkStillShown, checkUnblocked } from './verdict';
 import * as work from './work';
@@ -67,6 +67,7 @@ function stepsOf(world: World): [number, Step][] {
     [28, sync],
     [12, work.review],
     [4, work.onVisit(work.addFinding)],
+    [3, work.onVisit(work.addUsedPart)],
     [2, work.onVisit(work.addPhoto)],
     [1, work.onVisit(work.addJob)],
     [3, work.onVisit(work.report)],
@@ -78,6 +79,7 @@ function stepsOf(world: World): [number, Step][] {
     [3, () => (replan = beginReplanning(world))],
     [5, () => replan()],
     [4, work.onVisit(changeUnits)],
+    [5, work.onVisit(changeChecklists)],
     [given('network', 6), deliverLate],
     [given('crash', 6), told('will crash', (_, { disk }) => (disk.writesLeft = chance.below(5)))],
     [

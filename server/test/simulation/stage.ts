@@ -15,6 +15,11 @@ export async function buildStage() {
   const server = await startServer({ database: await openSimulatedDatabase() });
   const firm = await server.createFirm();
   const job = await planJob(firm);
+  const checklists = [job.version];
+  for (const name of ['Leak check', 'Wiring']) {
+    const items = [{ label: 'Cabinet temperature', kind: 'reading', unit: '°C' }];
+    checklists.push((await firm.office.post('/templates', { name, items })).versions[0]);
+  }
   const colleague = await firm.addMember('technician', 'Cora Lane');
   await server.db.execute(sql`update workspaces set subscription_status = 'active'`);
 
@@ -47,6 +52,7 @@ export async function buildStage() {
   return {
     server,
     job,
+    checklists,
     cast,
     tidy,
     dependencies: { ...server.dependencies, files: { ...server.dependencies.files, pathOf, keep } },

@@ -10,6 +10,7 @@ export const WATCHED = [
   'visit',
   'entry',
   'finding',
+  'usedPart',
   'photo',
   'report',
   'signature',
@@ -31,6 +32,12 @@ export interface Truth {
   /** Differs after any write to a record, a conflict or the history. */
   print: string;
 }
+
+/** Records that one field removes while another is edited. */
+export const REMOVABLE = {
+  photo: { removedBy: 'fileKey', edited: 'caption' },
+  usedPart: { removedBy: 'name', edited: 'qty' },
+};
 
 const nameOf = memoize(camelCase);
 const camel = (row: object) =>
@@ -59,22 +66,33 @@ export async function readTruth(db: Db): Promise<Truth> {
   return { records, held, files, print: JSON.stringify([lines, conflicts, revs]) };
 }
 
-const UNIT = 'equipmentIds:';
+const VISIT_LISTS = ['equipmentIds', 'unitTemplates', 'helperIds', 'workedBy'];
 
-/** Each of a visit's units counts as a field of its own: true while it is on the visit. */
-export const unitKeyOf = (visitId: string, unitId: string) => `visit/${visitId}/${UNIT}${unitId}`;
+/** A list's members. Those of `unitTemplates` are `<unit>:<version>`. */
+export const membersIn = (list: any): string[] =>
+  Array.isArray(list)
+    ? list
+    : Object.entries<string[]>(list ?? {}).flatMap(([unit, ids]) =>
+        ids.map((id) => `${unit}:${id}`),
+      );
 
-/** The fields that have been written, with one for each unit that either row lists. */
+/** Each member of a visit's lists counts as a field of its own: true while it is in the list. */
+export const memberKeyOf = (visitId: string, field: string, member: string) =>
+  `visit/${visitId}/${field}:${member}`;
+
+/** The fields that people have written, with one for each member that either row lists. */
 export const writtenFieldsOf = (row: any, earlier: any): string[] =>
-  Object.keys(row.revs).flatMap((field) =>
-    field === 'equipmentIds' && 'technicianId' in row
-      ? [...new Set([...row[field], ...(earlier?.[field] ?? [])])].map((id) => UNIT + id)
-      : field,
-  );
+  Object.keys(row.revs).flatMap((field) => {
+    if (!VISIT_LISTS.includes(field)) return field;
+    // A request's units follow those of its visits.
+    if (!('technicianId' in row)) return earlier ? [] : field;
+    const members = new Set([row[field], earlier?.[field]].flatMap(membersIn));
+    return [...members].map((member) => `${field}:${member}`);
+  });
 
 export function fieldIn(values: any, field: string): unknown {
-  if (field.startsWith(UNIT))
-    return values?.equipmentIds?.includes(field.slice(UNIT.length)) || null;
+  const [list, ...member] = field.split(':');
+  if (member.length > 0) return membersIn(values?.[list]).includes(member.join(':')) || null;
   const value = values?.[field] ?? null;
   return value && field.endsWith('At') ? new Date(value).toISOString() : value;
 }

@@ -12,8 +12,9 @@ import { fieldIn, WATCHED } from './truth';
 import type { World } from './world';
 
 const COMPARED = [
-  ...['value', 'note', 'notes', 'text', 'caption', 'fileKey', 'name', 'contentHash'],
+  ...['value', 'note', 'notes', 'text', 'caption', 'fileKey', 'name', 'qty', 'contentHash'],
   ...['equipmentIds', 'technicianId', 'startAt', 'cancelReason'],
+  ...['unitTemplates', 'helperIds', 'workedBy', 'instructions', 'nextStep', 'nextNote'],
 ];
 
 /** Until the server has it, what a person saved stays on their screen. */
@@ -59,7 +60,7 @@ export function checkKept({ oracle }: World, handset: Handset) {
 }
 
 /** What stays behind is itself bad, or needs a record that the server lacks. */
-export function checkUnblocked({ oracle }: World, { name, engine }: Handset) {
+export function checkUnblocked({ oracle }: World, { name, engine, person }: Handset) {
   const { changes, rejected, files } = engine.unsent();
   const isStuck = changes.length > 0 || files.some(({ problem }) => !problem?.refused);
   promise('Unblocked', !isStuck, () => `${name} still has work waiting.`);
@@ -68,11 +69,21 @@ export function checkUnblocked({ oracle }: World, { name, engine }: Handset) {
     .filter(([key]) => key.startsWith('report/'))
     .map(([, { contentHash }]) => contentHash);
   const lacks = (record) => !oracle.truth.records.has(recordKeyOf(record));
+  // The office can give a unit the very checklist that a technician tries and takes off again.
+  const takesOffPlannedChecklist = ({ code, field, recordId, listEdit }) =>
+    code === 'forbidden' &&
+    field === 'unitTemplates' &&
+    listEdit.removed.some((pair) => !oracle.truth.records.get(`visit/${recordId}`).addedBy?.[pair]);
+  const mayHaveLostChecklist =
+    !oracle.expectsQuiet ||
+    person.typed.some(({ key, givenUp }) => givenUp && /unitTemplates/.test(key));
   for (const [key, record] of Object.entries(groupBy(rejected, recordKeyOf))) {
     const { recordType, recordId, message } = record[0];
     const values = Object.fromEntries(record.map(({ field, value }) => [field, value]));
     const hasCause =
       record.some(({ value }) => isBad(value)) ||
+      record.some(takesOffPlannedChecklist) ||
+      (mayHaveLostChecklist && message.includes("not in the unit's checklists")) ||
       values['content']?.corrects.some((hash) => !issuedHashes.includes(hash)) ||
       referencesOf(recordType, recordId, values)
         .filter((parent) => WATCHED.includes(parent.recordType as 'site'))
@@ -108,7 +119,7 @@ export function checkConverged({ oracle }: World, { name, engine }: Handset) {
     promise('Signed', isIntact, () => `${name} shows other content for ${key}.`);
   }
 
-  for (const type of ['entry', 'finding', 'photo', 'report'] as const) {
+  for (const type of ['entry', 'finding', 'usedPart', 'photo', 'report'] as const) {
     for (const { id, values, states } of engine.view.all(type)) {
       if (!isLive(`visit:${visitIdOf(type, id, values)}`) || Object.keys(states).length > 0)
         continue;

@@ -1,4 +1,5 @@
-import { entryIdOf } from '@emw/core/records/fieldWork';
+import { itemOfEntry, NOT_SERVICED } from '@emw/core/records/checklists';
+import { entryAddressOf, entryIdOf } from '@emw/core/records/fieldWork';
 import { contentOf } from '@emw/core/sync/device/report/compose';
 import { issueEdits, signatureEdit } from '@emw/core/sync/device/report/edits';
 import { canonicalFormOf, freezeContent } from '@emw/core/report/hash';
@@ -12,6 +13,8 @@ import { pictureOf } from '../support/device';
 import { unlessStorage, type Handset } from './handset';
 import { BAD } from './network';
 import type { Person } from './oracle';
+import { editLists } from './planning';
+import { REMOVABLE } from './truth';
 import type { World } from './world';
 
 type Work = (world: World, handset: Handset, visit: DownloadedVisit) => Promise<void>;
@@ -35,34 +38,44 @@ export const onVisit = (work: Work) => async (world: World, handset: Handset) =>
 /** Few fields, so that people meet in them. */
 function chooseField(world: World, { engine }: Handset, visit: DownloadedVisit) {
   const { chance } = world;
-  const { check, reading, text } = world.stage.job.items;
+  const itemOf = (kind) => chance.pick(visit.units[0].items.filter((item) => item.kind === kind));
+  const [check, reading, text] = ['check', 'reading', 'text'].map(itemOf);
   const fresh = world.fresh();
-  const entry = ({ id: itemId }) =>
-    entryIdOf({ visitId: visit.id, unitId: visit.units[0].id, itemId });
+  const entry = (item) =>
+    entryIdOf({ visitId: visit.id, unitId: visit.units[0].id, itemId: item?.id });
   const finding = chance.pick(engine.view.where('finding', 'visitId', visit.id));
   const photo = chance.pick(
     engine.view.where('photo', 'ownerId', visit.id).filter(({ values }) => values.fileKey),
   );
+  const part = chance.pick(
+    engine.view.where('usedPart', 'visitId', visit.id).filter(({ values }) => values.name),
+  );
   const isInvalid = world.troubles.has('bad') && chance.percent(15);
   return chance.weighted<[any, string, string, unknown]>([
-    [8, ['entry', entry(reading), 'value', isInvalid ? fresh + BAD.refused : fresh]],
-    [2, ['entry', entry(check), 'value', chance.pick(['pass', 'fail', null])]],
-    [1, ['entry', entry(text), 'note', textOf(world, fresh)]],
+    [reading ? 8 : 0, ['entry', entry(reading), 'value', isInvalid ? fresh + BAD.refused : fresh]],
+    [check ? 2 : 0, ['entry', entry(check), 'value', chance.pick(['pass', 'fail', null])]],
+    [text ? 1 : 0, ['entry', entry(text), 'note', textOf(world, fresh)]],
+    [1, ['entry', entry(NOT_SERVICED), 'value', chance.percent(30) ? null : `text ${fresh}`]],
+    [1, ['visit', visit.id, 'nextStep', chance.pick(['nothing', 'return', 'quote'])]],
+    [1, ['visit', visit.id, 'nextNote', textOf(world, fresh)]],
     [3, ['site', visit.siteId, 'notes', textOf(world, fresh)]],
     [
       finding ? 5 : 0,
       ['finding', finding?.id, 'text', chance.percent(25) ? null : `text ${fresh}`],
     ],
+    [part ? 2 : 0, ['usedPart', part?.id, 'qty', `${fresh}.5`]],
+    [part ? 2 : 0, ['usedPart', part?.id, 'name', chance.percent(50) ? null : `part ${fresh}`]],
     [photo ? 1 : 0, ['photo', photo?.id, 'caption', `text ${fresh}`]],
     [photo ? 1 : 0, ['photo', photo?.id, 'fileKey', null]],
   ]);
 }
 
-/** Whoever edits a photo has its picture and its caption in front of them. */
-function looksAtPhoto(person: Person, photo: any) {
-  if (!photo) return;
-  person.sees(`photo/${photo.id}/caption`, photo.values.caption);
-  person.answersFor(`photo/${photo.id}/fileKey`, photo.values.fileKey);
+/** Whoever edits a photo or a used part has all of it in front of them. */
+function looksAtWhole(person: Person, record: any) {
+  const { removedBy, edited } = REMOVABLE[record?.recordType] ?? {};
+  if (!removedBy) return;
+  person.sees(`${record.recordType}/${record.id}/${edited}`, record.values[edited]);
+  person.answersFor(`${record.recordType}/${record.id}/${removedBy}`, record.values[removedBy]);
 }
 
 /** Looks at a field and types in it, at once or after other things have happened. */
@@ -74,13 +87,18 @@ export const type: Work = async (world, handset, visit) => {
   const looked = shown?.values[field] ?? null;
   if (looked === value) return;
   person.sees(key, looked);
-  if (recordType === 'photo') looksAtPhoto(person, shown);
+  looksAtWhole(person, shown);
   const edit = { ...editOf(visit.id, recordType, recordId, { [field]: value }), shown };
   const knownThen = person.knowledgeOf(key);
   const finish = async (over?: { value: unknown }) => {
     const now = engine.view.get(recordType, recordId);
     if ((!now && recordType !== 'entry') || (now?.values[field] ?? null) === value) return;
-    if (field === 'caption' && now?.values['fileKey'] === null) return;
+    if (recordType === 'entry' && !itemOfEntry(engine.view.find, entryAddressOf(recordId))) return;
+    if (
+      field === REMOVABLE[recordType]?.edited &&
+      now.values[REMOVABLE[recordType].removedBy] === null
+    )
+      return;
     const isStale = (now?.values[field] ?? null) !== looked;
     const typed = person.types(key, value, { over, looked, isStale, ...(isStale && knownThen) });
     await handset.save([typed], () => engine.edit(edit));
@@ -96,14 +114,14 @@ export async function review(world: World, handset: Handset) {
   if (!conflict) return;
   const { localValue, serverValue, recordType, field } = conflict;
   const key = fieldKeyOf(conflict);
-  const isText = recordType !== 'entry' && field !== 'fileKey';
+  const isText = recordType !== 'entry' && !['fileKey', 'qty', 'nextStep'].includes(field);
   const combined = isText ? [`both ${world.fresh()}`] : [];
   const value = world.chance.pick([localValue, serverValue, ...combined]);
   world.tell(`${handset.name} reviews ${localValue} against ${serverValue}`);
   person.sees(key, serverValue);
   person.answersFor(key, localValue);
   const shown = engine.view.get(recordType, conflict.recordId);
-  if (recordType === 'photo') looksAtPhoto(person, shown);
+  looksAtWhole(person, shown);
   const typed = person.types(key, value, { looked: shown?.values[field], isChoice: true });
   await handset.save([typed], () => engine.resolve(conflict, value, shown));
 }
@@ -111,6 +129,11 @@ export async function review(world: World, handset: Handset) {
 export const addFinding: Work = async (world, handset, { id }) => {
   const values = { visitId: id, text: textOf(world, world.fresh()) };
   await handset.create(editOf(id, 'finding', world.chance.uuid(), values));
+};
+
+export const addUsedPart: Work = async (world, handset, { id }) => {
+  const values = { visitId: id, name: `part ${world.fresh()}`, qty: `${world.fresh()}.5` };
+  await handset.create(editOf(id, 'usedPart', world.chance.uuid(), values));
 };
 
 const addPicture = (handset: Handset, visitId: string, mark: string) =>
@@ -156,6 +179,10 @@ export const report: Work = async (world, handset, { id: visitId }) => {
   if (signature && unsigned) {
     edits = [signatureEdit(unsigned, signature)];
   } else {
+    const shown = view.get('visit', visitId)!;
+    const workedBy = [...new Set([...shown.values.workedBy, handset.actor.memberId])];
+    if (chance.percent(70))
+      await editLists(handset, { ...editOf(visitId, 'visit', visitId, { workedBy }), shown });
     const version = { id: chance.uuid(), correctionReason: 'A reading was wrong' };
     const frozen = await freezeContent(contentOf(view, visitId, version), sha256);
     oracle.shownToCustomer.set(version.id, canonicalFormOf(frozen.content));

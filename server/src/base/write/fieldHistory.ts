@@ -83,6 +83,14 @@ export class FieldHistory {
     return line && !isOutdated ? { value: line.newValue } : undefined;
   }
 
+  /** A new value of the field that removes a record, whose rev only its other fields have moved. */
+  isUncontested(write: RecordWrite, change: Change): boolean {
+    if (change.field !== definitionOf(write.type).removedBy || change.value === null) return false;
+    const lines = this.linesOf(change);
+    const at = lines.findIndex(({ rev }) => rev === change.baseRev);
+    return at >= 0 && lines.slice(at + 1).every(({ outcome }) => outcome !== 'applied');
+  }
+
   /** Someone else settled the conflict that this change chooses in, and its author does not know. */
   isOverruled({ resolves, ...address }: Change): boolean {
     if (!resolves || this.ledger.authorOf(resolves.id)) return false;

@@ -89,7 +89,7 @@ function mergeChange(
   const replacesNothing = merged || (write.isNew && type !== 'entry');
   const decision = decide({
     sentValue: value,
-    baseRev: replacesNothing ? serverRev : change.baseRev,
+    baseRev: replacesNothing || past.isUncontested(write, change) ? serverRev : change.baseRev,
     serverValue,
     serverRev,
     lastSent: change.unseen ? undefined : past.lastSentOf(write, change),
