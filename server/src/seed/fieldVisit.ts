@@ -35,9 +35,10 @@ export class FieldVisit {
     );
   }
 
-  /** `answers` follow the template's order; a gap leaves that item alone. */
+  /** `answers` follow the order of the unit's items; a gap leaves that item alone. */
   async answer(unitId: string, answers: (string | undefined)[]): Promise<void> {
-    for (const [position, { id: itemId }] of this.downloaded.template.items.entries()) {
+    const items = this.downloaded.units.find(({ id }) => id === unitId)?.items ?? [];
+    for (const [position, { id: itemId }] of items.entries()) {
       const value = answers[position];
       const id = entryIdOf({ visitId: this.downloaded.id, unitId, itemId });
       if (value !== undefined) await this.write('entry', { value }, id);

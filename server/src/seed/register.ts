@@ -97,10 +97,20 @@ const CHILLER_SERVICE = templateInput.parse({
   ],
 });
 
+const LEAK_CHECK = templateInput.parse({
+  name: 'Refrigerant leak check',
+  items: [
+    { label: 'Joints and valves tested with a detector', kind: 'check' },
+    { label: 'Refrigerant added', kind: 'reading', unit: 'kg' },
+    { label: 'Logbook brought up to date', kind: 'check' },
+  ],
+});
+
 export interface DemoRegister {
   sites: Record<keyof typeof SITES, DemoSite>;
   templateId: string;
   templateVersionId: string;
+  leakCheckVersionId: string;
 }
 
 async function addSite(firm: DemoFirm, customerId: string, sample: SiteSample): Promise<DemoSite> {
@@ -133,10 +143,13 @@ export async function seedRegister(firm: DemoFirm): Promise<DemoRegister> {
     }
   }
   const { db, now } = firm.dependencies;
-  const template = await publishTemplate(db, firm.people.owner.workspaceId, CHILLER_SERVICE, now());
+  const { workspaceId } = firm.people.owner;
+  const leakCheck = await publishTemplate(db, workspaceId, LEAK_CHECK, now());
+  const template = await publishTemplate(db, workspaceId, CHILLER_SERVICE, now());
   return {
     sites: sites as DemoRegister['sites'],
     templateId: template.id,
     templateVersionId: template.versions[0]?.id ?? '',
+    leakCheckVersionId: leakCheck.versions[0]?.id ?? '',
   };
 }

@@ -9,6 +9,7 @@ interface Job extends Partial<Editable<'request'>> {
   /** Days from today, and the hours of that day. */
   when: [days: number, from: number, to: number];
   by?: Actor;
+  visit?: Partial<Editable<'visit'>>;
 }
 
 const ALL_PASS = ['pass', 'pass', 'pass', 'pass'];
@@ -20,7 +21,13 @@ class Schedule {
     private readonly register: DemoRegister,
   ) {}
 
-  async plan({ site, when, by, ...request }: Job): Promise<{ requestId: string; visitId: string }> {
+  async plan({
+    site,
+    when,
+    by,
+    visit,
+    ...request
+  }: Job): Promise<{ requestId: string; visitId: string }> {
     const { firm } = this;
     const [days, from, to] = when;
     firm.travelTo(days < 0 ? firm.at(days - 3, 10) : null);
@@ -36,6 +43,7 @@ class Schedule {
       startAt: firm.at(days, from),
       endAt: firm.at(days, to),
       templateVersionId: this.register.templateVersionId,
+      ...visit,
     });
     firm.travelTo(days < 0 ? firm.at(days, to) : null);
     return { requestId, visitId };
@@ -98,6 +106,7 @@ async function seedUnfinishedJob(firm: DemoFirm, schedule: Schedule, site: DemoS
     site,
     when: [-1, 13, 15],
     title: 'Evaporator fan is noisy',
+    visit: { helperIds: [firm.people.colleague.memberId] },
     description: 'A grinding noise since Friday. The temperature is holding.',
   });
   const own = await schedule.open(visitId);
@@ -121,7 +130,18 @@ export async function seedVisits(firm: DemoFirm, register: DemoRegister): Promis
   await seedUnfinishedJob(firm, schedule, millLane);
 
   const coming: Job[] = [
-    { site: market, when: [0, 8.5, 10.5], title: 'Quarterly service' },
+    {
+      site: market,
+      when: [0, 8.5, 10.5],
+      title: 'Quarterly service',
+      visit: {
+        helperIds: [colleague.memberId],
+        unitTemplates: {
+          [market.unitIds[0]!]: [register.templateVersionId, register.leakCheckVersionId],
+        },
+        instructions: 'The cold room is due its yearly leak check, so take the detector.',
+      },
+    },
     {
       site: highStreet,
       equipmentIds: highStreet.unitIds.slice(0, 1),
