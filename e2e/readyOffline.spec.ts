@@ -23,7 +23,13 @@ test('today’s visit is ready unasked, and its manual and the customer’s phot
   }
   const manual = 'Turn it off and on again. '.repeat(50_000);
   await attach('documents', 'equipment', job.units[0].id, manual, 'Freezer manual.txt');
-  await attach('photos', 'request', job.request.id, await plainPicture('teal'), 'Ice on the door');
+  await attach(
+    'photos',
+    'request',
+    job.request.id,
+    await plainPicture('teal').jpeg().toBuffer(),
+    'Ice on the door',
+  );
 
   await signIn(page, firm.technician);
   await expect(page.getByText('1 of 1 ready offline')).toBeVisible();

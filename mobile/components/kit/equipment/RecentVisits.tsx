@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { PastVisit } from '@emw/core/records/stored';
+import { usedPartText } from '@emw/core/records/usedParts';
 import { joined } from '@emw/core/utils/text';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -21,7 +22,7 @@ type Work = Pick<PastVisit, 'findings' | 'work' | 'usedParts'>;
 function linesOf({ findings, work = [], usedParts = [] }: Work, unitId?: string): string[] {
   const isAbout = ({ equipmentId }: { equipmentId: string | null }): boolean =>
     !unitId || (equipmentId ?? unitId) === unitId;
-  const parts = usedParts.filter(isAbout).map(({ name, qty }) => `${qty} × ${name}`);
+  const parts = usedParts.filter(isAbout).map(usedPartText);
   return [
     ...findings.filter(isAbout).map(({ text }) => `Found: ${text}`),
     ...work.filter(isAbout).map(({ text }) => `Work done: ${text}`),

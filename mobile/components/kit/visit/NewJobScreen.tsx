@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
+import { removedAmongOwners } from '@emw/core/records/removal';
 import { defaultTemplateOf } from '@emw/core/records/starterTemplates';
 import { request, visit } from '@emw/core/records/work';
 import { joined } from '@emw/core/utils/text';
@@ -139,7 +140,9 @@ function NewJobForm({ sites, atSite }: { sites: Option[]; atSite?: string }): Re
 
 /** Work found on site: a request with a visit for oneself, made without a network at a downloaded site. */
 export function NewJobScreen({ atSite }: { atSite?: string }): ReactElement {
-  const sites = useDevice(({ view }) => view.all('site')).map(({ id, values }) => ({
+  const sites = useDevice(({ view }) =>
+    view.all('site').filter(({ id }) => !removedAmongOwners(view.find, 'site', id)),
+  ).map(({ id, values }) => ({
     value: id,
     label: joined([device().view.get('customer', values.customerId)?.values.name, values.name]),
     detail: values.addressText,

@@ -114,7 +114,8 @@ export const pastVisits: StampedKind = {
           coalesce(performed_by, technician_id) as "technicianId",
           coalesce(started_at, start_at) as "performedAt",
           (select title from requests where workspace_id = ${workspaceId} and id = request_id),
-          ${workIn('findings', 'text')} as findings, ${workIn('work_items', 'text')} as work
+          ${workIn('findings', 'text')} as findings, ${workIn('work_items', 'text')} as work,
+          ${workIn('used_parts', 'name', 'qty')} as "usedParts"
         from visits where workspace_id = ${workspaceId} and ${isAnyOf(sql`id`, ids)}`,
     );
     const byId = keyBy(found, ({ id }) => id);

@@ -167,7 +167,7 @@ const SITE_WATCHES: Watch[] = [
     ],
   },
   { table: 'visits', only: 'update', stamps: [pastVisitStamp('changed.id')] },
-  ...['findings', 'work_items'].map((table) => ({
+  ...['findings', 'work_items', 'used_parts'].map((table) => ({
     table,
     stamps: [pastVisitStamp('changed.visit_id')],
   })),
