@@ -10,9 +10,11 @@ test('the demo has visits to do, signed and corrected reports, and a conflict', 
   const { token } = await server.client().post('/auth/signin', accounts[2]);
   const itemsOf = async (path) => (await server.client(token).get(path)).items;
 
-  expect(await itemsOf('/visits?status=planned')).toHaveLength(6);
-  expect(await itemsOf('/visits?status=synced&needsCorrection=false')).toHaveLength(7);
-  expect(await itemsOf('/signatures')).toHaveLength(7);
+  expect(await itemsOf('/visits?status=planned')).toHaveLength(7);
+  expect(await itemsOf('/visits?status=synced&needsCorrection=false')).toHaveLength(8);
+  expect(await itemsOf('/signatures')).toHaveLength(8);
+  expect(await itemsOf('/follow-ups?status=open')).toHaveLength(2);
+  expect(await itemsOf('/follow-ups?status=planned')).toHaveLength(1);
   expect(await itemsOf('/reports?version=2')).toMatchObject([{ outcome: 'not_asked' }]);
   expect(await itemsOf('/conflicts')).toMatchObject([{ localValue: '4.6', serverValue: '4.1' }]);
 });

@@ -1,8 +1,9 @@
 import * as z from 'zod';
-import { MINUTES_A_DAY } from '../utils/calendar';
+import { MINUTES_A_DAY, type Slot } from '../utils/calendar';
 import type { Booking, Clash } from '../rules/scheduling';
 import * as field from '../records/fields';
 import { required } from '../records/fields';
+import type { Editable } from '../records/registry';
 import type { Revs, VisitStatus } from '../records/stored';
 import { visit } from '../records/work';
 
@@ -39,8 +40,28 @@ export const cancellationForm = z.object({
 export const DUE_FILTERS = ['overdue', 'today', 'week'] as const;
 export type DueFilter = (typeof DUE_FILTERS)[number];
 
+/** What the queue adds to a request. */
+export interface QueueFacts {
+  /** Its earliest visit that is still to do. */
+  nextVisit: (Slot & { id: string; technicianId: string; technicianName: string }) | null;
+  awaitsAnswer: boolean;
+}
+
+/** One site's units whose like cover ends on one day. */
+export interface EndingCover extends Pick<Editable<'coverage'>, 'kind' | 'reference' | 'endsAt'> {
+  id: string;
+  siteId: string;
+  equipmentIds: string[];
+  /** Of the first few. */
+  unitNames: string[];
+  labels: { siteId?: string; customerId?: string };
+}
+
 export interface QueueCounts {
   requests: number;
+  /** Those that are open, and so wait for the office. */
+  followUps: number;
+  cover: number;
   maintenance: number;
   parts: number;
   /** Conflicts, and visits with late work or with work that differs from their report. */

@@ -14,6 +14,20 @@ export const OFFICE_MANUAL: Article[] = [
         ],
       },
       {
+        title: 'Follow-ups',
+        paragraphs: [
+          'A report with a failed check, a reading out of range, a unit that was not serviced or a quote to make opens a follow-up. It is under “Follow-ups” in the queue, on the request and on the unit, and the next technician sees it.',
+          '“Quote” and “Plan repair” make a repair request with the fault and its photos. For a quote, type the price and choose “Save and send”. The follow-up is fixed once a repair visit finds nothing wrong, and opens again if the customer declines. “Dismiss” ends it with a reason.',
+        ],
+      },
+      {
+        title: 'What a request waits for',
+        paragraphs: [
+          'It says “Needs a visit” when it has had none, when the technician asked to return, or when a blocking part arrived or a proposal was accepted after its last visit. Plan one, or choose “No visit needed”. “Ready to close” means that nothing is left to do.',
+          'Until work is recorded on a request, “Raised in error” cancels it with its visits. “Cover ending”, in the queue, lists the warranties and contracts that end within 60 days.',
+        ],
+      },
+      {
         title: 'Planner',
         paragraphs: [
           'It shows a day or a week for each member. Drag a job from “Unplanned work” to place it, and drag a visit to move it. You can also press either, and use a form.',
@@ -73,8 +87,8 @@ export const OFFICE_MANUAL: Article[] = [
         title: 'Invoicing packages',
         steps: [
           'Under “Invoicing”, choose “New package” and a period.',
-          'Tick the hours, parts and accepted proposals to include. Work that was already exported, has been corrected since or is unfinished is flagged.',
-          'Look the package over, and choose “Mark reviewed”.',
+          'Tick the hours, parts and accepted proposals to include. Work that was under warranty or contract, already exported, corrected since or unfinished is flagged, and not ticked. A proposal is offered once its work is done.',
+          'Look the package over, and choose “Mark reviewed”. If its work is corrected before you export it, you are asked to review it again.',
           'Export it as CSV or PDF, and make the invoice in your accounting tool.',
         ],
       },

@@ -14,3 +14,12 @@ export function unitNameOf({ name, manufacturer, model, tag, serial }: UnitDetai
 /** The reference that people quote for a request. */
 export const requestReferenceOf = (number: number): string =>
   `R-${String(number).padStart(4, '0')}`;
+
+const UNITS_NAMED = 3;
+
+/** "Freezer 1, Freezer 2, Ice machine and 11 more". `count` is of them all, where `names` are not. */
+export function unitsInBrief(names: string[], count = names.length): string {
+  const named = names.slice(0, UNITS_NAMED);
+  const rest = count - named.length;
+  return named.join(', ') + (rest > 0 ? ` and ${rest} more` : '');
+}

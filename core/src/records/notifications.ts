@@ -5,6 +5,7 @@ export type NotificationKind =
   | 'visit_instructed'
   | 'visit_cancelled'
   | 'part_received'
+  | 'follow_up'
   | 'incident'
   | 'backup_failed'
   | 'proposal_answered'

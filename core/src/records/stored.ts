@@ -1,6 +1,7 @@
 import type { Role } from './define';
 import type { DeliveryState } from './emails';
 import type { EntryAddress } from './fieldWork';
+import type { CopiedFollowUp } from './followUps';
 import type { ProposalStatus } from './proposals';
 import type { Editable, RecordType } from './registry';
 import type { ItemKind, TemplateVersion } from './templates';
@@ -16,12 +17,32 @@ export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
 export type VisitStatus =
   'planned' | 'downloaded' | 'in_progress' | 'completed' | 'synced' | 'cancelled';
 
+export interface VisitNeed {
+  /** Names its cause, so that the office waives only what it has seen. */
+  key: string;
+  reason: 'no_visit' | 'return' | 'part' | 'proposal';
+  /** The technician's note, or the part's name. */
+  detail: string | null;
+}
+
 /** Fields that only the server sets. A record made on a device lacks them until it has synced. */
 interface ServerFields {
   workspace: { trialEndsAt: string; subscriptionStatus: SubscriptionStatus };
   equipment: { qrCode: string };
   maintenancePlan: { dayOfMonth: number; requestId: string | null };
-  request: { number: number; closedAt: string | null };
+  request: {
+    number: number;
+    closedAt: string | null;
+    /** Set for one that was closed because it was raised in error. */
+    cancelReason: string | null;
+    /** Why it waits for a visit. Null when it does not. */
+    visitNeeds: VisitNeed[] | null;
+    /** The keys of the needs for which the office said that no visit is needed. */
+    waivedNeeds: string[] | null;
+    /** The lines of its accepted proposals, without their prices. */
+    agreedWork: { text: string; qty: string }[] | null;
+  };
+  part: { receivedAt: string | null };
   visit: {
     siteId: string;
     status: VisitStatus;
@@ -165,6 +186,7 @@ interface ReadOnlyValues {
   scheduleItem: ScheduleItem;
   pastVisit: PastVisit;
   pastReadings: PastReadings;
+  followUp: CopiedFollowUp;
   conflict: Conflict;
 }
 

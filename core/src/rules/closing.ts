@@ -1,13 +1,11 @@
 import type { ProposalStatus } from '../records/proposals';
 import type { Editable } from '../records/registry';
-import type { VisitStatus } from '../records/stored';
-import type { RequestStatus } from '../records/work';
+import type { Stored, VisitStatus } from '../records/stored';
 import { isFinished } from './finishedVisits';
 
 interface VisitState {
   status: VisitStatus;
   needsCorrection: boolean;
-  performedBy: string | null;
 }
 type PartState = Pick<Editable<'part'>, 'status' | 'blocking' | 'removed'>;
 
@@ -30,11 +28,6 @@ export const isBlockingPart = ({ blocking, status, removed }: PartState): boolea
 
 export const isUnanswered = ({ status }: { status: ProposalStatus }): boolean => status === 'sent';
 
-/** The status of a request that is not closed. */
-export function requestStatusOf(visits: VisitState[], parts: PartState[]): RequestStatus {
-  const live = visits.filter((visit) => visit.status !== 'cancelled' || isFinished(visit));
-  if (parts.some(isBlockingPart)) return 'waiting_parts';
-  if (live.length === 0) return 'open';
-  if (live.every((visit) => whyIncomplete(visit) === null)) return 'ready_to_close';
-  return live.every(({ status }) => status === 'planned') ? 'scheduled' : 'in_progress';
-}
+/** Work has been recorded on it, so its request was not raised in error. */
+export const isBegun = (visit: Pick<Stored<'visit'>, 'status' | 'performedBy'>): boolean =>
+  isFinished(visit) || visit.status === 'in_progress';

@@ -1,4 +1,8 @@
+import { groupBy, uniq } from 'es-toolkit';
+import { unitsInBrief } from '../records/names';
+import { COVERAGE_NAMES } from '../records/register';
 import type { Editable } from '../records/registry';
+import { joined } from '../utils/text';
 
 type Term = Pick<Editable<'coverage'>, 'startsAt' | 'endsAt' | 'removed'>;
 
@@ -28,3 +32,25 @@ export const lastEndedCoverage = <T extends Term>(
   terms: readonly T[],
   day: string,
 ): T | undefined => coverageThatIs('ended', terms, day)[0];
+
+/** The office is shown cover that ends within this many days. */
+export const COVER_NOTICE_DAYS = 60;
+
+export const termNameOf = ({
+  kind,
+  reference,
+}: Pick<Editable<'coverage'>, 'kind' | 'reference'>): string =>
+  joined([COVERAGE_NAMES[kind], reference], ' ');
+
+/** What covers these units on a day, such as "Warranty W-17 (Freezer 2)". A term that all have names none. */
+export function coverTextsOf(
+  units: { name: string; terms: readonly Editable<'coverage'>[] }[],
+  day: string,
+): string[] {
+  const covered = units.flatMap(({ name, terms }) =>
+    uniq(coverageInForce(terms, day).map(termNameOf)).map((term) => ({ term, name })),
+  );
+  return Object.entries(groupBy(covered, ({ term }) => term)).map(([term, own]) =>
+    own.length === units.length ? term : `${term} (${unitsInBrief(own.map(({ name }) => name))})`,
+  );
+}

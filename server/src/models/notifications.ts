@@ -14,6 +14,8 @@ export const notifications = pgTable(
     kind: text('kind').$type<NotificationKind>().notNull(),
     targetType: text('target_type').$type<NotificationTarget>().notNull(),
     targetId: uuid('target_id').notNull(),
+    /** What it tells of, which may be less than its target: one part of a request, say. */
+    subjectId: uuid('subject_id').notNull(),
     message: text('message').notNull(),
     read: boolean('read').notNull(),
     createdAt: instant('created_at').notNull(),
@@ -23,7 +25,7 @@ export const notifications = pgTable(
     belongsTo(table, table.memberId, members),
     index('notifications_by_member').on(table.memberId, table.createdAt, table.id),
     uniqueIndex('notifications_unread_once')
-      .on(table.memberId, table.kind, table.targetId)
+      .on(table.memberId, table.kind, table.subjectId)
       .where(sql`not ${table.read}`),
   ],
 );

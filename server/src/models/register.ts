@@ -117,6 +117,7 @@ export const coverage = pgTable(
     belongsTo(table, table.equipmentId, equipment),
     searchIndex('coverage', table),
     index('coverage_by_arrival').on(table.workspaceId, table.ordinal, table.id),
+    index('coverage_by_end').on(table.workspaceId, table.endsAt),
     index('coverage_by_unit').on(table.workspaceId, table.equipmentId),
   ],
 );

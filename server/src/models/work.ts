@@ -1,5 +1,5 @@
 import type { VersionsByUnit } from '@emw/core/records/checklists';
-import type { VisitStatus } from '@emw/core/records/stored';
+import type { VisitNeed, VisitStatus } from '@emw/core/records/stored';
 import type {
   NextStep,
   PART_STATUS_NAMES,
@@ -25,6 +25,7 @@ import { members } from './workspaces';
 export const priorityRank = sql`(case priority when 'high' then 0 when 'normal' then 1 else 2 end)`;
 export const dueOrLast = sql`coalesce(due_at, '3000-01-01 00:00:00+00')`;
 export const isNotClosed = sql`status <> 'closed'`;
+export const isNotCancelled = sql`cancellation is null`;
 export const needsOfficeLook = sql`(late_work_at is not null or (needs_correction and cancel_reason is null))`;
 
 /** `placeInCalendarOf`, for queries and their indexes. */
@@ -55,6 +56,11 @@ export const requests = pgTable(
     status: text('status').$type<RequestStatus>().notNull(),
     dueAt: instant('due_at'),
     closedAt: instant('closed_at'),
+    // Named apart from a visit's, since queries join the two.
+    cancelReason: text('cancellation'),
+    visitNeeds: jsonb('visit_needs').$type<VisitNeed[]>(),
+    waivedNeeds: text('waived_needs').array(),
+    agreedWork: jsonb('agreed_work').$type<{ text: string; qty: string }[]>(),
   },
   (table) => [
     recordKey(table),
@@ -62,7 +68,7 @@ export const requests = pgTable(
     unique('requests_by_number').on(table.workspaceId, table.number),
     searchIndex('requests', table),
     index('requests_by_opening').on(table.workspaceId, table.createdAt),
-    index('requests_by_closing').on(table.workspaceId, table.closedAt),
+    index('requests_by_closing').on(table.workspaceId, table.closedAt).where(isNotCancelled),
     index('requests_by_site').on(table.workspaceId, table.siteId),
     index('requests_by_status').on(table.workspaceId, table.status),
     index('requests_in_queue')
@@ -158,6 +164,7 @@ export const parts = pgTable(
     qty: integer('qty').notNull(),
     status: text('status').$type<keyof typeof PART_STATUS_NAMES>().notNull(),
     blocking: boolean('blocking').notNull(),
+    receivedAt: instant('received_at'),
     removed: removedColumn(),
   },
   (table) => [

@@ -6,6 +6,7 @@ import { businessRoutes } from './business.routes';
 import { customerLinkRoutes } from './customerLinks.routes';
 import type { ApiRoute } from './define';
 import { fileRoutes } from './files.routes';
+import { followUpRoutes } from './followUps.routes';
 import { healthRoutes } from './health.routes';
 import { maintenanceRoutes } from './maintenance.routes';
 import { importRoutes } from './imports.routes';
@@ -14,6 +15,7 @@ import { plannerRoutes } from './planner.routes';
 import { queueRoutes } from './queue.routes';
 import { invoicingRoutes } from './invoicing.routes';
 import { recordRoutes } from './records.routes';
+import { requestRoutes } from './requests.routes';
 import { subscriptionRoutes } from './subscription.routes';
 import { supportRoutes } from './support.routes';
 import { registerRoutes } from './register.routes';
@@ -39,6 +41,8 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...importRoutes,
   ...syncRoutes,
   ...queueRoutes,
+  ...requestRoutes,
+  ...followUpRoutes,
   ...plannerRoutes,
   ...notificationRoutes,
   ...maintenanceRoutes,

@@ -3,6 +3,7 @@ import { instant } from '@emw/core/records/fields';
 import * as z from 'zod';
 import { pageQuery } from '../database/paging';
 import { countQueue } from '../services/queue/counts';
+import { listEndingCover } from '../services/queue/cover';
 import { listVisitsToCheck, markLateWorkSeen } from '../services/queue/fieldWork';
 import { listOverduePlans } from '../services/queue/maintenance';
 import { listQueue } from '../services/queue/requests';
@@ -32,6 +33,13 @@ export const queueRoutes = [
     access: OFFICE_ROLES,
     handle: ({ dependencies, actor, request }) =>
       listOverduePlans(dependencies, actor, pageQuery.parse(request.query)),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/queue/cover',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request }) =>
+      listEndingCover(dependencies, actor, request.query),
   }),
   defineRoute({
     method: 'get',

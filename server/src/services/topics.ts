@@ -3,11 +3,13 @@ import { writesOf, type RecordWrite } from '../base/write/recordWrite';
 import type { WriteContext } from '../base/write/context';
 import type { Topics } from '../dependencies';
 import { CODE_EMAIL } from './accounts/codes';
+import { gatherFaults, standsAsReported } from './followUps/gather';
 import { followMaintenance } from './maintenance/followWork';
 import { planRule } from './maintenance/rules';
 import { notifyOfConflicts } from './notifications/conflicts';
-import { notifyOfReceivedParts } from './notifications/parts';
+import { notifyOfLateParts, notifyOfReceivedParts } from './notifications/parts';
 import { notifyOfPlanning } from './notifications/planning';
+import { partRule } from './parts/rules';
 import { PROPOSAL_EMAIL } from './proposals/letter';
 import { proposalRule } from './proposals/rules';
 import { noteChangesToRemoved } from './register/lateChanges';
@@ -26,15 +28,25 @@ import { followUnitsAddedOnSite } from './visits/requestUnits';
 import { entryRule, visitRule } from './visits/rules';
 import { refreshVisits } from './visits/status';
 
-/** Plans and requests follow their visits' status. */
+/** Plans, follow-ups and requests follow their visits' status. */
 async function refreshStatuses(context: WriteContext, writes: RecordWrite[]): Promise<void> {
   const visitIds = writes.flatMap(({ visitId }) => visitId ?? []);
   const changedVisits = await refreshVisits(context, visitIds);
   await followMaintenance(context, writes, changedVisits);
-  const newVisits = writesOf(writes, 'visit').filter(({ isNew }) => isNew);
+  const reported = writesOf(writes, 'report').flatMap(({ isNew, after }) =>
+    isNew ? (context.rows.get('visit', after.visitId) ?? []) : [],
+  );
+  const repairIds = await gatherFaults(context, [
+    ...reported,
+    ...changedVisits.filter(standsAsReported),
+  ]);
+  const planned = writesOf(writes, 'visit').filter(
+    (write) => write.isNew || write.changed('equipmentIds'),
+  );
   await refreshRequests(context, [
-    ...changedVisits.map(({ requestId }) => requestId),
-    ...[...newVisits, ...writesOf(writes, 'part')].map(({ after }) => after.requestId),
+    ...repairIds,
+    ...[...changedVisits, ...reported].map(({ requestId }) => requestId),
+    ...[...planned, ...writesOf(writes, 'part')].map(({ after }) => after.requestId),
     ...writesOf(writes, 'request').map(({ id }) => id),
   ]);
 }
@@ -46,6 +58,7 @@ export const TOPICS: Topics = {
     maintenancePlan: planRule,
     request: requestRule,
     visit: visitRule,
+    part: partRule,
     proposal: proposalRule,
     entry: entryRule,
     report: reportRule,
@@ -64,6 +77,7 @@ export const TOPICS: Topics = {
     (context, _writes, opened) => notifyOfConflicts(context, opened),
     (context, writes) => notifyOfPlanning(context, writesOf(writes, 'visit')),
     (context, writes) => notifyOfReceivedParts(context, writesOf(writes, 'part')),
+    (context, writes) => notifyOfLateParts(context, writesOf(writes, 'part')),
     refreshStatuses,
   ],
   async afterBatch(dependencies, workspaceId, changes) {

@@ -34,7 +34,7 @@ const FIELD_WORK = 'requests|visits|parts|entries|findings|work-items|used-parts
 const WRITTEN_ONCE = 'reports|signatures|report-emails';
 
 const isForEveryMember = named(
-  `GET /(${REGISTER}|${FIELD_WORK}|${WRITTEN_ONCE}|maintenance-plans|conflicts)(/:id)?`,
+  `GET /(${REGISTER}|${FIELD_WORK}|${WRITTEN_ONCE}|maintenance-plans|follow-ups|conflicts)(/:id)?`,
   'GET /(members|history|search|notifications|support|files/:key|file-sizes|visits/download|planner/clashes)',
   'GET /(labels/:code|equipment/:id/timeline|(equipment|sites)/:id/labels?.pdf)',
   'GET /equipment/(count|models|selection/labels.pdf)',

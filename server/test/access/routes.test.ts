@@ -203,6 +203,8 @@ describe(`each of the ${ROUTES.length} routes`, { timeout: 120_000 }, () => {
         text: 'Mine',
         role: 'office',
         answer: 'accepted',
+        reason: 'Mine',
+        cancelReason: 'Mine',
         minutesEach: 30,
         ...PERIOD,
       },

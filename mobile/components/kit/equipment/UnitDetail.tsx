@@ -3,6 +3,8 @@ import { unitNameOf } from '@emw/core/records/names';
 import { printedCodeOf } from '@emw/core/rules/labels';
 import { joined } from '@emw/core/utils/text';
 import { DocumentSection } from '@/components/kit/documents/DocumentSection';
+import { FollowUpNotice } from '@/components/kit/followUps/FollowUpNotice';
+import { FollowUpSection } from '@/components/kit/followUps/FollowUpSection';
 import { IncidentLinkSection } from '@/components/kit/incidents/IncidentLinkSection';
 import { PlanSection } from '@/components/kit/maintenance/PlanList';
 import { factsOf, recordLink } from '@/components/kit/records/RecordDetails';
@@ -54,6 +56,11 @@ export function UnitDetail({
           { label: 'Label code', value: qrCode && printedCodeOf(qrCode) },
         ]}
       >
+        {remote ? (
+          <FollowUpSection by="equipmentId" id={unitId} />
+        ) : (
+          <FollowUpNotice ownerId={unitId} />
+        )}
         {remote ? (
           <UnitTimeline siteId={siteId} unitId={unitId} />
         ) : (

@@ -15,19 +15,9 @@ import { postJson } from '@/lib/api/json';
 import { pathOf } from '@/lib/api/records';
 import { formatDateTime } from '@/lib/format';
 import { ProposalLines } from './ProposalLines';
-import { badgeOf, proposalTitleOf, proposalTotalOf, type Proposal } from './proposalListing';
+import { badgeOf, proposalTitleOf, type Proposal } from './proposalListing';
+import { askAndSend } from './sendProposal';
 import { TakeAnswerSheet } from './TakeAnswerSheet';
-
-async function send(proposal: Proposal): Promise<void> {
-  const sure = await confirm({
-    title: 'Send this proposal?',
-    message: `${proposal.customerEmail} gets a link to accept or decline ${proposalTotalOf(proposal)}. Once sent, it can be withdrawn but not changed.`,
-    confirmLabel: 'Send proposal',
-  });
-  if (!sure) return;
-  const path = `${pathOf('proposal', proposal.id)}/send`;
-  toastDelivery('Proposal', (await postJson<Proposal>(path, { baseRevs: proposal.revs })).delivery);
-}
 
 async function resend({ id, customerEmail }: Proposal): Promise<void> {
   const sure = await confirm({
@@ -72,7 +62,7 @@ export function ProposalDetail({ record, remote }: RecordProps<'proposal'>): Rea
             label="Send to customer"
             icon={SendIcon}
             size="large"
-            send={() => send(proposal)}
+            send={() => askAndSend(proposal)}
           />
         )
       }

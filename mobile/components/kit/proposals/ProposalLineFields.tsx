@@ -43,7 +43,10 @@ function RunningTotal({ form }: LineFieldsProps): ReactElement {
   );
 }
 
-export function ProposalLineFields({ form }: LineFieldsProps): ReactElement {
+export function ProposalLineFields({
+  form,
+  focusesPrice,
+}: LineFieldsProps & { focusesPrice?: boolean }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control: form.fields.control, name: 'lines' });
   const isFull = fields.length >= MOST_PROPOSAL_LINES;
   return (
@@ -75,6 +78,7 @@ export function ProposalLineFields({ form }: LineFieldsProps): ReactElement {
               form={form}
               name={`lines.${index}.unitPrice`}
               label="Unit price"
+              autoFocus={focusesPrice && index === 0}
               kind="decimal"
               style={styles.half}
             />

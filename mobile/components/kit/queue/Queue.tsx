@@ -11,16 +11,20 @@ import { useIsRoomy } from '@/components/ui/useIsWide';
 import { colors, radius, space } from '@/constants/theme';
 import { useRemote } from '@/lib/api/queries';
 import { queryClient } from '@/lib/api/queryClient';
+import { QueueCover } from './QueueCover';
 import { QueueFieldWork } from './QueueFieldWork';
+import { QueueFollowUps } from './QueueFollowUps';
 import { QueueMaintenance } from './QueueMaintenance';
 import { QueueParts } from './QueueParts';
 import { QueueRequests } from './QueueRequests';
 
 const LISTS = [
   { key: 'requests', label: 'Open requests', List: QueueRequests },
+  { key: 'followUps', label: 'Follow-ups', List: QueueFollowUps },
   { key: 'maintenance', label: 'Overdue maintenance', List: QueueMaintenance },
   { key: 'parts', label: 'Blocking parts', List: QueueParts },
   { key: 'fieldWork', label: 'Field work to check', List: QueueFieldWork },
+  { key: 'cover', label: 'Cover ending', List: QueueCover },
 ] as const;
 
 export function Queue(): ReactElement {
@@ -44,7 +48,7 @@ export function Queue(): ReactElement {
               role="radio"
               aria-checked={chosen}
               onPress={() => router.setParams({ show: key })}
-              style={[styles.tile, { flexBasis: roomy ? '20%' : '40%' }, chosen && styles.chosen]}
+              style={[styles.tile, { flexBasis: roomy ? '14%' : '30%' }, chosen && styles.chosen]}
             >
               <Text variant="title" color={chosen ? 'onDark' : 'ink'}>
                 {counts?.[key] ?? '–'}

@@ -1,6 +1,9 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { PRIORITY_NAMES } from '@emw/core/records/work';
+import type { QueueFacts } from '@emw/core/business/dispatch';
+import { PRIORITY_NAMES, type RequestStatus } from '@emw/core/records/work';
+import { visitNeedsTextOf } from '@emw/core/rules/visitNeeds';
+import { joined } from '@emw/core/utils/text';
 import { optionsOf } from '@/components/kit/form/options';
 import { RemoteRecords } from '@/components/kit/records/RemoteRecords';
 import { ACTIVE_STATUSES, REQUEST_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
@@ -12,8 +15,28 @@ import { Sheet } from '@/components/ui/Sheet';
 import { ChevronDownIcon } from '@/constants/icons';
 import { useRemoteList } from '@/lib/api/queries';
 import type { Labelled } from '@/lib/api/records';
+import { dayOf, formatSlot } from '@/lib/format';
 
-const listing = requestListingOf({ withPlace: true });
+type Queued = Labelled<'request'> & QueueFacts;
+
+const WAITS_FOR: Partial<Record<RequestStatus, string>> = {
+  waiting_parts: 'A part must arrive',
+  ready_to_close: 'Review and close',
+};
+
+function nextOf(request: Queued): string {
+  const { nextVisit, awaitsAnswer, visitNeeds, status } = request;
+  if (nextVisit) {
+    const { startAt, endAt, technicianName } = nextVisit;
+    const isLate = dayOf(endAt) < dayOf();
+    return joined([formatSlot(startAt, endAt), technicianName, isLate && 'No report yet']);
+  }
+  if (visitNeeds) return visitNeedsTextOf(request);
+  if (awaitsAnswer) return "Waiting for the customer's answer";
+  return WAITS_FOR[status] ?? 'A visit is incomplete';
+}
+
+const listing = requestListingOf({ withPlace: true, nextOf });
 
 interface Filter {
   name: string;
@@ -81,7 +104,7 @@ export function QueueRequests(): ReactElement {
       </Row>
       <RemoteRecords
         title="Open requests"
-        list={useRemoteList<Labelled<'request'>>('/queue', chosen)}
+        list={useRemoteList<Queued>('/queue', chosen)}
         listing={listing}
         empty={
           Object.values(chosen).some(Boolean)

@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
+import {
+  FOLLOW_UP_STATUS_NAMES,
+  UNSETTLED_STATUSES,
+  type FollowUp,
+} from '@emw/core/records/followUps';
 import type { Blocker } from '@emw/core/rules/closing';
+import { visitNeedsTextOf } from '@emw/core/rules/visitNeeds';
+import { faultLinesOf, followUpTitleOf } from '@/components/kit/followUps/followUpWords';
 import { useChange } from '@/components/kit/records/useChange';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
+import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -9,7 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { toast } from '@/components/ui/toast';
 import { CircleCheckIcon, CircleXIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
-import { useRemote } from '@/lib/api/queries';
+import { useRemote, useRemoteList } from '@/lib/api/queries';
 import { pathOf, type Labelled } from '@/lib/api/records';
 
 const CHECKS = [
@@ -37,6 +45,32 @@ function Checklist({ blockers }: { blockers: Blocker[] }): ReactElement {
         );
       })}
     </ListGroup>
+  );
+}
+
+/** Neither stops the request from closing. */
+function ForReview({ request }: { request: Labelled<'request'> }): ReactElement {
+  const unsettled = { requestId: request.id, status: UNSETTLED_STATUSES.join() };
+  const followUps = useRemoteList<FollowUp>('/follow-ups', unsettled).data ?? [];
+  return (
+    <>
+      {request.visitNeeds && (
+        <Banner
+          tone="warning"
+          title="Closing it means that no visit follows"
+          message={visitNeedsTextOf(request)}
+        />
+      )}
+      {followUps.length > 0 && (
+        <Banner tone="warning" title="These follow-ups stay in the queue">
+          {followUps.map((followUp) => (
+            <Text key={followUp.id} variant="small">
+              {`${followUpTitleOf(followUp)} (${FOLLOW_UP_STATUS_NAMES[followUp.status]})\n${faultLinesOf(followUp.reasons).join('\n')}`}
+            </Text>
+          ))}
+        </Banner>
+      )}
+    </>
   );
 }
 
@@ -75,6 +109,7 @@ export function ClosingSheet({ request, onClose }: ClosingSheetProps): ReactElem
       }
     >
       <RemoteView remote={checked}>{({ items }) => <Checklist blockers={items} />}</RemoteView>
+      <ForReview request={request} />
     </Sheet>
   );
 }

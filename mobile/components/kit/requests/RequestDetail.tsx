@@ -1,6 +1,8 @@
-import { Fragment, type ReactElement } from 'react';
-import { requestReferenceOf, unitNameOf } from '@emw/core/records/names';
+import type { ReactElement } from 'react';
+import { requestReferenceOf } from '@emw/core/records/names';
 import { PRIORITY_NAMES } from '@emw/core/records/work';
+import { agreedWorkTextOf } from '@emw/core/rules/requestState';
+import { FollowUpSection } from '@/components/kit/followUps/FollowUpSection';
 import { PartSection } from '@/components/kit/parts/PartSection';
 import { VisitSection } from '@/components/kit/planning/VisitSection';
 import { ProposalSection } from '@/components/kit/proposals/ProposalSection';
@@ -9,34 +11,22 @@ import { RecordDetailScreen } from '@/components/kit/records/RecordDetailScreen'
 import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { EditButton } from '@/components/kit/records/WriteButtons';
 import { Badge } from '@/components/ui/Badge';
-import { Stack } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
-import { useRecords } from '@/lib/api/records';
 import { formatDateTime } from '@/lib/format';
+import { CancelRequest } from './CancelRequest';
 import { ClosingButton } from './ClosingButton';
-import { REQUEST_STATUS_BADGES } from './requestBadges';
+import { statusBadgeOf } from './requestBadges';
 import { placeOf } from './requestListing';
 import { RequestPhotos } from './RequestPhotos';
-
-const UNITS_NAMED = 8;
+import { RequestUnits } from './RequestUnits';
+import { VisitNeedBanner } from './VisitNeedBanner';
 
 export function RequestDetail({ record: request, remote }: RecordProps<'request'>): ReactElement {
-  const { equipmentIds } = request;
-  const named = equipmentIds.slice(0, UNITS_NAMED);
-  const units = useRecords('equipment', named.length > 0 ? { id: named.join() } : null).data;
-  const others = equipmentIds.length - named.length;
-  const unitLinks = named.length > 0 && units && (
-    <Stack gap="lg">
-      {units.map((unit) => (
-        <Fragment key={unit.id}>{recordLink(unitNameOf(unit), `/equipment/${unit.id}`)}</Fragment>
-      ))}
-      {others > 0 && <Text>and {others} more</Text>}
-    </Stack>
-  );
+  const { cancelReason, closedAt } = request;
+  const reference = requestReferenceOf(request.number);
   return (
     <RecordDetailScreen
       title={request.title}
-      subtitle={`Request ${requestReferenceOf(request.number)}`}
+      subtitle={`Request ${reference}`}
       back="/requests"
       actions={
         <>
@@ -48,19 +38,27 @@ export function RequestDetail({ record: request, remote }: RecordProps<'request'
       facts={[
         ...factsOf('request', request, {
           title: null,
-          status: <Badge {...REQUEST_STATUS_BADGES[request.status]} />,
+          status: <Badge {...statusBadgeOf(request)} />,
           priority: PRIORITY_NAMES[request.priority],
           siteId: recordLink(placeOf(request), `/sites/${request.siteId}`),
-          equipmentIds: unitLinks,
+          equipmentIds: request.equipmentIds.length > 0 && <RequestUnits request={request} />,
         }),
+        { label: 'Agreed work', value: agreedWorkTextOf(request), full: true },
         { label: 'Opened', value: formatDateTime(request.createdAt) },
-        { label: 'Closed', value: request.closedAt && formatDateTime(request.closedAt) },
+        {
+          label: cancelReason ? 'Cancelled on' : 'Closed',
+          value: closedAt && formatDateTime(closedAt),
+        },
+        { label: 'Reason for cancelling', value: cancelReason, full: true },
       ]}
     >
+      <FollowUpSection by="requestId" id={request.id} />
       <RequestPhotos requestId={request.id} />
+      <VisitNeedBanner request={request} />
       <VisitSection request={request} />
       <PartSection request={request} />
       <ProposalSection request={request} />
+      <CancelRequest request={request} />
     </RecordDetailScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { valuesOf } from '@emw/core/records/fields';
+import type { Stored } from '@emw/core/records/stored';
 import { PART_STATUS_NAMES, REQUEST_STATUS_NAMES } from '@emw/core/records/work';
 import type { BadgeProps } from '@/components/ui/Badge';
 import * as icons from '@/constants/icons';
@@ -7,7 +8,7 @@ export const ACTIVE_STATUSES = valuesOf(REQUEST_STATUS_NAMES).filter(
   (status) => status !== 'closed',
 );
 
-const badgesOf = <T extends string>(
+export const badgesOf = <T extends string>(
   names: Record<T, string>,
   looks: Record<NoInfer<T>, Omit<BadgeProps, 'label'>>,
 ): Record<T, BadgeProps> =>
@@ -23,6 +24,13 @@ export const REQUEST_STATUS_BADGES = badgesOf(REQUEST_STATUS_NAMES, {
   ready_to_close: { tone: 'success', icon: icons.CircleCheckIcon },
   closed: { tone: 'neutral', icon: icons.ArchiveIcon },
 });
+
+/** A cancelled request is closed, with a reason. */
+export const statusBadgeOf = ({
+  status,
+  cancelReason,
+}: Pick<Stored<'request'>, 'status' | 'cancelReason'>): BadgeProps =>
+  cancelReason ? { label: 'Cancelled', icon: icons.BanIcon } : REQUEST_STATUS_BADGES[status];
 
 export const PART_STATUS_BADGES = badgesOf(PART_STATUS_NAMES, {
   to_order: { tone: 'warning', icon: icons.ClipboardListIcon },

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { ClipboardListIcon, ClockIcon } from '@/constants/icons';
 import type { Labelled } from '@/lib/api/records';
 import { formatDay } from '@/lib/format';
-import { REQUEST_STATUS_BADGES } from './requestBadges';
+import { statusBadgeOf } from './requestBadges';
 
 type ListedRequest = Labelled<'request'>;
 
@@ -20,9 +20,9 @@ export const placeOf = ({ labels }: Pick<ListedRequest, 'labels'>): string =>
 export const referenceOf = ({ number, dueAt, status }: ListedRequest): string =>
   joined([requestReferenceOf(number), status !== 'closed' && dueAt && `Due: ${formatDay(dueAt)}`]);
 
-const badgesOf = ({ status, priority, dueAt }: ListedRequest): ReactElement => (
+const badgesOf = ({ status, cancelReason, priority, dueAt }: ListedRequest): ReactElement => (
   <Row wrap gap="xs" style={styles.badges}>
-    <Badge {...REQUEST_STATUS_BADGES[status]} />
+    <Badge {...statusBadgeOf({ status, cancelReason })} />
     {priority === 'high' && status !== 'closed' && <Badge label="High priority" tone="danger" />}
     {status !== 'closed' && dueAt && Date.parse(dueAt) < Date.now() && (
       <Badge label="Overdue" tone="danger" icon={ClockIcon} />
@@ -40,22 +40,26 @@ const titleOf = (request: ListedRequest): ReactElement => (
 );
 
 /** Within one site's own screens, the place goes without saying. */
-export const requestListingOf = ({
+export const requestListingOf = <Request extends ListedRequest>({
   withPlace,
+  nextOf,
 }: {
   withPlace: boolean;
-}): Listing<ListedRequest> => ({
+  /** What comes next, for a list that knows. */
+  nextOf?: (request: Request) => string;
+}): Listing<Request> => ({
   icon: ClipboardListIcon,
   columns: [
     { title: 'Request', cell: titleOf, flex: 4 },
     ...(withPlace ? [{ title: 'Customer and site', cell: placeOf, flex: 4 }] : []),
+    ...(nextOf ? [{ title: 'Next', cell: nextOf, flex: 4 }] : []),
     { title: 'Status', cell: badgesOf, flex: 3 },
   ],
   card: (request) => (
     <RecordSummary
       icon={ClipboardListIcon}
       title={request.title}
-      lines={[withPlace && placeOf(request), referenceOf(request)]}
+      lines={[withPlace && placeOf(request), referenceOf(request), nextOf?.(request)]}
       badges={badgesOf(request)}
     />
   ),

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { requestReferenceOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/utils/text';
 import { placeInCalendarOf } from '@emw/core/rules/finishedVisits';
+import { agreedWorkTextOf } from '@emw/core/rules/requestState';
 import { deviceVisitStatusOf } from '@emw/core/sync/device/visits';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { PhotoGallery } from '@/components/kit/photos/PhotoGallery';
@@ -65,7 +66,12 @@ export function JobFacts(): ReactElement {
       <IconLine icon={UserIcon}>{joined([technician, reference])}</IconLine>
       {site.addressText && <SiteAddress address={site.addressText} />}
       {contact && <CallButton {...contact} />}
-      <Facts items={[{ label: 'Reported fault', value: request.description, full: true }]} />
+      <Facts
+        items={[
+          { label: 'Reported fault', value: request.description, full: true },
+          { label: 'Agreed work', value: agreedWorkTextOf(request), full: true },
+        ]}
+      />
       <ReportedPhotos requestId={visit.requestId} />
       <Divider />
       <Row align="flex-start">

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { DownloadedDocuments } from '@/components/kit/documents/DownloadedDocuments';
 import { RecentVisits } from '@/components/kit/equipment/RecentVisits';
+import { FollowUpNotice } from '@/components/kit/followUps/FollowUpNotice';
 import { useVisitLock } from '@/components/kit/report/useVisitLock';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
@@ -33,6 +34,7 @@ export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
   return (
     <Stack>
       <JobFacts />
+      <FollowUpNotice ownerId={downloaded.siteId} visitId={downloaded.id} />
       <DownloadedDocuments ownerId={downloaded.siteId} />
       {steps.length > 0 && (
         <Section title="Steps">

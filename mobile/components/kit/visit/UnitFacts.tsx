@@ -7,6 +7,7 @@ import { canTakeUnitOff } from '@emw/core/rules/writeRules';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { DownloadedDocuments } from '@/components/kit/documents/DownloadedDocuments';
 import { RecentVisits } from '@/components/kit/equipment/RecentVisits';
+import { FollowUpNotice } from '@/components/kit/followUps/FollowUpNotice';
 import { factsOf } from '@/components/kit/records/RecordDetails';
 import { useAuthor } from '@/components/kit/records/useWritableFields';
 import { Badge } from '@/components/ui/Badge';
@@ -71,6 +72,7 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
           message="The work recorded here is kept, and is part of the report."
         />
       )}
+      {equipment && <FollowUpNotice ownerId={unit.id} visitId={downloaded.id} />}
       {equipment && (
         <Card>
           <Tappable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.summary}>

@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { selectJson } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
 import { loadChildren } from '../records/children';
+import { loadUnsettled } from './followUps';
 import { pastVisits, sitePastReadings, unitsOf } from './past';
 import { copied, type CopyShape, type Reading, type StampedKind } from './sections';
 import { childrenOf, headOf } from './sharedKinds';
@@ -29,12 +30,13 @@ const details: StampedKind = {
       sql`select site_id as "siteId", id from ${unitsOf(workspaceId, wanted)}`,
     );
     const ids = owners.map(({ id }) => id);
-    const loaded = await Promise.all(
-      DETAILS.map(async ([type, field]) => {
+    const loaded = await Promise.all([
+      loadUnsettled(db, workspaceId, ids),
+      ...DETAILS.map(async ([type, field]) => {
         const rowsOf = await loadChildren(db, workspaceId, type, field as never, ids);
         return (id: string) => copied(type, rowsOf(id));
       }),
-    );
+    ]);
     return owners.flatMap(({ siteId, id }) => {
       const records = loaded.flatMap((recordsOf) => recordsOf(id));
       return records.length > 0 ? { ownerId: siteId, key: id, unitIds: [id], records } : [];

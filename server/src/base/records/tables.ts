@@ -9,6 +9,7 @@ import { getTableColumns } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { reportEmails } from '../../models/emails';
 import { documents, entries, findings, photos, usedParts, workItems } from '../../models/fieldWork';
+import { followUps } from '../../models/followUps';
 import { maintenancePlans } from '../../models/maintenance';
 import { proposals } from '../../models/proposals';
 import { components, coverage, customers, equipment, sites } from '../../models/register';
@@ -42,6 +43,7 @@ export const TABLES = {
   report: reports,
   signature: signatures,
   reportEmail: reportEmails,
+  followUp: followUps,
   member: members,
   template: templates,
   templateVersion: templateVersions,

@@ -150,6 +150,7 @@ const SITE_WATCHES: Watch[] = [
     ],
   },
   ...['components', 'coverage'].map((table) => ({ table, stamps: [detailsStamp('equipment_id')] })),
+  { table: 'follow_ups', stamps: [detailsStamp('owner_id')] },
   ...['documents', 'photos'].map((table) => ({
     table,
     stamps: [detailsStamp('owner_id', `where owner_type in ('site', 'equipment')`)],

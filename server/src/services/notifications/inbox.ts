@@ -1,5 +1,6 @@
 import type { NotificationPage, ReadMark } from '@emw/core/records/notifications';
 import { and, eq, lte, not } from 'drizzle-orm';
+import { omit } from 'es-toolkit';
 import type { Db } from '../../database/db';
 import { readPage, type PageQuery } from '../../database/paging';
 import { notifications } from '../../models/notifications';
@@ -17,7 +18,11 @@ export async function listNotifications(
     readPage(db, notifications, [eq(notifications.memberId, memberId)], ordering, query),
     db.$count(notifications, unreadOf(memberId)),
   ]);
-  return { ...page, items: page.items.map(({ workspaceId: _, ...item }) => item), unread };
+  return {
+    ...page,
+    items: page.items.map((item) => omit(item, ['workspaceId', 'subjectId'])),
+    unread,
+  };
 }
 
 export async function markRead(db: Db, memberId: string, mark: ReadMark): Promise<void> {

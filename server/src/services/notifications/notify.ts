@@ -22,22 +22,23 @@ export async function officeMemberIds({ tx, workspaceId }: WriteContext): Promis
   return office.map(({ id }) => id);
 }
 
-/** An unread notification of the same kind about the same record is renewed, not repeated. */
+/** An unread notification of the same kind and subject, by default its target, is renewed and not repeated. */
 export async function notify(
   { tx, workspaceId, now }: WriteContext,
-  notices: (Notice & { to: string[] })[],
+  notices: (Notice & { to: string[]; subjectId?: string })[],
 ): Promise<void> {
-  const rows = notices.flatMap(({ to, ...notice }) =>
+  const rows = notices.flatMap(({ to, subjectId, ...notice }) =>
     to.map((memberId) => ({
       ...notice,
+      subjectId: subjectId ?? notice.targetId,
       ...{ workspaceId, memberId, id: randomUUID(), read: false, createdAt: now },
     })),
   );
   await insertRows(
     tx,
     notifications,
-    uniqBy(rows, ({ memberId, kind, targetId }) => `${memberId} ${kind} ${targetId}`),
-    sql`on conflict (member_id, kind, target_id) where not read
+    uniqBy(rows, ({ memberId, kind, subjectId }) => `${memberId} ${kind} ${subjectId}`),
+    sql`on conflict (member_id, kind, subject_id) where not read
       do update set message = excluded.message, created_at = excluded.created_at`,
   );
 }

@@ -1,8 +1,9 @@
 import { isBlockingPart } from '@emw/core/rules/closing';
-import { placeInCalendarOf } from '@emw/core/rules/finishedVisits';
+import { peopleOf } from '@emw/core/rules/crew';
 import { loadChildren } from '../../base/records/children';
 import type { WriteContext } from '../../base/write/context';
 import type { RecordWrite } from '../../base/write/recordWrite';
+import { blocksClosedRequest } from '../parts/rules';
 import { notify, officeMemberIds } from './notify';
 
 /** Tells the office, whoever asked for a blocking part, and the request's technicians that it came. */
@@ -22,10 +23,10 @@ export async function notifyOfReceivedParts(
   const office = await officeMemberIds(context);
   await notify(
     context,
-    received.map(({ requestId, name, createdBy }) => {
+    received.map(({ id: subjectId, requestId, name, createdBy }) => {
       const technicians = visitsOf(requestId)
         .filter(({ cancelReason }) => cancelReason === null)
-        .map((visit) => placeInCalendarOf(visit).technicianId);
+        .flatMap(peopleOf);
       return {
         to: [...office, ...technicians, ...(createdBy ? [createdBy] : [])].filter(
           (id) => id !== memberId,
@@ -33,8 +34,26 @@ export async function notifyOfReceivedParts(
         kind: 'part_received',
         targetType: 'request',
         targetId: requestId,
+        subjectId,
         message: `${name} for "${rows.get('request', requestId)?.title}" was received.`,
       };
     }),
+  );
+}
+
+/** A device may ask for a blocking part without knowing that its request has been closed. */
+export async function notifyOfLateParts(
+  context: WriteContext,
+  writes: RecordWrite<'part'>[],
+): Promise<void> {
+  const late = writes.filter((write) => blocksClosedRequest(context, write));
+  if (late.length === 0) return;
+  const to = (await officeMemberIds(context)).filter((id) => id !== context.memberId);
+  await notify(
+    context,
+    late.map(({ id, after: { requestId, name } }) => ({
+      ...{ to, kind: 'late_work', subjectId: id, targetType: 'request', targetId: requestId },
+      message: `${name} was asked for after "${context.rows.get('request', requestId)?.title}" was closed.`,
+    })),
   );
 }

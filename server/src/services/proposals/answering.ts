@@ -112,6 +112,7 @@ export async function answerProposal(
         kind: 'proposal_answered',
         targetType: 'request',
         targetId: proposal.requestId,
+        subjectId: proposal.id,
         message: `The customer ${answer} proposal ${proposalReferenceOf(proposal.number)} for "${proposal.title}".`,
       },
     ]);

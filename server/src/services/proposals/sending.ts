@@ -6,6 +6,7 @@ import { proposals } from '../../models/proposals';
 import type { Actor } from '../../base/actor';
 import { aboutProposal, dropWaitingEmails, queueEmail } from '../../base/outbox/queue';
 import { deliverNow } from '../../base/outbox/send';
+import { refreshRequests } from '../requests/status';
 import { readRecord } from '../../base/reads/read';
 import { RowCache } from '../../base/records/rowCache';
 import { searchColumnsOf } from '../../models/searchColumns';
@@ -36,12 +37,15 @@ export function requireSent(proposal: Proposal): Proposal {
 
 /** Sets columns that nobody types. They take no rev, so they can conflict with nobody. */
 export async function stampProposal(
-  { tx }: WriteContext,
+  context: WriteContext,
   proposal: Proposal,
   stamps: Partial<Proposal>,
 ): Promise<void> {
   Object.assign(proposal, stamps);
-  await upsertRows(tx, proposals, [{ ...proposal, ...searchColumnsOf('proposal', proposal) }]);
+  await upsertRows(context.tx, proposals, [
+    { ...proposal, ...searchColumnsOf('proposal', proposal) },
+  ]);
+  if (stamps.status) await refreshRequests(context, [proposal.requestId]);
 }
 
 async function freeze(context: WriteContext, id: string, seenRevs: Revs): Promise<Proposal> {

@@ -35,6 +35,7 @@ export const takeAnswer = (
         kind: 'proposal_answered',
         targetType: 'request',
         targetId: proposal.requestId,
+        subjectId: proposal.id,
         message: `The customer ${answer} proposal ${proposalReferenceOf(proposal.number)} for "${proposal.title}", by phone to ${taker.name}.`,
       },
     ]);

@@ -8,13 +8,14 @@ import { blockersOf } from './status';
 async function followClosing(context: WriteContext, write: RecordWrite<'request'>): Promise<void> {
   const { before, after } = write;
   if (after.status !== 'closed') {
-    after.closedAt = null;
+    Object.assign(after, { closedAt: null, cancelReason: null });
     return;
   }
   if (before?.status === 'closed') return;
   const blockers = write.isNew ? [] : await blockersOf(context.rows, write.id);
   if (blockers.length > 0) {
-    const message = `This request cannot close yet. ${blockers.map(({ label }) => `${label}.`).join(' ')}`;
+    const step = after.cancelReason ? 'be cancelled' : 'close';
+    const message = `This request cannot ${step} yet. ${blockers.map(({ label }) => `${label}.`).join(' ')}`;
     write.refusal = { code: 'request_blocked', message, extra: { blockers } };
   }
   after.closedAt = context.now;

@@ -9,7 +9,6 @@ import { upsertRows } from '../../database/bulk';
 import { visits } from '../../models/work';
 import { members } from '../../models/workspaces';
 import { notify } from '../notifications/notify';
-import { refreshRequests } from '../requests/status';
 import { loadFormerPlans } from './replanning';
 
 /** Without `workedBy`, the office says in the report whose work it was. The assignment may have changed since. */
@@ -44,11 +43,6 @@ export async function creditFinishedVisits(
     finished.push(visit);
   }
   await upsertRows(tx, visits, finished);
-  // A cancelled visit's status stays, so nothing else would bring its request up to date.
-  await refreshRequests(
-    context,
-    finished.flatMap(({ cancelReason, requestId }) => (cancelReason === null ? [] : requestId)),
-  );
 
   for (const visit of finished.filter(({ cancelReason }) => cancelReason === null)) {
     const { id, requestId, performedBy } = visit;

@@ -1,4 +1,4 @@
-import { NewProposal } from '@/components/kit/proposals/ProposalForm';
+import { RepairQuote } from '@/components/kit/followUps/RepairQuote';
 import { recordRoute } from '@/components/kit/records/RecordGate';
 
-export default recordRoute('request', '/requests', NewProposal, 'requestId');
+export default recordRoute('request', '/requests', RepairQuote, 'requestId');
