@@ -49,11 +49,15 @@ test('proposal totals are exact, and never summed across currencies', async () =
     ['EUR', '0.10', 'accepted'],
     ['EUR', '0.20', 'accepted'],
     ['EUR', '50'],
+    ['EUR', '5000'],
     ['JPY', '9000', 'declined'],
   ]) {
     const lines = [{ text: 'Repair', qty: '1', unitPrice }];
     await sendProposal(server, office, { requestId: job.request.id, currency, lines }, answer);
   }
+  await office.post(
+    `/proposals/${(await office.get('/proposals?total=5000.00')).items[0].id}/withdraw`,
+  );
   const total = (count, amount) => ({ count, amount });
   expect((await indicators('2025-06-01', '2025-06-30')).proposals).toEqual([
     {
@@ -61,12 +65,14 @@ test('proposal totals are exact, and never summed across currencies', async () =
       sent: total(3, '50.30'),
       accepted: total(2, '0.30'),
       declined: total(0, '0.00'),
+      withdrawn: total(1, '5000.00'),
     },
     {
       currency: 'JPY',
       sent: total(1, '9000'),
       accepted: total(0, '0'),
       declined: total(1, '9000'),
+      withdrawn: total(0, '0'),
     },
   ]);
   expect((await indicators('2025-07-01', '2025-07-31')).proposals).toEqual([]);

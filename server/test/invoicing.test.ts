@@ -18,9 +18,6 @@ async function scene() {
   const { office, technician } = firm;
   const job = await planJob(firm);
   const requestId = job.request.id;
-  const first = await completeVisit(technician, job, '2025-03-10T14:00:00Z', 100);
-  await completeVisit(technician, job, '2025-04-01T03:59:00Z', 100);
-  await completeVisit(technician, job, '2025-04-01T04:00:00Z', 30);
   const part = await office.post('/parts', { requestId, name: '=1+1', qty: 2, status: 'received' });
   const propose = (currency, unitPrice, answer?) => {
     const lines = [
@@ -32,6 +29,9 @@ async function scene() {
   await propose('EUR', '400.10', 'accepted');
   await propose('JPY', '5000', 'accepted');
   await propose('EUR', '999');
+  const first = await completeVisit(technician, job, '2025-03-10T14:00:00Z', 100);
+  await completeVisit(technician, job, '2025-04-01T03:59:00Z', 100);
+  await completeVisit(technician, job, '2025-04-01T04:00:00Z', 30);
 
   const workIn = async (period) =>
     (await office.get(`/invoicing/work?${new URLSearchParams(period)}`)).items;
@@ -94,17 +94,26 @@ test("after the trial, a period's work is reviewed and exported, each part and p
 
 test('work that is in another package is flagged, whichever was made first', async () => {
   const { office, workIn, pack, csvOf } = await scene();
-  const repeated = (kind) => [['visit'], ['part', kind], ['proposal', kind], ['proposal', kind]];
+  const spring = { from: MARCH.from, to: APRIL.to };
+  const repeated = (kind) => [
+    ['visit', kind],
+    ['visit', kind],
+    ['visit'],
+    ['part', kind],
+    ['proposal', kind],
+    ['proposal', kind],
+  ];
+  expect(flagsOf(await workIn(APRIL))).toEqual([['visit']]);
   const discarded = await pack(MARCH);
-  expect(flagsOf(await workIn(APRIL))).toEqual(repeated('packaged'));
+  expect(flagsOf(await workIn(spring))).toEqual(repeated('packaged'));
   await office.delete(discarded);
-  expect((await workIn(APRIL)).flatMap(({ flags }) => flags)).toEqual([]);
+  expect((await workIn(spring)).flatMap(({ flags }) => flags)).toEqual([]);
 
-  const april = await pack(APRIL);
+  const both = await pack(spring);
   await csvOf(await pack(MARCH));
-  expect(flagsOf((await office.get(april)).items)).toEqual(repeated('exported'));
-  expect((await csvOf(april))[1].Flags).toContain('Already exported in package 2');
-  expect(await textInPdf(await office.get(`${april}/export.pdf`))).toContain(
+  expect(flagsOf((await office.get(both)).items)).toEqual(repeated('exported'));
+  expect((await csvOf(both))[1].Flags).toContain('Already exported in package 2');
+  expect(await textInPdf(await office.get(`${both}/export.pdf`))).toContain(
     'Already exported in package 2',
   );
 });

@@ -4,10 +4,10 @@ export const COUNTED = ['requestsOpened', 'requestsClosed', 'visitsCompleted'] a
 export type Counted = (typeof COUNTED)[number];
 export type Counts = Record<Counted, number>;
 
-export const PROPOSAL_EVENTS = ['sent', 'accepted', 'declined'] as const;
+export const PROPOSAL_EVENTS = ['sent', 'accepted', 'declined', 'withdrawn'] as const;
 export type ProposalEvent = (typeof PROPOSAL_EVENTS)[number];
 
-/** One currency's proposals, each counted on the day when it was sent or answered. */
+/** One currency's proposals, each counted on the day when it was sent or answered. A withdrawn one is not among the sent. */
 export type ProposalTotals = { currency: string } & Record<
   ProposalEvent,
   { count: number; amount: string }

@@ -1,6 +1,7 @@
 import { invoicePackageInput } from '@emw/core/business/invoicing';
 import { periodInput } from '@emw/core/business/period';
 import { OFFICE_ROLES } from '@emw/core/records/define';
+import * as z from 'zod';
 import { pageQuery } from '../database/paging';
 import { sendExport } from '../services/exports/send';
 import { flagged } from '../services/invoicing/flags';
@@ -14,6 +15,8 @@ import {
 } from '../services/invoicing/packages';
 import { workIn } from '../services/invoicing/work';
 import { defineRoute, idParam } from './define';
+
+const review = z.object({ rev: z.string("Send the package's rev as text.").optional() });
 
 // Each write here is a step of an export and changes no record, so all work after the trial.
 export const invoicingRoutes = [
@@ -50,8 +53,8 @@ export const invoicingRoutes = [
     path: '/invoice-packages/:id/review',
     access: OFFICE_ROLES,
     worksAfterTrial: true,
-    handle: ({ dependencies, actor, request }) =>
-      markReviewed(dependencies, actor, idParam(request)),
+    handle: ({ dependencies, actor, request, body }) =>
+      markReviewed(dependencies, actor, idParam(request), review.parse(body).rev),
   }),
   defineRoute({
     method: 'delete',

@@ -27,7 +27,12 @@ const COUNTS = {
 };
 const CHART_OPTIONS = COUNTED.map((value) => ({ value, label: COUNTS[value].label }));
 
-const EVENT_NAMES = { sent: 'Sent', accepted: 'Accepted', declined: 'Declined' };
+const EVENT_NAMES = {
+  sent: 'Sent',
+  accepted: 'Accepted',
+  declined: 'Declined',
+  withdrawn: 'Withdrawn',
+};
 const PROPOSAL_COLUMNS: Column<ProposalTotals>[] = [
   { title: 'Currency', cell: ({ currency }) => currency },
   ...PROPOSAL_EVENTS.map((event): Column<ProposalTotals> => ({
@@ -66,7 +71,10 @@ export function IndicatorsScreen(): ReactElement {
           <CountChart indicators={indicators} counted={counted} />
         </Card>
       </Section>
-      <Section title="Proposals" hint="Total and number, by the day of sending or of the answer.">
+      <Section
+        title="Proposals"
+        hint="Total and number, by the day of sending or of the answer. Withdrawn ones do not count as sent."
+      >
         <RecordList
           label="Proposals by currency"
           items={indicators.proposals}

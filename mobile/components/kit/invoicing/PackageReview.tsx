@@ -30,7 +30,7 @@ export function PackageReview({
   detail: InvoicePackageDetail;
   remote: Remote<unknown>;
 }): ReactElement {
-  const { id, status, items, reviewedAt, reviewerName, exportedAt } = detail;
+  const { id, status, rev, isOutdated, items, reviewedAt, reviewerName, exportedAt } = detail;
   const path = `/invoice-packages/${id}`;
   const flagged = items.filter(({ flags }) => flags.length > 0).length;
 
@@ -53,7 +53,7 @@ export function PackageReview({
         icon={CheckIcon}
         size="large"
         failure="The review could not be saved"
-        run={() => postJson(`${path}/review`)}
+        run={() => postJson(`${path}/review`, { rev }).finally(remote.retry)}
       />
     ) : (
       <Row align="flex-start">
@@ -63,7 +63,7 @@ export function PackageReview({
             label={`Export ${format.toUpperCase()}`}
             size="large"
             grow
-            run={() => saveExport(`${path}/export.${format}`)}
+            run={() => saveExport(`${path}/export.${format}`).finally(remote.retry)}
           />
         ))}
       </Row>
@@ -89,11 +89,18 @@ export function PackageReview({
         </Text>
       </Row>
       <TotalsCard totals={detail.totals} />
-      {flagged > 0 && (
+      {isOutdated && (
+        <Banner
+          tone="warning"
+          title="Review it again"
+          message="Some of its work has been corrected. The totals are those of today, and marking it reviewed keeps them. A removed line is left out."
+        />
+      )}
+      {flagged > 0 && !isOutdated && (
         <Banner
           tone="warning"
           title={formatCount(flagged, 'flagged line')}
-          message="The totals count every line as it was when the package was made. Flags are printed in both exports."
+          message="The totals count every line as the package keeps it. Flags are printed in both exports."
         />
       )}
       <WorkLines lines={items} />

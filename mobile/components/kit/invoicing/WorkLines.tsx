@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   descriptionOf,
   measureOf,
+  particularsOf,
   type FlaggedLine,
   type WorkTotals,
 } from '@emw/core/business/invoicing';
@@ -67,6 +68,11 @@ function LineOfWork({ line, choosing }: { line: FlaggedLine; choosing?: Choosing
         </Stack>
         <Text variant="label">{measureOf(line)}</Text>
       </Row>
+      {particularsOf(line).map((text, position) => (
+        <Text key={position} variant="small" color="muted">
+          {text}
+        </Text>
+      ))}
       {line.flags.map(({ message }) => (
         <Row key={message}>
           <TriangleAlertIcon color={tones.warning.ink} size={16} />

@@ -14,8 +14,15 @@ import { queryRows, type Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { maintenancePlans } from '../../models/maintenance';
 import { proposals } from '../../models/proposals';
-import { requests, visitIsCompleted, visitPerformedAt, visits } from '../../models/work';
+import {
+  isNotCancelled,
+  requests,
+  visitIsCompleted,
+  visitPerformedAt,
+  visits,
+} from '../../models/work';
 import type { Actor } from '../../base/actor';
+import { inUse } from '../../base/records/inUse';
 
 /** The rows of the workspace whose moment lies in the period. */
 function within({ workspaceId, workspace }: Actor, period: Period, moment: SQLWrapper): SQL {
@@ -32,8 +39,8 @@ async function proposalTotals(db: Db, actor: Actor, period: Period): Promise<Pro
     amount: string;
   }>(
     db,
-    sql`select 'sent' as event, ${sums} where ${within(actor, period, proposals.sentAt)}
-      group by currency
+    sql`select case status when 'withdrawn' then status else 'sent' end as event, ${sums}
+      where ${within(actor, period, proposals.sentAt)} group by event, currency
     union all select status, ${sums} where ${within(actor, period, proposals.answeredAt)}
       and status in ('accepted', 'declined') group by status, currency
     order by currency`,
@@ -67,7 +74,7 @@ export async function readIndicators(
   const counts = await queryRows<{ name: Counted; slice: number; count: number }>(
     db,
     sql`${counting('requestsOpened', requests, requests.createdAt)}
-      union all ${counting('requestsClosed', requests, requests.closedAt)}
+      union all ${counting('requestsClosed', requests, requests.closedAt, isNotCancelled)}
       union all ${counting('visitsCompleted', visits, visitPerformedAt, visitIsCompleted)}`,
   );
   const tally = (rows: typeof counts): Record<Counted, number> => {
@@ -82,7 +89,12 @@ export async function readIndicators(
 
   const today = dayAt(now().toISOString(), zone);
   const { workspaceId, active, nextDue } = maintenancePlans;
-  const isOverdue = and(eq(workspaceId, actor.workspaceId), eq(active, true), lt(nextDue, today));
+  const isOverdue = and(
+    eq(workspaceId, actor.workspaceId),
+    eq(active, true),
+    lt(nextDue, today),
+    inUse('maintenancePlan', actor.workspaceId),
+  );
   return {
     ...period,
     ...tally(counts),

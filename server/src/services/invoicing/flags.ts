@@ -1,5 +1,6 @@
 import {
   billedFactsOf,
+  workersOf,
   type FlaggedLine,
   type WorkFlag,
   type WorkLine,
@@ -14,13 +15,25 @@ import type { Actor } from '../../base/actor';
 import { restoreFlagsOf } from '../restore/possiblyExported';
 import type { CurrentLine } from './lines';
 
-function correctionOf(kept: WorkLine, now: WorkLine, since: string): WorkFlag[] {
-  const isRecredited = kept.type === 'visit' && kept.name !== now.name;
-  const [was, is] = [kept, now].map(
-    (line) => `${billedFactsOf(line)}${isRecredited ? ` by ${line.name}` : ''}`,
-  );
-  const message = `Corrected since ${since}: was ${was}; now ${is}.`;
-  return was === is ? [] : [{ kind: 'corrected', message }];
+/** An ordered part may have gone into a package before it was recorded as used. */
+const workIdsOf = ({ id, partId }: WorkLine): string[] => (partId ? [id, partId] : [id]);
+
+function factsOf(kept: WorkLine, now: WorkLine): [was: string, is: string] {
+  const by = (line: WorkLine): string => ` by ${workersOf(line).join(' and ')}`;
+  const isRecredited = kept.type === 'visit' && by(kept) !== by(now);
+  const textOf = (line: WorkLine): string => billedFactsOf(line) + (isRecredited ? by(line) : '');
+  return [textOf(kept), textOf(now)];
+}
+
+/** `now` is left out for work that is no longer a line of its own. */
+export const isCorrected = (kept: WorkLine, now?: WorkLine): boolean =>
+  !now || new Set(factsOf(kept, now)).size > 1;
+
+function correctionOf(kept: WorkLine, now: WorkLine | undefined, since: string): WorkFlag[] {
+  if (!isCorrected(kept, now)) return [];
+  const [was, is] = now ? factsOf(kept, now) : [];
+  const change = now ? `was ${was}; now ${is}` : "removed, or now among a visit's used parts";
+  return [{ kind: 'corrected', message: `Corrected since ${since}: ${change}.` }];
 }
 
 /**
@@ -31,7 +44,7 @@ export async function flagged(
   db: Db,
   actor: Actor,
   current: CurrentLine[],
-  own?: { id: string; lines: WorkLine[] },
+  own?: { id: string; lines: WorkLine[]; isOutdated: boolean },
 ): Promise<FlaggedLine[]> {
   const { workspaceId, workspace } = actor;
   const currentOf = keyBy(current, ({ line }) => line.id);
@@ -49,7 +62,10 @@ export async function flagged(
     .where(
       and(
         eq(invoiceLines.workspaceId, workspaceId),
-        isAnyOf(invoiceLines.workId, Object.keys(currentOf)),
+        isAnyOf(
+          invoiceLines.workId,
+          current.flatMap(({ line }) => workIdsOf(line)),
+        ),
         own && ne(invoiceLines.packageId, own.id),
       ),
     )
@@ -60,9 +76,9 @@ export async function flagged(
   const sinceRestore = await restoreFlagsOf(db, actor, lines);
 
   return lines.map((line) => {
-    const { line: now = line, cautions = [] } = currentOf[line.id] ?? {};
-    const uses = usesOf[line.id] ?? [];
-    const lastExport = uses.findLast((use) => use.exportedAt);
+    const { line: now, cautions = [] } = currentOf[line.id] ?? {};
+    const uses = workIdsOf(line).flatMap((id) => usesOf[id] ?? []);
+    const lastExport = usesOf[line.id]?.findLast((use) => use.exportedAt);
     const flags: WorkFlag[] = [
       ...uses.map(({ number, exportedAt }): WorkFlag => {
         if (!exportedAt) return { kind: 'packaged', message: `Also in package ${number}.` };
@@ -73,7 +89,11 @@ export async function flagged(
       ...sinceRestore(line),
       ...correctionOf(line, now, 'this package was made'),
       ...cautions.map((message): WorkFlag => ({ kind: 'unfinished', message })),
+      ...(now?.cover ?? []).map((term): WorkFlag => ({
+        kind: 'covered',
+        message: `Covered that day: ${term}.`,
+      })),
     ];
-    return { ...line, flags };
+    return { ...((own?.isOutdated && now) || line), flags };
   });
 }

@@ -3,7 +3,9 @@ import {
   invoicePackageNameOf,
   measureOf,
   NOT_AN_INVOICE,
+  particularsOf,
   WORK_NAMES,
+  workersOf,
   type FlaggedLine,
   type InvoicePackageDetail,
 } from '@emw/core/business/invoicing';
@@ -14,20 +16,23 @@ import { joined } from '@emw/core/utils/text';
 import { formatMoney, lineTotalOf } from '@emw/core/utils/money';
 import { compact } from 'es-toolkit';
 import type { Dependencies } from '../../dependencies';
-import { ApiError } from '../../errors';
 import type { Actor } from '../../base/actor';
 import { csvChunks, type CsvColumns } from '../../base/files/csv';
 import type { ExportFile } from '../exports/send';
 import { dateText, tablePdfOf, type Table } from '../../base/pdf/tables';
-import { findPackage, markExported, readPackage } from './packages';
+import { exportablePackage, markExported, readPackage } from './packages';
 
 const PACKAGE_FORMATS = { csv: 'text/csv', pdf: 'application/pdf' };
 
-/** A proposal gives a row for each of its lines and none for its total, so a column can be summed. */
+/** A row for each person of a visit and each line of a proposal, so that a column can be summed. */
 type CsvRow = FlaggedLine & { priced?: ProposalLine };
 
 const csvRowsOf = (items: FlaggedLine[]): CsvRow[] =>
-  items.flatMap((item) => item.price?.lines.map((priced) => ({ ...item, priced })) ?? item);
+  items.flatMap(
+    (item): CsvRow[] =>
+      item.price?.lines.map((priced) => ({ ...item, priced })) ??
+      workersOf(item).map((name) => ({ ...item, name, helpers: [] })),
+  );
 
 const csvColumnsOf = (number: number): CsvColumns<CsvRow> => ({
   Package: () => number,
@@ -45,6 +50,9 @@ const csvColumnsOf = (number: number): CsvColumns<CsvRow> => ({
   Amount: ({ priced, price }) => priced && price && lineTotalOf(priced, price.currency),
   Currency: ({ price }) => price?.currency,
   Flags: ({ flags }) => flags.map(({ message }) => message).join(' '),
+  Units: ({ units }) => units?.join('; '),
+  Cover: ({ cover }) => cover?.join('; '),
+  'Work done': ({ workDone }) => workDone?.join('\n'),
 });
 
 function pdfRowOf(item: FlaggedLine, position: number, items: FlaggedLine[]): Table['rows'][0] {
@@ -58,7 +66,12 @@ function pdfRowOf(item: FlaggedLine, position: number, items: FlaggedLine[]): Ta
     cells: [
       opensRequest ? [request.customer, request.site, `${request.reference} ${request.title}`] : [],
       [day && dateText(day)],
-      [descriptionOf(item), ...(priced ?? []), ...flags.map(({ message }) => `Flag: ${message}`)],
+      [
+        descriptionOf(item),
+        ...(priced ?? []),
+        ...particularsOf(item),
+        ...flags.map(({ message }) => `Flag: ${message}`),
+      ],
       [measureOf(item)],
     ],
   };
@@ -112,10 +125,7 @@ export async function packageExport(
   id: string,
   format: keyof typeof PACKAGE_FORMATS,
 ): Promise<ExportFile> {
-  const { status, number, from, to } = await findPackage(dependencies.db, actor, id);
-  if (status === 'draft') {
-    throw new ApiError(409, 'package_unreviewed', 'Mark the package reviewed before exporting it.');
-  }
+  const { number, from, to } = await exportablePackage(dependencies.db, actor, id);
   return {
     name: `Invoicing package ${number} ${from} to ${to}.${format}`,
     mime: PACKAGE_FORMATS[format],

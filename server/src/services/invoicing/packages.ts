@@ -1,10 +1,14 @@
 import {
+  billedFactsOf,
+  workersOf,
   workTotalsOf,
   type InvoicePackage,
   type InvoicePackageDetail,
   type InvoicePackageInput,
+  type WorkLine,
 } from '@emw/core/business/invoicing';
 import { and, eq, type SQL } from 'drizzle-orm';
+import { printOf } from '../../base/copies/sections';
 import { insertRows } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { readPage, type Page, type PageQuery } from '../../database/paging';
@@ -14,12 +18,20 @@ import { invoiceLines, invoicePackages } from '../../models/business';
 import type { Actor } from '../../base/actor';
 import { nextNumbered } from '../exports/numbering';
 import { withWriteLock, type WriteContext } from '../../base/write/context';
-import { flagged } from './flags';
+import { flagged, isCorrected } from './flags';
 import { currentLines } from './lines';
 import { idsByType, workIn } from './work';
 
 const whichIs = ({ workspaceId }: Actor, id: string): SQL | undefined =>
   and(eq(invoicePackages.workspaceId, workspaceId), eq(invoicePackages.id, id));
+
+const linesOfPackage = (workspaceId: string, id: string): SQL | undefined =>
+  and(eq(invoiceLines.workspaceId, workspaceId), eq(invoiceLines.packageId, id));
+
+const UNREVIEWED = { status: 'draft', reviewedAt: null, reviewerName: null } as const;
+
+const revOf = (lines: WorkLine[]): string =>
+  printOf(lines.map((line) => [line.id, billedFactsOf(line), workersOf(line)]));
 
 export async function findPackage(db: Db, actor: Actor, id: string): Promise<InvoicePackage> {
   const [found] = await db.select().from(invoicePackages).where(whichIs(actor, id));
@@ -40,17 +52,41 @@ export const listPackages = (
     page,
   );
 
-export async function readPackage(db: Db, actor: Actor, id: string): Promise<InvoicePackageDetail> {
-  const found = await findPackage(db, actor, id);
-  const kept = await db
+/** A package's lines as it keeps them, and as their work stands now. */
+async function loadLines(db: Db, actor: Actor, id: string) {
+  const found = await db
     .select({ line: invoiceLines.line })
     .from(invoiceLines)
-    .where(and(eq(invoiceLines.workspaceId, actor.workspaceId), eq(invoiceLines.packageId, id)))
+    .where(linesOfPackage(actor.workspaceId, id))
     .orderBy(invoiceLines.position);
-  const lines = kept.map(({ line }) => line);
-  const current = await currentLines(db, actor, idsByType(lines));
-  return { ...found, items: await flagged(db, actor, current, { id, lines }) };
+  const kept = found.map(({ line }) => line);
+  const current = await currentLines(db, actor, idsByType(kept));
+  const lineOf = new Map(current.map(({ line }) => [line.id, line]));
+  const renewed = kept.flatMap(({ id: workId }) => lineOf.get(workId) ?? []);
+  const isOutdated = kept.some((line) => isCorrected(line, lineOf.get(line.id)));
+  return { kept, current, renewed, isOutdated };
 }
+
+/** Once exported its figures stay. Until then a correction takes it back to its review. */
+export async function readPackage(db: Db, actor: Actor, id: string): Promise<InvoicePackageDetail> {
+  const found = await findPackage(db, actor, id);
+  const { kept, current, renewed, ...lines } = await loadLines(db, actor, id);
+  const isOutdated = lines.isOutdated && found.status !== 'exported';
+  return {
+    ...found,
+    ...(isOutdated && { ...UNREVIEWED, totals: workTotalsOf(renewed) }),
+    isOutdated,
+    rev: revOf(isOutdated ? renewed : kept),
+    items: await flagged(db, actor, current, { id, lines: kept, isOutdated }),
+  };
+}
+
+const keepLines = ({ tx, workspaceId }: WriteContext, packageId: string, lines: WorkLine[]) =>
+  insertRows(
+    tx,
+    invoiceLines,
+    lines.map((line, position) => ({ workspaceId, packageId, position, workId: line.id, line })),
+  );
 
 export const createPackage = (
   dependencies: Dependencies,
@@ -76,51 +112,58 @@ export const createPackage = (
     };
     const totals = workTotalsOf(lines);
     await tx.insert(invoicePackages).values({ ...numbered, ...period, status: 'draft', totals });
-    const packageId = numbered.id;
-    await insertRows(
-      tx,
-      invoiceLines,
-      lines.map((line, position) => ({ workspaceId, packageId, position, workId: line.id, line })),
-    );
-    return findPackage(tx, actor, packageId);
+    await keepLines(context, numbered.id, lines);
+    return findPackage(tx, actor, numbered.id);
   });
 
-/** Takes a package one step on. Repeating a step changes nothing. */
-const advance = (
-  dependencies: Dependencies,
-  actor: Actor,
-  id: string,
-  from: InvoicePackage['status'],
-  valuesOf: (context: WriteContext) => Partial<InvoicePackage>,
-): Promise<InvoicePackage> =>
-  withWriteLock(dependencies, actor, async (context) => {
-    await context.tx
-      .update(invoicePackages)
-      .set(valuesOf(context))
-      .where(and(whichIs(actor, id), eq(invoicePackages.status, from)));
-    return findPackage(context.tx, actor, id);
-  });
-
+/** Keeps the figures as they are now. `seenRev` is the package's on the reviewer's screen. */
 export const markReviewed = (
   dependencies: Dependencies,
   actor: Actor,
   id: string,
+  seenRev?: string,
 ): Promise<InvoicePackage> =>
-  advance(dependencies, actor, id, 'draft', ({ now }) => ({
-    status: 'reviewed',
-    reviewedAt: now,
-    reviewerName: actor.name,
-  }));
+  withWriteLock(dependencies, actor, async (context) => {
+    const { tx, workspaceId, now } = context;
+    const found = await findPackage(tx, actor, id);
+    if (found.status === 'exported') return found;
+    const { kept, renewed, isOutdated } = await loadLines(tx, actor, id);
+    const lines = isOutdated ? renewed : kept;
+    if (seenRev !== undefined && seenRev !== revOf(lines)) {
+      const message = 'Work in this package has just been corrected. Check it, then review it.';
+      throw new ApiError(409, 'package_changed', message);
+    }
+    if (found.status === 'reviewed' && !isOutdated) return found;
+    if (isOutdated) {
+      await tx.delete(invoiceLines).where(linesOfPackage(workspaceId, id));
+      await keepLines(context, id, lines);
+    }
+    const review = { reviewedAt: now, reviewerName: actor.name, totals: workTotalsOf(lines) };
+    await tx
+      .update(invoicePackages)
+      .set({ status: 'reviewed', ...review })
+      .where(whichIs(actor, id));
+    return findPackage(tx, actor, id);
+  });
 
-export const markExported = (
-  dependencies: Dependencies,
-  actor: Actor,
-  id: string,
-): Promise<InvoicePackage> =>
-  advance(dependencies, actor, id, 'reviewed', ({ now }) => ({
-    status: 'exported',
-    exportedAt: now,
-  }));
+export async function exportablePackage(db: Db, actor: Actor, id: string): Promise<InvoicePackage> {
+  const found = await findPackage(db, actor, id);
+  const refusal = (message: string): ApiError => new ApiError(409, 'package_unreviewed', message);
+  if (found.status === 'draft') throw refusal('Mark the package reviewed before exporting it.');
+  if (found.status === 'reviewed' && (await loadLines(db, actor, id)).isOutdated) {
+    throw refusal('Work in this package was corrected after its review. Review it again.');
+  }
+  return found;
+}
+
+export const markExported = (dependencies: Dependencies, actor: Actor, id: string): Promise<void> =>
+  withWriteLock(dependencies, actor, async ({ tx, now }) => {
+    if ((await exportablePackage(tx, actor, id)).status === 'exported') return;
+    await tx
+      .update(invoicePackages)
+      .set({ status: 'exported', exportedAt: now })
+      .where(whichIs(actor, id));
+  });
 
 export const discardPackage = (
   dependencies: Dependencies,
