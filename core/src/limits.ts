@@ -5,6 +5,8 @@ export const LIMITS = {
   templateItems: 500,
   visitEntries: 5_000,
   importRows: 50_000,
+  /** Unpacked. */
+  workbookBytes: 100 * 1024 * 1024,
   selectedUnits: 5_000,
   packItems: 500,
   periodYears: 10,

@@ -77,6 +77,7 @@ test("every table of a workspace is exported, except the server's own bookkeepin
       ...EXPORTED_TABLES.map(getTableName),
       'sync_batches',
       'old_batches',
+      'import_steps',
       'awaited_files',
       'proposal_links',
       'restores',

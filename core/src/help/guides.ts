@@ -39,17 +39,24 @@ export const GUIDES: Article[] = [
       {
         title: 'Steps',
         steps: [
-          'Download the import sheet from Help, or use a sheet of your own. Give each unit a row, with at least its customer and site.',
-          'Format serial numbers as text, so that the spreadsheet keeps their zeros and digits. Save the sheet as CSV.',
+          'Download the import sheet from Help, or use a workbook of your own. Give each unit a row, with at least its customer and site. A row with no unit lists only the site.',
+          'For a maintenance plan, fill in Checklist (the name of one of your templates), Interval (such as 6 months) and Next due. For a second plan or contract, repeat the row with the same serial.',
+          'Format serial numbers as text, so that the spreadsheet keeps their zeros and digits. Save the file as .xlsx or CSV.',
           'Open “Import and export” and choose “Choose a file”.',
-          'Check the columns and the preview. Each problem names its row, and nothing is saved until none is left.',
-          'Import. Missing customers and sites are created.',
+          'Check the preview and answer its questions. Each problem names its row, and nothing is saved until none is left.',
+          'Import, then choose “Print labels” for the new units. Plans that are due show in the planner.',
         ],
       },
       {
         title: 'Doing it again',
         paragraphs: [
-          'An import never deletes anything, and an empty cell never clears a value. “Export CSV” gives the register in a form that you can edit and import again.',
+          'A row changes a unit only when it is clearly that unit; otherwise the preview asks. An import never removes anything, and an empty cell never clears a value. “Export CSV” gives the register in a form that you can edit and import again.',
+        ],
+      },
+      {
+        title: 'Taking it back',
+        paragraphs: [
+          'Under “Past imports”, choose “Undo”. What the import made is removed, and what it changed is put back. Anything that someone has worked on since stays, and is listed first. If you import the same units again, their labels still work.',
         ],
       },
     ],

@@ -19,7 +19,7 @@ export const DOWNLOADS = [
   {
     name: 'import-sheet.csv',
     title: 'Import sheet',
-    summary: 'CSV, with the columns of an import',
+    summary: 'CSV, with the columns for sites, units, contracts and plans',
   },
   { name: 'service-checklist.pdf', title: 'Service checklist', summary: 'PDF, to fill in by hand' },
   {

@@ -18,6 +18,8 @@ export type FieldKind =
   | 'wholeNumber'
   | 'decimal'
   | 'date'
+  /** A day, or only a month (2019-03) or a year where no more is known. */
+  | 'partialDate'
   | 'instant'
   | 'flag'
   | 'choice'
@@ -96,12 +98,25 @@ export const timeZone = text.refine(
 );
 
 const YEARS = 'Enter a year from 1900 to 2999.';
+const NOT_A_PARTIAL_DATE = 'Enter a real date, month or year, such as 2019-03-25, 2019-03 or 2019.';
 const hasPlausibleYear = (value: string): boolean => value >= '1900' && value < '3000';
 
 export const date = z.iso
   .date('Enter a real date as YYYY-MM-DD.')
   .refine(hasPlausibleYear, YEARS)
   .meta({ kind: 'date' });
+export const partialDate = z
+  .string(NOT_A_PARTIAL_DATE)
+  .trim()
+  .overwrite((typed) =>
+    typed.replace(/^(\d\d?)[/.](\d{4})$/, (_, month, year) => `${year}-${month.padStart(2, '0')}`),
+  )
+  .refine(
+    (value) => /^\d{4}(-(0[1-9]|1[0-2]))?$/.test(value) || date.safeParse(value).success,
+    NOT_A_PARTIAL_DATE,
+  )
+  .refine(hasPlausibleYear, YEARS)
+  .meta({ kind: 'partialDate' });
 export const instant = z.iso
   .datetime({ offset: true, error: 'Enter a real date and time.' })
   .refine(hasPlausibleYear, YEARS)

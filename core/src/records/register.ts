@@ -102,7 +102,7 @@ export const equipment = defineRecord({
     model: optional('Model', field.identifier),
     serial: optional('Serial number', field.identifier),
     tag: optional('Tag', field.identifier.meta({ hint: "Your firm's own number for it." })),
-    installedAt: optional('Installed', field.date),
+    installedAt: optional('Installed', field.partialDate),
     retired: withDefault(
       'Retired',
       field.flag.meta({ hint: 'Its history stays, and its plans stop.' }),

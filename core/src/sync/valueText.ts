@@ -5,6 +5,7 @@ import { definitionOf, fieldMetaOf, type RecordType } from '../records/registry'
 import { idsIn } from '../records/relations';
 import type { FieldSubject } from '../records/stored';
 import { answerText } from '../report/wording';
+import { partialDateText } from '../utils/partialDate';
 
 interface RecordField {
   recordType: RecordType;
@@ -63,5 +64,6 @@ export function valueText(valued: ValuedField, value: unknown, wording: ValueWor
   if (kind === 'flag') return value ? 'Yes' : 'No';
   if (kind === 'file') return recordType === 'document' ? 'A file' : 'A picture';
   if (kind === 'date' || kind === 'instant') return wording[kind](text);
+  if (kind === 'partialDate') return partialDateText(text, wording.date);
   return choices?.[text] ?? text;
 }

@@ -8,6 +8,7 @@ import { fileFolderIn, WEB_APP_DIR } from '../paths';
 import { loggingSender, smtpSender } from '../base/email';
 import { scheduleClearingAccounts } from '../services/accounts/users';
 import { scheduleEmails } from '../base/outbox/courier';
+import { watchImports } from '../services/imports/undo';
 import { TOPICS } from '../services/topics';
 import { openFileStore } from '../base/files/store';
 import { parseAdminCommand } from './adminCommands';
@@ -59,6 +60,7 @@ export async function serve(
     : await openMailbox(dataDir, (words) => parseAdminCommand(words)(dependencies));
 
   const stopTrimming = scheduleTrimming(dependencies);
+  const stopSettling = await watchImports(dependencies, { isOnlyServer: !databaseUrl });
   const stopClearing = scheduleClearing(dependencies);
   const stopClearingAccounts = scheduleClearingAccounts(dependencies);
   const stopEmails = scheduleEmails(dependencies);
@@ -71,6 +73,7 @@ export async function serve(
       await Promise.all([
         listener.close(),
         stopTrimming(),
+        stopSettling(),
         stopClearing(),
         stopClearingAccounts(),
         stopBackups?.(),

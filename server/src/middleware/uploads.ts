@@ -43,6 +43,7 @@ export async function withUploads<T>(
       destination: (_request, _file, done) => done(null, dirname(files.scratchPath())),
       filename: (_request, _file, done) => done(null, basename(files.scratchPath())),
     }),
+    defParamCharset: 'utf8',
     limits: { fileSize: LIMITS.fileBytes, files: most, fields: 20 },
   }).array(field, most);
   await promisify(receive)(request, response).catch((error: Error) => {

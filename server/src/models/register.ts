@@ -67,7 +67,7 @@ export const equipment = pgTable(
     manufacturer: text('manufacturer'),
     model: text('model'),
     serial: text('serial'),
-    installedAt: date('installed_at'),
+    installedAt: text('installed_at'),
     retired: boolean('retired').notNull(),
     removed: removedColumn(),
     qrCode: text('qr_code').notNull(),

@@ -15,7 +15,7 @@ const jsonText = customType<{ data: unknown; driverData: string }>({
 });
 
 /** A day's outcome is 80 kB of ids that repeat. */
-const packedJson = customType<{ data: unknown; driverData: string }>({
+export const packedJson = customType<{ data: unknown; driverData: string }>({
   dataType: () => 'text',
   toDriver: (value) => gzipSync(JSON.stringify(value), { level: 1 }).toString('base64'),
   fromDriver: (stored) =>

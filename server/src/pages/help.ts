@@ -8,7 +8,7 @@ import {
   type DownloadName,
   type Video,
 } from '@emw/core/help/media';
-import { REGISTER_COLUMNS } from '@emw/core/records/registerFile';
+import { COLUMN_GROUPS, REGISTER_COLUMNS } from '@emw/core/records/registerFile';
 import { COMMISSIONING_TEMPLATE, SERVICE_TEMPLATE } from '@emw/core/records/starterTemplates';
 import express, { type Router } from 'express';
 import { once } from 'es-toolkit';
@@ -18,8 +18,10 @@ import { csvChunks } from '../base/files/csv';
 import { checklistPdfOf } from '../services/help/checklistPdf';
 
 // A new unit has no label code yet, and is not retired.
-const { qrCode: _code, retired: _retired, ...SHEET_COLUMNS } = REGISTER_COLUMNS;
-const HEADERS = Object.values(SHEET_COLUMNS);
+const { exported: _, ...SHEET_GROUPS } = COLUMN_GROUPS;
+const HEADERS = Object.values(SHEET_GROUPS)
+  .flat()
+  .map((field) => REGISTER_COLUMNS[field]);
 
 const MAKERS: Record<DownloadName, () => Promise<Buffer>> = {
   'import-sheet.csv': () =>

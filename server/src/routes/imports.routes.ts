@@ -1,30 +1,60 @@
 import { OFFICE_ROLES } from '@emw/core/records/define';
-import { oneOf } from '@emw/core/records/fields';
+import { flag, oneOf, text } from '@emw/core/records/fields';
 import { DATE_ORDERS, REGISTER_FIELDS } from '@emw/core/records/registerFile';
-import { attempt, mapKeys } from 'es-toolkit';
-import { readFile } from 'node:fs/promises';
+import { attempt, mapKeys, omitBy } from 'es-toolkit';
+import iconv from 'iconv-lite';
 import * as z from 'zod';
 import { withUpload } from '../middleware/uploads';
 import { sendCsv } from '../base/files/csv';
-import { REGISTER_CSV, unitsToExport } from '../services/exports/registerCsv';
-import { fieldNamed } from '../services/imports/columns';
+import { RowCache } from '../base/records/rowCache';
+import { pageQuery } from '../database/paging';
+import { linesToExport, REGISTER_CSV } from '../services/exports/registerCsv';
+import { sendExport } from '../services/exports/send';
+import { fieldNamed } from '../services/imports/file/columns';
 import { importRegister } from '../services/imports/importRegister';
-import { defineRoute } from './define';
+import { listImports, readRun } from '../services/imports/runs';
+import { unitIdsMadeBy } from '../services/imports/steps';
+import { undoImport } from '../services/imports/undo';
+import { labelSheet } from '../services/register/labels';
+import { defineRoute, idParam } from './define';
 
 const MAPPING_HELP = `Send the mapping as JSON from field to header, such as {"serial": "S/N"}. The fields are ${REGISTER_FIELDS.join(', ')}.`;
 
-const mapping = z
-  .string(MAPPING_HELP)
-  .transform((json): unknown => attempt(() => JSON.parse(json))[1])
+const ANSWERS_HELP = `Send the answers as JSON from a question's id to a choice's value, such as {"unit-2": "new"}.`;
+
+const json = (help: string) =>
+  z.string(help).transform((sent): unknown => attempt(() => JSON.parse(sent))[1]);
+
+const mapping = json(MAPPING_HELP)
   .pipe(z.record(z.string(), z.string(MAPPING_HELP).nullable(), MAPPING_HELP))
   .refine((sent) => Object.keys(sent).every(fieldNamed), MAPPING_HELP)
   .transform((sent) => mapKeys(sent, (_, name) => fieldNamed(name) ?? name));
 
+const dryRun = flag.or(z.stringbool('Enter true or false.')).default(false);
+
 const importOptions = z.object({
-  dryRun: z.stringbool('Enter true or false.').default(false),
+  dryRun,
   dateOrder: oneOf(DATE_ORDERS).optional(),
   mapping: mapping.default({}),
+  answers: json(ANSWERS_HELP)
+    .pipe(z.record(z.string(), z.string(ANSWERS_HELP), ANSWERS_HELP))
+    .default({}),
+  encoding: text
+    .refine(
+      (name) => iconv.encodingExists(name),
+      'Name an encoding, such as windows-1250 or macintosh.',
+    )
+    .optional(),
+  sheet: z.string().optional(),
+  customer: text.optional(),
 });
+
+/** A dry run asked for in the address must never be taken for the real thing. */
+const optionsIn = ({ query, body }: { query: object; body?: object }): object =>
+  omitBy(
+    { ...query, ...body } as Record<string, unknown>,
+    (value, name) => value === '' && name !== 'dryRun',
+  );
 
 export const importRoutes = [
   defineRoute({
@@ -32,18 +62,43 @@ export const importRoutes = [
     path: '/imports/equipment',
     access: OFFICE_ROLES,
     handle: (context) =>
-      withUpload(context, async ({ path }) => {
+      withUpload(context, (upload) => {
         const { dependencies, actor, request } = context;
-        // A dry run asked for in the address must never be taken for the real thing.
-        const options = importOptions.parse({ ...request.query, ...request.body });
-        return importRegister(dependencies, actor, await readFile(path), options);
+        return importRegister(dependencies, actor, upload, importOptions.parse(optionsIn(request)));
       }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/imports',
+    access: OFFICE_ROLES,
+    handle: ({ db, actor, request }) =>
+      listImports(db, actor.workspaceId, pageQuery.parse(request.query)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/imports/:id/undo',
+    access: OFFICE_ROLES,
+    handle({ dependencies, actor, request }) {
+      const options = z.object({ dryRun }).parse(optionsIn(request));
+      return undoImport(dependencies, actor, idParam(request), options.dryRun);
+    },
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/imports/:id/labels.pdf',
+    access: OFFICE_ROLES,
+    async handle(context) {
+      const { db, actor, request } = context;
+      const run = await readRun(db, actor.workspaceId, idParam(request));
+      const rows = new RowCache(db, actor.workspaceId);
+      await sendExport(context, await labelSheet(rows, await unitIdsMadeBy(db, run), 'Labels'));
+    },
   }),
   defineRoute({
     method: 'get',
     path: '/exports/equipment.csv',
     access: OFFICE_ROLES,
     handle: async ({ db, actor, response }) =>
-      sendCsv(response, 'equipment.csv', REGISTER_CSV, await unitsToExport(db, actor.workspaceId)),
+      sendCsv(response, 'equipment.csv', REGISTER_CSV, await linesToExport(db, actor.workspaceId)),
   }),
 ];

@@ -58,6 +58,9 @@ const invoiced = await owner.post('/invoice-packages', {
 });
 await owner.post(`/invoice-packages/${invoiced.id}/review`);
 await owner.get(`/invoice-packages/${invoiced.id}/export.csv`);
+// The walk undoes the demo's import. A unit that has been edited stays, and still has a label.
+const [imported] = await listed('/equipment?name=Wine cabinet');
+await owner.patch(`/equipment/${imported.id}`, { values: { tag: 'W-1' }, baseRevs: imported.revs });
 const members = await listed('/members');
 await signedIn('owner');
 const spareSession = (await listed('/sessions')).find(({ current }) => !current);

@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import type { FieldKind } from '@emw/core/records/fields';
 import { FormChoice, FormToggle } from './FormChoice';
 import { FormDate, FormDateTime } from './FormDate';
+import { FormPartialDate } from './FormPartialDate';
 import { FormText } from './FormText';
 import type { FieldProps } from './useField';
 import type { SchemaForm } from './useSchemaForm';
@@ -12,6 +13,7 @@ type Input = ComponentType<FieldProps<z.ZodObject> & { autoFocus?: boolean }>;
 /** Every other kind is typed as text. One without an input is left out, unless its form brings one. */
 const INPUTS: Partial<Record<FieldKind, Input | null>> = {
   date: FormDate,
+  partialDate: FormPartialDate,
   instant: FormDateTime,
   flag: FormToggle,
   choice: FormChoice,

@@ -7,6 +7,7 @@ import {
   type RegisterField,
 } from '@emw/core/records/registerFile';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
 import { Sheet } from '@/components/ui/Sheet';
@@ -26,6 +27,10 @@ export function ColumnChoices({
   onChange,
 }: ColumnChoicesProps): ReactElement {
   const [opened, setOpened] = useState<RegisterField>();
+  const [showsAll, setShowsAll] = useState(false);
+  const fields = REGISTER_FIELDS.filter(
+    (field) => showsAll || mapping[field] || field === 'customer' || field === 'site',
+  );
   const unused = columns
     .map(({ header }) => header)
     .filter((header) => !Object.values(mapping).includes(header));
@@ -46,7 +51,7 @@ export function ColumnChoices({
       }
     >
       <ListGroup>
-        {REGISTER_FIELDS.map((field) => (
+        {fields.map((field) => (
           <ListRow
             key={field}
             title={REGISTER_COLUMNS[field]}
@@ -56,6 +61,9 @@ export function ColumnChoices({
           />
         ))}
       </ListGroup>
+      {fields.length < REGISTER_FIELDS.length && (
+        <Button label="Show all fields" variant="secondary" onPress={() => setShowsAll(true)} />
+      )}
       {opened && (
         <Sheet
           visible

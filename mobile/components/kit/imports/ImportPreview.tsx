@@ -1,64 +1,72 @@
-import { useState, type ReactElement } from 'react';
-import type { ImportResult } from '@emw/core/records/registerFile';
+import type { ReactElement } from 'react';
+import type { ImportQuestion, ImportResult } from '@emw/core/records/registerFile';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
-import { Stack } from '@/components/ui/Layout';
-import { ListGroup, ListRow } from '@/components/ui/ListRow';
-import { Section } from '@/components/ui/Section';
+import { ChipChoice } from '@/components/ui/Choice';
+import { Row, Stack } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
-import { formatCount } from '@/lib/format';
+import type { ChoiceProps } from './FileChoices';
+import { RowList } from './RowList';
 
-const ROWS_AT_FIRST = 10;
-const ROWS_PER_STEP = 50;
+/** The problems that need a change to the file, where the others need only an answer. */
+export const faultsIn = ({ problems }: ImportResult): ImportResult['problems'] =>
+  problems.filter(({ isQuestion }) => !isQuestion);
 
-export const summaryOf = (result: ImportResult): string =>
-  [
-    formatCount(result.created, 'new unit'),
-    `${result.updated} updated`,
-    `${result.unchanged} unchanged`,
-    formatCount(result.newCustomers, 'new customer'),
-    formatCount(result.newSites, 'new site'),
-  ].join(' · ');
-
-function RowList({
-  title,
-  total,
-  rows,
-}: {
-  title: string;
-  total: number;
-  rows: ReactElement[];
-}): ReactElement | null {
-  const [shown, setShown] = useState(ROWS_AT_FIRST);
-  if (total === 0) return null;
+function Question({
+  question: { id, kind, row, message, choices, answer },
+  preview,
+  chosen: { answers },
+  disabled,
+  onChoose,
+}: ChoiceProps & { question: ImportQuestion }): ReactElement {
+  const given = answers[id];
+  const hasOpenKin = preview.questions.some(
+    (other) => other.kind === kind && !other.answer && !answers[other.id],
+  );
   return (
-    <Section
-      title={title}
-      count={total}
-      hint={total > rows.length ? `The first ${rows.length} are listed.` : undefined}
-    >
-      <ListGroup>{rows.slice(0, shown)}</ListGroup>
-      {shown < rows.length && (
-        <Button
-          label={`Show more ${title.toLowerCase()}`}
-          variant="secondary"
-          onPress={() => setShown(shown + ROWS_PER_STEP)}
+    <ListRow title={`Row ${row}`}>
+      <Stack gap="sm">
+        <Text>{message}</Text>
+        <ChipChoice
+          label={`Answer for row ${row}`}
+          options={choices}
+          value={given ?? answer}
+          disabled={disabled}
+          onChange={(value) => onChoose({ answers: { ...answers, [id]: value } })}
         />
-      )}
-    </Section>
+        {given && hasOpenKin && answers[kind] !== given && (
+          <Row>
+            <Button
+              label="Answer all like this"
+              variant="secondary"
+              disabled={disabled}
+              onPress={() => onChoose({ answers: { ...answers, [kind]: given } })}
+            />
+          </Row>
+        )}
+      </Stack>
+    </ListRow>
   );
 }
 
-/** Each row's problem, then what the other rows would change. */
-export function ImportPreview({ preview }: { preview: ImportResult }): ReactElement {
-  const problems = preview.problems.map(({ row, message }) => (
+/** Each row's problem or question, then what the other rows would change. */
+export function ImportPreview(props: ChoiceProps): ReactElement {
+  const { preview } = props;
+  const faults = faultsIn(preview);
+  // Faults are listed before any question is, so where one is there they are all there.
+  const faultCount = faults.length < preview.problems.length ? faults.length : preview.problemCount;
+  const problems = faults.map(({ row, message }) => (
     <ListRow key={`${row} ${message}`} title={`Row ${row}`}>
       <Text tone="danger">{message}</Text>
     </ListRow>
   ));
-  const changes = preview.changes.map(({ row, action, unit, place, details }) => (
+  const questions = preview.questions.map((question) => (
+    <Question key={question.id} question={question} {...props} />
+  ));
+  const changes = preview.changes.map(({ row, type, action, unit, place, details }) => (
     <ListRow
-      key={row}
+      key={`${row} ${type}`}
       title={unit}
       subtitle={`Row ${row} · ${place}`}
       trailing={
@@ -74,8 +82,9 @@ export function ImportPreview({ preview }: { preview: ImportResult }): ReactElem
   ));
   return (
     <Stack gap="lg">
-      <RowList title="Problems" total={preview.problemCount} rows={problems} />
-      <RowList title="Changes" total={preview.created + preview.updated} rows={changes} />
+      <RowList title="Problems" total={faultCount} rows={problems} />
+      <RowList title="Questions" total={preview.questionCount} rows={questions} />
+      <RowList title="Changes" total={preview.changeCount} rows={changes} />
     </Stack>
   );
 }

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import type { DateOrder, ImportResult } from '@emw/core/records/registerFile';
+import type { ImportChoices, ImportResult } from '@emw/core/records/registerFile';
+import { joined } from '@emw/core/utils/text';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ChipChoice, type ChoiceOption } from '@/components/ui/Choice';
 import { Row, TwoPane } from '@/components/ui/Layout';
 import { LoadingState } from '@/components/ui/LoadStates';
 import { Screen } from '@/components/ui/Screen';
@@ -18,7 +18,16 @@ import { formatCount } from '@/lib/format';
 import { downloadAndShare } from '@/lib/platform/download';
 import { useOnline } from '@/stores/connection';
 import { ColumnChoices } from './ColumnChoices';
-import { ImportPreview, summaryOf } from './ImportPreview';
+import { FileChoices } from './FileChoices';
+import { faultsIn, ImportPreview } from './ImportPreview';
+import { summaryOf } from './importWords';
+import {
+  ImportLabels,
+  ImportProgress,
+  isUnfinished,
+  PastImports,
+  usePastImports,
+} from './PastImports';
 import { useImport } from './useImport';
 
 const EXPORT = {
@@ -28,56 +37,72 @@ const EXPORT = {
   mime: 'text/csv',
 };
 
-const DATE_ORDERS: ChoiceOption<DateOrder>[] = [
-  { value: 'day-first', label: 'Day first (31/12/2024)' },
-  { value: 'month-first', label: 'Month first (12/31/2024)' },
-];
+function whyNotImport(preview: ImportResult, { encoding }: ImportChoices): string | null {
+  const { readings, problemCount, changeCount } = preview;
+  if (readings.length > 0 && !encoding) return 'Choose the right spelling first';
+  if (faultsIn(preview).length > 0) return 'Fix the problems first';
+  if (problemCount > 0) return `Answer ${formatCount(problemCount, 'question')} first`;
+  return changeCount === 0 ? 'There is nothing to add or change' : null;
+}
 
-function whyNotImport({ problemCount, created, updated }: ImportResult): string | null {
-  if (problemCount > 0) return `Fix ${formatCount(problemCount, 'problem')} first`;
-  return created + updated === 0 ? 'The register already holds all of this' : null;
+function Outcome({ outcome }: { outcome: ImportResult }): ReactElement {
+  return (
+    <Banner
+      tone="success"
+      title="The file is imported"
+      message={summaryOf(outcome)}
+      action={
+        <>
+          <ImportLabels id={outcome.importId ?? ''} created={outcome.created} />
+          {outcome.newPlans > 0 && (
+            <Button label="Open the planner" variant="secondary" href="/planner" />
+          )}
+          <Button label="See customers" variant="secondary" href="/customers" />
+        </>
+      }
+    />
+  );
 }
 
 export function ImportScreen(): ReactElement {
-  const { draft, preview, outcome, error, checking, importing, ...act } = useImport();
+  const { draft, preview, outcome, refusal, error, checking, importing, ...act } = useImport();
   const offline = useOnline() ? null : 'Needs a connection';
   const exporting = useMutation({
     mutationFn: () => downloadAndShare(EXPORT),
     onError: (failure) => toast.error(problemOf(failure).message),
   });
+  const past = usePastImports(importing);
   const shown = draft && preview;
+  const choice = shown && { preview, chosen: draft, disabled: importing, onChoose: act.choose };
+  const units = shown ? shown.created + shown.updated : 0;
 
   return (
     <Screen
       eyebrow="Register"
       title="Import and export"
       footer={
-        shown && (
+        shown &&
+        (importing ? (
+          <ImportProgress run={past.data?.find(isUnfinished)} />
+        ) : (
           <WriteButton
-            label={`Import ${formatCount(shown.created + shown.updated, 'unit')}`}
+            label={units > 0 ? `Import ${formatCount(units, 'unit')}` : 'Import'}
             size="large"
-            busy={checking || importing}
+            busy={checking}
             disabled={error !== null}
-            disabledReason={offline ?? whyNotImport(shown)}
+            disabledReason={offline ?? whyNotImport(shown, draft)}
             onPress={act.run}
           />
-        )
+        ))
       }
     >
-      {outcome && (
-        <Banner
-          tone="success"
-          title="Imported"
-          message={summaryOf(outcome)}
-          action={<Button label="See customers" variant="secondary" href="/customers" />}
-        />
-      )}
-      <Section title={draft?.asset.name ?? 'Import units'}>
+      {outcome && <Outcome outcome={outcome} />}
+      <Section title={draft?.asset.name ?? 'Import a file'}>
         <Card gap="md">
           <Text>
             {shown
-              ? `${summaryOf(shown)}. Nothing is saved until you import.`
-              : 'Choose a CSV file with a row for each unit. Customer and Site are needed; Address, Name, Location, Tag, Manufacturer, Model, Serial, Installed and Warranty end are optional. You see what would change before anything is saved.'}
+              ? joined([summaryOf(shown), 'Nothing is saved until you import.'], '. ')
+              : 'Choose an Excel workbook (.xlsx) or a CSV file with a row for each unit. It can bring customers, sites, contacts, warranties, contracts and maintenance plans. You see what would change before anything is saved, and can undo it afterwards.'}
           </Text>
           <Row>
             <WriteButton
@@ -100,36 +125,32 @@ export function ImportScreen(): ReactElement {
         />
       )}
       {checking && !shown && <LoadingState label="Reading the file…" />}
-      {shown && (shown.hasAmbiguousDates || draft.dateOrder) && (
-        <Section title="Date order" hint="Some of the file’s dates can be read in two ways.">
-          <ChipChoice
-            label="Date order"
-            options={DATE_ORDERS}
-            value={draft.dateOrder}
-            disabled={importing}
-            onChange={(dateOrder) => act.choose({ dateOrder })}
-          />
-        </Section>
-      )}
-      {shown && (
+      {refusal && <Banner tone="danger" title="Nothing was imported" message={refusal} />}
+      {choice && <FileChoices key={draft.asset.uri} {...choice} />}
+      {choice && (
         <TwoPane
-          main={<ImportPreview preview={shown} />}
+          main={<ImportPreview {...choice} />}
           side={
             <ColumnChoices
               columns={shown.columns}
               mapping={shown.mapping}
               disabled={checking || importing}
-              onChange={(mapping) => act.choose({ mapping })}
+              onChange={(mapping) =>
+                act.choose({ mapping, customer: mapping.customer ? undefined : draft.customer })
+              }
             />
           }
         />
+      )}
+      {(!shown || error) && (
+        <PastImports list={past} justImportedId={outcome?.importId} onUndone={act.forgetOutcome} />
       )}
       {!shown && (
         <Section title="Export the register">
           <Card gap="md">
             <Text>
-              Every unit in one CSV file. Edit it in a spreadsheet and import it again to change
-              many units at once.
+              Every site and unit in one CSV file, with contacts, cover and plans. Edit it in a
+              spreadsheet and import it again to change many at once.
             </Text>
             <Row>
               <Button

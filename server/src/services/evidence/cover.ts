@@ -9,6 +9,7 @@ import type { Block } from '@emw/core/report/blocks';
 import { mastheadOf } from '@emw/core/report/layout';
 import { clockOf, NOT_RECORDED } from '@emw/core/report/wording';
 import { dayAt } from '@emw/core/utils/calendar';
+import { partialDateText } from '@emw/core/utils/partialDate';
 import { joined } from '@emw/core/utils/text';
 import { coverageStateOn, type CoverageState } from '@emw/core/rules/coverage';
 import { compact } from 'es-toolkit';
@@ -60,7 +61,7 @@ export async function coverOf(
     unitNameOf(unit),
     joined([unit.manufacturer, unit.model], ' '),
     unit.tag && `Tag ${unit.tag}`,
-    unit.installedAt && `Installed ${dateText(unit.installedAt)}`,
+    unit.installedAt && `Installed ${partialDateText(unit.installedAt, dateText)}`,
   ];
   const siteLines = [customer?.name, site?.name, site?.addressText, unit.location];
   const opening: Block[] = [

@@ -3,6 +3,7 @@ import { getTableName } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { evidencePacks, invoiceLines, invoicePackages } from '../../models/business';
 import { files } from '../../models/files';
+import { imports } from '../../models/imports';
 import { incidentLinks, incidentReports } from '../../models/incidents';
 import { notifications } from '../../models/notifications';
 import { conflicts, history } from '../../models/sync';
@@ -15,6 +16,7 @@ export type ExportedTable = PgTable & { workspaceId: PgColumn };
 export const EXPORTED_TABLES: readonly ExportedTable[] = [
   ...Object.values(TABLES),
   invitations,
+  imports,
   incidentLinks,
   incidentReports,
   notifications,

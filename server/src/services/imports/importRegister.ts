@@ -1,67 +1,80 @@
-import type { ColumnMapping, DateOrder, ImportResult } from '@emw/core/records/registerFile';
-import { chunk, partition, sortBy } from 'es-toolkit';
-import { setImmediate as letRequestsRun } from 'node:timers/promises';
+import {
+  NO_COUNTS,
+  type ImportChoices,
+  type ImportCounts,
+  type ImportResult,
+} from '@emw/core/records/registerFile';
+import { pick } from 'es-toolkit';
+import type { Actor } from '../../base/actor';
+import type { Upload } from '../../base/files/files';
 import type { Dependencies } from '../../dependencies';
-import { withWriteLock, type Writer } from '../../base/write/context';
-import { saveRecords } from '../../base/write/saveRecords';
-import { distinctHeaders, mappingFor } from './columns';
-import { planImport } from './plan';
-import { loadRegister } from './register';
-import { readSheet } from './sheet';
-import { readUnitRows } from './unitRows';
+import { imports } from '../../models/imports';
+import { checkFile } from './checkFile';
+import type { Edit } from './plan/edits';
+import { addRun, inStep, isRun, type Run } from './runs';
+import { countSteps, RowRefused, saveStep } from './steps';
+import { inTurn, takeBack } from './undo';
 
-export interface ImportOptions {
-  dryRun: boolean;
-  mapping: ColumnMapping;
-  dateOrder?: DateOrder;
+const nothingSaved = (preview: ImportResult): ImportResult => ({
+  ...preview,
+  ...NO_COUNTS,
+  changes: [],
+  changeCount: 0,
+});
+
+async function saveSteps(
+  dependencies: Dependencies,
+  run: Run,
+  steps: Edit[][],
+  counts: ImportCounts,
+): Promise<void> {
+  const count = steps.length;
+  if (count === 0) await inStep(dependencies, run, { counts, status: 'imported' });
+  for (let number = 0; number < count; number++) {
+    // Taken out of the list, so that what is saved leaves the memory.
+    const edits = steps.shift() ?? [];
+    const percent = Math.floor((100 * (number + 1)) / count);
+    const status = steps.length === 0 ? 'imported' : 'importing';
+    await inStep(dependencies, run, { counts, percent, status }, (context) =>
+      saveStep(context, run, number, edits),
+    );
+  }
 }
 
-const LISTED_PROBLEMS = 1_000;
-const LISTED_CHANGES = 200;
-const SAMPLE_ROWS = 20;
-const SAMPLE_CHARACTERS = 40;
-const SAVES_PER_WRITE = 4_000;
+/** If this fails too, as on a full disk, the run is left to be found abandoned. */
+async function giveUp(dependencies: Dependencies, run: Run): Promise<void> {
+  const { db, log } = dependencies;
+  try {
+    if ((await countSteps(db, run)) > 0) await takeBack(dependencies, run);
+    else await db.delete(imports).where(isRun(run));
+  } catch (error) {
+    log(`An import that failed could not yet be taken back: ${String(error)}`);
+  }
+}
 
 /** Saves every row or none: a single problem stops the whole file. */
 export async function importRegister(
   dependencies: Dependencies,
-  writer: Writer,
-  bytes: Buffer,
-  { dryRun, dateOrder, ...options }: ImportOptions,
+  actor: Actor,
+  { path, name }: Upload,
+  { dryRun, ...choices }: ImportChoices & { dryRun: boolean },
 ): Promise<ImportResult> {
-  const sheet = await readSheet(bytes);
-  const headers = distinctHeaders(sheet.header.cells);
-  const mapping = mappingFor(headers, options.mapping);
-  const { unitRows, hasAmbiguousDates, ...read } = readUnitRows(sheet, headers, mapping, dateOrder);
-  const columns = headers.map((header, position) => {
-    const cells = sheet.rows.slice(0, SAMPLE_ROWS).map((row) => row.cells[position]);
-    return { header, sample: cells.find(Boolean)?.slice(0, SAMPLE_CHARACTERS) ?? '' };
-  });
+  if (dryRun) return (await checkFile(dependencies, actor, path, choices)).preview;
 
-  return withWriteLock(dependencies, writer, async (context) => {
-    const planned = planImport(unitRows, await loadRegister(context.tx, writer.workspaceId));
-    const problems = sortBy([...read.problems, ...planned.problems], ['row']);
-    const imported = !dryRun && problems.length === 0;
-    const plan = dryRun || imported ? planned : { saves: [], changes: [], unchanged: 0 };
-    for (const saves of imported ? chunk(plan.saves, SAVES_PER_WRITE) : []) {
-      await saveRecords(context, saves);
-      await letRequestsRun();
-    }
-
-    const [updates, creations] = partition(plan.changes, ({ action }) => action === 'update');
-    const countNew = (type: string): number =>
-      plan.saves.filter((save) => save.type === type && !save.baseRevs).length;
-    return {
-      imported,
-      created: creations.length,
-      updated: updates.length,
-      unchanged: plan.unchanged,
-      newCustomers: countNew('customer'),
-      newSites: countNew('site'),
-      problems: problems.slice(0, LISTED_PROBLEMS),
-      problemCount: problems.length,
-      changes: [...updates, ...creations].slice(0, LISTED_CHANGES),
-      ...{ columns, mapping, hasAmbiguousDates },
-    };
-  });
+  const run = await inTurn(dependencies, actor, (context) => addRun(context, actor, name));
+  try {
+    const { preview, steps } = await checkFile(dependencies, actor, path, choices);
+    if (preview.problemCount > 0) return nothingSaved(preview);
+    const counts = pick(preview, Object.keys(NO_COUNTS) as (keyof ImportCounts)[]);
+    return await saveSteps(dependencies, run, steps, counts).then(
+      () => ({ ...preview, imported: true, importId: run.id }),
+      (error: unknown) => {
+        if (!(error instanceof RowRefused)) throw error;
+        const problems = [{ row: error.row, message: error.message }];
+        return { ...nothingSaved(preview), problems, problemCount: 1 };
+      },
+    );
+  } finally {
+    if (run.status !== 'imported') await giveUp(dependencies, run);
+  }
 }

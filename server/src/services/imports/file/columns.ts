@@ -4,7 +4,7 @@ import {
   type ColumnMapping,
   type RegisterField,
 } from '@emw/core/records/registerFile';
-import { invalid } from '../../errors';
+import { invalid } from '../../../errors';
 import { fold } from '@emw/core/utils/text';
 
 const OTHER_HEADERS: Partial<Record<RegisterField, string[]>> = {
@@ -19,6 +19,21 @@ const OTHER_HEADERS: Partial<Record<RegisterField, string[]>> = {
   serial: ['serial number', 'serial no', 's/n'],
   installedAt: ['install date', 'installation date', 'installed on', 'date installed'],
   warrantyEnd: ['warranty ends', 'warranty end date', 'warranty until', 'warranty expiry'],
+  customerEmail: ['client email', 'email', 'email address'],
+  customerPhone: ['client phone', 'customer telephone', 'phone', 'telephone'],
+  siteContact: ['contact on site', 'site contact name', 'contact', 'contact name'],
+  sitePhone: ['site telephone', 'site contact phone', 'contact phone'],
+  siteNotes: ['access notes', 'site access'],
+  warranty: ['warranty ref', 'warranty no', 'warranty number'],
+  warrantyStart: ['warranty starts', 'warranty start date', 'warranty from'],
+  contract: ['contract reference', 'contract ref', 'contract no', 'contract number'],
+  contractStart: ['contract starts', 'contract start date', 'contract from'],
+  contractEnd: ['contract ends', 'contract end date', 'contract until', 'contract expiry'],
+  checklist: ['template', 'service type'],
+  interval: ['service interval', 'frequency', 'service frequency'].concat(
+    ['days', 'weeks', 'months'].flatMap((unit) => [`interval ${unit}`, `interval in ${unit}`]),
+  ),
+  nextDue: ['next due date', 'next service', 'next service date', 'next service due', 'due date'],
 };
 
 const bare = (header: string): string => fold(header).replace(/[^\p{L}\p{N}]/gu, '');

@@ -2,11 +2,10 @@ import { date } from '@emw/core/records/fields';
 import type { DateOrder } from '@emw/core/records/registerFile';
 import { DateTime, Info } from 'luxon';
 import { fold } from '@emw/core/utils/text';
+import type { CellReading } from './cells';
 
-/** A cell's date, or why it has none; `problem` continues a sentence that quotes the cell. */
-export interface DateReading {
-  value?: string;
-  problem?: string;
+/** Its value is a day, or only a month (2019-03) or a year where the cell gives no more. */
+export interface DateReading extends CellReading {
   isAmbiguous?: true;
 }
 
@@ -26,6 +25,11 @@ const YEAR_FIRST = /^(\d{4})(?:[-/. ]+(\d\d?)[-/. ]+(\d\d?)|(\d\d)(\d\d))$/;
 const YEAR_LAST = /^(\d\d?)([-/. ]) ?(\d\d?)\2 ?(\d{4}|\d\d)$/;
 const DAY_THEN_NAME = /^(?<day>\d\d?)(?:st|nd|rd|th)?\W*(?<name>[a-z]+)\W*(?<year>\d{4}|\d\d)$/;
 const NAME_THEN_DAY = /^(?<name>[a-z]+)\W*(?<day>\d\d?)(?:st|nd|rd|th)?\W+(?<year>\d{4}|\d\d)$/;
+const YEAR_AND_MONTH = [
+  /^(?<year>\d{4})(?:[-/. ](?<month>\d\d?))?$/,
+  /^(?<month>\d\d?)[-/. ](?<year>\d{4})$/,
+  /^(?<name>[a-z]+)\W*(?<year>\d{4}|(?<=-)\d\d)$/,
+];
 const LAST_SHORT_YEAR_OF_THIS_CENTURY = 60;
 
 const dayPartOf = (cell: string): string =>
@@ -37,9 +41,19 @@ function realDate(year = '', month: unknown = '', day = ''): string | undefined 
   return date.safeParse(`${year.padStart(4, century)}-${twoDigits(month)}-${twoDigits(day)}`).data;
 }
 
+function monthOrYearOf(text: string): string | undefined {
+  const { year, month, name } =
+    YEAR_AND_MONTH.map((one) => one.exec(text)).find(Boolean)?.groups ?? {};
+  if (!year) return undefined;
+  if (!month && !name) return realDate(year, 1, '1')?.slice(0, 4);
+  return realDate(year, month ?? MONTHS.get(name ?? ''), '1')?.slice(0, 7);
+}
+
 /** What a cell means in each order. The two are equal unless it is numbers with the year last. */
 function meaningsOf(cell: string): Record<DateOrder, string | undefined> & { dotted?: boolean } {
   const text = dayPartOf(cell);
+  const partial = monthOrYearOf(text);
+  if (partial) return { 'day-first': partial, 'month-first': partial };
   const [, first, separator, second, lastYear] = YEAR_LAST.exec(text) ?? [];
   if (first) {
     return {
