@@ -94,7 +94,7 @@ export const createPackage = (
   { id, items, ...period }: InvoicePackageInput,
 ): Promise<InvoicePackage> =>
   withWriteLock(dependencies, actor, async (context) => {
-    const { tx, workspaceId } = context;
+    const { tx } = context;
     const [sent] = id ? await tx.select().from(invoicePackages).where(whichIs(actor, id)) : [];
     if (sent) return sent;
     const offered = (await workIn(tx, actor, period)).map(({ line }) => line);
