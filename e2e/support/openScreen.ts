@@ -12,8 +12,8 @@ async function isAtRest() {
   return !hasChanged && [...document.images].every(({ complete }) => complete);
 }
 
-/** Loads an address afresh, and waits until its screen has all its answers and has drawn them. */
-export async function openScreen(page: Page, address: string) {
+/** `act` calls `listen` once the requests that follow are its screen's own. */
+async function untilDrawn(page: Page, act: (listen: () => void) => Promise<unknown>) {
   const unanswered = new Set<Request>();
   let asked = 0;
   const begin = (request: Request) => {
@@ -22,11 +22,7 @@ export async function openScreen(page: Page, address: string) {
   };
   const end = (request: Request) => void unanswered.delete(request);
 
-  // Listening begins with the new page, whose first requests are for the code that draws a heading.
-  const listen = () =>
-    page.on('request', begin).on('requestfinished', end).on('requestfailed', end);
-  page.once('framenavigated', listen);
-  await page.goto(address);
+  await act(() => page.on('request', begin).on('requestfinished', end).on('requestfailed', end));
   await page.getByRole('heading', { level: 1 }).waitFor();
   async function stillAwaited() {
     const before = asked;
@@ -34,6 +30,20 @@ export async function openScreen(page: Page, address: string) {
     if (await page.getByText('Loading…').count()) return ['Loading…'];
     return (await page.evaluate(isAtRest)) && asked === before ? [] : ['drawing'];
   }
-  await expect.poll(stillAwaited, { message: address, intervals: [25] }).toEqual([]);
+  await expect.poll(stillAwaited, { message: page.url(), intervals: [25] }).toEqual([]);
   page.off('request', begin).off('requestfinished', end).off('requestfailed', end);
 }
+
+/** Loads an address afresh, and waits until its screen has all its answers and has drawn them. */
+export const openScreen = (page: Page, address: string) =>
+  untilDrawn(page, (listen) => {
+    // Listening begins with the new page, whose first requests are for the code that draws a heading.
+    page.once('framenavigated', listen);
+    return page.goto(address);
+  });
+
+export const resizeScreen = (page: Page, viewport: { width: number; height: number }) =>
+  untilDrawn(page, (listen) => {
+    listen();
+    return page.setViewportSize(viewport);
+  });
