@@ -45,7 +45,7 @@ export const textbox = (page: Page, name: string) =>
 /** Goes to a unit, "The job" or "Wrap up", at any width. */
 export async function openStep(page: Page, name: string) {
   await page.getByRole('button', { name: /All steps$/ }).click();
-  await page.getByRole('dialog').getByRole('button').filter({ hasText: name }).click();
+  await page.getByRole('dialog').getByRole('button').filter({ hasText: name }).first().click();
 }
 
 export const expectSaved = (page: Page) =>

@@ -19,7 +19,7 @@ export const MANUAL: Article[] = [
       {
         title: 'The work',
         paragraphs: [
-          'A request is a job at one site, for any of its units. It takes one or more visits. A visit has a technician, a time, and a template with the checks and readings to record for each unit.',
+          'A request is a job at one site, for any of its units. It takes one or more visits. A visit has a technician and any helpers, a time, and for each unit its checklists: the checks and readings to record.',
           'Completing a visit issues its report, which the customer can sign. The office closes the request when nothing is left open.',
         ],
       },
@@ -84,6 +84,19 @@ export const MANUAL: Article[] = [
         paragraphs: [
           '“The job” shows the site and its contact. Each unit then has a step with its checks and readings, and “Wrap up” takes findings, work done, photos and times. Every change is saved on the device as you make it.',
           'A reading shows its unit of measure and its previous value. A value outside the normal range is marked, but still accepted. Choose “Not measured” when you could not take it: a blank never counts as zero or as a pass.',
+        ],
+      },
+      {
+        title: 'Each unit’s checklists',
+        paragraphs: [
+          'A unit gets the visit’s template, which starts as the short “Call-out”, unless it has checklists of its own. The office gives those with “Add a checklist” when it plans the visit. On site, open the unit and choose “Checklists”.',
+          'If you cannot work on a planned unit, choose “Not serviced” and say why. The report prints the reason, and the unit’s maintenance stays due.',
+        ],
+      },
+      {
+        title: 'Working in twos',
+        paragraphs: [
+          'The office names “Helpers” when it plans a visit. Each has it in their day, and fills in the same form from their own phone. Share out the units, and sync every phone before one of you completes it. One report then names you all.',
         ],
       },
       {

@@ -12,7 +12,7 @@ export const PROCEDURES: Article[] = [
         steps: [
           'Open the customer and the site. For new ones, choose “Add customer”, “Add site” and “Add unit”.',
           'On the site or the unit, choose “New request”. Give it a title and save it.',
-          'Choose “Plan visit”, then the technician, the time and the template.',
+          'Choose “Plan visit”, then the technician, the time and the template. Add any helpers, other checklists and “Instructions”.',
           'Choose “Save visit”. It appears in the technician’s day at their next sync.',
         ],
       },
@@ -42,9 +42,9 @@ export const PROCEDURES: Article[] = [
       {
         title: 'On site',
         steps: [
-          'Open the visit, and answer the checks and readings of each unit.',
+          'Open the visit, read any “Instructions from the office”, and answer the checks and readings of each unit.',
           'Under “Wrap up”, add findings, work done and photos.',
-          'Choose “Complete”. Look over anything unanswered, confirm the times and choose “Preview report”.',
+          'Choose “Complete” and answer “What comes next?”. Look over anything unanswered, confirm who did the work and the times, and choose “Preview report”.',
           'Let the customer read it, print their name and sign. If they refuse or nobody is there, choose that outcome instead.',
           'Choose “Generate PDF”.',
         ],

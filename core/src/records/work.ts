@@ -1,6 +1,6 @@
 import { defineRecord } from './define';
 import * as field from './fields';
-import { optional, required, withDefault } from './fields';
+import { optional, removable, required, withDefault } from './fields';
 
 export const PRIORITY_NAMES = { low: 'Low', normal: 'Normal', high: 'High' };
 export const REQUEST_STATUS_NAMES = {
@@ -65,7 +65,8 @@ export const visit = defineRecord({
     // Empty until the visit is completed.
     workedBy: withDefault('Who did the work', field.ids, []),
     nextStep: optional('What comes next', field.choice(NEXT_STEP_NAMES)),
-    nextNote: optional('Note on what comes next', field.notes),
+    // Saved as it is typed, so it is kept exactly as typed.
+    nextNote: removable('Note on what comes next', field.prose),
     // A visit is cancelled exactly when it has a reason.
     cancelReason: optional('Reason for cancelling', field.lines),
   },

@@ -2,9 +2,11 @@ import { groupBy } from 'es-toolkit/array';
 import { isPlainObject } from 'es-toolkit/predicate';
 import type { FieldKind } from '../records/fields';
 import { definitionOf, fieldMetaOf, type RecordType } from '../records/registry';
+import { isIdList, listAfter, listEditBetween } from '../records/lists';
 import { idsIn } from '../records/relations';
 import type { FieldSubject } from '../records/stored';
 import { answerText } from '../report/wording';
+import { sortedByName } from '../utils/text';
 import { partialDateText } from '../utils/partialDate';
 
 interface RecordField {
@@ -41,7 +43,8 @@ function namesOf(type: string, ids: string[], wording: ValueWording): string {
 
 /** Units that have the same are named together. */
 function namesByUnit(type: string, lists: Record<string, string[]>, wording: ValueWording): string {
-  const alike = groupBy(Object.keys(lists), (unitId) => namesOf(type, lists[unitId]!, wording));
+  const inOrder = sortedByName(Object.keys(lists), (id) => namesOf('equipment', [id], wording));
+  const alike = groupBy(inOrder, (unitId) => namesOf(type, lists[unitId]!, wording));
   return Object.entries(alike)
     .map(([names, unitIds]) => `${namesOf('equipment', unitIds, wording)}: ${names}`)
     .join('\n');
@@ -66,4 +69,23 @@ export function valueText(valued: ValuedField, value: unknown, wording: ValueWor
   if (kind === 'date' || kind === 'instant') return wording[kind](text);
   if (kind === 'partialDate') return partialDateText(text, wording.date);
   return choices?.[text] ?? text;
+}
+
+/** What an edit did to a list, which two long lists side by side would hide. Null for any other edit. */
+export function listEditText(
+  valued: ValuedField,
+  before: unknown,
+  after: unknown,
+  wording: ValueWording,
+): string | null {
+  const { recordType, field } = valued;
+  if (!isIdList(recordType, field, before) || !isIdList(recordType, field, after)) return null;
+  const { added, removed } = listEditBetween(before, after);
+  const lines = Object.entries({ Added: added, 'Taken off': removed })
+    .filter(([, members]) => members.length > 0)
+    .map(([deed, members]) => {
+      const list = listAfter(Array.isArray(after) ? [] : {}, { added: members, removed: [] });
+      return `${deed}\n${valueText(valued, list, wording)}`;
+    });
+  return lines.join('\n') || null;
 }

@@ -1,6 +1,8 @@
 import { NOT_SERVICED } from '@emw/core/records/checklists';
+import { rescueLayoutOf } from '@emw/core/sync/device/rescue';
+import { recordNameOf } from '@emw/core/records/subjects';
 import { answerCountOf, downloadedVisitOf } from '@emw/core/sync/device/visits';
-import { valueText } from '@emw/core/sync/valueText';
+import { listEditText } from '@emw/core/sync/valueText';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { openTestDevice } from '../support/device';
@@ -83,7 +85,9 @@ describe("a unit's own checklists", () => {
     expect(lines.map(({ subject }) => subject.label)).toContain('Pressure');
     const line = lines.find(({ field }) => field === 'unitTemplates');
     const wording = { nameOf: (_type, id) => line.subject.names[id] };
-    expect(valueText(line, line.newValue, wording)).toMatch(/^Freezer \d, Freezer \d: Wiring$/);
+    expect(listEditText(line, line.oldValue, line.newValue, wording)).toBe(
+      'Added\nFreezer 1, Freezer 2: Wiring\nTaken off\nFreezer 1: Leak check',
+    );
   });
 
   test('a technician takes off one that they chose, sent or not, and no planned one', async () => {
@@ -168,4 +172,24 @@ test("a unit added on site joins its request's units, unless it is taken back", 
   await phone.sync();
   await requestedAfter([a, b]);
   expect(await requestedAfter([a])).toEqual([a, b]);
+});
+
+test('"Save a copy" names checklists, their answers, reasons and what comes next', async () => {
+  const { a, b, visit, scope, entryId, phone, choose } = await scene();
+  await choose({ [a]: [leaks.id, wiring.id] });
+  await phone.type(entryId(wiring.items[0], a), 'fail');
+  await phone.type(entryId(NOT_SERVICED, b), 'Room locked');
+  await phone.write(scope, 'visit', { nextStep: 'quote', nextNote: 'New ' }, visit.id);
+  const nameOf = (type, id) => recordNameOf(phone.engine.view.find, type, id);
+  const author = { firm: 'Polar', member: 'Tess', savedAt: visit.startAt };
+  const { blocks } = rescueLayoutOf(phone.engine, [scope], author, { nameOf, instant: String });
+  const { rows } = blocks.find(({ kind }) => kind === 'answers');
+  expect(rows.map(({ label, note, result }) => [label, note, result])).toEqual([
+    ['Earth sound', 'Freezer 1', 'Fail'],
+    ['Not serviced', 'Freezer 2', 'Room locked'],
+    ['Visit: Checklists', null, 'Freezer 1: Leak check, Wiring'],
+    ['Visit: What comes next', null, 'A quote'],
+    // Trimming it would make the next keystroke replace a value that was never shown.
+    ['Visit: Note on what comes next', null, 'New '],
+  ]);
 });

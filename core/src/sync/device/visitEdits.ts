@@ -7,6 +7,7 @@ import {
 } from '../../records/checklists';
 import type { Editable } from '../../records/registry';
 import type { CopiedValues } from '../../records/stored';
+import { sortedByName } from '../../utils/text';
 import { visitScope } from '../scopes';
 import type { DeviceView, Edit } from './types';
 import type { DownloadedVisit } from './visits';
@@ -14,9 +15,12 @@ import type { DownloadedVisit } from './visits';
 export type ChecklistChoice = CopiedValues<'templateVersion'> & { id: string };
 
 export const currentTemplatesOf = (view: DeviceView): ChecklistChoice[] =>
-  view
-    .all('templateVersion')
-    .flatMap(({ id, values }) => (values.current ? { ...values, id } : []));
+  sortedByName(
+    view
+      .all('templateVersion')
+      .flatMap(({ id, values }) => (values.current ? { ...values, id } : [])),
+    ({ name }) => name,
+  );
 
 /** One version of each template for a unit, and any other that it has. Without a unit, for a new one. */
 export function checklistChoicesOf(

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { HistoryLine } from '@emw/core/records/stored';
 import { joined } from '@emw/core/utils/text';
-import { valueText } from '@emw/core/sync/valueText';
+import { listEditText, valueText } from '@emw/core/sync/valueText';
 import { sameValue } from '@emw/core/utils/sameValue';
 import { Badge, type BadgeProps } from '@/components/ui/Badge';
 import { ListRow } from '@/components/ui/ListRow';
@@ -27,10 +27,11 @@ function whenOf({ editedAt, receivedAt }: HistoryLine): string {
 export function HistoryRow({ line }: { line: HistoryLine }): ReactElement {
   const { subject, outcome, oldValue, newValue, memberName, isChoice } = line;
   const badge = OUTCOMES[outcome];
+  const edit = outcome === 'applied' && listEditText(line, oldValue, newValue, DEVICE_WORDING);
   return (
     <ListRow title={subject.label} subtitle={subject.unitName}>
-      <Text selectable>{valueText(line, newValue, DEVICE_WORDING)}</Text>
-      {outcome === 'applied' && oldValue !== null && !sameValue(oldValue, newValue) && (
+      <Text selectable>{edit || valueText(line, newValue, DEVICE_WORDING)}</Text>
+      {outcome === 'applied' && !edit && oldValue !== null && !sameValue(oldValue, newValue) && (
         <Text selectable variant="small" color="muted">
           Was: {valueText(line, oldValue, DEVICE_WORDING)}
         </Text>

@@ -4,12 +4,13 @@ import { versionChoicesOf, versionIdsOn, type VersionsByUnit } from '@emw/core/r
 import { unitNameOf } from '@emw/core/records/names';
 import { choicesAmong, withChecklistOn } from '@emw/core/rules/checklistPlanning';
 import { sameValue } from '@emw/core/utils/sameValue';
+import { joined } from '@emw/core/utils/text';
 import { UNITS_A_PAGE } from '@/components/kit/equipment/FormUnits';
-import { unitDetailOf } from '@/components/kit/equipment/unitListing';
 import { MultiSelect } from '@/components/kit/form/FormMultiSelect';
 import { useField } from '@/components/kit/form/useField';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
 import { Button } from '@/components/ui/Button';
+import { ChipChoice } from '@/components/ui/Choice';
 import { FieldFrame } from '@/components/ui/FieldFrame';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
@@ -37,6 +38,7 @@ export function UnitChecklistsField(props: UnitChecklistsFieldProps): ReactEleme
   });
   const chosenIds: string[] = equipmentIds ?? [];
   const [open, setOpen] = useState<VisitTemplate | 'choosing' | null>(null);
+  const [keepsTemplate, setKeepsTemplate] = useState(false);
   const versions = versionChoicesOf<VisitTemplate>(had, useCurrentTemplates().data ?? []);
   const units = (useRecords('equipment', { siteId, limit: UNITS_A_PAGE }).data ?? []).filter(
     ({ id }) => chosenIds.includes(id),
@@ -46,7 +48,7 @@ export function UnitChecklistsField(props: UnitChecklistsFieldProps): ReactEleme
   useEffect(() => {
     if (!sameValue(kept, unitTemplates)) onChange(kept);
   });
-  if (units.length === 0) return null;
+  if (units.length === 0 || !templateVersionId) return null;
 
   const plan = { templateVersionId, unitTemplates };
   const unitsWith = (id: string) =>
@@ -54,6 +56,7 @@ export function UnitChecklistsField(props: UnitChecklistsFieldProps): ReactEleme
   const used = versions.filter(({ id }) => unitsWith(id).length > 0);
   const unused = versions.filter((version) => !used.includes(version));
   const unitIds = units.map(({ id }) => id);
+  const nameOf = (versionId: string) => versions.find(({ id }) => id === versionId)?.name;
   const close = (): void => setOpen(null);
   return (
     <FieldFrame {...frame} hint="A unit without a checklist of its own gets the template.">
@@ -88,15 +91,28 @@ export function UnitChecklistsField(props: UnitChecklistsFieldProps): ReactEleme
           onClose={close}
           footer={<Button label="Done" size="large" onPress={close} />}
         >
+          {open.id !== templateVersionId && (
+            <ChipChoice
+              label="For the units that you tick next"
+              options={[
+                { value: false, label: `In place of ${nameOf(templateVersionId)}` },
+                { value: true, label: `As well as ${nameOf(templateVersionId)}` },
+              ]}
+              value={keepsTemplate}
+              onChange={setKeepsTemplate}
+            />
+          )}
           <MultiSelect
             label="Units with this checklist"
             options={units.map((unit) => ({
               value: unit.id,
               label: unitNameOf(unit),
-              detail: unitDetailOf(unit),
+              detail: joined([unit.location, versionIdsOn(plan, unit.id).map(nameOf).join(', ')]),
             }))}
             value={unitsWith(open.id).map(({ id }) => id)}
-            onChange={(ticked) => onChange(withChecklistOn(plan, open.id, unitIds, ticked))}
+            onChange={(ticked) =>
+              onChange(withChecklistOn(plan, open.id, unitIds, ticked, keepsTemplate))
+            }
           />
           {open.id === templateVersionId && (
             <Text variant="small" color="muted">

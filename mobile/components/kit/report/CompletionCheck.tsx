@@ -31,6 +31,7 @@ import { instantOf, wallClockOf } from '@/lib/wallClock';
 import { device, useDevice } from '@/stores/device';
 import { OpenItems } from './OpenItems';
 import { TimeWorked } from './TimeWorked';
+import { UnsyncedCrew } from './UnsyncedCrew';
 import { WhatComesNext } from './WhatComesNext';
 import { NOBODY_WORKED, WhoWorked } from './WhoWorked';
 
@@ -150,10 +151,13 @@ export function CompletionCheck({ downloaded, onConfirmed }: CompletionCheckProp
       {failure ? (
         <Banner tone="danger" title="The report could not be made" message={failure} />
       ) : null}
-      <OpenItems downloaded={downloaded} unparsed={unparsed} />
       <VisitFormContext value={form}>
         <WhatComesNext />
       </VisitFormContext>
+      <UnsyncedCrew
+        others={workedBy.filter((id) => id !== author.memberId && crewOf(visit).length > 1)}
+      />
+      <OpenItems downloaded={downloaded} unparsed={unparsed} />
       <WhoWorked
         likelyIds={[...crewOf(visit), ...likeliest, author.memberId ?? '']}
         value={workedBy}

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { requestReferenceOf } from '@emw/core/records/names';
 import { joined } from '@emw/core/utils/text';
+import { peopleOf } from '@emw/core/rules/crew';
 import { placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import { agreedWorkTextOf } from '@emw/core/rules/requestState';
 import { deviceVisitStatusOf } from '@emw/core/sync/device/visits';
@@ -43,8 +44,13 @@ function ReportedPhotos({ requestId }: { requestId: string }): ReactElement {
 /** The job at a glance: where, when, whom to call, and what was reported. */
 export function JobFacts(): ReactElement {
   const { id, visit, request, site, siteId, customer } = useVisitForm().downloaded;
-  const { technicianId, startAt, endAt } = placeInCalendarOf(visit);
-  const technician = useDevice(({ view }) => view.get('member', technicianId)?.values.name);
+  const { startAt, endAt } = placeInCalendarOf(visit);
+  const people = useDevice(({ view }) =>
+    joined(
+      peopleOf(visit).map((memberId) => view.get('member', memberId)?.values.name),
+      ', ',
+    ),
+  );
   const status = useDevice((engine) => deviceVisitStatusOf(engine, id));
   const writeLock = useWriteLock();
   const [editingNotes, setEditingNotes] = useState(false);
@@ -63,7 +69,7 @@ export function JobFacts(): ReactElement {
         {joined([customer.name, site.name])}
       </Text>
       <IconLine icon={ClockIcon}>{formatSlot(startAt, endAt)}</IconLine>
-      <IconLine icon={UserIcon}>{joined([technician, reference])}</IconLine>
+      <IconLine icon={UserIcon}>{joined([people, reference])}</IconLine>
       {site.addressText && <SiteAddress address={site.addressText} />}
       {contact && <CallButton {...contact} />}
       <Facts

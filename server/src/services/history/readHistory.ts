@@ -3,7 +3,7 @@ import { canRead } from '@emw/core/records/permissions';
 import { RECORD_TYPES } from '@emw/core/records/registry';
 import { visitIdOf } from '@emw/core/records/relations';
 import type { HistoryLine } from '@emw/core/records/stored';
-import { eq, inArray, isNotNull, ne, or } from 'drizzle-orm';
+import { eq, inArray, isNotNull, ne, or, sql } from 'drizzle-orm';
 import type { Db } from '../../database/db';
 import { pageQuery, readPage, type Page } from '../../database/paging';
 import { forbidden, invalid, notFound } from '../../errors';
@@ -42,6 +42,8 @@ export async function readHistory(
     eq(history.workspaceId, actor.workspaceId),
     eq(history.subjectId, subject.id),
     or(ne(history.outcome, 'unchanged'), isNotNull(history.conflictId)),
+    // A form sends a new record's empty lists too.
+    sql`(coalesce(${history.oldValue}, 'null'), coalesce(${history.newValue}, 'null')) not in (('null', '[]'), ('null', '{}'))`,
     inArray(history.recordType, readable),
     recordId ? eq(history.recordId, recordId) : undefined,
     field ? eq(history.field, field) : undefined,
