@@ -19,12 +19,12 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
   firm,
 }) => {
   const job = await planJob(firm);
-  await completeVisit(firm.technician, job, '2025-03-10T09:00:00Z', 90);
   await firm.office.post('/parts', {
     requestId: job.request.id,
     name: 'Fan motor',
     status: 'received',
   });
+  await completeVisit(firm.technician, job, '2025-03-10T09:00:00Z', 90);
   const manual = await attachDocument(firm.office, job.units[0].id, 'Purchase invoice');
   const open = (name: string) => page.getByRole('link', { name, exact: true }).click();
   const field = (name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
