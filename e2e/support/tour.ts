@@ -52,7 +52,7 @@ export async function screensOfDemo(api: ApiClient): Promise<Record<string, stri
     'unit-form': `/equipment/${unit.id}/edit`,
     units: '/equipment',
     'units-filtered': `/equipment?customerId=${site.customerId}&cover=any`,
-    removed: '/removed?kind=equipment',
+    removed: '/removed',
     plans: '/maintenance-plans',
     'plan-form': `/maintenance-plans/new?siteId=${site.id}&unitId=${unit.id}`,
     search: '/search?q=cold',

@@ -59,6 +59,15 @@ test('a removed record leaves every list with what belongs to it, and comes back
   expect(await counts()).toEqual([1, 1, 2, 1, 1, 1, 1]);
 });
 
+test("a new visit takes its request's units, but not a removed one", async () => {
+  const { units, planVisit, setRemoved } = await firmWithWork();
+  await setRemoved(`/equipment/${units[0].id}`, true);
+  expect((await planVisit()).visit.equipmentIds).toEqual([units[1].id]);
+  await expect(planVisit({ equipmentIds: [units[0].id] })).rejects.toThrow(
+    'Freezer 1. Leave it out',
+  );
+});
+
 test('a removed part no longer holds its request up', async () => {
   const { office, request, part, setRemoved } = await firmWithWork();
   const status = async () => (await office.get(`/requests/${request.id}`)).status;

@@ -51,7 +51,8 @@ export const removedRecordText = ({ type, name }: RemovedRecord): string =>
   `the ${definitionOf(type).label.toLowerCase()} ${name}`;
 
 export interface OpenWorkItem {
-  type: 'request' | 'visit' | 'maintenancePlan';
+  /** A unit or a site is listed for its open follow-up. */
+  type: 'request' | 'visit' | 'maintenancePlan' | 'equipment' | 'site';
   id: string;
   title: string;
   /** A request's reference, a visit's technician or a plan's unit. */

@@ -142,6 +142,8 @@ export async function seedRegister(firm: DemoFirm): Promise<DemoRegister> {
       if (sample.customer === customer.name) sites[key] = await addSite(firm, customerId, sample);
     }
   }
+  const mistake = await firm.add('customer', { name: 'Greenfield Grocers Ltd' });
+  await firm.change('customer', mistake, { removed: true });
   const { db, now } = firm.dependencies;
   const { workspaceId } = firm.people.owner;
   const leakCheck = await publishTemplate(db, workspaceId, LEAK_CHECK, now());

@@ -5,6 +5,17 @@ import { sceneOn } from './scene';
 
 const server = await serverForFile();
 
+test('an open follow-up is named before its unit goes', async () => {
+  const { job, phone, check, visitId, list } = await sceneOn(server);
+  await phone.type(check, 'fail');
+  await phone.issueReport(visitId);
+  await phone.sync();
+  expect(await list(`/sites/${job.site.id}/open-work`)).toMatchObject([
+    { type: 'request' },
+    { type: 'equipment', title: 'Freezer 1' },
+  ]);
+});
+
 test.each([
   ['customers', 'customer', 'the customer Harbour Foods'],
   ['sites', 'site', 'the site Dock Street'],

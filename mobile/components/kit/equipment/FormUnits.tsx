@@ -6,17 +6,20 @@ import { joined } from '@emw/core/utils/text';
 import { FormMultiSelect } from '@/components/kit/form/FormMultiSelect';
 import type { FieldProps } from '@/components/kit/form/useField';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
-import { useRecords } from '@/lib/api/records';
+import type { RemoteList } from '@/lib/api/queries';
+import { useRecords, type Labelled } from '@/lib/api/records';
 import { unitDetailOf } from './unitListing';
 
-export const UNITS_A_PAGE = 200;
+/** Whatever else reads a site's units with this shares the pages that `FormUnits` loads. */
+export const useSiteUnits = (siteId: string): RemoteList<Labelled<'equipment'>> =>
+  useRecords('equipment', { siteId, removed: 'any', limit: 200 });
 
 /** Any of a site's units. Retired and removed ones are offered only where they are already chosen. */
 export function FormUnits<Schema extends z.ZodObject>({
   siteId,
   ...field
 }: FieldProps<Schema> & { siteId: string }): ReactElement {
-  const units = useRecords('equipment', { siteId, removed: 'any', limit: UNITS_A_PAGE });
+  const units = useSiteUnits(siteId);
   const { loadMore, fetching, offline, problem } = units;
   useEffect(() => {
     if (!fetching && !offline && !problem) loadMore?.();

@@ -5,7 +5,7 @@ import { unitNameOf } from '@emw/core/records/names';
 import { choicesAmong, withChecklistOn } from '@emw/core/rules/checklistPlanning';
 import { sameValue } from '@emw/core/utils/sameValue';
 import { joined } from '@emw/core/utils/text';
-import { UNITS_A_PAGE } from '@/components/kit/equipment/FormUnits';
+import { useSiteUnits } from '@/components/kit/equipment/FormUnits';
 import { MultiSelect } from '@/components/kit/form/FormMultiSelect';
 import { useField } from '@/components/kit/form/useField';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
@@ -16,7 +16,7 @@ import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { ListChecksIcon, PlusIcon } from '@/constants/icons';
-import { useRecords, type VisitTemplate } from '@/lib/api/records';
+import type { VisitTemplate } from '@/lib/api/records';
 import { formatNames } from '@/lib/format';
 import { useCurrentTemplates } from './PlanFields';
 
@@ -40,9 +40,7 @@ export function UnitChecklistsField(props: UnitChecklistsFieldProps): ReactEleme
   const [open, setOpen] = useState<VisitTemplate | 'choosing' | null>(null);
   const [keepsTemplate, setKeepsTemplate] = useState(false);
   const versions = versionChoicesOf<VisitTemplate>(had, useCurrentTemplates().data ?? []);
-  const units = (useRecords('equipment', { siteId, limit: UNITS_A_PAGE }).data ?? []).filter(
-    ({ id }) => chosenIds.includes(id),
-  );
+  const units = (useSiteUnits(siteId).data ?? []).filter(({ id }) => chosenIds.includes(id));
 
   const kept = choicesAmong(chosenIds, unitTemplates, form.origin.values.unitTemplates ?? {});
   useEffect(() => {

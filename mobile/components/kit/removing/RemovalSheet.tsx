@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import type { OpenWork, OpenWorkItem } from '@emw/core/records/removal';
 import { joined } from '@emw/core/utils/text';
@@ -8,8 +9,14 @@ import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { CalendarClockIcon, ClipboardListIcon, RepeatIcon } from '@/constants/icons';
+import {
+  CalendarClockIcon,
+  ClipboardListIcon,
+  RepeatIcon,
+  TriangleAlertIcon,
+} from '@/constants/icons';
 import { useRemote, type Params } from '@/lib/api/queries';
+import { pathOf } from '@/lib/api/records';
 import { formatCount, formatDateTime } from '@/lib/format';
 import type { RemovableKind } from './removable';
 
@@ -17,15 +24,17 @@ const KINDS = {
   visit: { icon: CalendarClockIcon, label: 'Visit' },
   request: { icon: ClipboardListIcon, label: 'Request' },
   maintenancePlan: { icon: RepeatIcon, label: 'Plan' },
+  equipment: { icon: TriangleAlertIcon, label: 'Open follow-up' },
+  site: { icon: TriangleAlertIcon, label: 'Open follow-up' },
 };
 
 const WITH_A_PLACE =
-  'Its requests leave the queue. Its visits stay in the planner and in My day until you cancel them.';
+  'Its requests and follow-ups leave the queue. Its visits stay in the planner and in My day until you cancel them.';
 const WHAT_BECOMES_OF_WORK: Record<RemovableKind, string> = {
   customer: WITH_A_PLACE,
   site: WITH_A_PLACE,
   equipment:
-    'These stay as they are. The planner marks the visits, so that you can change or cancel them.',
+    'Requests and visits stay, and the planner marks the visits for you to change. Follow-ups leave the queue.',
   maintenancePlan: 'This request stays until you cancel it.',
   template: 'These plans go on with this template until you give them another.',
   part: '',
@@ -42,7 +51,13 @@ function leavingText({ sites, units, plans }: OpenWork['leaving']): string {
 const lineOf = ({ type, detail, at }: OpenWorkItem): string =>
   joined([KINDS[type].label, detail, at && formatDateTime(at)]);
 
-function Consequences({ type, work }: { type: RemovableKind; work: OpenWork }): ReactElement {
+interface ConsequencesProps {
+  type: RemovableKind;
+  work: OpenWork;
+  onOpen: (item: OpenWorkItem) => void;
+}
+
+function Consequences({ type, work, onOpen }: ConsequencesProps): ReactElement {
   const { items, total } = work;
   const leaving = leavingText(work.leaving);
   return (
@@ -57,6 +72,7 @@ function Consequences({ type, work }: { type: RemovableKind; work: OpenWork }): 
                 icon={KINDS[item.type].icon}
                 title={item.title}
                 subtitle={lineOf(item)}
+                onPress={() => onOpen(item)}
               />
             ))}
             {total > items.length && (
@@ -90,6 +106,10 @@ export function RemovalSheet({
 }: RemovalSheetProps): ReactElement {
   const work = useRemote<OpenWork>(openWork?.path ?? null, openWork?.params);
   const { busy, blockedReason, run } = useChange();
+  function open(item: OpenWorkItem): void {
+    onClose();
+    router.push(pathOf(item.type, item.id));
+  }
   return (
     <Sheet
       visible
@@ -112,7 +132,7 @@ export function RemovalSheet({
     >
       {openWork && (
         <RemoteView remote={work}>
-          {(found) => <Consequences type={type} work={found} />}
+          {(found) => <Consequences type={type} work={found} onOpen={open} />}
         </RemoteView>
       )}
       <Text color="muted">

@@ -75,7 +75,7 @@ export function PartsSection({ unit }: { unit?: VisitUnit }): ReactElement {
   const parts = useDevice(({ view }) =>
     view
       .where('part', 'requestId', downloaded.visit.requestId)
-      .filter((p) => belongsTo(unit, p.values)),
+      .filter(({ values }) => !values.removed && belongsTo(unit, values)),
   );
   const isEditable = ({ values }: ShownRecord<'part'>): boolean =>
     !locked && !fieldRefusalOf(author, 'part', values, 'name');

@@ -38,7 +38,7 @@ export function CoverageBadges({ unitId }: { unitId: string }): ReactElement {
   const ended = lastEndedCoverage(terms, day);
   const endedText = ended && `${COVERAGE_NAMES[ended.kind]} ended ${formatDate(ended.endsAt)}`;
   return (
-    <Row wrap gap="xs">
+    <Row wrap gap="xs" style={styles.badges}>
       {inForce.map(({ id, kind, endsAt }) => (
         <Badge
           key={id}
@@ -130,5 +130,7 @@ export function UnitFacts({ unit }: { unit: VisitUnit }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  // Inside another row, it would otherwise be as wide as all its badges.
+  badges: { maxWidth: '100%' },
   summary: { minHeight: sizes.target, flexDirection: 'row', alignItems: 'center' },
 });

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
+import { removedAmongOwners, removedRecordText } from '@emw/core/records/removal';
 import { peopleOf } from '@emw/core/rules/crew';
 import { isFinished, placeInCalendarOf } from '@emw/core/rules/finishedVisits';
 import { ReportBanner } from '@/components/kit/report/ReportBanner';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { BanIcon, GitMergeIcon, UserIcon } from '@/constants/icons';
+import { BanIcon, GitMergeIcon, TrashIcon, UserIcon } from '@/constants/icons';
 import { formatCount } from '@/lib/format';
 import { useDevice } from '@/stores/device';
 import { useRole, useSession } from '@/stores/session';
@@ -31,6 +32,13 @@ export function VisitNotices(): ReactElement {
     hasWorkedOnIt: engine.downloaded(scope)?.firstEditAt !== undefined,
     gone: engine.downloaded(scope)?.gone,
   }));
+  const removed = useDevice(({ view }) => {
+    const site = removedAmongOwners(view.find, 'site', downloaded.siteId);
+    const units = downloaded.units.flatMap(
+      ({ id }) => removedAmongOwners(view.find, 'equipment', id) ?? [],
+    );
+    return (site ? [site] : units).map(removedRecordText).join(', ');
+  });
   const stillOpen = locked ? '' : 'You can still record work, and the office will see it.';
 
   return (
@@ -50,6 +58,14 @@ export function VisitNotices(): ReactElement {
           icon={BanIcon}
           title="This visit was cancelled"
           message={`${cancelReason}\n${finished ? WORK_IS_KEPT : stillOpen}`.trim()}
+        />
+      )}
+      {removed !== '' && (
+        <Banner
+          tone="warning"
+          icon={TrashIcon}
+          title="Removed from the register"
+          message={`The office removed ${removed}. ${stillOpen}`.trim()}
         />
       )}
       {!isMine && !locked && (role === 'technician' || hasWorkedOnIt) && (

@@ -33,7 +33,9 @@ export async function refuseRemovedTargets(
     const removed = isRecordType(recordType) && removedAmongOwners(rows.find, recordType, recordId);
     const isRemovedTemplate = recordType === 'template' && rows.get('template', recordId)?.removed;
     const what = removed ? removedRecordText(removed) : isRemovedTemplate && 'this template';
-    if (what)
-      write.refuse('removed', `The office has removed ${what}. It must be put back first.`, field);
+    const remedy = Array.isArray(write.values[field])
+      ? 'Leave it out.'
+      : 'It must be put back first.';
+    if (what) write.refuse('removed', `The office has removed ${what}. ${remedy}`, field);
   }
 }

@@ -8,6 +8,7 @@ import type { RowCache } from '../../base/records/rowCache';
 import { tableOf, type Row } from '../../base/records/tables';
 import { isAnyOf } from '../../database/bulk';
 import { notFound } from '../../errors';
+import { followUps } from '../../models/followUps';
 import { maintenancePlans } from '../../models/maintenance';
 import { equipment, sites } from '../../models/register';
 import { isNotClosed, requests, visitIsFinished, visits } from '../../models/work';
@@ -18,7 +19,7 @@ type Listed = OpenWorkItem['type'];
 
 async function idsWhere(
   rows: RowCache,
-  type: 'site' | 'equipment' | Listed,
+  type: Listed,
   where?: SQL,
   order?: PgColumn,
 ): Promise<string[]> {
@@ -33,6 +34,7 @@ async function idsWhere(
 
 function itemOf(rows: RowCache, type: Listed, id: string): OpenWorkItem {
   const item = { type, id, title: recordNameOf(rows.find, type, id) ?? '' };
+  if (type === 'equipment' || type === 'site') return { ...item, detail: '' };
   const row = rows.get(type, id);
   if (type === 'request')
     return { ...item, detail: requestReferenceOf((row as Row<'request'>).number) };
@@ -58,7 +60,7 @@ async function named(
   };
 }
 
-/** The unfinished visits and open requests at these sites or on these units. */
+/** The unfinished visits, open requests and open follow-ups at these sites or on these units. */
 export async function openWorkOf(
   rows: RowCache,
   { siteIds = [], unitIds = [] }: { siteIds?: string[]; unitIds?: string[] },
@@ -79,9 +81,24 @@ export async function openWorkOf(
     'maintenancePlan',
     isAnyOf(maintenancePlans.equipmentId, [...units, ...unitIds]),
   );
+  const faults = await rows.db
+    .select({ id: followUps.ownerId, unitId: followUps.equipmentId })
+    .from(followUps)
+    .where(
+      and(
+        eq(followUps.workspaceId, rows.workspaceId),
+        eq(followUps.status, 'open'),
+        isAnyOf(followUps.ownerId, [...siteIds, ...units, ...unitIds]),
+      ),
+    )
+    .orderBy(followUps.ordinal);
+  const faulty = {
+    equipment: faults.flatMap(({ unitId }) => unitId ?? []),
+    site: faults.flatMap(({ id, unitId }) => (unitId ? [] : id)),
+  };
   return {
     leaving: { sites: 0, units: units.length, plans: plans.length },
-    ...(await named(rows, { visit, request })),
+    ...(await named(rows, { visit, request, ...faulty })),
   };
 }
 

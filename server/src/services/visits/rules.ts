@@ -71,11 +71,22 @@ function formerTemplatesOf({ before, after }: RecordWrite<'visit'>): VersionsByU
   return lost.length > 0 ? Object.fromEntries(lost) : null;
 }
 
-export const visitRule: RecordRule<'visit'> = (context, writes) => {
+/** A device's visit must keep the units that it showed, removed since or not. */
+async function requestedUnitsOf(
+  { rows, deviceId }: WriteContext,
+  unitIds: string[] = [],
+): Promise<string[]> {
+  if (deviceId) return unitIds;
+  return (await rows.loadIds('equipment', unitIds)).flatMap(({ id, removed }) =>
+    removed ? [] : id,
+  );
+}
+
+export const visitRule: RecordRule<'visit'> = async (context, writes) => {
   for (const write of writes) {
     const { after } = write;
     const request = context.rows.get('request', after.requestId);
-    after.equipmentIds ??= request?.equipmentIds ?? [];
+    after.equipmentIds ??= await requestedUnitsOf(context, request?.equipmentIds);
     if (write.isNew) {
       Object.assign(after, { siteId: request?.siteId, status: 'planned', needsCorrection: false });
     }
