@@ -239,6 +239,10 @@ export class Oracle {
       );
       const isTold = !was?.cancelReason || visit.lateWorkAt;
       promise('Kept', isTold, () => `the office was not told of ${record} on a cancelled visit.`);
+      const places = [`site/${visit.siteId}`, `equipment/${row.unitId ?? row.equipmentId}`];
+      const isNoticed =
+        visit.lateWorkAt || !places.some((place) => before.records.get(place)?.removed);
+      promise('Kept', isNoticed, () => `the office was not told of ${record} at a removed place.`);
       const isCredited = !record.startsWith('report/') || visit.performedBy;
       promise('Kept', isCredited, () => `nobody is credited with ${record}.`);
     }

@@ -5,6 +5,7 @@ import { isItemRecorded, type DownloadedVisit } from '@emw/core/sync/device/visi
 import { xor } from 'es-toolkit';
 import { createRecord, editRecord } from '../../src/base/write/edit';
 import type { Handset } from './handset';
+import { isSiteRemoved } from './removing';
 import { memberKeyOf, membersIn, valueAt } from './truth';
 import type { World } from './world';
 
@@ -39,7 +40,7 @@ async function replanningOf(world: World, visit: any): Promise<Record<string, un
     const start = world.now + (24 + chance.below(100)) * HOUR;
     return { startAt: new Date(start).toISOString(), endAt: new Date(start + HOUR).toISOString() };
   }
-  if (kind === 'take off') {
+  if (kind === 'take off' || isSiteRemoved(world)) {
     const leaving = chance.pick(visit.equipmentIds);
     return { equipmentIds: visit.equipmentIds.filter((id) => id !== leaving) };
   }

@@ -3,6 +3,7 @@ import { DAY, MINUTE } from '../support/server';
 import { unlessStorage, type Handset } from './handset';
 import { promise } from './oracle';
 import { beginReplanning, changeChecklists, changeUnits } from './planning';
+import { removeAtDesk } from './removing';
 import type { Stage } from './stage';
 import { checkConverged, checkKept, checkStillShown, checkUnblocked } from './verdict';
 import * as work from './work';
@@ -74,6 +75,7 @@ function stepsOf(world: World): [number, Step][] {
     [3, download],
     [4, attendToRefusal],
     [1, work.planAtDesk],
+    [3, removeAtDesk],
     [2, () => (saveAtDesk = work.beginAtDesk(world))],
     [2, () => saveAtDesk()],
     [3, () => (replan = beginReplanning(world))],

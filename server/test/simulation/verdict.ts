@@ -13,7 +13,7 @@ import type { World } from './world';
 
 const COMPARED = [
   ...['value', 'note', 'notes', 'text', 'caption', 'fileKey', 'name', 'qty', 'contentHash'],
-  ...['equipmentIds', 'technicianId', 'startAt', 'cancelReason'],
+  ...['equipmentIds', 'technicianId', 'startAt', 'cancelReason', 'removed'],
   ...['unitTemplates', 'helperIds', 'workedBy', 'instructions', 'nextStep', 'nextNote'],
 ];
 

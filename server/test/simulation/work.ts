@@ -15,6 +15,7 @@ import { BAD } from './network';
 import type { Person } from './oracle';
 import { editLists } from './planning';
 import { REMOVABLE } from './truth';
+import { isSiteRemoved } from './removing';
 import type { World } from './world';
 
 type Work = (world: World, handset: Handset, visit: DownloadedVisit) => Promise<void>;
@@ -215,6 +216,7 @@ export function beginAtDesk(world: World) {
 }
 
 export async function planAtDesk(world: World, handset: Handset) {
+  if (isSiteRemoved(world)) return;
   const { stage, dependencies } = world;
   const id = world.chance.uuid();
   const visit = { id, ...planOf(world, stage.job.request.id, handset.actor.memberId) };
