@@ -2,6 +2,7 @@ import { TRIAL_DAYS } from '../rules/trial';
 import type { Article } from './article';
 import { ACCOUNT_MANUAL } from './accountManual';
 import { OFFICE_MANUAL } from './officeManual';
+import { REGISTER_MANUAL } from './registerManual';
 
 export const MANUAL: Article[] = [
   {
@@ -60,7 +61,7 @@ export const MANUAL: Article[] = [
       {
         title: 'Search',
         paragraphs: [
-          'One field finds requests, visits, units and customers, and proposals for the office. Part of a word is enough, and case and accents do not matter.',
+          'One field finds requests, visits, units and customers, and proposals for the office. Part of a word is enough, and case and accents do not matter. A unit is found by its serial number however it is punctuated, its label’s code, a component’s serial or a cover reference, and a site by its contact.',
         ],
       },
     ],
@@ -113,6 +114,7 @@ export const MANUAL: Article[] = [
       },
     ],
   },
+  ...REGISTER_MANUAL,
   ...OFFICE_MANUAL,
   ...ACCOUNT_MANUAL,
   {
