@@ -1,5 +1,5 @@
 import { planJob } from '../server/test/support/job';
-import { card, dragTo, lane, planByDrag, pointAt, unplanned } from './support/dispatch';
+import { card, dragTo, lane, middleOf, planByDrag, pointAt, unplanned } from './support/dispatch';
 import { expect, PHONE, signIn, test } from './support/fixtures';
 import { control, input, pick } from './support/office';
 
@@ -19,11 +19,6 @@ async function scene(firm, times = slot('09:00', '11:00')) {
   await firm.office.patch(path, { values: times, baseRevs: job.visit.revs });
   const door = await firm.office.post('/requests', { siteId: job.site.id, title: 'Door sticks' });
   return { ...job, door, stored: () => firm.office.get(path) };
-}
-
-async function middleOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
 }
 
 test('acceptance check 9: a 10:00 visit for a technician busy from 09:00 to 11:00 is highlighted', async ({
@@ -70,6 +65,8 @@ test('a drag reassigns, asks before leaving the site’s hours, and never overwr
   await page.reload();
   await expect(card(page, WARM)).toHaveAccessibleName(/8:30 – 10:30/);
 
+  // The drag comes before the board has heard of the colleague's change.
+  await page.route('**/planner/tag', (route) => route.abort());
   const { id, revs } = await stored();
   await firm.owner.patch(`/visits/${id}`, { values: slot('08:00', '10:00'), baseRevs: revs });
   await dragTo(page, card(page, WARM), await pointAt(page, 'Olive Owens', '10:00'));

@@ -1,11 +1,16 @@
 import { expect, test } from 'vitest';
-import { dayOfMonthFor, dueAfter, intervalWordsOf } from '../src/rules/recurrence';
+import {
+  dayOfMonthFor,
+  dueAfter,
+  intervalWordsOf,
+  plansWorthServing,
+} from '../src/rules/recurrence';
 
 function datesFrom(first: string, interval: object, count: number) {
   const plan = { intervalDays: null, intervalMonths: null, ...interval, nextDue: first };
   let dayOfMonth = dayOfMonthFor(first);
   return Array.from({ length: count }, () => {
-    plan.nextDue = dueAfter({ ...plan, dayOfMonth });
+    plan.nextDue = dueAfter({ ...plan, dayOfMonth }, plan.nextDue);
     dayOfMonth = dayOfMonthFor(plan.nextDue, dayOfMonth);
     return plan.nextDue;
   });
@@ -32,4 +37,25 @@ test.each([
   [null, 24, 'Every 2 years'],
 ])('%s days or %s months reads "%s"', (intervalDays, intervalMonths, words) => {
   expect(intervalWordsOf({ intervalDays, intervalMonths })).toBe(words);
+});
+
+test.each([
+  ['2026-09-05', { intervalMonths: 1 }, '2027-01-10', '2027-02-05'],
+  ['2026-09-05', { intervalMonths: 1 }, '2027-01-05', '2027-02-05'],
+  ['2026-09-05', { intervalMonths: 1 }, '2027-01-04', '2027-01-05'],
+  ['2026-10-31', { intervalMonths: 1 }, '2027-03-01', '2027-03-31'],
+  ['2027-01-01', { intervalDays: 14 }, '2027-01-29', '2027-02-12'],
+  ['2027-01-01', { intervalDays: 14 }, '2026-11-01', '2027-01-15'],
+])('a plan due on %s with %o, served on %s, is next due on %s', (nextDue, interval, day, next) => {
+  const plan = { intervalDays: null, intervalMonths: null, ...interval, nextDue };
+  expect(dueAfter({ ...plan, dayOfMonth: dayOfMonthFor(nextDue) }, day)).toBe(next);
+});
+
+test('a visit takes a yearly plan a month early, and a monthly one only if it has no other', () => {
+  const [yearly, monthly] = [12, 1].map((intervalMonths) => ({
+    ...{ intervalMonths, intervalDays: null, nextDue: '2027-02-10' },
+  }));
+  expect(plansWorthServing([yearly, monthly], '2027-01-10')).toEqual([yearly]);
+  expect(plansWorthServing([yearly, monthly], '2027-02-01')).toEqual([yearly, monthly]);
+  expect(plansWorthServing([monthly], '2027-01-10')).toEqual([monthly]);
 });

@@ -8,7 +8,8 @@ const at = (time, day = '01') => new Date(`2027-03-${day}T${time}:00+01:00`).toI
 const slot = (from, to, lastDay = '01') => ({ startAt: at(from), endAt: at(to, lastDay) });
 const period = (weekday, opens, closes) => ({ weekday, opens, closes });
 const fits = (times, hours) =>
-  clashesOf({ ...times, technicianId: 't' }, [], hours, calendarOf(PARIS)).length === 0;
+  clashesOf({ ...times, technicianId: 't', helperIds: [] }, [], hours, calendarOf(PARIS)).length ===
+  0;
 
 test('a visit must lie wholly within the site’s hours, if it has any', () => {
   const withLunch = [period(1, '13:00', '17:00'), period(1, '08:00', '12:00')];

@@ -17,6 +17,11 @@ export async function pointAt(page: Page, technician: string, time: string) {
   return { x: x + Math.min(width / 2, 60), y: y + (height * (hour + minute / 60)) / 24 };
 }
 
+export async function middleOf(locator: Locator) {
+  const { x, y, width, height } = (await locator.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
 /** Takes a card by its top edge, so that the point is where it will start. */
 export async function dragTo(page: Page, from: Locator, to: { x: number; y: number }) {
   const { x, y } = (await from.boundingBox())!;

@@ -10,7 +10,7 @@ test('the demo has visits to do, signed and corrected reports, and a conflict', 
   const { token } = await server.client().post('/auth/signin', accounts[2]);
   const itemsOf = async (path) => (await server.client(token).get(path)).items;
 
-  expect(await itemsOf('/visits?status=planned')).toHaveLength(7);
+  expect(await itemsOf('/visits?status=planned')).toHaveLength(9);
   expect(await itemsOf('/visits?status=synced&needsCorrection=false')).toHaveLength(8);
   expect(await itemsOf('/signatures')).toHaveLength(8);
   expect(await itemsOf('/follow-ups?status=open')).toHaveLength(2);

@@ -62,7 +62,11 @@ export interface QueueCounts {
   /** Those that are open, and so wait for the office. */
   followUps: number;
   cover: number;
+  /** Overdue plans, booked or not. */
   maintenance: number;
+  /** Plans with no visit that are due by the end of next month. */
+  maintenanceDue: number;
+  visitsToReplan: number;
   parts: number;
   /** Conflicts, and visits with late work or with work that differs from their report. */
   fieldWork: number;

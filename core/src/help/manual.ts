@@ -54,8 +54,8 @@ export const MANUAL: Article[] = [
       {
         title: 'Maintenance plans',
         paragraphs: [
-          'On a unit, the office chooses “Plan maintenance” and gives the next action, an interval and the next due date. “Generate visit” makes the request and its visit, which can cover the site’s other units that use the same template.',
-          'Completing that visit moves the due date on by the plan’s own rhythm, whether the work was early or late. Overdue plans show in the queue.',
+          'On a unit, the office chooses “Plan maintenance” and gives the next action, an interval and the next due date. From the month before, the site is under “Maintenance due” in the queue and the planner. Booking it makes one request and one visit, where each unit has the checklists of its plans. “Generate visit” on a plan does the same at any time.',
+          'The report moves the plan to the next date of its own rhythm after the work. A unit with nothing recorded, or that was not serviced, stays due, and so does one whose visit is cancelled.',
         ],
       },
       {

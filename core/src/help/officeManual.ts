@@ -28,10 +28,18 @@ export const OFFICE_MANUAL: Article[] = [
         ],
       },
       {
+        title: 'A phone call',
+        paragraphs: [
+          'Choose “New request” and type the customer, a contact or a phone number. Choose the site to see its open jobs and its cover, or choose “New customer and site”. To book it at once, choose a name under “Book a visit”.',
+        ],
+      },
+      {
         title: 'Planner',
         paragraphs: [
-          'It shows a day or a week for each member. Drag a job from “Unplanned work” to place it, and drag a visit to move it. You can also press either, and use a form.',
+          'It shows a day or a week for each member, and follows your colleagues’ changes within seconds. Drag a job or a site’s maintenance from “Unplanned work” to place it, and drag a visit to move it. You can also press either, or press free time, and use a form.',
+          '“Go to date” jumps to any day. When somebody is away, “Hand over a day” gives their visits to a colleague at the same times.',
           'A visit that overlaps another of the same person, or falls outside the site’s opening hours, shows in red with the reason. You can still choose “Save with conflict”. On a site, “Group jobs” plans its requests one after another.',
+          'A visit is also red when one of its people has left the team, or when its site or a unit was retired, moved or removed. The queue lists these under “Visits to replan”.',
           'A visit with a report is finished. It shows under the person who did the work, at the time when they did it, and cannot be moved. If it was cancelled while they were offline, its work is kept, and “Reinstate visit” on the request takes the cancellation back.',
         ],
       },

@@ -45,9 +45,10 @@ export type PlansForUnitsForm = z.output<typeof plansForUnitsForm>;
 
 export const generatedVisitForm = z.object({
   technicianId: visit.fields.technicianId,
+  helperIds: visit.fields.helperIds,
   startAt: visit.fields.startAt,
   endAt: visit.fields.endAt,
-  /** Further plans at the same site and with the same template, served by the same visit. */
+  /** Further plans at the same site, served by the same visit. */
   otherPlanIds: withDefault('Other units in this visit', field.ids, []),
 });
 export type GeneratedVisitForm = z.output<typeof generatedVisitForm>;

@@ -11,23 +11,39 @@ import {
   weekdayOf,
   type Slot,
 } from '../utils/calendar';
+import { crewOf } from './crew';
 import { isFinished } from './finishedVisits';
+import type { Obstacle } from './obstacles';
 
 export const USUAL_VISIT_MINUTES = 60;
 const USUAL_START_MINUTE = 9 * 60;
+const MINUTES_A_UNIT = 30;
+const WORKING_DAY_MINUTES = 8 * 60;
 
-export interface Booking extends Slot {
-  id: string;
+/** A first guess, for the office to correct. */
+export const usualMinutesFor = (unitCount: number): number =>
+  Math.min(Math.max(unitCount * MINUTES_A_UNIT, USUAL_VISIT_MINUTES), WORKING_DAY_MINUTES);
+
+export const CANCELLED_STAYS = 'This visit was cancelled. Reinstate it before you move it.';
+
+export interface Crew {
   technicianId: string;
+  helperIds: string[];
+}
+
+export interface Booking extends Slot, Crew {
+  id: string;
   title: string;
   performedBy?: string | null;
 }
 
 /** A scheduling conflict. It warns and never blocks. */
 export type Clash =
-  | ({ kind: 'overlap'; title: string } & Slot)
+  /** `helperId` is set when the one who is busy only helps on this visit. */
+  | ({ kind: 'overlap'; title: string; helperId?: string } & Slot)
   /** `open` is when the site does open on the day that the visit starts. */
-  | { kind: 'outside_hours'; open: Slot[] };
+  | { kind: 'outside_hours'; open: Slot[] }
+  | Obstacle;
 
 const minuteOfClock = (time: string): number =>
   Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
@@ -105,14 +121,12 @@ export function clashesOf(
 ): Clash[] {
   if (isFinished(visit)) return [];
   const clashes = booked
-    .filter(
-      (other) =>
-        other.id !== visit.id &&
-        other.technicianId === visit.technicianId &&
-        !isFinished(other) &&
-        overlaps(other, visit),
-    )
-    .map(({ title, startAt, endAt }): Clash => ({ kind: 'overlap', title, startAt, endAt }));
+    .filter((other) => other.id !== visit.id && !isFinished(other) && overlaps(other, visit))
+    .flatMap(({ title, startAt, endAt, ...other }): Clash[] => {
+      const busyId = crewOf(visit).find((id) => crewOf(other).includes(id));
+      const helper = busyId !== visit.technicianId && { helperId: busyId };
+      return busyId ? [{ kind: 'overlap', title, startAt, endAt, ...helper }] : [];
+    });
   if (hours?.length && !isOpenThroughout(visit, hours, calendar)) {
     const open = openSlotsOn(calendar.dayAround(visit.startAt), hours, calendar);
     clashes.push({ kind: 'outside_hours', open });
@@ -120,25 +134,34 @@ export function clashesOf(
   return clashes;
 }
 
+/** One person takes another's place. Someone who was on the visit already is on it once. */
+export function crewAfterHandover(crew: Crew, fromId: string, toId: string): Crew {
+  const successorOf = (id: string): string => (id === fromId ? toId : id);
+  const technicianId = successorOf(crew.technicianId);
+  const helperIds = crewOf({ technicianId, helperIds: crew.helperIds.map(successorOf) }).slice(1);
+  return { technicianId, helperIds };
+}
+
 /** The same time on the clock and the same length, whatever summer time does in between. */
 export const movedToDay = (slot: Slot, day: string, zone: string): Slot =>
   slotFrom(instantOn(day, minuteAt(slot.startAt, zone), zone), minutesOf(slot));
 
-/** The first gap for a usual visit, from the usual start of a day or from `notBefore`. */
+/** The first gap that is long enough, from the usual start of a day or from `notBefore`. */
 export function firstFreeSlot(
   day: string,
   taken: readonly Slot[],
   zone: string,
   notBefore = '',
+  minutes = USUAL_VISIT_MINUTES,
 ): Slot {
   const usual = instantOn(day, USUAL_START_MINUTE, zone);
   const starts = [usual, notBefore, ...taken.map(({ endAt }) => endAt)]
     .filter((start) => start >= usual && start >= notBefore && dayAt(start, zone) === day)
     .sort();
   const free = starts.find((start) =>
-    taken.every((other) => !overlaps(other, slotFrom(start, USUAL_VISIT_MINUTES))),
+    taken.every((other) => !overlaps(other, slotFrom(start, minutes))),
   );
-  return slotFrom(free ?? usual, USUAL_VISIT_MINUTES);
+  return slotFrom(free ?? usual, minutes);
 }
 
 /** The visit at `position` in a run of visits, each starting as the one before it ends. */

@@ -25,6 +25,13 @@ export const daysOn = (from: Date, days: number): string =>
 export const daysAfter = (day: string, days: number): string =>
   calendarDay(day).plus({ days }).toISODate() ?? '';
 
+export const daysBetween = (from: string, to: string): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+/** The last day of a day's month, or of a later one. */
+export const monthEndOf = (day: string, monthsOn = 0): string =>
+  calendarDay(day).plus({ months: monthsOn }).endOf('month').toISODate() ?? '';
+
 /** From 1 (Monday) to 7. */
 export const weekdayOf = (day: string): number => calendarDay(day).weekday;
 

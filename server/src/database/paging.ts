@@ -1,4 +1,4 @@
-import { and, asc, desc, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
 import { invert, mapValues } from 'es-toolkit';
 import * as z from 'zod';
@@ -46,7 +46,11 @@ const CURSOR_VALUES: Record<string, z.ZodType> = {
   PgCustomColumn: z.iso.datetime(),
 };
 
-function after({ by, descending }: Ordering, cursor: string): SQL {
+export const cursorOf = (key: unknown[]): string =>
+  Buffer.from(JSON.stringify(key)).toString('base64url');
+
+/** The rows that follow a cursor. `key` stands in for the ordering's columns where they are grouped. */
+export function after({ by, descending }: Ordering, cursor: string, key: SQLWrapper[] = by): SQL {
   let values: unknown[];
   try {
     const sent: unknown[] = JSON.parse(Buffer.from(cursor, 'base64url').toString());
@@ -56,7 +60,7 @@ function after({ by, descending }: Ordering, cursor: string): SQL {
   } catch {
     throw invalid({ cursor: 'This cursor is not from this list.' });
   }
-  return sql`(${sql.join(by, sql`, `)}) ${sql.raw(descending ? '<' : '>')} ${values}`;
+  return sql`(${sql.join(key, sql`, `)}) ${sql.raw(descending ? '<' : '>')} ${values}`;
 }
 
 /** Pages by key, so a late page costs what the first does. */
@@ -77,6 +81,6 @@ export async function readPage<T extends PgTable>(
     ordering.by.map((one) => ('valueIn' in one ? one.valueIn(last) : last[fieldOf[one.name]!]));
   return {
     items: rows.slice(0, limit),
-    next: key ? Buffer.from(JSON.stringify(key)).toString('base64url') : null,
+    next: key ? cursorOf(key) : null,
   };
 }

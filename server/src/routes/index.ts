@@ -3,6 +3,7 @@ import { restoreRoutes } from './restore.routes';
 import { authRoutes } from './auth.routes';
 import { backupRoutes } from './backups.routes';
 import { businessRoutes } from './business.routes';
+import { callRoutes } from './calls.routes';
 import { customerLinkRoutes } from './customerLinks.routes';
 import type { ApiRoute } from './define';
 import { fileRoutes } from './files.routes';
@@ -44,6 +45,7 @@ export const API_ROUTES: readonly ApiRoute[] = [
   ...requestRoutes,
   ...followUpRoutes,
   ...plannerRoutes,
+  ...callRoutes,
   ...notificationRoutes,
   ...maintenanceRoutes,
   ...registerRoutes,

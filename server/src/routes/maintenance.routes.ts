@@ -1,10 +1,30 @@
-import { OFFICE_ROLES } from '@emw/core/records/define';
+import { OFFICE_ROLES, ROLES } from '@emw/core/records/define';
 import { generatedVisitForm, plansForUnitsForm } from '@emw/core/records/maintenance';
-import { companionsOf, generateVisit, planUnits } from '../services/maintenance/plans';
+import { companionsOf, generateVisit, passPlanOn } from '../services/maintenance/booking';
+import { countDue, listDueSites, listPlans } from '../services/maintenance/due';
+import { planUnits } from '../services/maintenance/plans';
 import { withWriteLock } from '../base/write/context';
 import { defineRoute, idParam } from './define';
 
 export const maintenanceRoutes = [
+  defineRoute({
+    method: 'get',
+    path: '/maintenance/due',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request }) => listDueSites(dependencies, actor, request.query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/maintenance/due/counts',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor }) => countDue(dependencies, actor),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/maintenance/plans',
+    access: ROLES,
+    handle: ({ dependencies, actor, request }) => listPlans(dependencies, actor, request.query),
+  }),
   defineRoute({
     method: 'post',
     path: '/maintenance-plans/for-units',
@@ -18,9 +38,14 @@ export const maintenanceRoutes = [
     method: 'get',
     path: '/maintenance-plans/:id/companions',
     access: OFFICE_ROLES,
-    handle: async ({ dependencies, actor, request }) => ({
-      items: await companionsOf(dependencies.db, actor.workspaceId, idParam(request)),
-    }),
+    handle: ({ db, actor, request }) => companionsOf(db, actor.workspaceId, idParam(request)),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/maintenance-plans/:id/update-visit',
+    access: OFFICE_ROLES,
+    handle: ({ dependencies, actor, request }) =>
+      withWriteLock(dependencies, actor, (lock) => passPlanOn(lock, idParam(request))),
   }),
   defineRoute({
     method: 'post',

@@ -11,6 +11,7 @@ import { notifyOfLateParts, notifyOfReceivedParts } from './notifications/parts'
 import { notifyOfPlanning } from './notifications/planning';
 import { partRule } from './parts/rules';
 import { PROPOSAL_EMAIL } from './proposals/letter';
+import { plannedVisitRule } from './planning/rules';
 import { proposalRule } from './proposals/rules';
 import { noteChangesToRemoved } from './register/lateChanges';
 import { equipmentRule } from './register/rules';
@@ -57,8 +58,11 @@ export const TOPICS: Topics = {
     equipment: equipmentRule,
     maintenancePlan: planRule,
     request: requestRule,
-    visit: visitRule,
     part: partRule,
+    async visit(context, writes) {
+      await visitRule(context, writes);
+      await plannedVisitRule(context, writes);
+    },
     proposal: proposalRule,
     entry: entryRule,
     report: reportRule,

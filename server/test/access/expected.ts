@@ -36,6 +36,7 @@ const WRITTEN_ONCE = 'reports|signatures|report-emails';
 const isForEveryMember = named(
   `GET /(${REGISTER}|${FIELD_WORK}|${WRITTEN_ONCE}|maintenance-plans|follow-ups|conflicts)(/:id)?`,
   'GET /(members|history|search|notifications|support|files/:key|file-sizes|visits/download|planner/clashes)',
+  'GET /(maintenance/plans|customers/:id/requests)',
   'GET /(labels/:code|equipment/:id/timeline|(equipment|sites)/:id/labels?.pdf)',
   'GET /equipment/(count|models|selection/labels.pdf)',
   `POST /(equipment|${FIELD_WORK}|${WRITTEN_ONCE}|files|files/pieces|sync|support|notifications/read)`,

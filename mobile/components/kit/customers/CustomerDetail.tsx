@@ -7,6 +7,7 @@ import { AddButton, EditButton } from '@/components/kit/records/WriteButtons';
 import { siteListing } from '@/components/kit/sites/siteListing';
 import { useRecords } from '@/lib/api/records';
 import { formatDate } from '@/lib/format';
+import { CustomerWork } from './CustomerWork';
 
 export function CustomerDetail({
   record: customer,
@@ -37,6 +38,7 @@ export function CustomerDetail({
           <AddButton type="site" under={under} label="Add site" variant={variant} />
         )}
       />
+      <CustomerWork customerId={customer.id} />
     </RecordDetailScreen>
   );
 }

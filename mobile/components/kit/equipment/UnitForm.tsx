@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { unitNameOf } from '@emw/core/records/names';
 import { UnitMarkField } from '@/components/kit/records/Duplicates';
+import { offerToResumePlans } from '@/components/kit/maintenance/offers';
 import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
 import type { RecordProps } from '@/components/kit/records/RecordGate';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
@@ -13,6 +14,7 @@ export function UnitForm({ record: unit }: Partial<RecordProps<'equipment'>>): R
     record: unit,
     initial: { siteId },
     parentId: siteId,
+    afterEdit: offerToResumePlans,
   });
   const parentPath = siteId ? `/sites/${siteId}` : '/customers';
   return (

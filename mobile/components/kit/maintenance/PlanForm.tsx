@@ -23,6 +23,7 @@ import { useRemoteList } from '@/lib/api/queries';
 import { formatCount } from '@/lib/format';
 import { useRole } from '@/stores/session';
 import { IntervalField } from './IntervalField';
+import { offerToUpdateVisit } from './offers';
 
 const newPlans = plansForUnitsForm
   .extend({ siteId: request.fields.siteId })
@@ -87,7 +88,7 @@ export function NewPlanForm(): ReactElement {
 }
 
 export function EditPlanForm({ record: plan }: RecordProps<'maintenancePlan'>): ReactElement {
-  const editor = useRecordForm('maintenancePlan', { record: plan });
+  const editor = useRecordForm('maintenancePlan', { record: plan, afterEdit: offerToUpdateVisit });
   return (
     <RecordFormScreen
       editor={editor}

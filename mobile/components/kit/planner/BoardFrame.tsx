@@ -1,9 +1,16 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Member } from '@emw/core/records/accounts';
 import type { PlannerVisit } from '@emw/core/business/dispatch';
 import { colors, radius } from '@/constants/theme';
-import type { DropZones } from './dropZones';
+import type { DropZones, Lane, Point } from './dropZones';
 import type { Landing } from './useDrag';
 import type { BlockActions } from './VisitBlock';
 
@@ -14,6 +21,8 @@ export interface BoardProps {
   zones: DropZones;
   landing: Landing | null;
   actions: BlockActions;
+  /** A press on free time, with its place on the display where that tells the time. */
+  onFreeTime: ((lane: Lane, point?: Point) => void) | null;
 }
 
 interface BoardFrameProps {
@@ -23,6 +32,9 @@ interface BoardFrameProps {
   head: ReactNode;
   /** How far down it opens. */
   openAt?: number;
+  /** What it opens with in the middle, when it is too wide for the screen. */
+  openAround?: number;
+  onScrollAcross?: (offset: number) => void;
   children: ReactNode;
 }
 
@@ -32,19 +44,26 @@ export function BoardFrame({
   leastWidth,
   head,
   openAt = 0,
+  openAround = 0,
+  onScrollAcross,
   children,
 }: BoardFrameProps): ReactElement {
   const across = useRef<ScrollView>(null);
   const down = useRef<ScrollView>(null);
-  const hasOpened = useRef(false);
   const [width, setWidth] = useState(0);
+  const [isFilled, setFilled] = useState(false);
 
-  function open(): void {
-    if (hasOpened.current) return;
-    hasOpened.current = true;
+  const open = useEffectEvent(() => {
     zones.noteScroll({ x: 0, y: 0 });
+    across.current?.scrollTo({ x: Math.max(0, openAround - width / 2), animated: false });
     down.current?.scrollTo({ y: openAt, animated: false });
-  }
+  });
+  const isLaidOut = isFilled && width > 0;
+  const hasOpened = useRef(false);
+  useEffect(() => {
+    if (isLaidOut && !hasOpened.current) open();
+    hasOpened.current ||= isLaidOut;
+  }, [isLaidOut]);
 
   return (
     <View
@@ -62,7 +81,10 @@ export function BoardFrame({
         ref={across}
         horizontal
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => zones.noteScroll({ x: nativeEvent.contentOffset.x })}
+        onScroll={({ nativeEvent: { contentOffset } }) => {
+          zones.noteScroll({ x: contentOffset.x });
+          onScrollAcross?.(contentOffset.x);
+        }}
       >
         <View style={{ width: Math.max(width, leastWidth) }}>
           <View style={styles.head}>{head}</View>
@@ -72,7 +94,7 @@ export function BoardFrame({
             style={styles.lanes}
             scrollEventThrottle={16}
             onScroll={({ nativeEvent }) => zones.noteScroll({ y: nativeEvent.contentOffset.y })}
-            onContentSizeChange={open}
+            onContentSizeChange={() => setFilled(true)}
           >
             {children}
           </ScrollView>

@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, StyleSheet, View, type ViewStyle } from 'react-native';
+import { crewOf } from '@emw/core/rules/crew';
 import { instantOn } from '@emw/core/utils/calendar';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -13,6 +14,7 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const OPENING_HOUR = 7.5;
 const GUTTER = 64;
 const COLUMN_WIDTH = 150;
+const BLOCK_MARGIN = 1;
 
 // Any day without a change of the clocks names the hours.
 const hourNameOf = (hour: number, zone: string): string =>
@@ -26,6 +28,7 @@ export function DayBoard({
   zones,
   landing,
   actions,
+  onFreeTime,
 }: BoardProps): ReactElement {
   const zone = workspaceZone();
   const hourNames = useMemo(() => HOURS.map((hour) => hourNameOf(hour, zone)), [zone]);
@@ -33,7 +36,7 @@ export function DayBoard({
     () =>
       team.map(({ id, name }) => {
         const own = blocksOf(
-          visits.filter(({ technicianId }) => technicianId === id),
+          visits.filter((visit) => crewOf(visit).includes(id)),
           day,
           zone,
         );
@@ -43,7 +46,7 @@ export function DayBoard({
             width: `${100 / columns}%`,
           } as const;
           const style: ViewStyle = { ...styles.block, ...across, top, height };
-          return { visit, style };
+          return { visit, style, height: height - 2 * BLOCK_MARGIN, memberId: id, day };
         });
         return { id, name, blocks, flex: Math.max(1, ...own.map(({ columns }) => columns)) };
       }),
@@ -89,6 +92,16 @@ export function DayBoard({
             collapsable={false}
             style={[styles.lane, { flex }]}
           >
+            {onFreeTime && (
+              <Pressable
+                role="button"
+                aria-label={`New visit for ${name}`}
+                style={StyleSheet.absoluteFill}
+                onPress={({ nativeEvent: { pageX, pageY } }) =>
+                  onFreeTime({ technicianId: id, day }, { x: pageX, y: pageY })
+                }
+              />
+            )}
             {blocks.map((block) => (
               <VisitBlock key={block.visit.id} {...block} {...actions} />
             ))}
@@ -113,7 +126,7 @@ const styles = StyleSheet.create({
   },
   lanes: { position: 'absolute', top: 0, bottom: 0, left: GUTTER, right: 0 },
   lane: { minWidth: 0, borderLeftWidth: 1, borderColor: colors.divider },
-  block: { position: 'absolute', padding: 1 },
+  block: { position: 'absolute', padding: BLOCK_MARGIN },
   landing: {
     position: 'absolute',
     left: 0,

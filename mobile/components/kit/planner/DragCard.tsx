@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -11,11 +11,15 @@ const HOLD_MS = 250;
 const MOUSE_SLACK = 6;
 
 interface DragCardProps {
+  /** Tells this card from every other on the screen. */
+  id: string;
   item: Dragged;
   /** Null for a card that can only be opened. */
   drag: DragControls | null;
   label: string;
   tone: Tone;
+  /** Too short for padding and a visible grip. */
+  slim?: boolean;
   onPress: () => void;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -23,10 +27,12 @@ interface DragCardProps {
 
 /** A card that opens on a press. It is dragged by mouse, after a hold on a phone, or by its grip in a touch browser. */
 export function DragCard({
+  id,
   item,
   drag,
   label,
   tone,
+  slim,
   onPress,
   style,
   children,
@@ -35,7 +41,7 @@ export function DragCard({
     const pan = Gesture.Pan().enabled(drag !== null);
     if (!drag) return pan;
     const { pointer, grip, finish } = drag;
-    const start = (): void => drag.start(item);
+    const start = (): void => drag.start(id, item);
     return (
       Platform.OS === 'web' ? pan.minDistance(MOUSE_SLACK) : pan.activateAfterLongPress(HOLD_MS)
     )
@@ -56,7 +62,9 @@ export function DragCard({
         'worklet';
         scheduleOnRN(finish, isDropped);
       });
-  }, [drag, item]);
+  }, [drag, id, item]);
+  // A colleague's change can take a card away while it is held.
+  useEffect(() => () => drag?.abandon(id), [drag, id]);
 
   const { ink, soft } = tones[tone];
   return (
@@ -65,7 +73,7 @@ export function DragCard({
         <Tappable
           aria-label={label}
           onPress={() => !drag?.isUnderWay() && onPress()}
-          style={[styles.card, { backgroundColor: soft, borderColor: ink }]}
+          style={[styles.card, slim && styles.slim, { backgroundColor: soft, borderColor: ink }]}
         >
           {children}
           {drag && (
@@ -74,7 +82,7 @@ export function DragCard({
               ref={Platform.OS === 'web' ? preventFling : undefined}
               style={[styles.grip, Platform.OS === 'web' && KEEPS_TOUCHES]}
             >
-              <GripIcon color={colors.neutral} size={16} />
+              {!slim && <GripIcon color={colors.neutral} size={16} />}
             </View>
           )}
         </Tappable>
@@ -99,13 +107,14 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     overflow: 'hidden',
-    paddingVertical: space.xs,
+    paddingVertical: 1,
     paddingLeft: 6,
     paddingRight: space.xs,
     borderRadius: radius.sm,
     borderWidth: 1,
     borderLeftWidth: 4,
   },
+  slim: { justifyContent: 'center', paddingVertical: 0, paddingLeft: 3, borderRadius: 6 },
   grip: {
     position: 'absolute',
     top: 0,
@@ -113,6 +122,6 @@ const styles = StyleSheet.create({
     width: sizes.target,
     height: sizes.target,
     alignItems: 'flex-end',
-    paddingTop: 5,
+    paddingTop: 3,
   },
 });

@@ -3,69 +3,105 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import type { Member } from '@emw/core/records/accounts';
 import type { PlannerVisit } from '@emw/core/business/dispatch';
+import { crewOf } from '@emw/core/rules/crew';
+import { USUAL_VISIT_MINUTES } from '@emw/core/rules/scheduling';
+import { instantOn, slotFrom } from '@emw/core/utils/calendar';
+import { BookingSheet } from '@/components/kit/maintenance/BookingSheet';
+import { diaryOf, freeSlotOf, type Opening } from '@/components/kit/planning/freeSlot';
+import { techniciansFirst, useMemberNames } from '@/components/kit/planning/team';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useIsRoomy } from '@/components/ui/useIsWide';
-import { CalendarDaysIcon } from '@/constants/icons';
+import { UsersIcon } from '@/constants/icons';
 import { space } from '@/constants/theme';
 import { useRemote, useRemoteList } from '@/lib/api/queries';
-import type { Labelled } from '@/lib/api/records';
-import { dayOf, formatSlot } from '@/lib/format';
+import { formatSlot, workspaceZone } from '@/lib/format';
 import { DayBoard } from './DayBoard';
 import { DragGhost } from './DragGhost';
-import { freeSlotOf, slotInCell, slotOnTimeline } from './landing';
+import type { Lane, Point } from './dropZones';
+import { FreeTimeSheet } from './FreeTimeSheet';
+import { HandoverSheet } from './HandoverSheet';
+import { minutesFor, slotInCell, slotOnTimeline } from './landing';
 import { PeriodBar } from './PeriodBar';
-import { PlaceSheet, type Placing } from './PlaceSheet';
+import { PlaceSheet } from './PlaceSheet';
+import { halfHourAt } from './timeline';
+import { ConflictsButton } from './TroubledVisits';
 import { UnplannedWork } from './UnplannedWork';
 import { useDrag } from './useDrag';
+import { useFollowing } from './useFollowing';
 import { useMoves } from './useMoves';
 import { usePeriod } from './usePeriod';
 import { VisitSheet } from './VisitSheet';
+import { waitingWordsOf, type Waiting } from './waitingWork';
 import { WeekBoard } from './WeekBoard';
 
-/** Technicians come first. Someone who has left the team stays while visits are theirs. */
+/** Someone who has left the team stays while visits are theirs. */
 const teamOf = (members: Member[], visits: PlannerVisit[]): Member[] =>
-  members
-    .filter(({ id, removed }) => !removed || visits.some(({ technicianId }) => technicianId === id))
-    .sort((one, other) => Number(other.role === 'technician') - Number(one.role === 'technician'));
+  techniciansFirst(
+    members.filter(({ id, removed }) => !removed || visits.some((one) => crewOf(one).includes(id))),
+  );
 
 export function Planner(): ReactElement {
   const period = usePeriod();
-  const { view, firstDay, days } = period;
+  const { view, firstDay, days, focusDay } = period;
   const beside = useIsRoomy();
   const members = useRemoteList<Member>('/members');
-  const planned = useRemote<{ items: PlannerVisit[] }>('/planner', { from: firstDay, days });
+  const planned = useRemote<{ tag: string; items: PlannerVisit[] }>('/planner', {
+    from: firstDay,
+    days,
+  });
   const { visits, move, blockedReason } = useMoves(planned.data?.items);
   const team = useMemo(() => teamOf(members.data ?? [], visits), [members.data, visits]);
-  const nameOf = (memberId: string): string | undefined =>
-    team.find(({ id }) => id === memberId)?.name;
+  const nameOf = useMemberNames();
 
-  const [placing, setPlacing] = useState<Placing | null>(null);
+  const [placing, setPlacing] = useState<(Waiting & { opening: Opening }) | null>(null);
+  const [freeTime, setFreeTime] = useState<Required<Opening> | null>(null);
+  const [handingOver, setHandingOver] = useState(false);
   const [openId, setOpenId] = useState<string | null>(null);
   const opened = visits.find(({ id }) => id === openId);
+  const stopPlacing = (): void => setPlacing(null);
 
   const { controls, dragged, landing } = useDrag({
     landingOf: (item, lane, depth) => ({
       ...lane,
       ...(view === 'day' ? slotOnTimeline(item, lane, depth) : slotInCell(item, lane, visits)),
     }),
-    onDrop: (item, { day: _day, ...place }) =>
-      'visit' in item ? move(item.visit, place) : setPlacing({ ...item, ...place }),
+    onDrop(item, place) {
+      const { day: _day, ...opening } = place;
+      if ('visit' in item) move(item.visit, item.from.technicianId, place);
+      else setPlacing({ ...item, opening });
+    },
   });
+  useFollowing(planned.data?.tag, dragged !== null);
   const drag = blockedReason ? null : controls;
   const actions = useMemo(() => ({ drag, onOpen: setOpenId }), [drag]);
   const placeByForm = useCallback(
-    (request: Labelled<'request'>) =>
-      setPlacing({
-        request,
-        ...freeSlotOf(view === 'week' && firstDay < dayOf() ? dayOf() : firstDay, []),
-      }),
-    [view, firstDay],
+    (item: Waiting) => setPlacing({ ...item, opening: freeSlotOf(focusDay, [], minutesFor(item)) }),
+    [focusDay],
   );
 
+  async function offerFreeTime({ technicianId, day }: Lane, point?: Point): Promise<void> {
+    if (point) await controls.zones.measure();
+    // A press by keyboard has no place, and gets the first free hour.
+    const depth = point && controls.zones.at(point)?.depth;
+    const slot = depth
+      ? slotFrom(instantOn(day, halfHourAt(depth), workspaceZone()), USUAL_VISIT_MINUTES)
+      : freeSlotOf(day, diaryOf(technicianId, visits));
+    setFreeTime({ technicianId, ...slot });
+  }
+
+  function fill(opening: Opening, item: Waiting): void {
+    setFreeTime(null);
+    setPlacing({
+      ...item,
+      opening: { ...opening, ...slotFrom(opening.startAt, minutesFor(item)) },
+    });
+  }
+
   const Board = view === 'day' ? DayBoard : WeekBoard;
+  const HandoverButton = beside ? Button : IconButton;
   return (
     <GestureHandlerRootView style={styles.fill}>
       <Screen
@@ -74,17 +110,28 @@ export function Planner(): ReactElement {
         width="full"
         scroll={false}
         actions={
-          <Button
-            label={view === 'day' ? 'Show week' : 'Show day'}
-            icon={CalendarDaysIcon}
-            variant="onDark"
-            onPress={() => period.show({ view: view === 'day' ? 'week' : 'day' })}
-          />
+          <>
+            {beside && <PeriodBar period={period} inHeader />}
+            <Button
+              label={view === 'day' ? 'Show week' : 'Show day'}
+              variant="onDark"
+              onPress={() => period.show({ view: view === 'day' ? 'week' : 'day' })}
+            />
+            <HandoverButton
+              label="Hand over a day"
+              icon={UsersIcon}
+              variant="onDark"
+              onPress={() => setHandingOver(true)}
+            />
+          </>
         }
-        pinned={<PeriodBar period={period} />}
+        pinned={!beside && <PeriodBar period={period} />}
       >
-        <Stack gap={beside ? 'md' : 'sm'} style={[styles.body, beside && styles.beside]}>
-          <UnplannedWork beside={beside} drag={drag} onOpen={placeByForm} />
+        <Stack gap="sm" style={[styles.body, beside && styles.beside]}>
+          <Stack gap="sm">
+            <ConflictsButton visits={visits} />
+            <UnplannedWork beside={beside} drag={drag} onOpen={placeByForm} />
+          </Stack>
           <Stack gap="sm" style={styles.fill}>
             <RemoteView<unknown> remote={members.data ? planned : members}>
               {() => (
@@ -92,6 +139,7 @@ export function Planner(): ReactElement {
                   key={firstDay}
                   {...{ firstDay, team, visits, landing, actions }}
                   zones={controls.zones}
+                  onFreeTime={drag && ((lane, point) => void offerFreeTime(lane, point))}
                 />
               )}
             </RemoteView>
@@ -101,7 +149,7 @@ export function Planner(): ReactElement {
       {dragged && (
         <DragGhost
           pointer={controls.pointer}
-          title={('visit' in dragged ? dragged.visit : dragged.request).title}
+          title={('visit' in dragged ? dragged.visit : waitingWordsOf(dragged)).title}
           place={
             landing
               ? `${nameOf(landing.technicianId)}\n${formatSlot(landing.startAt, landing.endAt)}`
@@ -109,14 +157,25 @@ export function Planner(): ReactElement {
           }
         />
       )}
-      {placing && <PlaceSheet placing={placing} onClose={() => setPlacing(null)} />}
-      {opened && (
-        <VisitSheet
-          visit={opened}
-          technicianName={nameOf(opened.technicianId)}
-          onClose={() => setOpenId(null)}
+      {placing && 'request' in placing && <PlaceSheet {...placing} onClose={stopPlacing} />}
+      {placing && 'due' in placing && (
+        <BookingSheet
+          planIds={placing.due.planIds}
+          opening={placing.opening}
+          onClose={stopPlacing}
         />
       )}
+      {freeTime && (
+        <FreeTimeSheet
+          opening={freeTime}
+          onChoose={(item) => fill(freeTime, item)}
+          onClose={() => setFreeTime(null)}
+        />
+      )}
+      {handingOver && (
+        <HandoverSheet day={focusDay} team={team} onClose={() => setHandingOver(false)} />
+      )}
+      {opened && <VisitSheet visit={opened} onClose={() => setOpenId(null)} />}
     </GestureHandlerRootView>
   );
 }
@@ -124,5 +183,5 @@ export function Planner(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1, minWidth: 0 },
   body: { flex: 1, paddingHorizontal: space.md, paddingBottom: space.xs },
-  beside: { flexDirection: 'row', paddingHorizontal: space.xl, paddingBottom: space.md },
+  beside: { flexDirection: 'row', paddingTop: space.xs },
 });

@@ -1,59 +1,47 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { Fragment, memo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { joined } from '@emw/core/utils/text';
-import { REQUEST_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
-import { placeOf } from '@/components/kit/requests/requestListing';
 import { LoadMore } from '@/components/kit/remote/LoadMore';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
-import { useRemoteList } from '@/lib/api/queries';
-import type { Labelled } from '@/lib/api/records';
-import { formatDay } from '@/lib/format';
 import { DragCard } from './DragCard';
 import type { DragControls } from './useDrag';
-
-type Job = Labelled<'request'>;
+import { useWaitingWork, waitingWordsOf, type Waiting, type WaitingList } from './waitingWork';
 
 interface UnplannedWorkProps {
   /** A column beside the board, and otherwise a strip above it. */
   beside: boolean;
   drag: DragControls | null;
-  onOpen: (request: Job) => void;
+  onOpen: (item: Waiting) => void;
 }
 
-function JobCard({
-  request,
+function WaitingCard({
+  item,
   beside,
   drag,
   onOpen,
-}: UnplannedWorkProps & { request: Job }): ReactElement {
-  const { title, priority, status, dueAt } = request;
-  const item = useMemo(() => ({ request }), [request]);
-  const urgency = joined([
-    priority === 'high' && 'High priority',
-    status === 'waiting_parts' && REQUEST_STATUS_BADGES[status].label,
-    dueAt && `Due: ${formatDay(dueAt)}`,
-  ]);
+}: UnplannedWorkProps & { item: Waiting }): ReactElement {
+  const { id, title, place, urgency, tone } = waitingWordsOf(item);
   const lines = beside ? 2 : 1;
   return (
     <DragCard
+      id={id}
       item={item}
       drag={drag}
-      label={[title, placeOf(request), urgency].filter(Boolean).join(', ')}
-      tone={priority === 'high' ? 'warning' : 'neutral'}
-      onPress={() => onOpen(request)}
+      label={[title, place, urgency].filter(Boolean).join(', ')}
+      tone={tone}
+      onPress={() => onOpen(item)}
       style={[styles.card, !beside && styles.inStrip]}
     >
       <Text variant="label" numberOfLines={lines} style={styles.title}>
         {title}
       </Text>
       <Text variant="caption" tone="neutral" numberOfLines={lines}>
-        {placeOf(request)}
+        {place}
       </Text>
       {urgency ? (
-        <Text variant="caption" tone="warning" numberOfLines={lines}>
+        <Text variant="caption" tone="warning" numberOfLines={beside ? 3 : 1}>
           {urgency}
         </Text>
       ) : null}
@@ -61,38 +49,67 @@ function JobCard({
   );
 }
 
-export const UnplannedWork = memo(function UnplannedWork(props: UnplannedWorkProps): ReactElement {
-  const { beside } = props;
-  const list = useRemoteList<Job>('/queue', {
-    unplanned: true,
-    limit: 25,
-  });
-  const { data, problem, retry } = list;
+function Cards({ list, items, ...props }: UnplannedWorkProps & WaitingList): ReactElement {
   return (
-    <Stack gap="xs" role="group" aria-label="Unplanned work" style={beside && styles.column}>
-      <Text variant="label" level={2} style={styles.heading}>
-        {data?.length === 0 ? 'No unplanned work' : 'Unplanned work'}
-      </Text>
-      {beside && Boolean(data?.length) && (
-        <Text variant="caption" color="muted" style={styles.heading}>
-          Drag a job to a day, or press it.
-        </Text>
+    <>
+      {items.map((item) => (
+        <WaitingCard key={waitingWordsOf(item).id} item={item} {...props} />
+      ))}
+      {list.problem && !list.data && (
+        <Button label="Not loaded. Try again" variant="secondary" onPress={list.retry} />
       )}
-      <ScrollView horizontal={!beside} contentContainerStyle={styles.cards}>
-        {data?.map((request) => (
-          <JobCard key={request.id} request={request} {...props} />
-        ))}
-        {problem && !data && (
-          <Button label="Not loaded. Try again" variant="secondary" onPress={retry} />
-        )}
-        <LoadMore list={list} />
-      </ScrollView>
+      <LoadMore list={list} />
+    </>
+  );
+}
+
+/** An equal share of the column, of which a short list leaves the rest to the other. */
+function Share({ children }: { children: ReactNode }): ReactElement {
+  const [maxHeight, setMaxHeight] = useState<number>();
+  return (
+    <ScrollView
+      style={{ flex: 1, maxHeight }}
+      contentContainerStyle={styles.cards}
+      onContentSizeChange={(_width, height) => setMaxHeight(height + 1)}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export const UnplannedWork = memo(function UnplannedWork(props: UnplannedWorkProps): ReactElement {
+  const lists = useWaitingWork();
+  const isEmpty = lists.every(({ list }) => list.data?.length === 0);
+  const shown = lists.filter(({ list, items }) => items.length > 0 || list.problem);
+  return (
+    <Stack gap="xs" role="group" aria-label="Unplanned work" style={props.beside && styles.column}>
+      <Text variant="label" level={2} style={styles.heading}>
+        {isEmpty ? 'No unplanned work' : 'Unplanned work'}
+      </Text>
+      {props.beside ? (
+        shown.map((waiting) => (
+          <Fragment key={waiting.title}>
+            <Text variant="caption" color="muted" level={3} style={styles.heading}>
+              {waiting.title}
+            </Text>
+            <Share>
+              <Cards {...waiting} {...props} />
+            </Share>
+          </Fragment>
+        ))
+      ) : (
+        <ScrollView horizontal contentContainerStyle={styles.cards}>
+          {shown.map((waiting) => (
+            <Cards key={waiting.title} {...waiting} {...props} />
+          ))}
+        </ScrollView>
+      )}
     </Stack>
   );
 });
 
 const styles = StyleSheet.create({
-  column: { width: 208 },
+  column: { width: 208, flex: 1 },
   heading: { flexShrink: 0 },
   cards: { gap: space.sm },
   card: { minHeight: 48 },

@@ -5,6 +5,7 @@ import { isFinished } from '@emw/core/rules/finishedVisits';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { CancelVisitSheet } from '@/components/kit/planning/CancelVisitSheet';
 import { ClashBanner } from '@/components/kit/planning/ClashBanner';
+import { useMemberNames } from '@/components/kit/planning/team';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
@@ -15,12 +16,12 @@ import { formatSlot } from '@/lib/format';
 
 interface VisitSheetProps {
   visit: PlannerVisit;
-  technicianName: string | undefined;
   onClose: () => void;
 }
 
-export function VisitSheet({ visit, technicianName, onClose }: VisitSheetProps): ReactElement {
+export function VisitSheet({ visit, onClose }: VisitSheetProps): ReactElement {
   const [cancelling, setCancelling] = useState(false);
+  const nameOf = useMemberNames();
   const finished = isFinished(visit);
   const leaveFor = (href: string) => (): void => {
     onClose();
@@ -70,7 +71,10 @@ export function VisitSheet({ visit, technicianName, onClose }: VisitSheetProps):
             value: formatSlot(visit.startAt, visit.endAt),
             full: true,
           },
-          { label: finished ? 'Done by' : 'Technician', value: technicianName },
+          { label: finished ? 'Done by' : 'Technician', value: nameOf(visit.technicianId) },
+          ...(visit.helperIds.length > 0
+            ? [{ label: 'With', value: visit.helperIds.map(nameOf).join(', ') }]
+            : []),
           { label: 'Status', value: <Badge {...VISIT_BADGES[visit.status]} /> },
         ]}
       />

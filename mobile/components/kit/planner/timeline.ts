@@ -1,8 +1,8 @@
 import { dayAt, minuteAt, MINUTES_A_DAY, type Slot } from '@emw/core/utils/calendar';
-import { sizes } from '@/constants/theme';
 
-export const HOUR_HEIGHT = 72;
+export const HOUR_HEIGHT = 80;
 const SNAP_MINUTES = 15;
+const LEAST_HEIGHT = 24;
 
 /** How far down a day's timeline an instant is. One on another day is at the nearer end. */
 function depthOf(instant: string, day: string, zone: string): number {
@@ -18,14 +18,17 @@ export const snappedMinutesOf = (depth: number): number =>
 export const startMinuteAt = (depth: number): number =>
   Math.min(Math.max(snappedMinutesOf(depth), 0), MINUTES_A_DAY - SNAP_MINUTES);
 
-/** Even a short visit is tall enough to press. */
+/** The start of the half hour that holds a depth. */
+export const halfHourAt = (depth: number): number => Math.floor((2 * depth) / HOUR_HEIGHT) * 30;
+
+/** Even a short visit is tall enough to read. */
 export function extentOf(
   { startAt, endAt }: Slot,
   day: string,
   zone: string,
 ): { top: number; height: number } {
   const top = depthOf(startAt, day, zone);
-  return { top, height: Math.max(depthOf(endAt, day, zone) - top, sizes.target) };
+  return { top, height: Math.max(depthOf(endAt, day, zone) - top, LEAST_HEIGHT) };
 }
 
 export interface Block<Visit> {
@@ -36,7 +39,10 @@ export interface Block<Visit> {
   columns: number;
 }
 
-/** Sets visits that would cover one another side by side. They come in order of their start. */
+/**
+ * Sets visits side by side only where their times overlap. One that follows a very short visit gives
+ * way to its card instead. They come in order of their start.
+ */
 export function blocksOf<Visit extends Slot>(
   visits: Visit[],
   day: string,
@@ -44,16 +50,22 @@ export function blocksOf<Visit extends Slot>(
 ): Block<Visit>[] {
   const blocks: Block<Visit>[] = [];
   let cluster: Block<Visit>[] = [];
-  let bottoms: number[] = [];
+  let lastInColumn: Block<Visit>[] = [];
   for (const visit of visits) {
-    const { top, height } = extentOf(visit, day, zone);
-    if (bottoms.every((bottom) => bottom <= top)) [cluster, bottoms] = [[], []];
-    const free = bottoms.findIndex((bottom) => bottom <= top);
-    const block = { visit, top, height, column: free < 0 ? bottoms.length : free, columns: 1 };
-    bottoms[block.column] = top + height;
+    const isOver = (earlier: Block<Visit>): boolean => earlier.visit.endAt <= visit.startAt;
+    const startsAfresh = lastInColumn.every(isOver);
+    const free = lastInColumn.findIndex(isOver);
+    const above = startsAfresh ? lastInColumn : lastInColumn.filter((_, at) => at === free);
+    if (startsAfresh) [cluster, lastInColumn] = [[], []];
+
+    const own = extentOf(visit, day, zone);
+    const top = Math.max(own.top, ...above.map((block) => block.top + block.height));
+    const height = Math.max(own.top + own.height - top, LEAST_HEIGHT);
+    const block = { visit, top, height, column: free < 0 ? lastInColumn.length : free, columns: 1 };
+    lastInColumn[block.column] = block;
     cluster.push(block);
     blocks.push(block);
-    for (const member of cluster) member.columns = bottoms.length;
+    for (const member of cluster) member.columns = lastInColumn.length;
   }
   return blocks;
 }

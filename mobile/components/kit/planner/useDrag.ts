@@ -2,10 +2,11 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import type { PlannerVisit } from '@emw/core/business/dispatch';
 import type { Slot } from '@emw/core/utils/calendar';
-import type { Labelled } from '@/lib/api/records';
 import { DropZones, type Lane, type Point } from './dropZones';
+import type { Waiting } from './waitingWork';
 
-export type Dragged = { visit: PlannerVisit } | { request: Labelled<'request'> };
+/** A visit has a card for each of its people on each of its days. `from` is the one that was taken. */
+export type Dragged = { visit: PlannerVisit; from: Lane } | Waiting;
 
 export interface Landing extends Lane, Slot {}
 
@@ -15,7 +16,9 @@ export interface DragControls {
   pointer: SharedValue<Point>;
   /** How far below its top the card was taken. */
   grip: SharedValue<number>;
-  start: (item: Dragged) => void;
+  start: (cardId: string, item: Dragged) => void;
+  /** Ends the drag without a drop, if it is this card's. */
+  abandon: (cardId: string) => void;
   /** Still true for the click that a browser sends as a drag ends. */
   isUnderWay: () => boolean;
   finish: (isDropped: boolean) => void;
@@ -43,7 +46,7 @@ export function useDrag(options: DragOptions): {
   useEffect(() => {
     latest.current = options;
   });
-  const lifted = useRef<{ item: Dragged; measured: Promise<void> } | null>(null);
+  const lifted = useRef<{ cardId: string; item: Dragged; measured: Promise<void> } | null>(null);
 
   const { controls, landingNow } = useMemo(() => {
     async function landingNow(): Promise<Landing | null> {
@@ -59,9 +62,12 @@ export function useDrag(options: DragOptions): {
       pointer,
       grip,
       isUnderWay: () => lifted.current !== null,
-      start(item) {
-        lifted.current = { item, measured: zones.measure() };
+      start(cardId, item) {
+        lifted.current = { cardId, item, measured: zones.measure() };
         setDragged(item);
+      },
+      abandon(cardId) {
+        if (lifted.current?.cardId === cardId) controls.finish(false);
       },
       finish(isDropped) {
         const item = lifted.current?.item;

@@ -1,10 +1,14 @@
 import { useMemo, useState } from 'react';
 import type { PlannerVisit } from '@emw/core/business/dispatch';
-import type { Place } from '@emw/core/rules/finishedVisits';
+import { crewAfterHandover, type Crew } from '@emw/core/rules/scheduling';
+import type { Slot } from '@emw/core/utils/calendar';
 import { confirmClashes } from '@/components/kit/planning/clashes';
 import { changeRecord, useChange } from '@/components/kit/records/useChange';
 import { toast } from '@/components/ui/toast';
 import { formatSlot } from '@/lib/format';
+import type { Landing } from './useDrag';
+
+type Place = Crew & Slot;
 
 async function save(visit: PlannerVisit, place: Place): Promise<void> {
   if (!(await confirmClashes({ ...visit, ...place }, 'Put it back'))) return;
@@ -15,7 +19,8 @@ async function save(visit: PlannerVisit, place: Place): Promise<void> {
 interface Moves {
   /** With a dropped visit already in its new place. It goes back if it is not saved. */
   visits: PlannerVisit[];
-  move: (visit: PlannerVisit, place: Place) => void;
+  /** Whoever it lands on takes the place of `fromId`. */
+  move: (visit: PlannerVisit, fromId: string, landing: Landing) => void;
   blockedReason: string | null;
 }
 
@@ -32,10 +37,10 @@ export function useMoves(stored: PlannerVisit[] | undefined): Moves {
     [stored, pending],
   );
 
-  function move(visit: PlannerVisit, { technicianId, startAt, endAt }: Place): void {
-    if (pending[visit.id] || (technicianId === visit.technicianId && startAt === visit.startAt))
-      return;
-    const place = { technicianId, startAt, endAt };
+  function move(visit: PlannerVisit, fromId: string, landing: Landing): void {
+    const { technicianId: toId, startAt, endAt } = landing;
+    if (pending[visit.id] || (toId === fromId && startAt === visit.startAt)) return;
+    const place = { ...crewAfterHandover(visit, fromId, toId), startAt, endAt };
     const hold = (target?: Place): void =>
       setPending((others) => ({ ...others, [visit.id]: target }));
     hold(place);

@@ -10,6 +10,8 @@ export interface Period {
   view: PlannerView;
   firstDay: string;
   days: number;
+  /** The day that a form starts on: in this week, today. */
+  focusDay: string;
   name: string;
   show: (params: { view?: PlannerView; day?: string }) => void;
   step: (by: 1 | -1) => void;
@@ -27,6 +29,7 @@ export function usePeriod(): Period {
     view,
     firstDay,
     days,
+    focusDay: view === 'week' && firstDay === mondayOf(dayOf()) ? dayOf() : day,
     name:
       view === 'week'
         ? `${start} – ${formatDate(daysAfter(firstDay, 6))}`

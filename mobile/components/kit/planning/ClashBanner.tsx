@@ -4,7 +4,7 @@ import type { Clash } from '@emw/core/rules/scheduling';
 import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { useRemote } from '@/lib/api/queries';
-import { CLASHES_PATH, clashReasonOf, type IntendedVisit } from './clashes';
+import { CLASHES_PATH, clashQueryOf, clashReasonOf, type IntendedVisit } from './clashes';
 
 const NONE: Clash[] = [];
 
@@ -14,7 +14,7 @@ export function useClashes(visit: Partial<IntendedVisit>): Clash[] {
   const isTimed =
     [startAt, endAt].every((time) => instant.safeParse(time).success) && startAt < endAt;
   const path = technicianId && isTimed ? CLASHES_PATH : null;
-  return useRemote<{ items: Clash[] }>(path, visit).data?.items ?? NONE;
+  return useRemote<{ items: Clash[] }>(path, clashQueryOf(visit)).data?.items ?? NONE;
 }
 
 export function ClashBanner({ clashes }: { clashes: readonly Clash[] }): ReactElement | null {

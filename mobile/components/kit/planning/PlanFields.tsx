@@ -112,12 +112,12 @@ export function StartField({ form }: PlanFieldProps): ReactElement {
   return <FormDateTime form={form} name="startAt" onChanged={keepLength} />;
 }
 
-export function useFormClashes(form: SchemaForm, siteId: string, id?: string): Clash[] {
-  const [technicianId, startAt, endAt] = useWatch({
+export function useFormClashes(form: SchemaForm, siteId?: string, id?: string): Clash[] {
+  const [technicianId, helperIds, startAt, endAt] = useWatch({
     control: form.fields.control,
-    name: ['technicianId', 'startAt', 'endAt'],
+    name: ['technicianId', 'helperIds', 'startAt', 'endAt'],
   });
-  return useClashes({ id, siteId, technicianId, startAt, endAt });
+  return useClashes({ id, siteId, technicianId, helperIds, startAt, endAt });
 }
 
 export const saveLabelOf = (clashes: readonly Clash[], plain = 'Save visit'): string =>

@@ -9,6 +9,7 @@ import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import { goBack } from '@/components/ui/Screen';
 import type { Labelled } from '@/lib/api/records';
 import { useRole, useSession } from '@/stores/session';
+import { AlreadyPlanned } from './AlreadyPlanned';
 import { ClashBanner } from './ClashBanner';
 import {
   HelpersField,
@@ -55,7 +56,12 @@ export function VisitPlanForm({ request, visit }: VisitPlanFormProps): ReactElem
       back={requestPath}
       submitLabel={saveLabelOf(editor.writable.includes('endAt') ? clashes : [])}
       inputs={{
-        technicianId: assignsOthers && <TechnicianField form={form} />,
+        technicianId: (
+          <>
+            {request && <AlreadyPlanned requestId={requestId} />}
+            {assignsOthers && <TechnicianField form={form} />}
+          </>
+        ),
         helperIds: assignsOthers && <HelpersField form={form} />,
         startAt: <StartField form={form} />,
         endAt: (

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { QueueCounts } from '@emw/core/business/dispatch';
+import { VisitsToReplan } from '@/components/kit/planner/TroubledVisits';
 import { AddButton } from '@/components/kit/records/WriteButtons';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
@@ -21,7 +22,8 @@ import { QueueRequests } from './QueueRequests';
 const LISTS = [
   { key: 'requests', label: 'Open requests', List: QueueRequests },
   { key: 'followUps', label: 'Follow-ups', List: QueueFollowUps },
-  { key: 'maintenance', label: 'Overdue maintenance', List: QueueMaintenance },
+  { key: 'maintenanceDue', label: 'Maintenance due', List: QueueMaintenance },
+  { key: 'visitsToReplan', label: 'Visits to replan', List: VisitsToReplan },
   { key: 'parts', label: 'Blocking parts', List: QueueParts },
   { key: 'fieldWork', label: 'Field work to check', List: QueueFieldWork },
   { key: 'cover', label: 'Cover ending', List: QueueCover },
@@ -48,7 +50,7 @@ export function Queue(): ReactElement {
               role="radio"
               aria-checked={chosen}
               onPress={() => router.setParams({ show: key })}
-              style={[styles.tile, { flexBasis: roomy ? '14%' : '30%' }, chosen && styles.chosen]}
+              style={[styles.tile, { flexBasis: roomy ? '12%' : '30%' }, chosen && styles.chosen]}
             >
               <Text variant="title" color={chosen ? 'onDark' : 'ink'}>
                 {counts?.[key] ?? '–'}

@@ -1,53 +1,71 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import type { DueCounts, DueSite } from '@emw/core/business/planning';
+import { joined } from '@emw/core/utils/text';
+import { BookingSheet } from '@/components/kit/maintenance/BookingSheet';
+import { useDueSites } from '@/components/kit/maintenance/dueSites';
+import { dueBadgeOf } from '@/components/kit/maintenance/planListing';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import { RemoteRecords, type Listing } from '@/components/kit/records/RemoteRecords';
 import { placeOf } from '@/components/kit/requests/requestListing';
-import { Badge } from '@/components/ui/Badge';
-import { ClockIcon, InboxIcon, RepeatIcon } from '@/constants/icons';
-import { useRemoteList } from '@/lib/api/queries';
-import type { Labelled } from '@/lib/api/records';
-import { formatDate } from '@/lib/format';
+import { FigureCards } from '@/components/ui/FigureCards';
+import { Text } from '@/components/ui/Text';
+import { CalendarDaysIcon, CalendarIcon, ClockIcon, RepeatIcon } from '@/constants/icons';
+import { useRemote } from '@/lib/api/queries';
+import { formatCount } from '@/lib/format';
 
-type Plan = Labelled<'maintenancePlan'>;
+type Listed = DueSite & { id: string };
 
-const badgeOf = ({ requestId }: Plan): ReactElement =>
-  requestId ? (
-    <Badge label="Request open" tone="info" icon={InboxIcon} />
-  ) : (
-    <Badge label="No visit yet" tone="danger" icon={ClockIcon} />
-  );
+const unitsOf = ({ unitCount }: DueSite): string => formatCount(unitCount, 'unit');
+const badgeOf = ({ nextDue }: DueSite): ReactElement => dueBadgeOf({ nextDue, active: true });
 
-const listing: Listing<Plan> = {
+const listing: Listing<Listed> = {
   icon: RepeatIcon,
   columns: [
-    { title: 'Next action', cell: ({ nextAction }) => nextAction, flex: 3 },
-    { title: 'Unit', cell: ({ labels }) => labels.equipmentId, flex: 3 },
-    { title: 'Customer and site', cell: placeOf, flex: 3 },
-    { title: 'Was due', cell: ({ nextDue }) => formatDate(nextDue), flex: 2 },
-    { title: 'Status', cell: badgeOf, flex: 2.5 },
+    { title: 'Customer and site', cell: placeOf, flex: 4 },
+    { title: 'Next action', cell: ({ title }) => title, flex: 3 },
+    { title: 'Units', cell: unitsOf, flex: 1 },
+    { title: 'First due', cell: badgeOf, flex: 2.5 },
   ],
-  card: (plan) => (
+  card: (due) => (
     <RecordSummary
       icon={RepeatIcon}
-      title={plan.nextAction}
-      lines={[plan.labels.equipmentId, placeOf(plan), `Was due ${formatDate(plan.nextDue)}`]}
-      badges={badgeOf(plan)}
+      title={placeOf(due)}
+      lines={[joined([due.title, unitsOf(due)])]}
+      badges={badgeOf(due)}
     />
   ),
-  hrefOf: ({ id, requestId }) =>
-    requestId ? `/requests/${requestId}` : `/maintenance-plans/${id}`,
 };
 
 export function QueueMaintenance(): ReactElement {
+  const sites = useDueSites();
+  const counts = useRemote<DueCounts>('/maintenance/due/counts').data;
+  const [booking, setBooking] = useState<DueSite | null>(null);
   return (
-    <RemoteRecords
-      title="Overdue maintenance"
-      list={useRemoteList<Plan>('/queue/maintenance')}
-      listing={listing}
-      empty={{
-        title: 'No maintenance is overdue',
-        message: 'A plan appears here the day after it is due.',
-      }}
-    />
+    <>
+      {counts && Boolean(sites.data?.length) && (
+        <>
+          <FigureCards
+            figures={[
+              { label: 'Overdue', value: counts.overdue, icon: ClockIcon, tone: 'danger' },
+              { label: 'Due this month', value: counts.thisMonth, icon: CalendarIcon },
+              { label: 'Due next month', value: counts.nextMonth, icon: CalendarDaysIcon },
+            ]}
+          />
+          <Text variant="small" color="muted">
+            These plans have no visit yet. Choose a site to book it, or drag it in the planner.
+          </Text>
+        </>
+      )}
+      <RemoteRecords
+        title="Maintenance due"
+        list={{ ...sites, data: sites.data?.map((due) => ({ ...due, id: due.siteId })) }}
+        listing={{ ...listing, onPress: setBooking }}
+        empty={{
+          title: 'No maintenance to book',
+          message: 'A plan appears here in the month before it is due, until it has a visit.',
+        }}
+      />
+      {booking && <BookingSheet planIds={booking.planIds} onClose={() => setBooking(null)} />}
+    </>
   );
 }

@@ -1,18 +1,13 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { QueueFacts } from '@emw/core/business/dispatch';
 import { PRIORITY_NAMES, type RequestStatus } from '@emw/core/records/work';
 import { visitNeedsTextOf } from '@emw/core/rules/visitNeeds';
 import { joined } from '@emw/core/utils/text';
 import { optionsOf } from '@/components/kit/form/options';
+import { FilterChips, useFilters, type Filter } from '@/components/kit/records/FilterChips';
 import { RemoteRecords } from '@/components/kit/records/RemoteRecords';
 import { ACTIVE_STATUSES, REQUEST_STATUS_BADGES } from '@/components/kit/requests/requestBadges';
 import { requestListingOf } from '@/components/kit/requests/requestListing';
-import { Chip } from '@/components/ui/Chip';
-import { ChipChoice } from '@/components/ui/Choice';
-import { Row } from '@/components/ui/Layout';
-import { Sheet } from '@/components/ui/Sheet';
-import { ChevronDownIcon } from '@/constants/icons';
 import { useRemoteList } from '@/lib/api/queries';
 import type { Labelled } from '@/lib/api/records';
 import { dayOf, formatSlot } from '@/lib/format';
@@ -38,12 +33,6 @@ function nextOf(request: Queued): string {
 
 const listing = requestListingOf({ withPlace: true, nextOf });
 
-interface Filter {
-  name: string;
-  label: string;
-  options: { value: string; label: string }[];
-}
-
 const FILTERS: Filter[] = [
   {
     name: 'status',
@@ -62,46 +51,11 @@ const FILTERS: Filter[] = [
   },
 ];
 
-function FilterChip({ name, label, options, value }: Filter & { value?: string }): ReactElement {
-  const [open, setOpen] = useState(false);
-  const chosen = options.find((option) => option.value === value);
-  return (
-    <>
-      <Chip
-        label={chosen ? `${label}: ${chosen.label}` : label}
-        icon={ChevronDownIcon}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
-        <ChipChoice
-          label={label}
-          options={[{ value: undefined, label: 'Any' }, ...options]}
-          value={value}
-          onChange={(next) => {
-            setOpen(false);
-            router.setParams({ [name]: next });
-          }}
-        />
-      </Sheet>
-    </>
-  );
-}
-
 export function QueueRequests(): ReactElement {
-  const params = useLocalSearchParams();
-  const chosen = Object.fromEntries(
-    FILTERS.map(({ name, options }) => [
-      name,
-      options.find(({ value }) => value === params[name])?.value,
-    ]),
-  );
+  const chosen = useFilters(FILTERS);
   return (
     <>
-      <Row wrap role="group" aria-label="Filters">
-        {FILTERS.map((filter) => (
-          <FilterChip key={filter.name} {...filter} value={chosen[filter.name]} />
-        ))}
-      </Row>
+      <FilterChips filters={FILTERS} />
       <RemoteRecords
         title="Open requests"
         list={useRemoteList<Queued>('/queue', chosen)}

@@ -38,6 +38,8 @@ interface RecordFormOptions<T extends RecordType> {
   keepsDraft?: boolean;
   /** Unless given, a new record opens and an edit goes back. */
   onSaved?: (record: Labelled<T>) => void;
+  /** Runs once an edit is saved and its form has closed. `before` is what the edit began from. */
+  afterEdit?: (record: Labelled<T>, before: Values) => unknown;
 }
 
 export interface RecordReview {
@@ -57,7 +59,14 @@ export interface RecordEditor<Schema extends z.ZodObject = z.ZodObject> {
 
 export function useRecordForm<T extends RecordType>(
   type: T,
-  { record, initial = {}, parentId = '', keepsDraft = true, onSaved }: RecordFormOptions<T>,
+  {
+    record,
+    initial = {},
+    parentId = '',
+    keepsDraft = true,
+    onSaved,
+    afterEdit,
+  }: RecordFormOptions<T>,
 ): RecordEditor<(typeof RECORDS)[T]['schema']> {
   const [conflicts, setConflicts] = useState<Conflict[]>([]);
   const writable = useWritableFields(type, record);
@@ -87,7 +96,9 @@ export function useRecordForm<T extends RecordType>(
     async submit(values, origin, id) {
       if (!record) return leave(await createRecord(type, id, values));
       try {
-        leave(await updateRecord(type, values, origin));
+        const saved = await updateRecord(type, values, origin);
+        leave(saved);
+        afterEdit?.(saved, origin.values);
       } catch (error) {
         setConflicts(conflictsOf(error));
         throw error;

@@ -8,6 +8,7 @@ import { loadEarlierReadings } from '../copies/past';
 import { aboutProposal, deliveriesOf } from '../outbox/queue';
 import { loadChecklists } from '../records/checklists';
 import { loadChildren } from '../records/children';
+import { loadPlanVisits } from '../records/planVisits';
 import type { RowCache } from '../records/rowCache';
 import type { Row } from '../records/tables';
 
@@ -20,6 +21,7 @@ type Derivation<T extends RecordType> = (
 /** Fields that are answered but not stored. A new record may carry them, to no effect. */
 export const DERIVED_FIELDS: Partial<Record<RecordType, string[]>> = {
   equipment: ['coverageIds'],
+  maintenancePlan: ['nextVisit'],
   visit: ['rev', 'people', 'templates'],
   proposal: ['delivery'],
 };
@@ -30,6 +32,11 @@ const withCoverage: Derivation<'equipment'> = async ({ db, workspaceId }, units)
   return (unit) => ({
     coverageIds: coverageOf(unit.id).flatMap(({ id, removed }) => (removed ? [] : id)),
   });
+};
+
+const withNextVisit: Derivation<'maintenancePlan'> = async (rows, plans) => {
+  const visits = await loadPlanVisits(rows, plans);
+  return ({ id }) => ({ nextVisit: visits.get(id) ?? null });
 };
 
 /** Changes with any field of the visit, and with its status. Edits are decided by `revs`. */
@@ -86,6 +93,7 @@ const DERIVATIONS: { [T in RecordType]?: Derivation<T> } = {
     async () =>
     ({ workspaceId }) => ({ workspaceId }),
   equipment: withCoverage,
+  maintenancePlan: withNextVisit,
   visit: withPeopleAndTemplates,
   entry: withPreviousValue,
   proposal: withDelivery,

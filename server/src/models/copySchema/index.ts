@@ -2,6 +2,7 @@
 // It is in no backup and no migration: it is built anew whenever these definitions or the tables'
 // format differ from those that it was built for.
 import { createHash } from 'node:crypto';
+import { BOARD_DEFINITIONS, BOARD_WATCHES } from './board';
 import { LACKING_DEFINITIONS, LACKING_WATCHES } from './lackingFiles';
 import { PAST_DEFINITIONS, PAST_WATCHES } from './past';
 import { STAMP_DEFINITIONS, STAMP_WATCHES } from './stamps';
@@ -12,11 +13,18 @@ import { fillingOf, triggersOf } from './watch';
 const COPY_FORMAT = 1;
 
 // The past is read from the named units, so those are kept first.
-const WATCHES = [...UNIT_WATCHES, ...PAST_WATCHES, ...LACKING_WATCHES, ...STAMP_WATCHES];
+const WATCHES = [
+  ...UNIT_WATCHES,
+  ...PAST_WATCHES,
+  ...LACKING_WATCHES,
+  ...STAMP_WATCHES,
+  ...BOARD_WATCHES,
+];
 
 const STATEMENTS = [
   'create schema copies',
   ...[UNIT_DEFINITIONS, PAST_DEFINITIONS, LACKING_DEFINITIONS, STAMP_DEFINITIONS].flat(),
+  ...BOARD_DEFINITIONS,
   ...WATCHES.flatMap(fillingOf),
   ...[...new Set(WATCHES.map(({ table }) => table))].flatMap((table) =>
     triggersOf(

@@ -10,6 +10,8 @@ import { inUse } from '../../base/records/inUse';
 import type { WorkspaceTable } from '../../base/records/tables';
 import { followUpInUse } from '../followUps/reading';
 import { countEndingCover } from './cover';
+import { isDueSoon } from '../maintenance/due';
+import { isStuck } from '../planning/stuck';
 import { isOverduePlan } from './maintenance';
 
 export async function countQueue(dependencies: Dependencies, actor: Actor): Promise<QueueCounts> {
@@ -22,6 +24,11 @@ export async function countQueue(dependencies: Dependencies, actor: Actor): Prom
     followUps: await count(followUps, eq(followUps.status, 'open'), followUpInUse(workspaceId)),
     cover: await countEndingCover(dependencies, actor),
     maintenance: await count(maintenancePlans, isOverduePlan(now(), workspace.timeZone)),
+    maintenanceDue: await count(
+      maintenancePlans,
+      isDueSoon(now(), workspace.timeZone, workspaceId),
+    ),
+    visitsToReplan: await count(visits, isStuck(workspaceId)),
     parts: await count(
       parts,
       eq(parts.blocking, true),
