@@ -1,5 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { unparsedReadingsOf } from '@emw/core/sync/device/refusedText';
+import { downloadedVisitOf } from '@emw/core/sync/device/visits';
+import { readingsToFix } from '@/components/kit/visit/unitRows';
+import { newId } from '@/lib/platform/ids';
 import { device } from '@/stores/device';
 import { useSession } from '@/stores/session';
 import {
@@ -177,4 +180,36 @@ test('after the trial the form is read only', async () => {
   expect(reading().props.editable).toBe(false);
   expect(screen.getByRole('radio', { name: 'Pass' })).toBeDisabled();
   expect(screen.getByLabelText('Add photo')).toBeDisabled();
+});
+
+test('a checklist and instructions that arrive in mid-reading leave the typing alone', async () => {
+  const leaks = newId();
+  await fire(reading(), 'focus');
+  await type('-1');
+  await phone.receive(
+    record('templateVersion', leaks, {
+      name: 'Leak check',
+      items: [{ id: newId(), kind: 'check', label: 'Joints tight' }],
+    }),
+    visitRecord({ unitTemplates: { [ids.unit]: [leaks, ids.template] }, instructions: 'Roof key' }),
+  );
+  await type('9');
+  expect(answerTo(ids.temperature)).toBe('-19');
+  for (const text of ['Leak check', 'Joints tight', 'Roof key']) screen.getByText(text);
+  await press('Dismiss');
+  await waitFor(() => expect(screen.queryByText('Roof key')).toBeNull());
+});
+
+test('a unit that is not serviced asks nothing, and its unaccepted text blocks nothing', async () => {
+  const toFix = () =>
+    readingsToFix(device(), ids.visit, downloadedVisitOf(device().view, ids.visit).units);
+  await fire(reading(), 'changeText', '1,.,1');
+  expect(toFix()).toHaveLength(1);
+  await fire(screen.getByText('Not serviced'), 'press');
+  await fire(screen.getByText('No access'), 'press');
+  await restart();
+  screen.getByText('No access');
+  expect([screen.queryByText('Door seal'), toFix()]).toEqual([null, []]);
+  await fire(screen.getByText('Service it after all'), 'press');
+  expect(reading().props.value).toBe('1,.,1');
 });

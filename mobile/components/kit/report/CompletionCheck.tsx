@@ -4,9 +4,8 @@ import { fieldLabelOf } from '@emw/core/records/registry';
 import { ENDS_BEFORE_START, endsBeforeStart } from '@emw/core/records/work';
 import { REPORTED_TIMES as TIMES } from '@emw/core/report/work';
 import { crewOf, proposedWorkersOf } from '@emw/core/rules/crew';
-import { unparsedReadingsOf, type UnparsedReading } from '@emw/core/sync/device/refusedText';
 import type { NewVersion } from '@emw/core/sync/device/report/compose';
-import type { DeviceEngine, Edit } from '@emw/core/sync/device/types';
+import type { Edit } from '@emw/core/sync/device/types';
 import {
   proposedTimesOf,
   type DownloadedVisit,
@@ -16,6 +15,7 @@ import { visitScope } from '@emw/core/sync/scopes';
 import { useAuthor } from '@/components/kit/records/useWritableFields';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { SyncPill } from '@/components/kit/sync/SyncPill';
+import { readingsToFix } from '@/components/kit/visit/unitRows';
 import { VisitFormContext } from '@/components/kit/visit/visitForm';
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -48,10 +48,6 @@ const confirmEnd = async (endedAt: string, now: number): Promise<boolean> =>
     destructive: true,
   });
 
-/** Text typed for a unit that has since left the visit cannot be reached, so it blocks nothing. */
-const unparsedOf = (engine: DeviceEngine, { id, units }: DownloadedVisit): UnparsedReading[] =>
-  unparsedReadingsOf(engine, id).filter(({ unitId }) => units.some((unit) => unit.id === unitId));
-
 export interface Completion extends Required<Pick<NewVersion, 'proposed'>> {
   /** Stores what was proposed. It goes with the report, so that until then the end moves on. */
   visitEdit: Edit;
@@ -64,7 +60,7 @@ interface CompletionCheckProps {
 }
 
 export function CompletionCheck({ downloaded, onConfirmed }: CompletionCheckProps): ReactElement {
-  const unparsed = useDevice((engine) => unparsedOf(engine, downloaded));
+  const unparsed = useDevice((engine) => readingsToFix(engine, downloaded.id, downloaded.units));
   // The first edit is dated no earlier than the last sync, so a slow clock must be corrected alike.
   const lastSyncAt = useDevice((engine) => engine.status().lastSyncAt);
   const now = Math.max(useNow(), lastSyncAt ?? 0);

@@ -2,7 +2,6 @@ import { useState, type ReactElement } from 'react';
 import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { entryIdOf } from '@emw/core/records/fieldWork';
 import { joined } from '@emw/core/utils/text';
-import { unparsedReadingsOf } from '@emw/core/sync/device/refusedText';
 import { answerCountOf, type AnswerCount, type VisitUnit } from '@emw/core/sync/device/visits';
 import { matchingOptions } from '@/components/kit/form/options';
 import { Badge } from '@/components/ui/Badge';
@@ -26,6 +25,7 @@ import { useDevice } from '@/stores/device';
 import { StepNumber } from './StepNumber';
 import { JOB_STEP, WRAP_UP_STEP, type Step } from './steps';
 import { CoverageBadges } from './UnitFacts';
+import { readingsToFix } from './unitRows';
 import { useVisitForm } from './visitForm';
 
 const SEARCH_FROM = 12;
@@ -64,9 +64,7 @@ function UnitSummary({ step, unit }: { step: Step; unit: VisitUnit }): ReactElem
         engine.view.get('entry', entryIdOf({ visitId: downloaded.id, unitId: step.id, itemId }))
           ?.values.value === 'fail',
     ).length,
-    toFix: locked
-      ? 0
-      : unparsedReadingsOf(engine, downloaded.id).filter(({ unitId }) => unitId === step.id).length,
+    toFix: locked ? 0 : readingsToFix(engine, downloaded.id, [unit]).length,
   }));
   const number = downloaded.units.findIndex(({ id }) => id === step.id) + 1;
   const count = useAnswerCount(step);

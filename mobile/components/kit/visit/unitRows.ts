@@ -1,6 +1,7 @@
 import type { Checklist } from '@emw/core/records/checklists';
 import type { TemplateItem } from '@emw/core/records/templates';
-import type { DeviceView } from '@emw/core/sync/device/types';
+import { unparsedReadingsOf, type UnparsedReading } from '@emw/core/sync/device/refusedText';
+import type { DeviceEngine, DeviceView } from '@emw/core/sync/device/types';
 import { isItemRecorded, type VisitUnit } from '@emw/core/sync/device/visits';
 
 export interface ItemRow {
@@ -20,3 +21,17 @@ export function itemRowsOf(view: DeviceView, visitId: string, unit: VisitUnit): 
       })),
   );
 }
+
+/** Text that was typed for an item which no form shows any more cannot be mended, so it blocks nothing. */
+export const readingsToFix = (
+  engine: DeviceEngine,
+  visitId: string,
+  units: VisitUnit[],
+): UnparsedReading[] =>
+  unparsedReadingsOf(engine, visitId).filter(({ unitId, itemId }) =>
+    units.some(
+      (unit) =>
+        unit.id === unitId &&
+        itemRowsOf(engine.view, visitId, unit).some(({ item }) => item.id === itemId),
+    ),
+  );
