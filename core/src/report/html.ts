@@ -82,7 +82,7 @@ const styles = (footer: string): string => `
   @bottom-right{content:"Page " counter(page) " of " counter(pages)}}
 *{margin:0;box-sizing:border-box;-webkit-print-color-adjust:exact;print-color-adjust:exact}
 body{font:9.5pt/1.4 system-ui,-apple-system,Roboto,sans-serif;color:${PAPER.ink}}
-.text{white-space:pre-wrap;overflow-wrap:anywhere}
+.text{white-space:pre-wrap;overflow-wrap:anywhere;unicode-bidi:plaintext;width:fit-content}
 .small{font-size:8.5pt;color:${PAPER.muted}}
 .label{font-size:8.5pt;font-weight:700;color:${PAPER.accent}}
 .lead{font-weight:700}
@@ -92,7 +92,7 @@ h2{font-size:12pt}
 h3{margin-top:8pt;break-after:avoid}
 ul{padding-left:12pt}
 header{display:grid;grid-template-columns:3fr 2fr;gap:12pt;padding-bottom:10pt;border-bottom:2pt solid ${PAPER.accent}}
-header div+div{text-align:right}
+header div+div .text{margin-left:auto;text-align:right}
 .columns{display:grid;grid-template-columns:repeat(3,minmax(0,1fr));gap:10pt;margin-top:10pt}
 .heading{margin:16pt 0 4pt;break-after:avoid;break-inside:avoid}
 .notice{margin-top:10pt;padding:6pt 8pt}

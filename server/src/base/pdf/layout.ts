@@ -20,6 +20,8 @@ const TITLE: TextStyle = { size: 15, weight: 'bold' };
 export const PADDING = 6;
 const PHOTOS_ACROSS = 3;
 const PICTURES_AT_ONCE = 6;
+/** Shared by a document's pictures, so that with its text it stays under the 10 MB that mail carries. */
+const PICTURE_BYTES = 8_500_000;
 
 type Pictures = ReadonlyMap<string, Picture | null>;
 
@@ -150,10 +152,11 @@ export async function pdfOf(
 ): Promise<Buffer> {
   const pictures = new Map<string, Picture | null>();
   const waiting = picturesOf(layout);
+  const bytesEach = PICTURE_BYTES / waiting.length;
   while (waiting.length > 0) {
     const keys = waiting.splice(0, PICTURES_AT_ONCE);
     await Promise.all(
-      keys.map(async (key) => pictures.set(key, await pictureOf(await readFile(key)))),
+      keys.map(async (key) => pictures.set(key, await pictureOf(await readFile(key), bytesEach))),
     );
   }
   const sheet = new Sheet(layout.title);

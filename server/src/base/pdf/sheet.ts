@@ -1,9 +1,9 @@
-import { buffer } from 'node:stream/consumers';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { PAPER } from '@emw/core/report/paper';
-import PDFDocument from 'pdfkit';
+import { Pdf } from './document';
+import { drawLines } from './drawLines';
 import { sizeWithin, type Picture } from './pictures';
-import { drawLines, heightOf, typeset, type Line, type TextStyle } from './text';
+import { heightOf, typeset, type Line, type TextStyle } from './text';
 
 export type Paragraph = [text: string | null, style: TextStyle];
 
@@ -34,14 +34,14 @@ const FOOTER: TextStyle = { size: 8, color: PAPER.muted };
 
 /** A4 pages, filled from the top with rows of cells. */
 export class Sheet {
-  readonly doc: PDFKit.PDFDocument;
+  readonly doc: Pdf;
   /** Drawn first on each new page, such as a table's header. */
   repeated: (() => Promise<void>) | null = null;
   private y = MARGIN;
   private readonly width: number;
 
   constructor(title: string) {
-    this.doc = new PDFDocument({
+    this.doc = new Pdf({
       size: 'A4',
       margin: 0,
       bufferPages: true,
@@ -100,11 +100,10 @@ export class Sheet {
     for (let page = 0; page < count; page += 1) {
       doc.switchToPage(page);
       const number = `Page ${page + 1} of ${count}`;
-      drawLines(doc, typeset(doc, footer, FOOTER, width * 0.85).slice(0, 2), place);
+      drawLines(doc, typeset(doc, footer, FOOTER, width * 0.85, 2), place);
       drawLines(doc, typeset(doc, number, { ...FOOTER, align: 'right' }, width), place);
     }
-    doc.end();
-    return buffer(doc);
+    return doc.finish();
   }
 
   private columnsOf(cells: Cell[], padding: number): Column[] {

@@ -1,96 +1,98 @@
-import { PAPER } from '@emw/core/report/paper';
-import { runsOf, type Run, type Weight } from './fonts';
+import { dropRightWhile } from 'es-toolkit';
+import { directionsOf, inVisualOrder } from './direction';
+import type { Pdf } from './document';
+import type { Weight } from './fonts';
+import { widthOf, type Cluster } from './shaping';
+import { wordsIn } from './words';
 
 export interface TextStyle {
   size: number;
   weight?: Weight;
   color?: string;
+  /** Unless given, left, but right for a right-to-left paragraph of several lines. */
   align?: 'left' | 'center' | 'right';
 }
 
 export interface Line {
-  runs: (Run & { width: number })[];
+  /** From left to right. */
+  clusters: Cluster[];
   width: number;
   height: number;
   style: TextStyle;
 }
 
 const LINE_SPACING = 1.42;
-const BASELINE = 1.06;
 const LINE_END = /\r\n|[\n\r\u2028\u2029]/;
-const INVISIBLE = /[\p{Control}\p{Default_Ignorable_Code_Point}]/gu;
-// A line may end after a space, after a Chinese or Japanese character, or within a very long word.
-const IDEOGRAPH = '\\p{Script=Han}\\p{Script=Hiragana}\\p{Script=Katakana}';
-const WORD = new RegExp(`[${IDEOGRAPH}]\\p{P}? ?|[^ ${IDEOGRAPH}]{1,60} ?| `, 'gu');
 
-/** Breaks text into lines of at most `width` points, each character in a face that has it. */
+type Shape = (text: string, level: number) => Cluster[];
+
+/** Each line in the order in which it is read. `room` is the width at a size of one. */
+function wrap(
+  paragraph: string,
+  levels: ArrayLike<number>,
+  shape: Shape,
+  room: number,
+): Cluster[][] {
+  const lines: Cluster[][] = [[]];
+  let [used, start] = [0, 0];
+  for (const word of wordsIn(paragraph)) {
+    const whole: Cluster[] = [];
+    for (let end = start + 1, last = start + word.length; end <= last; end += 1) {
+      if (end < last && levels[end] === levels[start]) continue;
+      whole.push(...shape(paragraph.slice(start, end), levels[start] ?? 0));
+      start = end;
+    }
+    for (const piece of widthOf(whole) > room ? whole.map((cluster) => [cluster]) : [whole]) {
+      const width = widthOf(piece);
+      if (used > 0 && used + width > room) {
+        lines.push([]);
+        used = 0;
+      }
+      lines.at(-1)!.push(...piece);
+      used += width;
+    }
+  }
+  return lines.map((line) => dropRightWhile(line, ({ text }) => text === ' '));
+}
+
+/**
+ * Breaks text into lines of at most `width` points, shaped and ordered as a browser shows it. Text
+ * that needs more than `mostLines` ends in "…".
+ */
 export function typeset(
-  doc: PDFKit.PDFDocument,
+  doc: Pdf,
   text: string,
   style: TextStyle,
   width: number,
+  mostLines = Infinity,
 ): Line[] {
-  const lines: Line[] = [];
-  const startLine = (): Line => {
-    const line = { runs: [], width: 0, height: style.size * LINE_SPACING, style };
-    lines.push(line);
-    return line;
-  };
-  const measure = (word: string): Line['runs'] =>
-    runsOf(word, style.weight ?? 'regular').map((run) => ({
-      ...run,
-      width: doc.font(run.face.bytes, style.size).widthOfString(run.text),
-    }));
-  const widthOf = (runs: Line['runs']): number => runs.reduce((sum, run) => sum + run.width, 0);
+  const shape: Shape = (word, level) => doc.clustersOf(word, style.weight ?? 'regular', level);
+  const room = width / style.size;
+  const lines = text
+    .normalize('NFC')
+    .split(LINE_END)
+    .flatMap((written) => {
+      const paragraph = written.replaceAll('\t', ' ').replace(/\p{Control}/gu, '');
+      const { isRightToLeft, levels } = directionsOf(paragraph);
+      const wrapped = wrap(paragraph, levels, shape, room);
+      const align = style.align ?? (isRightToLeft && wrapped.length > 1 ? 'right' : 'left');
+      return wrapped.map((clusters) => ({ clusters, align, isRightToLeft }));
+    });
 
-  for (const paragraph of text.normalize('NFC').split(LINE_END)) {
-    let line = startLine();
-    const words = paragraph.replace(/\t/g, ' ').replace(INVISIBLE, '').match(WORD) ?? [];
-    for (const word of words) {
-      const whole = measure(word);
-      for (const runs of widthOf(whole) > width ? [...word].map(measure) : [whole]) {
-        if (line.width > 0 && line.width + widthOf(runs) > width) line = startLine();
-        for (const run of runs) append(line, run);
-      }
-    }
+  const lastShown = lines.length > mostLines && lines[mostLines - 1];
+  if (lastShown) {
+    const ellipsis = shape('…', Number(lastShown.isRightToLeft));
+    const { clusters } = lastShown;
+    while (clusters.length > 0 && widthOf([...clusters, ...ellipsis]) > room) clusters.pop();
+    clusters.push(...ellipsis);
   }
-  return lines;
-}
-
-function append(line: Line, run: Line['runs'][number]): void {
-  const last = line.runs.at(-1);
-  line.width += run.width;
-  if (last?.face !== run.face) {
-    line.runs.push(run);
-  } else {
-    last.text += run.text;
-    last.width += run.width;
-  }
+  return lines.slice(0, mostLines).map(({ clusters, align }) => ({
+    clusters: inVisualOrder(clusters),
+    width: widthOf(clusters) * style.size,
+    height: style.size * LINE_SPACING,
+    style: { ...style, align },
+  }));
 }
 
 export const heightOf = (lines: Line[]): number =>
   lines.reduce((sum, line) => sum + line.height, 0);
-
-export interface Place {
-  x: number;
-  y: number;
-  width: number;
-}
-
-export function drawLines(doc: PDFKit.PDFDocument, lines: Line[], place: Place): void {
-  let { y } = place;
-  for (const { runs, width, height, style } of lines) {
-    const share = { left: 0, center: 0.5, right: 1 }[style.align ?? 'left'];
-    let x = place.x + (place.width - width) * share;
-    doc.fillColor(style.color ?? PAPER.ink);
-    for (const run of runs) {
-      doc.font(run.face.bytes, style.size);
-      doc.text(run.text, x, y + style.size * BASELINE, {
-        lineBreak: false,
-        baseline: 'alphabetic',
-      });
-      x += run.width;
-    }
-    y += height;
-  }
-}

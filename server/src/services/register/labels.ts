@@ -5,16 +5,15 @@ import {
   LABEL_TEXT,
   labelParagraphsOf,
   POINTS_PER_MM as MM,
-  type LabelParagraph,
 } from '@emw/core/report/label';
 import { sortBy } from 'es-toolkit';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
 import QRCode from 'qrcode';
 import { ApiError, notFound } from '../../errors';
 import type { ExportFile } from '../exports/send';
-import { drawLines, typeset, type Line } from '../../base/pdf/text';
+import { Pdf } from '../../base/pdf/document';
+import { drawLines } from '../../base/pdf/drawLines';
+import { typeset } from '../../base/pdf/text';
 import { loadChildren } from '../../base/records/children';
 import { loadOwners } from '../../base/records/inUse';
 import type { RowCache } from '../../base/records/rowCache';
@@ -25,11 +24,11 @@ const LABEL = { width: LABEL_MM.width * MM, height: LABEL_MM.height * MM };
 const SHEET = { left: 4.65 * MM, top: 15.15 * MM, gutter: 2.5 * MM, columns: 2, labels: 14 };
 const QUIET_MODULES = 4;
 /** More than two lines can hold. */
-const MOST_LETTERS = 200;
+const MOST_LETTERS = 400;
 
 type Unit = Row<'equipment'>;
 
-function drawCode(doc: PDFKit.PDFDocument, code: string, x: number, y: number): void {
+function drawCode(doc: Pdf, code: string, x: number, y: number): void {
   const { modules } = QRCode.create(code, { errorCorrectionLevel: 'H' });
   const step = LABEL.height / (modules.size + 2 * QUIET_MODULES);
   modules.data.forEach((isDark, at) => {
@@ -40,29 +39,7 @@ function drawCode(doc: PDFKit.PDFDocument, code: string, x: number, y: number): 
   doc.fill('black');
 }
 
-/** The text in its lines, ending in "…" if that is not all of it. */
-function fitted(doc: PDFKit.PDFDocument, { text, style, lines }: LabelParagraph): Line[] {
-  const letters = [...text].slice(0, MOST_LETTERS);
-  const set = (kept: number, ending: string): Line[] =>
-    typeset(doc, letters.slice(0, kept).join('').trimEnd() + ending, style, LABEL_TEXT.width);
-  const whole = set(letters.length, '');
-  if (whole.length <= lines) return whole;
-  let [fits, overflows] = [0, letters.length];
-  while (overflows - fits > 1) {
-    const middle = Math.floor((fits + overflows) / 2);
-    if (set(middle, '…').length <= lines) fits = middle;
-    else overflows = middle;
-  }
-  return set(fits, '…');
-}
-
-function drawLabel(
-  doc: PDFKit.PDFDocument,
-  rows: RowCache,
-  unit: Unit,
-  x: number,
-  y: number,
-): void {
+function drawLabel(doc: Pdf, rows: RowCache, unit: Unit, x: number, y: number): void {
   const site = rows.get('site', unit.siteId);
   const { width, top } = LABEL_TEXT;
   const facts = {
@@ -74,7 +51,9 @@ function drawLabel(
   const lines = labelParagraphsOf(
     facts,
     (text, style) => typeset(doc, text.slice(0, MOST_LETTERS), style, width).length,
-  ).flatMap((paragraph) => fitted(doc, paragraph));
+  ).flatMap(({ text, style, lines: most }) =>
+    typeset(doc, text.slice(0, MOST_LETTERS), style, width, most),
+  );
   drawCode(doc, unit.qrCode, x, y);
   drawLines(doc, lines, { x: x + LABEL.height, y: y + top, width });
 }
@@ -83,7 +62,7 @@ function labelFile(rows: RowCache, title: string, units: Unit[], onSheet: boolea
   async function open(): Promise<Buffer[]> {
     await rows.loadIds('workspace', [rows.workspaceId]);
     const size = onSheet ? 'A4' : [LABEL.width, LABEL.height];
-    const doc = new PDFDocument({ size, margin: 0, info: { Title: title } });
+    const doc = new Pdf({ size, margin: 0, info: { Title: title } });
     for (const [index, unit] of units.entries()) {
       const place = index % SHEET.labels;
       if (index > 0 && place === 0) await nextTurn(doc.addPage());
@@ -91,8 +70,7 @@ function labelFile(rows: RowCache, title: string, units: Unit[], onSheet: boolea
       const y = SHEET.top + Math.floor(place / SHEET.columns) * LABEL.height;
       drawLabel(doc, rows, unit, onSheet ? x : 0, onSheet ? y : 0);
     }
-    doc.end();
-    return [await buffer(doc)];
+    return [await doc.finish()];
   }
   return { name: `${title}.pdf`, mime: 'application/pdf', open };
 }
