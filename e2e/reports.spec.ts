@@ -156,3 +156,33 @@ for (const [whose, goBack] of [
     await expect(page).toHaveURL(`/visits/${visit.id}`);
   });
 }
+
+test('a long report is read to its end, and its pad is one tap away', async ({ page, firm }) => {
+  const { visit } = await planJob(firm, { unitCount: 40 });
+  await signIn(page, firm.technician);
+  await page.goto(`/visits/${visit.id}`);
+  await button(page, 'Complete').click();
+  await button(page, 'Preview report').click();
+  const report = page.getByRole('article');
+  async function readToTheEnd() {
+    await expect(async () => {
+      await report.evaluate((list) => (list.scrollTop = list.scrollHeight));
+      await expect(report.getByText('Freezer 40')).toBeInViewport({ timeout: 500 });
+    }).toPass({ timeout: 20_000 });
+  }
+  await expectAccessible(page, 'long');
+  await readToTheEnd();
+
+  await button(page, 'Go to signature').click();
+  await expect(pad(page)).toBeInViewport();
+  await sign(page);
+  await page.getByRole('button', { name: 'Read the report again' }).click();
+  await expect(report).toContainText('Harbour Foods');
+  await button(page, 'Go to signature').click();
+  expect(await inkOn(page)).toBeGreaterThan(1000);
+  await expectAccessible(page, 'pad');
+  await button(page, 'Generate PDF').click();
+
+  await button(page, 'View').click();
+  await readToTheEnd();
+});

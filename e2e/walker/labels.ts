@@ -6,7 +6,7 @@ export const SAYS = {
   leave:
     /^(Back|Close|Cancel|Later|Done|Dismiss|Sync now|Got it|Stay|Keep (editing|correcting|signing))$/,
   add: /^(Add|New|Plan|Start another|Edit)\b/,
-  finish: /^(Complete|Preview report|Correct|Start correction|Sign\b)/,
+  finish: /^(Complete|Preview report|Go to signature|Correct|Start correction|Sign\b)/,
   review: /to review|two places|Choose what stands|conflict|Changed while/,
   step: /^(Next step|Previous step|Go on to)|All steps$| of \d+ done$|^(The job|Wrap up) /,
   workTime: /Work (started|ended)/,

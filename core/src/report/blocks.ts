@@ -32,6 +32,8 @@ export type Block =
   | { kind: 'paragraph'; text: string }
   | {
       kind: 'answers';
+      /** For an output that has no row of column heads. */
+      title?: string;
       columns: [string, string, string];
       /** Heads the first column where the table runs onto another page. */
       continued?: string;

@@ -1,30 +1,22 @@
-import { base64 } from '@scure/base';
 import { router } from 'expo-router';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { OUTCOME_NAMES, type SigningOutcome } from '@emw/core/records/fieldWork';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { ReportLayout } from '@emw/core/report/blocks';
-import { REFUSAL_NEEDS_REASON, type Ending } from '@emw/core/sync/device/report/edits';
-import { ACKNOWLEDGEMENT } from '@emw/core/report/wording';
+import type { Ending } from '@emw/core/sync/device/report/edits';
 import type { Edit } from '@emw/core/sync/device/types';
-import { visitScope } from '@emw/core/sync/scopes';
-import { optionsOf } from '@/components/kit/form/options';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
-import { ChipChoice } from '@/components/ui/Choice';
-import { FieldFrame } from '@/components/ui/FieldFrame';
+import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen, useBodyStyle } from '@/components/ui/Screen';
-import { TextField } from '@/components/ui/TextField';
-import { FileTextIcon } from '@/constants/icons';
-import { colors, radius } from '@/constants/theme';
+import { FileTextIcon, PenLineIcon } from '@/constants/icons';
 import { problemOf } from '@/lib/api/problem';
-import { newId } from '@/lib/platform/ids';
-import { SignaturePad } from '@/lib/platform/SignaturePad';
 import { device } from '@/stores/device';
+import { LongReport } from './LongReport';
+import { isLongReport } from './previewPieces';
 import { ReportPreview } from './ReportPreview';
+import { SigningFields } from './SigningFields';
 import { useLeaveQuestion } from './useLeaveQuestion';
-
-const OUTCOMES = optionsOf(OUTCOME_NAMES);
+import { useSigningForm } from './useSigningForm';
 
 interface SigningScreenProps {
   visitId: string;
@@ -35,53 +27,27 @@ interface SigningScreenProps {
   onStored?(): void;
 }
 
-export function SigningScreen({
-  visitId,
-  layout,
-  later,
-  editsOf,
-  onStored,
-}: SigningScreenProps): ReactElement {
-  const [outcome, setOutcome] = useState<SigningOutcome>('signed');
-  const [signerName, setSignerName] = useState('');
-  const [note, setNote] = useState('');
-  const [ink, setInk] = useState<string | null>(null);
-  const [clearings, setClearings] = useState(0);
+/** A short report stands above the pad. A long one is read first, with the pad one tap away. */
+export function SigningScreen(props: SigningScreenProps): ReactElement {
+  const { visitId, layout, later, editsOf, onStored } = props;
+  const form = useSigningForm(visitId);
+  const isLong = useMemo(() => isLongReport(layout), [layout]);
+  const [reading, setReading] = useState(isLong);
   const [drawing, setDrawing] = useState(false);
-  const [checked, setChecked] = useState(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<string>();
   // After a failed write the engine still holds the edits, so they can be saved again but not changed.
   const [awaitsStorage, setAwaitsStorage] = useState(false);
   const scroller = useRef<ScrollView>(null);
-  const showEnd = useCallback(() => scroller.current?.scrollToEnd(), []);
-  useLeaveQuestion(Boolean(ink || signerName.trim() || note.trim()) && !busy && !awaitsStorage);
-
-  const signs = outcome === 'signed';
-  const problems = {
-    name: signs && !signerName.trim() ? 'Enter the name of the person signing.' : null,
-    ink: signs && !ink ? 'Sign in the box first.' : null,
-    note: outcome === 'refused' && !note.trim() ? REFUSAL_NEEDS_REASON : null,
-  };
-  const errors = checked ? problems : null;
-
-  async function endingOf(): Promise<Ending> {
-    if (outcome !== 'signed') return { outcome, outcomeNote: note.trim() };
-    const png = base64.decode(ink?.split(',')[1] ?? '');
-    const imageKey = await device().addFile(visitScope(visitId), png, 'image/png');
-    return {
-      outcome,
-      signature: { id: newId(), signerName, imageKey, signedAt: new Date().toISOString() },
-    };
-  }
+  const bodyStyle = useBodyStyle('form');
+  useLeaveQuestion(form.hasInput && !busy && !awaitsStorage);
 
   async function store(): Promise<void> {
-    setChecked(true);
-    if (!awaitsStorage && Object.values(problems).some(Boolean)) return showEnd();
+    if (!form.check() && !awaitsStorage) return scroller.current?.scrollToEnd();
     setBusy(true);
     let edits: Edit[] = [];
     try {
-      if (!awaitsStorage) edits = editsOf(await endingOf());
+      if (!awaitsStorage) edits = editsOf(await form.endingOf());
       await (awaitsStorage ? device().retrySave() : device().edit(...edits));
       onStored?.();
       router.dismissTo(`/visits/${visitId}/reports`);
@@ -96,12 +62,14 @@ export function SigningScreen({
     }
   }
 
-  function clear(): void {
-    setInk(null);
-    setClearings(clearings + 1);
-  }
-
-  const footer = (
+  const footer = reading ? (
+    <Button
+      label="Go to signature"
+      icon={PenLineIcon}
+      size="large"
+      onPress={() => setReading(false)}
+    />
+  ) : (
     <>
       {failure ? <Banner tone="danger" title="Not saved yet" message={failure} /> : null}
       <Button
@@ -121,77 +89,37 @@ export function SigningScreen({
       scroll={false}
       footer={footer}
     >
+      {reading && <LongReport layout={layout} columnStyle={bodyStyle} />}
+      {/* Hidden rather than removed, so that the pad keeps its strokes. */}
       <ScrollView
         ref={scroller}
         tabIndex={0}
         scrollEnabled={!drawing}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={useBodyStyle('form')}
+        style={reading && styles.hidden}
+        contentContainerStyle={bodyStyle}
       >
-        <ReportPreview layout={layout} />
-        {!later && (
-          <ChipChoice
-            label="Outcome"
-            options={OUTCOMES}
-            value={outcome}
-            onChange={setOutcome}
-            disabled={awaitsStorage}
-          />
-        )}
-        {signs ? (
-          <TextField
-            label="Printed name"
-            autoCapitalize="words"
-            value={signerName}
-            onChangeText={setSignerName}
-            error={errors?.name}
-            disabled={awaitsStorage}
-          />
+        {isLong ? (
+          <ListGroup>
+            <ListRow
+              icon={FileTextIcon}
+              title="Read the report again"
+              subtitle={layout.footer}
+              onPress={() => setReading(true)}
+            />
+          </ListGroup>
         ) : (
-          <TextField
-            label="Reason"
-            optional={outcome !== 'refused'}
-            hint="It is printed on the report."
-            value={note}
-            onChangeText={setNote}
-            error={errors?.note}
-            disabled={awaitsStorage}
-          />
+          <ReportPreview layout={layout} />
         )}
-        <FieldFrame
-          label="Signature"
-          hint={ACKNOWLEDGEMENT}
-          error={errors?.ink}
-          style={!signs && styles.hidden}
-        >
-          <View style={[styles.pad, awaitsStorage && styles.inert]}>
-            <SignaturePad key={clearings} ink={ink} onInk={setInk} onDrawing={setDrawing} />
-          </View>
-        </FieldFrame>
-        {signs && (
-          <Button
-            label="Clear signature"
-            variant="ghost"
-            disabled={awaitsStorage}
-            onPress={clear}
-          />
-        )}
+        <SigningFields
+          form={form}
+          asksOutcome={!later}
+          disabled={awaitsStorage}
+          onDrawing={setDrawing}
+        />
       </ScrollView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  pad: {
-    width: '100%',
-    maxWidth: 520,
-    aspectRatio: 1.7,
-    borderWidth: 1,
-    borderColor: colors.inputBorder,
-    borderRadius: radius.input,
-    backgroundColor: colors.surface,
-    overflow: 'hidden',
-  },
-  hidden: { display: 'none' },
-  inert: { pointerEvents: 'none' },
-});
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

@@ -15,13 +15,12 @@ import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Divider, Row, Stack } from '@/components/ui/Layout';
-import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { EyeIcon, PenLineIcon, ShareIcon } from '@/constants/icons';
 import { formatDateTime } from '@/lib/format';
 import { useWriteLock } from '@/stores/session';
 import { Differences } from './Differences';
-import { ReportPreview } from './ReportPreview';
+import { ReportSheet } from './ReportSheet';
 import { sharePdf } from './sharePdf';
 
 interface PrintingProps {
@@ -75,9 +74,11 @@ function Printing({ version, signature, current }: PrintingProps): ReactElement 
         <Button label="View" icon={EyeIcon} variant="soft" grow onPress={() => setViewing(true)} />
       </Row>
       {viewing && (
-        <Sheet visible title={versionNameOf(version)} onClose={() => setViewing(false)}>
-          <ReportPreview layout={layout()} />
-        </Sheet>
+        <ReportSheet
+          title={versionNameOf(version)}
+          layoutOf={layout}
+          onClose={() => setViewing(false)}
+        />
       )}
     </Stack>
   );
