@@ -122,6 +122,13 @@ export interface PastReadings {
   readings: Record<string, [value: string, unitOfMeasure: string, label?: string]>;
 }
 
+/** A name under which the firm has lately recorded used parts. */
+export interface PartName {
+  name: string;
+  /** Higher for one that is used more. */
+  popularity: number;
+}
+
 /** A field in people's words, for a reader who may not hold the record. */
 export interface FieldSubject {
   /** The visit's title, or the record's name. */
@@ -187,6 +194,7 @@ interface ReadOnlyValues {
   pastVisit: PastVisit;
   pastReadings: PastReadings;
   followUp: CopiedFollowUp;
+  partName: PartName;
   conflict: Conflict;
 }
 

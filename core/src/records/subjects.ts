@@ -8,6 +8,7 @@ import {
   isRecordType,
   type RecordLookup,
   type RecordType,
+  type Values,
 } from './registry';
 import { idsIn, visitIdOf } from './relations';
 import type { FieldSubject } from './stored';
@@ -38,7 +39,13 @@ export function recordsNamedIn(
   ];
 }
 
-function labelOf(type: RecordType, field: string, item: TemplateItem | undefined): string {
+function labelOf(
+  type: RecordType,
+  field: string,
+  item: TemplateItem | undefined,
+  values: Values,
+): string {
+  if (type === 'usedPart' && field === 'qty' && values.name) return `${values.name} (quantity)`;
   if (item) return field === 'value' ? item.label : `${item.label} (note)`;
   if (field === 'fileKey') return definitionOf(type).label;
   return type === 'photo' && field === 'caption' ? 'Photo caption' : fieldLabelOf(type, field);
@@ -69,7 +76,7 @@ export function subjectOf(
       recordNameOf(find, recordType, recordId) ??
       definitionOf(recordType).label,
     unitName: recordNameOf(find, 'equipment', String(unitId)),
-    label: labelOf(recordType, field, item),
+    label: labelOf(recordType, field, item, values),
     kind: (field === 'value' && item?.kind) || null,
     unitOfMeasure: (field === 'value' && item?.unit) || null,
     ...(target && { names: Object.fromEntries(names.filter(([, name]) => name !== null)) }),

@@ -172,6 +172,11 @@ const RULES: { [T in RecordType]?: Rule<T> } = {
       forbidden('Only the office orders and receives parts.', 'status'),
   ],
   entry: entryRule,
+  usedPart: ({ after, find }) => {
+    const [part, visit] = [find('part', after.partId ?? ''), find('visit', after.visitId)];
+    const isForeign = part && visit && part.requestId !== visit.requestId;
+    return [isForeign && invalid('That part was ordered for another request.', 'partId')];
+  },
   photo: ({ author, before }) => [
     before &&
       !canChangePhoto(author, before) &&

@@ -20,6 +20,7 @@ const SHOWN_BESIDE: Partial<Record<string, string[]>> = {
   photo: ['equipmentId', 'takenAt'],
   finding: ['equipmentId'],
   workItem: ['equipmentId'],
+  usedPart: ['equipmentId'],
   signature: ['signedAt', 'imageKey'],
 };
 

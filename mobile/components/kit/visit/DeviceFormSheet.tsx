@@ -13,7 +13,7 @@ import { FormFields } from '@/components/kit/form/FormFields';
 import { FormSheet, type FormFrameProps } from '@/components/kit/form/FormScreen';
 import type { SavedRecord } from '@/components/kit/form/newRecord';
 import { isSameValue } from '@/components/kit/form/useDraft';
-import { useSchemaForm } from '@/components/kit/form/useSchemaForm';
+import { useSchemaForm, type SchemaForm } from '@/components/kit/form/useSchemaForm';
 import { newRecordSchemaOf } from '@/components/kit/records/newRecordSchema';
 import { device } from '@/stores/device';
 
@@ -24,6 +24,8 @@ interface DeviceFormProps<T extends RecordType> extends Omit<FormFrameProps, 'fo
   recordId?: string;
   /** For a new record: its other values, and the name that its draft is kept under. */
   create?: { values: Partial<Editable<T>>; draftId: string };
+  /** In place of the record's own fields and their usual inputs. */
+  own?: { schema: z.ZodObject; inputsOf(form: SchemaForm): ReactNode };
   /** Further edits, stored in the same write. */
   alongWith?: (recordId: string) => Edit[];
   onSaved?: (recordId: string) => void;
@@ -34,15 +36,19 @@ interface DeviceFormProps<T extends RecordType> extends Omit<FormFrameProps, 'fo
 
 /** The details of a record that are edited on site. It saves to the device, so it works offline. */
 export function DeviceFormSheet<T extends RecordType>(props: DeviceFormProps<T>): ReactElement {
-  const { scope, recordType, recordId, create, alongWith, onSaved, children, ...sheet } = props;
+  const { scope, recordType, recordId, create, alongWith, onSaved, children, own, ...sheet } =
+    props;
   const definition = definitionOf(recordType);
-  const fields = Object.keys(definition.fields).filter(
-    (field) => canEdit('technician', recordType, field, true) && !definition.references?.[field],
-  );
+  const fields = own
+    ? Object.keys(own.schema.shape)
+    : Object.keys(definition.fields).filter(
+        (field) =>
+          canEdit('technician', recordType, field, true) && !definition.references?.[field],
+      );
   const shown = recordId ? device().view.get(recordType, recordId) : undefined;
   const perField = <V,>(valueOf: (field: string) => V): Record<string, V> =>
     Object.fromEntries(fields.map((field) => [field, valueOf(field)]));
-  const schema = z.object(perField((field) => definition.fields[field]!));
+  const schema = own?.schema ?? z.object(perField((field) => definition.fields[field]!));
 
   function leave(id: string): void {
     sheet.onClose();
@@ -84,7 +90,9 @@ export function DeviceFormSheet<T extends RecordType>(props: DeviceFormProps<T>)
   return (
     <FormSheet {...sheet} form={form}>
       {children}
-      <FormFields form={form} autoFocus={!recordId || fields.length === 1} />
+      {own?.inputsOf(form) ?? (
+        <FormFields form={form} autoFocus={!recordId || fields.length === 1} />
+      )}
     </FormSheet>
   );
 }

@@ -10,6 +10,7 @@ import { NotesSection } from './Notes';
 import { PartsSection } from './Parts';
 import { JOB_STEP, type Step } from './steps';
 import { UnitStep } from './UnitStep';
+import { UsedPartsSection } from './UsedParts';
 import { VisitNotices } from './VisitNotices';
 import { PhotosSection } from './VisitPhotos';
 import { WorkTimes } from './WorkTimes';
@@ -19,6 +20,7 @@ function RecordedWork({ unit }: { unit?: VisitUnit }): ReactElement {
     <>
       <NotesSection type="finding" unit={unit} />
       <NotesSection type="workItem" unit={unit} />
+      <UsedPartsSection unit={unit} />
       <PhotosSection unit={unit} />
       <PartsSection unit={unit} />
     </>

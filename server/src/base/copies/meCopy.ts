@@ -11,6 +11,7 @@ import { members } from '../../models/workspaces';
 import { workspaceAt } from '../actor';
 import { describeConflicts } from '../records/conflicts';
 import { currentTemplateVersions } from '../records/currentTemplates';
+import { partNames } from './partNames';
 import {
   copied,
   printed,
@@ -126,5 +127,5 @@ const openConflicts: LiveKind = {
 
 export const ME_COPY: CopyShape = {
   live: [workspace, openConflicts],
-  stamped: [team, schedule, currentTemplates],
+  stamped: [team, schedule, currentTemplates, partNames],
 };

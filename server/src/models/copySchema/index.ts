@@ -4,6 +4,7 @@
 import { createHash } from 'node:crypto';
 import { BOARD_DEFINITIONS, BOARD_WATCHES } from './board';
 import { LACKING_DEFINITIONS, LACKING_WATCHES } from './lackingFiles';
+import { PART_NAME_DEFINITIONS, PART_NAME_WATCHES } from './partNames';
 import { PAST_DEFINITIONS, PAST_WATCHES } from './past';
 import { STAMP_DEFINITIONS, STAMP_WATCHES } from './stamps';
 import { UNIT_DEFINITIONS, UNIT_WATCHES } from './units';
@@ -17,6 +18,7 @@ const WATCHES = [
   ...UNIT_WATCHES,
   ...PAST_WATCHES,
   ...LACKING_WATCHES,
+  ...PART_NAME_WATCHES,
   ...STAMP_WATCHES,
   ...BOARD_WATCHES,
 ];
@@ -25,6 +27,7 @@ const STATEMENTS = [
   'create schema copies',
   ...[UNIT_DEFINITIONS, PAST_DEFINITIONS, LACKING_DEFINITIONS, STAMP_DEFINITIONS].flat(),
   ...BOARD_DEFINITIONS,
+  ...PART_NAME_DEFINITIONS,
   ...WATCHES.flatMap(fillingOf),
   ...[...new Set(WATCHES.map(({ table }) => table))].flatMap((table) =>
     triggersOf(
