@@ -43,9 +43,10 @@ test('a pack holds the chosen files and exact report version, under a cover that
     expect(items.map(({ fileKey }) => fileKey)).not.toContain(null);
     return items;
   }, 15_000);
+  const code = job.visit.id.slice(0, 4).toUpperCase();
   expect(offered.map(({ title }) => title)).toEqual([
-    'Service report R-0001, version 2',
-    'Service report R-0001, version 1',
+    `Service report R-0001/${code}, version 2`,
+    `Service report R-0001/${code}, version 1`,
     'Left out',
     'Purchase invoice',
     'Iced Freezer 1',
@@ -65,7 +66,7 @@ test('a pack holds the chosen files and exact report version, under a cover that
   const hashes = Object.entries(files).map(([path, bytes]) => [path, sha256Of(bytes)]);
   expect(hashes).toEqual([
     [
-      'reports/001 Service report R-0001, version 1.pdf',
+      `reports/001 Service report R-0001-${code}, version 1.pdf`,
       (await office.get(`/reports/${first.id}`)).pdfKey,
     ],
     ['documents/002 Purchase invoice.txt', invoice.fileKey],

@@ -9,4 +9,5 @@ export interface TimelineEvent {
   /** A request's number or a report's version. */
   number: number | null;
   visitId: string | null;
+  requestNumber: number;
 }

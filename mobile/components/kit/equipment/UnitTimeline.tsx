@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { requestReferenceOf } from '@emw/core/records/names';
 import type { VisitStatus } from '@emw/core/records/stored';
 import type { TimelineEvent } from '@emw/core/records/timeline';
+import { visitReferenceOf } from '@emw/core/report/reference';
 import { VISIT_BADGES } from '@/components/kit/day/visitBadges';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import { RecordSection, type Listing } from '@/components/kit/records/RemoteRecords';
@@ -12,8 +13,9 @@ import { formatDate } from '@/lib/format';
 
 const ICONS = { request: ClipboardListIcon, visit: CalendarClockIcon, report: FileTextIcon };
 
-function whatOf({ kind, number, status }: TimelineEvent): string {
-  if (kind === 'report') return `Report v${number}`;
+function whatOf({ kind, number, status, visitId, requestNumber }: TimelineEvent): string {
+  if (kind === 'report')
+    return `Report ${visitReferenceOf(visitId ?? '', requestNumber)} v${number}`;
   if (kind === 'visit') return `Visit, ${VISIT_BADGES[status as VisitStatus].label.toLowerCase()}`;
   const opened = `Request ${requestReferenceOf(number ?? 0)} opened`;
   return status === 'closed' ? `${opened}, since closed` : opened;

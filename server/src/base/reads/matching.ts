@@ -9,6 +9,7 @@ import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { components, coverage, equipment } from '../../models/register';
 import { tableOf } from '../records/tables';
+import { isReferredToBy } from './visitReference';
 
 const FEW_ROWS = 500;
 /** Long tables, where a rare word must never be looked for row by row in the list's order. */
@@ -53,6 +54,8 @@ export class WordMatcher {
   async conditionFor(type: RecordType, query: string): Promise<SQL | undefined> {
     const words = wordsOf(query);
     if (words.length === 0) return;
+    const byReference = type === 'visit' && isReferredToBy(query);
+    if (byReference) return or(byReference, await this.holdsAll(type, words));
     const isMatched = this.matches.has(keyOf(type, words));
     if (!LISTED_FIRST.has(type) && !isMatched) return this.holdsAll(type, words);
     const { condition, ids } = await this.match(type, words);

@@ -1,6 +1,6 @@
 import type { EvidenceItem } from '@emw/core/business/evidence';
-import { requestReferenceOf } from '@emw/core/records/names';
 import { OUTCOME_NAMES } from '@emw/core/records/fieldWork';
+import { visitReferenceOf } from '@emw/core/report/reference';
 import { clockOf, type ReportClock } from '@emw/core/report/wording';
 import { joined } from '@emw/core/utils/text';
 import { and, arrayContains, desc, eq, isNotNull, isNull, or } from 'drizzle-orm';
@@ -58,7 +58,7 @@ async function reportsOf(
         type: 'report',
         id: report.id,
         version: report.version,
-        title: `Service report ${requestReferenceOf(visit.number)}, version ${report.version}`,
+        title: `Service report ${visitReferenceOf(visit.id, visit.number)}, version ${report.version}`,
         detail: joined([
           clock.day(visit.startedAt ?? visit.startAt),
           visit.title,

@@ -24,15 +24,17 @@ export async function readTimeline(
   const events = await queryRows<TimelineEvent>(
     rows.db,
     sql`with visit as (
-        select *, (select title from requests where workspace_id = visits.workspace_id and id = visits.request_id)
-        from visits where ${ofUnit}
+        select * from (select * from visits where ${ofUnit}) as visits,
+          lateral (select title, number from requests
+            where workspace_id = visits.workspace_id and id = visits.request_id) as request
       )
-      select id, 'request' as kind, created_at as at, title, status, number, null::uuid as "visitId"
+      select id, 'request' as kind, created_at as at, title, status, number, null::uuid as "visitId",
+          number as "requestNumber"
         from requests where ${ofUnit}
       union all
-      select id, 'visit', coalesce(started_at, start_at), title, status, null, id from visit
+      select id, 'visit', coalesce(started_at, start_at), title, status, null, id, number from visit
       union all
-      select report.id, 'report', report.created_at, visit.title, null, report.version, visit.id
+      select report.id, 'report', report.created_at, visit.title, null, report.version, visit.id, visit.number
         from visit join reports as report on report.workspace_id = visit.workspace_id and report.visit_id = visit.id
       order by at desc, id limit ${limit + 1} offset ${cursor}`,
   );
