@@ -94,6 +94,8 @@ describe('asking for a correction', () => {
     ['a reading typed with another precision', (now) => (now.answers[3].value = '9.50')],
     ['a note', (now) => (now.answers[0].note = 'Worn')],
     ['a removed finding', (now) => now.findings.pop()],
+    ['a quantity', (now) => (now.usedParts[0].qty = '3')],
+    ['what comes next', (now) => (now.nextStep = 'return')],
     ['a caption', (now) => (now.photos[0].caption = null)],
     ['the end time', (now) => (now.endedAt = '2027-01-06T10:15:01.000Z')],
   ])('%s needs one', (_, change) => {
@@ -108,12 +110,14 @@ describe('asking for a correction', () => {
       entry: [{ unitId: 'unit', itemId: 'item', value: ' ', note: null }],
       finding: [{ id: 'finding', equipmentId: null, text: null }],
       workItem: [{ id: 'work', equipmentId: null, text: '\n' }],
+      usedPart: [{ id: 'part', equipmentId: null, name: null, qty: '2' }],
       photo: [{ id: 'photo', equipmentId: null, fileKey: null, caption: 'Gone' }],
     };
     expect(ownWorkOf(records)).toMatchObject({
       answers: [],
       findings: [],
       workDone: [],
+      usedParts: [],
       photos: [],
     });
   });

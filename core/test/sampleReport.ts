@@ -35,7 +35,7 @@ export function sampleReport(unitCount = 1, fileKeys = ['a'.repeat(64)]): Report
     'Keep stock clear of the air return. Ψυγείο εντάξει.',
   ];
   return {
-    format: 'service-report/1',
+    format: 'service-report/2',
     id: 'version',
     corrects: ['b'.repeat(64)],
     correctionReason: 'The reading was for the wrong unit',
@@ -54,12 +54,15 @@ export function sampleReport(unitCount = 1, fileKeys = ['a'.repeat(64)]): Report
     job: {
       title: 'Quarterly service',
       description: 'Runs warm <b>after</b> defrost.',
-      templateName: 'Refrigeration service',
+      templateName: null,
     },
     technician: 'Tomas Reyes',
+    helpers: ['Priya Nair'],
+    nextStep: 'quote',
+    nextNote: 'For a new door.',
     startedAt: '2027-01-06T08:00:00.000Z',
     endedAt: '2027-01-06T10:15:00.000Z',
-    items,
+    checklists: [{ name: 'Refrigeration service', items }],
     units: Array.from({ length: unitCount }, (_, at) => ({
       ...{
         id: `unit ${at}`,
@@ -69,6 +72,7 @@ export function sampleReport(unitCount = 1, fileKeys = ['a'.repeat(64)]): Report
         manufacturer: 'Frigo',
         model: 'CR-20',
         serial: `00012${at}`,
+        checklists: [0],
       },
       answers: Object.fromEntries(
         items.map(({ id, kind }, index) => [
@@ -85,6 +89,7 @@ export function sampleReport(unitCount = 1, fileKeys = ['a'.repeat(64)]): Report
     workDone: [
       { id: 'work', unitId: null, text: 'Cleaned the condensers and flushed the drains.' },
     ],
+    usedParts: [{ id: 'part', unitId: 'unit 0', name: 'Door seal (m)', qty: '2.50' }],
     photos: fileKeys.map((fileKey, at) => ({
       id: `photo ${at}`,
       unitId: null,

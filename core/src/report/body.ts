@@ -1,39 +1,12 @@
-import { outsideRange } from '../rules/readings';
-import type { AnswerRow, Block, FactGroup, RowTone } from './blocks';
-import type { AnyContent, ReportAnswer, ReportContent, ReportItem, ReportUnit } from './content';
+import { usedPartText } from '../records/usedParts';
+import { NEXT_STEP_NAMES } from '../records/work';
+import type { AnswerRow, Block, BlockOf, FactGroup } from './blocks';
+import type { AnyContent, ReportContent } from './content';
 import { plainValuesOf } from './plainValues';
-import { answerText, NOT_RECORDED, type ReportClock } from './wording';
-import { joined } from '../utils/text';
+import { unitSectionOf } from './unitSection';
+import { NOT_RECORDED, type ReportClock } from './wording';
 
-const UNANSWERED: ReportAnswer = { value: null, note: null, previous: null };
-
-function toneOf({ kind, min, max }: ReportItem, value: string | null): RowTone {
-  if (value === null) return 'blank';
-  if (kind === 'check') return value === 'fail' ? 'failed' : value === 'pass' ? 'good' : 'plain';
-  const range = { min: min ?? undefined, max: max ?? undefined };
-  return kind === 'reading' && outsideRange(range, value) ? 'warning' : 'plain';
-}
-
-function rangeOf({ min, max, unit }: ReportItem): string | null {
-  if (min && max) return joined([`${min} to ${max}`, unit], ' ');
-  if (min) return joined(['at least', min, unit], ' ');
-  return max && joined(['at most', max, unit], ' ');
-}
-
-function rowOf(item: ReportItem, answer: ReportAnswer, clock: ReportClock): AnswerRow {
-  const { value, note, previous } = answer;
-  const tone = toneOf(item, value);
-  const range = rangeOf(item);
-  return {
-    label: item.label,
-    note,
-    result: answerText(item, value),
-    remark: range && `${tone === 'warning' ? 'Outside normal' : 'Normal'}: ${range}`,
-    previous: previous && `${answerText(item, previous.value)}\n${clock.day(previous.performedAt)}`,
-    tone,
-    wide: item.kind === 'text',
-  };
-}
+const NEXT_STEPS = { ...NEXT_STEP_NAMES, nothing: 'Nothing further for this job' };
 
 const group = (label: string, ...lines: (string | null)[]): FactGroup => ({
   label,
@@ -41,7 +14,7 @@ const group = (label: string, ...lines: (string | null)[]): FactGroup => ({
 });
 
 function factsOf(content: ReportContent, clock: ReportClock): Block {
-  const { customer, site, technician, startedAt, endedAt } = content;
+  const { customer, site, technician, helpers, startedAt, endedAt } = content;
   const time = (instant: string | null): string => (instant ? clock.moment(instant) : NOT_RECORDED);
   return {
     kind: 'facts',
@@ -49,8 +22,8 @@ function factsOf(content: ReportContent, clock: ReportClock): Block {
       group('Customer', customer.name, customer.email, customer.phone),
       group('Site', site.name, site.addressText),
       group(
-        'Technician',
-        technician,
+        helpers.length > 0 ? 'Technicians' : 'Technician',
+        [technician, ...helpers].join('\n'),
         `Started: ${time(startedAt)}`,
         `Ended: ${time(endedAt)}`,
         `${clock.zone} time`,
@@ -59,22 +32,15 @@ function factsOf(content: ReportContent, clock: ReportClock): Block {
   };
 }
 
-function unitHeadingOf({ name, location, manufacturer, model, serial, tag }: ReportUnit): Block {
-  const make = joined([manufacturer, model], ' ');
-  const detail = joined([
-    location,
-    make === name ? null : make,
-    serial && `Serial ${serial}`,
-    tag && `Tag ${tag}`,
-  ]);
-  return { kind: 'heading', text: name, detail: detail || null };
-}
-
 function notesAndPhotos(
   content: ReportContent,
   belongs: (unitId: string | null) => boolean,
 ): Block[] {
-  const lists = Object.entries({ Findings: content.findings, 'Work done': content.workDone })
+  const lists = Object.entries({
+    Findings: content.findings,
+    'Work done': content.workDone,
+    'Parts used': content.usedParts.map((part) => ({ ...part, text: usedPartText(part) })),
+  })
     .map(([title, notes]) => ({
       kind: 'list' as const,
       title,
@@ -87,42 +53,33 @@ function notesAndPhotos(
   return photos.length > 0 ? [...lists, { kind: 'photos', photos }] : lists;
 }
 
-/** What a customer should not have to search twelve units for. */
-function attentionOf(sections: { unit: ReportUnit; rows: AnswerRow[] }[]): Block[] {
-  const lines = sections.flatMap(({ unit, rows }) =>
-    rows
-      .filter(({ tone }) => tone === 'failed' || tone === 'warning')
-      .map(({ label, result, remark }) => joined([unit.name, `${label}: ${result}`, remark])),
-  );
-  return lines.length > 0
-    ? [{ kind: 'notice', tone: 'failed', title: 'Needs attention', lines }]
-    : [];
+function noticeOf(
+  tone: BlockOf<'notice'>['tone'],
+  title: string,
+  said: (string | null)[],
+): Block[] {
+  const lines = said.flatMap((line) => line || []);
+  return lines.length > 0 ? [{ kind: 'notice', tone, title, lines }] : [];
 }
 
-// A name may be longer than the page that repeats it.
-const shortened = (name: string): string => name.replace(/\s+/g, ' ').replace(/^(.{60}).+/u, '$1…');
-
 export function bodyOf(content: ReportContent, clock: ReportClock): Block[] {
-  const { job, units, items } = content;
-  const sections = units.map((unit) => ({
-    unit,
-    rows: items.map((item) => rowOf(item, unit.answers[item.id] ?? UNANSWERED, clock)),
-  }));
+  const { job, units, nextStep, nextNote } = content;
+  const sections = units.map((unit) => ({ unit, ...unitSectionOf(content, unit, clock) }));
   const listed = new Set<string | null>(units.map(({ id }) => id));
   const general = notesAndPhotos(content, (unitId) => !listed.has(unitId));
   const blocks: (Block | Block[])[] = [
     factsOf(content, clock),
     { kind: 'heading', text: job.title, detail: job.templateName },
     job.description ? { kind: 'paragraph', text: job.description } : [],
-    attentionOf(sections),
-    ...sections.map(({ unit, rows }): Block[] => [
-      unitHeadingOf(unit),
-      {
-        kind: 'answers',
-        columns: ['Item', 'Result', rows.some(({ previous }) => previous) ? 'Previous' : ''],
-        continued: `${shortened(unit.name)}, continued`,
-        rows,
-      },
+    // What a customer should not have to search twelve units for.
+    noticeOf(
+      'failed',
+      'Needs attention',
+      sections.flatMap(({ attention }) => attention),
+    ),
+    noticeOf('information', 'What comes next', [nextStep && NEXT_STEPS[nextStep], nextNote]),
+    ...sections.map(({ unit, blocks: own }): Block[] => [
+      ...own,
       ...notesAndPhotos(content, (unitId) => unitId === unit.id),
     ]),
     general.length > 0 ? { kind: 'heading', text: 'The visit as a whole', detail: null } : [],

@@ -1,6 +1,16 @@
+import { NOT_SERVICED } from '../records/checklists';
 import { definitionOf, fieldLabelOf } from '../records/registry';
+import { usedPartText } from '../records/usedParts';
 import { unitIdOf } from '../records/visitRecords';
-import { readContent, type AnyContent, type ReportContent, type ReportItem } from './content';
+import { NEXT_STEP_NAMES } from '../records/work';
+import {
+  checklistsOn,
+  readContent,
+  type AnyContent,
+  type ReportContent,
+  type ReportItem,
+  type ReportUnit,
+} from './content';
 import { plainValuesOf } from './plainValues';
 import { answerText, clockOf } from './wording';
 import { joined } from '../utils/text';
@@ -34,26 +44,37 @@ type Facts = Map<string, Fact>;
 /** Where the words for a visit's ids come from. */
 export interface WorkNames {
   timeZone: string;
-  units: readonly { id: string; name: string }[];
-  items: readonly Pick<ReportItem, 'id' | 'label' | 'kind' | 'unit'>[];
+  units: readonly { id: string; name: string; items: readonly NamedItem[] }[];
 }
 
-const UNKNOWN_ITEM = { label: 'Answer', kind: 'text', unit: null } as const;
+type NamedItem = Pick<ReportItem, 'id' | 'label' | 'kind'> & { unit?: string | null };
+
+const UNKNOWN_ITEM = { label: 'Answer', kind: 'text' } as const;
 
 function workFacts(work: OwnWork, names: WorkNames): Facts {
   const facts: Facts = new Map();
   const clock = clockOf(names.timeZone);
-  const units = new Map(names.units.map(({ id, name }) => [id, name]));
-  const items = new Map(names.items.map((item) => [item.id, item]));
+  const units = new Map(names.units.map((unit) => [unit.id, unit]));
   const on = (unitId: string | null, label: string): string =>
-    joined([unitId && units.get(unitId), label]);
+    joined([unitId && units.get(unitId)?.name, label]);
+  const itemOf = (unitId: string, itemId: string): Omit<NamedItem, 'id'> =>
+    itemId === NOT_SERVICED.id
+      ? NOT_SERVICED
+      : (units.get(unitId)?.items.find(({ id }) => id === itemId) ?? UNKNOWN_ITEM);
 
   for (const field of REPORTED_TIMES) {
     const [label, exact] = [fieldLabelOf('visit', field), work[field]];
     if (exact) facts.set(field, { label, text: clock.moment(exact), exact });
   }
+  const next = {
+    nextStep: work.nextStep && NEXT_STEP_NAMES[work.nextStep],
+    nextNote: work.nextNote,
+  };
+  for (const [field, text] of Object.entries(next)) {
+    if (text) facts.set(field, { label: fieldLabelOf('visit', field), text });
+  }
   for (const { unitId, itemId, value, note } of work.answers) {
-    const item = items.get(itemId) ?? UNKNOWN_ITEM;
+    const item = itemOf(unitId, itemId);
     const [key, label] = [`${unitId}:${itemId}`, on(unitId, item.label)];
     if (value !== null) facts.set(key, { label, text: answerText(item, value) });
     if (note !== null) facts.set(`${key}:note`, { label: `${label} (note)`, text: note });
@@ -64,7 +85,10 @@ function workFacts(work: OwnWork, names: WorkNames): Facts {
       const unitId = unitIdOf(values);
       facts.set(`${type}:${id}:${unitId}`, {
         label: on(unitId, definitionOf(type).label),
-        text: joined(worded.map((field) => String(values[field] ?? ''))) || 'No caption',
+        text:
+          type === 'usedPart'
+            ? usedPartText(values as OwnWork['usedParts'][number])
+            : joined(worded.map((field) => String(values[field] ?? ''))) || 'No caption',
         fileKey: values.fileKey as string | undefined,
       });
     }
@@ -72,12 +96,16 @@ function workFacts(work: OwnWork, names: WorkNames): Facts {
   return facts;
 }
 
+const itemsOn = (content: ReportContent, unit: ReportUnit): ReportItem[] =>
+  checklistsOn(content, unit).flatMap(({ items }) => items);
+
 function contentFacts(content: AnyContent): Facts {
   const own = readContent(content);
   if (!own) {
     return new Map(plainValuesOf(content).map(({ path, ...fact }) => [path, fact]));
   }
-  return new Map([...workFacts(workInContent(own), own), ...registerFacts(own)]);
+  const units = own.units.map((unit) => ({ ...unit, items: itemsOn(own, unit) }));
+  return new Map([...workFacts(workInContent(own), { ...own, units }), ...registerFacts(own)]);
 }
 
 /** What a version took from the register, which may have changed before the next one. */
@@ -89,17 +117,22 @@ function registerFacts(content: ReportContent): Facts {
     Customer: [customer.name, customer.email, customer.phone],
     Site: [site.name, site.addressText],
     Job: [job.title, job.description],
-    Technician: [content.technician],
+    Technician: [content.technician, ...content.helpers],
     'Time zone': [content.timeZone],
   };
   const facts: Facts = new Map(
     Object.entries(details).map(([label, parts]) => [label, { label, text: joined(parts) }]),
   );
   const clock = clockOf(content.timeZone);
-  for (const { id, name, location, manufacturer, model, serial, tag, answers } of content.units) {
+  for (const unit of content.units) {
+    const { id, name, location, manufacturer, model, serial, tag, answers } = unit;
     const text = joined([name, location, manufacturer, model, serial, tag]);
     facts.set(`unit:${id}`, { label: 'Unit', text });
-    for (const item of content.items) {
+    facts.set(`unit:${id}:checklists`, {
+      label: `${name} · Checklists`,
+      text: joined(checklistsOn(content, unit).map((each) => each.name ?? job.templateName)),
+    });
+    for (const item of itemsOn(content, unit)) {
       const previous = answers[item.id]?.previous;
       if (!previous) continue;
       facts.set(`${id}:${item.id}:previous`, {

@@ -13,7 +13,10 @@ const CHECK_NAMES = new Map([
   ['na', 'N/A'],
 ]);
 
-export function answerText(item: Pick<ReportItem, 'kind' | 'unit'>, value: string | null): string {
+export function answerText(
+  item: Pick<ReportItem, 'kind'> & { unit?: string | null },
+  value: string | null,
+): string {
   if (value === null) return NOT_RECORDED;
   if (item.kind === 'check') return CHECK_NAMES.get(value) ?? value;
   if (item.kind === 'text') return value;

@@ -9,7 +9,7 @@ export const REPORTED = {
   entry: { list: 'answers', fields: ['value', 'note'] },
   finding: { list: 'findings', fields: ['text'] },
   workItem: { list: 'workDone', fields: ['text'] },
-  usedPart: null,
+  usedPart: { list: 'usedParts', fields: ['name', 'qty'] },
   photo: { list: 'photos', fields: ['fileKey', 'caption'] },
 } as const satisfies {
   [T in WorkType]: { list: keyof ReportContent | 'answers'; fields: (keyof Editable<T>)[] } | null;
@@ -19,6 +19,9 @@ export type ReportedType = {
 }[WorkType];
 export const REPORTED_TYPES = WORK_TYPES.filter((type) => REPORTED[type]) as ReportedType[];
 export const REPORTED_TIMES = ['startedAt', 'endedAt'] as const;
+/** The fields of the visit itself that a report holds. */
+export const REPORTED_FIELDS = [...REPORTED_TIMES, 'nextStep', 'nextNote'] as const;
+type ReportedField = (typeof REPORTED_FIELDS)[number];
 
 export type WorkAnswer = {
   unitId: string;
@@ -30,12 +33,12 @@ export type WorkAnswer = {
 /** What was recorded on a visit, without any name from the register. */
 export type OwnWork = Pick<
   ReportContent & { answers: WorkAnswer[] },
-  (typeof REPORTED)[ReportedType]['list'] | (typeof REPORTED_TIMES)[number]
+  (typeof REPORTED)[ReportedType]['list'] | ReportedField
 >;
 
 /** A visit's plain records, removed ones included, from a device's view or the server's tables. */
 export type WorkRecords = Record<ReportedType, readonly Values[]> & {
-  visit: Pick<Editable<'visit'>, 'startedAt' | 'endedAt'>;
+  visit: Pick<Editable<'visit'>, ReportedField>;
 };
 
 const written = (value: unknown): unknown =>
@@ -57,8 +60,8 @@ export function ownWorkOf({ visit, ...records }: WorkRecords): OwnWork {
       .map((record) => reportedOf(type, record))
       .filter((item) => isRecorded(type, item)),
   ]);
-  const times = REPORTED_TIMES.map((field) => [field, visit[field] ?? null]);
-  return Object.fromEntries([...times, ...lists]) as OwnWork;
+  const fields = REPORTED_FIELDS.map((field) => [field, written(visit[field])]);
+  return Object.fromEntries([...fields, ...lists]) as OwnWork;
 }
 
 export const workInContent = (content: ReportContent): OwnWork => ({
@@ -77,7 +80,7 @@ export function workOfType(work: OwnWork, type: ReportedType): Map<string, Value
 }
 
 const comparable = (work: OwnWork): unknown[] => [
-  ...REPORTED_TIMES.map((field) => work[field]),
+  ...REPORTED_FIELDS.map((field) => work[field] ?? null),
   ...REPORTED_TYPES.map((type) =>
     Object.fromEntries(
       [...workOfType(work, type)].map(([id, item]) => [id, reportedOf(type, item)]),

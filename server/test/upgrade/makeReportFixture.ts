@@ -1,4 +1,5 @@
 // `npm run fixtures:report` records today's report format. Run it when a format is added.
+import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { REPORT_FORMAT } from '@emw/core/report/content';
 import { versionDifference } from '@emw/core/report/difference';
 import { freezeContent } from '@emw/core/report/hash';
@@ -27,8 +28,17 @@ try {
   await owner.post('/invitations', { email: WORK.email, role: 'technician' });
   const account = await verifiedAccount(server, 'Tess Turner', WORK.email);
   const technician = { ...account, ...(await account.get('/me')).member };
-  const job = await planJob({ office, technician }, { unitCount: 2 });
-  const { items, units } = job;
+  const planned = await planJob({ office, technician }, { unitCount: 3 });
+  const { items, units } = planned;
+  const leakCheck = { name: 'Leak check', items: [{ label: 'No leak found', kind: 'check' }] };
+  const [second] = (await office.post('/templates', leakCheck)).versions;
+  const job = {
+    ...planned,
+    ...(await planned.planVisit({
+      helperIds: [office.id],
+      unitTemplates: { [units[0].id]: [planned.version.id, second.id] },
+    })),
+  };
   await change(office, `/customers/${job.customer.id}`, { name: 'Łódź Chłodnie', phone: '0117' });
   await change(office, `/equipment/${units[0].id}`, { model: 'KT48', serial: '000123' });
 
@@ -36,13 +46,22 @@ try {
   async function work({ visit, scope, entryId }, reading, day) {
     const device = await openTestDevice(technician, [visit.id]);
     const times = { startedAt: `${day}T08:00:00.000Z`, endedAt: `${day}T09:30:00.000Z` };
-    await device.write(scope, 'visit', times, visit.id);
+    const next = { nextStep: 'quote', nextNote: 'For a new door.' };
+    await device.write(scope, 'visit', { ...times, ...next }, visit.id);
     await device.write(scope, 'entry', { value: 'fail', note: 'Split' }, entryId(items.check));
     await device.type(entryId(items.reading), reading);
     await device.type(entryId(items.text, units[1].id), 'Холод, 4 m³/h');
     await device.note(visit.id, 'The plant room is flooded.');
     const done = { visitId: visit.id, equipmentId: units[0].id, text: 'Replaced the seal.' };
     await device.write(scope, 'workItem', done);
+    const used = {
+      visitId: visit.id,
+      equipmentId: units[0].id,
+      name: 'Door seal (m)',
+      qty: '2.50',
+    };
+    await device.write(scope, 'usedPart', used);
+    await device.type(entryId(NOT_SERVICED, units[2].id), 'Blocked by stock');
     await device.photograph(visit.id, pictureOf(day));
     return device;
   }

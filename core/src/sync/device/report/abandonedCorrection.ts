@@ -1,9 +1,9 @@
-import type { Values } from '../../../records/registry';
+import { blankValuesOf, type Values } from '../../../records/registry';
 import { workDifference, type Difference } from '../../../report/difference';
 import { latestOf } from '../../../report/versions';
 import {
   REPORTED,
-  REPORTED_TIMES,
+  REPORTED_FIELDS,
   REPORTED_TYPES,
   workOfType,
   type ReportedType,
@@ -12,7 +12,8 @@ import {
 } from '../../../report/work';
 import { sameValue } from '../../../utils/sameValue';
 import { visitScope } from '../../scopes';
-import type { DeviceEngine, Edit, LocalChange } from '../types';
+import type { DeviceEngine, Edit, LocalChange, ShownRecord } from '../types';
+import { orderedPartIdOf } from '../usedParts';
 import type { DownloadedVisit } from '../visits';
 import { downloadedWorkOf, versionsOf, workNamesOf } from './downloaded';
 
@@ -29,13 +30,16 @@ function issuedValuesOf(visitId: string, issued: OwnWork): (change: LocalChange)
   const lists = new Map(REPORTED_TYPES.map((type) => [type, workOfType(issued, type)]));
   return ({ recordType, recordId, field }) => {
     if (recordType === 'visit') {
-      const time = REPORTED_TIMES.find((each) => each === field);
-      return time && issued[time];
+      const reported = REPORTED_FIELDS.find((each) => each === field);
+      return reported && (issued[reported] ?? null);
     }
     const list = lists.get(recordType as ReportedType);
     const fields: readonly string[] = list ? REPORTED[recordType as ReportedType].fields : [];
     if (!fields.includes(field)) return undefined;
-    return list?.get(recordId.replace(`${visitId}:`, ''))?.[field] ?? null;
+    const item = list?.get(recordId.replace(`${visitId}:`, ''));
+    if (item) return item[field] ?? null;
+    // What the report lacks is emptied, except for a field that cannot be, such as a quantity.
+    return blankValuesOf(recordType)[field] === null ? null : undefined;
   };
 }
 
@@ -62,7 +66,15 @@ export function undoingOf(
     const value = issuedValueOf(change);
     const stands = shown && sameValue((shown.values as Values)[field], change.value);
     if (!stands || value === undefined || Date.parse(change.editedAt) < openedAt) continue;
-    const values = { ...restored.get(recordId)?.values, [field]: value };
+    const values: Values = { ...restored.get(recordId)?.values, [field]: value };
+    // No report holds the link to an ordered part, which follows the name.
+    if (shown.recordType === 'usedPart' && field === 'name' && typeof value === 'string') {
+      const place = {
+        ...(shown as ShownRecord<'usedPart'>).values,
+        requestId: downloaded.visit.requestId,
+      };
+      values.partId = orderedPartIdOf(view, place, value);
+    }
     restored.set(recordId, { scope, recordType, recordId, values, shown } as Edit);
   }
 

@@ -1,4 +1,4 @@
-import { requestReferenceOf } from '../../../records/names';
+import { NOT_SERVICED, type Checklist } from '../../../records/checklists';
 import type { Editable } from '../../../records/registry';
 import { workerIdsOf } from '../../../rules/crew';
 import type { DeviceView } from '../types';
@@ -8,17 +8,37 @@ import {
   type DownloadedVisit,
   type VisitUnit,
 } from '../visits';
-import { REPORT_FORMAT, type ReportContent, type ReportUnit } from '../../../report/content';
+import { visitReferenceOf } from '../../../report/reference';
+import {
+  REPORT_FORMAT,
+  type ReportChecklist,
+  type ReportContent,
+  type ReportUnit,
+} from '../../../report/content';
 import { ContentError } from '../../../records/normalForm';
-import { downloadedWorkOf, itemsOf, versionsOf } from './downloaded';
+import { downloadedWorkOf, versionsOf } from './downloaded';
 import { latestOf } from '../../../report/versions';
 import type { WorkAnswer } from '../../../report/work';
 
-/** The request's reference, which search finds, with four characters to tell its visits apart. */
-function referenceOf({ id, request }: DownloadedVisit): string {
-  const code = id.toUpperCase();
-  if (request.number === undefined) return `V-${code.slice(0, 8)}`;
-  return `${requestReferenceOf(request.number)}/${code.slice(0, 4)}`;
+const reportedChecklistOf = ({ name, items }: Checklist): ReportChecklist => ({
+  name,
+  items: items.map(({ id, label, kind, unit = null, min = null, max = null }) => {
+    return { id, label, kind, unit, min, max };
+  }),
+});
+
+/** Each checklist once, however many units have it, and where each unit's own are in that list. */
+function sharedChecklistsOf(units: VisitUnit[]): {
+  checklists: ReportChecklist[];
+  positionOf(checklist: Checklist): number;
+} {
+  const all = [...new Set(units.flatMap(({ checklists }) => checklists))];
+  const texts = new Map(all.map((each) => [each, JSON.stringify(reportedChecklistOf(each))]));
+  const distinct = [...new Set(texts.values())];
+  return {
+    checklists: distinct.map((text) => JSON.parse(text) as ReportChecklist),
+    positionOf: (checklist) => distinct.indexOf(texts.get(checklist)!),
+  };
 }
 
 function unitOf(
@@ -26,9 +46,9 @@ function unitOf(
   downloaded: DownloadedVisit,
   { id, name, equipment, items }: VisitUnit,
   recorded: ReadonlyMap<string, WorkAnswer>,
-): ReportUnit {
+): Omit<ReportUnit, 'checklists'> {
   const answers: ReportUnit['answers'] = {};
-  for (const item of items) {
+  for (const item of [NOT_SERVICED, ...items]) {
     const { value = null, note = null } = recorded.get(`${id}:${item.id}`) ?? {};
     const [previous = null] =
       item.kind === 'reading'
@@ -66,10 +86,12 @@ export function contentOf(view: DeviceView, visitId: string, version: NewVersion
   if (!downloaded || !workspace)
     throw new ContentError('Download this visit before making its report.');
 
-  const { customer, site, request, template } = downloaded;
+  const { customer, site, request, units } = downloaded;
   const { name, addressText, phone, email, registration, timeZone } = workspace;
   const { answers, ...work } = downloadedWorkOf(view, downloaded);
   const recorded = new Map(answers.map((answer) => [`${answer.unitId}:${answer.itemId}`, answer]));
+  const { checklists, positionOf } = sharedChecklistsOf(units);
+  const [technician = '', ...helpers] = workerNamesOf(view, downloaded);
   const corrects = latestOf(versionsOf(view, visitId)).map(({ contentHash }) => contentHash);
   return {
     format: REPORT_FORMAT,
@@ -77,15 +99,19 @@ export function contentOf(view: DeviceView, visitId: string, version: NewVersion
     corrects,
     ...(corrects.length > 0 && { correctionReason: version.correctionReason?.trim() ?? null }),
     visitId,
-    reference: referenceOf(downloaded),
+    reference: visitReferenceOf(visitId, request.number),
     timeZone,
     firm: { name, addressText, phone, email, registration },
     customer: { name: customer.name, email: customer.email, phone: customer.phone },
     site: { name: site.name, addressText: site.addressText },
-    job: { title: request.title, description: request.description, templateName: template.name },
-    technician: workerNamesOf(view, downloaded).join(', '),
-    items: itemsOf(downloaded),
-    units: downloaded.units.map((unit) => unitOf(view, downloaded, unit, recorded)),
+    job: { title: request.title, description: request.description, templateName: null },
+    technician,
+    helpers,
+    checklists,
+    units: units.map((unit) => ({
+      ...unitOf(view, downloaded, unit, recorded),
+      checklists: unit.checklists.map(positionOf),
+    })),
     ...work,
   };
 }

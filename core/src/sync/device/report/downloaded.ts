@@ -1,9 +1,8 @@
-import { uniqBy } from 'es-toolkit/array';
 import type { CopiedValues } from '../../../records/stored';
 import { byType, WORK_TYPES } from '../../../records/visitRecords';
 import type { DeviceView, ShownRecord } from '../types';
 import { downloadedVisitOf, recordsOfVisit, type DownloadedVisit } from '../visits';
-import { hashesCorrectedBy, type ReportItem } from '../../../report/content';
+import { hashesCorrectedBy } from '../../../report/content';
 import { workDifference, type Difference, type WorkNames } from '../../../report/difference';
 import { latestOf, numbered, type VersionNumber } from '../../../report/versions';
 import {
@@ -59,26 +58,12 @@ export function downloadedWorkOf(
   return ownWorkOf({ ...records, visit: { ...visit, ...editOf?.(id) } });
 }
 
-export const itemsOf = ({ units }: DownloadedVisit): ReportItem[] =>
-  uniqBy(
-    units.flatMap(({ items }) => items),
-    ({ id }) => id,
-  ).map(({ id, label, kind, unit, min, max }) => ({
-    id,
-    label,
-    kind,
-    unit: unit ?? null,
-    min: min ?? null,
-    max: max ?? null,
-  }));
-
 export const timeZoneOf = (view: DeviceView): string =>
   view.all('workspace')[0]?.values.timeZone ?? 'UTC';
 
 export const workNamesOf = (view: DeviceView, downloaded: DownloadedVisit): WorkNames => ({
   timeZone: timeZoneOf(view),
   units: downloaded.units,
-  items: itemsOf(downloaded),
 });
 
 export interface ReportStatus {
