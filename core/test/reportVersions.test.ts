@@ -41,6 +41,7 @@ describe('freezing', () => {
     ['two names that compose alike', { é: 1, 'e\u0301': 2 }, /twice/],
     ['endless nesting', { list: nested(40) }, /32 levels/],
     ['too much text', { note: 'x'.repeat(CONTENT_BYTES) }, /at most 7 MB/],
+    ['a checklist that is not there', { ...sampleReport(), checklists: [] }, /does not follow/],
     ['our format named but not followed', { format: sampleReport().format }, /does not follow/],
   ])('%s is refused before anyone signs', async (_, values, message) => {
     const frozen = freezeContent({ id: 'one', corrects: [], ...values }, sha256);

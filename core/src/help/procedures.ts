@@ -43,9 +43,9 @@ export const PROCEDURES: Article[] = [
         title: 'On site',
         steps: [
           'Open the visit, read any “Instructions from the office”, and answer the checks and readings of each unit.',
-          'Under “Wrap up”, add findings, work done and photos.',
+          'Under “Wrap up”, add findings, work done and photos. For each part that you fitted, choose “Add used part”.',
           'Choose “Complete” and answer “What comes next?”. Look over anything unanswered, confirm who did the work and the times, and choose “Preview report”.',
-          'Let the customer read it, print their name and sign. If they refuse or nobody is there, choose that outcome instead.',
+          'Let the customer read it, print their name and sign. A long report has “Go to signature” at its foot. If they refuse or nobody is there, choose that outcome instead.',
           'Choose “Generate PDF”.',
         ],
       },

@@ -17,6 +17,12 @@ const unit = earlier.units.element.extend({
 
 const usedPart = z.strictObject({ id: text, unitId: detail, name: text, qty: text });
 
+export const hasItsChecklists = (content: {
+  units: z.output<typeof unit>[];
+  checklists: unknown[];
+}): boolean =>
+  content.units.every(({ checklists }) => checklists.every((at) => at < content.checklists.length));
+
 export const serviceReport2 = serviceReport1
   .omit({ items: true })
   .extend({
@@ -31,9 +37,7 @@ export const serviceReport2 = serviceReport1
     nextStep: z.enum(['nothing', 'return', 'quote']).nullable(),
     nextNote: detail,
   })
-  .refine(({ units, checklists }) =>
-    units.every((each) => each.checklists.every((position) => position < checklists.length)),
-  );
+  .refine(hasItsChecklists);
 
 export const toServiceReport2 = ({
   items,
