@@ -49,6 +49,17 @@ test('a technician reads a document until it is off every unit; the office, for 
   expect([isKept(key), (await office.send('GET', `/files/${key}`)).status]).toEqual([false, 404]);
 });
 
+test('naming a removed document in a photo does not open it again', async () => {
+  const { firm, visitId, attach, takeOff, technicianReads } = await scene();
+  const document = await attach(pdfOf('Prices'));
+  await takeOff('/documents', document);
+  const { fileKey } = document;
+  await firm.technician.post('/photos', { ownerType: 'visit', ownerId: visitId, fileKey });
+  expect(await technicianReads(fileKey)).toBe(false);
+  await attach(pdfOf('Prices'));
+  expect(await technicianReads(fileKey)).toBe(true);
+});
+
 test('what a report shows stays for good, with the copy that a restore checks it by', async () => {
   const { phone, visitId, list, takeOff, technicianReads, isKept, firm } = await scene();
   const key = await phone.photograph(visitId, LOCATED_PHOTO);
