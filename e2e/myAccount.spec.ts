@@ -130,7 +130,7 @@ test('unsent work outlasts ended sessions and a removal, and arrives once invite
   async function signInAgain(email: string) {
     await input(phone, 'Email').fill(email);
     await phone.getByLabel(/^Password/).fill(PASSWORD);
-    await control(phone, 'Sign in').click();
+    await phone.keyboard.press('Enter');
   }
   await phone.goto('/more');
   await control(phone, 'Sign in again').click();

@@ -14,7 +14,7 @@ import { postJson } from '@/lib/api/json';
 import { useRemoteList } from '@/lib/api/queries';
 import { formatCount } from '@/lib/format';
 import { device, useDevice } from '@/stores/device';
-import { moveOn, refreshQuietly } from '@/stores/session';
+import { moveOn, refreshQuietly, useSession } from '@/stores/session';
 
 async function leave(departure: Departure, joining?: ReceivedInvitation): Promise<void> {
   const { token } = await (joining
@@ -62,7 +62,11 @@ export function LeaveWorkspaceSheet({
 }: LeaveWorkspaceProps): ReactElement {
   const members = useRemoteList<Member>('/members');
   const { unsent } = useBacklog();
-  const giveUp = members.data?.filter(({ removed }) => !removed).length === 1;
+  const myId = useSession(({ me }) => me?.member.id);
+  const others = members.data?.filter(({ id, removed }) => !removed && id !== myId);
+  const giveUp = others?.length === 0;
+  const needsHeir = !giveUp && others?.every(({ role }) => role !== 'owner');
+  const obstacle = needsHeir ? 'Make someone else an owner first, under Team' : null;
   const verb = giveUp ? 'Give up' : 'Leave';
   return (
     <Sheet
@@ -72,12 +76,12 @@ export function LeaveWorkspaceSheet({
       footer={
         <>
           <RequestButton
-            label={joining ? `${verb} and join` : `${verb} for good`}
+            label={joining ? `${verb} and join` : `${verb} the workspace`}
             variant="danger"
             size="large"
             failure="You have not left"
             disabled={!members.data}
-            disabledReason={unsent > 0 ? 'Unsent work would be lost' : null}
+            disabledReason={unsent > 0 ? 'Unsent work would be lost' : obstacle}
             run={() => leave({ workspaceId: workspace.id, giveUp }, joining)}
           />
           <Button label="Cancel" variant="ghost" onPress={onClose} />

@@ -26,15 +26,19 @@ function OpenFailure({ memberId, cause }: { memberId: string; cause: string }): 
   );
 }
 
+/** The router forgets its address while the navigator is hidden, and would then open any screen. */
+function useDayOnceShown(isHidden: boolean): void {
+  const wasHidden = useRef(isHidden);
+  useEffect(() => {
+    if (wasHidden.current && !isHidden) router.replace('/day');
+    wasHidden.current = isHidden;
+  }, [isHidden]);
+}
+
 function OpenDevice({ children }: { children: ReactNode }): ReactElement {
   const toldBySync = useDevice((engine) => engine.status().removed);
   const removed = useSession((session) => session.removed) || toldBySync;
-  const wasRemoved = useRef(removed);
-  // The router forgot its address while the navigator was hidden, and would open any screen.
-  useEffect(() => {
-    if (wasRemoved.current && !removed) router.replace('/day');
-    wasRemoved.current = removed;
-  }, [removed]);
+  useDayOnceShown(removed);
   return removed ? <RemovedScreen /> : <DeviceNotices>{children}</DeviceNotices>;
 }
 
@@ -57,6 +61,7 @@ export function DeviceGate({ children }: { children: ReactNode }): ReactElement 
   const memberId = useSession(({ me }) => me?.member.id);
   const openFor = useDeviceState((state) => state.openFor);
   const openFailure = useDeviceState((state) => state.openFailure);
+  useDayOnceShown(openFor !== memberId);
 
   if (openFor === memberId) return <OpenDevice key={memberId}>{children}</OpenDevice>;
   if (memberId && openFailure) return <OpenFailure memberId={memberId} cause={openFailure} />;

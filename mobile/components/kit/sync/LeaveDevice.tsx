@@ -35,7 +35,9 @@ function LeaveSheet({ way, onClose }: LeaveProps & { onClose: () => void }): Rea
   const { unsent, waiting } = useBacklog();
   const hasFailed = useDevice((engine) => engine.status().failure !== null);
   const drafts = useDevice((engine) => engine.drafts().length);
-  const canSync = useSession(({ removed, expired }) => !removed && !expired) && waiting > 0;
+  const { removed, expired, unconfirmedIn } = useSession();
+  const isCutOff = !removed && (expired || Boolean(unconfirmedIn));
+  const canSync = !removed && !isCutOff && waiting > 0;
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();
   const items = formatCount(unsent, 'unsent item');
@@ -78,7 +80,14 @@ function LeaveSheet({ way, onClose }: LeaveProps & { onClose: () => void }): Rea
           message={`${hasFailed ? 'The last sync failed. ' : ''}This work is on this device only.`}
         />
       ) : (
-        <Banner tone="success" message="Everything you recorded is on the server." />
+        !isCutOff && <Banner tone="success" message="Everything you recorded is on the server." />
+      )}
+      {isCutOff && (
+        <Banner
+          tone="warning"
+          title="Wait until this device has synced, if you can"
+          message="After the server is restored from a backup, this device may hold the only copy of your last seven days."
+        />
       )}
       {drafts > 0 && (
         <Banner
