@@ -174,6 +174,7 @@ test('a restore revives no access and issues no number again', { timeout: PATIEN
 
   const newJob = await planJob({ office: asOwner, technician });
   const doneSince = await completeVisit(asOwner, newJob, instantIn(0));
+  await completeVisit(asOwner, job, instantIn(0));
   const offered = (await asOwner.get(`/invoicing/work?${new URLSearchParams(PERIOD)}`)).items;
   const flagsOf = ({ id }) => offered.find((line) => line.id === id).flags.map(({ kind }) => kind);
   expect([invoicedBefore, invoicedAfter, doneSince].map(flagsOf)).toEqual([
@@ -181,6 +182,7 @@ test('a restore revives no access and issues no number again', { timeout: PATIEN
     ['restored'],
     [],
   ]);
+  expect(flagsOf(accepted)).toEqual(['restored']);
   expect(newJob.request.number).toBe(review.firstNumber);
   const firstNumbers = await issueNumbers(asOwner, job, { document, visit: invoicedAfter });
   expectBeyond(firstNumbers, lostNumbers);

@@ -73,7 +73,7 @@ export async function flagged(
   const usesOf = groupBy(elsewhere, ({ kept }) => kept.id);
   const clock = clockOf(workspace.timeZone);
   const lines = own?.lines ?? current.map(({ line }) => line);
-  const sinceRestore = await restoreFlagsOf(db, actor, lines);
+  const sinceRestore = await restoreFlagsOf(db, actor, current);
 
   return lines.map((line) => {
     const { line: now, cautions = [] } = currentOf[line.id] ?? {};
@@ -86,7 +86,7 @@ export async function flagged(
         return { kind: 'exported', message };
       }),
       ...(lastExport ? correctionOf(lastExport.kept, now, `package ${lastExport.number}`) : []),
-      ...sinceRestore(line),
+      ...sinceRestore(line.id),
       ...correctionOf(line, now, 'this package was made'),
       ...cautions.map((message): WorkFlag => ({ kind: 'unfinished', message })),
       ...(now?.cover ?? []).map((term): WorkFlag => ({

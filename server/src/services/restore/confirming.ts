@@ -7,7 +7,7 @@ import { ApiError } from '../../errors';
 import { restores, unconfirmed } from '../../models/restores';
 import { loadProposal, stampProposal } from '../proposals/sending';
 import { updateMember } from '../team/members';
-import { readUnconfirmed, unreviewedIn } from './review';
+import { lastRestoreOf, readUnconfirmed, unreviewedIn } from './review';
 import { markConfirmed } from './unconfirmed';
 
 async function settleProposal(
@@ -16,7 +16,9 @@ async function settleProposal(
   status: ProposalFate,
 ): Promise<void> {
   if (status === 'sent') return;
-  const answeredAt = status === 'withdrawn' ? null : context.now;
+  // The answer's own time is lost, and this is the latest that it can have been.
+  const { restoredAt } = (await lastRestoreOf(context.tx, context.workspaceId))!;
+  const answeredAt = status === 'withdrawn' ? null : restoredAt;
   await stampProposal(context, await loadProposal(context.rows, id), { status, answeredAt });
 }
 

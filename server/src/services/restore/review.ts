@@ -20,6 +20,19 @@ export const unreviewedIn = (workspaceId: string): SQL | undefined =>
 export const needsReview = async (db: Db, workspaceId: string): Promise<boolean> =>
   (await db.$count(restores, unreviewedIn(workspaceId))) > 0;
 
+export async function lastRestoreOf(
+  db: Db,
+  workspaceId: string,
+): Promise<typeof restores.$inferSelect | undefined> {
+  const [last] = await db
+    .select()
+    .from(restores)
+    .where(eq(restores.workspaceId, workspaceId))
+    .orderBy(desc(restores.skippedTo))
+    .limit(1);
+  return last;
+}
+
 const waitingIn = (table: PgTable & { workspaceId: PgColumn }, workspaceId: string) =>
   and(eq(table.workspaceId, workspaceId), isUnconfirmed(table));
 
@@ -82,13 +95,8 @@ export async function readReview(
   { db, now }: Dependencies,
   { workspaceId }: Actor,
 ): Promise<RestoreReview | null> {
-  const [latest] = await db
-    .select()
-    .from(restores)
-    .where(unreviewedIn(workspaceId))
-    .orderBy(desc(restores.skippedTo))
-    .limit(1);
-  if (!latest) return null;
+  const latest = await lastRestoreOf(db, workspaceId);
+  if (!latest || latest.reviewedAt) return null;
   const owners = await db
     .select()
     .from(members)
