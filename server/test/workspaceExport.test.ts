@@ -7,6 +7,7 @@ import { afterEach, expect, test } from 'vitest';
 import { insertRows } from '../src/database/bulk';
 import { queryRows } from '../src/database/db';
 import { customers } from '../src/models/register';
+import { workspaceExport } from '../src/services/exports/workspace';
 import { EXPORTED_TABLES } from '../src/services/exports/workspaceTables';
 import { zipChunks } from '../src/services/exports/zip';
 import { attachDocument, filesInZip, issueReport, sha256Of } from './support/exports';
@@ -64,6 +65,26 @@ test("after the trial, the owner gets every record and file, and no secret or ot
   const everything = Object.values(files).join('');
   for (const { secret } of [...secrets, { secret: 'Rival Bakery' }])
     expect(everything).not.toContain(secret);
+});
+
+const copiesLeft = async () =>
+  (await queryRows(server.db, sql`select from pg_namespace where nspname like 'export%'`)).length;
+
+test('an export shows one moment, while work goes on, and leaves no copy behind', async () => {
+  const firm = await server.createFirm();
+  const { units } = await planJob(firm);
+  const begin = async () =>
+    (await workspaceExport(server.dependencies, await server.actorOf(firm.owner), false)).open();
+  const [finished, cancelled] = [await begin(), await begin()];
+  await planJob(firm);
+  await attachDocument(firm.office, units[0].id, 'Added meanwhile');
+
+  const files = filesInZip(await buffer(finished));
+  const countOf = (name) => JSON.parse(String(files[`data/${name}.json`])).length;
+  expect(['customers', 'visits', 'documents', 'files'].map(countOf)).toEqual([1, 1, 0, 0]);
+  expect(Object.keys(files).filter((path) => path.startsWith('files/'))).toEqual([]);
+  for await (const _ of cancelled) break;
+  await expect.poll(copiesLeft, { timeout: 10_000 }).toBe(0);
 });
 
 test("every table of a workspace is exported, except the server's own bookkeeping", async () => {

@@ -18,6 +18,5 @@ export const extensionOf = ({ mime }: StoredFile): string => extension(mime) || 
 
 export const entryOfFile = (store: FileStore, file: StoredFile, path: string): ZipEntry => ({
   path,
-  size: file.size,
   open: () => createReadStream(store.pathOf(file.workspaceId, file.key)),
 });

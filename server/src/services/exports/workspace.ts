@@ -7,9 +7,10 @@ import { ApiError } from '../../errors';
 import { files } from '../../models/files';
 import type { Actor } from '../../base/actor';
 import type { StoredFile } from '../../base/files/files';
-import type { ExportFile } from './send';
+import type { Chunks, ExportFile } from './send';
 import { entryOfFile, extensionOf, lostAmong } from './storedFiles';
-import { tableJson } from './tableJson';
+import { takeSnapshot, type Snapshot } from './snapshot';
+import { jsonPagesOf, tableJson } from './tableJson';
 import { EXPORTED_TABLES, exportNameOf } from './workspaceTables';
 import { entryOfBytes, ZIP_MIME, zipChunks, type ZipEntry } from './zip';
 
@@ -40,7 +41,7 @@ files/  Photos, documents, signatures and report PDFs. Each is named by its SHA-
         as uploaded, which records give as fileKey, imageKey or pdfKey.
 
 Work that a device has not yet synced is not included. Passwords and sign-ins never are.
-A change made while the export ran may show in one file and not in another.
+All of it is as it stood at that moment.
 `;
 
 export async function workspaceExport(
@@ -59,19 +60,26 @@ export async function workspaceExport(
   }
 
   const made = DateTime.fromJSDate(now(), { zone: workspace.timeZone }).startOf('second');
-  async function* entries(): AsyncGenerator<ZipEntry> {
-    yield entryOfBytes('README.txt', readMeOf(workspace.name, String(made.toISO())));
-    if (lost.size > 0) yield entryOfBytes('missing-files.txt', `${[...lost].join('\n')}\n`);
-    for (const table of EXPORTED_TABLES) {
-      const open = (): AsyncIterable<Buffer> => tableJson(db, table, workspaceId);
-      yield { path: `data/${exportNameOf(table)}.json`, open, compress: true };
-    }
-    for await (const page of pagesOfFiles(db, workspaceId)) {
-      for (const file of page.filter(({ key }) => !lost.has(key))) {
-        yield entryOfFile(store, file, `files/${file.key}.${extensionOf(file)}`);
+  async function* entriesOf(snapshot: Snapshot): AsyncGenerator<ZipEntry> {
+    try {
+      yield entryOfBytes('README.txt', readMeOf(workspace.name, String(made.toISO())));
+      if (lost.size > 0) yield entryOfBytes('missing-files.txt', `${[...lost].join('\n')}\n`);
+      for (const table of EXPORTED_TABLES) {
+        const open = (): AsyncIterable<Buffer> => tableJson(snapshot, table);
+        yield { path: `data/${exportNameOf(table)}.json`, open, compress: true };
       }
+      for await (const page of jsonPagesOf(snapshot, files)) {
+        for (const file of JSON.parse(`[${page}]`) as StoredFile[]) {
+          const path = `files/${file.key}.${extensionOf(file)}`;
+          if (!lost.has(file.key)) yield entryOfFile(store, { ...file, workspaceId }, path);
+        }
+      }
+    } finally {
+      await snapshot.discard();
     }
   }
   const name = `${workspace.name} export ${made.toISODate()}.zip`;
-  return { name, mime: ZIP_MIME, open: () => zipChunks(entries()) };
+  const open = async (): Promise<Chunks> =>
+    zipChunks(entriesOf(await takeSnapshot(db, workspaceId)));
+  return { name, mime: ZIP_MIME, open };
 }
