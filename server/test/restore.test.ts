@@ -1,9 +1,12 @@
 import { sql } from 'drizzle-orm';
 import { join } from 'node:path';
 import { afterEach, expect, test, vi } from 'vitest';
+import { deliverDueEmails } from '../src/base/outbox/courier';
+import { queueEmail } from '../src/base/outbox/queue';
 import { parseAdminCommand } from '../src/cli/adminCommands';
 import { takeBackup } from '../src/cli/backup/take';
 import { queryRows } from '../src/database/db';
+import { issueReportLink } from '../src/services/reports/emailLinks';
 import { PATIENCE, temporaryFolder } from './operating/scene';
 import { customerBrowser, expectInactive } from './support/browser';
 import { newEmail, PASSWORD, verifiedAccount, withNewPassword } from './support/client';
@@ -48,6 +51,21 @@ async function openedProposal(office, job) {
   return { id, answer, open: (server) => browser.open(server.url + path) };
 }
 
+/** As in the email of a report that is too large to attach. */
+async function linkToReport({ office, workspace }, device, visitId) {
+  await device.issueReport(visitId);
+  await device.sync();
+  const report = async () => (await office.get(`/reports?visitId=${visitId}`)).items[0];
+  await expect.poll(async () => (await report()).pdfKey, { timeout: 60_000 }).toBeTruthy();
+  const email = await office.post('/report-emails', {
+    reportVersionId: (await report()).id,
+    to: newEmail(),
+  });
+  const link = await issueReportLink(original.dependencies, workspace.id, email.id);
+  expect((await customerBrowser().open(link.url)).status).toBe(200);
+  return link;
+}
+
 /** One of each thing that takes a number. The package is exported. */
 async function issueNumbers(office, job, { document, visit }) {
   const items = [{ type: 'document', id: document.id }];
@@ -85,6 +103,9 @@ test('a restore revives no access and issues no number again', { timeout: PATIEN
   const invitation = await owner.post('/invitations', { email: newEmail(), role: 'owner' });
   await original.client().post('/auth/forgot', { email: office.email });
   const spentCode = { email: office.email, code: original.codeFor(office.email) };
+  const reportLink = await linkToReport(firm, device, job.visit.id);
+  const queued = { to: newEmail(), subject: 'Join us', text: 'It waited for the mail server.' };
+  await queueEmail(original.db, original.dependencies, queued);
 
   const backup = await backUp(original);
 
@@ -124,7 +145,9 @@ test('a restore revives no access and issues no number again', { timeout: PATIEN
   expect((await invited.get('/me')).member).toBeNull();
   expect(await outcomeOf(invited)).toBe('workspace_required');
   expect((await invited.send('POST', `/my-invitations/${invitation.id}/accept`)).status).toBe(404);
-  for (const link of [revoked, keptLink]) expectInactive(await page(link));
+  for (const link of [revoked, keptLink, reportLink]) expectInactive(await page(link));
+  await deliverDueEmails(server.dependencies);
+  expect(server.emails.map(({ to }) => to)).not.toContain(queued.to);
   expectInactive(await withdrawn.answer(server, 'accepted'));
   expectInactive(await accepted.answer(server, 'declined'));
   device.member = await withNewPassword(server, technician.email);
@@ -141,6 +164,9 @@ test('a restore revives no access and issues no number again', { timeout: PATIEN
     proposals: [withdrawn, accepted, unanswered].map(({ id }) => ({ id })),
   });
   expect((await asOwner.send('POST', '/restore/finish')).body.code).toBe('review_unfinished');
+  expect((await asOwner.send('POST', `/proposals/${unanswered.id}/resend`)).body.code).toBe(
+    'proposal_unconfirmed',
+  );
   await asOwner.delete(`/members/${leaver.id}`);
   await asOwner.delete(`/invitations/${invitation.id}`);
   await asOwner.post(`/incident-links/${revoked.id}/revoke`);
@@ -174,7 +200,8 @@ test('a restore revives no access and issues no number again', { timeout: PATIEN
 
   const newJob = await planJob({ office: asOwner, technician });
   const doneSince = await completeVisit(asOwner, newJob, instantIn(0));
-  await completeVisit(asOwner, job, instantIn(0));
+  const planRepair = (times) => newJob.planVisit({ ...times, requestId: job.request.id });
+  await completeVisit(asOwner, { ...job, planVisit: planRepair }, instantIn(0));
   const offered = (await asOwner.get(`/invoicing/work?${new URLSearchParams(PERIOD)}`)).items;
   const flagsOf = ({ id }) => offered.find((line) => line.id === id).flags.map(({ kind }) => kind);
   expect([invoicedBefore, invoicedAfter, doneSince].map(flagsOf)).toEqual([

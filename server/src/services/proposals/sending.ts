@@ -7,6 +7,7 @@ import type { Actor } from '../../base/actor';
 import { aboutProposal, dropWaitingEmails, queueEmail } from '../../base/outbox/queue';
 import { deliverNow } from '../../base/outbox/send';
 import { refreshRequests } from '../requests/status';
+import { waitsForOwner } from '../restore/unconfirmed';
 import { readRecord } from '../../base/reads/read';
 import { RowCache } from '../../base/records/rowCache';
 import { searchColumnsOf } from '../../models/searchColumns';
@@ -99,7 +100,13 @@ export const resendProposal = (
   actor: Actor,
   id: string,
 ): Promise<RecordRow> =>
-  emailProposal(dependencies, actor, async ({ rows }) => requireSent(await loadProposal(rows, id)));
+  emailProposal(dependencies, actor, async ({ tx, rows }) => {
+    if (await waitsForOwner(tx, actor.workspaceId, id)) {
+      const message = 'Since the server was restored, an owner has to confirm this proposal first.';
+      throw new ApiError(409, 'proposal_unconfirmed', message);
+    }
+    return requireSent(await loadProposal(rows, id));
+  });
 
 /** A draft that is no longer wanted is withdrawn too. The customer's answer always stands. */
 export const withdrawProposal = (

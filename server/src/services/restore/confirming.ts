@@ -16,10 +16,15 @@ async function settleProposal(
   status: ProposalFate,
 ): Promise<void> {
   if (status === 'sent') return;
+  const proposal = await loadProposal(context.rows, id);
+  if (status === 'withdrawn') return stampProposal(context, proposal, { status });
   // The answer's own time is lost, and this is the latest that it can have been.
   const { restoredAt } = (await lastRestoreOf(context.tx, context.workspaceId))!;
-  const answeredAt = status === 'withdrawn' ? null : restoredAt;
-  await stampProposal(context, await loadProposal(context.rows, id), { status, answeredAt });
+  await stampProposal(context, proposal, {
+    status,
+    answeredAt: restoredAt,
+    answerNote: 'Entered again after the server was restored from a backup.',
+  });
 }
 
 /** All or none: an item that another owner has settled meanwhile is not settled a second way. */

@@ -15,9 +15,12 @@ export function isUnconfirmed(table: PgTable): SQL<boolean> {
 const among = (workspaceId: string, ids: string[]): SQL | undefined =>
   and(eq(unconfirmed.workspaceId, workspaceId), isAnyOf(unconfirmed.id, ids));
 
+export const waitsForOwner = async (db: Db, workspaceId: string, id: string): Promise<boolean> =>
+  (await db.$count(unconfirmed, among(workspaceId, [id]))) > 0;
+
 /** For a customer's page, which says no more than it does of a revoked link. */
 export async function requireConfirmed(db: Db, workspaceId: string, id: string): Promise<void> {
-  if ((await db.$count(unconfirmed, among(workspaceId, [id]))) === 0) return;
+  if (!(await waitsForOwner(db, workspaceId, id))) return;
   throw new ApiError(410, 'link_paused', 'This link is no longer active');
 }
 
