@@ -1,7 +1,8 @@
 import { isPlainObject } from 'es-toolkit/predicate';
 import { itemOfEntry } from './checklists';
 import { entryAddressOf } from './fieldWork';
-import { unitNameOf } from './names';
+import { requestReferenceOf, unitNameOf } from './names';
+import { proposalReferenceOf } from './proposals';
 import {
   definitionOf,
   fieldLabelOf,
@@ -13,6 +14,12 @@ import {
 import { idsIn, visitIdOf } from './relations';
 import type { FieldSubject } from './stored';
 import type { TemplateItem } from './templates';
+
+/** What people quote for a request or a proposal. Other records have no number. */
+export function recordReferenceOf(type: RecordType, { number }: Values): string | undefined {
+  if (typeof number !== 'number') return undefined;
+  return (type === 'proposal' ? proposalReferenceOf : requestReferenceOf)(number);
+}
 
 /** What people call a record. A visit goes by its request's title. */
 export function recordNameOf(find: RecordLookup, type: string, id: string): string | null {

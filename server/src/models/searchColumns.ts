@@ -1,7 +1,7 @@
 // Raise `COPY_FORMAT` after a change here, so that stored rows are worked out again.
-import { requestReferenceOf } from '@emw/core/records/names';
-import { proposalReferenceOf, type ProposalLine } from '@emw/core/records/proposals';
+import type { ProposalLine } from '@emw/core/records/proposals';
 import { fieldMetaOf, type RecordType, type Values } from '@emw/core/records/registry';
+import { recordReferenceOf } from '@emw/core/records/subjects';
 import { serialKeyOf } from '@emw/core/rules/serials';
 import { fold, sortKeyOf } from '@emw/core/utils/text';
 
@@ -32,8 +32,7 @@ function bareFormsOf(type: RecordType, fields: string[], values: Values): string
 export function searchColumnsOf(type: RecordType, values: Values): Values {
   const fields = SEARCHED[type];
   if (!fields) return {};
-  const referenceOf = type === 'proposal' ? proposalReferenceOf : requestReferenceOf;
-  const reference = typeof values.number === 'number' && referenceOf(values.number);
+  const reference = recordReferenceOf(type, values);
   const textOf = (field: string): unknown =>
     field === 'lines' ? (values.lines as ProposalLine[]).map(({ text }) => text) : values[field];
   const texts = [...fields.flatMap(textOf), reference].filter(Boolean).map(String);

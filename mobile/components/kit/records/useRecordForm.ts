@@ -9,6 +9,7 @@ import {
   type Values,
 } from '@emw/core/records/registry';
 import type { Conflict } from '@emw/core/records/stored';
+import { recordReferenceOf } from '@emw/core/records/subjects';
 import type { SavedRecord } from '@/components/kit/form/newRecord';
 import { useSchemaForm, type SchemaForm } from '@/components/kit/form/useSchemaForm';
 import { goBack } from '@/components/ui/Screen';
@@ -76,7 +77,8 @@ export function useRecordForm<T extends RecordType>(
   function leave(saved: Labelled<T>): void {
     const path = pathOf(type, saved.id);
     rememberRemote(path, saved);
-    toast.success(`${label} saved`);
+    // It covers the header, where the next screen has the reference.
+    toast.success(`${label} saved`, recordReferenceOf(type, saved));
     if (onSaved) onSaved(saved);
     else if (record) goBack(path);
     else router.replace(path);
