@@ -2,6 +2,8 @@ export const LIMITS = {
   fileBytes: 25 * 1024 * 1024,
   jsonBytes: 8 * 1024 * 1024,
   fieldCharacters: 20_000,
+  /** Of a name that is new or changed. */
+  nameCharacters: 200,
   templateItems: 500,
   visitEntries: 5_000,
   importRows: 50_000,

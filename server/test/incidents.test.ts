@@ -5,6 +5,7 @@ import { incidentLinks, waitingPhotos } from '../src/models/incidents';
 import { titleOf } from '../src/services/incidents/title';
 import { customerBrowser, expectInactive, otherThan } from './support/browser';
 import { newEmail } from './support/client';
+import { change } from './support/exports';
 import { planJob } from './support/job';
 import { DAY, MINUTE, serverForFile } from './support/server';
 
@@ -188,6 +189,16 @@ test('acceptance check 11: a revoked, replaced, expired or unknown link is no lo
   expectInactive(await browser.open(`${server.url}/c/report/unknown`));
   const listed = (await office.get('/incident-links')).items.map(({ id }) => id);
   for (const { id } of [revoked, replaced, fresh]) expect(listed).not.toContain(id);
+});
+
+test("a link is not active while its site's customer is removed", async () => {
+  const other = await planJob(firm);
+  const { url } = await newLink({ siteId: other.site.id });
+  const path = `/customers/${other.customer.id}`;
+  await change(office, path, { removed: true });
+  expectInactive(await browser.open(url));
+  await change(office, path, { removed: false });
+  expect((await browser.open(url)).status).toBe(200);
 });
 
 test('after the trial the page sends the customer to the firm, and revoking still works', async () => {

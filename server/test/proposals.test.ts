@@ -56,7 +56,7 @@ test('a bad line is named at its field', async () => {
   expect(await errorsOf([{ text: '', qty: '0', unitPrice: '1,250' }])).toMatchObject({
     'lines.0.text': 'Description is required.',
     'lines.0.qty': 'Enter a quantity above zero.',
-    'lines.0.unitPrice': 'Enter a number, such as 12.5.',
+    'lines.0.unitPrice': '1,250 can be read in two ways. Enter 1250 or 1.250.',
   });
   expect(await errorsOf([])).toEqual({ lines: 'Add at least one line.' });
   expect(await errorsOf([{ text: 'Discount', qty: 1, unitPrice: '-5' }])).toEqual({

@@ -154,6 +154,10 @@ export interface SubscriptionState {
   trialDaysLeft: number;
   /** The app may set the status itself: true in the demo and in tests only. */
   switchable: boolean;
+  trialLimits: { emailsPerDay: number; storageMegabytes: number };
+  storedMegabytes: number;
+  /** Where to ask for a subscription. */
+  supportEmail: string | null;
 }
 
 export interface Account {

@@ -3,6 +3,7 @@ import { totalOf } from '../utils/money';
 import { defineRecord, OFFICE_ROLES } from './define';
 import * as field from './fields';
 import { optional, required } from './fields';
+import { typedDecimal } from './typedNumbers';
 
 export const PROPOSAL_STATUSES = ['draft', 'sent', 'accepted', 'declined', 'withdrawn'] as const;
 export type ProposalStatus = (typeof PROPOSAL_STATUSES)[number];
@@ -27,23 +28,15 @@ export const MOST_PROPOSAL_LINES = 200;
 export const proposalReferenceOf = (number: number): string =>
   `P-${String(number).padStart(4, '0')}`;
 
-/** A comma before three digits could group thousands, so only the others count as a point. */
-function asDecimalText(sent: unknown): unknown {
-  if (typeof sent === 'number') return String(sent);
-  return typeof sent === 'string' ? sent.replace(/,(?=\d{1,2}\s*$)/, '.') : sent;
-}
-
-const typedNumber = z.preprocess(asDecimalText, field.decimal);
-
 export const proposalLine = z.object(
   {
     text: required('Description', field.text),
     qty: required(
       'Quantity',
-      typedNumber.refine((qty) => !(Number(qty) <= 0), 'Enter a quantity above zero.'),
+      typedDecimal.refine((qty) => !(Number(qty) <= 0), 'Enter a quantity above zero.'),
     ),
     // Below zero for a discount.
-    unitPrice: required('Unit price', typedNumber),
+    unitPrice: required('Unit price', typedDecimal),
   },
   'Give each line a description, a quantity and a unit price.',
 );

@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { LIMITS } from '../limits';
 import * as field from './fields';
 import { optional, required } from './fields';
+import { typedDecimal } from './typedNumbers';
 
 export const ITEM_KIND_NAMES = { check: 'Check', reading: 'Reading', text: 'Text' };
 export const ITEM_KINDS = field.valuesOf(ITEM_KIND_NAMES);
@@ -15,8 +16,8 @@ const itemInput = z
     label: required('Label', field.text),
     kind: required('Kind', field.choice(ITEM_KIND_NAMES)),
     unit: optional('Unit of measure', field.text),
-    min: optional('Normal from', field.decimal),
-    max: optional('Normal to', field.decimal),
+    min: optional('Normal from', typedDecimal),
+    max: optional('Normal to', typedDecimal),
   })
   .refine(({ min, max }) => min === null || max === null || Big(min).lte(max), {
     path: ['max'],

@@ -7,6 +7,12 @@ export const TRIAL_DAYS = 21;
 export const TRIAL_LIMITS = { emailsPerDay: 200, storageMegabytes: 2048 };
 export type TrialLimits = typeof TRIAL_LIMITS;
 
+export const storageTextOf = (megabytes: number): string =>
+  megabytes < 1024 ? `${Math.ceil(megabytes)} MB` : `${Number((megabytes / 1024).toFixed(1))} GB`;
+
+/** How many days before its end a trial is warned of. */
+export const TRIAL_WARNING_DAYS = 5;
+
 export interface Subscription {
   subscriptionStatus: SubscriptionStatus;
   trialEndsAt: string;

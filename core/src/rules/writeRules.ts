@@ -17,6 +17,7 @@ import { answerProblem } from '../records/templates';
 import { isRecorded } from '../records/visitRecords';
 import { changesOfMeaning, entryCountOf, TOO_MANY_ENTRIES } from './checklistLimits';
 import { FINISHED_STAYS, isFinished, PLACE_FIELDS } from './finishedVisits';
+import { newValueErrorsOf } from './newValues';
 
 /** A customer's page writes for no member. */
 export interface Author {
@@ -208,5 +209,7 @@ export function recordRefusalOf(type: RecordType, write: ProposedWrite): WriteRe
   if (!isOffice(write.author) && 'removed' in write.sent && write.sent.removed) {
     return forbidden('Only the office can remove this.', 'removed');
   }
+  const [unfit] = Object.entries(newValueErrorsOf(type, write.sent));
+  if (unfit) return invalid(unfit[1], unfit[0]);
   return (RULES[type] as Rule<RecordType> | undefined)?.(write).find(Boolean) || undefined;
 }

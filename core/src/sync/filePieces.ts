@@ -20,3 +20,6 @@ export const pieceAnswer = z.object({
   fileKey: z.string().optional(),
 });
 export type PieceAnswer = z.output<typeof pieceAnswer>;
+
+/** The code of a 507 that is the workspace's limit, and not the server's disk. */
+export const STORAGE_LIMIT = 'storage_limit';

@@ -1,6 +1,6 @@
 import '@/lib/platform/otherTabs';
-import { Redirect } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Redirect, usePathname } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useRememberedLink } from '@/components/kit/auth/openedLink';
 import { STAGE_SCREENS } from '@/components/kit/auth/stageScreens';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
@@ -11,8 +11,13 @@ import { useSession } from '@/stores/session';
 
 export default function SignedInLayout(): ReactElement {
   const stage = useSession((session) => session.stage);
+  const [isOpenedOutside] = useState(stage !== 'member');
   useRememberedLink(stage === 'member');
-  if (stage !== 'member') return <Redirect href={STAGE_SCREENS[stage]} />;
+  const path = usePathname();
+  if (stage !== 'member') {
+    const isHelp = isOpenedOutside && /^\/help(?!\/support)/.test(path);
+    return <Redirect href={isHelp ? path.replace('/help', '/manual') : STAGE_SCREENS[stage]} />;
+  }
   return (
     <DeviceGate>
       <Shell>

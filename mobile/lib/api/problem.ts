@@ -1,6 +1,7 @@
 import { AxiosError, isAxiosError } from 'axios';
 import * as z from 'zod';
 import type { FieldErrors } from '@emw/core/records/fields';
+import { InvalidEdit } from '@emw/core/sync/device/changes';
 import { apiRefusal } from '@emw/core/sync/wire';
 
 const refusal = apiRefusal.extend({ fields: z.record(z.string(), z.string()).catch({}) });
@@ -30,6 +31,9 @@ export function problemOf(error: unknown): Problem {
   const unexplained = { fields: {}, code: null, status: null, retryable: true };
   if (error instanceof z.ZodError) {
     return { ...unexplained, message: error.issues[0]?.message ?? 'This could not be saved.' };
+  }
+  if (error instanceof InvalidEdit) {
+    return { ...unexplained, message: error.message, fields: error.fields, retryable: false };
   }
   if (!isAxiosError(error)) {
     return { ...unexplained, message: error instanceof Error ? error.message : String(error) };

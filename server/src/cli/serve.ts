@@ -9,6 +9,7 @@ import { loggingSender, smtpSender } from '../base/email';
 import { scheduleClearingAccounts } from '../services/accounts/users';
 import { scheduleEmails } from '../base/outbox/courier';
 import { watchImports } from '../services/imports/undo';
+import { scheduleTrialWarnings } from '../services/subscription/trialWarnings';
 import { TOPICS } from '../services/topics';
 import { openFileStore } from '../base/files/store';
 import { parseAdminCommand } from './adminCommands';
@@ -63,6 +64,7 @@ export async function serve(
   const stopSettling = await watchImports(dependencies, { isOnlyServer: !databaseUrl });
   const stopClearing = scheduleClearing(dependencies);
   const stopClearingAccounts = scheduleClearingAccounts(dependencies);
+  const stopWarnings = scheduleTrialWarnings(dependencies);
   const stopEmails = scheduleEmails(dependencies);
   listener.answerWith(createApp(dependencies));
   if (!smtp) log('Emails are not sent: their codes and links appear in this log.');
@@ -74,6 +76,7 @@ export async function serve(
         listener.close(),
         stopTrimming(),
         stopSettling(),
+        stopWarnings(),
         stopClearing(),
         stopClearingAccounts(),
         stopBackups?.(),

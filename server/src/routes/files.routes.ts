@@ -4,15 +4,17 @@ import { fileKey } from '@emw/core/records/fields';
 import { piecePlace } from '@emw/core/sync/filePieces';
 import { FILE_HASH_HEADER } from '@emw/core/sync/wire';
 import type { Request } from 'express';
-import { open } from 'node:fs/promises';
+import { open, stat } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import * as z from 'zod';
 import { withUpload } from '../middleware/uploads';
+import { requireRoomUnlessStored } from '../base/files/allowance';
 import { locateFile, storedHashOf, storeUpload } from '../base/files/files';
 import { IMAGE_TYPES } from '../base/files/inspect';
 import { sizesOfFiles } from '../base/files/lacking';
 import { isRemovedFile } from '../base/files/naming';
 import { receivePiece } from '../base/files/pieces';
+import { sha256Of } from '../base/files/store';
 import { ApiError, notFound } from '../errors';
 import { onFileArrived } from '../services/visits/files';
 import { defineRoute } from './define';
@@ -49,9 +51,11 @@ export const fileRoutes = [
     access: ROLES,
     async handle(context) {
       const { dependencies, actor } = context;
-      const { key, mime, size } = await withUpload(context, (upload) =>
-        storeUpload(dependencies, actor.workspaceId, upload),
-      );
+      const { key, mime, size } = await withUpload(context, async (upload) => {
+        const [key, { size }] = await Promise.all([sha256Of(upload.path), stat(upload.path)]);
+        await requireRoomUnlessStored(dependencies, actor, { key, size });
+        return storeUpload(dependencies, actor.workspaceId, upload);
+      });
       await onFileArrived(dependencies, actor.workspaceId, key);
       return { fileKey: key, mime, size };
     },
@@ -60,14 +64,19 @@ export const fileRoutes = [
     method: 'post',
     path: '/files/pieces',
     access: ROLES,
-    async handle({ dependencies, actor: { workspaceId, memberId }, request }) {
+    async handle({ dependencies, actor, request }) {
+      const { workspaceId, memberId } = actor;
       const place = piecePlace.parse(request.query);
       const name = String(request.query.name ?? '');
-      const { received, file } = await receivePiece(
-        dependencies,
-        { ...place, workspaceId, sender: memberId, chunks: chunksOf(request) },
-        (path) => storeUpload(dependencies, workspaceId, { path, name }),
-      ).finally(() => request.resume());
+      const { received, file } = await requireRoomUnlessStored(dependencies, actor, place)
+        .then(() =>
+          receivePiece(
+            dependencies,
+            { ...place, workspaceId, sender: memberId, chunks: chunksOf(request) },
+            (path) => storeUpload(dependencies, workspaceId, { path, name }),
+          ),
+        )
+        .finally(() => request.resume());
       if (!file) return { received };
       await onFileArrived(dependencies, workspaceId, file.key);
       return { received, fileKey: file.key, mime: file.mime, size: file.size };

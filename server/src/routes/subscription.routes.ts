@@ -1,5 +1,6 @@
 import { subscriptionForm, type SubscriptionState } from '@emw/core/records/accounts';
 import { trialDaysLeft } from '@emw/core/rules/trial';
+import { storedMegabytesOf } from '../base/files/allowance';
 import { forbidden } from '../errors';
 import { setSubscription } from '../services/accounts/workspaces';
 import { defineRoute } from './define';
@@ -9,11 +10,17 @@ export const subscriptionRoutes = [
     method: 'get',
     path: '/subscription',
     access: ['owner'],
-    handle: ({ dependencies: { config, now }, actor: { workspace } }): SubscriptionState => ({
+    handle: async ({
+      dependencies: { db, config, now },
+      actor: { workspace },
+    }): Promise<SubscriptionState> => ({
       subscriptionStatus: workspace.subscriptionStatus,
       trialEndsAt: workspace.trialEndsAt,
       trialDaysLeft: trialDaysLeft(workspace, now()),
       switchable: config.demo,
+      trialLimits: config.trialLimits,
+      storedMegabytes: await storedMegabytesOf(db, workspace.id),
+      supportEmail: config.supportEmail ?? null,
     }),
   }),
   defineRoute({

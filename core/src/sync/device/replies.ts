@@ -1,4 +1,5 @@
 import type * as z from 'zod';
+import { STORAGE_LIMIT } from '../filePieces';
 import { apiRefusal, orderRefusal, type OrderRefusal } from '../wire';
 import type { HttpAnswer } from './ports';
 import { StorageFailure } from './store';
@@ -11,7 +12,10 @@ export type Reply<T> =
   | { kind: 'refused'; code: string; message: string }
   | { kind: 'failed'; failure: SyncFailure; status?: number };
 
-const MESSAGES: Record<Exclude<FailureKind, 'storage' | 'device_full'>, string> = {
+const MESSAGES: Record<
+  Exclude<FailureKind, 'storage' | 'device_full' | 'storage_limit'>,
+  string
+> = {
   unreachable: 'The server could not be reached. Your work is kept on this device.',
   server: 'The server has a problem. Your work is kept on this device and will be sent again.',
   server_full:
@@ -70,6 +74,10 @@ export async function replyTo<T>(
   const { data: refusal } = orderRefusal.safeParse(body);
   if (status === 409 && refusal) return { kind: 'out_of_order', refusal };
   const { data: error } = apiRefusal.safeParse(body);
+  if (status === 507 && error?.code === STORAGE_LIMIT) {
+    const message = `${error.message} Your photos and signatures wait on this device until then.`;
+    return { kind: 'failed', failure: { kind: 'storage_limit', message }, status };
+  }
   // A proxy in front of the server refuses a large body in its own words.
   if (status === 413) return { kind: 'refused', ...(error ?? TOO_LARGE) };
   if (error && REFUSING_STATUSES.includes(status)) return { kind: 'refused', ...error };

@@ -122,6 +122,7 @@ export type FailureKind =
   | 'unreachable'
   | 'server'
   | 'server_full'
+  | 'storage_limit'
   | 'not_our_server'
   | 'signed_out'
   | 'removed'

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PRODUCT_NAME } from '@emw/core/brand';
 import { BrandMark } from '@/components/ui/BrandMark';
+import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useDocumentTitle } from '@/components/ui/useDocumentTitle';
@@ -68,6 +69,7 @@ export function AuthScreen({ title, intro, children }: AuthScreenProps): ReactEl
               <Text color="muted">{intro}</Text>
             </Stack>
             {children}
+            <Button label="Help" variant="ghost" href="/manual" />
           </Stack>
         </View>
       </ScrollView>

@@ -170,6 +170,7 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
     draft?.forget();
   }
 
+  const isRenewed = problem?.code === 'subscription_required' && lock === null;
   const submitting = fields.formState.isSubmitting;
   return {
     schema,
@@ -178,7 +179,7 @@ export function useSchemaForm<Schema extends z.ZodObject, Base = undefined>(
     submit,
     submitting,
     blockedReason,
-    problem,
+    problem: isRenewed ? null : problem,
     draft,
     alreadySaved: alreadySaved && creates ? { ...alreadySaved, noun: creates.noun } : null,
     origin,

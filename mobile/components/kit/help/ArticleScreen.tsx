@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, View, type LayoutChangeEvent, type ScrollView } from 'react-native';
 import type { Passage } from '@emw/core/help/article';
 import { ARTICLES } from '@emw/core/help/library';
 import { destinationsFor } from '@/components/kit/navigation/destinations';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useRole } from '@/stores/session';
+import { useHelpHome } from './useHelpHome';
 
 function PassageCard({ title, paragraphs, steps }: Passage): ReactElement {
   return (
@@ -40,15 +41,29 @@ function PassageCard({ title, paragraphs, steps }: Passage): ReactElement {
 }
 
 export function ArticleScreen(): ReactElement {
-  const { slug } = useLocalSearchParams();
+  const { slug, at } = useLocalSearchParams();
   const role = useRole();
+  const home = useHelpHome();
+  const scroller = useRef<ScrollView>(null);
   const article = ARTICLES.find((each) => each.slug === slug);
-  if (!article) return <Redirect href="/help" />;
-  const screens = destinationsFor(role).filter(({ href }) => article.screens?.includes(href));
+  if (!article) return <Redirect href={home} />;
+  const screens = destinationsFor(role).filter(
+    ({ href }) => home === '/help' && article.screens?.includes(href),
+  );
+  const showFound = ({ nativeEvent }: LayoutChangeEvent): void =>
+    scroller.current?.scrollTo({ y: nativeEvent.layout.y - space.md, animated: false });
   return (
-    <Screen title={article.title} subtitle={article.summary} back="/help" width="form">
-      {article.passages.map((passage) => (
-        <PassageCard key={passage.title} {...passage} />
+    <Screen
+      title={article.title}
+      subtitle={article.summary}
+      back={home}
+      width="form"
+      scrollRef={scroller}
+    >
+      {article.passages.map((passage, position) => (
+        <View key={passage.title} onLayout={at === String(position) ? showFound : undefined}>
+          <PassageCard {...passage} />
+        </View>
       ))}
       <Row wrap>
         {screens.map(({ href, label, icon }) => (

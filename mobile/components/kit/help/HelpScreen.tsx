@@ -3,14 +3,25 @@ import { Linking } from 'react-native';
 import { NOT_A_REPLACEMENT, SHELVES } from '@emw/core/help/library';
 import { downloadPathOf, DOWNLOADS, playerPathOf, VIDEOS } from '@emw/core/help/media';
 import { attempt } from '@/lib/attempt';
+import { useListSearch } from '@/components/kit/records/RecordListScreen';
 import { Banner } from '@/components/ui/Banner';
 import { TwoPane } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
-import { DownloadIcon, FileTextIcon, MailIcon, PlayIcon, type IconType } from '@/constants/icons';
+import { TextField } from '@/components/ui/TextField';
+import {
+  DownloadIcon,
+  FileTextIcon,
+  MailIcon,
+  PlayIcon,
+  SearchIcon,
+  type IconType,
+} from '@/constants/icons';
 import { useOnline } from '@/stores/connection';
 import { useServerAddress } from '@/stores/serverAddress';
+import { HelpMatches } from './HelpMatches';
+import { useHelpHome } from './useHelpHome';
 
 interface ServedSectionProps {
   title: string;
@@ -44,6 +55,9 @@ function ServedSection({ title, hint, icon, items }: ServedSectionProps): ReactE
 }
 
 export function HelpScreen(): ReactElement {
+  const home = useHelpHome();
+  const search = useListSearch();
+  const isInside = home === '/help';
   const reading = SHELVES.map(({ title, articles }) => (
     <Section key={title} title={title}>
       <ListGroup>
@@ -53,7 +67,7 @@ export function HelpScreen(): ReactElement {
             icon={FileTextIcon}
             title={article.title}
             subtitle={article.summary}
-            href={`/help/${article.slug}`}
+            href={`${home}/${article.slug}`}
           />
         ))}
       </ListGroup>
@@ -73,22 +87,33 @@ export function HelpScreen(): ReactElement {
         icon={DownloadIcon}
         items={DOWNLOADS.map((file) => ({ ...file, path: downloadPathOf(file.name) }))}
       />
-      <Section title="Support">
-        <ListGroup>
-          <ListRow
-            icon={MailIcon}
-            title="Contact support"
-            subtitle="Write to the operator of this server"
-            href="/help/support"
-          />
-        </ListGroup>
-      </Section>
+      {isInside && (
+        <Section title="Support">
+          <ListGroup>
+            <ListRow
+              icon={MailIcon}
+              title="Contact support"
+              subtitle="Write to the operator of this server"
+              href="/help/support"
+            />
+          </ListGroup>
+        </Section>
+      )}
       <Banner tone="neutral" message={NOT_A_REPLACEMENT} />
     </>
   );
   return (
-    <Screen eyebrow="Workspace" title="Help">
-      <TwoPane main={reading} side={more} />
+    <Screen title="Help" {...(isInside ? { eyebrow: 'Workspace' } : { back: '/' })}>
+      <TextField
+        label="Search help"
+        hideLabel
+        icon={SearchIcon}
+        placeholder="Search help"
+        autoCorrect={false}
+        value={search.typed}
+        onChangeText={search.onType}
+      />
+      <TwoPane main={search.q ? <HelpMatches query={search.q} /> : reading} side={more} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { SubscriptionState } from '@emw/core/records/accounts';
-import { TRIAL_DAYS } from '@emw/core/rules/trial';
+import { storageTextOf, TRIAL_DAYS } from '@emw/core/rules/trial';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { YourData } from '@/components/kit/settings/YourData';
 import { Banner } from '@/components/ui/Banner';
@@ -19,7 +19,7 @@ import { useSession } from '@/stores/session';
 import { DemoBilling } from './DemoBilling';
 
 function StatusCard({ state }: { state: SubscriptionState }): ReactElement {
-  const { subscriptionStatus, trialDaysLeft, trialEndsAt } = state;
+  const { subscriptionStatus, trialDaysLeft, trialEndsAt, trialLimits, storedMegabytes } = state;
   const { title, detail, ...tile } = (
     {
       trial: {
@@ -57,7 +57,43 @@ function StatusCard({ state }: { state: SubscriptionState }): ReactElement {
         <ProgressBar label="Trial days left" value={trialDaysLeft} max={TRIAL_DAYS} />
       )}
       <Text color="muted">{detail}</Text>
+      {subscriptionStatus === 'trial' && (
+        <Text color="muted">
+          A trial sends {formatCount(trialLimits.emailsPerDay, 'email')} a day and stores{' '}
+          {storageTextOf(trialLimits.storageMegabytes)} of files, of which you use{' '}
+          {storageTextOf(storedMegabytes)}.
+        </Text>
+      )}
     </Card>
+  );
+}
+
+function HowToSubscribe({ state }: { state: SubscriptionState }): ReactElement {
+  const email = useSession(({ me }) => me?.member.email);
+  return (
+    <Banner
+      title="The operator of this server sets your subscription"
+      message="Nothing is sold in the app. Ask whoever runs this server to start, renew or end it. The app notices the change by itself."
+      action={
+        state.supportEmail && (
+          <Button
+            label="Contact support"
+            icon={MailIcon}
+            variant="secondary"
+            href="/help/support"
+          />
+        )
+      }
+    >
+      {!state.supportEmail && state.subscriptionStatus !== 'active' && (
+        <>
+          <Text variant="small">If your firm runs it, this command on the server starts one:</Text>
+          <Text variant="label" selectable>
+            npm run admin -- subscription {email} active
+          </Text>
+        </>
+      )}
+    </Banner>
   );
 }
 
@@ -74,18 +110,7 @@ export function SubscriptionScreen(): ReactElement {
             {state.switchable ? (
               <DemoBilling status={state.subscriptionStatus} />
             ) : (
-              <Banner
-                title="The operator of this server sets your subscription"
-                message="Nothing is sold in the app. Ask whoever runs this server to start, renew or end it. The app notices the change by itself."
-                action={
-                  <Button
-                    label="Contact support"
-                    icon={MailIcon}
-                    variant="secondary"
-                    href="/help/support"
-                  />
-                }
-              />
+              <HowToSubscribe state={state} />
             )}
           </>
         )}

@@ -5,6 +5,7 @@ import { isLongUnsent } from '@emw/core/rules/retention';
 import { joined } from '@emw/core/utils/text';
 import { useAccountNotice } from '@/components/kit/account/useAccountNotice';
 import { ReadOnlyNotice } from '@/components/kit/subscription/ReadOnlyNotice';
+import { useTrialNotice } from '@/components/kit/subscription/useTrialNotice';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
@@ -81,8 +82,11 @@ export function DeviceNotices({ children }: { children: ReactNode }): ReactEleme
   const [warned, setWarned] = useState(false);
   const isOld = isLongUnsent(useBacklog().oldestAt, useNow()) && !warned;
   const accountNotice = useAccountNotice();
+  const trialNotice = useTrialNotice();
   const locked = useWriteLock() !== null;
-  const isShown = Boolean(locked || accountNotice || saveFailure || lost || purged || isOld);
+  const isShown = Boolean(
+    locked || trialNotice || accountNotice || saveFailure || lost || purged || isOld,
+  );
   const insets = useSafeAreaInsets();
   const below = useMemo(() => (isShown ? { ...insets, top: 0 } : insets), [insets, isShown]);
 
@@ -99,6 +103,7 @@ export function DeviceNotices({ children }: { children: ReactNode }): ReactEleme
           {lost && <LostWork {...lost} />}
           {locked && <ReadOnlyNotice />}
           {accountNotice}
+          {trialNotice}
           {isOld && (
             <Banner
               tone="warning"

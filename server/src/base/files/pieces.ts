@@ -1,8 +1,7 @@
-import { LIMITS } from '@emw/core/limits';
 import type { PiecePlace } from '@emw/core/sync/filePieces';
 import { existsSync } from 'node:fs';
 import { copyFile, rm } from 'node:fs/promises';
-import { ApiError, invalid, tooLarge } from '../../errors';
+import { ApiError, invalid } from '../../errors';
 import { findFile, renewFile, type FileAccess, type StoredFile } from './files';
 import type { Chunks } from './pieceStore';
 import { sha256Of } from './store';
@@ -33,7 +32,6 @@ export async function receivePiece(
   { workspaceId, sender, key, size, offset, chunks }: Piece,
   store: (scratchPath: string) => Promise<StoredFile>,
 ): Promise<{ received: number; file?: StoredFile }> {
-  if (size > LIMITS.fileBytes) throw tooLarge('A file', LIMITS.fileBytes);
   const { pieces } = access.files;
   if (offset <= (await pieces.received(sender, key))) {
     await pieces.write(sender, key, offset, atMost(size - offset, chunks));

@@ -1,11 +1,12 @@
 import type { Account, WorkspaceSetupForm } from '@emw/core/records/accounts';
 import type { SubscriptionStatus } from '@emw/core/records/stored';
+import { newValueErrorsOf } from '@emw/core/rules/newValues';
 import { trialDaysLeft, trialEndFrom } from '@emw/core/rules/trial';
 import { and, eq, isNull } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
-import { ApiError } from '../../errors';
+import { ApiError, invalid } from '../../errors';
 import { members, workspaces } from '../../models/workspaces';
 import { addMember } from './membership';
 import type { Session } from './sessions';
@@ -25,6 +26,8 @@ export function createWorkspace(
   const firstRev = `1-${id.slice(0, 8)}`;
   return dependencies.db.transaction(async (tx) => {
     await requireMayCreateWorkspace(tx, dependencies.config);
+    const errors = newValueErrorsOf('workspace', form);
+    if (Object.keys(errors).length > 0) throw invalid(errors);
     const [workspace] = await tx
       .insert(workspaces)
       .values({

@@ -1,5 +1,6 @@
 import { id as idField } from '@emw/core/records/fields';
 import type { IncidentLink, IncidentLinkForm, NewIncidentLink } from '@emw/core/records/incidents';
+import { removedAmongOwners } from '@emw/core/records/removal';
 import { recordNameOf } from '@emw/core/records/subjects';
 import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
@@ -12,6 +13,7 @@ import type { Actor } from '../../base/actor';
 import { hashToken, newToken } from '../accounts/tokens';
 import { linkInactive, openFirm, type Firm } from '../customers/firm';
 import { requireConfirmed } from '../restore/unconfirmed';
+import { loadOwners } from '../../base/records/inUse';
 import { RowCache } from '../../base/records/rowCache';
 import type { Row } from '../../base/records/tables';
 import { withWriteLock, type WriteContext } from '../../base/write/context';
@@ -151,6 +153,8 @@ export async function openLink(
     rows.loadIds('site', [link.siteId]),
     rows.loadIds('equipment', link.equipmentId ? [link.equipmentId] : []),
   ]);
-  if (!site) throw linkInactive();
+  await loadOwners(rows, 'site', [link.siteId]);
+  const isRemoved = removedAmongOwners(rows.find, 'site', link.siteId) || units[0]?.removed;
+  if (!site || isRemoved) throw linkInactive();
   return { link, firm, site, unit: units.find(({ siteId }) => siteId === site.id) };
 }

@@ -1,12 +1,14 @@
 import type { Delivery } from '@emw/core/records/emails';
 import type { IncidentForm } from '@emw/core/records/incidents';
 import { and, eq, isNull, lte } from 'drizzle-orm';
+import { sumBy } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '../../dependencies';
-import { ApiError } from '../../errors';
+import { ApiError, refusedAt } from '../../errors';
 import { incidentReports, waitingPhotos } from '../../models/incidents';
 import { codeDeliveryOf, redeemCode, sendCustomerCode } from '../accounts/codes';
 import { customerOf } from '../customers/firm';
+import { requireRoomFor } from '../../base/files/allowance';
 import { storeBytes } from '../../base/files/files';
 import { notify, officeMemberIds } from '../notifications/notify';
 import { isWellFormedId, RowCache } from '../../base/records/rowCache';
@@ -45,6 +47,12 @@ export const reporterCodeDeliveryOf = (
   { id, contactEmail }: IncidentReport,
 ): Promise<Delivery | null> => codeDeliveryOf(db, codeSubjectOf(id, contactEmail));
 
+function atPhotos(error: unknown): never {
+  if (!(error instanceof ApiError)) throw error;
+  const message = 'We have reached our storage limit. Please send your report without photos.';
+  throw refusedAt('photos', error.status, error.code, message);
+}
+
 /**
  * Keeps a report until its reporter confirms it. The same words from the same person, as from a
  * double tap, are the same report. Each new one clears those that lapsed.
@@ -56,6 +64,13 @@ export async function holdReport(
   photos: Uint8Array[],
 ): Promise<string> {
   const { workspaceId, id: linkId } = opened.link;
+  if (photos.length > 0) {
+    await requireRoomFor(
+      dependencies,
+      opened.firm,
+      sumBy(photos, ({ length }) => length),
+    ).catch(atPhotos);
+  }
   const id = await withWriteLock(dependencies, customerOf(opened.firm), async ({ tx, now }) => {
     const isUnconfirmed = isNull(incidentReports.requestId);
     const hasLapsed = lte(incidentReports.createdAt, lapsedBefore(dependencies));

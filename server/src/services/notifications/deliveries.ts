@@ -11,11 +11,11 @@ export async function tellOfDelivery(
   { to, status, problem }: Delivery,
   /** Begins a sentence, such as "Proposal P-0001". */
   what: string,
-  target: Pick<Notice, 'targetType' | 'targetId'>,
+  target: Pick<Notice, 'targetType' | 'targetId'> & { subjectId: string },
 ): Promise<void> {
   if (!problem) {
-    const { workspaceId, kind, targetId, read } = notifications;
-    const isThis = and(eq(kind, 'email_failed'), eq(targetId, target.targetId), not(read));
+    const { workspaceId, kind, subjectId, read } = notifications;
+    const isThis = and(eq(kind, 'email_failed'), eq(subjectId, target.subjectId), not(read));
     await context.tx.delete(notifications).where(and(eq(workspaceId, context.workspaceId), isThis));
     return;
   }

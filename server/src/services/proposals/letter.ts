@@ -27,7 +27,7 @@ export const PROPOSAL_EMAIL: EmailKind<Dependencies> = {
 
   async follow(context, email) {
     const { id, number } = await loadProposal(context.rows, String(email.details.id));
-    const target = { targetType: 'proposal' as const, targetId: id };
+    const target = { targetType: 'proposal' as const, targetId: id, subjectId: id };
     await tellOfDelivery(context, email, `Proposal ${proposalReferenceOf(number)}`, target);
   },
 };

@@ -35,7 +35,7 @@ export async function tellOfReportEmail(
   const { rows } = context;
   await rows.loadWithParents([{ recordType: 'visit', recordId: email.visitId }], 1);
   const what = `The report for "${recordNameOf(rows.find, 'visit', email.visitId)}"`;
-  const target = { targetType: 'reports' as const, targetId: email.visitId };
+  const target = { targetType: 'reports' as const, targetId: email.visitId, subjectId: email.id };
   await tellOfDelivery(context, email, what, target);
 }
 

@@ -4,10 +4,11 @@ import type {
   TemplateSave,
   TemplateVersion,
 } from '@emw/core/records/templates';
+import { newNameProblemOf } from '@emw/core/rules/newValues';
 import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
-import { ApiError, notFound } from '../../errors';
+import { ApiError, invalid, notFound } from '../../errors';
 import { templates, templateVersions } from '../../models/templates';
 import { workspaces } from '../../models/workspaces';
 import { RowCache } from '../../base/records/rowCache';
@@ -105,6 +106,8 @@ export function publishTemplate(
     if (newest && contentOf(newest.name, newest.items) === content) {
       return readTemplate(tx, workspaceId, templateId);
     }
+    const nameProblem = input.name !== newest?.name && newNameProblemOf(input.name);
+    if (nameProblem) throw invalid({ name: nameProblem });
     if (existingId && baseVersion !== undefined && baseVersion !== earlier.length) {
       const message = `Not published: version ${earlier.length} appeared while you were editing. What you typed is kept.`;
       throw new ApiError(409, 'template_replaced', message);

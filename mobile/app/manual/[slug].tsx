@@ -1,0 +1,1 @@
+export { ArticleScreen as default } from '@/components/kit/help/ArticleScreen';

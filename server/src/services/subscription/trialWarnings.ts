@@ -1,0 +1,47 @@
+import { clockOf } from '@emw/core/report/wording';
+import { TRIAL_WARNING_DAYS } from '@emw/core/rules/trial';
+import { daysOn } from '@emw/core/utils/calendar';
+import { and, between, eq, isNull } from 'drizzle-orm';
+import { deliveryOf, queueEmail } from '../../base/outbox/queue';
+import { withWriteLock } from '../../base/write/context';
+import type { Dependencies } from '../../dependencies';
+import { members, workspaces } from '../../models/workspaces';
+import { repeat } from '../../repeat';
+
+const EVERY_MS = 3_600_000;
+
+/** Emails each owner once. The outbox remembers an email for longer than the warning lasts. */
+export async function warnOfEndingTrials(dependencies: Dependencies): Promise<void> {
+  const { db, now, config } = dependencies;
+  const owners = await db
+    .select({ firm: workspaces, memberId: members.id, to: members.email })
+    .from(workspaces)
+    .innerJoin(members, eq(members.workspaceId, workspaces.id))
+    .where(
+      and(
+        eq(workspaces.subscriptionStatus, 'trial'),
+        between(workspaces.trialEndsAt, now().toISOString(), daysOn(now(), TRIAL_WARNING_DAYS)),
+        eq(members.role, 'owner'),
+        isNull(members.removedAt),
+      ),
+    );
+  for (const { firm, memberId, to } of owners) {
+    const about = `trial:${memberId}:${firm.trialEndsAt}`;
+    const end = clockOf(firm.timeZone).moment(firm.trialEndsAt);
+    const writer = { workspaceId: firm.id, memberId: null, role: 'office' as const };
+    await withWriteLock(dependencies, writer, async ({ tx }) => {
+      if (await deliveryOf(tx, about)) return;
+      await queueEmail(tx, dependencies, {
+        ...{ to, about, subject: `The trial of ${firm.name} ends soon` },
+        text: `It ends on ${end}. After that, creating and editing need a subscription, and field work waits on its devices. Everything can still be read and exported.\n\nHow to subscribe: ${config.publicUrl}/subscription`,
+      });
+    });
+  }
+}
+
+export const scheduleTrialWarnings = (dependencies: Dependencies): (() => Promise<unknown>) =>
+  repeat(
+    EVERY_MS,
+    () => warnOfEndingTrials(dependencies),
+    (error) => dependencies.log(`Owners could not be warned of their trials: ${String(error)}`),
+  );
