@@ -145,4 +145,17 @@ test('a proposal is written, mended, sent, read with a code and withdrawn', asyn
   await expect(page.getByText('Withdrawn', { exact: true }).last()).toBeVisible();
   await control(customer, 'Accept proposal').click();
   await expect(screenTitle(customer, INACTIVE)).toBeVisible();
+
+  await control(page, 'Copy to a new draft').click();
+  await input(page, 'Unit price').first().fill('1,050.00');
+  await control(page, 'Save draft').click();
+  await sendProposal(page);
+  await expect(control(page, 'Email again')).toBeVisible();
+  await control(page, 'Record a phone answer').click();
+  await page.getByRole('radio', { name: 'Accepted' }).click();
+  await page.screenshot({ path: 'test-results/screens/390-proposal-by-phone.png' });
+  await control(page, 'Save answer').click();
+  await expect(page.getByText('Taken by phone by')).toBeVisible();
+  const [accepted] = (await firm.office.get('/proposals?status=accepted')).items;
+  expect(accepted).toMatchObject({ total: '1220.03', answerTakenBy: firm.office.id });
 });

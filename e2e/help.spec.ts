@@ -52,6 +52,22 @@ test('every video plays with captions, and none is kept for offline use', async 
   expect(await (await page.request.get('/sw.js')).text()).not.toMatch(/\.mp4|\.vtt/);
 });
 
+test('help is searched without a sign-in, and opens at what was found', async ({ newDevice }) => {
+  const visitor = await newDevice(PHONE);
+  await visitor.goto('/help');
+  await visitor.getByRole('textbox', { name: 'Search help' }).fill('payment card');
+  const found = visitor.getByRole('link', { name: /: Subscription/ });
+  await expect(found).toBeVisible();
+  await visitor.screenshot({ path: 'test-results/screens/390-help-search.png' });
+  await found.click();
+  await expect(
+    visitor.getByRole('heading', { name: 'Subscription', exact: true }),
+  ).toBeInViewport();
+  await visitor.goto('/sign-in');
+  await control(visitor, 'Help').click();
+  await expect(visitor.getByText(NOT_A_REPLACEMENT)).toBeVisible();
+});
+
 test('every template downloads', async ({ page }) => {
   for (const { name, title } of DOWNLOADS) {
     const started = page.waitForEvent('download');

@@ -140,7 +140,7 @@ export const MANUAL: Article[] = [
       {
         title: 'Subscription',
         paragraphs: [
-          `A new workspace has a full trial of ${TRIAL_DAYS} days, with no payment card. The operator of your server then activates the subscription.`,
+          `A new workspace has a full trial of ${TRIAL_DAYS} days, with no payment card. The operator of your server then activates the subscription. A trial has limits on emails and storage, which “Subscription” shows. Past them, photos and report emails wait and are not lost.`,
           'Without one the workspace is read only. Every record can still be read and exported. Unsent field work waits on its device, and is sent once the workspace is active again.',
         ],
       },

@@ -67,7 +67,8 @@ export const OFFICE_MANUAL: Article[] = [
         title: 'Proposals',
         paragraphs: [
           'On a request choose “New proposal”, write its lines, then choose “Send to customer”. The customer gets a link by email, confirms their address with a code, and accepts or declines.',
-          'A sent proposal cannot be changed. To offer other terms, choose “Withdraw” and write a new one. No tax is calculated, and no invoice or payment follows from it.',
+          'If they answer by phone, choose “Record a phone answer” and say who took it. If the email has not gone, the proposal says why, and “Email again” sends another link.',
+          'A sent proposal cannot be changed. For other terms or another address, choose “Copy to a new draft”, and “Withdraw” the first. No tax is calculated, and no invoice or payment follows from it.',
         ],
       },
       {
