@@ -2,6 +2,7 @@ import { entryIdOf } from '@emw/core/records/fieldWork';
 import type { Editable, RecordType } from '@emw/core/records/registry';
 import { contentOf } from '@emw/core/sync/device/report/compose';
 import { issueEdits, type Ending } from '@emw/core/sync/device/report/edits';
+import { printedBy, reportEmailEdit } from '@emw/core/sync/device/report/emails';
 import { freezeContent } from '@emw/core/report/hash';
 import type { DeviceEngine, Edit, SyncFailure } from '@emw/core/sync/device/types';
 import { downloadedVisitOf, type DownloadedVisit } from '@emw/core/sync/device/visits';
@@ -56,7 +57,7 @@ export class FieldVisit {
     await this.write('photo', { ownerType: 'visit', ownerId: this.downloaded.id, ...photo });
   }
 
-  /** Issues the next version. Without a signer it is an office correction. */
+  /** Issues the next version. Without a signer it is an office correction, and is not emailed. */
   async issue(signerName: string | null, correctionReason?: string): Promise<void> {
     const { id: visitId, visit } = this.downloaded;
     await this.write('visit', { startedAt: visit.startAt, endedAt: visit.endAt }, visitId);
@@ -68,7 +69,10 @@ export class FieldVisit {
       const signature = { id: randomUUID(), signerName, imageKey, signedAt: this.now };
       ending = { outcome: 'signed', signature };
     }
-    await this.device.edit(...issueEdits(await freezeContent(content, sha256), ending));
+    const edits = issueEdits(await freezeContent(content, sha256), ending);
+    const to = signerName && this.downloaded.customer.email;
+    if (to) edits.push(reportEmailEdit(printedBy(visitId, edits), randomUUID(), to));
+    await this.device.edit(...edits);
   }
 
   async sync(): Promise<void> {

@@ -5,7 +5,13 @@ import { promise } from './oracle';
 import { beginReplanning, changeChecklists, changeUnits } from './planning';
 import { removeAtDesk } from './removing';
 import type { Stage } from './stage';
-import { checkConverged, checkKept, checkStillShown, checkUnblocked } from './verdict';
+import {
+  checkConverged,
+  checkEmailedOnce,
+  checkKept,
+  checkStillShown,
+  checkUnblocked,
+} from './verdict';
 import * as work from './work';
 import { World, type Trouble } from './world';
 
@@ -176,6 +182,7 @@ export async function runSchedule(stage: Stage, seed: number) {
     for (const check of [checkKept, checkUnblocked, checkConverged]) {
       for (const handset of world.handsets) check(world, handset);
     }
+    checkEmailedOnce(world);
   } catch (cause) {
     const replay = `Replay it with: npm run soak -- --seed ${seed}`;
     throw new Error(`Seed ${seed}: ${cause}\n${replay}\n${world.story.join('\n')}`, { cause });

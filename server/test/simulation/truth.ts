@@ -14,6 +14,7 @@ export const WATCHED = [
   'photo',
   'report',
   'signature',
+  'reportEmail',
 ] as const;
 
 export interface HeldValue {
@@ -39,7 +40,7 @@ export const REMOVABLE = {
   usedPart: { removedBy: 'name', edited: 'qty' },
 };
 
-const nameOf = memoize(camelCase);
+const nameOf = memoize((column: string) => (column === 'recipient' ? 'to' : camelCase(column)));
 const camel = (row: object) =>
   Object.fromEntries(Object.entries(row).map(([name, value]) => [nameOf(name), value])) as any;
 const rowsOf = (table: string) =>

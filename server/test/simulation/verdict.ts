@@ -59,6 +59,11 @@ export function checkKept({ oracle }: World, handset: Handset) {
   }
 }
 
+export function checkEmailedOnce({ emailed }: World) {
+  const twice = emailed.find((to, position) => emailed.indexOf(to) < position);
+  promise('Once', !twice, () => `${twice} was emailed twice.`);
+}
+
 /** What stays behind is itself bad, or needs a record that the server lacks. */
 export function checkUnblocked({ oracle }: World, { name, engine, person }: Handset) {
   const { changes, rejected, files } = engine.unsent();

@@ -2,6 +2,7 @@ import { itemOfEntry, NOT_SERVICED } from '@emw/core/records/checklists';
 import { entryAddressOf, entryIdOf } from '@emw/core/records/fieldWork';
 import { contentOf } from '@emw/core/sync/device/report/compose';
 import { issueEdits, signatureEdit } from '@emw/core/sync/device/report/edits';
+import { printedBy, reportEmailEdit } from '@emw/core/sync/device/report/emails';
 import { canonicalFormOf, freezeContent } from '@emw/core/report/hash';
 import { versionsOf } from '@emw/core/sync/device/report/downloaded';
 import type { Edit } from '@emw/core/sync/device/types';
@@ -167,7 +168,7 @@ export const addJob: Work = async (world, handset, { siteId }) => {
   );
 };
 
-/** Issues a first version or a correction, signed or not, or signs an earlier one. */
+/** Issues a first version or a correction, signed or not, or signs an earlier one; and may email it. */
 export const report: Work = async (world, handset, { id: visitId }) => {
   const { chance, oracle } = world;
   const { view } = handset.engine;
@@ -191,6 +192,10 @@ export const report: Work = async (world, handset, { id: visitId }) => {
       frozen,
       signature ? { outcome: 'signed', signature } : { outcome: 'absent' },
     );
+  }
+  if (chance.percent(50)) {
+    const id = chance.uuid();
+    edits.push(reportEmailEdit(printedBy(visitId, edits), id, `${id}@example.test`));
   }
   const typed = await handset.create(...edits);
   if (imageKey) handset.pictures.push({ key: imageKey, typed });

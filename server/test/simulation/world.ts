@@ -35,6 +35,8 @@ export class World {
   readonly desk = new Person('desk');
   readonly wholeCopies = new WholeCopies();
   readonly story: string[] = [];
+  /** Who was emailed since the server was last restored. */
+  emailed: string[] = [];
   /** Requests that the network still holds. */
   readonly delayed: (() => Promise<unknown>)[] = [];
   /** Each schedule has only some kinds, so that rare ones meet often. */
@@ -58,7 +60,8 @@ export class World {
     this.chance = new Chance(seed);
     this.oracle = new Oracle(stage.truth);
     this.now = stage.startedAt;
-    this.dependencies = { ...stage.dependencies, now: () => new Date(this.now) };
+    const email = { send: async ({ to }) => void this.emailed.push(to) };
+    this.dependencies = { ...stage.dependencies, email, now: () => new Date(this.now) };
     this.visitIds = [stage.job.visit.id];
     this.troubles = new Set(
       TROUBLES.filter((kind) => this.chance.percent(kind === 'network' ? 80 : 40)),
@@ -126,6 +129,7 @@ export class World {
     this.tell('the server is restored');
     const { stage, oracle, backedUp } = this;
     await this.idle();
+    this.emailed = [];
     this.uploadsFolder = randomUUID();
     await (backedUp ? stage.nightly : stage.origin).restore();
     oracle.truth = backedUp?.truth ?? stage.truth;

@@ -45,7 +45,7 @@ function EmailState({
   return (
     <DeliveryNotice
       delivery={{ to, status, problem, sentAt }}
-      refresh={syncQuietly}
+      refresh={problem ? undefined : syncQuietly}
       advice="Check the address, and send it again."
     />
   );

@@ -77,6 +77,5 @@ export async function hastenEmailsOf(
       ),
     );
   const ids = waiting.map(({ id }) => id);
-  // The next PDF does not wait for the mail server.
-  void deliverReportEmails(dependencies, workspaceId, ids);
+  await deliverReportEmails(dependencies, workspaceId, ids);
 }
