@@ -65,6 +65,7 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
   await page.getByRole('checkbox', { name: 'Purchase invoice' }).click();
   await page.getByRole('checkbox', { name: /version 1/ }).click();
   await page.getByLabel(/^Note for the cover/).fill('Claim 4711');
+  await page.reload();
   const pack = filesInZip(await downloadedBy(page, 'Export 2 files as ZIP'));
   expect(Object.keys(pack)).toHaveLength(4);
   expect(await textInPdf(pack['Cover.pdf'])).toMatch(new RegExp(`Claim 4711.*${manual.fileKey}`));

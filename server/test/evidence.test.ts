@@ -2,6 +2,7 @@ import { rm } from 'node:fs/promises';
 import sharp from 'sharp';
 import { afterEach, expect, test, vi } from 'vitest';
 import { fileForm } from './support/client';
+import { openTestDevice } from './support/device';
 import { attachDocument, change, filesInZip, issueReport, sha256Of } from './support/exports';
 import { planJob } from './support/job';
 import { textInPdf } from './support/pdf';
@@ -54,7 +55,7 @@ test('a pack holds the chosen files and exact report version, under a cover that
 
   const items = [
     ...chosen('photo', photo),
-    ...chosen('report', first),
+    { type: 'report', id: first.id, whole: true },
     ...chosen('document', invoice),
   ];
   const pack = await office.post('/evidence-packs', {
@@ -82,6 +83,61 @@ test('a pack holds the chosen files and exact report version, under a cover that
   ]) {
     expect(text).toContain(expected);
   }
+});
+
+test("a report of several units goes in as this unit's extract, once, and a later cover knows its correction", async () => {
+  const job = await planJob(firm, { unitCount: 2 });
+  const [unit, neighbour] = job.units;
+  const visitId = job.visit.id;
+  const phone = await openTestDevice(technician, [visitId]);
+  for (const [{ id }, value, word] of [
+    [unit, '-18.25', 'Own'],
+    [neighbour, '7.75', 'Secret'],
+  ]) {
+    await phone.type(job.entryId(job.items.reading, id), value);
+    const onUnit = { visitId, equipmentId: id };
+    await phone.write(job.scope, 'finding', { ...onUnit, text: `${word} finding` });
+    await phone.write(job.scope, 'usedPart', { ...onUnit, name: `${word} part`, qty: '1' });
+  }
+  await phone.note(visitId, 'Secret remark on the whole shop');
+  await phone.write(job.scope, 'visit', { nextStep: 'quote', nextNote: 'Secret plan' }, visitId);
+  await phone.sign(visitId);
+  await phone.sync();
+  const report = await vi.waitFor(async () => {
+    const { items } = await office.get(`/reports?visitId=${visitId}`);
+    expect(items[0].pdfKey).toBeTruthy();
+    return items[0];
+  }, 15_000);
+
+  const make = (fields = {}) =>
+    office.post('/evidence-packs', {
+      equipmentId: unit.id,
+      items: [{ type: 'report', id: report.id, ...fields }],
+    });
+  const [pack, twin] = await Promise.all([make(), make()]);
+  expect([twin.id, (await make()).id]).toEqual([pack.id, pack.id]);
+  const { 'Cover.pdf': cover, 'SHA256SUMS.txt': _, ...files } = await exported(pack);
+  expect(Object.keys(files)).toEqual([expect.stringMatching(/version 1, extract\.pdf$/)]);
+  const text = await textInPdf(Object.values(files)[0]);
+  for (const shown of [
+    '18.25',
+    'Own finding',
+    'Own part',
+    'Version 1',
+    'Ada Byrne signed',
+    report.contentHash.slice(0, 12),
+  ]) {
+    expect(text).toContain(shown);
+  }
+  expect(text).not.toMatch(/Secret|7\.75|Freezer 2/);
+  expect(await textInPdf(cover)).not.toContain('A later version exists');
+  expect((await make({ whole: true })).items).toMatchObject([{ fileKey: report.pdfKey }]);
+
+  await phone.issueReport(visitId, 'A wrong reading');
+  await phone.sync();
+  const again = await exported(pack);
+  expect(await textInPdf(again['Cover.pdf'])).toContain('A later version exists');
+  expect(again).toMatchObject(files);
 });
 
 test('any caption gives a short, distinct name inside its folder', async () => {

@@ -6,11 +6,18 @@ import { optional, required } from '../records/fields';
 export const EVIDENCE_TYPES = ['report', 'document', 'photo'] as const;
 export type EvidenceType = (typeof EVIDENCE_TYPES)[number];
 
+const chosenItem = z.object({
+  type: field.oneOf(EVIDENCE_TYPES),
+  id: field.id,
+  /** For a report that covers other units too, which otherwise goes in as an extract. */
+  whole: field.flag.optional(),
+});
+
 export const evidencePackInput = z.object({
   equipmentId: required('Unit', field.id),
   note: optional('Note for the cover', field.text),
   items: z
-    .array(z.object({ type: field.oneOf(EVIDENCE_TYPES), id: field.id }), 'Choose the files.')
+    .array(chosenItem, 'Choose the files.')
     .min(1, 'Choose at least one file.')
     .max(LIMITS.packItems, `A pack holds at most ${formatLimit(LIMITS.packItems)} files.`),
 });
@@ -26,6 +33,10 @@ export interface EvidenceItem {
   detail: string;
   /** A report version that a later one corrects. */
   superseded: boolean;
+  /** A report that covers other units too. */
+  isShared?: boolean;
+  /** In a pack, for an extract: the key of the whole report's PDF. */
+  extractOf?: string;
   /** Null until the file has reached the server. */
   fileKey: string | null;
 }

@@ -90,6 +90,7 @@ export const OFFICE_MANUAL: Article[] = [
         title: 'Evidence packs',
         paragraphs: [
           'For a warranty claim or a supplier, open “Evidence packs”, choose a unit, and tick its report versions, documents and photos. You get one ZIP, with a cover that names the unit and its coverage and lists each file.',
+          'A report that covers other units goes in as an extract for this one. To show the supplier all of it, tick the whole report.',
         ],
       },
       {

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import {
   evidencePackNameOf,
   type EvidenceItem,
@@ -22,6 +22,7 @@ import type { Labelled } from '@/lib/api/records';
 import { saveExport } from '@/lib/api/saveExport';
 import { formatCount, formatDate } from '@/lib/format';
 import { EvidenceChoices } from './EvidenceChoices';
+import { usePackChoices } from './usePackChoices';
 
 const savePack = ({ id }: EvidencePack): Promise<void> =>
   saveExport(`/evidence-packs/${id}/export.zip`);
@@ -58,17 +59,21 @@ function EarlierPacks({ equipmentId }: { equipmentId: string }): ReactElement | 
 
 export function EvidenceBuilder({ record: unit }: { record: Labelled<'equipment'> }): ReactElement {
   const remote = useRemote<{ items: EvidenceItem[] }>(`/equipment/${unit.id}/evidence`);
-  const [wanted, setWanted] = useState<Record<string, boolean>>({});
-  const [note, setNote] = useState('');
+  const [{ wanted, whole, note }, change] = usePackChoices(unit.id);
   const offered = remote.data?.items ?? [];
   const chosen = offered.filter(({ id }) => wanted[id]);
 
   function choose(items: EvidenceItem[], value: boolean): void {
-    setWanted({ ...wanted, ...Object.fromEntries(items.map(({ id }) => [id, value])) });
+    const set = (to: boolean): Record<string, boolean> =>
+      Object.fromEntries(items.map(({ id }) => [id, to]));
+    change({
+      wanted: { ...wanted, ...set(value) },
+      whole: value ? whole : { ...whole, ...set(false) },
+    });
   }
 
   async function exportPack(): Promise<void> {
-    const items = chosen.map(({ type, id }) => ({ type, id }));
+    const items = chosen.map(({ type, id }) => ({ type, id, whole: whole[id] }));
     await savePack(await postJson('/evidence-packs', { equipmentId: unit.id, note, items }));
   }
 
@@ -104,14 +109,20 @@ export function EvidenceBuilder({ record: unit }: { record: Labelled<'equipment'
             />
           ) : (
             <>
-              <EvidenceChoices items={items} chosen={chosen} onChoose={choose} />
+              <EvidenceChoices
+                items={items}
+                chosen={chosen}
+                whole={whole}
+                onChoose={choose}
+                onWhole={({ id }, value) => change({ whole: { ...whole, [id]: value } })}
+              />
               <TextField
                 label="Note for the cover"
                 hint="Such as the supplier's claim number."
                 optional
                 multiline
                 value={note}
-                onChangeText={setNote}
+                onChangeText={(typed) => change({ note: typed })}
               />
             </>
           )

@@ -9,10 +9,13 @@ import { InPortions } from '@/components/ui/InPortions';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
 import { Checkbox } from '@/components/ui/Toggle';
-import { radius } from '@/constants/theme';
+import { radius, space } from '@/constants/theme';
 
 const HEADINGS = {
-  report: { title: 'Report versions', hint: 'A report shows every unit of its visit.' },
+  report: {
+    title: 'Report versions',
+    hint: 'A report of several units goes in as an extract for this one.',
+  },
   document: { title: 'Documents' },
   photo: { title: 'Photos' },
 };
@@ -21,13 +24,17 @@ interface EvidenceChoicesProps {
   items: EvidenceItem[];
   chosen: EvidenceItem[];
   onChoose: (items: EvidenceItem[], wanted: boolean) => void;
+  /** By id, the reports that go in whole though they cover other units. */
+  whole: Record<string, boolean>;
+  onWhole: (item: EvidenceItem, isWhole: boolean) => void;
 }
 
-export function EvidenceChoices({ items, chosen, onChoose }: EvidenceChoicesProps): ReactElement {
+export function EvidenceChoices(props: EvidenceChoicesProps): ReactElement {
+  const { items, chosen, whole, onChoose, onWhole } = props;
   const chosenIds = new Set(chosen.map(({ id }) => id));
   const row = (item: EvidenceItem): ReactElement => (
     <Row key={item.id}>
-      <Stack grow>
+      <Stack grow gap="none">
         <Checkbox
           label={item.title}
           hint={joined([
@@ -39,6 +46,16 @@ export function EvidenceChoices({ items, chosen, onChoose }: EvidenceChoicesProp
           value={chosenIds.has(item.id)}
           onChange={(wanted) => onChoose([item], wanted)}
         />
+        {item.isShared && chosenIds.has(item.id) && (
+          <View style={styles.nested}>
+            <Checkbox
+              label="Whole report, not an extract"
+              hint="The supplier then sees the other units and the signature."
+              value={Boolean(whole[item.id])}
+              onChange={(isWhole) => onWhole(item, isWhole)}
+            />
+          </View>
+        )}
       </Stack>
       {item.type === 'photo' && item.fileKey && (
         <View style={styles.picture}>
@@ -76,5 +93,6 @@ export function EvidenceChoices({ items, chosen, onChoose }: EvidenceChoicesProp
 }
 
 const styles = StyleSheet.create({
+  nested: { paddingLeft: space.xl },
   picture: { width: 88, height: 66, borderRadius: radius.sm, overflow: 'hidden' },
 });

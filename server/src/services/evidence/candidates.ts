@@ -3,7 +3,7 @@ import { OUTCOME_NAMES } from '@emw/core/records/fieldWork';
 import { visitReferenceOf } from '@emw/core/report/reference';
 import { clockOf, type ReportClock } from '@emw/core/report/wording';
 import { joined } from '@emw/core/utils/text';
-import { and, arrayContains, desc, eq, isNotNull, isNull, or } from 'drizzle-orm';
+import { and, arrayContains, desc, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
@@ -27,18 +27,23 @@ interface UnitVisit {
   title: string;
   startedAt: string | null;
   startAt: string;
+  equipmentIds: string[] | null;
 }
 
 async function reportsOf(
   db: Db,
   workspaceId: string,
+  unitId: string,
   unitVisits: UnitVisit[],
   clock: ReportClock,
 ): Promise<EvidenceItem[]> {
   const visitIds = unitVisits.map(({ id }) => id);
   const { id, visitId, version, outcome, pdfKey } = reports;
+  // A unit that has since left the visit is still in its report.
+  const namesOthers = sql<boolean>`jsonb_path_exists(${reports.content}::jsonb,
+    '$.units[*] ? (@.id != $unit)', jsonb_build_object('unit', ${unitId}::text))`;
   const versions = await db
-    .select({ id, visitId, version, outcome, pdfKey })
+    .select({ id, visitId, version, outcome, pdfKey, namesOthers })
     .from(reports)
     .where(and(eq(reports.workspaceId, workspaceId), isAnyOf(visitId, visitIds)))
     .orderBy(desc(version));
@@ -65,6 +70,7 @@ async function reportsOf(
           signature ? `Signed by ${signature.signerName}` : unsigned,
         ]),
         superseded: position > 0,
+        isShared: report.namesOthers || Number(visit.equipmentIds?.length) > 1,
         fileKey: (signature ?? report).pdfKey,
       };
     }),
@@ -81,6 +87,7 @@ export async function evidenceOf(
   const unitVisits = await db
     .select({
       ...{ id: visits.id, startedAt: visits.startedAt, startAt: visits.startAt },
+      equipmentIds: visits.equipmentIds,
       ...{ number: requests.number, title: requests.title },
     })
     .from(visits)
@@ -135,7 +142,7 @@ export async function evidenceOf(
     });
   };
   const items = [
-    ...(await reportsOf(db, workspaceId, unitVisits, clock)),
+    ...(await reportsOf(db, workspaceId, unit.id, unitVisits, clock)),
     ...papers.map(attachment('document', 'Document')),
     ...pictures.map(attachment('photo', 'Photo')),
   ];

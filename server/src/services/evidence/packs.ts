@@ -6,7 +6,8 @@ import {
 } from '@emw/core/business/evidence';
 import { safeFileName } from '@emw/core/utils/fileNames';
 import { unitNameOf } from '@emw/core/records/names';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
+import { alias } from 'drizzle-orm/pg-core';
 import { isAnyOf } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { readPage, type Page, type PageQuery } from '../../database/paging';
@@ -14,6 +15,7 @@ import type { Dependencies } from '../../dependencies';
 import { ApiError, invalid, notFound } from '../../errors';
 import { evidencePacks } from '../../models/business';
 import { files } from '../../models/files';
+import { reports } from '../../models/reports';
 import type { Actor } from '../../base/actor';
 import { nextNumbered } from '../exports/numbering';
 import type { ExportFile } from '../exports/send';
@@ -25,6 +27,7 @@ import type { Row } from '../../base/records/tables';
 import { withWriteLock } from '../../base/write/context';
 import { evidenceOf } from './candidates';
 import { coverOf, type PackedFile } from './cover';
+import { drawExtract } from './extracts';
 
 const TITLE_IN_NAME = 50;
 
@@ -67,25 +70,93 @@ async function filesOf(
   );
 }
 
+/** What tells two packs of a unit apart. An extract is drawn anew each time, so its source counts. */
+const contentsOf = (items: EvidenceItem[]): string =>
+  items
+    .map(({ id, fileKey, extractOf }) =>
+      extractOf ? `${id} part of ${extractOf}` : `${id} ${fileKey}`,
+    )
+    .sort()
+    .join();
+
+async function findPack(
+  db: Db,
+  { workspaceId, id: equipmentId }: Row<'equipment'>,
+  note: string | null,
+  items: EvidenceItem[],
+): Promise<EvidencePack | undefined> {
+  const earlier = await db
+    .select()
+    .from(evidencePacks)
+    .where(
+      and(eq(evidencePacks.workspaceId, workspaceId), eq(evidencePacks.equipmentId, equipmentId)),
+    );
+  return earlier.find((pack) => pack.note === note && contentsOf(pack.items) === contentsOf(items));
+}
+
+/** The same files under the same note are the same pack, however often they are asked for. */
 export async function createEvidencePack(
   dependencies: Dependencies,
   actor: Actor,
   { equipmentId, note, items: chosen }: EvidencePackInput,
 ): Promise<EvidencePack> {
   const { db } = dependencies;
-  const wanted = new Set(chosen.map(({ type, id }) => `${type}:${id}`));
-  const offered = await evidenceOf(db, actor, await findUnit(db, actor, equipmentId));
-  const items = offered.filter(({ type, id }) => wanted.has(`${type}:${id}`));
-  if (items.length < wanted.size) {
+  const wanted = new Map(chosen.map(({ type, id, whole }) => [`${type}:${id}`, whole]));
+  const unit = await findUnit(db, actor, equipmentId);
+  const sources = (await evidenceOf(db, actor, unit))
+    .filter(({ type, id }) => wanted.has(`${type}:${id}`))
+    .map((item) => {
+      const isExtract = item.isShared && !wanted.get(`${item.type}:${item.id}`);
+      return isExtract && item.fileKey ? { ...item, extractOf: item.fileKey } : item;
+    });
+  if (sources.length < wanted.size) {
     throw invalid({ items: 'One of the chosen files was removed, or is not about this unit.' });
   }
-  await filesOf(dependencies, actor.workspaceId, items);
+  await filesOf(dependencies, actor.workspaceId, sources);
+  const made = await findPack(db, unit, note, sources);
+  if (made) return made;
+
+  const items: EvidenceItem[] = [];
+  for (const item of sources)
+    items.push(item.extractOf ? await drawExtract(dependencies, unit, item) : item);
   return withWriteLock(dependencies, actor, async (context) => {
+    const twin = await findPack(context.tx, unit, note, items);
+    if (twin) return twin;
     const numbered = await nextNumbered(context, actor, evidencePacks);
     const pack = { ...numbered, equipmentId, note, items };
     await context.tx.insert(evidencePacks).values(pack);
     return pack;
   });
+}
+
+/** A pack keeps its files, but its cover is drawn anew and says what has been corrected since. */
+async function withCorrections(
+  db: Db,
+  workspaceId: string,
+  items: EvidenceItem[],
+): Promise<EvidenceItem[]> {
+  const later = alias(reports, 'later');
+  const corrected = await db
+    .selectDistinct({ id: reports.id })
+    .from(reports)
+    .innerJoin(
+      later,
+      and(
+        eq(later.workspaceId, workspaceId),
+        eq(later.visitId, reports.visitId),
+        gt(later.version, reports.version),
+      ),
+    )
+    .where(
+      and(
+        eq(reports.workspaceId, workspaceId),
+        isAnyOf(
+          reports.id,
+          items.map(({ id }) => id),
+        ),
+      ),
+    );
+  return items.map((item) => ({ ...item, superseded: corrected.some(({ id }) => id === item.id) }));
 }
 
 export const listEvidencePacks = (
@@ -116,7 +187,11 @@ export async function evidencePackExport(
     .where(and(eq(evidencePacks.workspaceId, actor.workspaceId), eq(evidencePacks.id, id)));
   if (!pack) throw notFound('evidence pack');
   const unit = await findUnit(db, actor, pack.equipmentId);
-  const packed = await filesOf(dependencies, actor.workspaceId, pack.items);
+  const packed = await filesOf(
+    dependencies,
+    actor.workspaceId,
+    await withCorrections(db, actor.workspaceId, pack.items),
+  );
   const sums = packed.map(({ sha256, path }) => `${sha256}  ${path}\n`).join('');
   return {
     name: `${unitNameOf(unit)} - ${evidencePackNameOf(pack)}.zip`,
