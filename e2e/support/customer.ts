@@ -34,7 +34,7 @@ export async function writeProposal(
 export async function sendProposal(page: Page) {
   await control(page, 'Send to customer').click();
   await control(page, 'Send proposal').click();
-  await expect(page.getByText('Sent on')).toBeVisible();
+  await expect(page.getByRole('main').getByText('Sent on')).toBeVisible();
 }
 
 export const linkEmailedTo = async (server: ServerProcess, email: string) =>

@@ -104,6 +104,7 @@ export const MANUAL: Article[] = [
         title: 'Reports and signatures',
         paragraphs: [
           'A report is frozen when its preview opens, and the signature belongs to exactly that content. It acknowledges receipt. A correction makes a new version, and earlier versions are kept as they were.',
+          'With “Email the report” ticked, the customer gets the PDF once this device has synced. Under “Reports” each version shows where it went, and “Email again” sends it to the same or another address. The office is notified if an email fails.',
         ],
       },
       {

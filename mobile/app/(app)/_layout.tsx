@@ -3,6 +3,7 @@ import { Redirect, usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useRememberedLink } from '@/components/kit/auth/openedLink';
 import { STAGE_SCREENS } from '@/components/kit/auth/stageScreens';
+import { publicHelpPathOf } from '@/components/kit/help/useHelpHome';
 import { ScreenStack } from '@/components/kit/navigation/ScreenStack';
 import { Shell } from '@/components/kit/navigation/Shell';
 import { ResumeInterruptedPhoto } from '@/components/kit/photos/devicePhotos';
@@ -11,13 +12,11 @@ import { useSession } from '@/stores/session';
 
 export default function SignedInLayout(): ReactElement {
   const stage = useSession((session) => session.stage);
-  const [isOpenedOutside] = useState(stage !== 'member');
-  useRememberedLink(stage === 'member');
   const path = usePathname();
-  if (stage !== 'member') {
-    const isHelp = isOpenedOutside && /^\/help(?!\/support)/.test(path);
-    return <Redirect href={isHelp ? path.replace('/help', '/manual') : STAGE_SCREENS[stage]} />;
-  }
+  // Decided once, since the path changes while this layout is being left.
+  const [publicPath] = useState(stage !== 'member' && publicHelpPathOf(path));
+  useRememberedLink(stage === 'member');
+  if (stage !== 'member') return <Redirect href={publicPath || STAGE_SCREENS[stage]} />;
   return (
     <DeviceGate>
       <Shell>

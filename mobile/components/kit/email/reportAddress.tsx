@@ -26,14 +26,13 @@ interface AddressFieldProps {
   onChange(value: string): void;
   /** Shows a mistake without waiting for the field to be left. */
   isChecked?: boolean;
-  hint?: string;
   error?: string;
   disabled?: boolean;
   onSubmit?(): void;
 }
 
 export function AddressField(props: AddressFieldProps): ReactElement {
-  const { value, onChange, isChecked, hint, error, disabled, onSubmit } = props;
+  const { value, onChange, isChecked, error, disabled, onSubmit } = props;
   const [wasLeft, setWasLeft] = useState(false);
   const isMistyped = (isChecked || wasLeft) && !addressIn(value);
   return (
@@ -46,7 +45,6 @@ export function AddressField(props: AddressFieldProps): ReactElement {
       onChangeText={onChange}
       onBlur={() => setWasLeft(true)}
       onSubmitEditing={onSubmit}
-      hint={hint}
       error={isMistyped ? 'Enter an address such as name@example.com.' : error}
       disabled={disabled}
     />

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import type { ReportLayout } from '@emw/core/report/blocks';
 import type { Ending } from '@emw/core/sync/device/report/edits';
 import type { Edit } from '@emw/core/sync/device/types';
+import { useEmailOffer } from '@/components/kit/email/useEmailOffer';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
@@ -38,6 +39,7 @@ export function SigningScreen(props: SigningScreenProps): ReactElement {
   const [failure, setFailure] = useState<string>();
   // After a failed write the engine still holds the edits, so they can be saved again but not changed.
   const [awaitsStorage, setAwaitsStorage] = useState(false);
+  const email = useEmailOffer(visitId, awaitsStorage);
   const scroller = useRef<ScrollView>(null);
   const bodyStyle = useBodyStyle('form');
   useLeaveQuestion(form.hasInput && !busy && !awaitsStorage);
@@ -47,7 +49,7 @@ export function SigningScreen(props: SigningScreenProps): ReactElement {
     setBusy(true);
     let edits: Edit[] = [];
     try {
-      if (!awaitsStorage) edits = editsOf(await form.endingOf());
+      if (!awaitsStorage) edits = await email.addTo(editsOf(await form.endingOf()));
       await (awaitsStorage ? device().retrySave() : device().edit(...edits));
       onStored?.();
       router.dismissTo(`/visits/${visitId}/reports`);
@@ -72,6 +74,7 @@ export function SigningScreen(props: SigningScreenProps): ReactElement {
   ) : (
     <>
       {failure ? <Banner tone="danger" title="Not saved yet" message={failure} /> : null}
+      {email.reminder}
       <Button
         label={awaitsStorage ? 'Save again' : 'Generate PDF'}
         icon={FileTextIcon}
@@ -117,6 +120,7 @@ export function SigningScreen(props: SigningScreenProps): ReactElement {
           disabled={awaitsStorage}
           onDrawing={setDrawing}
         />
+        {email.fields}
       </ScrollView>
     </Screen>
   );

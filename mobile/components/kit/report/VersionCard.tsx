@@ -11,6 +11,7 @@ import { latestOf, versionNameOf } from '@emw/core/report/versions';
 import { OUTCOME_NAMES } from '@emw/core/records/fieldWork';
 import { joined } from '@emw/core/utils/text';
 import { attempt } from '@/lib/attempt';
+import { ReportEmails } from '@/components/kit/email/ReportEmails';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -73,6 +74,7 @@ function Printing({ version, signature, current }: PrintingProps): ReactElement 
         />
         <Button label="View" icon={EyeIcon} variant="soft" grow onPress={() => setViewing(true)} />
       </Row>
+      <ReportEmails version={version} signature={signature} />
       {viewing && (
         <ReportSheet
           title={versionNameOf(version)}
