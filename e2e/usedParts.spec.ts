@@ -27,6 +27,7 @@ test('parts are recorded offline in three taps, and the office sees them', async
     await button(page, 'Save used part').click();
   }
   await button(page, 'Add used part').click();
+  await page.getByRole('checkbox', { name: 'Fan motor (ordered)' }).click();
   await textbox(page, 'Part').fill('R-404A (kg)');
   await textbox(page, 'Quantity').fill('a bit');
   await button(page, 'Save used part').click();

@@ -1,4 +1,5 @@
 import { uniqBy } from 'es-toolkit/array';
+import { sumBy } from 'es-toolkit/math';
 import { fold, wordsOf } from '../../utils/text';
 import type { DeviceView, ShownRecord } from './types';
 
@@ -11,19 +12,25 @@ export interface PartPlace {
 
 export interface PartSuggestion {
   name: string;
-  /** For one of the job's ordered parts: how many were ordered. */
-  ordered?: number;
+  isOrdered: boolean;
+  /** One, or as many as were ordered and are not used yet. */
+  qty: number;
 }
 
 const keyOf = (name: string): string => fold(name).replace(/\s+/g, ' ').trim();
 
-/** Those not used yet come first, and among them this unit's. */
+function unusedOf(view: DeviceView, visitId: string, { id, values }: ShownRecord<'part'>): number {
+  const uses = view
+    .where('usedPart', 'visitId', visitId)
+    .filter((used) => used.values.partId === id && used.values.name !== null);
+  return Math.floor(values.qty - sumBy(uses, (used) => Number(used.values.qty)));
+}
+
+/** Those not used up come first, and among them this unit's. */
 function orderedPartsOf(view: DeviceView, place: PartPlace): ShownRecord<'part'>[] {
-  const used = view
-    .where('usedPart', 'visitId', place.visitId)
-    .flatMap(({ values }) => (values.name === null ? [] : values.partId));
-  const rankOf = ({ id, values }: ShownRecord<'part'>): number =>
-    2 * Number(used.includes(id)) + Number(values.equipmentId !== place.equipmentId);
+  const rankOf = (part: ShownRecord<'part'>): number =>
+    2 * Number(unusedOf(view, place.visitId, part) <= 0) +
+    Number(part.values.equipmentId !== place.equipmentId);
   return view
     .where('part', 'requestId', place.requestId)
     .filter(({ values }) => !values.removed)
@@ -44,13 +51,14 @@ export function partSuggestionsOf(
   firms.sort(
     (left, right) => right.popularity - left.popularity || left.name.localeCompare(right.name),
   );
+  const names = [...firms, ...view.all('usedPart').map(({ values }) => values)];
   const all: PartSuggestion[] = [
-    ...orderedPartsOf(view, place).map(({ values }) => ({
-      name: values.name,
-      ordered: values.qty,
+    ...orderedPartsOf(view, place).map((part) => ({
+      name: part.values.name,
+      isOrdered: true,
+      qty: Math.max(1, unusedOf(view, place.visitId, part)),
     })),
-    ...firms.map(({ name }) => ({ name })),
-    ...view.all('usedPart').flatMap(({ values: { name } }) => (name === null ? [] : { name })),
+    ...names.flatMap(({ name }) => (name === null ? [] : { name, isOrdered: false, qty: 1 })),
   ];
   const words = wordsOf(typed);
   return uniqBy(all, ({ name }) => keyOf(name)).filter(({ name }) =>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as z from 'zod';
 import { RECORDS } from '@emw/core/records/registry';
@@ -7,6 +7,7 @@ import {
   orderedPartIdOf,
   partSuggestionsOf,
   type PartPlace,
+  type PartSuggestion,
 } from '@emw/core/sync/device/usedParts';
 import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { FormText } from '@/components/kit/form/FormText';
@@ -49,18 +50,26 @@ function Suggestions({ form, place }: { form: SchemaForm; place: PartPlace }): R
   const suggestions = partSuggestionsOf(device().view, place, typed).slice(0, MOST_SUGGESTIONS);
   const set = (field: string, value: string): void =>
     form.fields.setValue(field, value, { shouldDirty: true, shouldValidate: true });
+  const [proposedQty, setProposedQty] = useState<string>();
+
+  // A quantity that was typed or stored stays; one that came with another suggestion does not.
+  function pick({ name, qty }: PartSuggestion): void {
+    const [next, proposal] = name === typed ? ['', '1'] : [name, String(qty)];
+    set('name', next);
+    if (form.fields.getValues('qty') !== proposedQty) return;
+    set('qty', proposal);
+    setProposedQty(proposal);
+  }
+
   return (
     <Row wrap role="group" aria-label="Suggested parts">
-      {suggestions.map(({ name, ordered }) => (
+      {suggestions.map((each) => (
         <Chip
-          key={name}
-          label={ordered ? `${name} (ordered)` : name}
-          icon={ordered ? PackageIcon : undefined}
-          selected={name === typed}
-          onPress={() => {
-            set('name', name === typed ? '' : name);
-            if (ordered && !form.fields.getValues('qty')) set('qty', String(ordered));
-          }}
+          key={each.name}
+          label={each.isOrdered ? `${each.name} (ordered)` : each.name}
+          icon={each.isOrdered ? PackageIcon : undefined}
+          selected={each.name === typed}
+          onPress={() => pick(each)}
         />
       ))}
     </Row>
