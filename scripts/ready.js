@@ -50,13 +50,12 @@ function install() {
 }
 
 async function server() {
-  const outfile = 'server/dist/cli.js';
-  if (!isStale(outfile, ['server/src'])) return;
+  if (!isStale('server/dist/cli.js', ['server/src'])) return;
   const { build } = await import('esbuild');
   const { dependencies } = JSON.parse(readFileSync('server/package.json', 'utf8'));
   await build({
-    entryPoints: ['server/src/cli.ts'],
-    outfile,
+    entryPoints: ['server/src/cli.ts', 'server/src/checkImport.ts'],
+    outdir: 'server/dist',
     bundle: true,
     platform: 'node',
     format: 'esm',

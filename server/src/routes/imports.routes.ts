@@ -98,7 +98,7 @@ export const importRoutes = [
     method: 'get',
     path: '/exports/equipment.csv',
     access: OFFICE_ROLES,
-    handle: async ({ db, actor, response }) =>
-      sendCsv(response, 'equipment.csv', REGISTER_CSV, await linesToExport(db, actor.workspaceId)),
+    handle: ({ db, actor, response }) =>
+      sendCsv(response, 'equipment.csv', REGISTER_CSV, linesToExport(db, actor.workspaceId)),
   }),
 ];

@@ -5,11 +5,13 @@ import {
   type ImportResult,
 } from '@emw/core/records/registerFile';
 import { pick } from 'es-toolkit';
+import { rm } from 'node:fs/promises';
 import type { Actor } from '../../base/actor';
 import type { Upload } from '../../base/files/files';
 import type { Dependencies } from '../../dependencies';
 import { imports } from '../../models/imports';
-import { checkFile } from './checkFile';
+import { checkUpload } from './checking';
+import { readJsonLines } from './jsonLines';
 import type { Edit } from './plan/edits';
 import { addRun, inStep, isRun, type Run } from './runs';
 import { countSteps, RowRefused, saveStep } from './steps';
@@ -25,16 +27,15 @@ const nothingSaved = (preview: ImportResult): ImportResult => ({
 async function saveSteps(
   dependencies: Dependencies,
   run: Run,
-  steps: Edit[][],
+  { path, count }: { path: string; count: number },
   counts: ImportCounts,
 ): Promise<void> {
-  const count = steps.length;
   if (count === 0) await inStep(dependencies, run, { counts, status: 'imported' });
-  for (let number = 0; number < count; number++) {
-    // Taken out of the list, so that what is saved leaves the memory.
-    const edits = steps.shift() ?? [];
-    const percent = Math.floor((100 * (number + 1)) / count);
-    const status = steps.length === 0 ? 'imported' : 'importing';
+  let done = 0;
+  for await (const edits of readJsonLines<Edit[]>(path)) {
+    const number = done++;
+    const percent = Math.floor((100 * done) / count);
+    const status = done === count ? 'imported' : 'importing';
     await inStep(dependencies, run, { counts, percent, status }, (context) =>
       saveStep(context, run, number, edits),
     );
@@ -59,14 +60,19 @@ export async function importRegister(
   { path, name }: Upload,
   { dryRun, ...choices }: ImportChoices & { dryRun: boolean },
 ): Promise<ImportResult> {
-  if (dryRun) return (await checkFile(dependencies, actor, path, choices)).preview;
+  if (dryRun) return (await checkUpload(dependencies, actor, { path, choices })).preview;
 
   const run = await inTurn(dependencies, actor, (context) => addRun(context, actor, name));
+  const stepsPath = dependencies.files.scratchPath();
   try {
-    const { preview, steps } = await checkFile(dependencies, actor, path, choices);
+    const { preview, stepCount } = await checkUpload(dependencies, actor, {
+      path,
+      choices,
+      stepsPath,
+    });
     if (preview.problemCount > 0) return nothingSaved(preview);
     const counts = pick(preview, Object.keys(NO_COUNTS) as (keyof ImportCounts)[]);
-    return await saveSteps(dependencies, run, steps, counts).then(
+    return await saveSteps(dependencies, run, { path: stepsPath, count: stepCount }, counts).then(
       () => ({ ...preview, imported: true, importId: run.id }),
       (error: unknown) => {
         if (!(error instanceof RowRefused)) throw error;
@@ -76,5 +82,6 @@ export async function importRegister(
     );
   } finally {
     if (run.status !== 'imported') await giveUp(dependencies, run);
+    await rm(stepsPath, { force: true });
   }
 }

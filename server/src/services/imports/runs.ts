@@ -18,7 +18,7 @@ export type Run = Omit<typeof imports.$inferSelect, 'ordinal'>;
 
 const NAME_CHARACTERS = 200;
 /** Long enough for the requests that waited during a step to be answered before the next. */
-const BETWEEN_STEPS_MS = 15;
+const BETWEEN_STEPS_MS = 5;
 
 export const isRun = ({ workspaceId, id }: Pick<Run, 'workspaceId' | 'id'>): SQL | undefined =>
   and(eq(imports.workspaceId, workspaceId), eq(imports.id, id));

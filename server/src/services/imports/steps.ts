@@ -1,8 +1,8 @@
 import { blankValuesOf, type Values } from '@emw/core/records/registry';
 import { sameValue } from '@emw/core/utils/sameValue';
-import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, type SQL } from 'drizzle-orm';
 import { omit, pick, pickBy } from 'es-toolkit';
-import { columnOf, tableOf, type RecordRow } from '../../base/records/tables';
+import type { RecordRow } from '../../base/records/tables';
 import type { WriteContext } from '../../base/write/context';
 import { RecordRefused, saveRecords } from '../../base/write/saveRecords';
 import { isAnyOf } from '../../database/bulk';
@@ -11,8 +11,7 @@ import { importSteps } from '../../models/imports';
 import { history } from '../../models/sync';
 import type { Edit } from './plan/edits';
 import { groupedBy, type Group } from './plan/keys';
-import type { ReturningType, UndoneRecords } from './plan/undone';
-import { loadAll, type ImportedType } from './register';
+import type { ImportedType } from './register';
 import type { Run } from './runs';
 
 /** A record as a step left it. Of one that it made, `after` has the fields that are not blank. */
@@ -31,19 +30,6 @@ export class RowRefused extends Error {
   ) {
     super(message);
   }
-}
-
-const EDITS_PER_STEP = 1_000;
-
-/** A unit stays in one step with its cover and plans. */
-export function stepsOf(lists: Edit[][]): Edit[][] {
-  const steps: Edit[][] = [];
-  for (const edits of lists) {
-    const last = steps.at(-1);
-    if (last && last.length < EDITS_PER_STEP) last.push(...edits);
-    else steps.push([...edits]);
-  }
-  return steps;
 }
 
 export const holdsValues = (record: Values, values: Values): boolean =>
@@ -139,22 +125,4 @@ export async function unitIdsMadeBy(db: Db, run: Run): Promise<string[]> {
     }
   }
   return ids;
-}
-
-/** What undos have removed, and nobody has put back. */
-export async function loadUndone(db: Db, workspaceId: string): Promise<UndoneRecords> {
-  const ids = sql`select unnest(array(select unnest(removed_ids) from ${importSteps}
-    where workspace_id = ${workspaceId}))`;
-  const those = <T extends ReturningType>(type: T) =>
-    loadAll(
-      db,
-      workspaceId,
-      type,
-      sql`${columnOf(type, 'removed')} and (${tableOf(type).id} in (${ids})) is true`,
-    );
-  return {
-    customer: await those('customer'),
-    site: await those('site'),
-    equipment: await those('equipment'),
-  };
 }

@@ -17,11 +17,12 @@ export const tidy = (text: string): string => text.replace(/\r\n?/g, '\n').norma
 export const quoted = (cell: string): string =>
   `"${cell.length > QUOTED_CHARACTERS ? `${cell.slice(0, QUOTED_CHARACTERS)}…` : cell}"`;
 
+const ERROR_NAME =
+  /^#([¡¿]?\p{Lu}[\p{Lu}/0 _.]*[!?]|\p{Lu}\/\p{Lu}|NV|SAKNAS|PUUTTUU|YOK|GETTING_DATA|#{2,})$/u;
+
 /** What a spreadsheet shows for a failed formula, in any of its languages. */
 export const isErrorCell = (cell: string): boolean =>
-  /^(#[¡¿]?\p{Lu}[\p{Lu}/0 _.]*[!?]|#\p{Lu}\/\p{Lu}|#(NV|SAKNAS|PUUTTUU|YOK|GETTING_DATA)|#{3,}|Err:\d{3})$/u.test(
-    cell,
-  );
+  cell.startsWith('#') ? ERROR_NAME.test(cell) : /^Err:\d{3}$/.test(cell);
 
 /** The commonest things that people type for no value. Nothing relies on this list being complete. */
 export const isPlaceholder = (cell: string): boolean =>

@@ -1,7 +1,6 @@
 import { formatLimit, LIMITS } from '@emw/core/limits';
 import type { ImportChoices, ImportResult } from '@emw/core/records/registerFile';
 import { maxBy } from 'es-toolkit';
-import { fileTypeFromBuffer } from 'file-type';
 import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
 import { invalid, refusedAt } from '../../../errors';
@@ -9,7 +8,7 @@ import { unguarded } from '../../../base/files/csv';
 import { tidy } from './cells';
 import { fieldNamed } from './columns';
 import { isBeyondAscii, readText } from './text';
-import { readWorkbook, type Worksheet } from './workbook';
+import { cellTextOf, isWorkbook, readWorkbook, type Worksheet } from './workbook';
 
 export interface SheetRow {
   /** As a spreadsheet counts, empty rows included. */
@@ -81,31 +80,32 @@ async function csvTable(bytes: Buffer, encoding?: string): Promise<Table> {
   return { rows, source: { sheets: [], readings }, unsettledRow: unsettled?.number };
 }
 
-const worksheetRowsOf = ({ rows }: Worksheet, most?: number): SheetRow[] =>
-  rows.slice(0, most).map(([number, cells]) => ({
-    number,
-    cells: cells.map((cell) => tidy(unguarded(cell))),
-  }));
+function worksheetRowsOf(worksheet: Worksheet, most: number): SheetRow[] {
+  const rows: SheetRow[] = [];
+  for (const [at, row] of worksheet.rows.entries()) {
+    const cells = row.map((cell) => tidy(unguarded(cellTextOf(cell))));
+    if (cells.some(Boolean) && rows.push({ number: at + 1, cells }) === most) break;
+  }
+  return rows;
+}
 
-async function workbookTable(path: string, bytes: Buffer, chosen?: string): Promise<Table> {
-  const all = await readWorkbook(path, bytes, MOST_ROWS);
+async function workbookTable(bytes: Buffer, chosen?: string): Promise<Table> {
+  const all = await readWorkbook(bytes);
   const candidates = all.filter(({ name }) => chosen === undefined || name === chosen);
   if (chosen !== undefined && candidates.length === 0) {
     throw invalid({ sheet: `The workbook has no filled sheet "${chosen}".` });
   }
   const found = findHeader(candidates, (one) => worksheetRowsOf(one, HEADER_SEARCH_ROWS));
   return {
-    rows: found ? worksheetRowsOf(found.of).slice(found.position) : [],
+    rows: found ? worksheetRowsOf(found.of, MOST_ROWS).slice(found.position) : [],
     source: { sheets: all.map(({ name }) => name), sheet: found?.of.name, readings: [] },
   };
 }
 
 export async function readSheet(path: string, choices: ImportChoices): Promise<Sheet> {
   const bytes = await readFile(path);
-  const kind = (await fileTypeFromBuffer(bytes))?.ext ?? '';
-  // Some programs write a workbook that can only be told to be an archive.
-  const table = await (['xlsx', 'xlsm', 'xltx', 'zip'].includes(kind)
-    ? workbookTable(path, bytes, choices.sheet)
+  const table = await ((await isWorkbook(path))
+    ? workbookTable(bytes, choices.sheet)
     : csvTable(bytes, choices.encoding));
 
   const [header, ...rows] = table.rows;

@@ -13,9 +13,14 @@ export interface Candidate {
 }
 
 const MOST_OFFERED = 5;
-const NAMELESS = { name: null, manufacturer: null, model: null, tag: null, serial: null };
 
-export const nameIn = (row: FileRow): string => unitNameOf({ ...NAMELESS, ...row });
+export const nameIn = ({
+  name = '',
+  manufacturer = '',
+  model = '',
+  tag = '',
+  serial = '',
+}: FileRow): string => unitNameOf({ name, manufacturer, model, tag, serial });
 
 function offerOf({ unit }: Candidate): string {
   const { manufacturer, model, serial, tag, location, site } = unit;

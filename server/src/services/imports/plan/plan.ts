@@ -1,6 +1,5 @@
 import { unitNameOf } from '@emw/core/records/names';
 import type { Values } from '@emw/core/records/registry';
-import { setImmediate as letRequestsRun } from 'node:timers/promises';
 import { quoted } from '../file/cells';
 import type { FileRow } from '../file/rows';
 import type { FormerValues, Register, Unit } from '../register';
@@ -39,8 +38,6 @@ interface Planning extends ImportPlan, Known {
   planReader: PlanReader;
   renamed: Map<string, string>;
 }
-
-const UNITS_AT_ONCE = 2_000;
 
 /** Returns each site's id. */
 function planPlaces(
@@ -107,32 +104,26 @@ function planUnit(planning: Planning, listing: Listing, siteId: string, unit?: U
     planning.edits.push(edits);
     const change = {
       row: row.row,
+      type: 'equipment',
+      action: unit ? 'update' : 'create',
       unit: unit ? unitNameOf(unit) : nameIn(row),
       place: `${row.customer} · ${row.site}`,
-    };
-    const action = unit ? 'update' : 'create';
-    summary.add({ ...change, type: 'equipment', action }, edits, { unit, isListed: true });
+    } as const;
+    summary.add(change, edits, { unit, isListed: true });
   }
 }
 
 /** What importing these rows would do. No I/O, so the preview and the import cannot disagree. */
-export async function planImport(
-  rows: FileRow[],
-  known: Known,
-  findings: Findings,
-): Promise<ImportPlan> {
+export function planImport(rows: FileRow[], known: Known, findings: Findings): ImportPlan {
   const { register, former } = known;
   const renamed = recogniseNames(rows, register, former, findings);
   const placesOf = placeRows(rows, register, findings);
-  await letRequestsRun();
   const { listings, siteRows } = listUnits(rows, placesOf, findings);
-  await letRequestsRun();
   const planReader = new PlanReader(register.checklists, former, findings);
   const holdsTerms = (listing: Listing, { id, cover, plans }: Unit): boolean =>
     planReader.holdsAll(listing.rows, plans) &&
     coverEdits(listing.rows, id, cover).edits.length === 0;
   const units = matchUnits(listings, register.units, { former, findings, holdsTerms });
-  await letRequestsRun();
 
   const places = new Set<Place>();
   function settle(own: FileRow[], among: Group<Place>, unit?: Unit): Place | undefined {
@@ -161,7 +152,6 @@ export async function planImport(
   for (const [at, listing] of listings.entries()) {
     const siteId = siteIds.get(placed[at] as Place);
     if (siteId) planUnit(planning, listing, siteId, units.get(listing) ?? undefined);
-    if (at % UNITS_AT_ONCE === 0) await letRequestsRun();
   }
   return { edits, summary };
 }

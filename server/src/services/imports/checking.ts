@@ -1,0 +1,77 @@
+import type { ImportChoices } from '@emw/core/records/registerFile';
+import { dayAt } from '@emw/core/utils/calendar';
+import { Semaphore } from 'es-toolkit';
+import { fork } from 'node:child_process';
+import { rm, stat } from 'node:fs/promises';
+import type { Actor } from '../../base/actor';
+import type { Dependencies } from '../../dependencies';
+import { ApiError, refusedAt } from '../../errors';
+import { IMPORT_CHECKER } from '../../paths';
+import { checkFile, type CheckJob, type CheckResult } from './checkFile';
+import { isWorkbook } from './file/workbook';
+import { writeJsonLines } from './jsonLines';
+import { knownPiecesOf } from './loading';
+
+export type CheckAnswer =
+  | { result: CheckResult }
+  | { refusal: ConstructorParameters<typeof ApiError> }
+  | { failure: Error };
+
+/** Of the file and the register together. */
+const BYTES_CHECKED_IN_PLACE = 512 * 1024;
+const CHECKER_MEGABYTES = 768;
+const CHECKER_MS = 100_000;
+const checkers = new Semaphore(2);
+
+const tooMuch = (): ApiError =>
+  refusedAt(
+    'file',
+    413,
+    'too_large',
+    'This file has too many cells to check. Copy only the list to a new file, or split it.',
+  );
+
+/**
+ * A check holds the whole file and the whole register. In a process of its own it stops no request,
+ * gives its memory back, and can run out of it without harm.
+ */
+function checkApart(job: CheckJob): Promise<CheckResult> {
+  return new Promise((resolve, reject) => {
+    const checker = fork(IMPORT_CHECKER, {
+      execArgv: [`--max-old-space-size=${CHECKER_MEGABYTES}`],
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
+      timeout: CHECKER_MS,
+    });
+    checker.once('message', (answer: CheckAnswer) => {
+      checker.disconnect();
+      if ('result' in answer) resolve(answer.result);
+      else reject('refusal' in answer ? new ApiError(...answer.refusal) : answer.failure);
+    });
+    checker.on('error', reject);
+    checker.once('exit', (status, signal) =>
+      reject(signal ? tooMuch() : new Error(`${IMPORT_CHECKER} ended with status ${status}.`)),
+    );
+    checker.send(job);
+  });
+}
+
+export async function checkUpload(
+  { db, files, now }: Dependencies,
+  { workspaceId, workspace }: Actor,
+  upload: { path: string; choices: ImportChoices; stepsPath?: string },
+): Promise<CheckResult> {
+  const today = dayAt(now().toISOString(), workspace.timeZone);
+  const job = { ...upload, today, knownPath: files.scratchPath() };
+  try {
+    await writeJsonLines(job.knownPath, knownPiecesOf(db, workspaceId));
+    const bytes = (await stat(job.path)).size + (await stat(job.knownPath)).size;
+    // A small workbook can still hold a cell so far out that its sheet fills any memory.
+    if (bytes <= BYTES_CHECKED_IN_PLACE && !(await isWorkbook(job.path)))
+      return await checkFile(job);
+    await checkers.acquire();
+    return await checkApart(job).finally(() => checkers.release());
+  } finally {
+    await rm(job.knownPath, { force: true });
+  }
+}
