@@ -114,3 +114,34 @@ test('a phone call finds its site by number, or adds it, and books a visit', asy
   await expect(screenTitle(page, 'Light flickers')).toBeVisible();
   await expect(control(page, 'Open visit')).toBeVisible();
 });
+
+test('five technicians’ six visits a day fit one screen, and a narrow week opens on today', async ({
+  page,
+  firm,
+}) => {
+  const { planVisit } = await planJob(firm);
+  const others = ['Ann', 'Ben', 'Cy', 'Di'].map((name) => firm.addMember('technician', name));
+  for (const { id: technicianId } of [firm.technician, ...(await Promise.all(others))]) {
+    for (let hour = 10; hour < 16; hour++) {
+      await planVisit({
+        technicianId,
+        startAt: `${DAY}T${hour}:00:00Z`,
+        endAt: `${DAY}T${hour}:15:00Z`,
+      });
+    }
+  }
+  await page.setViewportSize({ width: 1366, height: 800 });
+  await signIn(page, firm.office);
+  await page.goto(`/planner?view=week&day=${DAY}`);
+  const cards = card(page.getByTestId('board'), 'Freezer runs warm');
+  await expect(cards).toHaveCount(30);
+  await expect(cards.last()).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 820, height: 900 });
+  await page.clock.setFixedTime('2031-03-09T12:00:00Z');
+  await page.goto('/planner?view=week');
+  await expect(page.getByRole('button', { name: /^(Sun 9|9 Sun)$/ })).toBeInViewport({
+    ratio: 0.9,
+  });
+  await expect(page.getByTestId('board').getByText('Ann')).toBeInViewport();
+});

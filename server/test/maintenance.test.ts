@@ -196,7 +196,7 @@ test('a site’s due plans are one item, booked as one visit with each unit’s 
   const due = await dueAt(siteId);
   expect(due).toEqual({
     ...{ siteId, planIds: [extra.id, plans[0].id, plans[1].id], unitCount: 2 },
-    ...{ title: 'Leak check, Yearly service', nextDue: '2027-09-20' },
+    ...{ title: 'Yearly service, Leak check', nextDue: '2027-09-20' },
     labels: { customerId: 'Harbour Foods', siteId: 'Dock Street' },
   });
 
@@ -205,7 +205,7 @@ test('a site’s due plans are one item, booked as one visit with each unit’s 
   const checklists = { [units[0].id]: [service], [units[1].id]: [check, service] };
   expect(visit.unitTemplates).toEqual(checklists);
   expect(await office.get(`/requests/${visit.requestId}`)).toMatchObject({
-    title: 'Leak check, Yearly service',
+    title: 'Yearly service, Leak check',
     dueAt: '2027-09-20T21:59:00.000Z',
   });
   expect(await dueAt(siteId)).toBeUndefined();

@@ -63,9 +63,11 @@ export function servicedUnitIdsOf(work: Record<WorkType, object[]>): Set<string 
 
 const ACTIONS_NAMED = 2;
 
-/** What a visit for these plans is called. */
+/** What a visit for these plans is called: their commonest action first. */
 export function jobTitleOf(plans: readonly { nextAction: string }[]): string {
-  const actions = [...new Set(plans.map(({ nextAction }) => nextAction))];
+  const counts = new Map<string, number>();
+  for (const { nextAction } of plans) counts.set(nextAction, (counts.get(nextAction) ?? 0) + 1);
+  const actions = [...counts.keys()].sort().sort((a, b) => counts.get(b)! - counts.get(a)!);
   const others = actions.length - ACTIONS_NAMED;
   return actions.slice(0, ACTIONS_NAMED).join(', ') + (others > 0 ? ` and ${others} more` : '');
 }

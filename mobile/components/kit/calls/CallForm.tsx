@@ -6,9 +6,11 @@ import { requestReferenceOf } from '@emw/core/records/names';
 import { FormUnits } from '@/components/kit/equipment/FormUnits';
 import { FormFields } from '@/components/kit/form/FormFields';
 import { FormScreen } from '@/components/kit/form/FormScreen';
+import { FormText } from '@/components/kit/form/FormText';
 import { useSchemaForm, type SchemaForm } from '@/components/kit/form/useSchemaForm';
 import { saveLabelOf, useFormClashes } from '@/components/kit/planning/PlanFields';
 import { Button } from '@/components/ui/Button';
+import { Row, Stack } from '@/components/ui/Layout';
 import { goBack } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { toast } from '@/components/ui/toast';
@@ -16,26 +18,33 @@ import { postJson } from '@/lib/api/json';
 import { rememberRemote } from '@/lib/api/queries';
 import { pathOf, useRecord, type Labelled } from '@/lib/api/records';
 import { findRecord } from '@/lib/api/saveRecord';
+import { useSettled } from '@/lib/useSettled';
 import { CallBooking, soonestSlot } from './CallBooking';
 import { CallerSite } from './CallerSite';
-import { SiteFinder, type NewSite } from './SiteFinder';
+import { KnownCustomers, SiteFinder, type NewSite } from './SiteFinder';
 
 const SITE_FIELDS = ['siteName', 'addressText', 'contactName', 'contactPhone'];
 const PLACE_FIELDS = ['siteId', 'customerId', 'customerName', ...SITE_FIELDS];
 
 function NewSiteFields({ form, onBack }: { form: SchemaForm; onBack: () => void }): ReactElement {
-  const customerId = useWatch({ control: form.fields.control, name: 'customerId' });
+  const { control, setValue } = form.fields;
+  const [customerId, customerName] = useWatch({ control, name: ['customerId', 'customerName'] });
+  const q = useSettled(String(customerName ?? '').trim());
   const customer = useRecord('customer', customerId).data;
   return (
     <Section
       title={customerId ? `New site for ${customer?.name ?? '…'}` : 'New customer and site'}
       action={<Button label="Search again" variant="ghost" onPress={onBack} />}
     >
-      <FormFields
-        form={form}
-        names={customerId ? SITE_FIELDS : ['customerName', ...SITE_FIELDS]}
-        autoFocus
-      />
+      {!customerId && (
+        <Stack gap="sm">
+          <FormText form={form} name="customerName" autoFocus />
+          <Row wrap>
+            <KnownCustomers q={q} onChoose={(id) => setValue('customerId', id)} />
+          </Row>
+        </Stack>
+      )}
+      <FormFields form={form} names={SITE_FIELDS} autoFocus={Boolean(customerId)} />
     </Section>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { groupBy } from 'es-toolkit';
+import type { QueueFacts } from '@emw/core/business/dispatch';
 import { COVERAGE_NAMES } from '@emw/core/records/register';
 import { REQUEST_STATUS_NAMES } from '@emw/core/records/work';
 import { joined } from '@emw/core/utils/text';
@@ -15,13 +16,19 @@ import { Text } from '@/components/ui/Text';
 import { MapPinIcon } from '@/constants/icons';
 import { useRemoteList } from '@/lib/api/queries';
 import { useRecord, type Labelled } from '@/lib/api/records';
-import { formatDate } from '@/lib/format';
+import { formatDate, formatSlot } from '@/lib/format';
 import { siteDetailOf, siteTitleOf } from './SiteFinder';
 
 const JOBS_SHOWN = 3;
 
+const nextVisitOf = ({ nextVisit: visit }: QueueFacts): string | null =>
+  visit && `${visit.technicianName}, ${formatSlot(visit.startAt, visit.endAt)}`;
+
 function OpenJobs({ siteId }: { siteId: string }): ReactElement {
-  const jobs = useRemoteList<Labelled<'request'>>('/queue', { siteId, limit: JOBS_SHOWN });
+  const jobs = useRemoteList<Labelled<'request'> & QueueFacts>('/queue', {
+    siteId,
+    limit: JOBS_SHOWN,
+  });
   return (
     <RemoteView remote={jobs} quiet>
       {(open) => (
@@ -33,7 +40,10 @@ function OpenJobs({ siteId }: { siteId: string }): ReactElement {
                 <ListRow
                   key={job.id}
                   title={job.title}
-                  subtitle={joined([referenceOf(job), REQUEST_STATUS_NAMES[job.status]])}
+                  subtitle={joined([
+                    referenceOf(job),
+                    nextVisitOf(job) ?? REQUEST_STATUS_NAMES[job.status],
+                  ])}
                   href={`/requests/${job.id}`}
                 />
               ))}

@@ -29,6 +29,27 @@ export const siteDetailOf = ({
 /** What a new site starts with. */
 export type NewSite = Partial<Record<'customerId' | 'customerName' | 'contactPhone', string>>;
 
+/** A customer that the firm has already gets another site, and not a twin. */
+export function KnownCustomers({
+  q,
+  onChoose,
+}: {
+  q: string;
+  onChoose: (customerId: string) => void;
+}): ReactElement[] | null {
+  const customers = useRecords('customer', q ? { q, limit: CUSTOMERS_SHOWN } : null).data;
+  if (!q || !customers) return null;
+  return customers.map(({ id, name }) => (
+    <Button
+      key={id}
+      label={`New site for ${name}`}
+      icon={PlusIcon}
+      variant="soft"
+      onPress={() => onChoose(id)}
+    />
+  ));
+}
+
 interface SiteFinderProps {
   form: SchemaForm;
   onChosen: () => void;
@@ -42,7 +63,6 @@ export function SiteFinder({ form, onChosen, onAdd }: SiteFinderProps): ReactEle
   const said = typed.trim();
   const q = useSettled(said);
   const sites = useRecords('site', q ? { q, limit: SITES_SHOWN } : null);
-  const customers = useRecords('customer', q ? { q, limit: CUSTOMERS_SHOWN } : null);
 
   function choose(siteId: string): void {
     onChange(siteId);
@@ -88,16 +108,7 @@ export function SiteFinder({ form, onChosen, onAdd }: SiteFinderProps): ReactEle
         </Text>
       )}
       <Row wrap>
-        {q !== '' &&
-          customers.data?.map(({ id, name }) => (
-            <Button
-              key={id}
-              label={`New site for ${name}`}
-              icon={PlusIcon}
-              variant="soft"
-              onPress={() => onAdd({ customerId: id })}
-            />
-          ))}
+        <KnownCustomers q={q} onChoose={(customerId) => onAdd({ customerId })} />
         <Button
           label="New customer and site"
           icon={PlusIcon}

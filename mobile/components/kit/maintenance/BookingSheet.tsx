@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { uniq } from 'es-toolkit';
 import { maintenanceVisitForm } from '@emw/core/business/planning';
 import { jobTitleOf, plansWorthServing } from '@emw/core/rules/recurrence';
@@ -36,6 +36,12 @@ interface BookingSheetProps {
   onClose: () => void;
 }
 
+interface Offer {
+  first: Plan;
+  others: Plan[];
+  siteId: string;
+}
+
 const unitCountOf = (plans: Plan[]): number =>
   uniq(plans.map(({ equipmentId }) => equipmentId)).length;
 
@@ -46,7 +52,7 @@ function BookingForm({
   first,
   others,
   siteId,
-}: BookingSheetProps & { first: Plan; others: Plan[]; siteId: string }): ReactElement {
+}: BookingSheetProps & Offer): ReactElement {
   const offered = [first, ...others];
   const soonest = dayOf(nextFullHour());
   const day = opening ? dayOf(opening.startAt) : first.nextDue > soonest ? first.nextDue : soonest;
@@ -100,10 +106,12 @@ export function BookingSheet(props: BookingSheetProps): ReactElement {
   const others = useRemote<{ siteId: string; items: Plan[] }>(
     `/maintenance-plans/${planId}/companions`,
   );
-  if (first.data && others.data) {
-    const { siteId, items } = others.data;
-    return <BookingForm {...props} first={first.data} others={items} siteId={siteId} />;
+  // The form keeps the list that it opened with, or a colleague's booking could hide a ticked plan.
+  const [offer, setOffer] = useState<Offer | null>(null);
+  if (!offer && first.data && others.data && !first.fetching && !others.fetching) {
+    setOffer({ first: first.data, others: others.data.items, siteId: others.data.siteId });
   }
+  if (offer) return <BookingForm {...props} {...offer} />;
   return (
     <Sheet visible title="Book maintenance" onClose={props.onClose}>
       <RemoteAbsence remote={first.data ? others : first} />

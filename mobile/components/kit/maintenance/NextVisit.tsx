@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { canCreate } from '@emw/core/records/permissions';
 import { ChangeButton } from '@/components/kit/records/ChangeButton';
 import { WriteButton } from '@/components/kit/records/WriteButtons';
+import { useIsPageRemoved } from '@/components/kit/removing/removable';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Layout';
@@ -18,6 +19,7 @@ export function NextVisit({ plan }: { plan: Plan }): ReactElement {
   const { id, active, requestId, nextVisit: visit } = plan;
   const [booking, setBooking] = useState(false);
   const isOffice = canCreate(useRole(), 'maintenancePlan');
+  const isRemoved = useIsPageRemoved();
   const step = visit ? (
     <WriteButton label="Move visit" variant="soft" href={`/visits/${visit.id}/edit`} />
   ) : active ? (
@@ -37,7 +39,7 @@ export function NextVisit({ plan }: { plan: Plan }): ReactElement {
         message="The plan moves on to its next date once a report records work on this unit."
         action={
           <Row wrap justify="center">
-            {isOffice && step}
+            {isOffice && !isRemoved && step}
             {requestId && (
               <Button label="Open request" variant="soft" href={`/requests/${requestId}`} />
             )}

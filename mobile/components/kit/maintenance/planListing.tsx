@@ -20,16 +20,13 @@ export function dueBadgeOf({ active, nextDue }: Pick<Plan, 'active' | 'nextDue'>
   return <Badge label={dueWordsOf(nextDue)} tone={nextDue < dayOf() ? 'danger' : 'info'} />;
 }
 
-const visitBadgeOf = ({ nextVisit }: Plan): ReactElement =>
-  nextVisit ? (
-    <Badge
-      label={`Booked: ${formatDay(nextVisit.startAt)}`}
-      tone="success"
-      icon={CalendarClockIcon}
-    />
-  ) : (
-    <Badge label="Not booked" />
+function visitBadgeOf({ nextVisit }: Plan): ReactElement {
+  if (!nextVisit) return <Badge label="Not booked" />;
+  const tone = dayOf(nextVisit.endAt) < dayOf() ? 'warning' : 'success';
+  return (
+    <Badge label={`Booked: ${formatDay(nextVisit.startAt)}`} tone={tone} icon={CalendarClockIcon} />
   );
+}
 
 const unitOf = (plan: Plan): ReactElement => (
   <Stack gap="none">

@@ -34,6 +34,8 @@ interface BoardFrameProps {
   openAt?: number;
   /** What it opens with in the middle, when it is too wide for the screen. */
   openAround?: number;
+  /** Its rows share whatever height they do not need. */
+  grows?: boolean;
   onScrollAcross?: (offset: number) => void;
   children: ReactNode;
 }
@@ -45,6 +47,7 @@ export function BoardFrame({
   head,
   openAt = 0,
   openAround = 0,
+  grows,
   onScrollAcross,
   children,
 }: BoardFrameProps): ReactElement {
@@ -92,6 +95,7 @@ export function BoardFrame({
             ref={down}
             tabIndex={0}
             style={styles.lanes}
+            contentContainerStyle={grows && styles.grown}
             scrollEventThrottle={16}
             onScroll={({ nativeEvent }) => zones.noteScroll({ y: nativeEvent.contentOffset.y })}
             onContentSizeChange={() => setFilled(true)}
@@ -117,4 +121,5 @@ const styles = StyleSheet.create({
   },
   head: { flexDirection: 'row', backgroundColor: colors.mint },
   lanes: { flex: 1 },
+  grown: { flexGrow: 1 },
 });

@@ -41,7 +41,7 @@ function WaitingCard({
         {place}
       </Text>
       {urgency ? (
-        <Text variant="caption" tone="warning" numberOfLines={beside ? 3 : 1}>
+        <Text variant="caption" tone="warning" numberOfLines={beside ? 3 : 1} style={styles.last}>
           {urgency}
         </Text>
       ) : null}
@@ -86,10 +86,15 @@ export const UnplannedWork = memo(function UnplannedWork(props: UnplannedWorkPro
       <Text variant="label" level={2} style={styles.heading}>
         {isEmpty ? 'No unplanned work' : 'Unplanned work'}
       </Text>
+      {props.beside && shown.length > 0 && (
+        <Text variant="caption" color="muted" style={styles.heading}>
+          Drag it to a day, or press it.
+        </Text>
+      )}
       {props.beside ? (
         shown.map((waiting) => (
           <Fragment key={waiting.title}>
-            <Text variant="caption" color="muted" level={3} style={styles.heading}>
+            <Text variant="caption" level={3} style={styles.heading}>
               {waiting.title}
             </Text>
             <Share>
@@ -114,5 +119,6 @@ const styles = StyleSheet.create({
   cards: { gap: space.sm },
   card: { minHeight: 48 },
   inStrip: { width: 200 },
-  title: { paddingRight: 12 },
+  title: { paddingTop: 3, paddingRight: 12 },
+  last: { paddingBottom: 3 },
 });

@@ -78,7 +78,7 @@ export const VisitBlock = memo(function VisitBlock({
     >
       {lines === 1 ? (
         <Text variant="caption" tone={reasons ? 'danger' : undefined} numberOfLines={1}>
-          {time} {joined([trouble, helping, !narrow && title, place])}
+          {joined([trouble, `${time} ${joined([helping, !narrow && title, place])}`])}
         </Text>
       ) : (
         <>

@@ -85,6 +85,7 @@ export function WeekBoard({
       <BoardFrame
         zones={zones}
         leastWidth={days.reduce((width, { flex }) => width + flex * dayWidth, gutter)}
+        grows={roomy}
         openAround={todayAt * dayWidth}
         onScrollAcross={(offset) => scrolled.set(offset)}
         head={
@@ -159,7 +160,7 @@ const styles = StyleSheet.create({
   tall: { minHeight: sizes.target },
   today: { backgroundColor: colors.forest },
   row: { borderTopWidth: 1, borderColor: colors.border },
-  besideName: { flexDirection: 'row' },
+  besideName: { flexGrow: 1, flexDirection: 'row' },
   name: {
     zIndex: 1,
     paddingHorizontal: 6,

@@ -51,7 +51,7 @@ export async function listDueSites(
         select ${equipment.siteId} as "siteId", min(${plans.nextDue}) as "nextDue",
           count(distinct ${equipment.id}) as "unitCount",
           array_agg(${plans.id} ${soonestFirst}) as "planIds",
-          array_agg(${plans.nextAction} ${soonestFirst}) as actions
+          array_agg(${plans.nextAction}) as actions
         from ${plans} join ${equipment}
           on (${equipment.workspaceId}, ${equipment.id}) = (${plans.workspaceId}, ${plans.equipmentId})
         where ${and(waitsForVisit(workspaceId), lte(plans.nextDue, until))}
