@@ -25,6 +25,8 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
     status: 'received',
   });
   await completeVisit(firm.technician, job, '2025-03-10T09:00:00Z', 90);
+  const warranty = { equipmentId: job.units[0].id, kind: 'warranty', endsAt: '2025-03-10' };
+  await firm.office.post('/coverage', warranty);
   const manual = await attachDocument(firm.office, job.units[0].id, 'Purchase invoice');
   const open = (name: string) => page.getByRole('link', { name, exact: true }).click();
   const field = (name: string) => page.getByLabel(name, { exact: true }).filter({ visible: true });
@@ -49,6 +51,8 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
   await open('New package');
   await expect(page.getByText('No completed work in this period')).toBeVisible();
   await chooseMarch();
+  await expect(page.getByText('Covered that day: Warranty.')).toHaveCount(2);
+  await page.getByRole('button', { name: 'Tick 2 covered lines' }).click();
   await page.getByRole('button', { name: 'Review 2 lines' }).click();
   await page.getByRole('button', { name: 'Mark reviewed' }).click();
   expect(String(await downloadedBy(page, 'Export CSV'))).toMatch(/Tess Turner.*1\.50[^]*Fan motor/);

@@ -37,7 +37,7 @@ test('a failed check becomes a sent proposal in four clicks and a price, and the
   await expect(page.getByText('Sent on')).toBeVisible();
 
   const [proposal] = (await firm.office.get('/proposals?status=sent')).items;
-  expect(proposal.lines).toMatchObject([{ text: 'Repair Freezer 1 (Door seal intact: failed)' }]);
+  expect(proposal.lines).toMatchObject([{ text: 'Repair Freezer 1. Door seal intact: failed' }]);
   await firm.office.post(`/proposals/${proposal.id}/answer`, { answer: 'accepted' });
   const { visit } = await job.planVisit({ requestId: proposal.requestId });
   const phone = await newDevice({ ...PHONE, baseURL: server.url });

@@ -27,6 +27,7 @@ async function scene(unitCount = 1) {
 test('a report opens one follow-up for each faulty unit, and tells the office once', async () => {
   const { office, technician, job, listed } = await scene(4);
   const [failed, warm, locked, sound] = job.units.map(({ id }) => id);
+  await office.post('/coverage', { equipmentId: warm, kind: 'warranty', endsAt: '2999-01-01' });
   const items = [
     { label: 'Seal', kind: 'check' },
     { label: 'Temperature', kind: 'reading', unit: '°C', min: '-22', max: '-18' },
@@ -64,7 +65,10 @@ test('a report opens one follow-up for each faulty unit, and tells the office on
   );
   expect(await listed(`requestId=${job.request.id}`)).toHaveLength(4);
   expect(await listed(`equipmentId=${warm}`)).toMatchObject([
-    { labels: { equipmentId: 'Freezer 2', siteId: 'Dock Street', customerId: 'Harbour Foods' } },
+    {
+      cover: ['Warranty'],
+      labels: { equipmentId: 'Freezer 2', siteId: 'Dock Street', customerId: 'Harbour Foods' },
+    },
   ]);
   expect((await office.get('/notifications')).items).toMatchObject([
     { targetId: job.request.id, message: 'A visit to Dock Street left 4 things to follow up.' },
@@ -122,6 +126,9 @@ test('a fault is quoted, declined, quoted again, planned and fixed, and no price
     sendProposal(server, office, { requestId: repair.id, currency: 'EUR', lines }, answer);
   await quote('declined');
   expect(await listed()).toMatchObject([{ status: 'open', quoteDeclined: true }]);
+  expect((await office.get(`/requests/${repair.id}`)).visitNeeds[0].detail).toBe(
+    'proposal declined',
+  );
   await quote('accepted');
   expect(await listed()).toMatchObject([{ status: 'quoted', quoteDeclined: false }]);
   const { visit } = await job.planVisit({ requestId: repair.id });
@@ -149,6 +156,18 @@ test('a fault is quoted, declined, quoted again, planned and fixed, and no price
   const renewed = (await wireDevice(technician).sync([], held)).copies;
   expect(renewed.map(({ scope }) => scope)).toContain(`site:${job.site.id}`);
   expect(valuesOf(renewed, 'followUp')).toEqual([]);
+});
+
+test('servicing a unit later settles its having been missed, but not a failed check', async () => {
+  const { technician, job, statuses } = await scene(2);
+  const [missed, failed] = job.units.map(({ id }) => id);
+  const check = (unitId, value) => [unitId, job.items.check.id, { value }];
+  const answers = [[missed, NOT_SERVICED.id, { value: 'Room locked' }], check(failed, 'fail')];
+  await reportWork(technician, job.visit.id, { answers });
+  await reportWork(technician, (await job.planVisit()).visit.id, {
+    answers: [check(missed, 'pass'), check(failed, 'pass')],
+  });
+  expect((await statuses()).sort()).toEqual(['fixed', 'open']);
 });
 
 test('a repair request that is closed with no visit leaves the fault open', async () => {

@@ -49,6 +49,8 @@ export interface FollowUp extends CopiedFollowUp {
   equipmentId: string | null;
   /** Where its unit is now. */
   siteId: string;
+  /** What covered its unit when the fault was last found, in words. It may decide who pays. */
+  cover: string[];
   quoteDeclined: boolean;
   dismissReason: string | null;
   createdAt: string;

@@ -21,7 +21,7 @@ export interface VisitNeed {
   /** Names its cause, so that the office waives only what it has seen. */
   key: string;
   reason: 'no_visit' | 'return' | 'part' | 'proposal';
-  /** The technician's note, or the part's name. */
+  /** The technician's note, the part's name, or that a proposal was declined. */
   detail: string | null;
 }
 

@@ -87,8 +87,10 @@ export function repairTitleOf(faults: Fault[], place: string, isUnit: boolean): 
   return joined([isAll('not_serviced') ? 'Service' : 'Repair', !isUnit && 'at', place], ' ');
 }
 
-/** One line to price. It names the checks, and leaves the technician's notes to the office. */
+/** One line to price: the failed checks and readings, and what the technician asked to have quoted. */
 export function quoteLineOf(title: string, faults: Fault[]): string {
-  const checked = distinctFaults(faults).filter(({ label }) => label);
-  return joined([title, checked.length > 0 && `(${checked.map(headlineOf).join('; ')})`], ' ');
+  const told = distinctFaults(faults).map((fault) =>
+    fault.kind === 'quote' ? fault.note : fault.label && headlineOf(fault),
+  );
+  return joined([title, ...told], '. ').replace(/\s+/g, ' ');
 }

@@ -6,6 +6,14 @@ import { doneAt, isDone, isStillToDo, type Job } from './visitNeeds';
 
 export type RepairProgress = Pick<FollowUp, 'status' | 'quoteDeclined'>;
 
+/** A unit that was only ever missed needs no repair: servicing it on any later visit settles that. */
+export const isMadeUpFor = (
+  { reasons, repairRequestId }: Pick<FollowUp, 'reasons' | 'repairRequestId'>,
+  servicedAt: string,
+): boolean =>
+  repairRequestId === null &&
+  reasons.every(({ kind, foundAt }) => kind === 'not_serviced' && foundAt < servicedAt);
+
 /** Where an unsettled follow-up stands, by its repair request. */
 export function repairProgressOf(
   { equipmentId, reasons }: Pick<FollowUp, 'equipmentId' | 'reasons'>,

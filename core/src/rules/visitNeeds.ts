@@ -1,6 +1,7 @@
 // Why a request needs a visit, and which visit dealt with something that happened to it.
 import { minBy } from 'es-toolkit';
 import type { Stored, VisitNeed } from '../records/stored';
+import { joined } from '../utils/text';
 
 export type JobVisit = Pick<
   Stored<'visit'>,
@@ -87,13 +88,20 @@ export function visitNeedsOf({ visits, parts, proposals }: Job): VisitNeed[] {
   ];
   const waitsForCustomer = proposals.some(({ status }) => status === 'sent');
   if (needs.length > 0 || done.length > 0 || waitsForCustomer) return needs;
-  return [{ key: 'no_visit', reason: 'no_visit', detail: null }];
+  // Nobody should book a repair that the customer has turned down without knowing it.
+  const isDeclined = proposals.some(({ status }) => status === 'declined');
+  return [{ key: 'no_visit', reason: 'no_visit', detail: isDeclined ? 'proposal declined' : null }];
 }
 
+const REASON_NAMES = {
+  no_visit: 'No visit yet',
+  return: 'Return asked for',
+  part: 'Part arrived',
+  proposal: 'Proposal accepted',
+};
+
 function textOf({ reason, detail }: VisitNeed): string {
-  if (reason === 'return') return detail ? `Return asked for: ${detail}` : 'Return asked for';
-  if (reason === 'part') return `Part arrived: ${detail}`;
-  return reason === 'proposal' ? 'Proposal accepted' : 'No visit yet';
+  return joined([REASON_NAMES[reason], detail], ': ');
 }
 
 /** Empty when it needs none. */

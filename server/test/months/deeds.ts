@@ -63,11 +63,15 @@ export async function doVisit(firm: PlayedFirm, visit: Visit) {
         unit,
         visit,
         isFailedCheck: value === 'fail',
+        isMissed: item === NOT_SERVICED,
         repaired: false,
         repairJob: ofUnit.at(-1)?.repairJob,
       });
     for (const fault of isFault ? [] : ofUnit) {
       fault.repaired ||= fault.repairJob === visit.job && fault.visit.workedAt < workedAt;
+    }
+    for (const fault of item === NOT_SERVICED ? [] : ofUnit) {
+      fault.repaired ||= fault.isMissed && fault.visit.workedAt < workedAt;
     }
     const { plan } = unit;
     if (plan.job !== visit.job || item === NOT_SERVICED) continue;

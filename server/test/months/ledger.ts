@@ -37,7 +37,8 @@ export interface Fault {
   unit: Unit;
   visit: Visit;
   isFailedCheck: boolean;
-  /** A later visit of its repair job found nothing wrong. */
+  isMissed: boolean;
+  /** A later visit of its repair job found nothing wrong, or a later one serviced the missed unit. */
   repaired: boolean;
   repairJob?: Job;
 }

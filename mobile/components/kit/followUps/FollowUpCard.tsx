@@ -10,7 +10,7 @@ import { placeOf } from '@/components/kit/requests/requestListing';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
-import { WrenchIcon } from '@/constants/icons';
+import { ShieldCheckIcon, WrenchIcon } from '@/constants/icons';
 import { getJson, postJson } from '@/lib/api/json';
 import { rememberRemote } from '@/lib/api/queries';
 import { pathOf, type Labelled } from '@/lib/api/records';
@@ -42,10 +42,10 @@ function Actions({ followUp }: { followUp: FollowUp }): ReactElement {
     <Row wrap justify="flex-end" align="flex-start" style={styles.actions}>
       <WriteButton label="Dismiss" variant="ghost" onPress={() => setDismissing(true)} />
       {followUp.status === 'open' && (
-        <>
-          <ChangeButton label="Quote" variant="soft" send={() => quote(followUp)} />
-          <ChangeButton label="Plan repair" variant="soft" send={() => planRepair(followUp)} />
-        </>
+        <ChangeButton label="Quote" variant="soft" send={() => quote(followUp)} />
+      )}
+      {followUp.status !== 'planned' && (
+        <ChangeButton label="Plan repair" variant="soft" send={() => planRepair(followUp)} />
       )}
       {dismissing && <DismissSheet followUp={followUp} onClose={() => setDismissing(false)} />}
     </Row>
@@ -78,6 +78,10 @@ export function FollowUpCard({ followUp, shownOn }: FollowUpCardProps): ReactEle
               <>
                 <Badge {...FOLLOW_UP_BADGES[status]} />
                 {followUp.quoteDeclined && <Badge label="Quote declined" tone="danger" />}
+                {followUp.cover.map((term) => (
+                  <Badge key={term} label={term} tone="success" icon={ShieldCheckIcon} />
+                ))}
+                {recordLink('Report', `/visits/${reasons.at(-1)?.visitId}/reports`)}
                 {equipmentId &&
                   equipmentId !== shownOn &&
                   recordLink('Unit', pathOf('equipment', equipmentId))}

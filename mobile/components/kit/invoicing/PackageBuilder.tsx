@@ -6,6 +6,7 @@ import { PeriodPicker, usePeriod } from '@/components/kit/exports/PeriodPicker';
 import { idFrom } from '@/components/kit/form/newRecord';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { ArrowRightIcon, ReceiptIcon } from '@/constants/icons';
@@ -27,6 +28,11 @@ export function PackageBuilder(): ReactElement {
   const offered = remote.data?.items ?? [];
   const chosen = offered.filter(isChosen);
   const flagged = offered.filter(({ flags }) => flags.length > 0).length;
+  const onlyCovered = offered.filter(
+    (line) => !isChosen(line) && line.flags.length === 1 && line.flags[0]?.kind === 'covered',
+  );
+  const tickCovered = (): void =>
+    setDecided({ ...decided, ...Object.fromEntries(onlyCovered.map(({ id }) => [id, true])) });
 
   async function create(): Promise<void> {
     const asked = { ...period, items: chosen.map(({ type, id }) => ({ type, id })) };
@@ -50,6 +56,15 @@ export function PackageBuilder(): ReactElement {
             tone="warning"
             title={formatCount(flagged, 'flagged line')}
             message="A flagged line is left out unless you tick it."
+            action={
+              onlyCovered.length > 0 && (
+                <Button
+                  label={`Tick ${formatCount(onlyCovered.length, 'covered line')}`}
+                  variant="secondary"
+                  onPress={tickCovered}
+                />
+              )
+            }
           />
         )}
         <WorkLines lines={offered} choosing={{ isChosen, onChoose }} />

@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { visitNeedsTextOf } from '@emw/core/rules/visitNeeds';
 import { ChangeButton } from '@/components/kit/records/ChangeButton';
+import { AddButton } from '@/components/kit/records/WriteButtons';
 import { Banner } from '@/components/ui/Banner';
 import { CalendarClockIcon } from '@/constants/icons';
 import { postJson } from '@/lib/api/json';
 import { pathOf, type Labelled } from '@/lib/api/records';
 import { useRole } from '@/stores/session';
 
-/** Why a request waits for a visit. It stands over the request's visits and their "Plan visit". */
+/** Why a request waits for a visit. */
 export function VisitNeedBanner({
   request,
 }: {
@@ -29,7 +30,14 @@ export function VisitNeedBanner({
       icon={CalendarClockIcon}
       title="Needs a visit"
       message={visitNeedsTextOf(request)}
-      action={decides && <ChangeButton label="No visit needed" variant="secondary" send={waive} />}
+      action={
+        decides && (
+          <>
+            <AddButton type="visit" under={{ requestId: id }} label="Plan it" />
+            <ChangeButton label="No visit needed" variant="ghost" send={waive} />
+          </>
+        )
+      }
     />
   );
 }

@@ -24,9 +24,10 @@ const badgesOf = ({ status, cancelReason, priority, dueAt }: ListedRequest): Rea
   <Row wrap gap="xs" style={styles.badges}>
     <Badge {...statusBadgeOf({ status, cancelReason })} />
     {priority === 'high' && status !== 'closed' && <Badge label="High priority" tone="danger" />}
-    {status !== 'closed' && dueAt && Date.parse(dueAt) < Date.now() && (
-      <Badge label="Overdue" tone="danger" icon={ClockIcon} />
-    )}
+    {status !== 'closed' &&
+      status !== 'ready_to_close' &&
+      dueAt &&
+      Date.parse(dueAt) < Date.now() && <Badge label="Overdue" tone="danger" icon={ClockIcon} />}
   </Row>
 );
 

@@ -2,6 +2,7 @@ import { itemOfEntry } from '@emw/core/records/checklists';
 import { isUnsettled, type Fault } from '@emw/core/records/followUps';
 import { faultKeyOf, faultsOf, faultTextOf } from '@emw/core/rules/faults';
 import { isFinished } from '@emw/core/rules/finishedVisits';
+import { isMadeUpFor } from '@emw/core/rules/repairs';
 import { recordNameOf } from '@emw/core/records/subjects';
 import { sameValue } from '@emw/core/utils/sameValue';
 import { and, arrayOverlaps, eq, ne, or, sql } from 'drizzle-orm';
@@ -133,12 +134,19 @@ export async function gatherFaults(context: WriteContext, reported: Visit[]): Pr
       return item ? { ...entry, item } : [];
     });
     const performedAt = visit.startedAt ?? visit.startAt;
-    const faults = faultsOf(visit, answers, performedAt < now ? performedAt : now);
+    const foundAt = performedAt < now ? performedAt : now;
+    const faults = faultsOf(visit, answers, foundAt);
     const earlier = known.filter(({ visitIds: finders }) => finders.includes(visit.id));
     const gathered = uniq([...faults.keys(), ...earlier.map(({ ownerId }) => ownerId)]).flatMap(
       (ownerId) => gatherOne(context, known, visit, ownerId, faults.get(ownerId) ?? []) ?? [],
     );
     for (const { followUp } of gathered) changed.add(followUp);
+    const answered = new Set(answers.flatMap(({ unitId, value }) => (value ? unitId : [])));
+    for (const followUp of known.filter(isUnsettled)) {
+      const isServiced = answered.has(followUp.ownerId) && !faults.has(followUp.ownerId);
+      if (!isServiced || !isMadeUpFor(followUp, foundAt)) continue;
+      changed.add(Object.assign(followUp, { status: 'fixed', settledAt: now }));
+    }
     await tellOffice(
       context,
       visit,

@@ -1,8 +1,12 @@
 import * as field from '@emw/core/records/fields';
 import { FOLLOW_UP_STATUS_NAMES, type FollowUp } from '@emw/core/records/followUps';
 import { recordNameOf } from '@emw/core/records/subjects';
+import { coverageInForce, termNameOf } from '@emw/core/rules/coverage';
+import { dayAt } from '@emw/core/utils/calendar';
 import { and, eq, or, sql, type SQL } from 'drizzle-orm';
+import { uniq } from 'es-toolkit';
 import * as z from 'zod';
+import { loadChildren } from '../../base/records/children';
 import { pointsToInUse } from '../../base/records/inUse';
 import { RowCache } from '../../base/records/rowCache';
 import { isAnyOf } from '../../database/bulk';
@@ -39,6 +43,21 @@ export async function followUpAnswersOf(rows: RowCache, found: FollowUpRow[]): P
     ]),
     2,
   );
+  const { db, workspaceId } = rows;
+  const unitIds = found.flatMap(({ equipmentId }) => equipmentId ?? []);
+  const [termsOf, [workspace]] = await Promise.all([
+    loadChildren(db, workspaceId, 'coverage', 'equipmentId', unitIds),
+    rows.loadIds('workspace', [workspaceId]),
+  ]);
+  const coverOf = ({ ownerId, reasons }: FollowUpRow): string[] => {
+    const foundAt =
+      reasons
+        .map((fault) => fault.foundAt)
+        .sort()
+        .at(-1) ?? '';
+    const day = dayAt(foundAt, workspace?.timeZone ?? 'UTC');
+    return uniq(coverageInForce(termsOf(ownerId), day).map(termNameOf));
+  };
   const nameOf = (type: string, id?: string | null): string | undefined =>
     recordNameOf(rows.find, type, id ?? '') ?? undefined;
   return found.map((row) => {
@@ -48,6 +67,7 @@ export async function followUpAnswersOf(rows: RowCache, found: FollowUpRow[]): P
     return {
       ...{ id, ownerId, equipmentId, siteId, status, reasons, repairRequestId, quoteDeclined },
       ...{ dismissReason, createdAt, settledAt },
+      cover: coverOf(row),
       labels: {
         equipmentId: nameOf('equipment', equipmentId),
         siteId: nameOf('site', siteId),

@@ -36,6 +36,11 @@ function correctionOf(kept: WorkLine, now: WorkLine | undefined, since: string):
   return [{ kind: 'corrected', message: `Corrected since ${since}: ${change}.` }];
 }
 
+const coverFlagsOf = (line?: WorkLine): WorkFlag[] =>
+  line?.cover?.length
+    ? [{ kind: 'covered', message: `Covered that day: ${line.cover.join('; ')}.` }]
+    : [];
+
 /**
  * Flags are worked out at each reading, so they also show what happened after a review. `own` is
  * the package that is being read, if any.
@@ -89,10 +94,7 @@ export async function flagged(
       ...sinceRestore(line.id),
       ...correctionOf(line, now, 'this package was made'),
       ...cautions.map((message): WorkFlag => ({ kind: 'unfinished', message })),
-      ...(now?.cover ?? []).map((term): WorkFlag => ({
-        kind: 'covered',
-        message: `Covered that day: ${term}.`,
-      })),
+      ...coverFlagsOf(now),
     ];
     return { ...((own?.isOutdated && now) || line), flags };
   });
