@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import { readFile } from 'node:fs/promises';
 import { startServerProcess } from '../server/test/support/process';
-import { downloadAndOpen, pill, planColdRoomVisit, reading } from './support/fieldDay';
+import { downloadAndOpen, openUnit, pill, planColdRoomVisit, reading } from './support/fieldDay';
 import { expect, PASSWORD, PHONE, signIn, test as base } from './support/fixtures';
 import { control, input } from './support/office';
 
@@ -26,7 +27,19 @@ test('after a restore each person sets a new password, and an owner lets the tea
   const visitId = await planColdRoomVisit(firm);
   await signIn(phone, firm.technician);
   await downloadAndOpen(phone);
+  await reading(phone, 'Discharge').fill('14');
+  await expect.poll(async () => (await firm.office.get('/entries')).items.length).toBe(1);
+  await expect(pill(phone)).toHaveText('All synced');
   expect((await server.admin('after-restore', new Date().toISOString())).status).toBe(0);
+
+  await phone.goto('/more');
+  await control(phone, 'Sign out').click();
+  await expect(phone.getByText('may hold the only copy')).toBeVisible();
+  const saved = phone.waitForEvent('download');
+  await control(phone, 'Save a copy').click();
+  expect(await readFile(await (await saved).path(), 'utf8')).toContain('14 bar');
+  await phone.goto(`/visits/${visitId}`);
+  await openUnit(phone);
   await reading(phone).fill('4.5');
 
   async function chooseNewPassword(page: Page, { email }: { email: string }) {
@@ -45,7 +58,7 @@ test('after a restore each person sets a new password, and an owner lets the tea
   }
   await control(phone, 'Sign in again').click();
   await chooseNewPassword(phone, firm.technician);
-  await expect(phone.getByText('Waiting for an owner')).toBeVisible();
+  await expect(phone.getByRole('region').getByText('Waiting for an owner')).toBeVisible();
 
   await desk.goto('/sign-in');
   await chooseNewPassword(desk, firm.owner);

@@ -105,6 +105,16 @@ export const strandedScopesOf = (engine: DeviceEngine): string[] => [
   ]),
 ];
 
+/** For a device that cannot learn what the server has: those, and every visit with recorded work. */
+export const workedScopesOf = (engine: DeviceEngine): string[] => [
+  ...new Set([
+    ...strandedScopesOf(engine),
+    ...engine
+      .downloadedScopes()
+      .flatMap(({ scope }) => (recordedWorkOf(engine.view, scope).length > 0 ? [scope] : [])),
+  ]),
+];
+
 /** "Save a copy": each scope's work in full, with what the server lacks marked. */
 export function rescueLayoutOf(
   engine: DeviceEngine,

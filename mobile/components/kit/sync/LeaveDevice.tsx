@@ -62,7 +62,7 @@ function LeaveSheet({ way, onClose }: LeaveProps & { onClose: () => void }): Rea
       footer={
         <>
           {canSync && <SyncNowButton label="Sync first" />}
-          {unsent > 0 && <SaveCopyButton />}
+          {(unsent > 0 || isCutOff) && <SaveCopyButton withSentWork={isCutOff} />}
           <Button
             label={unsent > 0 ? `Delete ${items} and sign out` : label}
             variant={unsent > 0 ? 'dangerSoft' : 'primary'}

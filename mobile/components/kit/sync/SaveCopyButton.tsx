@@ -2,7 +2,7 @@ import { base64 } from '@scure/base';
 import { useState, type ReactElement } from 'react';
 import { picturesOf } from '@emw/core/report/blocks';
 import { htmlOf } from '@emw/core/report/html';
-import { rescueLayoutOf, strandedScopesOf } from '@emw/core/sync/device/rescue';
+import { rescueLayoutOf, strandedScopesOf, workedScopesOf } from '@emw/core/sync/device/rescue';
 import { Button, type ButtonVariant } from '@/components/ui/Button';
 import { DownloadIcon } from '@/constants/icons';
 import { fileTypeOf } from '@/lib/device/fileType';
@@ -37,18 +37,21 @@ async function saveCopy(scopes: string[]): Promise<void> {
 interface SaveCopyButtonProps {
   /** Left out, everything that exists only on this device is saved. */
   scope?: string;
+  /** Also what was sent, which a restored server may have lost. */
+  withSentWork?: boolean;
   variant?: ButtonVariant;
 }
 
 export function SaveCopyButton({
   scope,
+  withSentWork,
   variant = 'secondary',
 }: SaveCopyButtonProps): ReactElement {
   const [busy, setBusy] = useState(false);
   async function save(): Promise<void> {
     setBusy(true);
     await attempt('The copy could not be saved', () =>
-      saveCopy(scope ? [scope] : strandedScopesOf(device())),
+      saveCopy(scope ? [scope] : (withSentWork ? workedScopesOf : strandedScopesOf)(device())),
     );
     setBusy(false);
   }
