@@ -36,6 +36,12 @@ export class RecordIndex {
 
     this.everything = undefined;
     for (const [field, groups] of this.groupsByField) {
+      const group = before?.position === position && groups.get(valueOf(before.record, field));
+      if (group && record && group === groups.get(valueOf(record, field))) {
+        // A keystroke moves nothing, and sorting a large visit's answers again would show.
+        group.sorted &&= group.sorted.map((each) => (each === before.record ? record : each));
+        continue;
+      }
       if (before) this.touchGroup(groups, valueOf(before.record, field)).delete(id);
       if (record) this.touchGroup(groups, valueOf(record, field)).add(id);
     }

@@ -105,10 +105,15 @@ export function downloadedVisitOf(view: DeviceView, id: string): DownloadedVisit
 
   const { siteId } = request;
   const listed = visit.equipmentIds ?? request.equipmentIds;
-  const planned = new Set(listed.length > 0 ? listed : [siteId]);
-  const worked = allWorkOf(view, id).flatMap(({ values }) => unitIdOf(values) ?? []);
+  const forms = listed.length > 0 ? listed : [siteId];
+  const planned = new Set<string | null>(forms);
+  const worked = WORK_TYPES.flatMap((type) =>
+    recordsOfVisit(view, type, id)
+      .filter(({ values }) => !planned.has(unitIdOf(values)) && isRecorded(type, values))
+      .flatMap(({ values }) => unitIdOf(values) ?? []),
+  );
   const checklistsOn = checklistReader(view, id, visit);
-  const units = [...new Set([...planned, ...worked])].map((unitId) => {
+  const units = [...new Set([...forms, ...worked])].map((unitId) => {
     const equipment = view.get('equipment', unitId)?.values;
     const name = equipment ? unitNameOf(equipment) : site.name;
     return { id: unitId, name, equipment, takenOff: !planned.has(unitId), ...checklistsOn(unitId) };
@@ -161,7 +166,9 @@ export function deviceVisitStatusOf(
   return visitStatusOf({
     cancelled: downloaded.visit.cancelReason !== null,
     hasReport: view.where('report', 'visitId', visitId).length > 0,
-    hasWork: allWorkOf(view, visitId).length > 0,
+    hasWork: WORK_TYPES.some((type) =>
+      recordsOfVisit(view, type, visitId).some(({ values }) => isRecorded(type, values)),
+    ),
     unsettled:
       unsent.scopes.has(visitScope(visitId)) ||
       Boolean(scope?.gone) ||

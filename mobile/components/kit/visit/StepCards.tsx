@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { entryIdOf } from '@emw/core/records/fieldWork';
 import { joined } from '@emw/core/utils/text';
@@ -29,6 +29,7 @@ import { readingsToFix } from './unitRows';
 import { useVisitForm } from './visitForm';
 
 const SEARCH_FROM = 12;
+const ONE_SCREEN = 6;
 
 /** Of the step's unit, or of the whole visit for a step that has none. */
 export function useAnswerCount({ unit }: Step): AnswerCount {
@@ -108,6 +109,8 @@ export function StepCards({ steps, current, onOpen }: StepCardsProps): ReactElem
     return step.unit ? { value: step.id, label: step.title, detail, step } : [];
   });
   const found = matchingOptions(units, search).map(({ step }) => step);
+  // What lies below the first screen need not hold up the opening.
+  const isOpen = useDeferredValue(true, false);
   const cardOf = (step: Step): ReactElement => (
     <Card
       key={step.id}
@@ -139,7 +142,7 @@ export function StepCards({ steps, current, onOpen }: StepCardsProps): ReactElem
         />
       )}
       {found.length === 0 && <Text color="muted">Nothing found.</Text>}
-      <InPortions items={found}>{cardOf}</InPortions>
+      <InPortions items={isOpen ? found : found.slice(0, ONE_SCREEN)}>{cardOf}</InPortions>
       {steps.filter(({ id }) => id === WRAP_UP_STEP).map(cardOf)}
     </Stack>
   );
