@@ -89,6 +89,12 @@ test('without a camera the code is typed, and offline an unknown one is "Not dow
   await expect(page.getByText('Not downloaded', { exact: true })).toBeVisible();
 
   await page.context().setOffline(false);
+  await input(page, 'Code on the label').fill('abcde 12345');
+  await page.route('**/api/labels/*', (route) => route.fulfill({ status: 500 }), { times: 1 });
+  await expect(async () => {
+    await control(page, 'Open unit').click();
+    await expect(page.getByText('The code could not be looked up')).toBeVisible({ timeout: 3000 });
+  }).toPass();
   await input(page, 'Code on the label').fill(units[0].qrCode.toLowerCase());
   await control(page, 'Open unit').click();
   await expect(screenTitle(page, 'Freezer 1')).toBeVisible();

@@ -29,7 +29,7 @@ beforeEach(async () => {
 afterEach(() => queryClient.clear());
 
 describe('a draft of version 0.1.0 whose save arrived unanswered', () => {
-  const saved = { id: newId(), name: 'Nordkyl', email: null, phone: null };
+  const saved = { id: newId(), name: 'Nordkyl', email: null, phone: null, removed: false };
 
   beforeEach(async () => {
     const { me } = useSession.getState();
@@ -38,7 +38,8 @@ describe('a draft of version 0.1.0 whose save arrived unanswered', () => {
       values: { name: 'Nordkyl' },
       origin: { values: {}, base: { id: saved.id, revs: null } },
     });
-    getJson.mockImplementation(async (path) => (path === `/customers/${saved.id}` ? saved : null));
+    const answers = { '/customers': { items: [], next: null }, [`/customers/${saved.id}`]: saved };
+    getJson.mockImplementation(async (path) => answers[path] ?? null);
     postJson.mockImplementation(async (_path, body) => body);
     render(<CustomerForm />);
     await screen.findByText('“Nordkyl” was already saved');
@@ -79,6 +80,18 @@ describe('a new unit on site', () => {
     await press('Save unit');
     expect(screen.getByText(/^Enter a name, or another detail/)).toBeOnTheScreen();
     expect(unitNames()).toEqual(['Freezer']);
+  });
+
+  test('gives way to the unit that already has its serial', async () => {
+    const recordId = newId();
+    const values = { siteId: ids.site, name: 'Oven', serial: 'KT48-2207' };
+    await act(() =>
+      device().edit({ scope: `site:${ids.site}`, recordType: 'equipment', recordId, values }),
+    );
+    await type(/^Serial/, 'kt482207');
+    await press('Work on Oven instead');
+    expect(unitNames()).toEqual(['Freezer', 'Oven']);
+    expect(device().view.get('visit', ids.visit).values.equipmentIds).toContain(recordId);
   });
 
   test('is one unit when a failed write is tried again', async () => {

@@ -1,4 +1,5 @@
 import { fold } from '../utils/text';
+import { isSameSerial } from './serials';
 
 const wordsIn = (name: string): string[] => fold(name).match(/[\p{L}\p{N}]+/gu) ?? [];
 
@@ -17,3 +18,7 @@ export function isLikelySameName(one: string, other: string): boolean {
   if (rest.length > 0 && (shorter.length < TELLING_WORDS || /\d/.test(rest.join('')))) return false;
   return shorter.every((word, at) => word === longer[at]);
 }
+
+/** Of serials or tags. Without a digit it is a remark, such as "illegible", which many units can share. */
+export const isLikelySameMark = (one: string | null, other: string | null): boolean =>
+  /\d/.test(one ?? '') && isSameSerial(one, other);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { unitNameOf } from '@emw/core/records/names';
-import { isLikelySameName, leadingWordsOf } from '@emw/core/rules/duplicates';
-import { isSameSerial, serialKeyOf } from '@emw/core/rules/serials';
+import { isLikelySameMark, isLikelySameName, leadingWordsOf } from '@emw/core/rules/duplicates';
+import { serialKeyOf } from '@emw/core/rules/serials';
 import { joined } from '@emw/core/utils/text';
 import { FormText } from '@/components/kit/form/FormText';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
@@ -92,11 +92,10 @@ export function UnitMarkField({
   const siteId = useValue(field.form, 'siteId');
   const q = serialKeyOf(typed);
   const isUnique = q.length >= SHORTEST_UNIQUE_MARK;
-  // Without a digit it is a remark, such as "illegible".
-  const isAsked = /\d/.test(q) && (isUnique || siteId !== '');
+  const isAsked = q !== '' && (isUnique || siteId !== '');
   const filters = { ...SEARCHED, q, siteId: isUnique ? undefined : siteId };
   const alike = useRecords('equipment', isAsked ? filters : null)
-    .data?.filter((unit) => isSameSerial(unit[name], typed))
+    .data?.filter((unit) => isLikelySameMark(unit[name], typed))
     .map((unit) => ({
       id: unit.id,
       name: joined([unitNameOf(unit), unit.labels.siteId], ' at '),

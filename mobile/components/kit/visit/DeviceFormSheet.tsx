@@ -26,6 +26,8 @@ interface DeviceFormProps<T extends RecordType> extends Omit<FormFrameProps, 'fo
   create?: { values: Partial<Editable<T>>; draftId: string };
   /** In place of the record's own fields and their usual inputs. */
   own?: { schema: z.ZodObject; inputsOf(form: SchemaForm): ReactNode };
+  /** In place of the usual inputs of some fields. */
+  inputs?: (form: SchemaForm) => Record<string, ReactNode>;
   /** Further edits, stored in the same write. */
   alongWith?: (recordId: string) => Edit[];
   onSaved?: (recordId: string) => void;
@@ -36,8 +38,18 @@ interface DeviceFormProps<T extends RecordType> extends Omit<FormFrameProps, 'fo
 
 /** The details of a record that are edited on site. It saves to the device, so it works offline. */
 export function DeviceFormSheet<T extends RecordType>(props: DeviceFormProps<T>): ReactElement {
-  const { scope, recordType, recordId, create, alongWith, onSaved, children, own, ...sheet } =
-    props;
+  const {
+    scope,
+    recordType,
+    recordId,
+    create,
+    alongWith,
+    onSaved,
+    children,
+    own,
+    inputs,
+    ...sheet
+  } = props;
   const definition = definitionOf(recordType);
   const fields = own
     ? Object.keys(own.schema.shape)
@@ -91,7 +103,11 @@ export function DeviceFormSheet<T extends RecordType>(props: DeviceFormProps<T>)
     <FormSheet {...sheet} form={form}>
       {children}
       {own?.inputsOf(form) ?? (
-        <FormFields form={form} autoFocus={!recordId || fields.length === 1} />
+        <FormFields
+          form={form}
+          inputs={inputs?.(form)}
+          autoFocus={!recordId || fields.length === 1}
+        />
       )}
     </FormSheet>
   );

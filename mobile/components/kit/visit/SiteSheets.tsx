@@ -14,6 +14,7 @@ import { attempt } from '@/lib/attempt';
 import { device, useDevice } from '@/stores/device';
 import { DeviceFormSheet } from './DeviceFormSheet';
 import { ChecklistPicker } from './UnitChecklists';
+import { NewSerialField } from './NewSerialField';
 import { useVisitForm } from './visitForm';
 
 const MOST_SHOWN = 30;
@@ -55,9 +56,22 @@ export function UnitSheet({ unitId, ...sheet }: UnitSheetProps): ReactElement {
   const { downloaded } = useVisitForm();
   const { id, siteId, site } = downloaded;
   const [versionId, setVersionId] = useState(downloaded.visit.templateVersionId);
+  function workOn(knownId: string): void {
+    const isOnVisit = downloaded.units.some((unit) => unit.id === knownId);
+    if (!isOnVisit) setUnitOnVisit(downloaded, knownId, true, versionId);
+    sheet.onClose();
+    sheet.onSaved?.(knownId);
+  }
   return (
     <DeviceFormSheet
       {...sheet}
+      inputs={
+        unitId
+          ? undefined
+          : (form) => ({
+              serial: <NewSerialField form={form} siteId={siteId} onUseKnown={workOn} />,
+            })
+      }
       scope={siteScope(siteId)}
       recordType="equipment"
       recordId={unitId}
