@@ -70,7 +70,7 @@ test('offline, a scan opens a downloaded unit, and inside a visit jumps to it', 
 
   await control(page, 'Print QR label').click();
   const label = page.locator('#printed-page main');
-  await expect(label).toContainText(`Harbour Foods · Dock Street${printedCodeOf(units[1].qrCode)}`);
+  await expect(label).toContainText(`Harbour FoodsDock Street${printedCodeOf(units[1].qrCode)}`);
   await expect(label.locator('svg')).toBeAttached();
 });
 
