@@ -59,6 +59,33 @@ test('a removed record leaves every list with what belongs to it, and comes back
   expect(await counts()).toEqual([1, 1, 2, 1, 1, 1, 1]);
 });
 
+test("a removed customer's work leaves the queue and the indicators", async () => {
+  const { office, customer, planValues, setRemoved } = await firmWithWork();
+  await office.post('/maintenance-plans', { ...planValues, nextDue: '2020-01-01' });
+  const today = new Date().toISOString().slice(0, 10);
+  const waiting = async () => {
+    const { requests, maintenance, maintenanceDue, parts } = await office.get('/queue/counts');
+    const { requestsOpened, maintenanceOverdue } = await office.get(
+      `/indicators?from=${today}&to=${today}`,
+    );
+    const lists = await Promise.all(
+      ['/queue', '/queue/maintenance', '/maintenance/due'].map((path) => office.get(path)),
+    );
+    return [
+      requests,
+      maintenance,
+      maintenanceDue,
+      parts,
+      requestsOpened,
+      maintenanceOverdue,
+      ...lists.map(({ items }) => items.length),
+    ];
+  };
+  expect(await waiting()).toEqual(Array(9).fill(1));
+  await setRemoved(`/customers/${customer.id}`, true);
+  expect(await waiting()).toEqual(Array(9).fill(0));
+});
+
 test("a new visit takes its request's units, but not a removed one", async () => {
   const { units, planVisit, setRemoved } = await firmWithWork();
   await setRemoved(`/equipment/${units[0].id}`, true);

@@ -72,13 +72,16 @@ export function labelParagraphsOf(
 /** Of a capital letter, in ems. A page cannot be measured before it is printed. */
 const LETTER_WIDTH = 0.7;
 
+/** Moved down whole, it would leave the line above it nearly empty. */
+const LONG_WORD = /\S{25}/;
+
 /** A page with one label at its true size, outlined for cutting. */
 export function labelHtmlOf(facts: LabelFacts, qrSvg: string): string {
   const paragraphs = labelParagraphsOf(facts, (text, { size }) =>
     Math.ceil((text.length * size * LETTER_WIDTH) / LABEL_TEXT.width),
   ).map(
     ({ text, style: { size, color = PAPER.ink, weight = 'normal' }, lines }) =>
-      `<p style="font:${weight} ${size}pt/${LEADING} sans-serif;color:${color};-webkit-line-clamp:${lines}">${escaped(text)}</p>`,
+      `<p style="font:${weight} ${size}pt/${LEADING} sans-serif;color:${color};-webkit-line-clamp:${lines}${LONG_WORD.test(text) ? ';word-break:break-all' : ''}">${escaped(text)}</p>`,
   );
   return `<!doctype html><meta charset="utf-8"><style>
     main { display: flex; width: ${LABEL_MM.width}mm; height: ${LABEL_MM.height}mm; border: 0.5pt dashed ${PAPER.muted} }

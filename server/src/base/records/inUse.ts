@@ -8,7 +8,7 @@ import type { RowCache } from './rowCache';
 import { columnOf, tableOf } from './tables';
 
 /** An array of the ids of a type's rows that are removed, or whose owners are. All by index. */
-function idsOutOfUse(type: RecordType, workspaceId: string): SQL {
+export function idsOutOfUse(type: RecordType, workspaceId: string): SQL {
   const [field = '', ownerType] = OWNERS[type] ?? [];
   const idsWhere = (condition: SQL): SQL =>
     sql`array(select id from ${tableOf(type)} where workspace_id = ${workspaceId} and ${condition})`;

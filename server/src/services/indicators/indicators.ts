@@ -14,20 +14,16 @@ import { queryRows, type Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { maintenancePlans } from '../../models/maintenance';
 import { proposals } from '../../models/proposals';
-import {
-  isNotCancelled,
-  requests,
-  visitIsCompleted,
-  visitPerformedAt,
-  visits,
-} from '../../models/work';
+import { isNotCancelled, requests, visitIsCompleted, visitPerformedAt } from '../../models/work';
 import type { Actor } from '../../base/actor';
-import { inUse } from '../../base/records/inUse';
+import { idsOutOfUse, inUse } from '../../base/records/inUse';
+import { tableOf } from '../../base/records/tables';
 
-/** The rows of the workspace whose moment lies in the period. */
+/** The workspace's proposals in use whose moment lies in the period. */
 function within({ workspaceId, workspace }: Actor, period: Period, moment: SQLWrapper): SQL {
   const { start, end } = instantsOf(period, workspace.timeZone);
-  return sql`workspace_id = ${workspaceId} and ${moment} >= ${start} and ${moment} < ${end}`;
+  return sql`workspace_id = ${workspaceId} and ${moment} >= ${start} and ${moment} < ${end}
+    and ${inUse('proposal', workspaceId)}`;
 }
 
 async function proposalTotals(db: Db, actor: Actor, period: Period): Promise<ProposalTotals[]> {
@@ -65,17 +61,28 @@ export async function readIndicators(
   const spans = slices.map((slice) => instantsOf(slice, zone));
   const edge = (name: 'start' | 'end'): SQL =>
     sql`${sql.param(spans.map((span) => span[name]))}::timestamptz[]`;
-  // A count for each slice reads an index alone, and sorts nothing into groups.
-  const counting = (name: Counted, table: SQLWrapper, moment: SQLWrapper, only?: SQL): SQL =>
-    sql`select ${name}::text as name, position - 1 as slice, (select count(*) from ${table}
-        where workspace_id = ${actor.workspaceId}
-          and ${and(sql`${moment} >= first and ${moment} < after`, only)}) as count
-      from unnest(${edge('start')}, ${edge('end')}) with ordinality as span(first, after, position)`;
+  // A count for each slice reads an index alone, and sorts nothing into groups. So the few that are
+  // out of use are counted apart, and taken off.
+  const counting = (
+    name: Counted,
+    type: 'request' | 'visit',
+    moment: SQLWrapper,
+    only?: SQL,
+  ): SQL => {
+    const isInSlice = and(sql`${moment} >= first and ${moment} < after`, only);
+    const rows = sql`${tableOf(type)} where workspace_id = ${actor.workspaceId}`;
+    return sql`(with gone as materialized (
+        select * from ${rows} and id = any(${idsOutOfUse(type, actor.workspaceId)}))
+      select ${name}::text as name, position - 1 as slice,
+        (select count(*) from ${rows} and ${isInSlice})
+          - (select count(*) from gone as ${tableOf(type)} where ${isInSlice}) as count
+      from unnest(${edge('start')}, ${edge('end')}) with ordinality as span(first, after, position))`;
+  };
   const counts = await queryRows<{ name: Counted; slice: number; count: number }>(
     db,
-    sql`${counting('requestsOpened', requests, requests.createdAt)}
-      union all ${counting('requestsClosed', requests, requests.closedAt, isNotCancelled)}
-      union all ${counting('visitsCompleted', visits, visitPerformedAt, visitIsCompleted)}`,
+    sql`${counting('requestsOpened', 'request', requests.createdAt)}
+      union all ${counting('requestsClosed', 'request', requests.closedAt, isNotCancelled)}
+      union all ${counting('visitsCompleted', 'visit', visitPerformedAt, visitIsCompleted)}`,
   );
   const tally = (rows: typeof counts): Record<Counted, number> => {
     const of = (wanted: Counted): number =>

@@ -23,7 +23,7 @@ export async function countQueue(dependencies: Dependencies, actor: Actor): Prom
     requests: await count(requests, isNotClosed, inUse('request', workspaceId)),
     followUps: await count(followUps, eq(followUps.status, 'open'), followUpInUse(workspaceId)),
     cover: await countEndingCover(dependencies, actor),
-    maintenance: await count(maintenancePlans, isOverduePlan(now(), workspace.timeZone)),
+    maintenance: await count(maintenancePlans, isOverduePlan(now(), actor)),
     maintenanceDue: await count(
       maintenancePlans,
       isDueSoon(now(), workspace.timeZone, workspaceId),
