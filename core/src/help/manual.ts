@@ -95,6 +95,12 @@ export const MANUAL: Article[] = [
         ],
       },
       {
+        title: 'Parts used',
+        paragraphs: [
+          'On a unit or under “Wrap up”, choose “Add used part”. Pick one of the job’s ordered parts or a name that your firm has used before, or type a new one. The quantity may have decimals. Used parts print on the report and reach invoicing. Open one to change or remove it.',
+        ],
+      },
+      {
         title: 'Working in twos',
         paragraphs: [
           'The office names “Helpers” when it plans a visit. Each has it in their day, and fills in the same form from their own phone. Share out the units, and sync every phone before one of you completes it. One report then names you all.',
@@ -104,6 +110,7 @@ export const MANUAL: Article[] = [
         title: 'Reports and signatures',
         paragraphs: [
           'A report is frozen when its preview opens, and the signature belongs to exactly that content. It acknowledges receipt. A correction makes a new version, and earlier versions are kept as they were.',
+          'A long report fills the screen, to be read first. “Go to signature” opens the pad, and “Read the report again” goes back. Every report prints a reference such as R-0001/AC73, by which search finds its visit.',
           'With “Email the report” ticked, the customer gets the PDF once this device has synced. Under “Reports” each version shows where it went, and “Email again” sends it to the same or another address. The office is notified if an email fails.',
         ],
       },

@@ -50,6 +50,10 @@ export class FieldVisit {
     return this.write(type, { visitId: this.downloaded.id, equipmentId, text });
   }
 
+  fitPart(name: string, qty: string, equipmentId?: string): Promise<void> {
+    return this.write('usedPart', { visitId: this.downloaded.id, equipmentId, name, qty });
+  }
+
   async photograph(caption: string, needleDegrees: number, equipmentId?: string): Promise<void> {
     const mime = 'image/jpeg';
     const fileKey = await this.device.addFile(this.scope, await gaugePhoto(needleDegrees), mime);

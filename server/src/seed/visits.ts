@@ -66,6 +66,8 @@ async function seedServiceHistory(firm: DemoFirm, schedule: Schedule, site: Demo
       await visit.answer(unitId, [...ALL_PASS, ...readings, 'Keep stock clear of the air return.']);
     }
     await visit.note('workItem', 'Cleaned the condensers and flushed the drains.');
+    await visit.fitPart('Coil cleaner (l)', '0.5');
+    if (quarter === 1) await visit.fitPart('Filter drier', '1', site.unitIds[0]);
     if (quarter === 2) {
       await visit.note('finding', 'The door seal is starting to harden.', site.unitIds[0]);
       await visit.photograph('Suction pressure after service', lag * 4 - 40, site.unitIds[0]);
@@ -88,6 +90,7 @@ async function seedCorrectedRepair(firm: DemoFirm, schedule: Schedule, site: Dem
   await visit.answer(unitId, ['pass', 'pass', 'fail', 'pass', '38', '2.3', '2.9']);
   await visit.note('finding', 'The drain was blocked with crumbs and had frozen over.', unitId);
   await visit.note('workItem', 'Defrosted the unit, cleared the drain and fitted a strainer.');
+  await visit.fitPart('Drain strainer', '1', unitId);
   await visit.photograph('Pressure back to normal', -20, unitId);
   await visit.issue(site.contactName);
   await visit.sync();
