@@ -18,7 +18,11 @@ const test = base.extend({
   ],
 });
 
-test("past a trial's storage a signature waits, and the Sync center says why", async ({ newDevice, firm, server }) => {
+test("past a trial's storage a signature waits, and the Sync center says why", async ({
+  newDevice,
+  firm,
+  server,
+}) => {
   const { visit } = await planJob(firm);
   const phone = await newDevice(PHONE);
   await signIn(phone, firm.technician);
@@ -33,10 +37,16 @@ test("past a trial's storage a signature waits, and the Sync center says why", a
 
   await server.admin('subscription', firm.owner.email, 'active');
   await control(phone, 'Sync now').click();
-  await expect.poll(async () => (await firm.office.get(`/visits/${visit.id}`)).status).toBe('synced');
+  await expect
+    .poll(async () => (await firm.office.get(`/visits/${visit.id}`)).status)
+    .toBe('synced');
 });
 
-test('an owner is warned, learns how to subscribe, and an open form recovers', async ({ newDevice, firm, server }) => {
+test('an owner is warned, learns how to subscribe, and an open form recovers', async ({
+  newDevice,
+  firm,
+  server,
+}) => {
   const desk = await newDevice(DESKTOP);
   await desk.clock.install({ time: Date.now() + 18 * DAY });
   await signIn(desk, firm.owner);

@@ -13,7 +13,10 @@ export default function Verify(): ReactElement {
   const email = useSession((session) => session.email);
   const form = useAuthForm('verify your email', { schema: verifyForm, submit: verifyEmail });
   return (
-    <AuthScreen title="Verify your email" intro={`We sent a six-digit code to ${email ?? 'you'}.`}>
+    <AuthScreen
+      title="Verify your email"
+      intro={`Enter the six-digit code that we email to ${email ?? 'you'}.`}
+    >
       <CodeNotice />
       <FormText
         form={form}

@@ -66,6 +66,9 @@ button.secondary, ::file-selector-button { background: var(--mint); color: var(-
 ::file-selector-button { min-height: 48px; margin-right: 8px; border-radius: 14px; }
 button:hover { filter: brightness(0.95); }
 button:active { filter: brightness(0.85); }
+/* The second of two taps on the page before must not land on an answer, which is final. */
+button[name='answer'] { animation: not-yet 0.8s; }
+@keyframes not-yet { from, to { pointer-events: none; } }
 
 table { width: 100%; border-collapse: collapse; }
 th, td { padding: 12px 0; text-align: left; vertical-align: top; border-bottom: 1px solid var(--divider); }
