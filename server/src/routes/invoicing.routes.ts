@@ -2,6 +2,7 @@ import { invoicePackageInput } from '@emw/core/business/invoicing';
 import { periodInput } from '@emw/core/business/period';
 import { OFFICE_ROLES } from '@emw/core/records/define';
 import * as z from 'zod';
+import { inSnapshot } from '../base/copies/readCopies';
 import { pageQuery } from '../database/paging';
 import { sendExport } from '../services/exports/send';
 import { flagged } from '../services/invoicing/flags';
@@ -24,9 +25,10 @@ export const invoicingRoutes = [
     method: 'get',
     path: '/invoicing/work',
     access: OFFICE_ROLES,
-    handle: async ({ db, actor, request }) => ({
-      items: await flagged(db, actor, await workIn(db, actor, periodInput.parse(request.query))),
-    }),
+    handle: ({ db, actor, request }) =>
+      inSnapshot(db, async (tx) => ({
+        items: await flagged(tx, actor, await workIn(tx, actor, periodInput.parse(request.query))),
+      })),
   }),
   defineRoute({
     method: 'get',
@@ -46,7 +48,8 @@ export const invoicingRoutes = [
     method: 'get',
     path: '/invoice-packages/:id',
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) => readPackage(db, actor, idParam(request)),
+    handle: ({ db, actor, request }) =>
+      inSnapshot(db, (tx) => readPackage(tx, actor, idParam(request))),
   }),
   defineRoute({
     method: 'post',

@@ -135,8 +135,11 @@ async function requestWork(rows: RowCache, ids: WorkIds): Promise<Work[]> {
 }
 
 /** Leaves out a part that was removed, and an ordered one that was used. */
-export const loadWork = async (rows: RowCache, ids: WorkIds): Promise<Work[]> => [
-  ...(await visitWork(rows, ids.visit)),
-  ...(await usedPartWork(rows, ids.usedPart)),
-  ...(await requestWork(rows, ids)),
-];
+export async function loadWork(rows: RowCache, ids: WorkIds): Promise<Work[]> {
+  const kinds = [
+    visitWork(rows, ids.visit),
+    usedPartWork(rows, ids.usedPart),
+    requestWork(rows, ids),
+  ];
+  return (await Promise.all(kinds)).flat();
+}

@@ -24,7 +24,8 @@ const byPosition = pageQuery.extend({
 function endingTerms({ workspaceId, workspace }: Actor, now: Date): SQL {
   const today = dayAt(now.toISOString(), workspace.timeZone);
   return sql`from coverage as term
-    join equipment on (equipment.workspace_id, equipment.id) = (term.workspace_id, term.equipment_id)
+    cross join lateral (select id, site_id, retired, removed from equipment
+      where workspace_id = term.workspace_id and id = term.equipment_id offset 0) as equipment
     where term.workspace_id = ${workspaceId} and not term.removed
       and term.ends_at between ${today} and ${daysAfter(today, COVER_NOTICE_DAYS)}
       and not equipment.retired and ${inUse('equipment', workspaceId)}
