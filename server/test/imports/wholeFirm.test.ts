@@ -115,7 +115,8 @@ A,,S,Two,C-1,,,
 A,,S,Three,,Leak check,6,2030-01-01
 A,,S,Four,,Leak check,6 months,
 A,,T,,,Leak check,6 months,2030-01-01
-#REF!,,S,Five,,,,`);
+#REF!,,S,Five,,,,
+A,,S,${'x'.repeat(201)},,,,`);
   expect(problems.map(({ row, message }) => `${row} ${message.split('. ')[0]}`)).toEqual([
     '3 Customer email "ann at acme" cannot be saved',
     '4 Contract end is empty',
@@ -123,6 +124,7 @@ A,,T,,,Leak check,6 months,2030-01-01
     '6 Next due is empty',
     '7 A contract or a plan needs a unit',
     `8 Customer "#REF!" is a spreadsheet's error`,
+    `9 Name "${'x'.repeat(60)}…" cannot be saved`,
   ]);
   expect(await all('customers')).toEqual([]);
 });

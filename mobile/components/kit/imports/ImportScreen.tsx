@@ -104,7 +104,7 @@ export function ImportScreen(): ReactElement {
               ? joined([summaryOf(shown), 'Nothing is saved until you import.'], '. ')
               : 'Choose an Excel workbook (.xlsx) or a CSV file with a row for each unit. It can bring customers, sites, contacts, warranties, contracts and maintenance plans. You see what would change before anything is saved, and can undo it afterwards.'}
           </Text>
-          <Row>
+          <Row wrap>
             <WriteButton
               label={draft ? 'Choose another file' : 'Choose a file'}
               icon={UploadIcon}
@@ -113,6 +113,17 @@ export function ImportScreen(): ReactElement {
               disabledReason={offline}
               onPress={() => void act.chooseFile()}
             />
+            {draft && !importing && (
+              <>
+                <Button
+                  label="Check again"
+                  variant="secondary"
+                  busy={checking}
+                  onPress={act.checkAgain}
+                />
+                <Button label="Cancel" variant="ghost" onPress={act.cancel} />
+              </>
+            )}
           </Row>
         </Card>
       </Section>
@@ -121,7 +132,6 @@ export function ImportScreen(): ReactElement {
           tone="danger"
           title="The import did not finish"
           message={problemOf(error).message}
-          action={<Button label="Check again" variant="secondary" onPress={act.checkAgain} />}
         />
       )}
       {checking && !shown && <LoadingState label="Reading the file…" />}

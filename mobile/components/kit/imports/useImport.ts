@@ -46,6 +46,7 @@ export interface RegisterImport {
   chooseFile(): Promise<void>;
   choose(choices: Partial<ImportChoices>): void;
   checkAgain(): void;
+  cancel(): void;
   run(): void;
   forgetOutcome(): void;
 }
@@ -92,6 +93,11 @@ export function useImport(): RegisterImport {
     // Questions go by their row, and the rows mean something else once they are read otherwise.
     choose: (choices) => draft && start({ ...draft, answers: {}, ...choices }),
     checkAgain: () => draft && start(draft),
+    cancel() {
+      setDraft(undefined);
+      check.reset();
+      save.reset();
+    },
     run() {
       if (!draft || isSaving.current) return;
       isSaving.current = true;

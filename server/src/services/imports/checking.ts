@@ -2,13 +2,13 @@ import type { ImportChoices } from '@emw/core/records/registerFile';
 import { dayAt } from '@emw/core/utils/calendar';
 import { Semaphore } from 'es-toolkit';
 import { fork } from 'node:child_process';
-import { rm, stat } from 'node:fs/promises';
+import { readFile, rm, stat } from 'node:fs/promises';
 import type { Actor } from '../../base/actor';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, refusedAt } from '../../errors';
 import { IMPORT_CHECKER } from '../../paths';
 import { checkFile, type CheckJob, type CheckResult } from './checkFile';
-import { isWorkbook } from './file/workbook';
+import { checkUnpackedSize, isWorkbook } from './file/workbook';
 import { writeJsonLines } from './jsonLines';
 import { knownPiecesOf } from './loading';
 
@@ -61,14 +61,15 @@ export async function checkUpload(
   { workspaceId, workspace }: Actor,
   upload: { path: string; choices: ImportChoices; stepsPath?: string },
 ): Promise<CheckResult> {
+  const isPacked = await isWorkbook(upload.path);
+  if (isPacked) await checkUnpackedSize(await readFile(upload.path));
   const today = dayAt(now().toISOString(), workspace.timeZone);
   const job = { ...upload, today, knownPath: files.scratchPath() };
   try {
     await writeJsonLines(job.knownPath, knownPiecesOf(db, workspaceId));
     const bytes = (await stat(job.path)).size + (await stat(job.knownPath)).size;
     // A small workbook can still hold a cell so far out that its sheet fills any memory.
-    if (bytes <= BYTES_CHECKED_IN_PLACE && !(await isWorkbook(job.path)))
-      return await checkFile(job);
+    if (bytes <= BYTES_CHECKED_IN_PLACE && !isPacked) return await checkFile(job);
     await checkers.acquire();
     return await checkApart(job).finally(() => checkers.release());
   } finally {

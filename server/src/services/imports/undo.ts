@@ -64,6 +64,8 @@ async function undoSteps(
       (dryRun
         ? (await planUndoing(new RowCache(db, run.workspaceId), changes, state)).result
         : await undoStep(dependencies, run, { number, percent, changes }, state));
+    // What is saved needs no remembering.
+    if (!dryRun) state.leaving.clear();
     mergeWith(total, result ?? {}, (sum: unknown, more: unknown) => {
       if (Array.isArray(sum)) return sum.concat(more).slice(0, LISTED_KEPT);
       return typeof sum === 'number' ? sum + Number(more) : undefined;

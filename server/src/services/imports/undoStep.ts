@@ -19,7 +19,7 @@ export interface StepUndoing {
 }
 
 export interface UndoState {
-  /** The records that this undo removes or moves back, as far as it has come. */
+  /** The records that this undo removes or moves back, where that is not saved yet. */
   leaving: Set<string>;
   /** Why the write path would not take a record back, by its id. */
   refused: Map<string, string>;

@@ -83,7 +83,8 @@ async function csvTable(bytes: Buffer, encoding?: string): Promise<Table> {
 function worksheetRowsOf(worksheet: Worksheet, most: number): SheetRow[] {
   const rows: SheetRow[] = [];
   for (const [at, row] of worksheet.rows.entries()) {
-    const cells = row.map((cell) => tidy(unguarded(cellTextOf(cell))));
+    const filled = row.slice(0, row.findLastIndex((cell) => cell !== null) + 1);
+    const cells = filled.map((cell) => tidy(unguarded(cellTextOf(cell))));
     if (cells.some(Boolean) && rows.push({ number: at + 1, cells }) === most) break;
   }
   return rows;

@@ -32,7 +32,7 @@ export const cellTextOf = (cell: unknown): string =>
     : String(cell ?? '');
 
 /** The reader unpacks everything at once, so the size is checked first: as declared, then as it is. */
-async function checkUnpackedSize(bytes: Buffer): Promise<void> {
+export async function checkUnpackedSize(bytes: Buffer): Promise<void> {
   const refusal = tooLarge('Unpacked, a workbook', LIMITS.workbookBytes);
   const archive = new ZipReader(new Uint8ArrayReader(bytes), { useWebWorkers: false });
   let unpacked = 0;
@@ -50,9 +50,8 @@ async function checkUnpackedSize(bytes: Buffer): Promise<void> {
   }
 }
 
-/** The sheets that are not empty. */
+/** The sheets that are not empty, of a workbook that has passed `checkUnpackedSize`. */
 export async function readWorkbook(bytes: Buffer): Promise<Worksheet[]> {
-  await checkUnpackedSize(bytes);
   const sheets = await readSheets(new Uint8Array(bytes).buffer, { parseNumber }).catch(() => {
     throw invalid({ file: DAMAGED });
   });

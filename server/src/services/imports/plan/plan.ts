@@ -1,5 +1,6 @@
 import { unitNameOf } from '@emw/core/records/names';
-import type { Values } from '@emw/core/records/registry';
+import { fieldLabelOf, type Values } from '@emw/core/records/registry';
+import { newValueErrorsOf } from '@emw/core/rules/newValues';
 import { quoted } from '../file/cells';
 import type { FileRow } from '../file/rows';
 import type { FormerValues, Register, Unit } from '../register';
@@ -152,6 +153,14 @@ export function planImport(rows: FileRow[], known: Known, findings: Findings): I
   for (const [at, listing] of listings.entries()) {
     const siteId = siteIds.get(placed[at] as Place);
     if (siteId) planUnit(planning, listing, siteId, units.get(listing) ?? undefined);
+  }
+  for (const { row, type, values } of planning.edits.flat()) {
+    for (const [field, message] of Object.entries(newValueErrorsOf(type, values))) {
+      findings.refuse(
+        row,
+        `${fieldLabelOf(type, field)} ${quoted(String(values[field]))} cannot be saved. ${message}`,
+      );
+    }
   }
   return { edits, summary };
 }
