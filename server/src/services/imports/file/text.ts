@@ -4,7 +4,7 @@ import { uniqBy } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
 import { chardet } from 'jschardet';
-import { isAscii } from 'node:buffer';
+import { isUtf8 } from 'node:buffer';
 import { invalid } from '../../../errors';
 
 const WESTERN = 'windows-1252';
@@ -86,11 +86,13 @@ async function notText(bytes: Buffer): Promise<Error> {
 
 /** Only Unicode says what it is. No detector tells code pages apart by a few names. */
 export async function readText(bytes: Buffer, chosen?: string): Promise<FileText> {
-  const family = detect(bytes, [...UNICODE, WESTERN]);
+  // The detector's tables take 50 MB, and UTF-8 needs none. UTF-16 is told by its zero bytes.
+  const family =
+    isUtf8(bytes) && !bytes.includes(0) ? 'utf-8' : detect(bytes, [...UNICODE, WESTERN]);
   const encoding = chosen ?? family;
   const text = encoding && iconv.decode(bytes, encoding);
   if (text === undefined || text.includes('\0')) throw await notText(bytes);
-  if (family !== WESTERN || isAscii(bytes)) return { text, readings: [], isUnsettled: false };
+  if (family !== WESTERN) return { text, readings: [], isUnsettled: false };
 
   if (chosen && text.includes(UNDECODABLE)) {
     throw invalid({ encoding: `This file's encoding is not ${chosen}. Choose another.` });
