@@ -69,11 +69,13 @@ test('the owner reads indicators and exports an invoicing package, an evidence p
   await page.getByRole('checkbox', { name: 'Purchase invoice' }).click();
   await page.getByRole('checkbox', { name: /version 1/ }).click();
   await page.getByLabel(/^Note for the cover/).fill('Claim 4711');
-  await page.reload();
   const pack = filesInZip(await downloadedBy(page, 'Export 2 files as ZIP'));
   expect(Object.keys(pack)).toHaveLength(4);
   expect(await textInPdf(pack['Cover.pdf'])).toMatch(new RegExp(`Claim 4711.*${manual.fileKey}`));
   await expect(page.getByRole('button', { name: 'Export Evidence pack 1' })).toBeVisible();
+  await page.reload();
+  await downloadedBy(page, 'Export 2 files as ZIP');
+  expect((await firm.office.get('/evidence-packs')).items).toHaveLength(1);
 
   await openUnderMore(page, 'Settings');
   const everything = filesInZip(await downloadedBy(page, 'Export the workspace'));
