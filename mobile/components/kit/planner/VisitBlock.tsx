@@ -58,6 +58,7 @@ export const VisitBlock = memo(function VisitBlock({
     : LINES_WHEN_GROWING;
   const reasons = clashReasonsOf(clashes);
   const trouble = lines < LINES_FOR_A_REASON && clashes[0] ? CLASH_NAMES[clashes[0].kind] : reasons;
+  const titleLines = lines > (trouble ? LINES_FOR_A_REASON + 1 : 2) ? 2 : 1;
   const state = VISIT_BADGES[status].label;
   const helping = memberId !== visit.technicianId && 'Helping';
   const continued = dayOf(startAt) !== day && 'Continued';
@@ -82,15 +83,16 @@ export const VisitBlock = memo(function VisitBlock({
         </Text>
       ) : (
         <>
-          <Text
-            variant="caption"
-            numberOfLines={lines > (trouble ? LINES_FOR_A_REASON : 2) ? 2 : 1}
-            style={styles.besideGrip}
-          >
+          <Text variant="caption" numberOfLines={titleLines} style={styles.besideGrip}>
             {time} {title}
           </Text>
           {trouble ? (
-            <Text variant="caption" tone="danger" numberOfLines={lines - 1} style={styles.line}>
+            <Text
+              variant="caption"
+              tone="danger"
+              numberOfLines={lines - titleLines}
+              style={styles.line}
+            >
               {trouble}
             </Text>
           ) : null}
