@@ -1,12 +1,12 @@
 /** What people understand from the words on a control or a screen. */
 export const SAYS = {
-  save: /^(Save\b|Add another|Create job|Generate PDF|Try again|Cancel visit$|Keep (?!editing|correcting|signing|only))/,
+  save: /^(Save\b|Add another|Create job|Send email|Generate PDF|Try again|Cancel visit$|Keep (?!editing|correcting|signing|only))/,
   keep: /^(Keep|Save)\b/,
-  erase: /^(Not measured|Clear answer|Reinstate visit)$/,
+  erase: /^(Not measured|Clear answer|Service it after all|Reinstate visit)$/,
   leave:
-    /^(Back|Close|Cancel|Later|Done|Dismiss|Sync now|Got it|Stay|Keep (editing|correcting|signing))$/,
+    /^(Back|Close|Cancel|Later|Done|Dismiss|Sync now|Got it|Do not send|Stay|Keep (editing|correcting|signing))$/,
   add: /^(Add|New|Plan|Start another|Edit)\b/,
-  finish: /^(Complete|Preview report|Go to signature|Correct|Start correction|Sign\b)/,
+  finish: /^(Complete|Preview report|Go to signature|Correct|Start correction|Email again|Sign\b)/,
   review: /to review|two places|Choose what stands|conflict|Changed while/,
   step: /^(Next step|Previous step|Go on to)|All steps$| of \d+ done$|^(The job|Wrap up) /,
   workTime: /Work (started|ended)/,

@@ -87,6 +87,7 @@ export function installSight() {
     const savesAsTyped = (box: HTMLElement) =>
       saveState?.closest('main, [role=main]')?.contains(box) ||
       box.ariaLabel === 'Caption' ||
+      (location.pathname.endsWith('/complete') && /^(What .*\?|Note)$/.test(box.ariaLabel ?? '')) ||
       /saved as you type/i.test(textOf(box.closest<HTMLElement>('[role=dialog]')));
     return {
       path: location.pathname + location.search,
@@ -106,7 +107,9 @@ export function installSight() {
 
   function noteTap({ target }: Event) {
     const element = (target as Element).closest<HTMLInputElement>(CONTROLS);
-    const group = element?.closest<HTMLElement>('[role=group], [role=dialog], [role=alertdialog]');
+    const group = element?.closest<HTMLElement>(
+      '[role=group], [role=status], [role=dialog], [role=alertdialog]',
+    );
     const typed = group ? shown('input, textarea', group).map(({ value }) => value) : [];
     const control = element && isUsable(element) ? controlOf(element) : null;
     const around = [textOf(group), ...typed].join(' ');

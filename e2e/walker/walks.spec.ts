@@ -18,10 +18,8 @@ for (const seed of range(first, end)) {
   test(`walk ${seed} loses nothing that a screen called saved`, async ({ firm, browsers }) => {
     const chance = new Chance(seed);
     const oracle = new Oracle();
-    const [places, colleague] = await Promise.all([
-      furnish(firm),
-      firm.addMember('technician', 'Theo Marsh'),
-    ]);
+    const colleague = await firm.addMember('technician', 'Theo Marsh');
+    const places = await furnish(firm, colleague.id);
     const [where, errand] = ERRANDS[seed % ERRANDS.length];
     const field = places[where];
     const starts = [field, field, chance.pick([field, places.request])!];

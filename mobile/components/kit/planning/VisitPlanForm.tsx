@@ -4,7 +4,7 @@ import { slotFrom } from '@emw/core/utils/calendar';
 import { USUAL_VISIT_MINUTES } from '@emw/core/rules/scheduling';
 import { FormUnits } from '@/components/kit/equipment/FormUnits';
 import { FormDateTime } from '@/components/kit/form/FormDate';
-import { RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
+import { OfficeOnlyScreen, RecordFormScreen } from '@/components/kit/records/RecordFormScreen';
 import { useRecordForm } from '@/components/kit/records/useRecordForm';
 import { goBack } from '@/components/ui/Screen';
 import type { Labelled } from '@/lib/api/records';
@@ -48,13 +48,16 @@ export function VisitPlanForm({ request, visit }: VisitPlanFormProps): ReactElem
   const { form } = editor;
   const clashes = useFormClashes(form, siteId, visit?.id);
 
+  // On a visit that the office planned, a technician changes units on site, where the form knows which.
+  if (!editor.writable.includes('startAt'))
+    return <OfficeOnlyScreen title="Edit visit" back={requestPath} />;
   return (
     <RecordFormScreen
       editor={editor}
       title={visit ? 'Edit visit' : 'Plan visit'}
       subtitle={visit ? visit.labels.requestId : request.title}
       back={requestPath}
-      submitLabel={saveLabelOf(editor.writable.includes('endAt') ? clashes : [])}
+      submitLabel={saveLabelOf(clashes)}
       inputs={{
         technicianId: (
           <>

@@ -28,7 +28,8 @@ function PlannedVisit({ visit, isClosed }: PlannedVisitProps): ReactElement {
   const slot = visitTimeOf(visit);
   const wide = useIsWide();
   const [cancelling, setCancelling] = useState(false);
-  const cancels = useWritableFields('visit', visit).includes('cancelReason');
+  const writable = useWritableFields('visit', visit);
+  const cancels = writable.includes('cancelReason');
   const isStillToDo = cancelReason === null && !isFinished(visit);
   const reinstates = cancels && cancelReason !== null && (isFinished(visit) || !isClosed);
   return (
@@ -48,7 +49,7 @@ function PlannedVisit({ visit, isClosed }: PlannedVisitProps): ReactElement {
           <WriteButton label="Cancel visit" variant="ghost" onPress={() => setCancelling(true)} />
         )}
         {reinstates && <ReinstateButton visit={visit} />}
-        {isStillToDo && (
+        {isStillToDo && writable.includes('startAt') && (
           <EditButton type="visit" record={visit} label="Edit visit" variant="ghost" />
         )}
         <Button
