@@ -84,11 +84,11 @@ test('a workbook of 900 units becomes labels and due maintenance in a few clicks
   const button = buttonOn(page);
   const patiently = { timeout: 60_000 };
   await signIn(page, firm.office);
-  await page.getByRole('link', { name: 'More', exact: true }).click();
-  await page.getByRole('link', { name: 'Import and export' }).click();
+  await page.getByRole('link', { name: 'Customers', exact: true }).click();
+  await page.getByRole('link', { name: 'Import a spreadsheet' }).click();
   await chooseFile(page, 'Register.xlsx', workbookOf({ Units: firmRows(900) }));
   await button('Import 900 units').click(patiently);
-  await expect(page.getByText(/\d+% done/)).toBeVisible(patiently);
+  await expect(page.getByRole('progressbar')).toBeVisible(patiently);
   await expect(page.getByText('The file is imported')).toBeVisible(patiently);
   await expect(
     page.getByText('200 new sites · 900 new contracts · 900 new plans').first(),

@@ -165,6 +165,22 @@ test('an import that fails part of the way leaves nothing in the lists, and can 
   expect(await load(LARGE)).toMatchObject({ created: 360, newSites: 80, newPlans: 360 });
 });
 
+test('a record that someone changes during an import is not overwritten, and the import is taken back', async () => {
+  const { load, all, owner } = await newFirm();
+  await load('Customer,Site,Name\nAcme,Store,Freezer');
+  atStep(1, ({ tx }) =>
+    tx.execute(
+      `update equipment set serial = '222' where workspace_id = '${owner.workspaceId}' and name = 'Freezer'`,
+    ),
+  );
+  const ovens = Array.from({ length: 300 }, (_, n) => `Acme,Store,Oven ${n},`).join('\n');
+  expect(await load(`Customer,Site,Name,Serial\n${ovens}\nAcme,Store,Freezer,111`)).toMatchObject({
+    imported: false,
+    problems: [{ row: 302, message: expect.stringContaining('during the import') }],
+  });
+  expect(await all('equipment')).toMatchObject([{ name: 'Freezer', serial: '222' }]);
+});
+
 test('an import whose server stopped is taken back', async () => {
   const { load, lists, all } = await newFirm();
   const { importId } = await load(FIRST);

@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
+import { canCreate } from '@emw/core/records/permissions';
 import { RecordListScreen, useListSearch } from '@/components/kit/records/RecordListScreen';
 import { RecordSummary } from '@/components/kit/records/RecordSummary';
 import type { Listing } from '@/components/kit/records/RemoteRecords';
 import { AddButton } from '@/components/kit/records/WriteButtons';
+import { Button } from '@/components/ui/Button';
 import { BuildingIcon } from '@/constants/icons';
 import { useRecords, type Labelled } from '@/lib/api/records';
+import { useRole } from '@/stores/session';
 
 export const customerListing: Listing<Labelled<'customer'>> = {
   icon: BuildingIcon,
@@ -20,6 +23,7 @@ export const customerListing: Listing<Labelled<'customer'>> = {
 };
 
 export function CustomerList(): ReactElement {
+  const canImport = canCreate(useRole(), 'customer');
   const search = useListSearch();
   return (
     <RecordListScreen
@@ -32,7 +36,14 @@ export function CustomerList(): ReactElement {
         title: 'No customers yet',
         message: 'Every job starts with a customer. Their sites and units come next.',
       }}
-      add={(variant) => <AddButton type="customer" label="Add customer" variant={variant} />}
+      add={(variant) => (
+        <>
+          <AddButton type="customer" label="Add customer" variant={variant} />
+          {variant === 'primary' && canImport && (
+            <Button label="Import a spreadsheet" variant="secondary" href="/import" />
+          )}
+        </>
+      )}
     />
   );
 }

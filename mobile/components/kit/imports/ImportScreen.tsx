@@ -21,13 +21,8 @@ import { ColumnChoices } from './ColumnChoices';
 import { FileChoices } from './FileChoices';
 import { faultsIn, ImportPreview } from './ImportPreview';
 import { summaryOf } from './importWords';
-import {
-  ImportLabels,
-  ImportProgress,
-  isUnfinished,
-  PastImports,
-  usePastImports,
-} from './PastImports';
+import { ImportProgress, isUnfinished, usePastImports } from './ImportProgress';
+import { ImportLabels, PastImports } from './PastImports';
 import { useImport } from './useImport';
 
 const EXPORT = {
@@ -101,7 +96,7 @@ export function ImportScreen(): ReactElement {
         <Card gap="md">
           <Text>
             {shown
-              ? joined([summaryOf(shown), 'Nothing is saved until you import.'], '. ')
+              ? joined([summaryOf(shown), !importing && 'Nothing is saved until you import.'], '. ')
               : 'Choose an Excel workbook (.xlsx) or a CSV file with a row for each unit. It can bring customers, sites, contacts, warranties, contracts and maintenance plans. You see what would change before anything is saved, and can undo it afterwards.'}
           </Text>
           <Row wrap>
