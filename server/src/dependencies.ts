@@ -37,6 +37,6 @@ export interface Dependencies {
   email: EmailSender;
   files: FileStore;
   topics: Topics;
-  backups?: { status(): Promise<BackupStatus> };
+  backups?: { status(now: Date): Promise<BackupStatus> };
   log(line: string): void;
 }

@@ -7,9 +7,9 @@ export class FolderInUse extends OperatorError {}
 
 // The package is held at 1.4.5: 1.6 crashes Node 20 as it loads.
 /** Returns the way to unlock. The system holds the lock, so it also ends with a killed process. */
-export function lockFolder(folder: string): () => void {
+export function lockFolder(folder: string, name = 'lock'): () => void {
   mkdirSync(folder, { recursive: true, mode: 0o700 });
-  const descriptor = openSync(join(folder, 'lock'), 'a');
+  const descriptor = openSync(join(folder, name), 'a');
   if (tryLock(descriptor)) return () => closeSync(descriptor);
   closeSync(descriptor);
   throw new FolderInUse(

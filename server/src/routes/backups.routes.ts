@@ -8,6 +8,6 @@ export const backupRoutes = [
     method: 'get',
     path: '/backups',
     access: ['owner'],
-    handle: ({ dependencies }) => dependencies.backups?.status() ?? NONE,
+    handle: ({ dependencies }) => dependencies.backups?.status(dependencies.now()) ?? NONE,
   }),
 ];

@@ -64,7 +64,7 @@ test.runIf(canMount || process.env.CI)(
     const { get } = server.client(owner.token);
     await vi.waitUntil(async () => (await get('/notifications')).unread > 0, 60_000);
     expect(await get('/backups')).toEqual({ takenAt: null, failure: 'no_room' });
-    expect(readdirSync(`/proc/${server.pid}/root${BACKUP_DIR}`)).toEqual(['lock']);
+    expect(readdirSync(`/proc/${server.pid}/root${BACKUP_DIR}`)).toEqual(['backups.lock']);
   },
   PATIENCE,
 );

@@ -15,6 +15,8 @@ const EVERY_MS = 5 * 60_000;
 const RETRY_AFTER_MS = 60 * 60_000;
 /** A backup that is being written or removed. */
 const UNFINISHED = 'daily-unfinished';
+/** Not the embedded database's, which is held for good and may be in the same folder. */
+const LOCK = 'backups.lock';
 
 const causeOf = (error: unknown): NonNullable<BackupStatus['failure']> =>
   (error as NodeJS.ErrnoException).code === 'ENOSPC' ? 'no_room' : 'other';
@@ -27,8 +29,9 @@ export class DailyBackups {
 
   constructor(private readonly folder: string) {}
 
-  async status(): Promise<BackupStatus> {
-    const last = (await dailyBackupsIn(this.folder).catch(() => [])).at(-1);
+  async status(now: Date): Promise<BackupStatus> {
+    const taken = await dailyBackupsIn(this.folder, DateTime.fromJSDate(now)).catch(() => []);
+    const last = taken.at(-1);
     // Another server may have succeeded since.
     const failure = this.failure && !(last && last > this.failure.at) ? this.failure.cause : null;
     return { takenAt: last?.toJSDate().toISOString() ?? null, failure };
@@ -69,9 +72,9 @@ export class DailyBackups {
     // An empty database may be a lost one, whose backups must not be rotated away.
     const [anyFirm] = await db.select({ id: workspaces.id }).from(workspaces).limit(1);
     if (!anyFirm) return;
-    const unlock = lockFolder(this.folder);
+    const unlock = lockFolder(this.folder, LOCK);
     try {
-      const taken = await dailyBackupsIn(this.folder);
+      const taken = await dailyBackupsIn(this.folder, now);
       if (!isBackupDue(taken, now)) return;
       const pathOf = (at: DateTime): string => join(this.folder, nameOf(at));
       const unfinished = join(this.folder, UNFINISHED);

@@ -11,18 +11,20 @@ const QUIET_HOUR = 3;
 
 export const nameOf = (takenAt: DateTime): string => takenAt.toUTC().toFormat(NAME);
 
-/** When each was taken, oldest first. Anything else in the folder is not ours to touch. */
-export async function dailyBackupsIn(folder: string): Promise<DateTime[]> {
+/**
+ * When each was taken, oldest first. Anything else in the folder is not ours to touch, and one that a
+ * wrong clock dated in the future must not pass for the latest.
+ */
+export async function dailyBackupsIn(folder: string, now: DateTime): Promise<DateTime[]> {
   return (await readdir(folder))
     .sort()
     .map((name) => DateTime.fromFormat(name, NAME, { zone: 'utc' }).toLocal())
-    .filter(({ isValid }) => isValid);
+    .filter((at) => at.isValid && at <= now);
 }
 
-/** One dated in the future, by a clock that was wrong, must not stop all others. */
 export function isBackupDue(taken: DateTime[], now: DateTime): boolean {
   const lastQuietHour = now.minus({ hours: QUIET_HOUR }).startOf('day').set({ hour: QUIET_HOUR });
-  return !taken.some((at) => at >= lastQuietHour && at <= now);
+  return !taken.some((at) => at >= lastQuietHour);
 }
 
 /** All but the latest seven and, before those, the first of each of four weeks. */
