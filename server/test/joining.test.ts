@@ -156,3 +156,29 @@ test('with SIGNUP=invited the first owner starts, and everyone else needs an inv
   expect((await early.get('/my-invitations')).canCreateWorkspace).toBe(false);
   expect((await owner.get('/members')).items).toHaveLength(3);
 });
+
+test('with SIGNUP=invited, giving the workspace up does not open the server to strangers', async ({
+  onTestFinished,
+}) => {
+  const closed = await startServer({ config: { signup: 'invited' } });
+  onTestFinished(closed.close);
+  const owner = await verifiedAccount(closed);
+  const { id } = await owner.post('/workspaces', SETTINGS);
+  const { token } = await owner.post('/account/leave', { workspaceId: id, giveUp: true });
+
+  await expect(verifiedAccount(closed)).rejects.toThrow('invitation_required');
+  expect(await outcomeOf(closed.client(token), 'POST', '/workspaces', SETTINGS)).toBe('ok');
+});
+
+test("whoever takes over a member's former address is a member of their own", async () => {
+  const firm = await server.createFirm();
+  const { technician } = firm;
+  const email = newEmail();
+  await technician.post('/account/email', { email, currentPassword: PASSWORD });
+  await technician.post('/account/email/verify', { email, code: server.codeFor(email) });
+
+  await invite(firm, technician);
+  const successor = await verifiedAccount(server, 'Sam', technician.email);
+  expect((await successor.get('/me')).member.id).not.toBe(technician.id);
+  expect((await technician.get('/me')).member).toMatchObject({ id: technician.id, email });
+});

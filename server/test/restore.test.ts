@@ -1,4 +1,5 @@
 import { sql } from 'drizzle-orm';
+import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { afterEach, expect, test, vi } from 'vitest';
 import { deliverDueEmails } from '../src/base/outbox/courier';
@@ -68,11 +69,12 @@ async function linkToReport({ office, workspace }, device, visitId) {
 
 /** One of each thing that takes a number. The package is exported. */
 async function issueNumbers(office, job, { document, visit }) {
-  const items = [{ type: 'document', id: document.id }];
+  // The same choice under the same note would give the earlier pack.
+  const choice = { items: [{ type: 'document', id: document.id }], note: randomUUID() };
   const made = [
     await office.post('/requests', { siteId: job.site.id, title: 'Noisy fan' }),
     await draftProposal(office, job),
-    await office.post('/evidence-packs', { equipmentId: job.units[0].id, items }),
+    await office.post('/evidence-packs', { equipmentId: job.units[0].id, ...choice }),
     await office.post('/invoice-packages', { ...PERIOD, items: [{ type: 'visit', id: visit.id }] }),
   ];
   await office.post(`/invoice-packages/${made[3].id}/review`);
@@ -218,6 +220,39 @@ test('a restore revives no access and issues no number again', { timeout: PATIEN
   vi.useFakeTimers({ toFake: ['Date'], now: Date.now() + MINUTE, shouldAdvanceTime: true });
   const again = await withNewPassword((await serveBackup(backup)).server, owner.email);
   expectBeyond(await issueNumbers(again, job, { document, visit: invoicedAfter }), firstNumbers);
+});
+
+test('someone who joined after the backup is invited again, and their device gives its work back', async () => {
+  const firm = await original.createFirm();
+  const { visit } = await planJob(firm);
+  const backup = await backUp(original);
+  const newcomer = await firm.addMember('technician');
+  const device = await openTestDevice(newcomer, [visit.id]);
+  await device.note(visit.id, 'On my first day');
+  expect(await device.sync()).toBeNull();
+
+  const { server } = await serveBackup(backup);
+  const owner = await withNewPassword(server, firm.owner.email);
+  await owner.post('/invitations', { email: newcomer.email, role: 'technician' });
+  device.member = await verifiedAccount(server, newcomer.name, newcomer.email);
+  // The app lets a device's work travel only as the member who did it.
+  expect((await device.member.get('/me')).member.id).toBe(newcomer.id);
+  expect(await device.sync()).toBeNull();
+  expect((await owner.get('/findings')).items).toMatchObject([{ text: 'On my first day' }]);
+});
+
+test('with SIGNUP=invited, an invitation from the backup admits nobody until it is confirmed', async ({
+  onTestFinished,
+}) => {
+  const server = await startServer({ config: { signup: 'invited' } });
+  onTestFinished(server.close);
+  const { owner } = await server.createFirm();
+  const { id, email } = await owner.post('/invitations', { email: newEmail(), role: 'office' });
+  await parseAdminCommand(['after-restore', instantIn(-DAY)])(server.dependencies);
+  await expect(verifiedAccount(server, 'Ivy', email)).rejects.toThrow('invitation_required');
+
+  await (await withNewPassword(server, owner.email)).post('/restore/confirm', { items: [{ id }] });
+  expect(await outcomeOf(await verifiedAccount(server, 'Ivy', email))).toBe('ok');
 });
 
 test('the operator shuts out an owner who has since left', async ({ onTestFinished }) => {

@@ -1,6 +1,6 @@
 import type { Role } from '@emw/core/records/define';
 import type { SubscriptionStatus } from '@emw/core/records/stored';
-import { isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { check, pgTable, primaryKey, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { users } from './accounts';
 import { instant, recordColumns } from './columns';
@@ -50,6 +50,8 @@ export const members = pgTable(
     uniqueIndex('members_one_workspace_at_a_time').on(table.userId).where(isNull(table.removedAt)),
   ],
 );
+
+export const isCurrentOwner = and(eq(members.role, 'owner'), isNull(members.removedAt));
 
 export const invitations = pgTable(
   'invitations',

@@ -2,7 +2,7 @@ import { and, eq, isNull, ne } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import type { Db } from '../../database/db';
 import { OperatorError } from '../../errors';
-import { members, workspaces } from '../../models/workspaces';
+import { isCurrentOwner, members, workspaces } from '../../models/workspaces';
 import { distrustBackup, holdForOwners } from '../../services/restore/aftermath';
 import { needsReview } from '../../services/restore/review';
 import { markConfirmed } from '../../services/restore/unconfirmed';
@@ -30,7 +30,7 @@ export async function afterRestore(tx: Db, takenAt: string): Promise<string> {
     .select({ id, name, subscriptionStatus, email: members.email })
     .from(members)
     .innerJoin(workspaces, eq(id, members.workspaceId))
-    .where(and(eq(members.role, 'owner'), isNull(members.removedAt)))
+    .where(isCurrentOwner)
     .orderBy(name, members.email);
   const lines = Object.values(groupBy(owners, (owner) => owner.id)).map((ofOne) => {
     const firm = `${ofOne[0]!.name} (${ofOne[0]!.subscriptionStatus})`;

@@ -2,6 +2,7 @@ import type { Account } from '@emw/core/records/accounts';
 import type { Role } from '@emw/core/records/define';
 import { and, eq, sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
+import { v5 } from 'uuid';
 import type { Db } from '../../database/db';
 import { ApiError } from '../../errors';
 import { users } from '../../models/accounts';
@@ -26,6 +27,16 @@ export async function latestMembershipOf(tx: Db, userId: string): Promise<Member
   return latest;
 }
 
+/**
+ * It follows from the address, so that someone whom a restore forgot is the same member when they
+ * join again, and their devices can give their work back. An address's next holder gets another.
+ */
+async function newMemberId(tx: Db, workspaceId: string, email: string): Promise<string> {
+  const id = v5(email, workspaceId);
+  const isTaken = and(eq(members.workspaceId, workspaceId), eq(members.id, id));
+  return (await tx.$count(members, isTaken)) > 0 ? randomUUID() : id;
+}
+
 /** Someone who comes back is the same member, with their earlier work. `asking` is their session. */
 export async function addMember(
   tx: Db,
@@ -41,9 +52,10 @@ export async function addMember(
   // A device that still holds the former firm's work must not send it to this one.
   if (former && former.workspaceId !== workspaceId) await endSessionsWith(tx, former, asking);
 
+  const id = await newMemberId(tx, workspaceId, email);
   const [member] = await tx
     .insert(members)
-    .values({ workspaceId, id: randomUUID(), userId, name, email, role })
+    .values({ workspaceId, id, userId, name, email, role })
     .onConflictDoUpdate({
       target: [members.userId, members.workspaceId],
       set: { name, email, role, removedAt: null },

@@ -1,17 +1,17 @@
-// With SIGNUP=invited a server holds one firm. Until it has one, anybody may start it.
-import { and, eq, isNull, sql } from 'drizzle-orm';
+// With SIGNUP=invited a server holds one firm. Until it has had one, anybody may start it.
+import { isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../database/db';
 import type { AppSettings } from '../../dependencies';
 import { ApiError, refusedAt } from '../../errors';
-import { invitations, members } from '../../models/workspaces';
+import { members, workspaces } from '../../models/workspaces';
+import { invitationsTo } from '../team/receivedInvitations';
 
 export const canCreateWorkspace = async (db: Db, { signup }: AppSettings): Promise<boolean> =>
   signup === 'open' || (await db.$count(members, isNull(members.removedAt))) === 0;
 
 export async function requireMaySignUp(db: Db, config: AppSettings, email: string): Promise<void> {
-  if (await canCreateWorkspace(db, config)) return;
-  const isInvited = and(eq(invitations.email, email), isNull(invitations.declinedAt));
-  if (await db.$count(invitations, isInvited)) return;
+  if (config.signup === 'open' || (await db.$count(workspaces)) === 0) return;
+  if ((await invitationsTo(db, email)).length > 0) return;
   const message = 'This server takes invited people only. Ask an owner to invite this address.';
   throw refusedAt('email', 403, 'invitation_required', message);
 }

@@ -2,12 +2,12 @@ import type { Account, WorkspaceSetupForm } from '@emw/core/records/accounts';
 import type { SubscriptionStatus } from '@emw/core/records/stored';
 import { newValueErrorsOf } from '@emw/core/rules/newValues';
 import { trialDaysLeft, trialEndFrom } from '@emw/core/rules/trial';
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import type { Db } from '../../database/db';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, invalid } from '../../errors';
-import { members, workspaces } from '../../models/workspaces';
+import { isCurrentOwner, members, workspaces } from '../../models/workspaces';
 import { addMember } from './membership';
 import type { Session } from './sessions';
 import { requireMayCreateWorkspace } from './signupPolicy';
@@ -68,7 +68,7 @@ export async function workspaceOwnedBy(
     .select({ workspace: workspaces })
     .from(members)
     .innerJoin(workspaces, eq(workspaces.id, members.workspaceId))
-    .where(and(eq(members.email, email), eq(members.role, 'owner'), isNull(members.removedAt)));
+    .where(and(eq(members.email, email), isCurrentOwner));
   if (!found) throw new ApiError(404, 'not_found', `No workspace has ${email} as an owner.`);
   return found.workspace;
 }

@@ -1,9 +1,8 @@
 import { BACKUP_FAILURES } from '@emw/core/business/backups';
-import { and, eq, isNull } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { withWriteLock } from '../../base/write/context';
 import type { Dependencies } from '../../dependencies';
-import { members } from '../../models/workspaces';
+import { isCurrentOwner, members } from '../../models/workspaces';
 import { notify } from '../notifications/notify';
 
 export async function tellOwnersOfFailedBackup(
@@ -13,7 +12,7 @@ export async function tellOwnersOfFailedBackup(
   const owners = await dependencies.db
     .select({ id: members.id, workspaceId: members.workspaceId })
     .from(members)
-    .where(and(eq(members.role, 'owner'), isNull(members.removedAt)));
+    .where(isCurrentOwner);
   const message = BACKUP_FAILURES[cause];
   for (const [workspaceId, own] of Object.entries(groupBy(owners, (one) => one.workspaceId))) {
     const to = own.map(({ id }) => id);

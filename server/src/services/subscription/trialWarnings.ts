@@ -1,11 +1,11 @@
 import { clockOf } from '@emw/core/report/wording';
 import { TRIAL_WARNING_DAYS } from '@emw/core/rules/trial';
 import { daysOn } from '@emw/core/utils/calendar';
-import { and, between, eq, isNull } from 'drizzle-orm';
+import { and, between, eq } from 'drizzle-orm';
 import { deliveryOf, queueEmail } from '../../base/outbox/queue';
 import { withWriteLock } from '../../base/write/context';
 import type { Dependencies } from '../../dependencies';
-import { members, workspaces } from '../../models/workspaces';
+import { isCurrentOwner, members, workspaces } from '../../models/workspaces';
 import { repeat } from '../../repeat';
 
 const EVERY_MS = 3_600_000;
@@ -21,8 +21,7 @@ export async function warnOfEndingTrials(dependencies: Dependencies): Promise<vo
       and(
         eq(workspaces.subscriptionStatus, 'trial'),
         between(workspaces.trialEndsAt, now().toISOString(), daysOn(now(), TRIAL_WARNING_DAYS)),
-        eq(members.role, 'owner'),
-        isNull(members.removedAt),
+        isCurrentOwner,
       ),
     );
   for (const { firm, memberId, to } of owners) {

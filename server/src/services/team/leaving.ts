@@ -35,6 +35,8 @@ export async function depart(
   if (member?.workspaceId !== workspaceId) throw notFound('workspace');
   await lockTeam(tx, workspaceId);
   await updateMember(tx, workspaceId, member.id, { removedAt: now.toISOString() });
+  // Before the count: deleting an invitation waits for whoever is accepting it.
+  if (giveUp) await closeWorkspace(tx, workspaceId, now.toISOString());
 
   if ((await tx.$count(members, currentMembersOf(workspaceId))) > 0) {
     if (!giveUp) return requireOwner(tx, workspaceId);
@@ -44,7 +46,6 @@ export async function depart(
     const message = 'You are the only member, so leaving gives the workspace up. Export it first.';
     throw new ApiError(409, 'only_member', message);
   }
-  await closeWorkspace(tx, workspaceId, now.toISOString());
 }
 
 /** Returns the session that replaces the caller's. */
