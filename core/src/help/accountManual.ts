@@ -17,7 +17,7 @@ export const ACCOUNT_MANUAL: Article[] = [
         title: 'Joining and leaving',
         paragraphs: [
           'An account belongs to one workspace at a time. An invitation shows in My account, or on the setup screen, where you choose “Accept” or “Decline”.',
-          'Sync all your devices, then choose “Leave this workspace”. The last owner first makes someone else an owner. If you are the only member, leaving closes the workspace, so you are offered its export first.',
+          'Sync all your devices, then choose “Leave this workspace”. The last owner first makes someone else an owner, or removes the others. If you are the only member, leaving closes the workspace, so you are offered its export first.',
         ],
       },
     ],
@@ -33,6 +33,8 @@ export const ACCOUNT_MANUAL: Article[] = [
           'Do not sign out: your device holds the work that the backup lacks.',
           'Choose “Sign in again”. You are asked to set a new password with a code from your email.',
           'Keep working while it says “Waiting for an owner”. Once you are confirmed, your device gives back its last seven days.',
+          'A visit that the office planned after the backup shows under “Needs attention”. Choose “Save a copy”, and give it to the office.',
+          'If you joined after the backup, ask for a new invitation to the same address. Take it up in another browser, then sign in on this device.',
         ],
       },
       {

@@ -14,7 +14,7 @@ import { postJson } from '@/lib/api/json';
 import { useRemoteList } from '@/lib/api/queries';
 import { formatCount } from '@/lib/format';
 import { device, useDevice } from '@/stores/device';
-import { moveOn, refreshQuietly, useSession } from '@/stores/session';
+import { moveOn, refreshQuietly, useSession, useWriteLock } from '@/stores/session';
 
 async function leave(departure: Departure, joining?: ReceivedInvitation): Promise<void> {
   const { token } = await (joining
@@ -66,7 +66,9 @@ export function LeaveWorkspaceSheet({
   const others = members.data?.filter(({ id, removed }) => !removed && id !== myId);
   const giveUp = others?.length === 0;
   const needsHeir = !giveUp && others?.every(({ role }) => role !== 'owner');
-  const obstacle = needsHeir ? 'Make someone else an owner first, under Team' : null;
+  // After the trial a role cannot be changed, but a member can still be removed.
+  const remedy = useWriteLock() ? 'Remove the other members' : 'Make someone else an owner';
+  const obstacle = needsHeir ? `${remedy} first, under Team` : null;
   const verb = giveUp ? 'Give up' : 'Leave';
   return (
     <Sheet

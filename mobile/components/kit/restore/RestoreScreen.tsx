@@ -44,11 +44,11 @@ function ThingsToCheck({ review }: { review: RestoreReview }): ReactElement {
         />
         <ListRow
           title="Field work"
-          subtitle="Each device gives back its last seven days once its member has a new password and is confirmed. Ask people not to sign out before then."
+          subtitle="Each device gives back its last seven days once its member has a new password and is confirmed. Ask people not to sign out before then. Work on a visit that you planned after the backup stays on its device: ask for “Save a copy” in the Sync center."
         />
         <ListRow
           title="Office work"
-          subtitle="Whatever was added, changed or removed after the backup has to be done again. That includes proposals, links and people who joined."
+          subtitle="Whatever was added, changed or removed after the backup has to be done again. That includes proposals and links. Invite people who joined since at the same address, so that their devices can give their work back."
         />
         <ListRow
           title="Numbers"
