@@ -59,8 +59,8 @@ export const MUTATIONS: Mutation[] = [
   {
     rule: "a resolver gets a new conflict when the server's value has moved again",
     file: base('write/merge'),
-    find: 'replacesNothing ?',
-    put: 'change.resolves || replacesNothing ?',
+    find: 'baseRev: replacesNothing ||',
+    put: 'baseRev: change.resolves || replacesNothing ||',
   },
   {
     rule: 'a value changed and changed back still reaches the device',
