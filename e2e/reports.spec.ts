@@ -61,6 +61,7 @@ test('acceptance checks 4 and 5, field cases 14 and 17: a report signed offline 
 
   await button(page, 'Generate PDF').click();
   await expect(shown(page, 'Sign in the box first.')).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Printed name' })).toBeInViewport();
   await sign(page);
   await page.screenshot({ path: test.info().outputPath('pad.png') });
   for (const viewport of [

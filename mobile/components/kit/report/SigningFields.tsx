@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 import { OUTCOME_NAMES } from '@emw/core/records/fieldWork';
 import { ACKNOWLEDGEMENT } from '@emw/core/report/wording';
 import { optionsOf } from '@/components/kit/form/options';
@@ -15,13 +15,15 @@ const OUTCOMES = optionsOf(OUTCOME_NAMES);
 
 interface SigningFieldsProps {
   form: SigningForm;
+  /** The name or the reason, whichever the outcome asks for. */
+  textField: Ref<TextInput>;
   asksOutcome: boolean;
   disabled: boolean;
   onDrawing(isDrawing: boolean): void;
 }
 
 export function SigningFields(props: SigningFieldsProps): ReactElement {
-  const { form, asksOutcome, disabled, onDrawing } = props;
+  const { form, textField, asksOutcome, disabled, onDrawing } = props;
   const { outcome, errors } = form;
   const [clearings, setClearings] = useState(0);
   const signs = outcome === 'signed';
@@ -44,6 +46,7 @@ export function SigningFields(props: SigningFieldsProps): ReactElement {
       )}
       {signs ? (
         <TextField
+          ref={textField}
           label="Printed name"
           autoCapitalize="words"
           value={form.signerName}
@@ -53,6 +56,7 @@ export function SigningFields(props: SigningFieldsProps): ReactElement {
         />
       ) : (
         <TextField
+          ref={textField}
           label="Reason"
           optional={outcome !== 'refused'}
           hint="It is printed on the report."

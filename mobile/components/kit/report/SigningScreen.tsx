@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type TextInput } from 'react-native';
 import type { ReportLayout } from '@emw/core/report/blocks';
 import type { Ending } from '@emw/core/sync/device/report/edits';
 import type { Edit } from '@emw/core/sync/device/types';
@@ -41,11 +41,14 @@ export function SigningScreen(props: SigningScreenProps): ReactElement {
   const [awaitsStorage, setAwaitsStorage] = useState(false);
   const email = useEmailOffer(visitId, awaitsStorage);
   const scroller = useRef<ScrollView>(null);
+  const textField = useRef<TextInput>(null);
   const bodyStyle = useBodyStyle('form');
   useLeaveQuestion(form.hasInput && !busy && !awaitsStorage);
 
   async function store(): Promise<void> {
-    if (!form.check() && !awaitsStorage) return scroller.current?.scrollToEnd();
+    const missing = !awaitsStorage && form.check();
+    if (missing)
+      return missing === 'ink' ? scroller.current?.scrollToEnd() : textField.current?.focus();
     setBusy(true);
     let edits: Edit[] = [];
     try {
@@ -116,6 +119,7 @@ export function SigningScreen(props: SigningScreenProps): ReactElement {
         )}
         <SigningFields
           form={form}
+          textField={textField}
           asksOutcome={!later}
           disabled={awaitsStorage}
           onDrawing={setDrawing}

@@ -20,8 +20,8 @@ export interface SigningForm {
   hasInput: boolean;
   /** Null until the first `check`. */
   errors: Problems | null;
-  /** Shows what is missing, and says whether nothing is. */
-  check(): boolean;
+  /** Shows what is missing, and names the first of it. */
+  check(): keyof Problems | undefined;
   /** Stores the signature's picture on the way. */
   endingOf(): Promise<Ending>;
 }
@@ -45,7 +45,7 @@ export function useSigningForm(visitId: string): SigningForm {
     errors: checked ? problems : null,
     check() {
       setChecked(true);
-      return !Object.values(problems).some(Boolean);
+      return (['name', 'note', 'ink'] as const).find((part) => problems[part]);
     },
     async endingOf() {
       if (outcome !== 'signed') return { outcome, outcomeNote: note.trim() };
