@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { change } from '../../server/test/support/exports';
 import { changesOf, planJob, wireDevice } from '../../server/test/support/job';
 import { expect, signIn, test } from '../support/fixtures';
 import { control, input, screenTitle } from '../support/office';
@@ -14,38 +15,41 @@ const shown = (page: Page, text: string | RegExp) =>
 test('plan a job', async ({ page, firm }) => {
   const { office } = firm;
   const customer = await office.post('/customers', { name: 'Harbour Foods' });
-  const site = await office.post('/sites', { customerId: customer.id, name: 'Dock Street' });
-  const unit = await office.post('/equipment', {
+  const site = await office.post('/sites', {
+    ...{ customerId: customer.id, name: 'Dock Street', addressText: '8 Dock Street, Westhaven' },
+    ...{ contactName: 'Ada Byrne', contactPhone: '0117 496 0123' },
+  });
+  await office.post('/equipment', {
     ...{ siteId: site.id, name: 'Walk-in freezer', location: 'Loading bay' },
     ...{ manufacturer: 'Frostline', model: 'WF-200', serial: 'FL-204718' },
   });
   await signIn(page, office);
-  await page.goto(`/equipment/${unit.id}`, { waitUntil: 'networkidle' });
+  await page.goto('/queue', { waitUntil: 'networkidle' });
   const film = new Film(page);
-  async function pick(field: string, option: string) {
-    await film.tap(page.getByRole('button', { name: `${field}:` }));
-    await film.tap(page.getByRole('dialog').getByRole('button', { name: option }));
-  }
 
-  await film.scene('A customer calls about a freezer. Open the unit, or its site.');
-  await film.scene('Choose “New request” and say what is wrong.', async () => {
+  await film.scene('A customer calls about a freezer. Choose “New request”.', async () => {
     await film.tap(control(page, 'New request').first());
+    await expect(input(page, 'Find the site')).toBeVisible();
+  });
+  await film.scene('Find their site by its name, address or phone number.', async () => {
+    await film.type(input(page, 'Find the site'), 'Harbour');
+    await film.tap(page.getByRole('button', { name: 'Harbour Foods · Dock Street' }));
+    await shown(page, 'No cover in force');
+    await input(page, 'Title').evaluate((field) => field.scrollIntoView({ block: 'end' }));
+  });
+  await film.scene('Say what is wrong, and with which unit.', async () => {
     await film.type(input(page, 'Title'), 'Freezer runs warm');
+    await film.tap(page.getByRole('checkbox', { name: 'Walk-in freezer' }));
   });
-  await film.scene('Save it. The request holds everything about this job.', async () => {
-    await film.tap(control(page, 'Save request'));
+  await film.scene('Choose who goes. Their first free hour is proposed.', async () => {
+    const team = page.getByRole('radiogroup', { name: 'Book a visit' });
+    await film.tap(team.getByText(firm.technician.name));
+    await control(page, 'Template: Call-out').scrollIntoViewIfNeeded();
+    await film.hold(2);
+  });
+  await film.scene('Save it. The visit appears in the technician’s day.', async () => {
+    await film.tap(page.getByRole('button', { name: /^Save/ }));
     await expect(screenTitle(page, 'Freezer runs warm')).toBeVisible();
-    await expect(page.getByText('Request saved')).toBeHidden();
-  });
-  await film.scene('Choose “Plan visit”, then who goes and when.', async () => {
-    await film.tap(control(page, 'Plan visit').first());
-    await pick('Technician', firm.technician.name);
-  });
-  await film.scene('The template lists the checks and readings to record.', () =>
-    pick('Template', 'Routine service'),
-  );
-  await film.scene('Save the visit. It appears in the technician’s day.', async () => {
-    await film.tap(control(page, 'Save visit'));
     await control(page, 'Open visit').scrollIntoViewIfNeeded();
     await film.hold(2);
   });
@@ -53,17 +57,17 @@ test('plan a job', async ({ page, firm }) => {
 });
 
 test('do a visit offline and sign', async ({ page, context, firm }) => {
-  await planJob(firm);
+  const { office } = firm;
+  const { customer, request } = await planJob(firm);
+  await change(office, `/customers/${customer.id}`, { email: 'ada@harbourfoods.example' });
+  await office.post('/parts', { requestId: request.id, name: 'Drain heater', status: 'received' });
   await signIn(page, firm.technician);
   await expectSyncStatus(page, 'All synced');
   await page.evaluate(() => navigator.serviceWorker.ready.then(() => true));
   const film = new Film(page);
 
-  await film.scene('Before you travel, open “My day” and choose “Download all”.', async () => {
-    await film.hold(1.5);
-    await film.tap(control(page, 'Download all'));
-    await shown(page, '1 of 1 ready offline');
-  });
+  await shown(page, '1 of 1 ready offline');
+  await film.scene('With a signal, “My day” downloads the visits of today and tomorrow by itself.');
   await context.setOffline(true);
   await expectSyncStatus(page, /^Offline/);
   await film.scene('On site there is no signal. Open the visit as usual.', async () => {
@@ -78,8 +82,15 @@ test('do a visit offline and sign', async ({ page, context, firm }) => {
     await input(page, 'Remarks').blur();
     await expectSaved(page);
   });
-  await film.scene('Choose “Complete”, confirm the times and preview the report.', async () => {
+  await film.scene('“Add used part” offers the job’s parts and the usual ones.', async () => {
+    await film.tap(control(page, 'Add used part'));
+    await film.tap(page.getByRole('checkbox', { name: 'Drain heater' }));
+    await film.tap(control(page, 'Save used part'));
+    await shown(page, '1 × Drain heater');
+  });
+  await film.scene('Choose “Complete”, say what comes next and preview the report.', async () => {
     await film.tap(control(page, 'Complete'));
+    await film.tap(page.getByRole('radio', { name: 'Nothing' }));
     await film.tap(control(page, 'Preview report'));
     await expect(page.getByRole('article')).toBeVisible();
     await film.hold(1);
@@ -88,12 +99,17 @@ test('do a visit offline and sign', async ({ page, context, firm }) => {
     await film.type(input(page, 'Printed name'), 'Ada Byrne');
     await film.sign(page.getByRole('img', { name: 'Signature pad' }));
   });
+  await film.scene('It can go to them by email, once you have a signal.', () =>
+    input(page, "Customer's email").evaluate((field) => field.scrollIntoView({ block: 'center' })),
+  );
   await film.scene('“Generate PDF” issues the report. What was signed never changes.', async () => {
     await film.tap(control(page, 'Generate PDF'));
     await shown(page, /^Version 1/);
   });
   await context.setOffline(false);
   await expectSyncStatus(page, 'All synced');
+  // A PDF that is slow to draw comes with a later sync.
+  await expect(page.getByText(/^Emailed to/)).toBeVisible({ timeout: 90_000 });
   await film.scene('Back in signal, your work is sent by itself: “All synced”.');
   await film.save('visit-offline');
 });

@@ -1,11 +1,11 @@
 // What help opens in a browser. The server holds these, so they add nothing to the app's download.
 
 export const VIDEOS = [
-  { slug: 'plan-a-job', title: 'Plan a job', summary: 'From a site to a planned visit' },
+  { slug: 'plan-a-job', title: 'Plan a job', summary: 'From a phone call to a booked visit' },
   {
     slug: 'visit-offline',
     title: 'Do a visit offline and sign',
-    summary: 'Download, record, sign and sync',
+    summary: 'Record the work and parts, sign and sync',
   },
   {
     slug: 'review-a-conflict',
