@@ -170,6 +170,16 @@ test('servicing a unit later settles its having been missed, but not a failed ch
   expect((await statuses()).sort()).toEqual(['fixed', 'open']);
 });
 
+test('any work that names a missed unit settles it, as it advances its plan', async () => {
+  const { technician, job, unitId, statuses } = await scene();
+  const answers = [[unitId, NOT_SERVICED.id, { value: 'Room locked' }]];
+  await reportWork(technician, job.visit.id, { answers });
+  const { visit } = await job.planVisit();
+  const done = { visitId: visit.id, equipmentId: unitId, text: 'Cleaned the condenser' };
+  await reportWork(technician, visit.id, { others: changesOf('workItem', randomUUID(), done) });
+  expect(await statuses()).toEqual(['fixed']);
+});
+
 test('a repair request that is closed with no visit leaves the fault open', async () => {
   const { office, technician, job, seal, listed } = await scene(0);
   await reportWork(technician, job.visit.id, seal('fail'));

@@ -1,4 +1,5 @@
 // Which work is offered for invoicing, in which period, and what its lines say.
+import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { randomUUID } from 'node:crypto';
 import Papa from 'papaparse';
 import { afterEach, expect, test } from 'vitest';
@@ -20,7 +21,7 @@ async function scene(unitCount = 1) {
   server.clock.set('2024-12-01T08:00:00Z');
   const job = await planJob(firm, { unitCount });
   await change(office, `/visits/${job.visit.id}`, { cancelReason: 'Not this one' });
-  async function workOn(day, { hours = 2, used = [], ...fields } = {}) {
+  async function workOn(day, { hours = 2, used = [], missed = [], ...fields } = {}) {
     const startedAt = `${day}T09:00:00.000Z`;
     server.clock.set(startedAt);
     const { visit } = await job.planVisit(fields);
@@ -32,9 +33,14 @@ async function scene(unitCount = 1) {
       ),
       ...changesOf('workItem', randomUUID(), { visitId: visit.id, text: 'Fitted a seal' }),
     ];
+    const answers = missed.map(({ id }) => [id, NOT_SERVICED.id, { value: 'Room locked' }]);
     return {
       ...visit,
-      report: await reportWork(technician, visit.id, { visit: { startedAt, endedAt }, others }),
+      report: await reportWork(technician, visit.id, {
+        visit: { startedAt, endedAt },
+        answers,
+        others,
+      }),
     };
   }
   const workIn = async (period) =>
@@ -105,6 +111,49 @@ test('an ordered part is invoiced once: when it is fitted, and as it was used', 
     { Type: 'Used part', Description: 'Seal', Quantity: '2', Date: '2025-01-20' },
     { Description: 'Refrigerant', Quantity: '0.35' },
   ]);
+});
+
+test('a visit that could service no unit carries nothing out, and its request needs another', async () => {
+  const { office, job, requestId, workOn, summaryOf } = await scene();
+  const lines = [{ text: 'Seal', qty: '1', unitPrice: '80' }];
+  await sendProposal(server, office, { requestId, currency: 'EUR', lines }, 'accepted');
+  await office.post('/parts', { requestId, name: 'Seal', status: 'received' });
+  await workOn('2024-12-10', { missed: job.units });
+  expect(await summaryOf(DECEMBER)).toEqual(['visit unfinished']);
+  expect(await office.get(`/requests/${requestId}`)).toMatchObject({
+    status: 'open',
+    visitNeeds: [{ reason: 'proposal' }],
+  });
+
+  await workOn('2025-01-20');
+  expect(await summaryOf(JANUARY)).toEqual(['visit', 'part', 'proposal']);
+  expect((await office.get(`/requests/${requestId}`)).status).toBe('ready_to_close');
+});
+
+test('a unit that was not serviced is not invoiced, and what was meant for it is flagged', async () => {
+  const { office, job, requestId, workOn, workIn, summaryOf } = await scene(2);
+  const lines = [{ text: 'Seals', qty: '2', unitPrice: '80' }];
+  await sendProposal(server, office, { requestId, currency: 'EUR', lines }, 'accepted');
+  for (const { id: equipmentId } of job.units) {
+    await office.post('/parts', { requestId, equipmentId, name: 'Seal', status: 'received' });
+  }
+  await workOn('2024-12-10', { missed: [job.units[1]], used: [{ name: 'Gas' }] });
+  expect(await summaryOf(DECEMBER)).toEqual([
+    ...['visit', 'usedPart', 'part'],
+    ...['part unfinished', 'proposal unfinished'],
+  ]);
+  const [visit, used] = await workIn(DECEMBER);
+  expect([visit.units, used.units]).toEqual([['Freezer 1'], ['Freezer 1']]);
+});
+
+test('an ordered part that is recorded as used once too often is flagged', async () => {
+  const { office, requestId, workOn, summaryOf } = await scene();
+  const { id: partId } = await office.post('/parts', { requestId, name: 'Seal', qty: 2 });
+  const one = { name: 'Seal', qty: '1', partId };
+  await workOn('2024-12-10', { used: [one] });
+  await workOn('2025-01-20', { used: [one, one] });
+  expect(await summaryOf(DECEMBER)).toEqual(['visit', 'usedPart']);
+  expect(await summaryOf(JANUARY)).toEqual(['visit', 'usedPart', 'usedPart unfinished']);
 });
 
 test('a line names its people, units, work and the cover of that day', async () => {

@@ -59,6 +59,20 @@ test('a removed record leaves every list with what belongs to it, and comes back
   expect(await counts()).toEqual([1, 1, 2, 1, 1, 1, 1]);
 });
 
+test.each([
+  ['/coverage', { kind: 'contract', endsAt: '2099-01-01' }],
+  ['/components', { name: 'Compressor' }],
+])("%s leaves out a removed unit's, except on that unit's own page", async (path, values) => {
+  const { office, site, units, setRemoved } = await firmWithWork();
+  const equipmentId = units[0].id;
+  await office.post(path, { equipmentId, ...values });
+  await setRemoved(`/sites/${site.id}`, true);
+  expect((await office.get(path)).items).toEqual([]);
+  expect((await office.get(`${path}?equipmentId=${equipmentId}`)).items).toHaveLength(1);
+  await setRemoved(`/sites/${site.id}`, false);
+  expect((await office.get(path)).items).toHaveLength(1);
+});
+
 test("a removed customer's work leaves the queue and the indicators", async () => {
   const { office, customer, planValues, setRemoved } = await firmWithWork();
   await office.post('/maintenance-plans', { ...planValues, nextDue: '2020-01-01' });

@@ -19,6 +19,8 @@ export const isRemovable = (type: string): type is RemovableType =>
 export const OWNERS: Partial<Record<RecordType, [field: string, type: RecordType]>> = {
   site: ['customerId', 'customer'],
   equipment: ['siteId', 'site'],
+  component: ['equipmentId', 'equipment'],
+  coverage: ['equipmentId', 'equipment'],
   maintenancePlan: ['equipmentId', 'equipment'],
   request: ['siteId', 'site'],
   visit: ['requestId', 'request'],

@@ -4,8 +4,10 @@ import { optional, removable, required, withDefault } from './fields';
 
 const MOST_NAME_CHARACTERS = 200;
 
+export const PART_NEEDS_NAME = "Enter the part's name.";
+
 const partName = field.text
-  .min(1, "Enter the part's name.")
+  .min(1, PART_NEEDS_NAME)
   .max(MOST_NAME_CHARACTERS, `Use at most ${MOST_NAME_CHARACTERS} characters.`)
   .meta({ kind: 'text', whenNull: 'Removed' });
 

@@ -1,7 +1,7 @@
 // When a request's proposals and ordered parts count as done. Each has one such moment, and so
 // belongs to one invoicing period.
 import type { Stored } from '../records/stored';
-import { isDone, visitThatFollowed, type JobVisit } from './visitNeeds';
+import { didWork, visitThatFollowed, type JobVisit } from './visitNeeds';
 
 type Visit = JobVisit & Pick<Stored<'visit'>, 'startAt'>;
 type Request = Pick<Stored<'request'>, 'status' | 'closedAt' | 'cancelReason'>;
@@ -33,6 +33,6 @@ export function partFittedAt(
 ): { at: string | null; isInDoubt: boolean } {
   const at = carriedOutAt(request, visits, receivedAt);
   if (at !== null || request.cancelReason !== null) return { at, isInDoubt: false };
-  const last = visits.filter(isDone).map(performedAtOf).sort().at(-1);
+  const last = visits.filter(didWork).map(performedAtOf).sort().at(-1);
   return { at: last ?? null, isInDoubt: request.status !== 'ready_to_close' };
 }

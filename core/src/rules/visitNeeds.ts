@@ -17,6 +17,8 @@ export type JobVisit = Pick<
 > & {
   /** When its first report arrived. Null until it is finished. */
   reportedAt: string | null;
+  /** Those of its units that were not serviced. */
+  missedIds: string[];
 };
 export type JobPart = Pick<
   Stored<'part'>,
@@ -32,6 +34,16 @@ export interface Job<Visit extends JobVisit = JobVisit> {
 }
 
 export const isDone = ({ reportedAt }: JobVisit): boolean => reportedAt !== null;
+
+/** Somebody came, and could service none of its units. */
+export const wasInVain = ({
+  equipmentIds,
+  missedIds,
+}: Pick<JobVisit, 'equipmentIds' | 'missedIds'>): boolean =>
+  missedIds.length > 0 && (equipmentIds ?? []).every((id) => missedIds.includes(id));
+
+/** Only such a visit fits a part, carries out a proposal or counts as a return. */
+export const didWork = (visit: JobVisit): boolean => isDone(visit) && !wasInVain(visit);
 
 export const isStillToDo = (visit: JobVisit): boolean =>
   !isDone(visit) && visit.status !== 'cancelled';
@@ -49,7 +61,7 @@ function withinItsLife({ createdAt, reportedAt }: JobVisit, typed: string | null
 export const doneAt = (visit: JobVisit): string => withinItsLife(visit, visit.endedAt);
 
 const doneSince = <V extends JobVisit>(visits: V[], instant: string): V[] =>
-  visits.filter((visit) => isDone(visit) && doneAt(visit) >= instant);
+  visits.filter((visit) => didWork(visit) && doneAt(visit) >= instant);
 
 /** The first visit since an instant that left nothing to return for. */
 export const visitThatFollowed = <V extends JobVisit>(
@@ -63,7 +75,9 @@ export const visitThatFollowed = <V extends JobVisit>(
 
 /** A colleague who was on site at the same time is no return. */
 const wasReturnedTo = (asking: JobVisit, done: JobVisit[]): boolean =>
-  done.some((other) => other !== asking && withinItsLife(other, other.startedAt) > doneAt(asking));
+  done
+    .filter(didWork)
+    .some((other) => other !== asking && withinItsLife(other, other.startedAt) > doneAt(asking));
 
 /** Every reason to plan a visit, those that the office has waived included. */
 export function visitNeedsOf({ visits, parts, proposals }: Job): VisitNeed[] {

@@ -9,7 +9,7 @@ import { planRule } from './maintenance/rules';
 import { notifyOfConflicts } from './notifications/conflicts';
 import { notifyOfLateParts, notifyOfReceivedParts } from './notifications/parts';
 import { notifyOfPlanning } from './notifications/planning';
-import { partRule } from './parts/rules';
+import { partRule, usedPartRule } from './parts/rules';
 import { PROPOSAL_EMAIL } from './proposals/letter';
 import { plannedVisitRule } from './planning/rules';
 import { proposalRule } from './proposals/rules';
@@ -59,6 +59,7 @@ export const TOPICS: Topics = {
     maintenancePlan: planRule,
     request: requestRule,
     part: partRule,
+    usedPart: usedPartRule,
     async visit(context, writes) {
       await visitRule(context, writes);
       await plannedVisitRule(context, writes);

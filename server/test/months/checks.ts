@@ -66,7 +66,7 @@ export function checkInvoicing(ledger: Ledger, lines) {
     expect(ledger.invoiced.has(id) || ledger.invoiced.has(partId), `a ${type} offered twice`).toBe(
       false,
     );
-    const units = ledger.visits.find((visit) => visit.id === id)?.units;
+    const units = ledger.visits.find((visit) => visit.id === id)?.serviced;
     if (units) expect(flags.length > 0, 'covered').toBe(units.some(({ isCovered }) => isCovered));
   }
 }

@@ -49,6 +49,7 @@ export async function doVisit(firm: PlayedFirm, visit: Visit) {
   const [check, reading] = version.items.map(({ id }) => id);
   const workedAt = chance.percent(30) ? visit.plannedAt + HOUR : now() - 1000;
   const answers = [];
+  visit.serviced = [];
   for (const unit of visit.units) {
     const [item, value, isFault] = chance.weighted([
       [5, [check, 'pass', false]],
@@ -57,6 +58,7 @@ export async function doVisit(firm: PlayedFirm, visit: Visit) {
       [1, [NOT_SERVICED, 'Room locked', true]],
     ]);
     answers.push([unit.id, item, { value }]);
+    if (item !== NOT_SERVICED) visit.serviced.push(unit);
     const ofUnit = ledger.faults.filter((fault) => fault.unit === unit);
     if (isFault)
       ledger.faults.push({

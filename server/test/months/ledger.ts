@@ -31,6 +31,8 @@ export interface Visit {
   plannedAt: number;
   cancelled: boolean;
   workedAt?: number;
+  /** The units that it could get at. */
+  serviced?: Unit[];
   report?: object;
 }
 export interface Fault {
@@ -80,7 +82,8 @@ export class Ledger {
   visitsOf = (job: Job) => this.visits.filter((visit) => visit.job === job);
   isBooked = (job: Job) => this.visitsOf(job).some(isAhead);
   isVisitedSince = (job: Job, moment: number) =>
-    this.visitsOf(job).some(({ workedAt = -Infinity }) => workedAt > moment);
+    this.visitsOf(job).some(({ workedAt, serviced }) => serviced?.length > 0 && workedAt > moment);
+  isVisited = (job: Job) => this.visitsOf(job).some(({ report }) => report);
   awaitedParts = (job: Job) =>
     this.parts.filter(
       (part) => part.job === job && part.blocking && !part.removed && !part.receivedAt,
@@ -94,7 +97,7 @@ export class Ledger {
   wantsVisit(job: Job) {
     if (this.isBooked(job)) return false;
     if (job.calls.some((moment) => !this.isVisitedSince(job, moment))) return true;
-    return !job.waived && !this.isVisitedSince(job, 0) && !this.isUnanswered(job);
+    return !job.waived && !this.isVisited(job) && !this.isUnanswered(job);
   }
 
   canClose = (job: Job) =>

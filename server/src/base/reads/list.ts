@@ -62,6 +62,8 @@ function removalFilter(
   if (removed !== undefined && removed !== 'false') return asked;
   // A request can always be opened, and then shows all of its work.
   if (filters.requestId) return isRemovable(type) ? filterOn(columns, 'removed', 'false') : asked;
+  // So can a unit, with its components and its cover.
+  if (filters.equipmentId && !isRemovable(type)) return asked;
   return and(asked, inUse(type, workspaceId));
 }
 

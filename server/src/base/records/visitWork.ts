@@ -1,3 +1,4 @@
+import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { entryAddressOf, type EntryAddress } from '@emw/core/records/fieldWork';
 import {
   byType,
@@ -5,7 +6,7 @@ import {
   visitFieldOf,
   type VisitRecordType,
 } from '@emw/core/records/visitRecords';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { selectRows } from '../../database/batchedReads';
 import { isAnyOf } from '../../database/bulk';
@@ -43,6 +44,28 @@ export async function loadEntries(
   const found = await selectEntries(db, workspaceId, 'visitId', visitIds);
   const byVisit = groupBy(found, ({ visitId }) => visitId);
   return (visitId) => byVisit[visitId] ?? [];
+}
+
+/** The units that were not serviced on the finished visits that `ofVisits` picks. */
+export async function loadMissedUnits(
+  db: Db,
+  workspaceId: string,
+  ofVisits: SQL,
+): Promise<(visitId: string) => string[]> {
+  const isTheirReason = sql`id = any(array(
+    select concat_ws(':', id, unnest(equipment_ids), ${NOT_SERVICED.id}::text) from visits
+    where workspace_id = ${workspaceId} and performed_by is not null and ${ofVisits}))`;
+  const reasons = await selectRows(
+    db,
+    entries,
+    and(eq(entries.workspaceId, workspaceId), isTheirReason),
+    { only: ['visitId', 'unitId', 'value'] },
+  );
+  const byVisit = groupBy(
+    reasons.filter(({ value }) => value?.trim()),
+    ({ visitId }) => visitId,
+  );
+  return (visitId) => byVisit[visitId]?.map(({ unitId }) => unitId) ?? [];
 }
 
 /** Everything that belongs to these visits, removed items included. */

@@ -7,8 +7,7 @@ import type { WriteContext } from './context';
 import type { RecordWrite } from './recordWrite';
 
 /** Work already under way can be finished, so only the register and planning are held back. */
-const isHeldBack = ({ type }: RecordWrite): boolean =>
-  type in OWNERS || type === 'component' || type === 'coverage';
+const isHeldBack = ({ type }: RecordWrite): boolean => type in OWNERS;
 
 function newReferencesOf({ type, id, before, values }: RecordWrite): Reference[] {
   const keyOf = ({ field, recordId }: Reference): string => field + recordId;

@@ -2,6 +2,7 @@ import { itemOfEntry } from '@emw/core/records/checklists';
 import { isUnsettled, type Fault } from '@emw/core/records/followUps';
 import { faultKeyOf, faultsOf, faultTextOf } from '@emw/core/rules/faults';
 import { isFinished } from '@emw/core/rules/finishedVisits';
+import { servicedUnitIdsOf } from '@emw/core/rules/recurrence';
 import { isMadeUpFor } from '@emw/core/rules/repairs';
 import { recordNameOf } from '@emw/core/records/subjects';
 import { sameValue } from '@emw/core/utils/sameValue';
@@ -10,7 +11,7 @@ import { partition, sortBy, uniq } from 'es-toolkit';
 import { randomUUID } from 'node:crypto';
 import { loadChecklists } from '../../base/records/checklists';
 import type { Row } from '../../base/records/tables';
-import { loadEntries } from '../../base/records/visitWork';
+import { loadEntries, loadVisitWork } from '../../base/records/visitWork';
 import type { WriteContext } from '../../base/write/context';
 import { selectRows } from '../../database/batchedReads';
 import { upsertRows } from '../../database/bulk';
@@ -84,6 +85,19 @@ function gatherOne(
   return { followUp, added: standing.filter((fault) => !had.has(faultKeyOf(fault))) };
 }
 
+/** Settles the units that were only missed, by the same test of service that advances their plans. */
+async function settleMissed(
+  { tx, workspaceId, now }: WriteContext,
+  { id }: Visit,
+  missed: FollowUpRow[],
+): Promise<FollowUpRow[]> {
+  if (missed.length === 0) return [];
+  const serviced = servicedUnitIdsOf((await loadVisitWork(tx, workspaceId, [id]))(id));
+  return missed
+    .filter(({ ownerId }) => serviced.has(ownerId))
+    .map((followUp) => Object.assign(followUp, { status: 'fixed', settledAt: now }));
+}
+
 async function tellOffice(context: WriteContext, visit: Visit, news: Gathered[]): Promise<void> {
   const { rows, memberId } = context;
   const [first] = news;
@@ -141,12 +155,10 @@ export async function gatherFaults(context: WriteContext, reported: Visit[]): Pr
       (ownerId) => gatherOne(context, known, visit, ownerId, faults.get(ownerId) ?? []) ?? [],
     );
     for (const { followUp } of gathered) changed.add(followUp);
-    const answered = new Set(answers.flatMap(({ unitId, value }) => (value ? unitId : [])));
-    for (const followUp of known.filter(isUnsettled)) {
-      const isServiced = answered.has(followUp.ownerId) && !faults.has(followUp.ownerId);
-      if (!isServiced || !isMadeUpFor(followUp, foundAt)) continue;
-      changed.add(Object.assign(followUp, { status: 'fixed', settledAt: now }));
-    }
+    const missed = known.filter(
+      (one) => isUnsettled(one) && !faults.has(one.ownerId) && isMadeUpFor(one, foundAt),
+    );
+    for (const followUp of await settleMissed(context, visit, missed)) changed.add(followUp);
     await tellOffice(
       context,
       visit,

@@ -1,3 +1,4 @@
+import { PART_NEEDS_NAME } from '@emw/core/records/usedParts';
 import { isBlockingPart } from '@emw/core/rules/closing';
 import type { RecordRule, WriteContext } from '../../base/write/context';
 import type { RecordWrite } from '../../base/write/recordWrite';
@@ -19,5 +20,13 @@ export const partRule: RecordRule<'part'> = (context, writes) => {
     if (!context.deviceId && blocksClosedRequest(context, write)) {
       write.refuse('request_closed', 'This request is closed. Reopen it to wait for a part.');
     }
+  }
+};
+
+/** A device may have added one and removed it again between two syncs. */
+export const usedPartRule: RecordRule<'usedPart'> = ({ deviceId }, writes) => {
+  if (deviceId) return;
+  for (const write of writes) {
+    if (write.isNew && write.after.name === null) write.refuse('invalid', PART_NEEDS_NAME, 'name');
   }
 };
