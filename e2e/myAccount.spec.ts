@@ -101,6 +101,7 @@ test('an invitation reaches Setup, and someone with a workspace of their own can
   await expect(control(page, 'Leave this workspace')).toBeVisible();
   await control(page, 'Accept').click();
   await expect(control(page, 'Export the workspace')).toBeVisible();
+  await page.getByLabel(/^Your password/).fill(PASSWORD);
   await control(page, 'Give up and join').click();
   await expect(page.getByRole('navigation').getByText('Polar Service')).toBeVisible();
   await expect(page).toHaveURL('/day');

@@ -67,7 +67,7 @@ test('someone who tried the product alone gives their workspace up and joins the
   const friend = await invite({ owner: account }, { email: newEmail() }, 'owner');
   const otherDevice = await signedIn(account);
 
-  const leave = { workspaceId: own.id, giveUp: true };
+  const leave = { workspaceId: own.id, giveUp: true, currentPassword: PASSWORD };
   const withdrawn = await invite(firm, account);
   await firm.owner.delete(`/invitations/${withdrawn.id}`);
   expect(
@@ -75,7 +75,7 @@ test('someone who tried the product alone gives their workspace up and joins the
   ).toBe('not_found');
   const accept = `/my-invitations/${(await invite(firm, account)).id}/accept`;
   expect(await outcomeOf(account, 'POST', accept)).toBe('already_member');
-  expect(await outcomeOf(account, 'POST', accept, { leave: { workspaceId: own.id } })).toBe(
+  expect(await outcomeOf(account, 'POST', accept, { leave: { ...leave, giveUp: false } })).toBe(
     'only_member',
   );
   expect((await account.get('/me')).workspace.id).toBe(own.id);
@@ -96,7 +96,9 @@ test('someone who tried the product alone gives their workspace up and joins the
 
 test('anyone but the last owner can leave, and nobody can give up a team', async () => {
   const { owner, technician, workspace } = await server.createFirm();
-  const departure = { workspaceId: workspace.id };
+  const departure = { workspaceId: workspace.id, currentPassword: PASSWORD };
+  const stolen = { ...departure, currentPassword: 'a guess' };
+  expect(await outcomeOf(technician, 'POST', '/account/leave', stolen)).toBe('password_wrong');
   expect(await outcomeOf(owner, 'POST', '/account/leave', departure)).toBe('last_owner');
   expect(await outcomeOf(owner, 'POST', '/account/leave', { ...departure, giveUp: true })).toBe(
     'has_members',
@@ -164,7 +166,11 @@ test('with SIGNUP=invited, giving the workspace up does not open the server to s
   onTestFinished(closed.close);
   const owner = await verifiedAccount(closed);
   const { id } = await owner.post('/workspaces', SETTINGS);
-  const { token } = await owner.post('/account/leave', { workspaceId: id, giveUp: true });
+  const { token } = await owner.post('/account/leave', {
+    workspaceId: id,
+    giveUp: true,
+    currentPassword: PASSWORD,
+  });
 
   await expect(verifiedAccount(closed)).rejects.toThrow('invitation_required');
   expect(await outcomeOf(closed.client(token), 'POST', '/workspaces', SETTINGS)).toBe('ok');

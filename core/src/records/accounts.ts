@@ -65,6 +65,8 @@ export const signOutsForm = z.object({
 /** It names the workspace, so that a stale screen cannot leave another. */
 export const departureForm = z.object({
   workspaceId: required('Workspace', field.id),
+  /** Leaving opens a new session, which no owner can end. A stolen phone must not get one. */
+  currentPassword: required('Your password', password),
   /** The only member's word that the workspace is to be closed. */
   giveUp: z.boolean().default(false),
 });

@@ -68,6 +68,7 @@ export const accountRoutes = [
     method: 'post',
     path: '/account/leave',
     access: 'verified',
+    rateLimits: [GUESSES_PER_PERSON],
     handle: async ({ dependencies, session, body }) => ({
       token: await leaveWorkspace(dependencies, session, departureForm.parse(body)),
     }),
@@ -101,6 +102,7 @@ export const accountRoutes = [
     method: 'post',
     path: '/my-invitations/:id/accept',
     access: 'verified',
+    rateLimits: [GUESSES_PER_PERSON],
     handle: ({ dependencies, session, request, body }) =>
       acceptInvitation(dependencies, session, idParam(request), acceptanceForm.parse(body).leave),
   }),

@@ -1,8 +1,15 @@
 import type { ReactElement } from 'react';
-import type { Departure, Member, ReceivedInvitation } from '@emw/core/records/accounts';
+import {
+  departureForm,
+  type Departure,
+  type Member,
+  type ReceivedInvitation,
+} from '@emw/core/records/accounts';
+import { useAuthForm } from '@/components/kit/auth/useAuthForm';
 import { WorkspaceExportButton } from '@/components/kit/exports/WorkspaceExportButton';
+import { FormText } from '@/components/kit/form/FormText';
+import { SubmitButton } from '@/components/kit/form/SubmitButton';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
-import { RequestButton } from '@/components/kit/remote/RequestButton';
 import { SaveCopyButton } from '@/components/kit/sync/SaveCopyButton';
 import { SyncNowButton } from '@/components/kit/sync/SyncNowButton';
 import { backlogOf, useBacklog } from '@/components/kit/sync/useBacklog';
@@ -70,6 +77,16 @@ export function LeaveWorkspaceSheet({
   const remedy = useWriteLock() ? 'Remove the other members' : 'Make someone else an owner';
   const obstacle = needsHeir ? `${remedy} first, under Team` : null;
   const verb = giveUp ? 'Give up' : 'Leave';
+  const form = useAuthForm('leave', {
+    schema: departureForm,
+    initial: { workspaceId: workspace.id },
+    submit: (departure) => leave({ ...departure, giveUp }, joining),
+  });
+  const blockedReason =
+    form.blockedReason ??
+    (unsent > 0 ? 'Unsent work would be lost' : members.data ? obstacle : 'Loading the team…');
+  // The keyboard's Enter submits too.
+  const guarded = { ...form, blockedReason, submit: blockedReason ? () => undefined : form.submit };
   return (
     <Sheet
       visible
@@ -77,14 +94,10 @@ export function LeaveWorkspaceSheet({
       onClose={onClose}
       footer={
         <>
-          <RequestButton
+          <SubmitButton
+            form={guarded}
             label={joining ? `${verb} and join` : `${verb} the workspace`}
             variant="danger"
-            size="large"
-            failure="You have not left"
-            disabled={!members.data}
-            disabledReason={unsent > 0 ? 'Unsent work would be lost' : obstacle}
-            run={() => leave({ workspaceId: workspace.id, giveUp }, joining)}
           />
           <Button label="Cancel" variant="ghost" onPress={onClose} />
         </>
@@ -118,6 +131,7 @@ export function LeaveWorkspaceSheet({
       <Text variant="small" color="muted">
         Sync your other devices first. Work left on them can afterwards only be saved as a copy.
       </Text>
+      <FormText form={guarded} name="currentPassword" kind="password" />
     </Sheet>
   );
 }

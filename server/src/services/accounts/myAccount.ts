@@ -19,7 +19,7 @@ import { endSessionsOf, type Session } from './sessions';
 import { findUser, hashPassword, isPasswordOf, removeUnverified } from './users';
 
 /** Not a 401, which would tell the app that its session has ended. */
-async function requirePassword(db: Db, { email }: Account, password: string): Promise<void> {
+export async function requirePassword(db: Db, { email }: Account, password: string): Promise<void> {
   if (await isPasswordOf(await findUser(db, email), password)) return;
   throw refusedAt('currentPassword', 400, 'password_wrong', 'This is not your current password.');
 }

@@ -7,6 +7,7 @@ import { incidentLinks } from '../../models/incidents';
 import { proposalLinks } from '../../models/proposals';
 import { invitations, members, workspaces } from '../../models/workspaces';
 import { latestMembershipOf } from '../accounts/membership';
+import { requirePassword } from '../accounts/myAccount';
 import { openSession, type Session } from '../accounts/sessions';
 import { currentMembersOf, lockTeam, requireOwner, updateMember } from './members';
 
@@ -28,9 +29,10 @@ async function closeWorkspace(tx: Db, workspaceId: string, now: string): Promise
 export async function depart(
   tx: Db,
   { user }: Session,
-  { workspaceId, giveUp }: Departure,
+  { workspaceId, giveUp, currentPassword }: Departure,
   now: Date,
 ): Promise<void> {
+  await requirePassword(tx, user, currentPassword);
   const member = await latestMembershipOf(tx, user.id);
   if (member?.workspaceId !== workspaceId) throw notFound('workspace');
   await lockTeam(tx, workspaceId);
