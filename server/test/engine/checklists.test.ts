@@ -182,14 +182,18 @@ test('"Save a copy" names checklists, their answers, reasons and what comes next
   await phone.write(scope, 'visit', { nextStep: 'quote', nextNote: 'New ' }, visit.id);
   const nameOf = (type, id) => recordNameOf(phone.engine.view.find, type, id);
   const author = { firm: 'Polar', member: 'Tess', savedAt: visit.startAt };
-  const { blocks } = rescueLayoutOf(phone.engine, [scope], author, { nameOf, instant: String });
-  const { rows } = blocks.find(({ kind }) => kind === 'answers');
-  expect(rows.map(({ label, note, result }) => [label, note, result])).toEqual([
+  const saved = () =>
+    rescueLayoutOf(phone.engine, [scope], author, { nameOf, instant: String })
+      .blocks.find(({ kind }) => kind === 'answers')
+      .rows.map(({ label, note, result }) => [label, note, result]);
+  const work = [
     ['Earth sound', 'Freezer 1', 'Fail'],
     ['Not serviced', 'Freezer 2', 'Room locked'],
-    ['Visit: Checklists', null, 'Freezer 1: Leak check, Wiring'],
     ['Visit: What comes next', null, 'A quote'],
     // Trimming it would make the next keystroke replace a value that was never shown.
     ['Visit: Note on what comes next', null, 'New '],
-  ]);
+  ];
+  expect(saved()).toEqual([...work, ['Visit: Checklists', null, 'Freezer 1: Leak check, Wiring']]);
+  await phone.sync();
+  expect(saved()).toEqual(work);
 });

@@ -1,8 +1,9 @@
-import { definitionOf, type Values } from '../../records/registry';
+import { definitionOf, type RecordType, type Values } from '../../records/registry';
 import { filesNamedBy } from '../../records/relations';
 import type { AnswerRow, Block, ReportLayout } from '../../report/blocks';
 import { versionsOf } from './report/downloaded';
 import { layoutOf } from '../../report/layout';
+import { REPORTED_FIELDS } from '../../report/work';
 import { joined } from '../../utils/text';
 import { idInScope } from '../scopes';
 import { isFileField, isInternal, valueText, type ValueWording } from '../valueText';
@@ -23,9 +24,12 @@ const isListed = ({ recordType, field }: LocalChange): boolean =>
 function recordedWorkOf(view: DeviceView, scope: string): LocalChange[] {
   const visitId = idInScope('visit', scope) ?? '';
   const work = [...allWorkOf(view, visitId), ...recordsOfVisit(view, 'reportEmail', visitId)];
-  return work.flatMap(({ recordType, id, values }) =>
-    Object.keys(definitionOf(recordType).fields).flatMap((field) => {
-      const value = (values as Values)[field];
+  const visit = view.get('visit', visitId);
+  const fieldsOf = (type: RecordType): readonly string[] =>
+    type === 'visit' ? REPORTED_FIELDS : Object.keys(definitionOf(type).fields);
+  return [...work, ...(visit ? [visit] : [])].flatMap(({ recordType, id, values }) =>
+    fieldsOf(recordType).flatMap((field) => {
+      const value = (values as Values)[field] ?? null;
       const change = { scope, recordType, recordId: id, field, value };
       // The unit is named on each of the record's rows.
       if (value === null || value === '' || field === 'equipmentId') return [];

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
-import { fold, wordsOf } from '../../utils/text';
+import { fold, sortedByName, wordsOf } from '../../utils/text';
 import type { DeviceView, ShownRecord } from './types';
 
 /** Where a part is being recorded. */
@@ -47,10 +47,9 @@ export function partSuggestionsOf(
   place: PartPlace,
   typed: string,
 ): PartSuggestion[] {
-  const firms = view.all('partName').map(({ values }) => values);
-  firms.sort(
-    (left, right) => right.popularity - left.popularity || left.name.localeCompare(right.name),
-  );
+  const firms = sortedByName(view.all('partName'), ({ values }) => values.name)
+    .map(({ values }) => values)
+    .sort((left, right) => right.popularity - left.popularity);
   const names = [...firms, ...view.all('usedPart').map(({ values }) => values)];
   const all: PartSuggestion[] = [
     ...orderedPartsOf(view, place).map((part) => ({
