@@ -251,14 +251,17 @@ test("nonsense in a device's clock does not hold up its work", async () => {
   expect(answer.applied).toHaveLength(1);
 });
 
-test("founding a firm after removal signs out the former firm's devices", async () => {
+test("founding a firm after removal leaves the former firm's devices shut out", async () => {
   const leaver = await firm.addMember('technician');
   await owner.delete(`/members/${leaver.id}`);
   const { token } = await server.client().post('/auth/signin', leaver);
   const founder = server.client(token);
   await founder.post('/workspaces', { name: 'Own firm', currency: 'EUR', timeZone: 'UTC' });
   expect((await founder.get('/me')).member.role).toBe('owner');
-  expect((await leaver.send('GET', '/me')).status).toBe(401);
+  expect(await leaver.send('GET', '/me')).toMatchObject({
+    status: 403,
+    body: { code: 'member_removed' },
+  });
 });
 
 test('a UUID in capitals names the same record and scope', async () => {
