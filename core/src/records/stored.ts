@@ -111,6 +111,8 @@ export interface PastVisit {
   /** A copy that an earlier version downloaded lacks these until its next sync. */
   work?: { equipmentId: string | null; text: string }[];
   usedParts?: { equipmentId: string | null; name: string; qty: string }[];
+  /** The reasons, by unit. */
+  notServiced?: Record<string, string>;
 }
 
 /** What one synced visit measured on one unit, by item id. */

@@ -1,3 +1,4 @@
+import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { startAutoSync } from '@emw/core/sync/device/autoSync';
 import { carryDocuments, documentsToCarry, withSizes } from '@emw/core/sync/device/documents';
 import { visitsToFetchUnasked } from '@emw/core/sync/device/downloadAll';
@@ -121,9 +122,13 @@ test("a site's recent visits say what was done, and follow a correction", async 
   await phone.write(job.scope, 'workItem', { text: 'Both seals replaced' }, workId);
   await phone.sync();
   await laptop.sync();
+  await phone.type(job.entryId(NOT_SERVICED), 'Locked away');
+  await phone.sync();
+  await laptop.sync();
   await expectWhole(laptop);
   expect(laptop.engine.view.get('pastVisit', visitId)?.values).toMatchObject({
     work: [{ equipmentId: job.units[0].id, text: 'Both seals replaced' }],
     usedParts: [{ equipmentId: null, name: 'Door seal', qty: '2' }],
+    notServiced: { [job.units[0].id]: 'Locked away' },
   });
 });

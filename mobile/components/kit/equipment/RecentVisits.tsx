@@ -16,14 +16,19 @@ interface RecentVisitsProps {
   before?: string;
 }
 
-type Work = Pick<PastVisit, 'findings' | 'work' | 'usedParts'>;
+type Work = Pick<PastVisit, 'findings' | 'work' | 'usedParts' | 'notServiced'>;
 
 /** What names no unit counts for each of them. */
-function linesOf({ findings, work = [], usedParts = [] }: Work, unitId?: string): string[] {
+function linesOf(
+  { findings, work = [], usedParts = [], notServiced }: Work,
+  unitId?: string,
+): string[] {
+  const reason = unitId && notServiced?.[unitId];
   const isAbout = ({ equipmentId }: { equipmentId: string | null }): boolean =>
     !unitId || (equipmentId ?? unitId) === unitId;
   const parts = usedParts.filter(isAbout).map(usedPartText);
   return [
+    ...(reason ? [`Not serviced: ${reason}`] : []),
     ...findings.filter(isAbout).map(({ text }) => `Found: ${text}`),
     ...work.filter(isAbout).map(({ text }) => `Work done: ${text}`),
     ...(parts.length > 0 ? [`Parts used: ${parts.join(', ')}`] : []),

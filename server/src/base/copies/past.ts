@@ -1,4 +1,5 @@
 // Reads what `models/copySchema/past.ts` keeps ready.
+import { NOT_SERVICED } from '@emw/core/records/checklists';
 import type { PastReadings, PastVisit } from '@emw/core/records/stored';
 import { siteScope, visitScope } from '@emw/core/sync/scopes';
 import type { CopyRecord } from '@emw/core/sync/wire';
@@ -115,7 +116,11 @@ export const pastVisits: StampedKind = {
           coalesce(started_at, start_at) as "performedAt",
           (select title from requests where workspace_id = ${workspaceId} and id = request_id),
           ${workIn('findings', 'text')} as findings, ${workIn('work_items', 'text')} as work,
-          ${workIn('used_parts', 'name', 'qty')} as "usedParts"
+          ${workIn('used_parts', 'name', 'qty')} as "usedParts",
+          (select coalesce(json_object_agg(unit_id, value order by unit_id), '{}') from entries
+            where workspace_id = visits.workspace_id and value <> '' and id = any(array(
+              select concat_ws(':', visits.id, unnest(equipment_ids), ${NOT_SERVICED.id}::text)))
+          ) as "notServiced"
         from visits where workspace_id = ${workspaceId} and ${isAnyOf(sql`id`, ids)}`,
     );
     const byId = keyBy(found, ({ id }) => id);

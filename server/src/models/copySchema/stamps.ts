@@ -1,4 +1,5 @@
 // Which sections of which copies each table's rows show in. `base/copies` reads the same sections.
+import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { VISIT_RECORD_TYPES } from '@emw/core/records/visitRecords';
 import { siteOf, visitColumnOf } from './units';
 import { each, named, stamp, tableNameOf, type Watch } from './watch';
@@ -172,6 +173,10 @@ const SITE_WATCHES: Watch[] = [
     table,
     stamps: [pastVisitStamp('changed.visit_id')],
   })),
+  {
+    table: 'entries',
+    stamps: [`${pastVisitStamp('changed.visit_id')} where item_id = '${NOT_SERVICED.id}'`],
+  },
   {
     table: 'requests',
     only: 'update',
