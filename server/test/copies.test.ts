@@ -64,8 +64,8 @@ test('previous readings follow the day of the work, not of the upload, and follo
   const readingsIn = (scope) =>
     valuesIn(answer, scope, 'pastReadings').map(({ readings }) => readings[job.items.reading.id]);
   const oldestFirst = [
-    ['3', '°C'],
-    ['4.50', '°C'],
+    ['3', '°C', 'Cabinet temperature'],
+    ['4.50', '°C', 'Cabinet temperature'],
   ];
   expect(readingsIn(`site:${siteId}`)).toEqual(oldestFirst);
   expect(readingsIn(job.scope)).toEqual(oldestFirst);
