@@ -25,8 +25,14 @@ export async function newOffice(server) {
   };
 }
 
-/** `{ raw }` is what stands in a cell's tag after its address. */
-export type WorkbookCell = string | number | Date | null | { raw: string };
+/** `{ raw }` is what stands in a cell's tag after its address. A `format` is a pattern, or a built-in one's number. */
+export type WorkbookCell =
+  | string
+  | number
+  | Date
+  | null
+  | { raw: string }
+  | { value: number | Date; format: string | number };
 
 const escaped = (text: string) => text.replaceAll('&', '&amp;').replaceAll('<', '&lt;');
 const columnAt = (at: number) => (at < 26 ? '' : 'A') + String.fromCharCode(65 + (at % 26));
@@ -36,10 +42,21 @@ const MAIN = 'xmlns="http://schemas.openxmlformats.org/spreadsheetml/2006/main"'
 /** A workbook as Excel stores one: shared strings, and dates as formatted day numbers. */
 export function workbookOf(sheets: Record<string, WorkbookCell[][] | string>): Buffer {
   const strings = new Map<string, number>();
+  const [formats, styles]: string[][] = [[], []];
+  const stored = (value) => (value instanceof Date ? value.getTime() / 86_400_000 + 25_569 : value);
+  function styleOf(format: string | number) {
+    const id = typeof format === 'number' ? format : 164 + formats.length;
+    if (typeof format === 'string') {
+      formats.push(`<numFmt numFmtId="${id}" formatCode="${format.replaceAll('"', '&quot;')}"/>`);
+    }
+    return 1 + styles.push(`<xf numFmtId="${id}"/>`);
+  }
   function cellOf(cell: WorkbookCell) {
-    if (cell instanceof Date) return `s="1"><v>${cell.getTime() / 86_400_000 + 25_569}</v>`;
+    if (cell instanceof Date) return `s="1"><v>${stored(cell)}</v>`;
     if (typeof cell === 'number') return `><v>${cell}</v>`;
-    if (typeof cell !== 'string') return cell.raw;
+    if (typeof cell !== 'string') {
+      return 'raw' in cell ? cell.raw : `s="${styleOf(cell.format)}"><v>${stored(cell.value)}</v>`;
+    }
     if (!strings.has(cell)) strings.set(cell, strings.size);
     return `t="s"><v>${strings.get(cell)}</v>`;
   }
@@ -69,7 +86,7 @@ export function workbookOf(sheets: Record<string, WorkbookCell[][] | string>): B
       relation('s', 'sharedStrings', 'sharedStrings.xml'),
       relation('t', 'styles', 'styles.xml'),
     ]),
-    'xl/styles.xml': `<styleSheet ${MAIN}><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/></cellXfs></styleSheet>`,
+    'xl/styles.xml': `<styleSheet ${MAIN}><numFmts>${formats.join('')}</numFmts><cellXfs><xf numFmtId="0"/><xf numFmtId="14"/>${styles.join('')}</cellXfs></styleSheet>`,
     'xl/sharedStrings.xml': `<sst ${MAIN}>${[...strings.keys()].map((text) => `<si><t>${escaped(text)}</t></si>`).join('')}</sst>`,
     ...Object.fromEntries(worksheets),
   };

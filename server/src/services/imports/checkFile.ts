@@ -1,6 +1,7 @@
 // Nothing here may touch the database, since it also runs in a process of its own.
 import type { ImportChoices, ImportResult } from '@emw/core/records/registerFile';
 import { sortBy } from 'es-toolkit';
+import { devNull } from 'node:os';
 import { distinctHeaders, mappingFor } from './file/columns';
 import { readRows, type FileRows } from './file/rows';
 import { readSheet } from './file/sheet';
@@ -8,8 +9,10 @@ import { readJsonLines, writeJsonLines } from './jsonLines';
 import type { Edit } from './plan/edits';
 import { Findings } from './plan/findings';
 import { planImport, type Known } from './plan/plan';
+import { Summary } from './plan/summary';
 import type { UndoneRecords } from './plan/undone';
 import { registerOf, type Checklist, type FormerValues, type RegisterRows } from './register';
+import { textSharer } from './sharing';
 
 export interface KnownPiece {
   inUse?: Partial<RegisterRows>;
@@ -25,7 +28,10 @@ export interface CheckJob {
   today: string;
   /** A `KnownPiece` on each line. */
   knownPath: string;
-  /** Given, it gets a line for each step that saves the file: a list of `Edit`s. */
+  /**
+   * Given, it gets a line for each step that saves the file: a list of `Edit`s. They hold only
+   * if the preview has no problem.
+   */
   stepsPath?: string;
 }
 
@@ -39,17 +45,20 @@ const LISTED_QUESTIONS = 200;
 const SAMPLE_ROWS = 20;
 const SAMPLE_CHARACTERS = 40;
 
+/** Nothing is gained by sharing these. */
+const ONE_OF_A_KIND = new Set(['id', 'equipmentId', 'serial', 'tag', 'qrCode']);
+
 const EDITS_PER_STEP = 250;
 
 /** A unit stays in one step with its cover and plans. */
-function stepsOf(lists: Edit[][]): Edit[][] {
-  const steps: Edit[][] = [];
+function* stepsOf(lists: Iterable<Edit[]>): Generator<Edit[]> {
+  let step: Edit[] = [];
   for (const edits of lists) {
-    const last = steps.at(-1);
-    if (last && last.length < EDITS_PER_STEP) last.push(...edits);
-    else steps.push([...edits]);
+    if (step.push(...edits) < EDITS_PER_STEP) continue;
+    yield step;
+    step = [];
   }
-  return steps;
+  if (step.length > 0) yield step;
 }
 
 type FileFacts = Pick<ImportResult, 'columns' | 'mapping' | 'sheets' | 'sheet' | 'readings'>;
@@ -78,8 +87,17 @@ async function readKnown({ knownPath, today }: CheckJob): Promise<Known> {
   };
   const undone: UndoneRecords = { customer: [], site: [], equipment: [] };
   const [former, checklists]: [FormerValues, Checklist[]] = [new Map(), []];
+  const shared = textSharer();
   function gather(lists: Record<string, object[]>, more: Record<string, object[]> = {}): void {
-    for (const [type, rows] of Object.entries(more)) lists[type]?.push(...rows);
+    for (const [type, rows] of Object.entries(more)) {
+      for (const row of rows as Record<string, unknown>[]) {
+        for (const field in row) {
+          const value = row[field];
+          if (typeof value === 'string' && !ONE_OF_A_KIND.has(field)) row[field] = shared(value);
+        }
+        lists[type]?.push(row);
+      }
+    }
   }
   for await (const piece of readJsonLines<KnownPiece>(knownPath)) {
     gather(inUse, piece.inUse);
@@ -95,9 +113,9 @@ export async function checkFile(job: CheckJob): Promise<CheckResult> {
   const { path, choices, stepsPath } = job;
   const { rows, problems, ...facts } = await readFile(path, choices);
   const findings = new Findings(choices.answers, problems);
-  const { edits, summary } = planImport(rows, await readKnown(job), findings);
-  const steps = stepsPath && problems.length === 0 ? stepsOf(edits) : [];
-  if (stepsPath) await writeJsonLines(stepsPath, steps);
+  const summary = new Summary();
+  const edits = planImport(rows, await readKnown(job), findings, summary);
+  const stepCount = await writeJsonLines(stepsPath ?? devNull, stepsOf(edits));
 
   const openFirst = sortBy(findings.questions, [({ answer }) => Number(!!answer), 'row']);
   const faultsFirst = sortBy(problems, [({ isQuestion }) => Number(!!isQuestion), 'row']);
@@ -113,5 +131,5 @@ export async function checkFile(job: CheckJob): Promise<CheckResult> {
     changeCount: summary.changeCount,
     ...facts,
   };
-  return { preview, stepCount: steps.length };
+  return { preview, stepCount };
 }

@@ -5,10 +5,11 @@ import { fork } from 'node:child_process';
 import { readFile, rm, stat } from 'node:fs/promises';
 import type { Actor } from '../../base/actor';
 import type { Dependencies } from '../../dependencies';
-import { ApiError, refusedAt } from '../../errors';
+import { ApiError } from '../../errors';
 import { IMPORT_CHECKER } from '../../paths';
 import { checkFile, type CheckJob, type CheckResult } from './checkFile';
-import { checkUnpackedSize, isWorkbook } from './file/workbook';
+import { checkUnpackedSize, isWorkbook } from './file/archive';
+import { tooManyCells } from './file/sheet';
 import { writeJsonLines } from './jsonLines';
 import { knownPiecesOf } from './loading';
 
@@ -19,17 +20,14 @@ export type CheckAnswer =
 
 /** Of the file and the register together. */
 const BYTES_CHECKED_IN_PLACE = 512 * 1024;
-const CHECKER_MEGABYTES = 768;
+/** Left to itself, V8 lets garbage grow to several times what is in use. */
+const CHECKER_FLAGS = [
+  '--max-old-space-size=768',
+  '--optimize-for-size',
+  '--heap-growing-percent=10',
+];
 const CHECKER_MS = 100_000;
 const checkers = new Semaphore(2);
-
-const tooMuch = (): ApiError =>
-  refusedAt(
-    'file',
-    413,
-    'too_large',
-    'This file has too many cells to check. Copy only the list to a new file, or split it.',
-  );
 
 /**
  * A check holds the whole file and the whole register. In a process of its own it stops no request,
@@ -38,7 +36,7 @@ const tooMuch = (): ApiError =>
 function checkApart(job: CheckJob): Promise<CheckResult> {
   return new Promise((resolve, reject) => {
     const checker = fork(IMPORT_CHECKER, {
-      execArgv: [`--max-old-space-size=${CHECKER_MEGABYTES}`],
+      execArgv: CHECKER_FLAGS,
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
       timeout: CHECKER_MS,
@@ -50,7 +48,7 @@ function checkApart(job: CheckJob): Promise<CheckResult> {
     });
     checker.on('error', reject);
     checker.once('exit', (status, signal) =>
-      reject(signal ? tooMuch() : new Error(`${IMPORT_CHECKER} ended with status ${status}.`)),
+      reject(signal ? tooManyCells() : new Error(`${IMPORT_CHECKER} ended with status ${status}.`)),
     );
     checker.send(job);
   });
@@ -68,7 +66,7 @@ export async function checkUpload(
   try {
     await writeJsonLines(job.knownPath, knownPiecesOf(db, workspaceId));
     const bytes = (await stat(job.path)).size + (await stat(job.knownPath)).size;
-    // A small workbook can still hold a cell so far out that its sheet fills any memory.
+    // A small workbook can still unpack to a great deal.
     if (bytes <= BYTES_CHECKED_IN_PLACE && !isPacked) return await checkFile(job);
     await checkers.acquire();
     return await checkApart(job).finally(() => checkers.release());

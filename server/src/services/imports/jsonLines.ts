@@ -1,14 +1,20 @@
 import { createReadStream, createWriteStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
 
-export function writeJsonLines<T>(
+/** Returns how many there were. */
+export async function writeJsonLines<T>(
   path: string,
   values: Iterable<T> | AsyncIterable<T>,
-): Promise<void> {
+): Promise<number> {
+  let count = 0;
   async function* lines(): AsyncGenerator<string> {
-    for await (const value of values) yield `${JSON.stringify(value)}\n`;
+    for await (const value of values) {
+      count++;
+      yield `${JSON.stringify(value)}\n`;
+    }
   }
-  return pipeline(lines, createWriteStream(path));
+  await pipeline(lines, createWriteStream(path));
+  return count;
 }
 
 /** Unlike `readline`, it reads no further ahead than the line that is asked for. */

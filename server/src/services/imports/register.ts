@@ -51,6 +51,10 @@ export type FormerValues = Map<string, string[]>;
 const oldestFirst = <T extends { createdAt: string }>(rows: T[]): T[] =>
   rows.sort((one, other) => compare(one.createdAt, other.createdAt));
 
+/** Kept small: `push` would leave room for sixteen more, and each term has its own copy of the id. */
+const withTerm = <Term extends Cover | Plan>({ id }: Unit, terms: Term[], term: Term): Term[] =>
+  terms.concat(Object.assign(term, { equipmentId: id }));
+
 /** Joins the rows, and leaves out those whose owner is not among them. */
 export function registerOf(rows: RegisterRows, checklists: Checklist[]): Register {
   const { coverage: cover, maintenancePlan: plans } = rows;
@@ -67,12 +71,14 @@ export function registerOf(rows: RegisterRows, checklists: Checklist[]): Registe
     if (site) units.set(row.id, Object.assign(row, { site, cover: [], plans: [] }));
   }
   for (const one of cover.sort((left, right) => compare(right.endsAt, left.endsAt))) {
-    units.get(one.equipmentId)?.cover.push(one);
+    const unit = units.get(one.equipmentId);
+    if (unit) unit.cover = withTerm(unit, unit.cover, one);
   }
   const soonestFirst = (left: Plan, right: Plan): number =>
     Number(right.active) - Number(left.active) || compare(left.nextDue, right.nextDue);
   for (const one of plans.sort(soonestFirst)) {
-    units.get(one.equipmentId)?.plans.push(one);
+    const unit = units.get(one.equipmentId);
+    if (unit) unit.plans = withTerm(unit, unit.plans, one);
   }
   return { customers, sites: [...sites.values()], units: [...units.values()], checklists };
 }

@@ -104,7 +104,9 @@ export function readRows(
     if (isDate(field)) {
       const date = dates.get(cell) ?? {};
       const lacksDay = field !== 'installedAt' && date.value && date.value.length < 10;
-      return lacksDay ? { problem: 'needs a day. Write it as YYYY-MM-DD.' } : date;
+      return lacksDay
+        ? { problem: 'needs a day. Write it as YYYY-MM-DD, and let the cell show its day.' }
+        : date;
     }
     const { data: value, error } = (field === 'customerEmail' ? email : text).safeParse(cell);
     return error ? { problem: `cannot be saved. ${error.issues[0]?.message}` } : { value };

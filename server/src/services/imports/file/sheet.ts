@@ -3,12 +3,14 @@ import type { ImportChoices, ImportResult } from '@emw/core/records/registerFile
 import { maxBy } from 'es-toolkit';
 import { readFile } from 'node:fs/promises';
 import Papa from 'papaparse';
-import { invalid, refusedAt } from '../../../errors';
+import { invalid, refusedAt, type ApiError } from '../../../errors';
 import { unguarded } from '../../../base/files/csv';
+import { textSharer } from '../sharing';
+import { isWorkbook } from './archive';
 import { tidy } from './cells';
 import { fieldNamed } from './columns';
 import { isBeyondAscii, readText } from './text';
-import { cellTextOf, isWorkbook, readWorkbook, type Worksheet } from './workbook';
+import { readWorkbook, type Worksheet } from './workbook';
 
 export interface SheetRow {
   /** As a spreadsheet counts, empty rows included. */
@@ -35,6 +37,16 @@ const HEADER_SEARCH_ROWS = 30;
 const MOST_COLUMNS = 500;
 /** Enough to see that there are too many. */
 const MOST_ROWS = HEADER_SEARCH_ROWS + LIMITS.importRows + 2;
+/** Empty ones before a row's last filled one count too. */
+const MOST_CELLS = 100 * LIMITS.importRows;
+
+export const tooManyCells = (): ApiError =>
+  refusedAt(
+    'file',
+    413,
+    'too_large',
+    'This file has too many cells to check. Copy only the list to a new file, or split it.',
+  );
 
 /** A title may stand above the header: the row with the most known names, else the widest. */
 function findHeader<T>(
@@ -54,6 +66,7 @@ function findHeader<T>(
 
 function csvRowsOf(text: string, delimiter: string, most: number): SheetRow[] {
   const rows: SheetRow[] = [];
+  const shared = textSharer();
   let number = 0;
   Papa.parse<string[]>(text, {
     delimiter,
@@ -62,7 +75,7 @@ function csvRowsOf(text: string, delimiter: string, most: number): SheetRow[] {
     fastMode: false,
     step({ data, errors }, parser) {
       number++;
-      const cells = data.map((cell) => tidy(unguarded(cell)));
+      const cells = data.map((cell) => shared(tidy(unguarded(cell))));
       if (cells.some(Boolean)) rows.push({ number, cells, hasBrokenQuotes: errors.length > 0 });
       if (rows.length >= most) parser.abort();
     },
@@ -80,26 +93,44 @@ async function csvTable(bytes: Buffer, encoding?: string): Promise<Table> {
   return { rows, source: { sheets: [], readings }, unsettledRow: unsettled?.number };
 }
 
-function worksheetRowsOf(worksheet: Worksheet, most: number): SheetRow[] {
+async function worksheetRowsOf(worksheet: Worksheet, most: number): Promise<SheetRow[]> {
   const rows: SheetRow[] = [];
-  for (const [at, row] of worksheet.rows.entries()) {
-    const filled = row.slice(0, row.findLastIndex((cell) => cell !== null) + 1);
-    const cells = filled.map((cell) => tidy(unguarded(cellTextOf(cell))));
-    if (cells.some(Boolean) && rows.push({ number: at + 1, cells }) === most) break;
-  }
+  const shared = textSharer();
+  let cellCount = 0;
+  await worksheet.read((number, column, text) => {
+    const cell = tidy(unguarded(text));
+    if (!cell) return true;
+    if (rows.at(-1)?.number !== number) {
+      if (rows.length === most) return false;
+      rows.push({ number, cells: [] });
+    }
+    const { cells } = rows.at(-1) as SheetRow;
+    // However far out a cell stands, it is enough to know that it is beyond the last header.
+    const position = Math.min(column, MOST_COLUMNS);
+    while (cells.length <= position) {
+      if (++cellCount > MOST_CELLS) throw tooManyCells();
+      cells.push('');
+    }
+    cells[position] = shared(cell);
+    return true;
+  });
   return rows;
 }
 
 async function workbookTable(bytes: Buffer, chosen?: string): Promise<Table> {
-  const all = await readWorkbook(bytes);
-  const candidates = all.filter(({ name }) => chosen === undefined || name === chosen);
+  const filled: (Worksheet & { firstRows: SheetRow[] })[] = [];
+  for (const worksheet of await readWorkbook(bytes)) {
+    const firstRows = await worksheetRowsOf(worksheet, HEADER_SEARCH_ROWS);
+    if (firstRows.length > 0) filled.push({ ...worksheet, firstRows });
+  }
+  const candidates = filled.filter(({ name }) => chosen === undefined || name === chosen);
   if (chosen !== undefined && candidates.length === 0) {
     throw invalid({ sheet: `The workbook has no filled sheet "${chosen}".` });
   }
-  const found = findHeader(candidates, (one) => worksheetRowsOf(one, HEADER_SEARCH_ROWS));
+  const found = findHeader(candidates, ({ firstRows }) => firstRows);
   return {
-    rows: found ? worksheetRowsOf(found.of, MOST_ROWS).slice(found.position) : [],
-    source: { sheets: all.map(({ name }) => name), sheet: found?.of.name, readings: [] },
+    rows: found ? (await worksheetRowsOf(found.of, MOST_ROWS)).slice(found.position) : [],
+    source: { sheets: filled.map(({ name }) => name), sheet: found?.of.name, readings: [] },
   };
 }
 

@@ -3,7 +3,6 @@ import type { TextReading } from '@emw/core/records/registerFile';
 import { uniqBy } from 'es-toolkit';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
-import { chardet } from 'jschardet';
 import { isUtf8 } from 'node:buffer';
 import { invalid } from '../../../errors';
 
@@ -42,8 +41,12 @@ export interface FileText {
   isUnsettled: boolean;
 }
 
-const detect = (bytes: Buffer, includeEncodings?: string[]): string | undefined =>
-  chardet.detect(bytes, { includeEncodings, maxBytes: LIMITS.fileBytes }).encoding?.toLowerCase();
+async function detect(bytes: Buffer, includeEncodings?: string[]): Promise<string | undefined> {
+  const { chardet } = await import('jschardet');
+  return chardet
+    .detect(bytes, { includeEncodings, maxBytes: LIMITS.fileBytes })
+    .encoding?.toLowerCase();
+}
 
 export const isBeyondAscii = (text: string): boolean => /\P{ASCII}/u.test(text);
 
@@ -88,7 +91,7 @@ async function notText(bytes: Buffer): Promise<Error> {
 export async function readText(bytes: Buffer, chosen?: string): Promise<FileText> {
   // The detector's tables take 50 MB, and UTF-8 needs none. UTF-16 is told by its zero bytes.
   const family =
-    isUtf8(bytes) && !bytes.includes(0) ? 'utf-8' : detect(bytes, [...UNICODE, WESTERN]);
+    isUtf8(bytes) && !bytes.includes(0) ? 'utf-8' : await detect(bytes, [...UNICODE, WESTERN]);
   const encoding = chosen ?? family;
   const text = encoding && iconv.decode(bytes, encoding);
   if (text === undefined || text.includes('\0')) throw await notText(bytes);
@@ -97,7 +100,7 @@ export async function readText(bytes: Buffer, chosen?: string): Promise<FileText
   if (chosen && text.includes(UNDECODABLE)) {
     throw invalid({ encoding: `This file's encoding is not ${chosen}. Choose another.` });
   }
-  const detected = detect(bytes);
+  const detected = await detect(bytes);
   const isUnsettled = !chosen && detected !== WESTERN;
   return { text, readings: readingsOf(bytes, detected), isUnsettled };
 }

@@ -2,6 +2,7 @@
 // relies on one: an identifier needs a digit, and never moves or renames a unit on a guess.
 import { serialKeyOf } from '@emw/core/rules/serials';
 import { fold } from '@emw/core/utils/text';
+import { memoize } from 'es-toolkit';
 import { isErrorCell, isPlaceholder } from '../file/cells';
 import { keyOf } from './keys';
 
@@ -20,6 +21,7 @@ export type Detail = (typeof DETAILS)[number];
 export type Likeness = Record<Detail, string>;
 export type Verdict = 'same' | 'perhaps' | 'other';
 
+const UNKNOWN = Object.fromEntries(DETAILS.map((detail) => [detail, ''])) as Likeness;
 const CODES: Detail[] = ['tag', 'model', 'serial'];
 
 export function detailKeyOf(detail: Detail, value?: string | null): string {
@@ -27,10 +29,18 @@ export function detailKeyOf(detail: Detail, value?: string | null): string {
   return CODES.includes(detail) ? serialKeyOf(value) : keyOf(value);
 }
 
-export function likenessOf(values: Partial<Record<Detail, string | null>>): Likeness {
-  const likeness = {} as Likeness;
-  for (const detail of DETAILS) likeness[detail] = detailKeyOf(detail, values[detail]);
-  return likeness;
+export type LikenessOf = (values: Partial<Record<Detail, string | null>>) => Likeness;
+
+/** Keeps each key that it works out, so that a thousand "Freezer" share one. */
+export function likenessReader(): LikenessOf {
+  const readers = DETAILS.map(
+    (detail) => [detail, memoize((value?: string | null) => detailKeyOf(detail, value))] as const,
+  );
+  return (values) => {
+    const likeness = { ...UNKNOWN };
+    for (const [detail, keyFor] of readers) likeness[detail] = keyFor(values[detail]);
+    return likeness;
+  };
 }
 
 /** "No serial", "illegible" and 0000 tell no unit from another. */

@@ -3,7 +3,7 @@ import { quoted } from '../file/cells';
 import type { FileRow } from '../file/rows';
 import type { Findings } from './findings';
 import { keyOf, labelKeyOf, type Group } from './keys';
-import { DETAILS, differOn, identifies, likenessOf, type Likeness } from './likeness';
+import { DETAILS, differOn, identifies, type Likeness, type LikenessOf } from './likeness';
 import type { Place } from './places';
 
 /** One unit as a file lists it: in one row, or in one for each of its plans or contracts. */
@@ -49,6 +49,7 @@ export function listUnits(
   rows: FileRow[],
   placesOf: Map<FileRow, Group<Place>>,
   findings: Findings,
+  likenessOf: LikenessOf,
 ): { listings: Listing[]; siteRows: FileRow[] } {
   const [listings, siteRows]: [Listing[], FileRow[]] = [[], []];
   const byIdentity = new Map<string, Listing>();

@@ -11,9 +11,9 @@ import {
   judgeByLabel,
   judgeByName,
   judgeMove,
-  likenessOf,
   type Detail,
   type Likeness,
+  type LikenessOf,
 } from './likeness';
 import type { Listing } from './listings';
 import { Pairing, type Candidate } from './pairing';
@@ -142,6 +142,7 @@ export function matchUnits(
   listings: Listing[],
   units: Unit[],
   known: { former: FormerValues; findings: Findings; holdsTerms: HoldsTerms },
+  likenessOf: LikenessOf,
 ): Pairing['units'] {
   const pairing = new Pairing(known.findings);
   const candidates = units.map((unit) => ({ unit, likeness: likenessOf(unit) }));

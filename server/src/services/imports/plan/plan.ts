@@ -9,6 +9,7 @@ import { coverEdits } from './cover';
 import { changeOf, type Edit } from './edits';
 import type { Findings } from './findings';
 import type { Group } from './keys';
+import { likenessReader } from './likeness';
 import { listUnits, type Listing } from './listings';
 import { PlanReader } from './maintenance';
 import { matchUnits } from './matchUnits';
@@ -16,7 +17,7 @@ import { recogniseNames } from './names';
 import { nameIn } from './pairing';
 import { onlyPlaceOf, placeRows, type Party, type Place } from './places';
 import { problemOf } from './rowChecks';
-import { Summary } from './summary';
+import type { Summary } from './summary';
 import { recordMaker, type MakeRecord, type UndoneRecords } from './undone';
 import { unitChangeOf, unitValuesOf } from './unitEdits';
 
@@ -27,26 +28,21 @@ export interface Known {
   today: string;
 }
 
-export interface ImportPlan {
-  /** A list for each customer, site and unit, after those that it points to. */
-  edits: Edit[][];
+interface Planning extends Known {
   summary: Summary;
-}
-
-interface Planning extends ImportPlan, Known {
   findings: Findings;
   make: MakeRecord;
   planReader: PlanReader;
   renamed: Map<string, string>;
 }
 
-/** Returns each site's id. */
 function planPlaces(
   planning: Planning,
   places: Set<Place>,
   withUnits: Set<Place>,
-): Map<Place, string> {
-  const { findings, make, renamed, edits, summary } = planning;
+): { edits: Edit[]; siteIds: Map<Place, string> } {
+  const { findings, make, renamed, summary } = planning;
+  const edits: Edit[] = [];
   function plan(
     type: 'customer' | 'site',
     one: Party | Place,
@@ -61,7 +57,7 @@ function planPlaces(
       : make(row, type, { name, ...values });
     if (edit) {
       const isListed = !!known || ('customer' in one && !withUnits.has(one));
-      edits.push([edit]);
+      edits.push(edit);
       summary.add({ row, type, action: known ? 'update' : 'create', unit: name, place }, [edit], {
         isListed,
       });
@@ -73,16 +69,17 @@ function planPlaces(
   const customerIds = new Map(
     [...parties].map((one) => [one, plan('customer', one, {}, 'Customer')]),
   );
-  return new Map(
+  const siteIds = new Map(
     [...places].map((place) => {
       const { customer, address: addressText } = place;
       const values = { customerId: customerIds.get(customer), addressText };
       return [place, plan('site', place, values, `Site of ${customer.name}`)];
     }),
   );
+  return { edits, siteIds };
 }
 
-function planUnit(planning: Planning, listing: Listing, siteId: string, unit?: Unit): void {
+function planUnit(planning: Planning, listing: Listing, siteId: string, unit?: Unit): Edit[] {
   const { findings, make, planReader, former, today, summary } = planning;
   const { row, rows } = listing;
   const own = unit
@@ -102,7 +99,6 @@ function planUnit(planning: Planning, listing: Listing, siteId: string, unit?: U
   if (problems.length > 0) findings.problems.push(...problems);
   else if (edits.length === 0) summary.counts.unchanged++;
   else {
-    planning.edits.push(edits);
     const change = {
       row: row.row,
       type: 'equipment',
@@ -112,19 +108,42 @@ function planUnit(planning: Planning, listing: Listing, siteId: string, unit?: U
     } as const;
     summary.add(change, edits, { unit, isListed: true });
   }
+  return problems.length > 0 ? [] : edits;
 }
 
-/** What importing these rows would do. No I/O, so the preview and the import cannot disagree. */
-export function planImport(rows: FileRow[], known: Known, findings: Findings): ImportPlan {
+function checked(edits: Edit[], findings: Findings): Edit[] {
+  for (const { row, type, values } of edits) {
+    for (const [field, message] of Object.entries(newValueErrorsOf(type, values))) {
+      findings.refuse(
+        row,
+        `${fieldLabelOf(type, field)} ${quoted(String(values[field]))} cannot be saved. ${message}`,
+      );
+    }
+  }
+  return edits;
+}
+
+/**
+ * What importing these rows would do: a list for each customer, site and unit, after those that it
+ * points to. They come one at a time, so `findings` and `summary` are whole only after the last.
+ * No I/O, so the preview and the import cannot disagree.
+ */
+export function* planImport(
+  rows: FileRow[],
+  known: Known,
+  findings: Findings,
+  summary: Summary,
+): Generator<Edit[]> {
   const { register, former } = known;
   const renamed = recogniseNames(rows, register, former, findings);
   const placesOf = placeRows(rows, register, findings);
-  const { listings, siteRows } = listUnits(rows, placesOf, findings);
+  const likenessOf = likenessReader();
+  const { listings, siteRows } = listUnits(rows, placesOf, findings, likenessOf);
   const planReader = new PlanReader(register.checklists, former, findings);
   const holdsTerms = (listing: Listing, { id, cover, plans }: Unit): boolean =>
     planReader.holdsAll(listing.rows, plans) &&
     coverEdits(listing.rows, id, cover).edits.length === 0;
-  const units = matchUnits(listings, register.units, { former, findings, holdsTerms });
+  const units = matchUnits(listings, register.units, { former, findings, holdsTerms }, likenessOf);
 
   const places = new Set<Place>();
   function settle(own: FileRow[], among: Group<Place>, unit?: Unit): Place | undefined {
@@ -147,20 +166,13 @@ export function planImport(rows: FileRow[], known: Known, findings: Findings): I
   const withUnits = new Set(places);
   for (const row of siteRows) settle([row], placesOf.get(row) as Group<Place>);
 
-  const [edits, summary, make] = [[], new Summary(), recordMaker(known.undone)];
-  const planning: Planning = { ...known, findings, make, planReader, renamed, edits, summary };
-  const siteIds = planPlaces(planning, places, withUnits);
+  const make = recordMaker(known.undone);
+  const planning: Planning = { ...known, findings, make, planReader, renamed, summary };
+  const { edits, siteIds } = planPlaces(planning, places, withUnits);
+  for (const edit of edits) yield checked([edit], findings);
   for (const [at, listing] of listings.entries()) {
     const siteId = siteIds.get(placed[at] as Place);
-    if (siteId) planUnit(planning, listing, siteId, units.get(listing) ?? undefined);
+    const unit = units.get(listing) ?? undefined;
+    if (siteId) yield checked(planUnit(planning, listing, siteId, unit), findings);
   }
-  for (const { row, type, values } of planning.edits.flat()) {
-    for (const [field, message] of Object.entries(newValueErrorsOf(type, values))) {
-      findings.refuse(
-        row,
-        `${fieldLabelOf(type, field)} ${quoted(String(values[field]))} cannot be saved. ${message}`,
-      );
-    }
-  }
-  return { edits, summary };
 }
