@@ -24,7 +24,9 @@ test.each(VIDEOS)('the player of $slug has no dead link, and its video is small'
 test.each(DOWNLOADS)('$name downloads without a sign-in', async ({ name }) => {
   const file = await fetchPage(downloadPathOf(name));
   expect(file.headers.get('content-disposition')).toContain(name);
-  expect(await file.text()).toMatch(name.endsWith('.pdf') ? /^%PDF/ : /^Customer,Site,/);
+  expect(await file.text()).toMatch(
+    name.endsWith('.pdf') ? /^%PDF/ : /^Customer,Customer email,Customer phone,Site,/,
+  );
 });
 
 test('a support message goes to the operator, and a reply goes to its writer', async () => {
