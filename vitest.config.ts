@@ -13,8 +13,11 @@ const shared = {
 const server = { ...shared, include: ['server/test/**/*.test.ts'] };
 
 const POSTGRES_ONLY = '**/*.postgres.test.ts';
-/** These start, kill and restore the built command. `npm run check` leaves them to `npm test`. */
-const OPERATING = ['server/test/operating/**/*.test.ts', 'server/test/command.embedded.test.ts'];
+/** Real processes, restores, upgrades and seeded runs. `npm run check` leaves them to `npm test`. */
+const SCENARIOS = [
+  'server/test/{operating,upgrade,simulation,months}/**/*.test.ts',
+  'server/test/{command.embedded,restore}.test.ts',
+];
 
 const onPostgres = {
   ...server,
@@ -28,8 +31,8 @@ export default defineConfig({
     globalSetup: 'server/test/support/buildSetup.ts',
     projects: [
       { test: { ...shared, name: 'core', include: ['core/test/**/*.test.ts'] } },
-      { test: { ...server, name: 'server', exclude: [POSTGRES_ONLY, ...OPERATING] } },
-      { test: { ...shared, name: 'operating', include: OPERATING, exclude: [POSTGRES_ONLY] } },
+      { test: { ...server, name: 'server', exclude: [POSTGRES_ONLY, ...SCENARIOS] } },
+      { test: { ...shared, name: 'scenarios', include: SCENARIOS, exclude: [POSTGRES_ONLY] } },
       // In CI a missing PostgreSQL is a failure, not a reason to skip.
       ...(findPostgres() || process.env.CI ? [{ test: onPostgres }] : []),
     ],
