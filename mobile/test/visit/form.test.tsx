@@ -197,7 +197,7 @@ test('a checklist and instructions that arrive in mid-reading leave the typing a
   expect(answerTo(ids.temperature)).toBe('-19');
   for (const text of ['Leak check', 'Joints tight', 'Roof key']) screen.getByText(text);
   await press('Dismiss');
-  await waitFor(() => expect(screen.queryByText('Roof key')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Roof key')).not.toBeOnTheScreen());
 });
 
 test('a unit that is not serviced asks nothing, and its unaccepted text blocks nothing', async () => {
