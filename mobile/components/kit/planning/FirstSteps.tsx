@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { canCreate } from '@emw/core/records/permissions';
 import type { RecordType } from '@emw/core/records/registry';
 import { AddButton } from '@/components/kit/records/WriteButtons';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -94,8 +95,11 @@ function Checklist(): ReactElement | null {
           );
         })}
       </Stack>
-      <Row>
+      <Row wrap>
         <AddButton type={next.type} under={next.under} label={next.action} />
+        {next.type === 'customer' && (
+          <Button label="Import a spreadsheet" variant="secondary" href="/import" />
+        )}
       </Row>
     </Card>
   );

@@ -81,7 +81,8 @@ export function JobFacts(): ReactElement {
       <ReportedPhotos requestId={visit.requestId} />
       <Divider />
       <Row align="flex-start">
-        <Stack grow>
+        <Stack gap="xs" grow>
+          <Text variant="label">About this site</Text>
           <Facts
             items={factsOf('site', site, {
               notes: site.notes ?? 'None yet.',
