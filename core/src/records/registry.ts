@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import type * as z from 'zod';
 import type { RecordDefinition } from './define';
 import { reportEmail } from './emails';
@@ -54,9 +55,12 @@ export function fieldSchemaOf(type: RecordType, field: string): z.ZodType | unde
 export const fieldLabelOf = (type: RecordType, field: string): string =>
   fieldSchemaOf(type, field)?.description ?? field;
 
+// Zod merges a new copy each time that it is asked.
+const metaOf = memoize((schema?: z.ZodType): z.GlobalMeta => schema?.meta() ?? {});
+
 /** Empty for a field that this version does not know, which then reads as text. */
 export const fieldMetaOf = (type: RecordType, field: string): z.GlobalMeta =>
-  fieldSchemaOf(type, field)?.meta() ?? {};
+  metaOf(fieldSchemaOf(type, field));
 
 const blanks = new Map<RecordType, Values>();
 

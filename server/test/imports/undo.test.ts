@@ -173,10 +173,10 @@ test('a record that someone changes during an import is not overwritten, and the
       `update equipment set serial = '222' where workspace_id = '${owner.workspaceId}' and name = 'Freezer'`,
     ),
   );
-  const ovens = Array.from({ length: 300 }, (_, n) => `Acme,Store,Oven ${n},`).join('\n');
+  const ovens = Array.from({ length: 600 }, (_, n) => `Acme,Store,Oven ${n},`).join('\n');
   expect(await load(`Customer,Site,Name,Serial\n${ovens}\nAcme,Store,Freezer,111`)).toMatchObject({
     imported: false,
-    problems: [{ row: 302, message: expect.stringContaining('during the import') }],
+    problems: [{ row: 602, message: expect.stringContaining('during the import') }],
   });
   expect(await all('equipment')).toMatchObject([{ name: 'Freezer', serial: '222' }]);
 });

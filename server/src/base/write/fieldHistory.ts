@@ -37,7 +37,7 @@ export class FieldHistory {
   private constructor(
     private readonly context: WriteContext,
     private readonly ledger: ConflictLedger,
-    private readonly lines: Partial<Record<string, Line[]>>,
+    private readonly lines: Map<string, Line[]>,
   ) {}
 
   static async load(
@@ -46,7 +46,7 @@ export class FieldHistory {
     writes: RecordWrite[],
   ): Promise<FieldHistory> {
     const undecided = writes.filter((write) => undecidedFieldsOf(write).length > 0);
-    if (undecided.length === 0) return new FieldHistory(context, ledger, {});
+    if (undecided.length === 0) return new FieldHistory(context, ledger, new Map());
     const subjects = undecided.map(
       ({ type, id, before }) => visitIdOf(type, id, before ?? {}) ?? id,
     );
@@ -63,12 +63,12 @@ export class FieldHistory {
         ),
       )
       .orderBy(history.ordinal);
-    return new FieldHistory(context, ledger, groupBy(lines, fieldKeyOf));
+    return new FieldHistory(context, ledger, new Map(Object.entries(groupBy(lines, fieldKeyOf))));
   }
 
   /** Oldest first. */
   linesOf(address: FieldAddress): Line[] {
-    return this.lines[fieldKeyOf(address)] ?? [];
+    return (this.lines.size > 0 && this.lines.get(fieldKeyOf(address))) || [];
   }
 
   /** The last value that this device sent for the field, applied or held. */

@@ -48,7 +48,7 @@ const SAMPLE_CHARACTERS = 40;
 /** Nothing is gained by sharing these. */
 const ONE_OF_A_KIND = new Set(['id', 'equipmentId', 'serial', 'tag', 'qrCode']);
 
-const EDITS_PER_STEP = 250;
+const EDITS_PER_STEP = 500;
 
 /** A unit stays in one step with its cover and plans. */
 function* stepsOf(lists: Iterable<Edit[]>): Generator<Edit[]> {

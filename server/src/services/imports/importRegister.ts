@@ -8,14 +8,18 @@ import { pick } from 'es-toolkit';
 import { rm } from 'node:fs/promises';
 import type { Actor } from '../../base/actor';
 import type { Upload } from '../../base/files/files';
+import { analyzeOutgrown } from '../../database/statistics';
 import type { Dependencies } from '../../dependencies';
 import { imports } from '../../models/imports';
+import { customers, equipment, sites } from '../../models/register';
 import { checkUpload } from './checking';
 import { readJsonLines } from './jsonLines';
 import type { Edit } from './plan/edits';
 import { addRun, inStep, isRun, type Run } from './runs';
 import { countSteps, RowRefused, saveStep } from './steps';
 import { inTurn, takeBack } from './undo';
+
+const POINTED_TO = [customers, sites, equipment];
 
 const nothingSaved = (preview: ImportResult): ImportResult => ({
   ...preview,
@@ -36,6 +40,7 @@ async function saveSteps(
     const number = done++;
     const percent = Math.floor((100 * done) / count);
     const status = done === count ? 'imported' : 'importing';
+    if (number > 0) await analyzeOutgrown(dependencies.db, POINTED_TO);
     await inStep(dependencies, run, { counts, percent, status }, (context) =>
       saveStep(context, run, number, edits),
     );

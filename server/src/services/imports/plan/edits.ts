@@ -1,5 +1,5 @@
 import type { Values } from '@emw/core/records/registry';
-import { randomUUID } from 'node:crypto';
+import { v7 } from 'uuid';
 import { tidy } from '../file/cells';
 import type { ImportedType } from '../register';
 
@@ -13,8 +13,8 @@ export interface Edit {
   before?: Values;
 }
 
-/** As `randomUUID` gives it, an id is a tree of pieces that takes ten times the memory. */
-export const newId = (): string => randomUUID().normalize();
+/** They rise, so a step adds to the last pages of each index instead of rewriting all of them. */
+export const newId = (): string => v7();
 
 const holds = (current: unknown, wanted: unknown): boolean =>
   wanted === undefined ||
