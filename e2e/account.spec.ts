@@ -61,6 +61,8 @@ test('outside the demo, the subscription screen counts the days and sells nothin
   await expect(page.getByText('21 days left in your trial')).toBeVisible();
   await expect(page.getByText('The operator of this server sets your subscription')).toBeVisible();
   await expect(control(page, 'Subscribe')).toHaveCount(0);
-  await control(page, 'Contact support').click();
+  await expect(page.getByText(`subscription ${firm.owner.email} active`)).toBeVisible();
+  await expect(control(page, 'Contact support')).toHaveCount(0);
+  await page.goto('/help/support');
   await expect(page.getByText('This server has no support address')).toBeVisible();
 });
