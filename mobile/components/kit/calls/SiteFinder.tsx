@@ -2,8 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { joined } from '@emw/core/utils/text';
 import { useField } from '@/components/kit/form/useField';
 import type { SchemaForm } from '@/components/kit/form/useSchemaForm';
+import { WriteButton } from '@/components/kit/records/WriteButtons';
 import { RemoteView } from '@/components/kit/remote/RemoteView';
-import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Text } from '@/components/ui/Text';
@@ -40,7 +40,7 @@ export function KnownCustomers({
   const customers = useRecords('customer', q ? { q, limit: CUSTOMERS_SHOWN } : null).data;
   if (!q || !customers) return null;
   return customers.map(({ id, name }) => (
-    <Button
+    <WriteButton
       key={id}
       label={`New site for ${name}`}
       icon={PlusIcon}
@@ -109,7 +109,7 @@ export function SiteFinder({ form, onChosen, onAdd }: SiteFinderProps): ReactEle
       )}
       <Row wrap>
         <KnownCustomers q={q} onChoose={(customerId) => onAdd({ customerId })} />
-        <Button
+        <WriteButton
           label="New customer and site"
           icon={PlusIcon}
           variant="soft"

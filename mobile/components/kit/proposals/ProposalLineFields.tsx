@@ -17,6 +17,7 @@ import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { PlusIcon, TrashIcon } from '@/constants/icons';
+import { useWriteLock } from '@/stores/session';
 import { TotalRow } from './ProposalLines';
 
 export const BLANK_LINE: ProposalLine = { text: '', qty: '1', unitPrice: '' };
@@ -47,6 +48,7 @@ export function ProposalLineFields({
   form,
   focusesPrice,
 }: LineFieldsProps & { focusesPrice?: boolean }): ReactElement {
+  const isLocked = useWriteLock() !== null;
   const { fields, append, remove } = useFieldArray({ control: form.fields.control, name: 'lines' });
   const isFull = fields.length >= MOST_PROPOSAL_LINES;
   return (
@@ -61,7 +63,7 @@ export function ProposalLineFields({
               icon={TrashIcon}
               label="Remove line"
               variant="dangerSoft"
-              disabled={fields.length === 1}
+              disabled={fields.length === 1 || isLocked}
               onPress={() => remove(index)}
             />
           </Row>
