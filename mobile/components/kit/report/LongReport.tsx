@@ -39,7 +39,7 @@ export const LongReport = memo(function LongReport({
         </View>
       )}
       getItemLayout={(_, index) => heights.layoutOf(index)}
-      initialNumToRender={8}
+      initialNumToRender={5}
       maxToRenderPerBatch={6}
       windowSize={7}
       removeClippedSubviews={false}

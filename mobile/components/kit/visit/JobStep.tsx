@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/ListRow';
 import { Section } from '@/components/ui/Section';
+import { useIsPastFirstDraw } from '@/components/ui/useIsPastFirstDraw';
 import { HistoryIcon, InboxIcon, ListChecksIcon, PlusIcon, WrenchIcon } from '@/constants/icons';
 import { useWriteLock } from '@/stores/session';
 import { JobFacts } from './JobFacts';
@@ -21,7 +22,7 @@ interface JobStepProps {
   onOpen: (stepId: string) => void;
 }
 
-export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
+function UnderTheSteps({ onOpen }: Pick<JobStepProps, 'onOpen'>): ReactElement {
   const { downloaded } = useVisitForm();
   const isReported = useVisitLock(downloaded.id);
   const writeLock = useWriteLock();
@@ -32,15 +33,7 @@ export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
   const close = (): void => setAdding(null);
 
   return (
-    <Stack>
-      <JobFacts />
-      <FollowUpNotice ownerId={downloaded.siteId} visitId={downloaded.id} />
-      <DownloadedDocuments ownerId={downloaded.siteId} />
-      {steps.length > 0 && (
-        <Section title="Steps">
-          <StepCards steps={steps} onOpen={onOpen} />
-        </Section>
-      )}
+    <>
       <Section title="Found on site" hint={writeLock ?? undefined}>
         <ListGroup>
           {!isReported && others.length > 0 && (
@@ -91,6 +84,24 @@ export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
       </ListGroup>
       {adding === 'new' && <UnitSheet onSaved={onOpen} onClose={close} />}
       {adding === 'known' && <OtherUnitsSheet options={others} onAdded={onOpen} onClose={close} />}
+    </>
+  );
+}
+
+export function JobStep({ steps, onOpen }: JobStepProps): ReactElement {
+  const { downloaded } = useVisitForm();
+  const isOpen = useIsPastFirstDraw();
+  return (
+    <Stack>
+      <JobFacts />
+      <FollowUpNotice ownerId={downloaded.siteId} visitId={downloaded.id} />
+      <DownloadedDocuments ownerId={downloaded.siteId} />
+      {steps.length > 0 && (
+        <Section title="Steps">
+          <StepCards steps={steps} onOpen={onOpen} />
+        </Section>
+      )}
+      {isOpen && <UnderTheSteps onOpen={onOpen} />}
     </Stack>
   );
 }

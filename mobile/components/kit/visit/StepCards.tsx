@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { NOT_SERVICED } from '@emw/core/records/checklists';
 import { entryIdOf } from '@emw/core/records/fieldWork';
 import { joined } from '@emw/core/utils/text';
@@ -12,6 +12,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
+import { useIsPastFirstDraw } from '@/components/ui/useIsPastFirstDraw';
 import {
   BanIcon,
   ChevronRightIcon,
@@ -29,7 +30,7 @@ import { readingsToFix } from './unitRows';
 import { useVisitForm } from './visitForm';
 
 const SEARCH_FROM = 12;
-const ONE_SCREEN = 6;
+const DRAWN_FIRST = 2;
 
 /** Of the step's unit, or of the whole visit for a step that has none. */
 export function useAnswerCount({ unit }: Step): AnswerCount {
@@ -109,8 +110,7 @@ export function StepCards({ steps, current, onOpen }: StepCardsProps): ReactElem
     return step.unit ? { value: step.id, label: step.title, detail, step } : [];
   });
   const found = matchingOptions(units, search).map(({ step }) => step);
-  // What lies below the first screen need not hold up the opening.
-  const isOpen = useDeferredValue(true, false);
+  const isOpen = useIsPastFirstDraw();
   const cardOf = (step: Step): ReactElement => (
     <Card
       key={step.id}
@@ -142,7 +142,7 @@ export function StepCards({ steps, current, onOpen }: StepCardsProps): ReactElem
         />
       )}
       {found.length === 0 && <Text color="muted">Nothing found.</Text>}
-      <InPortions items={isOpen ? found : found.slice(0, ONE_SCREEN)}>{cardOf}</InPortions>
+      <InPortions items={isOpen ? found : found.slice(0, DRAWN_FIRST)}>{cardOf}</InPortions>
       {steps.filter(({ id }) => id === WRAP_UP_STEP).map(cardOf)}
     </Stack>
   );

@@ -11,6 +11,7 @@ import { FlatList, Keyboard, StyleSheet, View, type StyleProp, type ViewStyle } 
 import type { VisitUnit } from '@emw/core/sync/device/visits';
 import { Stack } from '@/components/ui/Layout';
 import { Section } from '@/components/ui/Section';
+import { useIsPastFirstDraw } from '@/components/ui/useIsPastFirstDraw';
 import { device } from '@/stores/device';
 import { Instructions } from './Instructions';
 import { ItemCard } from './ItemCard';
@@ -25,6 +26,7 @@ import { VisitNotices } from './VisitNotices';
 
 const ESTIMATES = { facts: 166, check: 146, reading: 240, text: 200, end: 800 };
 const TAKEN_OFF = 'Taken off this unit. These answers are kept, and are part of the report.';
+const DRAWN_FIRST = 4;
 const SETTLING_MS = 700;
 const PLACE_DELAY_MS = 200;
 
@@ -54,6 +56,7 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
     const kinds = ['facts', ...itemRows.map(({ item }) => item.kind), 'end'] as const;
     return new RowHeights(kinds.map((kind, row) => measured.get(rows[row]!) ?? ESTIMATES[kind]));
   }, [itemRows, rows, measured]);
+  const isOpen = useIsPastFirstDraw();
   const settling = useRef(first > 0);
   const placeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
@@ -119,14 +122,19 @@ export function UnitStep({ unit, startAt, columnStyle, children }: UnitStepProps
       ref={list}
       data={rows}
       keyExtractor={(row) => row}
-      renderItem={({ index }) => (
-        <View
-          style={styles.row}
-          onLayout={({ nativeEvent }) => measure(index, nativeEvent.layout.height)}
-        >
-          {contentOf(index)}
-        </View>
-      )}
+      renderItem={({ index }) =>
+        !isOpen && index >= first + DRAWN_FIRST ? (
+          <View style={{ height: heights.layoutOf(index).length }} />
+        ) : (
+          <View
+            key="drawn"
+            style={styles.row}
+            onLayout={({ nativeEvent }) => measure(index, nativeEvent.layout.height)}
+          >
+            {contentOf(index)}
+          </View>
+        )
+      }
       getItemLayout={(_, index) => heights.layoutOf(index)}
       initialScrollIndex={first}
       // A usual form is whole at once; later rows wait for idle time, which a busy browser withholds.
