@@ -19,15 +19,20 @@ export const labelsShown = () => readFileSync(NOTES, 'utf8').split('\n');
 /** Runs in the page. */
 function watchFor(labels: string[]) {
   const awaited = new Set(labels);
+  // Drawn out of sight, and looked at again after each change.
+  const hidden = new Set<Node>();
   function look(text: Node) {
     const element = text.parentElement;
     const label = element?.textContent?.trim() ?? '';
-    if (!awaited.has(label) || !element!.checkVisibility()) return;
+    hidden.delete(text);
+    if (!awaited.has(label) || !text.isConnected) return;
+    if (!element!.checkVisibility()) return void hidden.add(text);
     awaited.delete(label);
     (window as any).noteLabel(label);
   }
   new MutationObserver((changes) => {
     if (location.pathname.startsWith('/help')) return;
+    for (const text of [...hidden]) look(text);
     for (const { type, target, addedNodes } of changes) {
       if (type === 'characterData') look(target);
       for (const node of addedNodes) {
