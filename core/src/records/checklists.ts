@@ -91,8 +91,12 @@ export function itemOfEntry(
 ): TemplateItem | undefined {
   if (itemId === NOT_SERVICED.id) return NOT_SERVICED;
   const visit = checklistPlanOf(find, visitId);
-  const items = visit && itemsOfVersions(find, versionIdsEverOn(visit, unitId));
-  return items?.find(({ id }) => id === itemId);
+  // A sync asks this twice for each entry, so it copies no list of items.
+  for (const versionId of visit ? versionIdsEverOn(visit, unitId) : []) {
+    const item = versionOf(find, versionId)?.items.find(({ id }) => id === itemId);
+    if (item) return item;
+  }
+  return undefined;
 }
 
 type Named = { id: string; templateId: string };

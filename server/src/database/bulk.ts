@@ -1,6 +1,6 @@
 import { getTableColumns, is, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { PgCustomColumn, type PgColumn, type PgTable } from 'drizzle-orm/pg-core';
-import { partition } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
 import type { Db } from './db';
 
 /** One parameter however long the list, unlike `inArray`. */
@@ -13,6 +13,13 @@ const namesOf = (columns: PgColumn[], prefix = ''): SQL =>
 type Fields = Record<string, unknown>;
 
 const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::json`;
+
+/**
+ * `isAnyOf` for a column of long text ids, which hold no comma. Hundreds of them take longer to
+ * quote as an array and to read back than to look up. The planner still sees each one.
+ */
+export const isAnyOfLongIds = (column: SQLWrapper, ids: string[]): SQL =>
+  sql`${column} = any(string_to_array(${asJson(ids.join(','))} #>> '{}', ','))`;
 
 function insertStatement(table: PgTable, rows: object[]): { insert: SQL; columns: PgColumn[] } {
   const fields = Object.entries(getTableColumns(table))
@@ -29,9 +36,10 @@ function insertStatement(table: PgTable, rows: object[]): { insert: SQL; columns
   };
   // Most of a statement's time is parsing, so a value that every row shares is sent once.
   const first = rows[0] as Fields;
-  const [sharedFields, ownFields] = partition(fields, ({ field }) =>
-    rows.every((row) => (row as Fields)[field] === first[field]),
-  );
+  const [sharedFields, ownFields] = partition(fields, ({ field, column }) => {
+    const isSame = column.columnType === 'PgJsonb' ? isEqual : Object.is;
+    return rows.every((row) => isSame((row as Fields)[field], first[field]));
+  });
   const shared = driverRowOf(first, sharedFields);
   const own = rows.map((row) => driverRowOf(row, ownFields));
   const columns = fields.map(({ column }) => column);

@@ -5,7 +5,7 @@ import { recordKeyOf } from '@emw/core/sync/wire';
 import { and, eq } from 'drizzle-orm';
 import { groupBy, memoize } from 'es-toolkit';
 import { selectRows } from '../../database/batchedReads';
-import { isAnyOf } from '../../database/bulk';
+import { isAnyOf, isAnyOfLongIds } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { tableOf, type Row, type RowType } from './tables';
 
@@ -61,7 +61,8 @@ export class RowCache {
   private async fetch(type: RowType, wanted: RecordAddress[]): Promise<void> {
     const table = tableOf(type);
     const ids = wanted.map(({ recordId }) => recordId);
-    const where = and(eq(table.workspaceId, this.workspaceId), isAnyOf(table.id, ids));
+    const isWanted = (type === 'entry' ? isAnyOfLongIds : isAnyOf)(table.id, ids);
+    const where = and(eq(table.workspaceId, this.workspaceId), isWanted);
     for (const row of await selectRows(this.db, table, where))
       this.put(type, row as { id: string });
   }

@@ -9,7 +9,7 @@ import {
 import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from 'es-toolkit';
 import { selectRows } from '../../database/batchedReads';
-import { isAnyOf } from '../../database/bulk';
+import { isAnyOf, isAnyOfLongIds } from '../../database/bulk';
 import type { Db } from '../../database/db';
 import { entries } from '../../models/fieldWork';
 import { loadChildren } from './children';
@@ -27,12 +27,12 @@ export async function selectEntries(
   ids: string[],
 ): Promise<Entry[]> {
   if (ids.length === 0) return [];
-  const rows = await selectRows(
-    db,
-    entries,
-    and(eq(entries.workspaceId, workspaceId), isAnyOf(entries[by], ids)),
-    { only: ['id', 'revs', 'value', 'note'], orderBy: [entries.unitId, entries.itemId] },
-  );
+  const isWanted = by === 'id' ? isAnyOfLongIds(entries.id, ids) : isAnyOf(entries.visitId, ids);
+  const orderBy = by === 'visitId' ? [entries.unitId, entries.itemId] : [];
+  const rows = await selectRows(db, entries, and(eq(entries.workspaceId, workspaceId), isWanted), {
+    only: ['id', 'revs', 'value', 'note'],
+    orderBy,
+  });
   return rows.map((row) => Object.assign(row, entryAddressOf(row.id)));
 }
 

@@ -1,6 +1,7 @@
 import { visitFieldOf, WORK_TYPES, workFieldsOf } from '@emw/core/records/visitRecords';
 import { visitStatusOf } from '@emw/core/rules/visitStatus';
-import { getTableName, sql } from 'drizzle-orm';
+import { getTableName, sql, type SQL } from 'drizzle-orm';
+import { selectJson } from '../../database/batchedReads';
 import { upsertRows } from '../../database/bulk';
 import { queryRows } from '../../database/db';
 import { visits } from '../../models/work';
@@ -12,7 +13,6 @@ interface Facts {
   id: string;
   hasWork: boolean;
   hasReport: boolean;
-  unsettled: boolean;
 }
 
 // A file lost with a phone must not block for good: a correction that does without it settles the visit.
@@ -51,6 +51,25 @@ const HAS_WORK = WORK_TYPES.map((type) => {
 const IS_UNSETTLED = `${has('conflicts')} or ${has('reports', LACKS_ITS_SIGNATURE)}
   or ${has('awaited_files', `not ${IS_OF_A_CORRECTED_VERSION}`)}`;
 
+const overVisits = (workspaceId: string, ids: string[]): SQL =>
+  sql`unnest(${sql.param(ids)}::uuid[]) as visit(id), cast(${workspaceId} as uuid) as firm`;
+
+/** What matters only once a visit has a report. It takes longer to plan than to run. */
+async function reviewIssued(
+  context: WriteContext,
+  ids: string[],
+): Promise<Record<'unsettled' | 'differing', Set<string>>> {
+  if (ids.length === 0) return { unsettled: new Set(), differing: new Set() };
+  const [unsettled, differing] = await Promise.all([
+    selectJson<{ id: string }>(
+      context.tx,
+      sql`select visit.id from ${overVisits(context.workspaceId, ids)} where ${sql.raw(IS_UNSETTLED)}`,
+    ),
+    visitsNeedingCorrection(context, ids),
+  ]);
+  return { unsettled: new Set(unsettled.map(({ id }) => id)), differing };
+}
+
 /** Derives these visits' status again, and returns those that changed. */
 export async function refreshVisits(
   context: WriteContext,
@@ -63,17 +82,21 @@ export async function refreshVisits(
     tx,
     sql`select visit.id,
       ${sql.raw(HAS_WORK)} as "hasWork",
-      ${sql.raw(has('reports'))} as "hasReport",
-      ${sql.raw(IS_UNSETTLED)} as unsettled
-    from unnest(${sql.param(ids)}::uuid[]) as visit(id), cast(${workspaceId} as uuid) as firm`,
+      ${sql.raw(has('reports'))} as "hasReport"
+    from ${overVisits(workspaceId, ids)}`,
   );
   const issued = facts.filter(({ hasReport }) => hasReport).map(({ id }) => id);
-  const differing = issued.length > 0 ? await visitsNeedingCorrection(context, issued) : new Set();
+  const { unsettled, differing } = await reviewIssued(context, issued);
 
   const changed = facts.flatMap((known) => {
     const visit = rows.get('visit', known.id) as Row<'visit'>;
     const cancelled = visit.cancelReason !== null;
-    const status = visitStatusOf({ ...known, cancelled, downloaded: false });
+    const status = visitStatusOf({
+      ...known,
+      cancelled,
+      unsettled: unsettled.has(known.id),
+      downloaded: false,
+    });
     const needsCorrection = differing.has(known.id);
     if (status === visit.status && needsCorrection === visit.needsCorrection) return [];
     return [Object.assign(visit, { status, needsCorrection })];
