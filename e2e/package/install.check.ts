@@ -1,6 +1,6 @@
 import { chromium, expect as expectOnPage } from '@playwright/test';
 import { execFile } from 'node:child_process';
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join, relative, resolve } from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { promisify } from 'node:util';
@@ -8,7 +8,9 @@ import { expect, onTestFinished, test } from 'vitest';
 import { findChromium } from '../../scripts/chromium.js';
 import * as paths from '../../server/src/paths';
 import { started, temporaryFolder } from '../../server/test/operating/scene';
+import { fileForm } from '../../server/test/support/client';
 import { openTestDevice } from '../../server/test/support/device';
+import { workbookOf } from '../../server/test/support/imports';
 import { planJob } from '../../server/test/support/job';
 import { signIn } from '../support/fixtures';
 import { openStep } from '../support/visitForm';
@@ -55,6 +57,16 @@ async function doMainJob(project: string) {
   expect(String(await firm.office.get(`/files/${pdfKey}`))).toMatch(/^%PDF-/);
   await page.goto(`/visits/${visit.id}/reports`);
   await expectOnPage(page.getByText('Version 1').first()).toBeVisible({ timeout: 30_000 });
+
+  // A workbook is read by a second program of the package.
+  const workbook = workbookOf({
+    Units: [
+      ['Customer', 'Site', 'Name'],
+      ['Seaside Hotel', 'Bar', 'Ice machine'],
+    ],
+  });
+  const imported = await firm.office.post('/imports/equipment', fileForm(workbook, 'units.xlsx'));
+  expect(imported).toMatchObject({ created: 1 });
 }
 
 test('installed from the tarball, it holds every built file and runs the main job', async () => {
@@ -64,7 +76,10 @@ test('installed from the tarball, it holds every built file and runs the main jo
   expect(tarballs).toHaveLength(1);
   const project = await install(join(folder, tarballs[0]));
 
-  const contentOf = (path: string) => readdirSync(path, { recursive: true }).sort();
+  const contentOf = (path: string) =>
+    statSync(path).isFile()
+      ? readFileSync(path, 'utf8')
+      : readdirSync(path, { recursive: true }).sort();
   for (const path of Object.values(paths).filter((value) => typeof value === 'string')) {
     const installed = join(project, 'node_modules/equipment-workspace', relative(CHECKOUT, path));
     expect(contentOf(installed)).toEqual(contentOf(path));
