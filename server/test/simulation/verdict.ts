@@ -82,13 +82,24 @@ export function checkUnblocked({ oracle }: World, { name, engine, person }: Hand
   const mayHaveLostChecklist =
     !oracle.expectsQuiet ||
     person.typed.some(({ key, givenUp }) => givenUp && /unitTemplates/.test(key));
+  // An answer depends on the change that gave its unit the checklist.
+  const awaitsRefusedChecklist = (entryId: string) => {
+    const [visitId, unitId] = entryId.split(':');
+    return rejected.some(
+      ({ recordId, field, listEdit }) =>
+        recordId === visitId &&
+        field === 'unitTemplates' &&
+        listEdit.added.some((pair) => pair.startsWith(unitId)),
+    );
+  };
   for (const [key, record] of Object.entries(groupBy(rejected, recordKeyOf))) {
     const { recordType, recordId, message } = record[0];
     const values = Object.fromEntries(record.map(({ field, value }) => [field, value]));
     const hasCause =
       record.some(({ value }) => isBad(value)) ||
       record.some(takesOffPlannedChecklist) ||
-      (mayHaveLostChecklist && message.includes("not in the unit's checklists")) ||
+      ((mayHaveLostChecklist || awaitsRefusedChecklist(recordId)) &&
+        message.includes("not in the unit's checklists")) ||
       values['content']?.corrects.some((hash) => !issuedHashes.includes(hash)) ||
       referencesOf(recordType, recordId, values)
         .filter((parent) => WATCHED.includes(parent.recordType as 'site'))
