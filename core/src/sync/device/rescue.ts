@@ -1,3 +1,5 @@
+import { NOT_SERVICED } from '../../records/checklists';
+import { entryIdOf } from '../../records/fieldWork';
 import { definitionOf, type RecordType, type Values } from '../../records/registry';
 import { filesNamedBy } from '../../records/relations';
 import type { AnswerRow, Block, ReportLayout } from '../../report/blocks';
@@ -11,7 +13,7 @@ import { fieldKeyOf } from '../wire';
 import { unparsedReadingsOf } from './refusedText';
 import { scopeNameOf, subjectOfChange } from './subjects';
 import type { DeviceEngine, DeviceView, LocalChange, UnsentWork } from './types';
-import { allWorkOf, recordsOfVisit } from './visits';
+import { allWorkOf, downloadedVisitOf, recordsOfVisit } from './visits';
 
 const NOT_SENT = 'Not sent';
 // Reports are printed whole, and a picture's details go in its caption.
@@ -20,10 +22,21 @@ const DRAWN_TYPES = ['report', 'signature', 'photo'];
 const isListed = ({ recordType, field }: LocalChange): boolean =>
   !DRAWN_TYPES.includes(recordType) && !isInternal({ recordType, field });
 
+/** Answers in the order of the form, since a copy holds them by id, and then the other work. */
+function orderedWorkOf(view: DeviceView, visitId: string): ReturnType<typeof allWorkOf> {
+  const entryIds = (downloadedVisitOf(view, visitId)?.units ?? []).flatMap(
+    ({ id: unitId, items }) =>
+      [NOT_SERVICED, ...items].map(({ id: itemId }) => entryIdOf({ visitId, unitId, itemId })),
+  );
+  const positions = new Map(entryIds.map((id, position) => [id, position]));
+  const positionOf = ({ id }: { id: string }): number => positions.get(id) ?? entryIds.length;
+  return allWorkOf(view, visitId).sort((left, right) => positionOf(left) - positionOf(right));
+}
+
 /** A visit's recorded work in the shape of changes, so that sent and unsent work read alike. */
 function recordedWorkOf(view: DeviceView, scope: string): LocalChange[] {
   const visitId = idInScope('visit', scope) ?? '';
-  const work = [...allWorkOf(view, visitId), ...recordsOfVisit(view, 'reportEmail', visitId)];
+  const work = [...orderedWorkOf(view, visitId), ...recordsOfVisit(view, 'reportEmail', visitId)];
   const visit = view.get('visit', visitId);
   const fieldsOf = (type: RecordType): readonly string[] =>
     type === 'visit' ? REPORTED_FIELDS : Object.keys(definitionOf(type).fields);
