@@ -14,7 +14,14 @@ export type NotificationKind =
   | 'late_work';
 /** `reports` is a visit's list of versions. */
 export type NotificationTarget =
-  'workspace' | 'visit' | 'request' | 'conflict' | 'site' | 'equipment' | 'proposal' | 'reports';
+  | 'workspace'
+  | 'visit'
+  | 'request'
+  | 'conflict'
+  | 'site'
+  | 'equipment'
+  | 'proposal'
+  | 'reports';
 
 export interface Notice {
   kind: NotificationKind;

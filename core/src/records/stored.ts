@@ -15,7 +15,12 @@ export type SubscriptionStatus = (typeof SUBSCRIPTION_STATUSES)[number];
 
 /** The server never says `downloaded`: that is a fact about one device. */
 export type VisitStatus =
-  'planned' | 'downloaded' | 'in_progress' | 'completed' | 'synced' | 'cancelled';
+  | 'planned'
+  | 'downloaded'
+  | 'in_progress'
+  | 'completed'
+  | 'synced'
+  | 'cancelled';
 
 export interface VisitNeed {
   /** Names its cause, so that the office waives only what it has seen. */
