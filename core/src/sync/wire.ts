@@ -149,6 +149,8 @@ export type OrderRefusal = z.output<typeof orderRefusal>;
 
 export const apiRefusal = z.object({ code: z.string(), message: z.string() });
 
+export const removalRefusal = z.object({ removedAt: z.iso.datetime().transform(Date.parse) });
+
 export const recordKeyOf = (record: { recordType: string; recordId: string }): string =>
   `${record.recordType}/${record.recordId}`;
 

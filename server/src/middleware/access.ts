@@ -19,6 +19,8 @@ function removal({ member, workspace, hasEnded }: Session): ApiError {
   return new ApiError(403, 'member_removed', message, {
     memberId: member?.id,
     sessionEnded: hasEnded,
+    // A new sign-in may be to a restored server, which does not know that the member came back.
+    ...(!hasEnded && { removedAt: member?.removedAt }),
   });
 }
 

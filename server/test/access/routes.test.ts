@@ -128,7 +128,7 @@ async function expectAnswers(caller, refusalOf: (route: string) => string | fals
       expect.soft(outcome, route).toBe(refusal);
       expect
         .soft(Object.keys(body).join(), route)
-        .toMatch(/^code,message(,email|,memberId,(sessionEnded|workspaceId))?$/);
+        .toMatch(/^code,message(,email|,memberId,(sessionEnded(,removedAt)?|workspaceId))?$/);
     } else {
       expect.soft(outcome, route).toMatch(/^(ok|40[049] )/);
     }

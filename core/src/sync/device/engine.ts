@@ -2,6 +2,7 @@ import { filesNamedBy } from '../../records/relations';
 import { expiryOf } from '../../rules/retention';
 import { siteScope, visitScope } from '../scopes';
 import { recordKeyOf } from '../wire';
+import { sentBatchesOf } from './batches';
 import { refusalOf } from './changes';
 import { dropEndedCombinedTexts } from './combinedText';
 import { Editor } from './editor';
@@ -47,6 +48,7 @@ export async function openDeviceEngine(ports: DevicePorts): Promise<DeviceEngine
     waitingFiles: [...tables.file.values()].filter(({ waiting }) => waiting).length,
     rejectedChanges: tables.rejected.size,
     removed: store.meta.removed,
+    holdsLostWork: store.meta.removed && sentBatchesOf(tables, store.meta.outbox).length > 0,
     purged: store.meta.purged,
   });
   let status = readStatus();

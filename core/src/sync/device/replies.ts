@@ -1,6 +1,6 @@
 import type * as z from 'zod';
 import { STORAGE_LIMIT } from '../filePieces';
-import { apiRefusal, orderRefusal, type OrderRefusal } from '../wire';
+import { apiRefusal, orderRefusal, removalRefusal, type OrderRefusal } from '../wire';
 import type { HttpAnswer } from './ports';
 import { StorageFailure } from './store';
 import type { FailureKind, SyncFailure } from './types';
@@ -81,7 +81,12 @@ export async function replyTo<T>(
   // A proxy in front of the server refuses a large body in its own words.
   if (status === 413) return { kind: 'refused', ...(error ?? TOO_LARGE) };
   if (error && REFUSING_STATUSES.includes(status)) return { kind: 'refused', ...error };
-  return { kind: 'failed', failure: failureOf(failureKindOf(status, error?.code)), status };
+  const failure = failureOf(failureKindOf(status, error?.code));
+  return {
+    kind: 'failed',
+    failure: { ...failure, ...removalRefusal.safeParse(body).data },
+    status,
+  };
 }
 
 /** Any reply but an answer, as the failure to show. */

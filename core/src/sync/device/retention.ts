@@ -55,12 +55,14 @@ export function expireSentBatches(tx: Transaction): void {
 }
 
 /** A removed member keeps only what "Save a copy" needs. */
-export function keepOnlyUnsentWork(tx: Transaction, view: DeviceView): void {
+export function followRemoval(tx: Transaction, view: DeviceView, removedAt = Infinity): void {
+  tx.updateMeta({ removed: true });
+  // The device has synced since, so the member came back and a restore has forgotten that.
+  if (removedAt < (tx.meta.lastSyncAt ?? 0)) return;
   const kept = withSites(view, irreplaceableScopes(tx.tables));
   kept.delete(ME_SCOPE);
   for (const scope of tx.tables.scope.keys()) if (!kept.has(scope)) dropScope(tx, scope);
   for (const { id } of sentBatchesOf(tx.tables, tx.meta.outbox)) tx.remove('batch', id);
-  tx.updateMeta({ removed: true });
 }
 
 /** A frozen batch is left alone: it must be repeated unchanged. */

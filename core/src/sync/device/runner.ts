@@ -3,7 +3,7 @@ import { Exchange } from './exchange';
 import type { DeviceFiles } from './files';
 import type { DevicePorts } from './ports';
 import { storageFailureOf } from './replies';
-import { expireSentBatches, keepOnlyUnsentWork } from './retention';
+import { expireSentBatches, followRemoval } from './retention';
 import { StorageFailure, type DeviceStore } from './store';
 import type { DeviceView, Progress, SyncFailure } from './types';
 import { Uploads } from './uploads';
@@ -149,7 +149,7 @@ export class SyncRunner {
       if (store.isClosed) throw new StorageFailure('The store is closed.');
       const failure = await job();
       if (failure?.kind === 'removed') {
-        await store.commit((tx) => keepOnlyUnsentWork(tx, view));
+        await store.commit((tx) => followRemoval(tx, view, failure.removedAt));
         await files.collect();
       }
       return failure;

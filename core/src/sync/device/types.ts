@@ -135,6 +135,8 @@ export interface SyncFailure {
   kind: FailureKind;
   /** A plain sentence, fit to show. */
   message: string;
+  /** When the member was removed, if the server says. */
+  removedAt?: number;
 }
 
 export interface Progress {
@@ -163,6 +165,8 @@ export interface DeviceStatus {
   rejectedChanges: number;
   /** The server said that this member was removed. */
   removed: boolean;
+  /** It said so from a backup older than their return, and so lacks work that this device sent. */
+  holdsLostWork: boolean;
   /** What the seven-day purge removed, until it is dismissed. */
   purged: { visits: number; drafts: number } | null;
 }

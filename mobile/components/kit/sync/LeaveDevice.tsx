@@ -36,7 +36,8 @@ function LeaveSheet({ way, onClose }: LeaveProps & { onClose: () => void }): Rea
   const hasFailed = useDevice((engine) => engine.status().failure !== null);
   const drafts = useDevice((engine) => engine.drafts().length);
   const { removed, expired, unconfirmedIn } = useSession();
-  const isCutOff = !removed && (expired || Boolean(unconfirmedIn));
+  const holdsLostWork = useDevice((engine) => engine.status().holdsLostWork);
+  const isCutOff = holdsLostWork || (!removed && (expired || Boolean(unconfirmedIn)));
   const canSync = !removed && !isCutOff && waiting > 0;
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string>();

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
 import { LockIcon } from '@/constants/icons';
 import { formatCount } from '@/lib/format';
+import { useDevice } from '@/stores/device';
 import { refreshQuietly, useSession } from '@/stores/session';
 import { LeaveDevice } from './LeaveDevice';
 import { SaveCopyButton } from './SaveCopyButton';
@@ -37,10 +38,20 @@ function Invitations(): ReactElement {
   );
 }
 
+function adviceFor(unsent: number, holdsLostWork: boolean): string {
+  if (holdsLostWork) {
+    return 'The server was restored from a backup taken before you came back, and your work since is on this device only. Stay signed in, and ask the owner to invite you again.';
+  }
+  return unsent > 0
+    ? `This device still has ${formatCount(unsent, 'unsent item')}. Save a copy and give it to the office before you sign out.`
+    : 'Everything you recorded has reached the office. If this is a mistake, ask the owner to invite you again.';
+}
+
 export function RemovedScreen(): ReactElement {
   const expired = useSession((session) => session.expired);
   const firm = useSession(({ me }) => me?.workspace.name);
   const { unsent } = useBacklog();
+  const holdsLostWork = useDevice((engine) => engine.status().holdsLostWork);
   return (
     <Screen title="Access ended" eyebrow={firm} width="form">
       {!expired && <Invitations />}
@@ -48,14 +59,12 @@ export function RemovedScreen(): ReactElement {
         icon={LockIcon}
         tone="warning"
         title="You are no longer a member of this workspace"
-        message={
-          unsent > 0
-            ? `This device still has ${formatCount(unsent, 'unsent item')}. Save a copy and give it to the office before you sign out.`
-            : 'Everything you recorded has reached the office. If this is a mistake, ask the owner to invite you again.'
-        }
+        message={adviceFor(unsent, holdsLostWork)}
         action={
           <>
-            {unsent > 0 && <SaveCopyButton variant="primary" />}
+            {(unsent > 0 || holdsLostWork) && (
+              <SaveCopyButton variant="primary" withSentWork={holdsLostWork} />
+            )}
             <LeaveDevice way="signOut" />
           </>
         }
