@@ -44,8 +44,10 @@ test('a table that is rewritten again and again stays small, and so does the log
   const before = await size();
   for (let round = 1; round <= 10; round++) {
     await db.execute(sql`update notes set n = n + 1`);
-    vi.advanceTimersByTime(10_000);
-    while ((await vacuums()) < round) await new Promise((resolve) => setTimeout(resolve, 20));
+    while ((await vacuums()) < round) {
+      vi.advanceTimersByTime(10_000);
+      await new Promise((resolve) => setTimeout(resolve, 20));
+    }
   }
   expect(await size()).toBeLessThan(before * 3);
   const unflushedLog = sql`(select (pg_current_wal_insert_lsn() - redo_lsn)::bigint from pg_control_checkpoint())`;

@@ -4,11 +4,24 @@ import pg from 'pg';
 import { OperatorError } from '../errors';
 import type { OpenDatabase, Preparation } from './db';
 import { upgrade } from './format';
+import { PreparedNames } from './preparedNames';
 
 const SILENCE_MS = 3 * 60_000;
 
 // As the embedded driver reads it; counts never come near 2^53.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+
+class PreparingClient extends pg.Client {
+  private readonly names = new PreparedNames();
+
+  // Drizzle and the pool pass a statement as its settings, then its values.
+  override query(statement: unknown, ...others: unknown[]): never {
+    const { text } = statement as Partial<pg.QueryConfig>;
+    const name = text && this.names.nameOf(text, others[0] as unknown[] | undefined);
+    const named = name ? { ...(statement as object), name } : statement;
+    return Reflect.apply(super.query, this, [named, ...others]) as never;
+  }
+}
 
 /**
  * Each end gives up a connection that is silent for `silenceMs`, which frees the request here and
@@ -17,6 +30,7 @@ pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 function poolFor(connectionString: string, silenceMs: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString,
+    Client: PreparingClient,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
     keepAliveInitialDelayMillis: 10_000,
