@@ -23,7 +23,7 @@ import {
   invitationsTo,
 } from '../services/team/receivedInvitations';
 import { CODES_PER_PERSON } from './auth.routes';
-import { defineRoute, idParam } from './define';
+import { defineRoute } from './define';
 
 /** Whoever holds a stolen phone must not be able to guess its password here. */
 const GUESSES_PER_PERSON: RateLimit = {
@@ -35,62 +35,46 @@ const GUESSES_PER_PERSON: RateLimit = {
 
 /** A person's own affairs. They need no workspace, and outlast its trial. */
 export const accountRoutes = [
-  defineRoute({
-    method: 'patch',
-    path: '/account',
+  defineRoute('PATCH /account', {
     access: 'verified',
     handle: ({ db, session, body }) => changeName(db, session.user, nameForm.parse(body).name),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/account/password',
+  defineRoute('POST /account/password', {
     access: 'verified',
     rateLimits: [GUESSES_PER_PERSON],
     handle: ({ db, session, body }) => changePassword(db, session, passwordChangeForm.parse(body)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/account/email',
+  defineRoute('POST /account/email', {
     access: 'verified',
     rateLimits: [CODES_PER_PERSON],
     handle: ({ dependencies, session, body }) =>
       startEmailChange(dependencies, session.user, emailChangeForm.parse(body)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/account/email/verify',
+  defineRoute('POST /account/email/verify', {
     access: 'verified',
     rateLimits: [PER_NETWORK_ADDRESS],
     handle: ({ dependencies, session, body }) =>
       finishEmailChange(dependencies, session, emailProofForm.parse(body)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/account/leave',
+  defineRoute('POST /account/leave', {
     access: 'verified',
     rateLimits: [GUESSES_PER_PERSON],
     handle: async ({ dependencies, session, body }) => ({
       token: await leaveWorkspace(dependencies, session, departureForm.parse(body)),
     }),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/sessions',
+  defineRoute('GET /sessions', {
     access: 'verified',
     handle: async ({ db, dependencies, session }) => ({
       items: await listSessions(db, session, dependencies.now()),
       next: null,
     }),
   }),
-  defineRoute({
-    method: 'delete',
-    path: '/sessions/:id',
+  defineRoute('DELETE /sessions/:id', {
     access: 'verified',
-    handle: ({ db, session, request }) => endOwnSession(db, session, idParam(request)),
+    handle: ({ db, session, id }) => endOwnSession(db, session, id),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/my-invitations',
+  defineRoute('GET /my-invitations', {
     access: 'verified',
     handle: async ({ db, dependencies, session }): Promise<ReceivedInvitations> => ({
       items: await invitationsTo(db, session.user.email),
@@ -98,19 +82,14 @@ export const accountRoutes = [
       canCreateWorkspace: await canCreateWorkspace(db, dependencies.config),
     }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/my-invitations/:id/accept',
+  defineRoute('POST /my-invitations/:id/accept', {
     access: 'verified',
     rateLimits: [GUESSES_PER_PERSON],
-    handle: ({ dependencies, session, request, body }) =>
-      acceptInvitation(dependencies, session, idParam(request), acceptanceForm.parse(body).leave),
+    handle: ({ dependencies, session, id, body }) =>
+      acceptInvitation(dependencies, session, id, acceptanceForm.parse(body).leave),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/my-invitations/:id/decline',
+  defineRoute('POST /my-invitations/:id/decline', {
     access: 'verified',
-    handle: ({ dependencies, session, request }) =>
-      declineInvitation(dependencies, session, idParam(request)),
+    handle: ({ dependencies, session, id }) => declineInvitation(dependencies, session, id),
   }),
 ];

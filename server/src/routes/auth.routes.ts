@@ -48,72 +48,54 @@ const wrongPasswordsIn = (db: Db): RateLimit => ({
 });
 
 export const authRoutes = [
-  defineRoute({
-    method: 'post',
-    path: '/auth/signup',
+  defineRoute('POST /auth/signup', {
     access: 'public',
     rateLimits: [PER_NETWORK_ADDRESS],
     handle: async ({ dependencies, request, body }) => ({
       token: await signUp(dependencies, signUpForm.parse(body), deviceOf(request)),
     }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/auth/verify',
+  defineRoute('POST /auth/verify', {
     access: 'account',
     rateLimits: [PER_NETWORK_ADDRESS],
     handle: ({ dependencies, session, body }) =>
       verifyEmail(dependencies, session.user, verifyForm.parse(body).code),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/auth/resend',
+  defineRoute('POST /auth/resend', {
     access: 'account',
     rateLimits: [CODES_PER_PERSON],
     handle: async ({ dependencies, session }) =>
       refuseIfTroubled(await sendVerification(dependencies, session.user)),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/auth/code',
+  defineRoute('GET /auth/code', {
     access: 'account',
     handle: async ({ db, session }) => ({
       delivery: await verificationDeliveryOf(db, session.user),
     }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/auth/signin',
+  defineRoute('POST /auth/signin', {
     access: 'public',
     rateLimits: ({ db }) => [PER_NETWORK_ADDRESS, wrongPasswordsIn(db)],
     handle: async ({ dependencies, request, body }) => ({
       token: await signIn(dependencies, signInForm.parse(body), deviceOf(request)),
     }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/auth/signout',
+  defineRoute('POST /auth/signout', {
     access: 'account',
     handle: ({ db, session }) => endSessions(db, [session.tokenHash]),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/auth/end-sessions',
+  defineRoute('POST /auth/end-sessions', {
     access: 'public',
     rateLimits: [PER_NETWORK_ADDRESS],
     handle: ({ db, body }) => endSessions(db, signOutsForm.parse(body).tokenHashes),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/auth/forgot',
+  defineRoute('POST /auth/forgot', {
     access: 'public',
     rateLimits: [PER_NETWORK_ADDRESS, CODES_PER_PERSON],
     handle: ({ dependencies, body }) =>
       sendResetCode(dependencies, forgotPasswordForm.parse(body).email),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/auth/reset',
+  defineRoute('POST /auth/reset', {
     access: 'public',
     rateLimits: [PER_NETWORK_ADDRESS],
     handle: async ({ dependencies, request, body }) => ({

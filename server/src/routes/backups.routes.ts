@@ -4,9 +4,7 @@ import { defineRoute } from './define';
 const NONE: BackupStatus = { takenAt: null, failure: null };
 
 export const backupRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/backups',
+  defineRoute('GET /backups', {
     access: ['owner'],
     handle: ({ dependencies }) => dependencies.backups?.status(dependencies.now()) ?? NONE,
   }),

@@ -10,62 +10,39 @@ import {
   findUnit,
   listEvidencePacks,
 } from '../services/evidence/packs';
-import { sendExport } from '../services/exports/send';
 import { workspaceExport } from '../services/exports/workspace';
 import { readIndicators } from '../services/indicators/indicators';
-import { defineRoute, idParam } from './define';
+import { defineExport, defineRoute } from './define';
 
 const packsQuery = pageQuery.extend({ equipmentId: id.optional() });
 
 export const businessRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/indicators',
+  defineRoute('GET /indicators', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) =>
-      readIndicators(dependencies, actor, periodInput.parse(request.query)),
+    handle: ({ dependencies, actor, query }) =>
+      readIndicators(dependencies, actor, periodInput.parse(query)),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/exports/workspace.zip',
-    access: ['owner'],
-    async handle(context) {
-      const skipMissing = context.request.query.skipMissing === 'true';
-      const file = await workspaceExport(context.dependencies, context.actor, skipMissing);
-      await sendExport(context, file);
-    },
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/equipment/:id/evidence',
+  defineExport('/exports/workspace.zip', ['owner'], ({ dependencies, actor, query }) =>
+    workspaceExport(dependencies, actor, query.skipMissing === 'true'),
+  ),
+  defineRoute('GET /equipment/:id/evidence', {
     access: OFFICE_ROLES,
-    handle: async ({ db, actor, request }) => ({
-      items: await evidenceOf(db, actor, await findUnit(db, actor, idParam(request))),
+    handle: async ({ db, actor, id }) => ({
+      items: await evidenceOf(db, actor, await findUnit(db, actor, id)),
     }),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/evidence-packs',
+  defineRoute('GET /evidence-packs', {
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) =>
-      listEvidencePacks(db, actor, packsQuery.parse(request.query)),
+    handle: ({ db, actor, query }) => listEvidencePacks(db, actor, packsQuery.parse(query)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/evidence-packs',
+  defineRoute('POST /evidence-packs', {
     access: OFFICE_ROLES,
     // Choosing the files is the first step of an export, and changes no record.
     worksAfterTrial: true,
     handle: ({ dependencies, actor, body }) =>
       createEvidencePack(dependencies, actor, evidencePackInput.parse(body)),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/evidence-packs/:id/export.zip',
-    access: OFFICE_ROLES,
-    async handle(context) {
-      const { dependencies, actor, request } = context;
-      await sendExport(context, await evidencePackExport(dependencies, actor, idParam(request)));
-    },
-  }),
+  defineExport('/evidence-packs/:id/export.zip', OFFICE_ROLES, ({ dependencies, actor, id }) =>
+    evidencePackExport(dependencies, actor, id),
+  ),
 ];

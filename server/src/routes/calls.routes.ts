@@ -6,40 +6,28 @@ import { withWriteLock } from '../base/write/context';
 import { pageQuery } from '../database/paging';
 import { coverAtSite, listForCustomer } from '../services/customers/overview';
 import { logCall } from '../services/planning/calls';
-import { defineRoute, idParam, type ApiRoute } from './define';
+import { defineRoute, type ApiRoute } from './define';
 
 const sentCall = callForm.safeExtend({ id: field.id.default(randomUUID) });
 
 const customerList = (type: 'request' | 'proposal', access: typeof OFFICE_ROLES): ApiRoute =>
-  defineRoute({
-    method: 'get',
-    path: `/customers/:id/${type}s`,
+  defineRoute(`GET /customers/:id/${type}s`, {
     access,
-    handle: ({ db, actor, request }) =>
-      listForCustomer(
-        db,
-        actor.workspaceId,
-        idParam(request),
-        type,
-        pageQuery.parse(request.query),
-      ),
+    handle: ({ db, actor, id, query }) =>
+      listForCustomer(db, actor.workspaceId, id, type, pageQuery.parse(query)),
   });
 
 /** What the office needs with a customer on the phone. */
 export const callRoutes = [
   customerList('request', ROLES),
   customerList('proposal', OFFICE_ROLES),
-  defineRoute({
-    method: 'get',
-    path: '/sites/:id/cover',
+  defineRoute('GET /sites/:id/cover', {
     access: OFFICE_ROLES,
-    handle: async ({ dependencies, actor, request }) => ({
-      items: await coverAtSite(dependencies, actor, idParam(request)),
+    handle: async ({ dependencies, actor, id }) => ({
+      items: await coverAtSite(dependencies, actor, id),
     }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/calls',
+  defineRoute('POST /calls', {
     access: OFFICE_ROLES,
     handle({ dependencies, actor, body }) {
       const { id, ...call } = sentCall.parse(body);

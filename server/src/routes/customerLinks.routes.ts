@@ -5,66 +5,47 @@ import * as z from 'zod';
 import { createLink, listLinks, replaceLink, revokeLink } from '../services/incidents/links';
 import { resendProposal, sendProposal, withdrawProposal } from '../services/proposals/sending';
 import { takeAnswer } from '../services/proposals/takenAnswers';
-import { defineRoute, idParam } from './define';
+import { defineRoute } from './define';
 import { baseRevs } from './records.routes';
 
 const sending = z.object({ baseRevs });
 
 /** The office's side of everything that reaches a customer as a link. */
 export const customerLinkRoutes = [
-  defineRoute({
-    method: 'post',
-    path: '/proposals/:id/send',
+  defineRoute('POST /proposals/:id/send', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request, body }) =>
-      sendProposal(dependencies, actor, idParam(request), sending.parse(body).baseRevs),
+    handle: ({ dependencies, actor, id, body }) =>
+      sendProposal(dependencies, actor, id, sending.parse(body).baseRevs),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/proposals/:id/resend',
+  defineRoute('POST /proposals/:id/resend', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) =>
-      resendProposal(dependencies, actor, idParam(request)),
+    handle: ({ dependencies, actor, id }) => resendProposal(dependencies, actor, id),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/proposals/:id/answer',
+  defineRoute('POST /proposals/:id/answer', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request, body }) =>
-      takeAnswer(dependencies, actor, idParam(request), takenAnswerForm.parse(body)),
+    handle: ({ dependencies, actor, id, body }) =>
+      takeAnswer(dependencies, actor, id, takenAnswerForm.parse(body)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/proposals/:id/withdraw',
+  defineRoute('POST /proposals/:id/withdraw', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) =>
-      withdrawProposal(dependencies, actor, idParam(request)),
+    handle: ({ dependencies, actor, id }) => withdrawProposal(dependencies, actor, id),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/incident-links',
+  defineRoute('GET /incident-links', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) => listLinks(dependencies, actor, request.query),
+    handle: ({ dependencies, actor, query }) => listLinks(dependencies, actor, query),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/incident-links',
+  defineRoute('POST /incident-links', {
     access: OFFICE_ROLES,
     handle: ({ dependencies, actor, body }) =>
       createLink(dependencies, actor, incidentLinkForm.parse(body)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/incident-links/:id/revoke',
+  defineRoute('POST /incident-links/:id/revoke', {
     access: OFFICE_ROLES,
     worksAfterTrial: true,
-    handle: ({ dependencies, actor, request }) => revokeLink(dependencies, actor, idParam(request)),
+    handle: ({ dependencies, actor, id }) => revokeLink(dependencies, actor, id),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/incident-links/:id/replace',
+  defineRoute('POST /incident-links/:id/replace', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) =>
-      replaceLink(dependencies, actor, idParam(request)),
+    handle: ({ dependencies, actor, id }) => replaceLink(dependencies, actor, id),
   }),
 ];

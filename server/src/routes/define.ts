@@ -1,3 +1,4 @@
+import type { Role } from '@emw/core/records/define';
 import { ROLE_HEADER } from '@emw/core/records/accounts';
 import { id } from '@emw/core/records/fields';
 import express, { type Request, type Response, type Router } from 'express';
@@ -8,6 +9,7 @@ import { admit, type Access, type Identity } from '../middleware/access';
 import { readJson } from '../middleware/jsonBody';
 import { limiterOf, type RateLimit } from '../middleware/rateLimit';
 import { requireSubscription } from '../base/actor';
+import { sendExport, type ExportFile } from '../services/exports/send';
 
 export type RouteContext<A extends Access> = Identity<A> & {
   db: Db;
@@ -16,12 +18,18 @@ export type RouteContext<A extends Access> = Identity<A> & {
   response: Response;
   /** The JSON body, not yet validated; `{}` when there is none. */
   body: unknown;
+  query: Request['query'];
+  /** The path's `:id`. Reading a malformed one answers as for a missing record. */
+  readonly id: string;
 };
 
+type Method = 'get' | 'post' | 'patch' | 'delete';
+
+/** The path is under `/api`. */
+type RouteName = `${Uppercase<Method>} ${string}`;
+
 export interface ApiRoute<A extends Access = Access> {
-  method: 'get' | 'post' | 'patch' | 'put' | 'delete';
-  /** Under `/api`. */
-  path: string;
+  name: RouteName;
   access: A;
   /** A member's write is refused once the trial has ended, unless this is set. */
   worksAfterTrial?: true;
@@ -30,15 +38,20 @@ export interface ApiRoute<A extends Access = Access> {
   handle(context: RouteContext<A>): unknown;
 }
 
-export const defineRoute = <const A extends Access>(route: ApiRoute<A>): ApiRoute =>
-  route as ApiRoute;
+export const defineRoute = <const A extends Access>(
+  name: RouteName,
+  route: Omit<ApiRoute<A>, 'name'>,
+): ApiRoute => ({ name, ...route }) as ApiRoute;
 
-/** A malformed id is a missing record like any other. */
-export function idParam(request: Request, name = 'id'): string {
-  const parsed = id.safeParse(request.params[name]);
-  if (!parsed.success) throw notFound();
-  return parsed.data;
-}
+export const defineExport = (
+  path: string,
+  access: readonly Role[],
+  fileOf: (context: RouteContext<readonly Role[]>) => Promise<ExportFile>,
+): ApiRoute =>
+  defineRoute(`GET ${path}`, {
+    access,
+    handle: async (context) => sendExport(context, await fileOf(context)),
+  });
 
 /** The only way onto `/api`, so no route can skip the checks of access and subscription. */
 export function mountRoutes(routes: readonly ApiRoute[], dependencies: Dependencies): Router {
@@ -47,19 +60,27 @@ export function mountRoutes(routes: readonly ApiRoute[], dependencies: Dependenc
     const { rateLimits = [] } = route;
     const limits = typeof rateLimits === 'function' ? rateLimits(dependencies) : rateLimits;
     const limiters = limits.map(limiterOf);
-    router[route.method](route.path, async (request, response) => {
+    const [method, path] = route.name.split(' ') as [Uppercase<Method>, string];
+    router[method.toLowerCase() as Method](path, async (request, response) => {
       const identity = await admit(dependencies, request, route.access);
-      if (identity.actor && route.method === 'get') response.set(ROLE_HEADER, identity.actor.role);
-      if (identity.actor && route.method !== 'get' && !route.worksAfterTrial) {
+      if (identity.actor && method === 'GET') response.set(ROLE_HEADER, identity.actor.role);
+      if (identity.actor && method !== 'GET' && !route.worksAfterTrial) {
         requireSubscription(identity.actor);
       }
       await readJson(request, response);
       response.locals.userId = identity.session?.user.id;
       for (const limiter of limiters) await limiter(request, response);
 
-      const body: unknown = request.body ?? {};
-      const { db } = dependencies;
-      const answer = await route.handle({ ...identity, db, dependencies, request, response, body });
+      const answer = await route.handle({
+        ...{ ...identity, db: dependencies.db, dependencies, request, response },
+        body: request.body ?? {},
+        query: request.query,
+        get id() {
+          const parsed = id.safeParse(request.params.id);
+          if (!parsed.success) throw notFound();
+          return parsed.data;
+        },
+      });
       if (!response.headersSent) response.json(answer ?? {});
     });
   }

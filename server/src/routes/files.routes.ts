@@ -45,9 +45,7 @@ const sizesQuery = z.object({
 });
 
 export const fileRoutes = [
-  defineRoute({
-    method: 'post',
-    path: '/files',
+  defineRoute('POST /files', {
     access: ROLES,
     async handle(context) {
       const { dependencies, actor } = context;
@@ -60,14 +58,12 @@ export const fileRoutes = [
       return { fileKey: key, mime, size };
     },
   }),
-  defineRoute({
-    method: 'post',
-    path: '/files/pieces',
+  defineRoute('POST /files/pieces', {
     access: ROLES,
-    async handle({ dependencies, actor, request }) {
+    async handle({ dependencies, actor, request, query }) {
       const { workspaceId, memberId } = actor;
-      const place = piecePlace.parse(request.query);
-      const name = String(request.query.name ?? '');
+      const place = piecePlace.parse(query);
+      const name = String(query.name ?? '');
       const { received, file } = await requireRoomUnlessStored(dependencies, actor, place)
         .then(() =>
           receivePiece(
@@ -82,17 +78,13 @@ export const fileRoutes = [
       return { received, fileKey: file.key, mime: file.mime, size: file.size };
     },
   }),
-  defineRoute({
-    method: 'get',
-    path: '/file-sizes',
+  defineRoute('GET /file-sizes', {
     access: ROLES,
-    handle: async ({ db, actor, request }) => ({
-      sizes: await sizesOfFiles(db, actor.workspaceId, sizesQuery.parse(request.query).keys),
+    handle: async ({ db, actor, query }) => ({
+      sizes: await sizesOfFiles(db, actor.workspaceId, sizesQuery.parse(query).keys),
     }),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/files/:key',
+  defineRoute('GET /files/:key', {
     access: ROLES,
     async handle({ dependencies, actor, request, response }) {
       const file = await locateFile(dependencies, actor.workspaceId, String(request.params.key));

@@ -5,40 +5,32 @@ import { readRecord } from '../base/reads/read';
 import { withWriteLock } from '../base/write/context';
 import { dismissFollowUp, repairRequestOf } from '../services/followUps/actions';
 import { listFollowUps, readFollowUp } from '../services/followUps/reading';
-import { defineRoute, idParam } from './define';
+import { defineRoute } from './define';
 
 const dismissal = dismissalForm.extend({ reasonsSeen: z.int('Enter a whole number.').optional() });
 
 export const followUpRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/follow-ups',
+  defineRoute('GET /follow-ups', {
     access: ROLES,
-    handle: ({ db, actor, request }) => listFollowUps(db, actor.workspaceId, request.query),
+    handle: ({ db, actor, query }) => listFollowUps(db, actor.workspaceId, query),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/follow-ups/:id',
+  defineRoute('GET /follow-ups/:id', {
     access: ROLES,
-    handle: ({ db, actor, request }) => readFollowUp(db, actor.workspaceId, idParam(request)),
+    handle: ({ db, actor, id }) => readFollowUp(db, actor.workspaceId, id),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/follow-ups/:id/request',
+  defineRoute('POST /follow-ups/:id/request', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) =>
+    handle: ({ dependencies, actor, id }) =>
       withWriteLock(dependencies, actor, async (context) =>
-        readRecord(context.rows, 'request', await repairRequestOf(context, idParam(request))),
+        readRecord(context.rows, 'request', await repairRequestOf(context, id)),
       ),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/follow-ups/:id/dismiss',
+  defineRoute('POST /follow-ups/:id/dismiss', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request, body }) =>
+    handle: ({ dependencies, actor, id, body }) =>
       withWriteLock(dependencies, actor, async (context) => {
-        await dismissFollowUp(context, idParam(request), dismissal.parse(body));
-        return readFollowUp(context.tx, actor.workspaceId, idParam(request));
+        await dismissFollowUp(context, id, dismissal.parse(body));
+        return readFollowUp(context.tx, actor.workspaceId, id);
       }),
   }),
 ];

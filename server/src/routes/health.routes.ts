@@ -2,9 +2,7 @@ import { sql } from 'drizzle-orm';
 import { defineRoute } from './define';
 
 export const healthRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/health',
+  defineRoute('GET /health', {
     access: 'public',
     async handle({ db }) {
       await db.execute(sql`select 1`);

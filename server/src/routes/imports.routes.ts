@@ -9,14 +9,13 @@ import { sendCsv } from '../base/files/csv';
 import { RowCache } from '../base/records/rowCache';
 import { pageQuery } from '../database/paging';
 import { linesToExport, REGISTER_CSV } from '../services/exports/registerCsv';
-import { sendExport } from '../services/exports/send';
 import { fieldNamed } from '../services/imports/file/columns';
 import { importRegister } from '../services/imports/importRegister';
 import { listImports, readRun } from '../services/imports/runs';
 import { unitIdsMadeBy } from '../services/imports/steps';
 import { undoImport } from '../services/imports/undo';
 import { labelSheet } from '../services/register/labels';
-import { defineRoute, idParam } from './define';
+import { defineExport, defineRoute } from './define';
 
 const MAPPING_HELP = `Send the mapping as JSON from field to header, such as {"serial": "S/N"}. The fields are ${REGISTER_FIELDS.join(', ')}.`;
 
@@ -57,9 +56,7 @@ const optionsIn = ({ query, body }: { query: object; body?: object }): object =>
   );
 
 export const importRoutes = [
-  defineRoute({
-    method: 'post',
-    path: '/imports/equipment',
+  defineRoute('POST /imports/equipment', {
     access: OFFICE_ROLES,
     handle: (context) =>
       withUpload(context, (upload) => {
@@ -67,36 +64,22 @@ export const importRoutes = [
         return importRegister(dependencies, actor, upload, importOptions.parse(optionsIn(request)));
       }),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/imports',
+  defineRoute('GET /imports', {
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) =>
-      listImports(db, actor.workspaceId, pageQuery.parse(request.query)),
+    handle: ({ db, actor, query }) => listImports(db, actor.workspaceId, pageQuery.parse(query)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/imports/:id/undo',
+  defineRoute('POST /imports/:id/undo', {
     access: OFFICE_ROLES,
-    handle({ dependencies, actor, request }) {
+    handle({ dependencies, actor, request, id }) {
       const options = z.object({ dryRun }).parse(optionsIn(request));
-      return undoImport(dependencies, actor, idParam(request), options.dryRun);
+      return undoImport(dependencies, actor, id, options.dryRun);
     },
   }),
-  defineRoute({
-    method: 'get',
-    path: '/imports/:id/labels.pdf',
-    access: OFFICE_ROLES,
-    async handle(context) {
-      const { db, actor, request } = context;
-      const run = await readRun(db, actor.workspaceId, idParam(request));
-      const rows = new RowCache(db, actor.workspaceId);
-      await sendExport(context, await labelSheet(rows, await unitIdsMadeBy(db, run), 'Labels'));
-    },
+  defineExport('/imports/:id/labels.pdf', OFFICE_ROLES, async ({ db, actor, id }) => {
+    const unitIds = await unitIdsMadeBy(db, await readRun(db, actor.workspaceId, id));
+    return labelSheet(new RowCache(db, actor.workspaceId), unitIds, 'Labels');
   }),
-  defineRoute({
-    method: 'get',
-    path: '/exports/equipment.csv',
+  defineRoute('GET /exports/equipment.csv', {
     access: OFFICE_ROLES,
     handle: ({ db, actor, response }) =>
       sendCsv(response, 'equipment.csv', REGISTER_CSV, linesToExport(db, actor.workspaceId)),

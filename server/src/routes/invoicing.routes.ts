@@ -4,7 +4,6 @@ import { OFFICE_ROLES } from '@emw/core/records/define';
 import * as z from 'zod';
 import { inSnapshot } from '../base/copies/readCopies';
 import { pageQuery } from '../database/paging';
-import { sendExport } from '../services/exports/send';
 import { flagged } from '../services/invoicing/flags';
 import { packageExport } from '../services/invoicing/output';
 import {
@@ -15,70 +14,49 @@ import {
   readPackage,
 } from '../services/invoicing/packages';
 import { workIn } from '../services/invoicing/work';
-import { defineRoute, idParam } from './define';
+import { defineExport, defineRoute } from './define';
 
 const review = z.object({ rev: z.string("Send the package's rev as text.").optional() });
 
 // Each write here is a step of an export and changes no record, so all work after the trial.
 export const invoicingRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/invoicing/work',
+  defineRoute('GET /invoicing/work', {
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) =>
+    handle: ({ db, actor, query }) =>
       inSnapshot(db, async (tx) => ({
-        items: await flagged(tx, actor, await workIn(tx, actor, periodInput.parse(request.query))),
+        items: await flagged(tx, actor, await workIn(tx, actor, periodInput.parse(query))),
       })),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/invoice-packages',
+  defineRoute('GET /invoice-packages', {
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) => listPackages(db, actor, pageQuery.parse(request.query)),
+    handle: ({ db, actor, query }) => listPackages(db, actor, pageQuery.parse(query)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/invoice-packages',
+  defineRoute('POST /invoice-packages', {
     access: OFFICE_ROLES,
     worksAfterTrial: true,
     handle: ({ dependencies, actor, body }) =>
       createPackage(dependencies, actor, invoicePackageInput.parse(body)),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/invoice-packages/:id',
+  defineRoute('GET /invoice-packages/:id', {
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) =>
-      inSnapshot(db, (tx) => readPackage(tx, actor, idParam(request))),
+    handle: ({ db, actor, id }) => inSnapshot(db, (tx) => readPackage(tx, actor, id)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/invoice-packages/:id/review',
+  defineRoute('POST /invoice-packages/:id/review', {
     access: OFFICE_ROLES,
     worksAfterTrial: true,
-    handle: ({ dependencies, actor, request, body }) =>
-      markReviewed(dependencies, actor, idParam(request), review.parse(body).rev),
+    handle: ({ dependencies, actor, id, body }) =>
+      markReviewed(dependencies, actor, id, review.parse(body).rev),
   }),
-  defineRoute({
-    method: 'delete',
-    path: '/invoice-packages/:id',
+  defineRoute('DELETE /invoice-packages/:id', {
     access: OFFICE_ROLES,
     worksAfterTrial: true,
-    handle: ({ dependencies, actor, request }) =>
-      discardPackage(dependencies, actor, idParam(request)),
+    handle: ({ dependencies, actor, id }) => discardPackage(dependencies, actor, id),
   }),
   ...(['csv', 'pdf'] as const).map((format) =>
-    defineRoute({
-      method: 'get',
-      path: `/invoice-packages/:id/export.${format}`,
-      access: OFFICE_ROLES,
-      async handle(context) {
-        const { dependencies, actor, request } = context;
-        await sendExport(
-          context,
-          await packageExport(dependencies, actor, idParam(request), format),
-        );
-      },
-    }),
+    defineExport(
+      `/invoice-packages/:id/export.${format}`,
+      OFFICE_ROLES,
+      ({ dependencies, actor, id }) => packageExport(dependencies, actor, id, format),
+    ),
   ),
 ];

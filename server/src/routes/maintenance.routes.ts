@@ -4,55 +4,41 @@ import { companionsOf, generateVisit, passPlanOn } from '../services/maintenance
 import { countDue, listDueSites, listPlans } from '../services/maintenance/due';
 import { planUnits } from '../services/maintenance/plans';
 import { withWriteLock } from '../base/write/context';
-import { defineRoute, idParam } from './define';
+import { defineRoute } from './define';
 
 export const maintenanceRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/maintenance/due',
+  defineRoute('GET /maintenance/due', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) => listDueSites(dependencies, actor, request.query),
+    handle: ({ dependencies, actor, query }) => listDueSites(dependencies, actor, query),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/maintenance/due/counts',
+  defineRoute('GET /maintenance/due/counts', {
     access: OFFICE_ROLES,
     handle: ({ dependencies, actor }) => countDue(dependencies, actor),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/maintenance/plans',
+  defineRoute('GET /maintenance/plans', {
     access: ROLES,
-    handle: ({ dependencies, actor, request }) => listPlans(dependencies, actor, request.query),
+    handle: ({ dependencies, actor, query }) => listPlans(dependencies, actor, query),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/maintenance-plans/for-units',
+  defineRoute('POST /maintenance-plans/for-units', {
     access: OFFICE_ROLES,
     async handle({ dependencies, actor, body }) {
       const form = plansForUnitsForm.parse(body);
       return { items: await withWriteLock(dependencies, actor, (lock) => planUnits(lock, form)) };
     },
   }),
-  defineRoute({
-    method: 'get',
-    path: '/maintenance-plans/:id/companions',
+  defineRoute('GET /maintenance-plans/:id/companions', {
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) => companionsOf(db, actor.workspaceId, idParam(request)),
+    handle: ({ db, actor, id }) => companionsOf(db, actor.workspaceId, id),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/maintenance-plans/:id/update-visit',
+  defineRoute('POST /maintenance-plans/:id/update-visit', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) =>
-      withWriteLock(dependencies, actor, (lock) => passPlanOn(lock, idParam(request))),
+    handle: ({ dependencies, actor, id }) =>
+      withWriteLock(dependencies, actor, (lock) => passPlanOn(lock, id)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/maintenance-plans/:id/visits',
+  defineRoute('POST /maintenance-plans/:id/visits', {
     access: OFFICE_ROLES,
-    handle({ dependencies, actor, request, body }) {
-      const [id, form] = [idParam(request), generatedVisitForm.parse(body)];
+    handle({ dependencies, actor, id, body }) {
+      const form = generatedVisitForm.parse(body);
       return withWriteLock(dependencies, actor, (lock) => generateVisit(lock, id, form));
     },
   }),

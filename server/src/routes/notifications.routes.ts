@@ -11,16 +11,11 @@ const readMark = z.union(
 );
 
 export const notificationRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/notifications',
+  defineRoute('GET /notifications', {
     access: ROLES,
-    handle: ({ db, actor, request }) =>
-      listNotifications(db, actor.memberId, pageQuery.parse(request.query)),
+    handle: ({ db, actor, query }) => listNotifications(db, actor.memberId, pageQuery.parse(query)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/notifications/read',
+  defineRoute('POST /notifications/read', {
     access: ROLES,
     worksAfterTrial: true,
     handle: ({ db, actor, body }) => markRead(db, actor.memberId, readMark.parse(body)),

@@ -13,7 +13,7 @@ import {
   readBoardTag,
   readPlanner,
 } from '../services/planning/planner';
-import { defineRoute, idParam } from './define';
+import { defineRoute } from './define';
 
 const plannerQuery = z.object({
   from: field.date,
@@ -33,61 +33,47 @@ const intendedVisit = z.object({
 });
 
 export const plannerRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/planner',
+  defineRoute('GET /planner', {
     access: OFFICE_ROLES,
-    handle: async ({ db, actor, request }) => ({
+    handle: async ({ db, actor, query }) => ({
       // Read first, so that a change made meanwhile is fetched again, and never missed.
       tag: await readBoardTag(db, actor.workspaceId),
-      items: await readPlanner(db, actor, plannerQuery.parse(request.query)),
+      items: await readPlanner(db, actor, plannerQuery.parse(query)),
     }),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/planner/tag',
+  defineRoute('GET /planner/tag', {
     access: OFFICE_ROLES,
     handle: async ({ db, actor }) => ({ tag: await readBoardTag(db, actor.workspaceId) }),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/planner/stuck',
+  defineRoute('GET /planner/stuck', {
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) =>
-      listStuckVisits(db, actor.workspaceId, pageQuery.parse(request.query)),
+    handle: ({ db, actor, query }) =>
+      listStuckVisits(db, actor.workspaceId, pageQuery.parse(query)),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/planner/handover',
+  defineRoute('POST /planner/handover', {
     access: OFFICE_ROLES,
     async handle({ dependencies, actor, body }) {
       const form = handoverForm.parse(body);
       return { items: await withWriteLock(dependencies, actor, (lock) => handOver(lock, form)) };
     },
   }),
-  defineRoute({
-    method: 'post',
-    path: '/requests/:id/visits',
+  defineRoute('POST /requests/:id/visits', {
     access: OFFICE_ROLES,
-    handle({ dependencies, actor, request, body }) {
-      const [id, form] = [idParam(request), placement.parse(body)];
+    handle({ dependencies, actor, id, body }) {
+      const form = placement.parse(body);
       return withWriteLock(dependencies, actor, (lock) => placeJob(lock, id, form));
     },
   }),
-  defineRoute({
-    method: 'get',
-    path: '/planner/clashes',
+  defineRoute('GET /planner/clashes', {
     access: ROLES,
-    handle: async ({ db, actor, request }) => ({
-      items: await foreseeClashes(db, actor, intendedVisit.parse(request.query)),
+    handle: async ({ db, actor, query }) => ({
+      items: await foreseeClashes(db, actor, intendedVisit.parse(query)),
     }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/sites/:id/grouped-visits',
+  defineRoute('POST /sites/:id/grouped-visits', {
     access: OFFICE_ROLES,
-    handle: async ({ dependencies, actor, request, body }) => ({
-      items: await groupJobs(dependencies, actor, idParam(request), groupedJobsForm.parse(body)),
+    handle: async ({ dependencies, actor, id, body }) => ({
+      items: await groupJobs(dependencies, actor, id, groupedJobsForm.parse(body)),
     }),
   }),
 ];

@@ -10,59 +10,44 @@ import { listQueue } from '../services/queue/requests';
 import { readRecord } from '../base/reads/read';
 import { RowCache } from '../base/records/rowCache';
 import { blockersOf } from '../services/requests/status';
-import { defineRoute, idParam } from './define';
+import { defineRoute } from './define';
 
 const seenLateWork = z.object({ lateWorkAt: instant });
 
 export const queueRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/queue',
+  defineRoute('GET /queue', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) => listQueue(dependencies, actor, request.query),
+    handle: ({ dependencies, actor, query }) => listQueue(dependencies, actor, query),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/queue/counts',
+  defineRoute('GET /queue/counts', {
     access: OFFICE_ROLES,
     handle: ({ dependencies, actor }) => countQueue(dependencies, actor),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/queue/maintenance',
+  defineRoute('GET /queue/maintenance', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) =>
-      listOverduePlans(dependencies, actor, pageQuery.parse(request.query)),
+    handle: ({ dependencies, actor, query }) =>
+      listOverduePlans(dependencies, actor, pageQuery.parse(query)),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/queue/cover',
+  defineRoute('GET /queue/cover', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) =>
-      listEndingCover(dependencies, actor, request.query),
+    handle: ({ dependencies, actor, query }) => listEndingCover(dependencies, actor, query),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/queue/visits',
+  defineRoute('GET /queue/visits', {
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) =>
-      listVisitsToCheck(db, actor.workspaceId, pageQuery.parse(request.query)),
+    handle: ({ db, actor, query }) =>
+      listVisitsToCheck(db, actor.workspaceId, pageQuery.parse(query)),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/requests/:id/blockers',
+  defineRoute('GET /requests/:id/blockers', {
     access: OFFICE_ROLES,
-    async handle({ db, actor, request }) {
+    async handle({ db, actor, id }) {
       const rows = new RowCache(db, actor.workspaceId);
-      const { id } = await readRecord(rows, 'request', idParam(request));
+      await readRecord(rows, 'request', id);
       return { items: await blockersOf(rows, id) };
     },
   }),
-  defineRoute({
-    method: 'post',
-    path: '/visits/:id/late-work-seen',
+  defineRoute('POST /visits/:id/late-work-seen', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request, body }) =>
-      markLateWorkSeen(dependencies, actor, idParam(request), seenLateWork.parse(body).lateWorkAt),
+    handle: ({ dependencies, actor, id, body }) =>
+      markLateWorkSeen(dependencies, actor, id, seenLateWork.parse(body).lateWorkAt),
   }),
 ];

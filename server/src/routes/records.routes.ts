@@ -6,7 +6,7 @@ import { createRecord, editRecord } from '../base/write/edit';
 import { listRecords } from '../base/reads/list';
 import { readRecord } from '../base/reads/read';
 import { RowCache } from '../base/records/rowCache';
-import { defineRoute, idParam, type ApiRoute } from './define';
+import { defineRoute, type ApiRoute } from './define';
 
 export const baseRevs = z
   .record(z.string(), z.string().max(200).nullable(), 'Send the revs that you saw as "baseRevs".')
@@ -27,29 +27,21 @@ function routesOf(type: RecordType): ApiRoute[] {
     Object.keys(fields).some((field) => canEdit(role, type, field, true)),
   );
   return [
-    defineRoute({
-      method: 'get',
-      path,
+    defineRoute(`GET ${path}`, {
       access: readers,
-      handle: ({ db, dependencies, actor, request }) =>
-        listRecords(db, actor.workspaceId, type, request.query, { now: dependencies.now() }),
+      handle: ({ db, dependencies, actor, query }) =>
+        listRecords(db, actor.workspaceId, type, query, { now: dependencies.now() }),
     }),
-    defineRoute({
-      method: 'get',
-      path: `${path}/:id`,
+    defineRoute(`GET ${path}/:id`, {
       access: readers,
       handle: ({ db, actor, request }) =>
         readRecord(new RowCache(db, actor.workspaceId), type, String(request.params.id)),
     }),
-    defineRoute({
-      method: 'post',
-      path,
+    defineRoute(`POST ${path}`, {
       access: creators,
       handle: ({ dependencies, actor, body }) => createRecord(dependencies, actor, type, body),
     }),
-    defineRoute({
-      method: 'patch',
-      path: `${path}/:id`,
+    defineRoute(`PATCH ${path}/:id`, {
       access: editors,
       handle: ({ dependencies, actor, request, body }) =>
         editRecord(dependencies, actor, type, String(request.params.id), () =>
@@ -60,12 +52,10 @@ function routesOf(type: RecordType): ApiRoute[] {
 }
 
 export const recordRoutes = [
-  defineRoute({
-    method: 'post',
-    path: '/requests/:id/close',
+  defineRoute('POST /requests/:id/close', {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request }) =>
-      editRecord(dependencies, actor, 'request', idParam(request), ({ revs }) => ({
+    handle: ({ dependencies, actor, id }) =>
+      editRecord(dependencies, actor, 'request', id, ({ revs }) => ({
         values: { status: 'closed' },
         baseRevs: revs,
       })),

@@ -3,36 +3,24 @@ import * as field from '@emw/core/records/fields';
 import { labelCodeIn } from '@emw/core/rules/labels';
 import * as z from 'zod';
 import { ApiError } from '../errors';
-import { sendExport } from '../services/exports/send';
 import { listRecords } from '../base/reads/list';
 import { RowCache } from '../base/records/rowCache';
 import { siteLabels, unitLabel } from '../services/register/labels';
 import { openWorkOn, type OpenWorkOwner } from '../services/register/openWork';
 import { readTimeline } from '../services/register/timeline';
 import { searchWorkspace } from '../services/search/search';
-import { defineRoute, idParam, type ApiRoute } from './define';
+import { defineExport, defineRoute, type ApiRoute } from './define';
 import { manyUnitsRoutes } from './manyUnits.routes';
 
 const searchQuery = z.object({ q: field.text.default('') });
 
 const labelRoute = (path: string, fileOf: typeof unitLabel): ApiRoute =>
-  defineRoute({
-    method: 'get',
-    path,
-    access: ROLES,
-    async handle({ db, actor, request, response }) {
-      const file = await fileOf(new RowCache(db, actor.workspaceId), idParam(request));
-      await sendExport({ request, response }, file);
-    },
-  });
+  defineExport(path, ROLES, ({ db, actor, id }) => fileOf(new RowCache(db, actor.workspaceId), id));
 
 const openWorkRoute = (collection: string, type: OpenWorkOwner): ApiRoute =>
-  defineRoute({
-    method: 'get',
-    path: `/${collection}/:id/open-work`,
+  defineRoute(`GET /${collection}/:id/open-work`, {
     access: OFFICE_ROLES,
-    handle: ({ db, actor, request }) =>
-      openWorkOn(new RowCache(db, actor.workspaceId), type, idParam(request)),
+    handle: ({ db, actor, id }) => openWorkOn(new RowCache(db, actor.workspaceId), type, id),
   });
 
 export const registerRoutes = [
@@ -43,25 +31,18 @@ export const registerRoutes = [
   openWorkRoute('equipment', 'equipment'),
   openWorkRoute('maintenance-plans', 'maintenancePlan'),
   openWorkRoute('templates', 'template'),
-  defineRoute({
-    method: 'get',
-    path: '/search',
+  defineRoute('GET /search', {
     access: ROLES,
-    handle: ({ db, actor, request }) =>
-      searchWorkspace(db, actor, searchQuery.parse(request.query).q),
+    handle: ({ db, actor, query }) => searchWorkspace(db, actor, searchQuery.parse(query).q),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/equipment/:id/timeline',
+  defineRoute('GET /equipment/:id/timeline', {
     access: ROLES,
-    handle: ({ db, actor, request }) =>
-      readTimeline(new RowCache(db, actor.workspaceId), idParam(request), request.query),
+    handle: ({ db, actor, id, query }) =>
+      readTimeline(new RowCache(db, actor.workspaceId), id, query),
   }),
   labelRoute('/equipment/:id/label.pdf', unitLabel),
   labelRoute('/sites/:id/labels.pdf', siteLabels),
-  defineRoute({
-    method: 'get',
-    path: '/labels/:code',
+  defineRoute('GET /labels/:code', {
     access: ROLES,
     async handle({ db, actor, request }) {
       const qrCode = labelCodeIn(String(request.params.code));

@@ -4,7 +4,7 @@ import * as z from 'zod';
 import { readRecord } from '../base/reads/read';
 import { withWriteLock, type WriteContext } from '../base/write/context';
 import { cancelRequest, waiveVisit } from '../services/requests/decisions';
-import { defineRoute, idParam, type ApiRoute } from './define';
+import { defineRoute, type ApiRoute } from './define';
 
 const waiver = z.object({ keys: z.array(z.string(), 'Send the keys of the needs.').optional() });
 
@@ -12,14 +12,12 @@ const decisionRoute = (
   name: string,
   decide: (context: WriteContext, id: string, body: unknown) => Promise<void>,
 ): ApiRoute =>
-  defineRoute({
-    method: 'post',
-    path: `/requests/:id/${name}`,
+  defineRoute(`POST /requests/:id/${name}`, {
     access: OFFICE_ROLES,
-    handle: ({ dependencies, actor, request, body }) =>
+    handle: ({ dependencies, actor, id, body }) =>
       withWriteLock(dependencies, actor, async (context) => {
-        await decide(context, idParam(request), body);
-        return readRecord(context.rows, 'request', idParam(request));
+        await decide(context, id, body);
+        return readRecord(context.rows, 'request', id);
       }),
   });
 

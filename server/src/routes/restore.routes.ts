@@ -4,25 +4,19 @@ import { readReview } from '../services/restore/review';
 import { defineRoute } from './define';
 
 export const restoreRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/restore',
+  defineRoute('GET /restore', {
     access: ['owner'],
     handle: async ({ dependencies, actor }): Promise<RestoreAnswer> => ({
       review: await readReview(dependencies, actor),
     }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/restore/confirm',
+  defineRoute('POST /restore/confirm', {
     access: ['owner'],
     worksAfterTrial: true,
     handle: ({ dependencies, actor, body }) =>
       confirmItems(dependencies, actor, confirmationsForm.parse(body).items),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/restore/finish',
+  defineRoute('POST /restore/finish', {
     access: ['owner'],
     worksAfterTrial: true,
     handle: ({ dependencies, actor }) => finishReview(dependencies, actor),

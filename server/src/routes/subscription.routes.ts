@@ -6,9 +6,7 @@ import { setSubscription } from '../services/accounts/workspaces';
 import { defineRoute } from './define';
 
 export const subscriptionRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/subscription',
+  defineRoute('GET /subscription', {
     access: ['owner'],
     handle: async ({
       dependencies: { db, config, now },
@@ -23,9 +21,7 @@ export const subscriptionRoutes = [
       supportEmail: config.supportEmail ?? null,
     }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/subscription',
+  defineRoute('POST /subscription', {
     access: ['owner'],
     worksAfterTrial: true,
     handle({ dependencies, actor, body }) {

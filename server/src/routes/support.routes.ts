@@ -4,17 +4,13 @@ import { sendSupportMessage } from '../services/help/support';
 import { defineRoute } from './define';
 
 export const supportRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/support',
+  defineRoute('GET /support', {
     access: ROLES,
     handle: ({ dependencies }): SupportContact => ({
       email: dependencies.config.supportEmail ?? null,
     }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/support',
+  defineRoute('POST /support', {
     access: ROLES,
     worksAfterTrial: true,
     rateLimits: [{ times: 10, minutes: 60, by: (_request, userId) => userId ?? '' }],

@@ -9,7 +9,7 @@ import { readHistory } from '../services/history/readHistory';
 import { drawDuePdfs } from '../services/reports/keptPdfs';
 import { listConflicts } from '../base/sync/listConflicts';
 import { downloadVisits, synchronize } from '../base/sync/sync';
-import { defineRoute, idParam } from './define';
+import { defineRoute } from './define';
 
 const downloadQuery = z.object({
   ids: z
@@ -31,9 +31,7 @@ const downloadQuery = z.object({
 });
 
 export const syncRoutes = [
-  defineRoute({
-    method: 'post',
-    path: '/sync',
+  defineRoute('POST /sync', {
     access: ROLES,
     // Reading and repeating stay possible; a new batch is checked where it is decided.
     worksAfterTrial: true,
@@ -48,36 +46,28 @@ export const syncRoutes = [
       return packAnswer(await synchronize(dependencies, actor, request), changes);
     },
   }),
-  defineRoute({
-    method: 'get',
-    path: '/visits/download',
+  defineRoute('GET /visits/download', {
     access: ROLES,
-    handle({ dependencies, actor, request: { query } }) {
+    handle({ dependencies, actor, query }) {
       const position = query.deviceId ? devicePosition.parse(query) : undefined;
       const { ids, ...copies } = downloadQuery.parse(query);
       return downloadVisits(dependencies, actor, ids, position, copiesRequest.parse(copies));
     },
   }),
-  defineRoute({
-    method: 'get',
-    path: '/conflicts',
+  defineRoute('GET /conflicts', {
     access: ROLES,
-    handle: ({ db, actor, request }) => listConflicts(db, actor, request.query),
+    handle: ({ db, actor, query }) => listConflicts(db, actor, query),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/conflicts/:id',
+  defineRoute('GET /conflicts/:id', {
     access: ROLES,
-    async handle({ db, actor, request }) {
-      const [conflict] = (await listConflicts(db, actor, { id: idParam(request) })).items;
+    async handle({ db, actor, id }) {
+      const [conflict] = (await listConflicts(db, actor, { id: id })).items;
       if (!conflict) throw notFound('conflict');
       return conflict;
     },
   }),
-  defineRoute({
-    method: 'get',
-    path: '/history',
+  defineRoute('GET /history', {
     access: ROLES,
-    handle: ({ db, actor, request }) => readHistory(db, actor, request.query),
+    handle: ({ db, actor, query }) => readHistory(db, actor, query),
   }),
 ];

@@ -2,57 +2,40 @@ import { invitationForm, roleForm } from '@emw/core/records/accounts';
 import { ROLES } from '@emw/core/records/define';
 import { invite, listInvitations, withdrawInvitation } from '../services/team/invitations';
 import { changeRole, listMembers, removeMember, signMemberOut } from '../services/team/members';
-import { defineRoute, idParam } from './define';
+import { defineRoute } from './define';
 
 export const teamRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/members',
+  defineRoute('GET /members', {
     access: ROLES,
     handle: async ({ db, actor }) => ({ items: await listMembers(db, actor), next: null }),
   }),
-  defineRoute({
-    method: 'patch',
-    path: '/members/:id',
+  defineRoute('PATCH /members/:id', {
     access: ['owner'],
-    handle: ({ db, actor, request, body }) =>
-      changeRole(db, actor, idParam(request), roleForm.parse(body).role),
+    handle: ({ db, actor, id, body }) => changeRole(db, actor, id, roleForm.parse(body).role),
   }),
-  defineRoute({
-    method: 'delete',
-    path: '/members/:id',
+  defineRoute('DELETE /members/:id', {
     access: ['owner'],
     worksAfterTrial: true,
-    handle: ({ dependencies, actor, request }) =>
-      removeMember(dependencies, actor, idParam(request)),
+    handle: ({ dependencies, actor, id }) => removeMember(dependencies, actor, id),
   }),
-  defineRoute({
-    method: 'delete',
-    path: '/members/:id/sessions',
+  defineRoute('DELETE /members/:id/sessions', {
     access: ['owner'],
     worksAfterTrial: true,
-    handle: ({ db, actor, session, request }) =>
-      signMemberOut(db, actor, idParam(request), session),
+    handle: ({ db, actor, session, id }) => signMemberOut(db, actor, id, session),
   }),
-  defineRoute({
-    method: 'get',
-    path: '/invitations',
+  defineRoute('GET /invitations', {
     access: ['owner'],
     handle: async ({ db, actor }) => ({ items: await listInvitations(db, actor), next: null }),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/invitations',
+  defineRoute('POST /invitations', {
     access: ['owner'],
     rateLimits: [{ times: 300, minutes: 60, by: (_request, userId) => userId ?? '' }],
     handle: ({ dependencies, actor, body }) =>
       invite(dependencies, actor, invitationForm.parse(body)),
   }),
-  defineRoute({
-    method: 'delete',
-    path: '/invitations/:id',
+  defineRoute('DELETE /invitations/:id', {
     access: ['owner'],
     worksAfterTrial: true,
-    handle: ({ db, actor, request }) => withdrawInvitation(db, actor, idParam(request)),
+    handle: ({ db, actor, id }) => withdrawInvitation(db, actor, id),
   }),
 ];

@@ -9,7 +9,7 @@ import {
   toTemplateAnswer,
 } from '../services/templates/templates';
 import { currentTemplateVersions } from '../base/records/currentTemplates';
-import { defineRoute, idParam } from './define';
+import { defineRoute } from './define';
 
 const listQuery = z.object({ removed: z.stringbool('Enter true or false.').default(false) });
 const removal = z.object({
@@ -20,12 +20,10 @@ const removal = z.object({
 });
 
 export const templateRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/templates',
+  defineRoute('GET /templates', {
     access: ROLES,
-    async handle({ db, actor, request }) {
-      const { removed } = listQuery.parse(request.query);
+    async handle({ db, actor, query }) {
+      const { removed } = listQuery.parse(query);
       const current = await currentTemplateVersions(db, actor.workspaceId, { removed });
       return {
         items: current.map(({ ordinal: _, ...version }) => toTemplateAnswer([version], removed)),
@@ -33,35 +31,27 @@ export const templateRoutes = [
       };
     },
   }),
-  defineRoute({
-    method: 'get',
-    path: '/templates/:id',
+  defineRoute('GET /templates/:id', {
     access: ROLES,
-    handle: ({ db, actor, request }) => readTemplate(db, actor.workspaceId, idParam(request)),
+    handle: ({ db, actor, id }) => readTemplate(db, actor.workspaceId, id),
   }),
-  defineRoute({
-    method: 'post',
-    path: '/templates',
+  defineRoute('POST /templates', {
     access: OFFICE_ROLES,
     handle: ({ db, dependencies, actor, body }) =>
       publishTemplate(db, actor.workspaceId, templateSave.parse(body), dependencies.now()),
   }),
-  defineRoute({
-    method: 'patch',
-    path: '/templates/:id',
+  defineRoute('PATCH /templates/:id', {
     access: OFFICE_ROLES,
-    async handle({ db, actor: { workspaceId }, request, body }) {
-      const { id } = await readTemplate(db, workspaceId, idParam(request));
+    async handle({ db, actor: { workspaceId }, id, body }) {
+      await readTemplate(db, workspaceId, id);
       return setTemplateRemoved(db, workspaceId, id, removal.parse(body).values.removed);
     },
   }),
-  defineRoute({
-    method: 'post',
-    path: '/templates/:id/versions',
+  defineRoute('POST /templates/:id/versions', {
     access: OFFICE_ROLES,
-    handle({ db, dependencies, actor, request, body }) {
+    handle({ db, dependencies, actor, id, body }) {
       const input = templateSave.parse(body);
-      return publishTemplate(db, actor.workspaceId, input, dependencies.now(), idParam(request));
+      return publishTemplate(db, actor.workspaceId, input, dependencies.now(), id);
     },
   }),
 ];

@@ -7,9 +7,7 @@ import { invitationsTo } from '../services/team/receivedInvitations';
 import { defineRoute } from './define';
 
 export const workspaceRoutes = [
-  defineRoute({
-    method: 'get',
-    path: '/me',
+  defineRoute('GET /me', {
     access: 'verified',
     async handle({ db, dependencies, session }): Promise<Me> {
       const { id, name, email } = session.user;
@@ -23,9 +21,7 @@ export const workspaceRoutes = [
       return { account, member: describeMember(session.member), workspace, waiting };
     },
   }),
-  defineRoute({
-    method: 'post',
-    path: '/workspaces',
+  defineRoute('POST /workspaces', {
     access: 'verified',
     async handle({ dependencies, session, body }) {
       const form = workspaceSetupForm.parse(body);

@@ -4,12 +4,11 @@ import { randomUUID } from 'node:crypto';
 import { API_ROUTES } from '../../src/routes';
 import { newEmail, type Answer, type ApiClient } from '../support/client';
 
-const rank = ({ method, path }) => (path === '/auth/signout' ? 2 : Number(method !== 'get'));
+const rank = (name: string) =>
+  name === 'POST /auth/signout' ? 2 : Number(!name.startsWith('GET'));
 
 /** Reads come before the writes that could change them, and signing out comes last. */
-export const ROUTES = API_ROUTES.toSorted((a, b) => rank(a) - rank(b)).map(
-  ({ method, path }) => `${method.toUpperCase()} ${path}`,
-);
+export const ROUTES = API_ROUTES.map(({ name }) => name).sort((a, b) => rank(a) - rank(b));
 
 const dayIn = (days: number) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
 export const PERIOD = { from: dayIn(-730), to: dayIn(30) };
