@@ -75,7 +75,6 @@ export function formatRelative(moment: Moment, now: Moment = Date.now()): string
   return `${formatDay(moment, now)}, ${formatTime(moment)}`;
 }
 
-/** "1 visit", "3 visits" */
 const sizeNumber = (value: number): string =>
   value.toLocaleString(DEVICE_LOCALE, { maximumFractionDigits: 1 });
 
@@ -93,6 +92,7 @@ export function formatBytesOf(part: number, whole: number): string {
   return `${sizeNumber((Math.floor(part / step) * step) / size)} of ${formatBytes(whole)}`;
 }
 
+/** "1 visit", "3 visits" */
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
   `${count.toLocaleString(DEVICE_LOCALE)} ${count === 1 ? one : many}`;
 

@@ -1,12 +1,11 @@
 import { afterAll, afterEach, expect, test } from 'vitest';
 import { smtpSender } from '../src/base/email';
-import { deliverDueEmails } from '../src/base/outbox/courier';
 import { holdBackEmails, queueEmail } from '../src/base/outbox/queue';
 import { emails } from '../src/models/emails';
 import { customerBrowser } from './support/browser';
 import { newEmail, PASSWORD } from './support/client';
 import { planJob } from './support/job';
-import { DAY, MINUTE, serverForFile } from './support/server';
+import { deliverDueEmails, DAY, MINUTE, serverForFile } from './support/server';
 import { startSmtp } from './support/smtp';
 
 const server = await serverForFile();

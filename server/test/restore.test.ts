@@ -2,19 +2,18 @@ import { sql } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { join } from 'node:path';
 import { afterEach, expect, test, vi } from 'vitest';
-import { deliverDueEmails } from '../src/base/outbox/courier';
 import { queueEmail } from '../src/base/outbox/queue';
 import { parseAdminCommand } from '../src/cli/adminCommands';
 import { takeBackup } from '../src/cli/backup/take';
 import { queryRows } from '../src/database/db';
 import { issueReportLink } from '../src/services/reports/emailLinks';
-import { PATIENCE, temporaryFolder } from './operating/scene';
+import { findingsOf, PATIENCE, temporaryFolder } from './operating/scene';
 import { customerBrowser, expectInactive } from './support/browser';
 import { newEmail, PASSWORD, verifiedAccount, withNewPassword } from './support/client';
 import { openTestDevice } from './support/device';
 import { attachDocument, completeVisit } from './support/exports';
 import { planJob } from './support/job';
-import { DAY, MINUTE, serverForFile, startServer } from './support/server';
+import { deliverDueEmails, DAY, MINUTE, serverForFile, startServer } from './support/server';
 import { serveBackup } from './upgrade/restored';
 
 const original = await serverForFile();
@@ -239,6 +238,41 @@ test('someone who joined after the backup is invited again, and their device giv
   expect((await device.member.get('/me')).member.id).toBe(newcomer.id);
   expect(await device.sync()).toBeNull();
   expect((await owner.get('/findings')).items).toMatchObject([{ text: 'On my first day' }]);
+});
+
+test('someone who came back after the backup keeps their sent work until they are invited again', async () => {
+  const firm = await original.createFirm();
+  const { visit } = await planJob(firm);
+  const { id, email } = firm.technician;
+  const forgotten = await openTestDevice(firm.technician, [visit.id]);
+  await forgotten.note(visit.id, 'Before I left');
+  await forgotten.sync();
+  await firm.owner.delete(`/members/${id}`);
+  const backup = await backUp(original);
+  async function comeBack(owner, member) {
+    await owner.post('/invitations', { email, role: 'technician' });
+    const [invitation] = (await member.get('/my-invitations')).items;
+    await member.post(`/my-invitations/${invitation.id}/accept`);
+    return member;
+  }
+  const returned = await comeBack(firm.owner, await withNewPassword(original, email));
+  const device = await openTestDevice({ ...returned, id }, [visit.id]);
+  await device.note(visit.id, 'Since I came back');
+  expect(await device.sync()).toBeNull();
+
+  const { server } = await serveBackup(backup);
+  forgotten.member = device.member = await withNewPassword(server, email);
+  for (const each of [forgotten, device]) expect((await each.sync()).kind).toBe('removed');
+  expect(forgotten.engine.downloadedScopes()).toEqual([]);
+  expect(forgotten.engine.status()).toMatchObject({ removed: true, holdsLostWork: false });
+  await device.relaunch();
+  expect(device.engine.status()).toMatchObject({ removed: true, holdsLostWork: true });
+
+  const owner = await withNewPassword(server, firm.owner.email);
+  await comeBack(owner, device.member);
+  expect(await device.sync()).toBeNull();
+  expect(device.engine.status()).toMatchObject({ removed: false, holdsLostWork: false });
+  expect(await findingsOf(owner, visit.id)).toEqual(['Before I left', 'Since I came back']);
 });
 
 test('with SIGNUP=invited, an invitation from the backup admits nobody until it is confirmed', async ({

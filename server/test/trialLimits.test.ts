@@ -2,7 +2,6 @@ import { TRIAL_LIMITS } from '@emw/core/rules/trial';
 import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, test } from 'vitest';
-import { deliverDueEmails } from '../src/base/outbox/courier';
 import { readSettings } from '../src/config/settings';
 import { equipment } from '../src/models/register';
 import { workspaces } from '../src/models/workspaces';
@@ -12,7 +11,7 @@ import { customerBrowser } from './support/browser';
 import { fileForm, newEmail, verifiedAccount } from './support/client';
 import { pictureOf } from './support/device';
 import { changesOf, wireDevice } from './support/job';
-import { DAY, serverForFile } from './support/server';
+import { deliverDueEmails, DAY, serverForFile } from './support/server';
 
 const server = await serverForFile();
 const { config } = server.dependencies;

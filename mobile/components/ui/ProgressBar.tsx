@@ -7,10 +7,9 @@ interface ProgressBarProps {
   max?: number;
   /** Read out; not shown. */
   label: string;
-  onDark?: boolean;
 }
 
-export function ProgressBar({ value, max = 1, label, onDark }: ProgressBarProps): ReactElement {
+export function ProgressBar({ value, max = 1, label }: ProgressBarProps): ReactElement {
   const percent = max > 0 ? Math.round(Math.min(value / max, 1) * 100) : 0;
   return (
     <View
@@ -19,16 +18,13 @@ export function ProgressBar({ value, max = 1, label, onDark }: ProgressBarProps)
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.bar, { backgroundColor: onDark ? colors.onDarkEdge : colors.divider }]}
+      style={styles.bar}
     >
-      <View
-        style={[
-          styles.bar,
-          { width: `${percent}%`, backgroundColor: onDark ? colors.lime : colors.leaf },
-        ]}
-      />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors.leaf }]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({ bar: { height: 6, borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  bar: { height: 6, borderRadius: radius.pill, backgroundColor: colors.divider },
+});

@@ -1,19 +1,17 @@
+import { noop } from 'es-toolkit';
 import { createApp } from '../app';
-import { scheduleClearing } from '../base/files/clearing';
-import { scheduleTrimming } from '../base/sync/bookkeeping';
 import type { Settings } from '../config/settings';
 import { openDatabase } from '../database/open';
 import type { Dependencies } from '../dependencies';
 import { fileFolderIn, WEB_APP_DIR } from '../paths';
 import { loggingSender, smtpSender } from '../base/email';
-import { scheduleClearingAccounts } from '../services/accounts/users';
 import { scheduleEmails } from '../base/outbox/courier';
-import { watchImports } from '../services/imports/undo';
-import { scheduleTrialWarnings } from '../services/subscription/trialWarnings';
+import { settleAbandonedImports } from '../services/imports/undo';
 import { TOPICS } from '../services/topics';
 import { openFileStore } from '../base/files/store';
 import { parseAdminCommand } from './adminCommands';
 import { DailyBackups } from './backup/daily';
+import { startChores } from './chores';
 import { listen } from './listener';
 import { openMailbox } from './mailbox';
 
@@ -60,11 +58,9 @@ export async function serve(
     ? undefined
     : await openMailbox(dataDir, (words) => parseAdminCommand(words)(dependencies));
 
-  const stopTrimming = scheduleTrimming(dependencies);
-  const stopSettling = await watchImports(dependencies, { isOnlyServer: !databaseUrl });
-  const stopClearing = scheduleClearing(dependencies);
-  const stopClearingAccounts = scheduleClearingAccounts(dependencies);
-  const stopWarnings = scheduleTrialWarnings(dependencies);
+  // The only server need not wait to know that an import is abandoned. A failure here is retried.
+  if (!databaseUrl) await settleAbandonedImports(dependencies, { afterMs: 0 }).catch(noop);
+  const stopChores = startChores(dependencies);
   const stopEmails = scheduleEmails(dependencies);
   listener.answerWith(createApp(dependencies));
   if (!smtp) log('Emails are not sent: their codes and links appear in this log.');
@@ -72,16 +68,9 @@ export async function serve(
   const stopBackups = backups?.start(dependencies);
   return {
     async stop() {
-      await Promise.all([
-        listener.close(),
-        stopTrimming(),
-        stopSettling(),
-        stopWarnings(),
-        stopClearing(),
-        stopClearingAccounts(),
-        stopBackups?.(),
-        closeMailbox?.(),
-      ]);
+      await Promise.all(
+        [listener.close, ...stopChores, stopBackups, closeMailbox].map((stop) => stop?.()),
+      );
       await stopEmails();
       await close();
     },

@@ -4,12 +4,11 @@ import { eq } from 'drizzle-orm';
 import { randomUUID } from 'node:crypto';
 import { afterEach, expect, onTestFinished, test } from 'vitest';
 import { smtpSender } from '../../src/base/email';
-import { deliverDueEmails } from '../../src/base/outbox/courier';
 import { files } from '../../src/models/files';
 import { customerBrowser, expectInactive } from '../support/browser';
 import { newEmail } from '../support/client';
 import { losingAnswers, offline, working } from '../support/device';
-import { DAY, MINUTE, serverForFile } from '../support/server';
+import { deliverDueEmails, DAY, MINUTE, serverForFile } from '../support/server';
 import { startSmtp } from '../support/smtp';
 import { sceneOn } from './scene';
 

@@ -7,6 +7,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll } from 'vitest';
 import { createApp } from '../../src/app';
+import { beginDue } from '../../src/base/outbox/courier';
 import type { OpenDatabase } from '../../src/database/db';
 import type { AppSettings, Dependencies } from '../../src/dependencies';
 import { actorOf } from '../../src/middleware/access';
@@ -95,6 +96,10 @@ export async function startServer(
     },
   };
 }
+
+/** One round of the outbox, to its end. */
+export const deliverDueEmails = async (dependencies: Dependencies) =>
+  Promise.all(await beginDue(dependencies));
 
 /** One server for a test file: `const server = await serverForFile()`. */
 export async function serverForFile(options?: Parameters<typeof startServer>[0]) {

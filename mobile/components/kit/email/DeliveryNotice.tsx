@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import type { Delivery } from '@emw/core/records/emails';
 import { joined } from '@emw/core/utils/text';
 import { Banner } from '@/components/ui/Banner';
@@ -33,12 +33,11 @@ interface DeliveryNoticeProps {
   refresh?(): void;
   /** What to do about one that has failed. */
   advice?: string;
-  action?: ReactNode;
 }
 
 /** Says so while an email has not gone, and why. */
 export function DeliveryNotice(props: DeliveryNoticeProps): ReactElement | null {
-  const { delivery, refresh, advice, action } = props;
+  const { delivery, refresh, advice } = props;
   useFollowDelivery(delivery?.status === 'waiting', refresh);
   if (!delivery || delivery.status === 'sent') return null;
   const { to, status, problem } = delivery;
@@ -49,7 +48,6 @@ export function DeliveryNotice(props: DeliveryNoticeProps): ReactElement | null 
       tone={hasFailed ? 'danger' : 'warning'}
       title={hasFailed ? `Not emailed to ${to}` : `Not emailed to ${to} yet`}
       message={joined([problem, hasFailed ? advice : KEEPS_TRYING], ' ')}
-      action={action}
     />
   );
 }

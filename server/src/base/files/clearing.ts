@@ -9,7 +9,6 @@ import type { Dependencies } from '../../dependencies';
 import { files } from '../../models/files';
 import { reports } from '../../models/reports';
 import { workspaces } from '../../models/workspaces';
-import { repeat } from '../../repeat';
 import { withWriteLock } from '../write/context';
 import { storedHashOf, type StoredFile } from './files';
 import { keysIn, keysOfPacks, keysOfRecords } from './naming';
@@ -111,10 +110,3 @@ export async function clearUnnamedFiles(dependencies: Dependencies): Promise<voi
     await letRequestsRun();
   }
 }
-
-export const scheduleClearing = (dependencies: Dependencies): (() => Promise<unknown>) =>
-  repeat(
-    DAY_MS,
-    () => clearUnnamedFiles(dependencies),
-    (error) => dependencies.log(`Unused files could not be cleared: ${String(error)}`),
-  );

@@ -17,7 +17,6 @@ export interface FileStore {
 }
 
 const ABANDONED_AFTER_MS = 60 * 60 * 1000;
-const SWEEP_MS = 60 * 60 * 1000;
 
 /** A crash leaves half-received uploads. Recent ones may belong to another running server. */
 async function removeAbandoned(scratch: string): Promise<void> {
@@ -33,14 +32,11 @@ export async function openFileStore(folder: string): Promise<FileStore> {
   const scratch = join(root, 'incoming');
   await mkdir(scratch, { recursive: true, mode: 0o700 });
   await removeAbandoned(scratch);
-  const pieces = pieceStoreIn(join(root, 'unfinished'));
-  await pieces.removeAbandoned();
-  setInterval(() => void pieces.removeAbandoned().catch(() => undefined), SWEEP_MS).unref();
   const pathOf = (workspaceId: string, key: string): string => join(root, workspaceId, key);
 
   return {
     pathOf,
-    pieces,
+    pieces: pieceStoreIn(join(root, 'unfinished')),
     scratchPath: () => join(scratch, randomUUID()),
     async keep(scratchPath, workspaceId, key) {
       if (isShortOfRoom(root)) throw diskFull(root);

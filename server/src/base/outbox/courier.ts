@@ -71,7 +71,7 @@ export function carry(
 }
 
 /** Begins a try of everything that is due, a few at a time. Gives those tries. */
-async function beginDue(
+export async function beginDue(
   dependencies: Dependencies,
   stopped?: AbortSignal,
 ): Promise<Promise<void>[]> {
@@ -85,11 +85,6 @@ async function beginDue(
     if (running.add(done).size >= AT_ONCE) await Promise.race(running);
   }
   return tries;
-}
-
-/** One round of the outbox, to its end. */
-export async function deliverDueEmails(dependencies: Dependencies): Promise<void> {
-  await Promise.all(await beginDue(dependencies));
 }
 
 /** Keeps the outbox moving. Returns the way to stop, which gives running tries a moment to end. */

@@ -1,12 +1,9 @@
 import { DAY_MS } from '@emw/core/utils/calendar';
 import { sql } from 'drizzle-orm';
 import type { Db } from '../../database/db';
-import type { Dependencies } from '../../dependencies';
-import { repeat } from '../../repeat';
 
 /** Twice the week for which a device keeps its copies and its sent batches. */
 const KEPT_DAYS = 14;
-const EVERY_MS = 3_600_000;
 
 /** Leaves of old batches only their ids, and of old stamps only each scope's last. */
 export async function trimBookkeeping(db: Db, now: Date): Promise<void> {
@@ -32,10 +29,3 @@ export async function trimBookkeeping(db: Db, now: Date): Promise<void> {
     update copies.stamps as stamp set sections = null from old
     where (stamp.workspace_id, stamp.scope, stamp.count) = (old.workspace_id, old.scope, old.count)`);
 }
-
-export const scheduleTrimming = ({ db, now, log }: Dependencies): (() => Promise<unknown>) =>
-  repeat(
-    EVERY_MS,
-    () => trimBookkeeping(db, now()),
-    (error) => log(`Old sync bookkeeping could not be trimmed: ${String(error)}`),
-  );

@@ -2,12 +2,9 @@ import { hash, verify } from '@node-rs/argon2';
 import { and, eq, inArray, isNull, lt, type SQL } from 'drizzle-orm';
 import { daysOn } from '@emw/core/utils/calendar';
 import type { Db } from '../../database/db';
-import type { Dependencies } from '../../dependencies';
 import { sessions, users } from '../../models/accounts';
-import { repeat } from '../../repeat';
 
 const UNVERIFIED_DAYS = 7;
-const CLEAR_EVERY_MS = 3_600_000;
 
 export type User = typeof users.$inferSelect;
 
@@ -36,14 +33,3 @@ export const clearAbandonedAccounts = (db: Db, now: Date): Promise<void> =>
     await removeUnverified(tx, lt(users.createdAt, daysOn(now, -UNVERIFIED_DAYS)));
     await tx.delete(sessions).where(lt(sessions.expiresAt, now.toISOString()));
   });
-
-export const scheduleClearingAccounts = ({
-  db,
-  now,
-  log,
-}: Dependencies): (() => Promise<unknown>) =>
-  repeat(
-    CLEAR_EVERY_MS,
-    () => clearAbandonedAccounts(db, now()),
-    (error) => log(`Unverified accounts could not be cleared: ${String(error)}`),
-  );

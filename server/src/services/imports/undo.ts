@@ -8,7 +8,6 @@ import { withWriteLock, type WriteContext } from '../../base/write/context';
 import { RecordRefused, saveRecords } from '../../base/write/saveRecords';
 import type { Dependencies } from '../../dependencies';
 import { imports, importSteps } from '../../models/imports';
-import { repeat } from '../../repeat';
 import { inStep, isRun, isUnfinished, readRun, type Run } from './runs';
 import { countSteps, isStepOf, readStep, type SavedChange } from './steps';
 import { planUndoing, type StepUndoing, type UndoState } from './undoStep';
@@ -16,7 +15,7 @@ import { planUndoing, type StepUndoing, type UndoState } from './undoStep';
 const LISTED_KEPT = 200;
 const TURN_CHECK_MS = 250;
 /** A run with no step for this long has lost its server. */
-const ABANDONED_AFTER_MS = 120_000;
+export const ABANDONED_AFTER_MS = 120_000;
 
 async function undoStep(
   dependencies: Dependencies,
@@ -104,17 +103,6 @@ export async function settleAbandonedImports(
     .where(isAbandoned)
     .returning();
   for (const run of runs) await takeBack(dependencies, run);
-}
-
-/** The only server need not wait to know that a run is abandoned, and starts with none half done. */
-export async function watchImports(
-  dependencies: Dependencies,
-  { isOnlyServer }: { isOnlyServer: boolean },
-): Promise<() => Promise<unknown>> {
-  const onFailure = (error: unknown): void =>
-    dependencies.log(`An unfinished import could not be taken back: ${String(error)}`);
-  if (isOnlyServer) await settleAbandonedImports(dependencies, { afterMs: 0 }).catch(onFailure);
-  return repeat(ABANDONED_AFTER_MS / 2, () => settleAbandonedImports(dependencies), onFailure);
 }
 
 /** A workspace's imports and undos run one at a time, so a file that is sent twice is saved once. */

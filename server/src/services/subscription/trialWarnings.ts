@@ -6,9 +6,6 @@ import { deliveryOf, queueEmail } from '../../base/outbox/queue';
 import { withWriteLock } from '../../base/write/context';
 import type { Dependencies } from '../../dependencies';
 import { isCurrentOwner, members, workspaces } from '../../models/workspaces';
-import { repeat } from '../../repeat';
-
-const EVERY_MS = 3_600_000;
 
 /** Emails each owner once. The outbox remembers an email for longer than the warning lasts. */
 export async function warnOfEndingTrials(dependencies: Dependencies): Promise<void> {
@@ -37,10 +34,3 @@ export async function warnOfEndingTrials(dependencies: Dependencies): Promise<vo
     });
   }
 }
-
-export const scheduleTrialWarnings = (dependencies: Dependencies): (() => Promise<unknown>) =>
-  repeat(
-    EVERY_MS,
-    () => warnOfEndingTrials(dependencies),
-    (error) => dependencies.log(`Owners could not be warned of their trials: ${String(error)}`),
-  );
