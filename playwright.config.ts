@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { findLightChromium } from './scripts/chromium.js';
+import { USUAL_BROWSER } from './e2e/support/launch';
 
 /** It reads what all the other tests saw. */
 const LAST = 'quotedLabels.spec.ts';
@@ -17,7 +17,7 @@ export default defineConfig({
     { name: 'help', testMatch: LAST, dependencies: ['app'] },
   ],
   use: {
-    launchOptions: { executablePath: findLightChromium() },
+    launchOptions: USUAL_BROWSER,
     viewport: { width: 1280, height: 800 },
     locale: 'en-GB',
     timezoneId: 'UTC',

@@ -7,7 +7,7 @@ const shared = {
   // Loading the server and compiling PGlite cost more than most files' tests, so a worker does both
   // once. Each file still has its own server and database.
   isolate: false,
-  execArgv: ['--liftoff-only'],
+  execArgv: ['--liftoff-only', '--min-semi-space-size=32', '--max-semi-space-size=32'],
   setupFiles: 'server/test/support/fileSetup.ts',
 };
 const server = { ...shared, include: ['server/test/**/*.test.ts'] };

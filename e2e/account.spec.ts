@@ -1,6 +1,8 @@
 import { DESKTOP, expect, signIn, test } from './support/fixtures';
 import { control, input, pick, screenTitle, openUnderMore } from './support/office';
 
+test.use({ serviceWorkers: 'block' });
+
 test('the owner changes a role, which the member’s open app follows, and removes a member', async ({
   page,
   firm,

@@ -99,13 +99,11 @@ test('a refused password is explained and can be reset by email code', async ({
 });
 
 test("only the owner reaches the owner's screens", async ({ page, newDevice, firm }) => {
-  await signIn(page, firm.technician);
-  await page.goto('/team');
+  await signIn(page, firm.technician, '/team');
   await expect(page).toHaveURL('/day');
 
   const owner = await newDevice();
-  await signIn(owner, firm.owner);
-  await owner.goto('/team');
+  await signIn(owner, firm.owner, '/team');
   await expect(heading(owner, 'Team')).toBeVisible();
 });
 

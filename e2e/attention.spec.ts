@@ -13,8 +13,7 @@ test.use({ ...PHONE, serviceWorkers: 'block' });
 
 test.beforeEach(async ({ page, firm }) => {
   job = await planJob(firm);
-  await signIn(page, firm.technician);
-  await page.goto(`/visits/${job.visit.id}?unit=${job.units[0].id}`);
+  await signIn(page, firm.technician, `/visits/${job.visit.id}?unit=${job.units[0].id}`);
   await expect(textbox(page, 'Remarks')).toBeVisible();
 });
 
@@ -60,8 +59,7 @@ test('two texts are combined offline, and the choice lands later', async ({ page
 test("the office resolves a technician's conflict", async ({ page, firm, newDevice, server }) => {
   const entryId = await disagreeOnRemarks(page, firm.owner);
   const desk = await newDevice({ baseURL: server.url });
-  await signIn(desk, firm.office);
-  await desk.goto('/conflicts');
+  await signIn(desk, firm.office, '/conflicts');
   await desk.getByRole('link', { name: /Remarks/ }).click();
   await desk.getByRole('radio', { name: /^Tess Turner’s/ }).click();
   await press(desk, 'Keep Tess Turner’s');

@@ -3,6 +3,8 @@ import { card, dragTo, lane, middleOf, pointAt, unplanned } from './support/disp
 import { expect, signIn, test } from './support/fixtures';
 import { control, input, pick, screenTitle } from './support/office';
 
+test.use({ serviceWorkers: 'block' });
+
 const DAY = '2031-03-03';
 const TESS = 'Tess Turner';
 
@@ -15,8 +17,7 @@ test('a site’s due maintenance is booked with one drag and a confirmation', as
     ...{ equipmentIds: units.map(({ id }) => id), templateId: template.id },
     ...{ nextAction: 'Yearly service', intervalMonths: 12, nextDue: '2020-01-01' },
   });
-  await signIn(page, firm.office);
-  await page.goto(`/planner?day=${DAY}`);
+  await signIn(page, firm.office, `/planner?day=${DAY}`);
   const due = card(unplanned(page), 'Yearly service');
   await expect(due).toContainText(/Harbour Foods · Dock Street3 units · Overdue/);
   await dragTo(page, due, await pointAt(page, TESS, '10:00'));
@@ -51,8 +52,7 @@ test('the board follows a colleague, and asks before a job gets a second visit',
 }) => {
   const { site, version } = await planJob(firm);
   const door = await firm.office.post('/requests', { siteId: site.id, title: 'Door sticks' });
-  await signIn(page, firm.office);
-  await page.goto('/planner');
+  await signIn(page, firm.office, '/planner');
   await control(page, 'Go to date').click();
   await page.getByLabel('Date', { exact: true }).fill(DAY);
   await control(page, 'Go').click();
@@ -91,8 +91,7 @@ test('a phone call finds its site by number, or adds it, and books a visit', asy
   page,
   firm,
 }) => {
-  await signIn(page, firm.office);
-  await page.goto('/queue');
+  await signIn(page, firm.office, '/queue');
   await control(page, 'New request').click();
   await input(page, 'Find the site').fill('0117 496 0123');
   await control(page, 'New customer and site').click();
@@ -131,8 +130,7 @@ test('five technicians’ six visits a day fit one screen, and a narrow week ope
     }
   }
   await page.setViewportSize({ width: 1366, height: 800 });
-  await signIn(page, firm.office);
-  await page.goto(`/planner?view=week&day=${DAY}`);
+  await signIn(page, firm.office, `/planner?view=week&day=${DAY}`);
   const cards = card(page.getByTestId('board'), 'Freezer runs warm');
   await expect(cards).toHaveCount(30);
   await expect(cards.last()).toBeInViewport({ ratio: 1 });

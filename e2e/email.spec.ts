@@ -4,7 +4,7 @@ import { control, input } from './support/office';
 import { sign } from './support/signing';
 import { expectSyncStatus } from './support/visitForm';
 
-test.use(PHONE);
+test.use({ ...PHONE, serviceWorkers: 'block' });
 
 test('a mistyped address holds up no report, and is mended offline; the office sends it again', async ({
   page,
@@ -17,8 +17,7 @@ test('a mistyped address holds up no report, and is mended offline; the office s
   const [known, other] = [newEmail('manager'), newEmail('accounts')];
   const [{ id, revs }] = (await firm.office.get('/customers')).items;
   await firm.office.patch(`/customers/${id}`, { values: { email: known }, baseRevs: revs });
-  await signIn(page, firm.technician);
-  await page.goto(`/visits/${visitId}`);
+  await signIn(page, firm.technician, `/visits/${visitId}`);
   await openUnit(page);
   await context.setOffline(true);
   await reading(page).fill('2.1');
@@ -44,8 +43,7 @@ test('a mistyped address holds up no report, and is mended offline; the office s
   expect(await server.emailTo(known)).toMatch(/Quay depot.*Attached: Service-report/);
 
   const desk = await newDevice(DESKTOP);
-  await signIn(desk, firm.office);
-  await desk.goto(`/visits/${visitId}/reports`);
+  await signIn(desk, firm.office, `/visits/${visitId}/reports`);
   await expect(desk.getByText(new RegExp(`^Emailed to ${known}`))).toBeVisible();
   await control(desk, 'Email again').click();
   await input(desk, "Customer's email").fill(other);

@@ -4,6 +4,8 @@ import { planJob } from '../server/test/support/job';
 import { DESKTOP, expect, PHONE, signIn, test } from './support/fixtures';
 import { button, textbox } from './support/visitForm';
 
+test.use({ serviceWorkers: 'block' });
+
 const HOUR = 3_600_000;
 const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
@@ -28,8 +30,7 @@ test.describe('on a phone', () => {
 
   test('stopping a correction asks, then puts the issued value back', async ({ page, firm }) => {
     const { visit, units } = await issuedJob(firm);
-    await signIn(page, firm.technician);
-    await page.goto(`/visits/${visit.id}?unit=${units[0].id}`);
+    await signIn(page, firm.technician, `/visits/${visit.id}?unit=${units[0].id}`);
     await button(page, 'Correct').click();
     await textbox(page, 'Reason for the correction').fill('Misread');
     await button(page, 'Start correction').click();
@@ -55,8 +56,7 @@ test.describe('on a phone', () => {
     const clockAt = (time) => new Date(time).toISOString().slice(0, 16);
     const end = page.getByLabel('Work ended').filter({ visible: true });
     await page.clock.setFixedTime(began);
-    await signIn(page, firm.technician);
-    await page.goto(`/visits/${visit.id}?unit=${units[0].id}`);
+    await signIn(page, firm.technician, `/visits/${visit.id}?unit=${units[0].id}`);
     await textbox(page, 'Cabinet temperature').fill('228');
     await button(page, 'Complete').click();
     await button(page, 'Preview report').click();
@@ -91,8 +91,7 @@ test.describe('in the office', () => {
     firm,
   }) => {
     const { visit } = await issuedJob(firm, { cancelReason: 'Shut', technicianId: firm.owner.id });
-    await signIn(page, firm.office);
-    await page.goto('/queue');
+    await signIn(page, firm.office, '/queue');
     await page.getByText('Field work to check').click();
     const card = page.getByRole('group', { name: 'Freezer runs warm' });
     await expect(card).toContainText('Done by Tess Turner');
@@ -112,8 +111,7 @@ test.describe('in the office', () => {
     firm,
   }) => {
     const { visit } = await planJob(firm);
-    await signIn(page, firm.owner);
-    await page.goto(`/visits/${visit.id}/complete`);
+    await signIn(page, firm.owner, `/visits/${visit.id}/complete`);
     await expect(page.getByRole('checkbox', { name: 'Tess Turner' })).toBeChecked();
     await page.getByRole('checkbox', { name: 'Tess Turner' }).click();
     await page.getByRole('checkbox', { name: 'Olive Owens' }).click();

@@ -26,8 +26,7 @@ test('a failed check becomes a sent proposal in four clicks and a price, and the
 }) => {
   const job = await failSeals(firm, 1);
   await change(firm.office, `/customers/${job.customer.id}`, { email: newEmail('buyer') });
-  await signIn(page, firm.office);
-  await page.goto('/queue');
+  await signIn(page, firm.office, '/queue');
   await page.getByRole('radio', { name: 'Follow-ups' }).click();
   await control(lane(page, 'Freezer 1'), 'Quote').click();
   await expect(input(page, 'Unit price')).toBeFocused();
@@ -41,8 +40,7 @@ test('a failed check becomes a sent proposal in four clicks and a price, and the
   await firm.office.post(`/proposals/${proposal.id}/answer`, { answer: 'accepted' });
   const { visit } = await job.planVisit({ requestId: proposal.requestId });
   const phone = await newDevice({ ...PHONE, baseURL: server.url });
-  await signIn(phone, firm.technician);
-  await phone.goto(`/visits/${visit.id}`);
+  await signIn(phone, firm.technician, `/visits/${visit.id}`);
   await expect(phone.getByText('1 × Repair Freezer 1')).toBeVisible();
   await phone.context().setOffline(true);
   await openStep(phone, 'Freezer 1');
@@ -54,8 +52,7 @@ test('the office dismisses one fault, plans the repair of another, and waives a 
   firm,
 }) => {
   const { request } = await failSeals(firm, 2);
-  await signIn(page, firm.office);
-  await page.goto(`/requests/${request.id}`);
+  await signIn(page, firm.office, `/requests/${request.id}`);
   await expect(page.getByText('Needs a visit')).toBeVisible();
   await control(page, 'No visit needed').click();
   await expect(page.getByText('Ready to close')).toBeVisible();

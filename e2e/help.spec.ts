@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { readFile } from 'node:fs/promises';
 import { ARTICLES, NOT_A_REPLACEMENT } from '../core/src/help/library';
 import { DOWNLOADS, VIDEOS } from '../core/src/help/media';
+import { violationsOn } from './support/accessibility';
 import { expect, PHONE, signIn, test } from './support/fixtures';
 import { control, screenTitle } from './support/office';
 
@@ -10,8 +10,7 @@ test.use(PHONE);
 const row = (page, title: string) => page.getByRole('main').getByText(title, { exact: true });
 
 test.beforeEach(async ({ page, firm }) => {
-  await signIn(page, firm.owner);
-  await page.goto('/help');
+  await signIn(page, firm.owner, '/help');
 });
 
 test('every article opens offline, and every screen that it names is there', async ({
@@ -46,7 +45,7 @@ test('every video plays with captions, and none is kept for offline use', async 
         .evaluate((video) => video.currentTime > 0 && video.textTracks[0].activeCues?.[0]?.text);
     await expect.poll(caption).toMatch(/\w+ \w+/);
     await player.screenshot({ path: test.info().outputPath(`${slug}.png`) });
-    expect((await new AxeBuilder({ page: player }).analyze()).violations).toEqual([]);
+    expect(await violationsOn(player)).toEqual([]);
     await player.close();
   }
   expect(await (await page.request.get('/sw.js')).text()).not.toMatch(/\.mp4|\.vtt/);

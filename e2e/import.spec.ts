@@ -34,8 +34,7 @@ test('the office settles what a file leaves open, imports it once, and exports i
   await firm.office.post('/imports/equipment', fileForm(earlier));
   const page = await newDevice(PHONE);
   const button = buttonOn(page);
-  await signIn(page, firm.office);
-  await page.goto('/import');
+  await signIn(page, firm.office, '/import');
   await chooseFile(page, 'units.csv', Buffer.from(FILE, 'latin1'));
 
   await page.getByRole('radio', { name: /^Bäckerei.*Western European, Windows/ }).click();

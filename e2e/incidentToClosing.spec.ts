@@ -38,8 +38,7 @@ test("an incident goes from the customer's link through planning, the visit, a p
   const customer = await newDevice({ ...PHONE, javaScriptEnabled: false });
 
   await test.step('the office hands out a link, and the customer reports with a photo', async () => {
-    await signIn(office, firm.office);
-    await office.goto(`/equipment/${unit.id}`);
+    await signIn(office, firm.office, `/equipment/${unit.id}`);
     await customer.goto(await createIncidentLink(office));
     await input(customer, 'What is wrong?').fill(`${TITLE}\nThe fan is silent.`);
     await input(customer, 'Your email').fill(email);

@@ -3,6 +3,8 @@ import { card } from './support/dispatch';
 import { expect, signIn, test } from './support/fixtures';
 import { control, input, screenTitle } from './support/office';
 
+test.use({ serviceWorkers: 'block' });
+
 const MOST_TABS = 40;
 const DAY = '2031-03-03';
 const TITLE = 'Door sticks';

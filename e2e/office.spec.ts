@@ -1,6 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
+import { violationsOn } from './support/accessibility';
 import { DESKTOP, expect, newEmail, PHONE, signIn, test } from './support/fixtures';
 import { control, input, JOB, planJob, screenTitle } from './support/office';
+
+test.use({ serviceWorkers: 'block' });
 
 for (const [size, device] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
   test(`the office plans a job from an empty workspace, at ${size} size`, async ({
@@ -29,7 +31,7 @@ for (const [size, device] of Object.entries({ phone: PHONE, desktop: DESKTOP }))
     await page.getByLabel('End', { exact: true }).fill('2031-07-01T08:00');
     await control(page, 'Save visit').click();
     await expect(page.getByText('The end must be after the start.')).toBeVisible();
-    expect((await new AxeBuilder({ page }).analyze()).violations).toEqual([]);
+    expect(await violationsOn(page)).toEqual([]);
     await page.getByLabel('End', { exact: true }).fill('2031-07-01T11:30');
     await control(page, 'Save visit').click();
     await expect(page.getByText(/0?9:00 – 11:30/)).toBeVisible();
@@ -44,8 +46,7 @@ test('editing a template publishes the next version, and its items keep their id
     name: 'Leak test',
     items: [{ label: 'Joints are dry', kind: 'check' }],
   });
-  await signIn(page, firm.office);
-  await page.goto(`/templates/${id}`);
+  await signIn(page, firm.office, `/templates/${id}`);
   await control(page, 'Edit').click();
   await control(page, 'Add item').click();
   const added = page.getByRole('group', { name: 'Item 2' });
@@ -72,8 +73,7 @@ test('a template version published in the meantime is replaced only knowingly', 
 }) => {
   const named = (name) => ({ name, items: [{ label: 'Joints are dry', kind: 'check' }] });
   const { id } = await firm.office.post('/templates', named('Leak test'));
-  await signIn(page, firm.office);
-  await page.goto(`/templates/${id}/edit`);
+  await signIn(page, firm.office, `/templates/${id}/edit`);
   await input(page, 'Name').fill('Mine');
   await firm.owner.post(`/templates/${id}/versions`, named('Theirs'));
   await control(page, 'Publish version 2').click();
@@ -89,8 +89,7 @@ test('a technician reads the register and gets only the controls of their role',
 }) => {
   const customer = await firm.office.post('/customers', { name: JOB.customer });
   await firm.office.post('/sites', { customerId: customer.id, name: JOB.site });
-  await signIn(page, firm.technician);
-  await page.goto(`/customers/${customer.id}`);
+  await signIn(page, firm.technician, `/customers/${customer.id}`);
   await expect(control(page, JOB.site)).toBeVisible();
   await expect(control(page, 'Edit').or(control(page, 'Add site'))).toHaveCount(0);
 
@@ -110,8 +109,7 @@ test('the owner invites a member with a role, and a refusal shows at its field',
   page,
   firm,
 }) => {
-  await signIn(page, firm.owner);
-  await page.goto('/team');
+  await signIn(page, firm.owner, '/team');
   await control(page, 'Invite').click();
   await input(page, 'Email').fill(firm.office.email);
   await page.getByRole('radio', { name: 'Office' }).click();

@@ -5,6 +5,8 @@ import { sign } from './support/signing';
 import { supermarket } from './support/supermarket';
 import { button, expectSaved, expectSyncStatus, openStep, textbox } from './support/visitForm';
 
+test.use({ serviceWorkers: 'block' });
+
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
 const tick = (page, name) => page.getByRole('checkbox', { name, exact: true }).click();
 
@@ -44,8 +46,7 @@ test('a supermarket of 14 units is one visit: offline, two technicians, three ch
   const { request, customer } = await supermarket(firm);
 
   const desk = await newDevice(DESKTOP);
-  await signIn(desk, firm.office);
-  await desk.goto(`/visits/new?requestId=${request.id}`);
+  await signIn(desk, firm.office, `/visits/new?requestId=${request.id}`);
   await expect(button(desk, 'Template: Call-out')).toBeVisible();
   await pick(desk, 'Technician', 'Tess Turner');
   await desk.getByRole('button', { name: 'Helpers:' }).click();

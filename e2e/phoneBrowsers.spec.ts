@@ -32,8 +32,7 @@ test.describe("on an iPhone's home screen", () => {
   }) => {
     const { units } = await planJob(firm);
     await page.addInitScript(asHomeScreenApp);
-    await signIn(page, firm.office);
-    await page.goto(`/equipment/${units[0].id}`);
+    await signIn(page, firm.office, `/equipment/${units[0].id}`);
     const print = button(page, 'Print QR label');
     await print.click();
     await expect.poll(() => shared(page)).toEqual([PDF]);
@@ -68,8 +67,7 @@ test.describe('in Chrome on Android', () => {
         window.isPrinting = window.dispatchEvent(new Event('afterprint'));
       };
     });
-    await signIn(page, firm.technician);
-    await page.goto(`/visits/${visit.id}?unit=${units[0].id}`);
+    await signIn(page, firm.technician, `/visits/${visit.id}?unit=${units[0].id}`);
     await button(page, 'Complete').click();
     await context.setOffline(true);
     await button(page, 'Preview report').click();

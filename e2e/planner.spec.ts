@@ -3,6 +3,8 @@ import { card, dragTo, lane, middleOf, planByDrag, pointAt, unplanned } from './
 import { expect, PHONE, signIn, test } from './support/fixtures';
 import { control, input, pick } from './support/office';
 
+test.use({ serviceWorkers: 'block' });
+
 const DAY = '2031-03-03';
 const TESS = 'Tess Turner';
 const WARM = 'Freezer runs warm';
@@ -26,8 +28,7 @@ test('acceptance check 9: a 10:00 visit for a technician busy from 09:00 to 11:0
   firm,
 }) => {
   await scene(firm);
-  await signIn(page, firm.office);
-  await page.goto(`/planner?day=${DAY}`);
+  await signIn(page, firm.office, `/planner?day=${DAY}`);
   await dragTo(page, card(unplanned(page), 'Door sticks'), await pointAt(page, TESS, '10:00'));
   await expect(page.getByRole('alert')).toContainText(/Overlaps Freezer runs warm, 0?9:00 – 11:00/);
   await pick(page, 'Template', 'Freezer service');
@@ -50,8 +51,7 @@ test('a drag reassigns, asks before leaving the site’s hours, and never overwr
   const { site, stored } = await scene(firm);
   const openingHours = [{ weekday: 1, opens: '08:00', closes: '12:00' }];
   await firm.office.patch(`/sites/${site.id}`, { values: { openingHours }, baseRevs: site.revs });
-  await signIn(page, firm.office);
-  await page.goto(`/planner?day=${DAY}`);
+  await signIn(page, firm.office, `/planner?day=${DAY}`);
 
   await dragTo(page, card(page, WARM), await pointAt(page, TESS, '11:00'));
   await expect(page.getByRole('dialog')).toContainText(/Outside the site's hours, 0?8:00 – 12:00/);
@@ -81,8 +81,7 @@ test('field case 21: a 15:00 visit in Paris stays at 15:00 when moved into summe
   const firm = await server.createFirm({ timeZone: 'Europe/Paris' });
   // The clocks go forward on Sunday 30 March 2031.
   const { stored } = await scene(firm, slot('14:00', '15:00', '2031-03-26'));
-  await signIn(page, firm.office);
-  await page.goto('/planner?view=week&day=2031-03-26');
+  await signIn(page, firm.office, '/planner?view=week&day=2031-03-26');
   const cell = (date) => page.getByRole('group', { name: new RegExp(`^${TESS}, .* ${date} `) });
 
   await dragTo(page, card(cell(26), WARM), await middleOf(cell(30)));
@@ -194,7 +193,7 @@ test('a planner whose code did not arrive says so, and opens at the next try', a
   firm,
 }) => {
   await scene(firm);
-  const page = await newDevice({ serviceWorkers: 'block' });
+  const page = await newDevice();
   await signIn(page, firm.office);
   await page.route('**/Planner-*.js', (route) => route.abort(), { times: 1 });
   await page.goto(`/planner?day=${DAY}`);

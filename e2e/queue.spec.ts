@@ -11,14 +11,15 @@ import {
 import { expect, signIn, test } from './support/fixtures';
 import { control, screenTitle } from './support/office';
 
+test.use({ serviceWorkers: 'block' });
+
 test('acceptance check 10: a request with a blocking part on order does not close, and lists the part', async ({
   page,
   firm,
 }) => {
   const { site } = await planJob(firm);
   const { id } = await firm.office.post('/requests', { siteId: site.id, title: 'Fan is noisy' });
-  await signIn(page, firm.office);
-  await page.goto(`/requests/${id}`);
+  await signIn(page, firm.office, `/requests/${id}`);
   await addPart(page, 'Fan motor');
   await orderPart(page, 'Fan motor');
   await expect(page.getByText('Waiting for parts')).toBeVisible();
@@ -60,8 +61,7 @@ test('the queue filters requests, and leads to overdue maintenance, blocking par
     intervalMonths: 12,
     nextDue: '2020-01-01',
   });
-  await signIn(page, office);
-  await page.goto('/queue');
+  await signIn(page, office, '/queue');
 
   const rows = page.getByRole('table').getByRole('link');
   await expect(rows).toHaveText([/Leak/, /Freezer runs warm/]);

@@ -3,9 +3,10 @@ import { expect, signIn, test } from './support/fixtures';
 import { choosePhotos, jpegFile, plainPicture } from './support/visitForm';
 import { addCustomer, addSite, addUnit, control, input, pick, screenTitle } from './support/office';
 
+test.use({ serviceWorkers: 'block' });
+
 test('acceptance check 2: a new unit shows in its site and in search', async ({ page, firm }) => {
-  await signIn(page, firm.office);
-  await page.goto('/customers');
+  await signIn(page, firm.office, '/customers');
   await addCustomer(page, 'Café Müller');
   await addSite(page, 'Bakery');
   const sitePath = page.url();
@@ -34,8 +35,7 @@ test('a unit gets coverage, a component, a document and a photo, and is moved an
 }) => {
   const { units, customer } = await planJob(firm);
   await firm.office.post('/sites', { customerId: customer.id, name: 'Hill Road' });
-  await signIn(page, firm.office);
-  await page.goto(`/equipment/${units[0].id}`);
+  await signIn(page, firm.office, `/equipment/${units[0].id}`);
   await control(page, 'Add coverage').click();
   await page.getByRole('dialog').getByText('Warranty').click();
   await page.getByLabel(/^End date/).fill('2099-01-01');
@@ -84,8 +84,7 @@ test('one plan is applied to two units, edited, and generates one visit for both
   firm,
 }) => {
   const { units } = await planJob(firm, { unitCount: 2 });
-  await signIn(page, firm.office);
-  await page.goto(`/equipment/${units[0].id}`);
+  await signIn(page, firm.office, `/equipment/${units[0].id}`);
   await control(page, 'Plan maintenance').click();
   await page.getByRole('checkbox', { name: 'Freezer 2' }).click();
   await input(page, 'Next action').fill('Yearly service');

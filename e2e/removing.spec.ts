@@ -4,13 +4,14 @@ import { readFile } from 'node:fs/promises';
 import { expect, signIn, test } from './support/fixtures';
 import { control, input, openUnderMore, pick, screenTitle } from './support/office';
 
+test.use({ serviceWorkers: 'block' });
+
 test('a customer is removed after its open work is named, found again and put back', async ({
   page,
   firm,
 }) => {
   const { customer, units } = await planJob(firm);
-  await signIn(page, firm.office);
-  await page.goto(`/customers/${customer.id}`);
+  await signIn(page, firm.office, `/customers/${customer.id}`);
   await control(page, 'Remove customer').click();
   const sheet = page.getByRole('dialog');
   await expect(sheet).toContainText(/Visit · Tess Turner.*Request · R-0001.*1 site, 1 unit/);
@@ -35,8 +36,7 @@ test('a known serial and a known template are pointed out, and a template is cop
 }) => {
   const { site, template } = await planJob(firm);
   await firm.office.post('/equipment', { siteId: site.id, name: 'Chiller', serial: 'KT48-2207' });
-  await signIn(page, firm.office);
-  await page.goto(`/equipment/new?siteId=${site.id}`);
+  await signIn(page, firm.office, `/equipment/new?siteId=${site.id}`);
   await page.getByLabel(/^Serial number/).fill('kt 482207');
   await control(page, 'Open Chiller at Dock Street').click();
   await expect(screenTitle(page, 'Chiller')).toBeVisible();
@@ -67,8 +67,7 @@ test('all units that match get a plan and labels, beyond the first page', async 
   for (let number = 1; number <= 55; number++) {
     await firm.office.post('/equipment', { siteId: site.id, name: `Fan ${number}`, model: 'F2' });
   }
-  await signIn(page, firm.office);
-  await page.goto('/equipment');
+  await signIn(page, firm.office, '/equipment');
   await expect(page.getByText('56 units')).toBeVisible();
   await control(page, 'Filters').click();
   await pick(page, 'Model', 'F2');

@@ -1,7 +1,7 @@
 import { freezeContent } from '@emw/core/report/hash';
-import AxeBuilder from '@axe-core/playwright';
 import { createHash, randomUUID } from 'node:crypto';
 import { changesOf, planJob, wireDevice } from '../server/test/support/job';
+import { violationsOn } from './support/accessibility';
 import { DESKTOP, expect, PHONE, signIn, test } from './support/fixtures';
 import { button, expectSyncStatus, textbox } from './support/visitForm';
 
@@ -12,8 +12,7 @@ const shown = (page, text) => page.getByText(text).filter({ visible: true });
 const version = (page, number) => page.getByRole('group', { name: `Version ${number}` });
 
 async function openUnit(page, member, { visit, units }) {
-  await signIn(page, member);
-  await page.goto(`/visits/${visit.id}?unit=${units[0].id}`);
+  await signIn(page, member, `/visits/${visit.id}?unit=${units[0].id}`);
   await expect(textbox(page, READING)).toBeVisible();
 }
 
@@ -36,7 +35,7 @@ async function correct(page, reason) {
 
 async function expectAccessible(page, name) {
   await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  const violations = await violationsOn(page);
   expect.soft(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
 
@@ -155,8 +154,7 @@ test("another client's report is shown, compared with late work, and corrected",
   );
   await other.sync(changesOf('entry', job.entryId(job.items.reading), { value: '-17' }));
 
-  await signIn(page, firm.technician);
-  await page.goto(`/visits/${job.visit.id}/reports`);
+  await signIn(page, firm.technician, `/visits/${job.visit.id}/reports`);
   await expect(
     page.getByRole('status').filter({ hasText: 'differs from its report' }),
   ).toContainText('-17 °C');

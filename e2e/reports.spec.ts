@@ -1,7 +1,7 @@
-import AxeBuilder from '@axe-core/playwright';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 import { planJob } from '../server/test/support/job';
+import { violationsOn } from './support/accessibility';
 import { expect, PHONE, signIn, test } from './support/fixtures';
 import { pad, sign } from './support/signing';
 
@@ -19,8 +19,7 @@ const inkOn = (page) =>
 
 async function openUnit(page, firm) {
   const job = await planJob(firm);
-  await signIn(page, firm.technician);
-  await page.goto(`/visits/${job.visit.id}?unit=${job.units[0].id}`);
+  await signIn(page, firm.technician, `/visits/${job.visit.id}?unit=${job.units[0].id}`);
   await page.getByRole('textbox', { name: 'Cabinet temperature', exact: true }).fill('-18.5');
   return job;
 }
@@ -33,9 +32,7 @@ async function preview(page) {
 
 async function expectAccessible(page, name) {
   await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
-  expect
-    .soft((await new AxeBuilder({ page }).analyze()).violations.map(({ id }) => id))
-    .toEqual([]);
+  expect.soft((await violationsOn(page)).map(({ id }) => id)).toEqual([]);
 }
 
 test('acceptance checks 4 and 5, field cases 14 and 17: a report signed offline syncs, with its pictures in the PDF', async ({
@@ -160,8 +157,7 @@ for (const [whose, goBack] of [
 
 test('a long report is read to its end, and its pad is one tap away', async ({ page, firm }) => {
   const { visit } = await planJob(firm, { unitCount: 40 });
-  await signIn(page, firm.technician);
-  await page.goto(`/visits/${visit.id}`);
+  await signIn(page, firm.technician, `/visits/${visit.id}`);
   await button(page, 'Complete').click();
   await button(page, 'Preview report').click();
   const report = page.getByRole('article');

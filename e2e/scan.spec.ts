@@ -2,7 +2,7 @@ import { printedCodeOf } from '@emw/core/rules/labels';
 import { tmpdir } from 'node:os';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { findChromium } from '../scripts/chromium.js';
+import { browserWithCamera } from './support/launch';
 import { planJob } from '../server/test/support/job';
 import { filmPage } from './support/camera';
 import { expect, signIn, test } from './support/fixtures';
@@ -11,10 +11,7 @@ import { control, input, screenTitle } from './support/office';
 const video = join(tmpdir(), `label-${process.pid}.y4m`);
 test.use({
   permissions: ['camera'],
-  launchOptions: {
-    executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', `--use-file-for-fake-video-capture=${video}`],
-  },
+  launchOptions: browserWithCamera(`--use-file-for-fake-video-capture=${video}`),
 });
 test.afterAll(() => rm(video, { force: true }));
 
@@ -40,8 +37,7 @@ test('acceptance check 3: a printed label opens its unit for a member, and for n
   await expect(screenTitle(page, 'Freezer 1')).toBeVisible();
 
   const outsider = await newDevice({ permissions: ['camera'] });
-  await signIn(outsider, (await server.createFirm()).office);
-  await outsider.goto('/scan');
+  await signIn(outsider, (await server.createFirm()).office, '/scan');
   await expect(outsider.getByText('Not authorized')).toBeVisible();
 });
 
@@ -80,8 +76,7 @@ test('without a camera the code is typed, and offline an unknown one is "Not dow
 }) => {
   const { units } = await planJob(firm);
   const page = await newDevice({ permissions: [] });
-  await signIn(page, firm.office);
-  await page.goto('/scan');
+  await signIn(page, firm.office, '/scan');
   await expect(page.getByText(/type the code from the label/i)).toBeVisible();
   await page.context().setOffline(true);
   await input(page, 'Code on the label').fill('abcde 12345');

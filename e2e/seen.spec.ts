@@ -14,8 +14,7 @@ test.beforeEach(async ({ page, firm }) => {
   job = await planJob(firm);
   unitPath = `/visits/${job.visit.id}?unit=${job.units[0].id}`;
   remarksId = job.entryId(job.items.text);
-  await signIn(page, firm.technician);
-  await page.goto(unitPath);
+  await signIn(page, firm.technician, unitPath);
   await expect(remarks(page)).toBeVisible();
 });
 

@@ -1,15 +1,14 @@
 import { expect, PHONE, signIn, test } from './support/fixtures';
 import { button, plannedVisit, textbox } from './support/visitForm';
 
-test.use(PHONE);
+test.use({ ...PHONE, serviceWorkers: 'block' });
 
 test('a question lies over its sheet, and the focus and the caret come back from it', async ({
   page,
   firm,
 }) => {
   const { request } = await plannedVisit(firm);
-  await signIn(page, firm.office);
-  await page.goto(`/requests/${request.id}`);
+  await signIn(page, firm.office, `/requests/${request.id}`);
   const opener = button(page.getByRole('main'), 'Cancel visit');
   await opener.click();
   const reason = textbox(page, 'Reason for cancelling');

@@ -48,8 +48,7 @@ test.describe('a trial that runs out', () => {
     const entries = async () => (await firm.office.get(`/entries?visitId=${job.visit.id}`)).items;
 
     await phone.clock.install();
-    await signIn(phone, firm.technician);
-    await phone.goto(`/visits/${job.visit.id}?unit=${unit.id}`);
+    await signIn(phone, firm.technician, `/visits/${job.visit.id}?unit=${unit.id}`);
     await expect(reading).toBeEditable();
     await phone.context().setOffline(true);
     await reading.fill('-18.5');
@@ -57,8 +56,7 @@ test.describe('a trial that runs out', () => {
     await letThreeWeeksPass();
 
     await test.step('the office can read and export, but not edit', async () => {
-      await signIn(desk, firm.owner);
-      await desk.goto(`/equipment/${unit.id}`);
+      await signIn(desk, firm.owner, `/equipment/${unit.id}`);
       await expect(notice(desk)).toBeVisible();
       await expect(control(desk, 'Edit')).toBeDisabled();
       await expect(desk.getByText('Subscription needed').first()).toBeVisible();

@@ -40,8 +40,7 @@ test('acceptance check 6: the same field edited on two devices is listed, and ch
 }) => {
   await recordUnsent(page);
   const desk = await newDevice();
-  await signIn(desk, firm.office);
-  await desk.goto(`/visits/${visitId}`);
+  await signIn(desk, firm.office, `/visits/${visitId}`);
   await openUnit(desk);
   await reading(desk).fill('5.1');
   await expect
@@ -195,8 +194,7 @@ test('another member on the device neither sees, sends nor wipes the first oneâ€
   await press(page, 'Sign out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await page.waitForURL('**/sign-in');
-  await signIn(page, firm.technician);
-  await page.goto(`/visits/${visitId}`);
+  await signIn(page, firm.technician, `/visits/${visitId}`);
   await expect(reading(page)).toHaveValue('4.5');
 });
 

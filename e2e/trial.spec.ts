@@ -25,8 +25,7 @@ test("past a trial's storage a signature waits, and the Sync center says why", a
 }) => {
   const { visit } = await planJob(firm);
   const phone = await newDevice(PHONE);
-  await signIn(phone, firm.technician);
-  await phone.goto(`/visits/${visit.id}`);
+  await signIn(phone, firm.technician, `/visits/${visit.id}`);
   await control(phone, 'Complete').click();
   await control(phone, 'Preview report').click();
   await sign(phone);

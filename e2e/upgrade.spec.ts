@@ -58,9 +58,11 @@ test('a report that 0.1.0 signed offline opens whole, previews and is delivered'
   await page.goto('/api/health');
   await page.evaluate(putDatabase, released.database);
   await context.route(/\/api\/(sync|files|visits)/, (route) => route.abort());
-  await signIn(page, { email: released.email, password: PASSWORD });
-
-  await page.goto(`/visits/${released.visitId}/reports`);
+  await signIn(
+    page,
+    { email: released.email, password: PASSWORD },
+    `/visits/${released.visitId}/reports`,
+  );
   await press(page, 'View');
   const report = page.getByRole('article');
   await expect(report).toContainText('Ada Byrne');

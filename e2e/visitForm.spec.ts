@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import { planJob } from '../server/test/support/job';
+import { violationsOn } from './support/accessibility';
 import { DESKTOP, expect, PHONE, signIn, test } from './support/fixtures';
 import {
   button,
@@ -14,8 +14,7 @@ test.use(PHONE);
 
 async function openUnit(page, firm, items?) {
   const job = await plannedVisit(firm, items);
-  await signIn(page, firm.technician);
-  await page.goto(`/visits/${job.visit.id}`);
+  await signIn(page, firm.technician, `/visits/${job.visit.id}`);
   await openStep(page, 'Walk-in freezer');
   return job;
 }
@@ -150,8 +149,7 @@ test('a visit that is not downloaded says so offline, and opens once back online
   firm,
 }) => {
   await plannedVisit(firm, undefined, Date.now() + 3 * 86_400_000);
-  await signIn(page, firm.technician);
-  await page.goto('/day');
+  await signIn(page, firm.technician, '/day');
   const card = page.getByRole('link', { name: /Freezer too warm/ });
   await card.waitFor();
   await context.setOffline(true);
@@ -173,7 +171,7 @@ test('every step passes axe on a phone and on a desktop', async ({ page, firm })
     await page.setViewportSize(viewport);
     for (const step of ['The job', 'Walk-in freezer', 'Wrap up']) {
       await openStep(page, step);
-      const { violations } = await new AxeBuilder({ page }).analyze();
+      const violations = await violationsOn(page);
       expect(violations, `${step} at ${viewport.width} px`).toEqual([]);
     }
   }
@@ -186,8 +184,7 @@ test('after the trial the add buttons are disabled, with the reason', async ({
 }) => {
   const { visit } = await plannedVisit(firm);
   await server.admin('subscription', firm.owner.email, 'expired');
-  await signIn(page, firm.technician);
-  await page.goto(`/visits/${visit.id}`);
+  await signIn(page, firm.technician, `/visits/${visit.id}`);
   await expect(page.getByRole('button', { name: /^Add a new unit/ })).toBeDisabled();
   await openStep(page, 'Wrap up');
   for (const name of ['Add finding', 'Add work done', 'Add photo', 'Add needed part']) {
@@ -198,8 +195,7 @@ test('after the trial the add buttons are disabled, with the reason', async ({
 
 test('the form stays where it is when the pill grows', async ({ page, context, firm }) => {
   const { visit, units } = await planJob(firm, { unitCount: 2 });
-  await signIn(page, firm.technician);
-  await page.goto(`/visits/${visit.id}?unit=${units[0].id}`);
+  await signIn(page, firm.technician, `/visits/${visit.id}?unit=${units[0].id}`);
   await expectSyncStatus(page, 'All synced');
   await context.setOffline(true);
   const before = await button(page, 'Next step').boundingBox();

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { findChromium } from '../scripts/chromium.js';
+import { browserWithCamera } from './support/launch';
 import { DESKTOP, expect, PHONE, signIn, test } from './support/fixtures';
 import {
   button,
@@ -15,17 +15,13 @@ import {
   textbox,
 } from './support/visitForm';
 
-test.use({
-  ...PHONE,
-  launchOptions: { executablePath: findChromium(), args: ['--use-fake-device-for-media-stream'] },
-});
+test.use({ ...PHONE, launchOptions: browserWithCamera() });
 
 let visitPath: string;
 
 test.beforeEach(async ({ page, firm }) => {
   visitPath = `/visits/${(await plannedVisit(firm)).visit.id}`;
-  await signIn(page, firm.technician);
-  await page.goto(visitPath);
+  await signIn(page, firm.technician, visitPath);
   await openStep(page, 'Walk-in freezer');
 });
 
@@ -66,8 +62,7 @@ test('field case 12: a JPEG tagged as rotated is upright in the form and the off
   expect(red - blue).toBeGreaterThan(200);
 
   const office = await newDevice(DESKTOP);
-  await signIn(office, firm.office);
-  await office.goto(visitPath);
+  await signIn(office, firm.office, visitPath);
   await openStep(office, 'Wrap up');
   await expect.poll(() => shownSize(office)).toEqual([1200, 1600]);
 });

@@ -81,9 +81,13 @@ export const test = base.extend<TestFixtures, WorkerFixtures>({
   },
 });
 
-/** Signs in through the form, and waits until the app has left it. */
-export async function signIn(page: Page, { email, password }: { email: string; password: string }) {
-  await page.goto('/sign-in');
+/** Signs in through the form, and waits until the app has left it: for `link`, if one was opened. */
+export async function signIn(
+  page: Page,
+  { email, password }: { email: string; password: string },
+  link = '/sign-in',
+) {
+  await page.goto(link);
   await page.getByRole('textbox', { name: /^Email/ }).fill(email);
   await page.getByLabel(/^Password/).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();

@@ -37,12 +37,10 @@ async function prepare(folder: string) {
   const draft = await mkdtemp(join(CACHE, 'draft-'));
   try {
     await (await openEmbedded(join(draft, 'data'), async () => {})).close();
-    const dataDir = join(draft, 'migrated');
-    cpSync(embeddedFolderIn(join(draft, 'data')), dataDir, { recursive: true });
-    const cluster = new GuardedPGlite({ dataDir });
+    cpSync(join(draft, 'data'), join(draft, 'migrated'), { recursive: true });
+    const cluster = new GuardedPGlite({ dataDir: embeddedFolderIn(join(draft, 'migrated')) });
     await upgrade(drizzle(cluster));
     const archive = await cluster.dumpDataDir('none').finally(() => cluster.close());
-    rmSync(dataDir, { recursive: true });
     await writeFile(join(draft, 'cluster.tar'), Buffer.from(await archive.arrayBuffer()));
     await rename(draft, folder);
   } catch (error) {
@@ -59,9 +57,11 @@ export async function prepareDatabase() {
   return folder;
 }
 
-/** Puts an embedded database with no tables yet into a new `DATA_DIR`. */
-export const fillDataDir = async (dataDir: string) =>
-  cpSync(join(await prepareDatabase(), 'data'), dataDir, { recursive: true });
+/** Puts an embedded database with no rows into a new `DATA_DIR`. A restore needs one without tables. */
+export const fillDataDir = async (dataDir: string, { hasTables = false } = {}) =>
+  cpSync(join(await prepareDatabase(), hasTables ? 'migrated' : 'data'), dataDir, {
+    recursive: true,
+  });
 
 /** The archive of a database with every table and no rows. */
 export const preparedCluster = async () =>

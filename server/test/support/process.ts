@@ -13,8 +13,9 @@ const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
 
 // Benchmarks and other tools start servers here too, and theirs run just as a user's would.
 const IS_TEST = 'VITEST' in process.env || 'TEST_WORKER_INDEX' in process.env;
-/** Optimising PGlite's WebAssembly costs a short-lived process more than it gives back. */
-const NODE_WORDS = IS_TEST ? ['--liftoff-only', CLI] : [CLI];
+/** Optimising costs more than it gives back: PGlite's in any test, and all code in a short one. */
+const UNOPTIMISED = ['--liftoff-only', ...('VITEST' in process.env ? ['--no-opt'] : [])];
+const NODE_WORDS = IS_TEST ? [...UNOPTIMISED, CLI] : [CLI];
 export const BUILT_COMMAND = [process.execPath, ...NODE_WORDS];
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
@@ -46,7 +47,7 @@ export async function startServerProcess(
 ) {
   const dataDir = given.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'emw-data-')));
   const isPrepared = IS_TEST && words.includes(CLI) && !given.DATA_DIR && !given.DATABASE_URL;
-  if (isPrepared && command === 'start') await fillDataDir(dataDir);
+  if (isPrepared && command === 'start') await fillDataDir(dataDir, { hasTables: true });
   const variables = { ...given, DATA_DIR: dataDir };
   const child = spawn(program, [...words, command], isolated(variables));
   const exited = once(child, 'close');
