@@ -33,10 +33,15 @@ test('a statement that recurs is prepared, and answers as it did the first time'
   });
 });
 
-test('a statement about many rows is planned for them each time', async () => {
+test('a statement about many rows, a range or a pattern is planned each time', async () => {
   await db.transaction(async (tx) => {
-    const many = sql`select n as bulk from notes where n = any(${sql.param(range(500))})`;
-    for (const _ of OFTEN) await tx.execute(many);
+    for (const wanted of [
+      sql`n = any(${sql.param(range(500))})`,
+      sql`n >= ${1}`,
+      sql`n::text like ${'%1%'}`,
+    ]) {
+      for (const _ of OFTEN) await tx.execute(sql`select n as bulk from notes where ${wanted}`);
+    }
     expect(await preparedLike(tx, 'bulk')).toEqual([]);
   });
 });

@@ -8,6 +8,9 @@ const USES_BEFORE = 3;
 const LONGEST_LIST = 50;
 const LONGEST_TEXT = 4000;
 
+/** How many rows a range or a pattern matches decides the best plan, and only its values tell. */
+const RANGE_OR_PATTERN = /\s([<>]=?|between|like)\s/;
+
 const isBulk = (value: unknown): boolean =>
   Array.isArray(value)
     ? value.length > LONGEST_LIST
@@ -22,6 +25,7 @@ export class PreparedNames {
     const { names, uses } = this;
     if (parameters.length === 0 || parameters.some(isBulk)) return undefined;
     if (names.has(text) || names.size >= MOST_PREPARED) return names.get(text);
+    if (RANGE_OR_PATTERN.test(text)) return undefined;
     if (uses.size >= MOST_COUNTED) uses.clear();
     const count = (uses.get(text) ?? 0) + 1;
     uses.set(text, count);

@@ -60,10 +60,10 @@ export async function findSession(db: Db, token: string, now: Date): Promise<Ses
     .innerJoin(users, eq(users.id, sessions.userId))
     .leftJoin(members, and(eq(members.userId, users.id), isItsMember))
     .leftJoin(workspaces, eq(workspaces.id, members.workspaceId))
-    .where(and(eq(sessions.tokenHash, tokenHash), gt(sessions.expiresAt, now.toISOString())))
+    .where(eq(sessions.tokenHash, tokenHash))
     .orderBy(sql`${members.removedAt} desc nulls first`)
     .limit(1);
-  if (!found) return undefined;
+  if (!found || Date.parse(found.expiresAt) <= now.getTime()) return undefined;
 
   // Use keeps a session alive, at the cost of one write an hour.
   const { expiresAt, ...session } = found;

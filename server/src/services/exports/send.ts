@@ -4,10 +4,12 @@ import { pipeline } from 'node:stream/promises';
 
 export type Chunks = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 
-/** An export that has passed its checks, and of which nothing has been made yet. */
+/** An export of which nothing has been made yet. */
 export interface ExportFile {
   name: string;
   mime: string;
+  /** Refuses as `open` would, where finding that out is most of its work. */
+  check?(): Promise<unknown>;
   open(): Chunks | Promise<Chunks>;
 }
 
@@ -18,6 +20,7 @@ export async function sendExport(
 ): Promise<void> {
   const name = safeFileName(file.name);
   if (request.query.check === 'true' || request.method === 'HEAD') {
+    await file.check?.();
     response.json({ name, mime: file.mime });
     return;
   }

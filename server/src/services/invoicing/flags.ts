@@ -27,7 +27,7 @@ function factsOf(kept: WorkLine, now: WorkLine): [was: string, is: string] {
 
 /** `now` is left out for work that is no longer a line of its own. */
 export const isCorrected = (kept: WorkLine, now?: WorkLine): boolean =>
-  !now || new Set(factsOf(kept, now)).size > 1;
+  !now || (kept !== now && new Set(factsOf(kept, now)).size > 1);
 
 function correctionOf(kept: WorkLine, now: WorkLine | undefined, since: string): WorkFlag[] {
   if (!isCorrected(kept, now)) return [];

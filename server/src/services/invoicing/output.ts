@@ -20,7 +20,7 @@ import type { Actor } from '../../base/actor';
 import { csvChunks, type CsvColumns } from '../../base/files/csv';
 import type { ExportFile } from '../exports/send';
 import { dateText, tablePdfOf, type Table } from '../../base/pdf/tables';
-import { exportablePackage, markExported, readPackage } from './packages';
+import { exportablePackage, findPackage, markExported } from './packages';
 
 const PACKAGE_FORMATS = { csv: 'text/csv', pdf: 'application/pdf' };
 
@@ -125,14 +125,13 @@ export async function packageExport(
   id: string,
   format: keyof typeof PACKAGE_FORMATS,
 ): Promise<ExportFile> {
-  const { number, from, to } = await exportablePackage(dependencies.db, actor, id);
+  const { number, from, to } = await findPackage(dependencies.db, actor, id);
   return {
     name: `Invoicing package ${number} ${from} to ${to}.${format}`,
     mime: PACKAGE_FORMATS[format],
+    check: () => exportablePackage(dependencies.db, actor, id),
     async open() {
-      // Before the flags are read, so of two packages exported at once, one names the other.
-      await markExported(dependencies, actor, id);
-      const detail = await readPackage(dependencies.db, actor, id);
+      const detail = await markExported(dependencies, actor, id);
       if (format === 'pdf') return [await packagePdfOf(actor, detail)];
       return csvChunks(csvColumnsOf(number), csvRowsOf(detail.items));
     },

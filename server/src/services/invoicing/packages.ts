@@ -146,23 +146,31 @@ export const markReviewed = (
     return findPackage(tx, actor, id);
   });
 
-export async function exportablePackage(db: Db, actor: Actor, id: string): Promise<InvoicePackage> {
-  const found = await findPackage(db, actor, id);
-  const refusal = (message: string): ApiError => new ApiError(409, 'package_unreviewed', message);
-  if (found.status === 'draft') throw refusal('Mark the package reviewed before exporting it.');
-  if (found.status === 'reviewed' && (await loadLines(db, actor, id)).isOutdated) {
-    throw refusal('Work in this package was corrected after its review. Review it again.');
-  }
-  return found;
+export async function exportablePackage(
+  db: Db,
+  actor: Actor,
+  id: string,
+): Promise<InvoicePackageDetail> {
+  const detail = await readPackage(db, actor, id);
+  if (detail.status !== 'draft') return detail;
+  const message =
+    detail.isOutdated && (await findPackage(db, actor, id)).status === 'reviewed'
+      ? 'Work in this package was corrected after its review. Review it again.'
+      : 'Mark the package reviewed before exporting it.';
+  throw new ApiError(409, 'package_unreviewed', message);
 }
 
-export const markExported = (dependencies: Dependencies, actor: Actor, id: string): Promise<void> =>
+/** Its flags are read under the lock, so of two packages exported at once, one names the other. */
+export const markExported = (
+  dependencies: Dependencies,
+  actor: Actor,
+  id: string,
+): Promise<InvoicePackageDetail> =>
   withWriteLock(dependencies, actor, async ({ tx, now }) => {
-    if ((await exportablePackage(tx, actor, id)).status === 'exported') return;
-    await tx
-      .update(invoicePackages)
-      .set({ status: 'exported', exportedAt: now })
-      .where(whichIs(actor, id));
+    const detail = await exportablePackage(tx, actor, id);
+    const exported = { status: 'exported', exportedAt: detail.exportedAt ?? now } as const;
+    await tx.update(invoicePackages).set(exported).where(whichIs(actor, id));
+    return { ...detail, ...exported };
   });
 
 export const discardPackage = (
