@@ -34,7 +34,9 @@ test('acceptance check 9: a 10:00 visit for a technician busy from 09:00 to 11:0
   await pick(page, 'Template', 'Freezer service');
   await control(page, 'Save with conflict').click();
 
-  const door = lane(page, TESS).getByRole('button', { name: /^Door sticks, 10:00 – 11:00/ });
+  const door = lane(page, TESS).getByRole('button', {
+    name: /^10:00, Door sticks, .*10:00 – 11:00/,
+  });
   await expect(door).toContainText('Overlaps Freezer runs warm');
   await expect(door).toHaveCSS('border-left-color', RED);
   await expect(unplanned(page)).toContainText('No unplanned work');

@@ -23,7 +23,6 @@ export function TabDock(): ReactElement {
             <Tappable
               key={href}
               href={href}
-              aria-label={label}
               aria-current={active ? 'page' : undefined}
               accessibilityState={{ selected: active }}
               onPress={() => openDestination(href)}

@@ -63,15 +63,20 @@ export const VisitBlock = memo(function VisitBlock({
   const helping = memberId !== visit.technicianId && 'Helping';
   const continued = dayOf(startAt) !== day && 'Continued';
   const time = timeOn(day, visit);
-  const conflict = reasons && `Conflict: ${reasons}`;
+  const unusual = status !== 'planned' && state;
+  // Voice control finds a card by the words on it, so its name begins with those.
+  const shown =
+    lines === 1
+      ? [trouble, time, helping, !narrow && title, place]
+      : [time, title, trouble, helping, unusual, place];
+  const conflict = reasons && (trouble === reasons ? 'Conflict' : `Conflict: ${reasons}`);
+  const range = formatTimeRange(startAt, endAt);
   return (
     <DragCard
       id={`${id} ${memberId} ${day}`}
       item={item}
       drag={isFinished(visit) ? null : drag}
-      label={[title, formatTimeRange(startAt, endAt), continued, helping, place, state, conflict]
-        .filter(Boolean)
-        .join(', ')}
+      label={joined([...new Set([...shown, title, range, continued, state, conflict])], ', ')}
       tone={reasons ? 'danger' : isFinished(visit) ? 'success' : helping ? 'neutral' : 'info'}
       slim={lines === 1}
       onPress={() => onOpen(id)}
@@ -97,7 +102,7 @@ export const VisitBlock = memo(function VisitBlock({
             </Text>
           ) : null}
           <Text variant="caption" tone="neutral" numberOfLines={1} style={styles.line}>
-            {joined([helping, status !== 'planned' && state, place])}
+            {joined([helping, unusual, place])}
           </Text>
         </>
       )}
