@@ -10,7 +10,8 @@ test.use(PHONE);
 const row = (page, title: string) => page.getByRole('main').getByText(title, { exact: true });
 
 test.beforeEach(async ({ page, firm }) => {
-  await signIn(page, firm.owner, '/help');
+  await signIn(page, firm.owner);
+  await page.goto('/help');
 });
 
 test('every article opens offline, and every screen that it names is there', async ({

@@ -1,7 +1,7 @@
 // Most statements take longer to parse and plan than to run, so those that recur are prepared.
 
-/** Each holds its plan in the memory of every connection. */
-const MOST_PREPARED = 300;
+/** Each holds about 100 kB of its connection's memory. */
+const MOST_PREPARED = 200;
 const MOST_COUNTED = 2000;
 const USES_BEFORE = 3;
 /** A kept plan suits a few rows. It may date from when its tables were small. */
