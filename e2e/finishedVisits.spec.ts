@@ -99,7 +99,7 @@ test.describe('in the office', () => {
     await expect(card).not.toContainText('Cancelled');
 
     await page.goto('/planner');
-    await page.getByRole('button', { name: /^Freezer runs warm/ }).click();
+    await page.getByRole('button', { name: 'Freezer runs warm,' }).click();
     await expect(page.getByRole('dialog')).toContainText('Done byTess Turner');
     await expect(button(page, 'Move or reassign')).toBeHidden();
     await page.goto(`/visits/${visit.id}/edit`);

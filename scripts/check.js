@@ -19,8 +19,9 @@ const BESIDE = [
 ];
 const vitest = `npx vitest run --maxWorkers ${workers}`;
 const jest = `npm test -w mobile -- --maxWorkers ${workers}`;
-const playwright = `npx playwright test --workers ${workers}`;
-const NODE_TESTS = isQuick ? [`${vitest} --project core --project server`] : [vitest, jest];
+// Browser tests wait for the app's own timers, and one more worker fills those gaps.
+const playwright = `npx playwright test --workers ${workers + 1}`;
+const NODE_TESTS = isQuick ? [`${vitest} --mode quick`] : [vitest, jest];
 const BROWSER_TESTS = isQuick ? `${playwright} mainJob` : playwright;
 
 /** The lines in which Vitest, Jest and Playwright count their tests. */
